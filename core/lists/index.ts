@@ -1,0 +1,24 @@
+export { listAsText, type ListText } from "./as-text";
+export { canonicalListText, hashList } from "./canonical";
+export {
+  compareLists,
+  type ListComparison,
+  type ListFieldChange,
+  type ListHeaderField,
+  type ListUnitChange,
+} from "./compare";
+export { compareListText, type ListTextLine } from "./compare-text";
+export { pointsOver, totalPoints, type ListContent, type ListUnit } from "./content";
+export {
+  BATTLE_SIZES,
+  DISPOSITIONS,
+  FACTION_GROUPS,
+  FACTIONS,
+  type BattleSize,
+  type Faction,
+  type FactionGroup,
+} from "./facts";
+export { isListTextTooLarge, MAX_LIST_TEXT_BYTES } from "./limits";
+export { canonicalFaction, findFaction } from "./names";
+export { parseArmyList } from "./parse/parse-army-list";
+export type { ListWarning, ParsedList } from "./parse/result";

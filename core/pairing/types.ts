@@ -1,0 +1,54 @@
+export type PairingRule = "repeat" | "faction" | "nationality";
+
+export interface RuleSetting {
+  rule: PairingRule;
+  enabled: boolean;
+}
+
+export interface PairingPlayer {
+  id: string;
+  points: number;
+  faction: string | null;
+  nationality: string | null;
+  /** One entry per game played; may name players who have since dropped. */
+  opponents: readonly string[];
+  byes: number;
+}
+
+export interface PairingInput {
+  /** In standings order, best first. */
+  players: readonly PairingPlayer[];
+  /** In priority order. A rule that is off keeps its position. */
+  rules: readonly RuleSetting[];
+}
+
+/** The ids of the two players at a table. */
+export interface Seats {
+  a: string;
+  b: string;
+}
+
+export interface Seating {
+  tables: readonly Seats[];
+  bye: string | null;
+}
+
+export interface PairingTable extends Seats {
+  /** The enabled rules that this table breaks, each once, in priority order. */
+  violations: PairingRule[];
+  /** How many score groups lie between the players: 0 unless one is paired down. */
+  groupGap: number;
+}
+
+export interface Pairing {
+  tables: PairingTable[];
+  bye: string | null;
+  penalty: number;
+  /** The sum of the tables' squared group gaps. */
+  movement: number;
+}
+
+export interface AssessedPairing extends Pairing {
+  /** Whether the bye is with the player to whom the rules give it. */
+  byeFollowsRules: boolean;
+}

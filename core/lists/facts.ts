@@ -51,7 +51,7 @@ export const FACTIONS: readonly Faction[] = [
   ),
   ...grouped(
     "Chaos",
-    named("Chaos Daemons", "Legiones Daemonica", "Démons du Chaos", "Chaosdämonen"),
+    named("Chaos Daemons", "Legiones Daemonica", "Daemons", "Démons du Chaos", "Chaosdämonen"),
     named("Chaos Knights", "Chevaliers du Chaos", "Chaosritter"),
     named("Chaos Space Marines", "Heretic Astartes", "Space Marines du Chaos"),
     named("Death Guard"),
@@ -84,4 +84,12 @@ export const BATTLE_SIZES: readonly BattleSize[] = [
   { ...named("Incursion", "Scharmützel"), points: 1000 },
   { ...named("Strike Force", "Force de Frappe", "Einsatzverband"), points: 2000 },
   { ...named("Onslaught", "Offensive", "Ansturm"), points: 3000 },
+];
+
+/** How detachment names begin that go on after an "and" or a comma, and so look like two. */
+export const DETACHMENT_OPENINGS: readonly string[] = [
+  "Legends of Saga",
+  "Ordo Hereticus",
+  "Ordo Malleus",
+  "Ordo Xenos",
 ];

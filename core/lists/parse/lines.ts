@@ -1,0 +1,76 @@
+import { canonicalLines } from "../canonical";
+import { nameKey } from "../names";
+import { type Price, bracketedPrice, withoutBrackets } from "./price";
+import { FOOTER, LABEL_BY_KEY, type Label, SECTION_KEY } from "./vocabulary";
+
+/** One line of a pasted list, with its decoration taken off and noted. */
+export type Line = {
+  text: string;
+  indent: number;
+  /** The list marker, such as `•`, `◦` or `. .`; empty without one. */
+  bullet: string;
+  /** Set off like a heading: `## …`, `+ … +`, `── … ──`. */
+  framed: boolean;
+  price: Price | null;
+  /** For `Label: value` with a label that we know. */
+  field: { label: Label; key: string; value: string } | null;
+  /** A section's heading or the export's footer: the end of whatever came before. */
+  divider: boolean;
+};
+
+const INVISIBLE = /[\uFEFF\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060]/g;
+const OTHER_LINE_ENDS = /[\v\f\u0085\u2028\u2029]/g;
+const CHAT_MARKUP = /```(?:[a-z]{1,12}$)?|`|\*\*|^(?:> ?){1,3}/gi;
+const BULLET = /^(?:[•◦▪‣●○■·↳]|(?:\. ){0,5}\.(?= )|[-*–&](?= ))/;
+const FRAME_CHARACTERS = "+#=-─━═—_~ ";
+const TAB_WIDTH = 4;
+const LONGEST_HEADING = 60;
+
+function indentOf(raw: string): number {
+  const margin = raw.slice(0, raw.length - raw.trimStart().length);
+  return margin.replaceAll("\t", " ".repeat(TAB_WIDTH)).length;
+}
+
+function withoutFrame(text: string): string {
+  let start = 0;
+  let end = text.length;
+  while (start < end && FRAME_CHARACTERS.includes(text.charAt(start))) start++;
+  while (start > 0 && end > start && FRAME_CHARACTERS.includes(text.charAt(end - 1))) end--;
+  return text.slice(start, end);
+}
+
+function fieldOf(text: string): Line["field"] {
+  const colon = text.indexOf(":");
+  if (colon < 0 || colon > LONGEST_HEADING) return null;
+  const key = nameKey(withoutBrackets(text.slice(0, colon)));
+  const label = LABEL_BY_KEY.get(key.replace(/\d/g, ""));
+  return label ? { label, key, value: text.slice(colon + 1).trim() } : null;
+}
+
+export function isSectionName(text: string): boolean {
+  return text.length <= LONGEST_HEADING && SECTION_KEY.test(nameKey(text).replace(/\d/g, ""));
+}
+
+function readLine(raw: string): Line | null {
+  const plain = raw.replace(CHAT_MARKUP, "");
+  const spaced = plain.trim().replace(/\s+/g, " ");
+  const bullet = BULLET.exec(spaced)?.[0] ?? "";
+  const text = bullet ? spaced.slice(bullet.length).trimStart() : withoutFrame(spaced);
+  if (text === "") return null;
+  const price = bracketedPrice(text);
+  return {
+    text,
+    indent: indentOf(plain),
+    bullet,
+    framed: !bullet && text !== spaced,
+    price,
+    field: fieldOf(text),
+    divider: !bullet && (isSectionName(price?.before ?? text) || FOOTER.test(text)),
+  };
+}
+
+/** Blank lines and rules are dropped, so nothing that follows can depend on them. */
+export function readLines(text: string): Line[] {
+  const visible = text.replace(INVISIBLE, "").replace(OTHER_LINE_ENDS, "\n");
+  return canonicalLines(visible).flatMap((raw) => readLine(raw) ?? []);
+}

@@ -1,0 +1,59 @@
+import { findBattleSize } from "../names";
+import { type Line, isSectionName } from "./lines";
+import { type Price, handwrittenPrice } from "./price";
+
+/** A line that has the shape of a unit. A list's title has that shape too. */
+export type UnitLine = {
+  index: number;
+  name: string;
+  /** The models, where the line itself gives them. */
+  count: number | null;
+  points: number;
+  /** Whether wargear follows on the same line. */
+  equipped: boolean;
+};
+
+const NUMBERED_SLOT = /^\p{L}[\p{L} ]{0,24}\d{1,2} ?$/u;
+const COUNT_BEFORE = /^(\d{1,4})(?: ?[x×] |[x×]| )(?=.)/i;
+const COUNT_AFTER = / [x×] ?(\d{1,3})$/i;
+/** `[WARLORD]` or a nickname. `[Legends]` is part of a datasheet's name. */
+const TAG = / ?\[(?!legends\])[^[\]]*\]/gi;
+const WARGEAR_LINE = /^\d+ with /i;
+
+/** Drops `Char1:` or `Troops:` from the front. */
+function withoutSlot(text: string): string {
+  const colon = text.indexOf(":");
+  const slot = text.slice(0, Math.max(colon, 0));
+  return NUMBERED_SLOT.test(slot) || isSectionName(slot) ? text.slice(colon + 1).trim() : text;
+}
+
+function nameAndCount(text: string): Pick<UnitLine, "name" | "count"> {
+  const entry = withoutSlot(text).replace(TAG, "").trim();
+  const counted = COUNT_BEFORE.exec(entry) ?? COUNT_AFTER.exec(entry);
+  if (!counted) return { name: entry, count: null };
+  return { name: entry.replace(counted[0], "").trim(), count: Number(counted[1]) || null };
+}
+
+function unitLinesBy(lines: Line[], priceOf: (line: Line) => Price | null): UnitLine[] {
+  return lines.flatMap((line, index) => {
+    const price = line.field || line.divider ? null : priceOf(line);
+    if (!price || findBattleSize(price.before) || WARGEAR_LINE.test(price.before)) return [];
+    const { name, count } = nameAndCount(price.before);
+    if (name === "") return [];
+    return { index, name, count, points: price.points, equipped: price.after.startsWith(":") };
+  });
+}
+
+const isBare = (line: Line) => !line.bullet && !line.framed;
+
+/** Exports are read the first way. The others are for lists typed by hand. */
+const WAYS_TO_PRICE: ((line: Line) => Price | null)[] = [
+  (line) => (isBare(line) ? line.price : null),
+  (line) => (line.framed ? null : (line.price ?? handwrittenPrice(line.text))),
+  (line) => line.price,
+];
+
+/** The lines that could be units, under each way of reading them from strict to lenient. */
+export function* unitLineReadings(lines: Line[]): Generator<UnitLine[]> {
+  for (const priceOf of WAYS_TO_PRICE) yield unitLinesBy(lines, priceOf);
+}

@@ -1,0 +1,53 @@
+// The words that list builders print around the names. Keys are written as `nameKey` gives them.
+
+const words = (text: string) => text.trim().split(/\s+/);
+
+export const POINTS_WORD = "(?:points?|pts?|punkte?n?|pkte?|puntos|punti)";
+
+/** `(3 Detachment Points)`, `[3/3 Detachment Points]`, `(3DP)` and their translations. */
+export const DETACHMENT_POINTS =
+  /[([] ?(\d{1,2})(?: ?\/ ?\d{1,2})? ?(?:dp\b|pd\b|detachment|points? de d[ée]tachement|kontingent|puntos? de destacamento|punt[io] (?:di )?distaccamento)/i;
+
+const LABELS = {
+  name: "listname rostername armyname nomdelaliste",
+  faction: `faction factions factionkeyword factionkeywords factionused factionsused army armyfaction
+    subfaction chapter factiondarmee factionsutilisees motcledefaction fraktion`,
+  detachments: `detachment detachments detachmentchoice detachmentchoices detachmentused
+    detachmentsused detachement detachements kontingent kontingente`,
+  disposition: `disposition dispositions forcedisposition forcedispositions dispositiondesforces
+    dispositionsdesforces dispositiondeforce streitmachtdisposition streitmachtdispositionen`,
+  limit: "battlesize pointslimit pointlimit formatdebataille tailledebataille",
+  total: "total totalpoints totalarmypoints armypoints points totaldespointsdarmee gesamtpunkte",
+  /** Says something about a unit or the player, and may carry a price without being a unit. */
+  note: `enhancement enhancements e optimisation optimisations verbesserung verbesserungen upgrade
+    upgrades warlord weapons wargear selections categories rules abilities note notes secondary
+    attachedas attachedto leading ledby supporting player playername team teamname`,
+};
+export type Label = keyof typeof LABELS;
+
+export const LABEL_BY_KEY = new Map(
+  Object.entries(LABELS).flatMap(([label, keys]) =>
+    words(keys).map((key) => [key, label as Label] as const),
+  ),
+);
+
+const SECTIONS = words(`
+  characters? epichero(?:es)? battleline dedicatedtransports? transports? otherdatasheets? others?
+  allied(?:units?)? allies (?:un)?attached(?:units?|characters?)[a-z]? units? infantry vehicles?
+  monsters? mounted beasts? swarms? aircraft fortifications? configuration errors? armyroster
+  hq troops elites? fastattack heavysupport flyers? lordsofwar
+  personnages? herosepiques? ligne transportsassignes autresfichestechniques unitesalliees
+  unites?attachees? infanterie vehicules? erreurs?
+  charaktermodelle linientruppen angeschlossene(?:einheit(?:en)?|transportfahrzeuge)
+  weiteredatenblatter verbundeteeinheiten fehler
+`);
+/** Tested against a key without its digits, so `Attached unit 2` matches. */
+export const SECTION_KEY = new RegExp(`^(?:${SECTIONS.join("|")})$`);
+
+export const FOOTER = /^(?:exported with|created with|export[ée] avec|exportiert mit|https?:)/i;
+
+/** Ranks that mark a line as a model even when no wargear is listed under it. */
+export const RANKS = new Set(
+  words(`sergeant sergent champion superior leader exarch nob alpha princeps shasui shasvre
+    justicar theyn acothyst sybarite`),
+);

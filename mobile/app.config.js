@@ -1,0 +1,45 @@
+// The development variant has its own name and identifier, so it installs beside the release.
+const development = process.env.APP_VARIANT === "development";
+const identifier = development ? "app.tournamentmanager.dev" : "app.tournamentmanager";
+
+module.exports = {
+  name: development ? "Tournaments Dev" : "Tournaments",
+  slug: "tournament-manager",
+  version: require("./package.json").version,
+  scheme: development ? "tournaments-dev" : "tournaments",
+  icon: "./assets/icon.png",
+  userInterfaceStyle: "automatic",
+  ios: {
+    bundleIdentifier: identifier,
+    supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: "Connects to the organizer's laptop at the venue.",
+    },
+  },
+  android: {
+    package: identifier,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: "#4457d6",
+    },
+  },
+  web: { output: "single", favicon: "./assets/favicon.png", lang: "en" },
+  plugins: [
+    "expo-router",
+    "expo-localization",
+    "@react-native-community/datetimepicker",
+    ["expo-notifications", { color: "#6b84f5" }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 200,
+        backgroundColor: "#fafafa",
+        dark: { backgroundColor: "#18181b" },
+      },
+    ],
+    "./plugins/withCleartextTraffic",
+  ],
+};

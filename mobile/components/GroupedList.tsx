@@ -1,0 +1,101 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, type Ref, useContext } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { SectionTitle } from "./SectionTitle";
+import { Column } from "./Stack";
+import { ScreenMargins } from "./screenMargins";
+import { space } from "./theme";
+import { useRefreshControl } from "./useRefreshControl";
+
+interface Props<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  renderItem: (
+    item: Item,
+    position: { first: boolean; last: boolean },
+    index: number,
+  ) => ReactElement;
+  /** Neighbours with the same title form one group under that title. */
+  sectionOf?: (item: Item) => string;
+  header?: ReactNode;
+  empty?: ReactNode;
+  footer?: ReactNode;
+  onRefresh?: () => unknown;
+  onEndReached?: () => void;
+  ref?: Ref<FlashListRef<Item>>;
+  style?: StyleProp<ViewStyle>;
+}
+
+// Rows that arrive at the top must show, not push the list down out of sight.
+const keepOffset = { disabled: true };
+
+export function GroupedList<Item>({
+  items,
+  keyOf,
+  renderItem,
+  sectionOf,
+  header,
+  empty,
+  footer,
+  onRefresh,
+  onEndReached,
+  ref,
+  style,
+}: Props<Item>) {
+  const { side, bottom } = useContext(ScreenMargins);
+  const refreshControl = useRefreshControl(onRefresh);
+
+  const renderRow = ({ item, index }: { item: Item; index: number }) => {
+    const section = sectionOf?.(item);
+    const endsAt = (neighbour?: Item) =>
+      neighbour === undefined || sectionOf?.(neighbour) !== section;
+    const first = endsAt(items[index - 1]);
+    return (
+      <>
+        {first && !!section && (
+          <SectionTitle title={section} style={[styles.section, index > 0 && styles.below]} />
+        )}
+        {renderItem(item, { first, last: endsAt(items[index + 1]) }, index)}
+      </>
+    );
+  };
+
+  return (
+    <View style={[styles.list, { marginHorizontal: -side }, style]}>
+      <FlashList
+        ref={ref}
+        tabIndex={0}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          header ? (
+            <Column gap="medium" style={styles.header}>
+              {header}
+            </Column>
+          ) : null
+        }
+        ListEmptyComponent={<>{empty}</>}
+        ListFooterComponent={
+          footer ? (
+            <Column gap="medium" style={styles.below}>
+              {footer}
+            </Column>
+          ) : null
+        }
+        contentContainerStyle={{ paddingHorizontal: side, paddingBottom: bottom }}
+        maintainVisibleContentPosition={keepOffset}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        onEndReached={onEndReached}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  header: { paddingBottom: space.medium },
+  section: { paddingBottom: space.small },
+  below: { paddingTop: space.large },
+});

@@ -1,0 +1,110 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "./Icon";
+import { RowFrame, type RowFrameProps } from "./RowFrame";
+import { Column, Row } from "./Stack";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+import { type Tone, size, space } from "./theme";
+
+export interface ListRowProps extends RowFrameProps {
+  title: string;
+  tone?: Tone;
+  badges?: ReactNode;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** Figures and marks on the right. They are part of the row's button. */
+  trailing?: ReactNode;
+  /** Buttons on the right. They stand beside the row's button. */
+  actions?: ReactNode;
+  chevron?: boolean;
+  label?: string;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  tone,
+  badges,
+  subtitle,
+  leading,
+  trailing,
+  actions,
+  chevron,
+  label,
+  disabled,
+  onPress,
+  children,
+  ...frame
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      <Column flex style={styles.lines}>
+        <Row wrap style={styles.titleLine}>
+          <Text variant="heading" tone={tone} numberOfLines={2}>
+            {title}
+          </Text>
+          {badges}
+        </Row>
+        {typeof subtitle === "string" ? subtitle !== "" && <Text quiet>{subtitle}</Text> : subtitle}
+      </Column>
+      {trailing}
+      {chevron && <Icon icon={ChevronRight} size={18} />}
+    </>
+  );
+  return (
+    <RowFrame {...frame}>
+      <Row>
+        {onPress ? (
+          <Touchable
+            label={label}
+            selected={frame.selected}
+            disabled={disabled}
+            onPress={onPress}
+            style={styles.main}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <View
+            accessible={!!label}
+            role={label ? "group" : undefined}
+            aria-label={label}
+            style={styles.main}
+          >
+            {content}
+          </View>
+        )}
+        {!!actions && (
+          <Row gap="tiny" style={styles.actions}>
+            {actions}
+          </Row>
+        )}
+      </Row>
+      {!!children && (
+        <Column gap="small" style={styles.below}>
+          {children}
+        </Column>
+      )}
+    </RowFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.medium,
+    minHeight: size.row,
+    paddingHorizontal: space.medium,
+    paddingVertical: space.small,
+  },
+  lines: { gap: 2 },
+  titleLine: { columnGap: space.small, rowGap: 2 },
+  actions: { paddingRight: space.small },
+  below: { paddingHorizontal: space.medium, paddingBottom: space.medium },
+});

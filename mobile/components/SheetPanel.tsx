@@ -1,0 +1,103 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useRef, useState } from "react";
+import { Keyboard, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { BannerOutlet } from "./BannerOutlet";
+import { Overlay } from "./Overlay";
+import { InsideSheet, type SheetPanelProps, useSheetLayout } from "./sheetLayout";
+import { radius, useTheme } from "./theme";
+
+const slide = { duration: 220 };
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+export function SheetPanel(props: SheetPanelProps) {
+  // While it slides away, a sheet keeps showing what it held. Each opening starts afresh.
+  const [shown, setShown] = useState<SheetPanelProps>();
+  const [opening, setOpening] = useState({ count: 0, visible: false });
+  if (props.visible && shown !== props) setShown(props);
+  if (props.visible !== opening.visible) {
+    setOpening({ count: opening.count + Number(props.visible), visible: props.visible });
+  }
+  return (
+    shown && <OpenPanel key={opening.count} {...shown} visible={props.visible} onGone={setShown} />
+  );
+}
+
+function OpenPanel({
+  visible,
+  onClose,
+  onGone,
+  label,
+  tall,
+  header,
+  children,
+}: SheetPanelProps & { onGone: (nothing: undefined) => void }) {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const { floats, lift, side, maxHeight, content } = useSheetLayout();
+  const sheet = useRef<BottomSheet>(null);
+  const [swipes, setSwipes] = useState(0);
+
+  useEffect(() => Keyboard.dismiss(), []);
+
+  useEffect(() => {
+    if (visible) {
+      // Swiped away, but the owner kept it, perhaps to ask about unsaved text.
+      if (swipes > 0) sheet.current?.expand();
+      return;
+    }
+    // A sheet that is already down, or not yet up, never reports that it closed.
+    const timer = setTimeout(() => onGone(undefined), swipes > 0 ? 0 : slide.duration);
+    sheet.current?.close();
+    return () => clearTimeout(timer);
+  }, [visible, swipes, onGone]);
+
+  const closed = () => {
+    if (!visible) return onGone(undefined);
+    setSwipes(swipes + 1);
+    onClose();
+  };
+
+  return (
+    <Overlay label={label} onRequestClose={onClose}>
+      <GestureHandlerRootView>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          enablePanDownToClose
+          enableDynamicSizing={!tall}
+          snapPoints={tall ? [maxHeight] : undefined}
+          maxDynamicContentSize={maxHeight}
+          detached={floats}
+          topInset={top}
+          bottomInset={lift}
+          keyboardBlurBehavior="restore"
+          animationConfigs={slide}
+          handleComponent={null}
+          backdropComponent={Backdrop}
+          backgroundStyle={{ backgroundColor: colors.page, borderRadius: radius.large }}
+          containerStyle={{ marginHorizontal: side }}
+          onClose={closed}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {header}
+            <View style={content}>
+              <InsideSheet value>{children}</InsideSheet>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+        {visible && <BannerOutlet />}
+      </GestureHandlerRootView>
+    </Overlay>
+  );
+}

@@ -1,0 +1,62 @@
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { BannerOutlet } from "./BannerOutlet";
+import { Overlay } from "./Overlay";
+import { type SheetPanelProps, useSheetLayout } from "./sheetLayout";
+import { radius, useTheme } from "./theme";
+
+/** In a browser the page's own layout sizes and scrolls the sheet, and CSS slides it in. */
+export function SheetPanel({ visible, ...props }: SheetPanelProps) {
+  return visible && <OpenPanel {...props} />;
+}
+
+function OpenPanel({ onClose, label, tall, header, children }: Omit<SheetPanelProps, "visible">) {
+  const { scheme, colors } = useTheme();
+  const { floats, side, maxHeight, content } = useSheetLayout();
+  return (
+    <Overlay label={label} onRequestClose={onClose}>
+      <View style={[styles.stage, floats && styles.centred]}>
+        <Pressable
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.fade, { backgroundColor: colors.backdrop }]}
+        />
+        <View
+          style={[
+            styles.panel,
+            floats ? styles.card : styles.docked,
+            scheme === "dark" && styles.edged,
+            {
+              maxHeight,
+              marginHorizontal: side,
+              backgroundColor: colors.page,
+              borderColor: colors.surface,
+            },
+            tall && { height: maxHeight },
+          ]}
+        >
+          {header}
+          <ScrollView tabIndex={0} contentContainerStyle={content}>
+            {children}
+          </ScrollView>
+        </View>
+      </View>
+      <BannerOutlet />
+    </Overlay>
+  );
+}
+
+const enterFrom = (start: object): object => ({
+  animationKeyframes: [{ from: start }],
+  animationDuration: "180ms",
+  animationTimingFunction: "ease-out",
+});
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, justifyContent: "flex-end" },
+  centred: { justifyContent: "center" },
+  fade: enterFrom({ opacity: 0 }),
+  panel: { overflow: "hidden", ...enterFrom({ transform: "translateY(48px)" }) },
+  docked: { borderTopLeftRadius: radius.large, borderTopRightRadius: radius.large },
+  card: { borderRadius: radius.large },
+  edged: { borderTopWidth: 1 },
+});

@@ -1,0 +1,31 @@
+import { account } from "./account";
+import { common } from "./common";
+import { events } from "./events";
+import { imports } from "./imports";
+import { lists } from "./lists";
+import { live } from "./live";
+import { match } from "./match";
+import { notifications } from "./notifications";
+import { review } from "./review";
+import { rounds } from "./rounds";
+import { standings } from "./standings";
+import { stats } from "./stats";
+import { terrain } from "./terrain";
+import { tickets } from "./tickets";
+
+export const en = {
+  account,
+  common,
+  events,
+  imports,
+  lists,
+  live,
+  match,
+  notifications,
+  review,
+  rounds,
+  standings,
+  stats,
+  terrain,
+  tickets,
+};

@@ -1,0 +1,47 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#fafafa" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#18181b" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        color-scheme: light dark;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #fafafa;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #18181b;
+        }
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #6b84f5;
+        outline-offset: -2px;
+      }
+      [role="dialog"] [tabindex="-1"]:focus-visible {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

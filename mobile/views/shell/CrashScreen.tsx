@@ -1,0 +1,48 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { setStringAsync } from "expo-clipboard";
+import Copy from "lucide-react-native/icons/copy";
+import { useEffect, useState } from "react";
+import { Button, Group, Notice, Screen, Text } from "../../components";
+import { t } from "../../i18n";
+
+/** Reads storage directly, because the code that normally does may be what crashed. */
+async function readUnsent() {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("unsent/"));
+  const entries = await AsyncStorage.multiGet(keys);
+  return entries.map(([key, value]) => `${key}\n${value}`).join("\n\n");
+}
+
+interface Props {
+  error: Error;
+  resetError: () => void;
+}
+
+export function CrashScreen({ error, resetError }: Props) {
+  const [unsent, setUnsent] = useState("");
+  const [copied, setCopied] = useState<boolean>();
+  useEffect(() => void readUnsent().then(setUnsent), []);
+
+  const copy = async () => setCopied(await setStringAsync(unsent).catch(() => false));
+
+  return (
+    <Screen tab scroll title={t("common.crash.title")}>
+      <Text>{t("common.crash.message")}</Text>
+      <Notice tone="bad" message={error.message} />
+      <Button title={t("common.crash.tryAgain")} onPress={resetError} />
+      {unsent !== "" && (
+        <Button variant="tinted" icon={Copy} title={t("common.crash.copyUnsent")} onPress={copy} />
+      )}
+      {copied && <Notice tone="good" message={t("common.copied")} />}
+      {copied === false && (
+        <>
+          <Notice tone="attention" message={t("common.crash.copyFailed")} />
+          <Group padded>
+            <Text selectable variant="caption">
+              {unsent}
+            </Text>
+          </Group>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { Tabs } from "expo-router/js-tabs";
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import CircleUserRound from "lucide-react-native/icons/circle-user-round";
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import Swords from "lucide-react-native/icons/swords";
+import { TabButton, TabRail } from "../../components";
+import { t } from "../../i18n";
+
+const tabs = [
+  { route: "index", name: "events", icon: Swords },
+  { route: "lists", name: "lists", icon: ScrollText },
+  { route: "stats", name: "stats", icon: ChartColumn },
+  { route: "profile", name: "profile", icon: CircleUserRound },
+] as const;
+
+export function TabBar({ listsCount }: { listsCount?: number }) {
+  return (
+    <Tabs
+      detachInactiveScreens
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state, navigation }) => (
+        <TabRail>
+          {tabs.map(({ route, name, icon }) => (
+            <TabButton
+              key={route}
+              title={t(`common.tabs.${name}`)}
+              icon={icon}
+              count={name === "lists" ? listsCount : undefined}
+              selected={state.routes[state.index]?.name === route}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </TabRail>
+      )}
+    >
+      {tabs.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,65 @@
+import { z } from "zod";
+import { isCountryCode } from "../countries";
+import { defineEndpoints } from "./endpoint";
+import { emailAddress, line } from "./fields";
+
+export const SIGN_IN_CODE_DIGITS = 6;
+
+export const displayName = line(60);
+export const nationality = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine(isCountryCode, "Choose a country, by its two-letter code.");
+export const themeSchema = z.enum(["system", "light", "dark"]);
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  nationality: z.string().nullable(),
+  theme: themeSchema,
+  named: z.boolean().describe("False until the user has chosen a display name"),
+  createdAt: z.string(),
+});
+export type User = z.output<typeof userSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.output<typeof sessionSchema>;
+
+export const accountEndpoints = defineEndpoints({
+  requestCode: {
+    method: "POST",
+    path: "/auth/code",
+    summary: "Mail a sign-in code",
+    auth: "none",
+    body: z.object({ email: emailAddress }),
+  },
+  signIn: {
+    method: "POST",
+    path: "/auth/sign-in",
+    summary: "Trade a sign-in code for a bearer token",
+    auth: "none",
+    body: z.object({
+      email: emailAddress,
+      code: line(32).overwrite((code) => code.replace(/[\s-]/g, "")),
+    }),
+    reply: sessionSchema,
+  },
+  signOut: { method: "POST", path: "/auth/sign-out", summary: "End this token", auth: "required" },
+  getMe: {
+    method: "GET",
+    path: "/me",
+    summary: "The signed-in user",
+    auth: "required",
+    reply: userSchema,
+  },
+  updateMe: {
+    method: "PATCH",
+    path: "/me",
+    summary: "Change your name, nationality or theme",
+    auth: "required",
+    body: z.object({ displayName, nationality, theme: themeSchema }).partial(),
+    reply: userSchema,
+  },
+});

@@ -1,0 +1,40 @@
+import { accountEndpoints } from "./accounts";
+import { importEndpoints } from "./imports";
+import { invitationEndpoints } from "./invitations";
+import { listEndpoints } from "./lists";
+import { matchEndpoints } from "./matches";
+import { notificationEndpoints } from "./notifications";
+import { registrationEndpoints } from "./registrations";
+import { reviewEndpoints } from "./review";
+import { rosterEndpoints } from "./roster";
+import { roundClockEndpoints } from "./roundClock";
+import { roundEndpoints } from "./rounds";
+import { standingsEndpoints } from "./standings";
+import { statsEndpoints } from "./stats";
+import { submissionEndpoints } from "./submissions";
+import { systemEndpoints } from "./system";
+import { terrainEndpoints } from "./terrain";
+import { ticketEndpoints } from "./tickets";
+import { tournamentEndpoints } from "./tournaments";
+
+/** Every call of the server, by name. */
+export const api = {
+  ...systemEndpoints,
+  ...accountEndpoints,
+  ...notificationEndpoints,
+  ...tournamentEndpoints,
+  ...registrationEndpoints,
+  ...invitationEndpoints,
+  ...ticketEndpoints,
+  ...listEndpoints,
+  ...submissionEndpoints,
+  ...reviewEndpoints,
+  ...importEndpoints,
+  ...rosterEndpoints,
+  ...roundEndpoints,
+  ...roundClockEndpoints,
+  ...matchEndpoints,
+  ...standingsEndpoints,
+  ...terrainEndpoints,
+  ...statsEndpoints,
+};

@@ -1,0 +1,73 @@
+import { z } from "zod";
+import { defineEndpoints } from "./endpoint";
+import { idParams, itemsOf } from "./fields";
+
+/** What anyone who can see the event knows of a player in it. */
+export const playerSchema = z.object({
+  playerId: z.string(),
+  registrationId: z.string(),
+  displayName: z.string(),
+  nationality: z.string().nullable(),
+  faction: z.string().nullable(),
+  detachments: z.array(z.string()),
+  disposition: z.string().nullable(),
+  dropped: z.boolean(),
+  walkIn: z.boolean(),
+});
+export type Player = z.output<typeof playerSchema>;
+
+/** For its owner and the organizer. */
+export const registrationSchema = z.object({
+  id: z.string(),
+  tournamentId: z.string(),
+  userId: z.string(),
+  status: z.enum(["invited", "requested", "registered", "rejected", "withdrawn"]),
+  paymentStatus: z.enum(["none", "pending", "paid", "refunded"]),
+  holdExpiresAt: z.string().nullable().describe("Until when an unpaid seat is held"),
+  dropped: z.boolean(),
+  fixedTable: z.number().nullable(),
+  listId: z.string().nullable(),
+  submissionId: z.string().nullable().describe("The snapshot that stands"),
+  submittedHash: z.string().nullable(),
+  listStatus: z.enum(["none", "submitted", "approved", "rejected"]),
+  listChanged: z.boolean(),
+  listReopened: z.boolean(),
+  reopenRequested: z.boolean(),
+  reviewNote: z.string().nullable(),
+  faction: z.string().nullable(),
+  detachments: z.array(z.string()),
+  disposition: z.string().nullable(),
+});
+export type Registration = z.output<typeof registrationSchema>;
+
+export const registrationEndpoints = defineEndpoints({
+  join: {
+    method: "POST",
+    path: "/tournaments/:id/registrations",
+    summary: "Join a tournament, or ask to",
+    auth: "required",
+    params: idParams,
+    reply: registrationSchema,
+  },
+  getRegistration: {
+    method: "GET",
+    path: "/registrations/:id",
+    summary: "A registration, for its owner or the organizer",
+    auth: "required",
+    params: idParams,
+    reply: registrationSchema,
+  },
+  listPlayers: {
+    method: "GET",
+    path: "/tournaments/:id/players",
+    summary: "The field, dropped players included",
+    auth: "optional",
+    params: idParams,
+    reply: itemsOf(playerSchema),
+  },
+});
+
+export const registrationMessages = [
+  z.object({ type: z.literal("playersChanged") }),
+  z.object({ type: z.literal("registrationChanged"), registration: registrationSchema }),
+] as const;

@@ -1,0 +1,21 @@
+/** The app's screens that the server links to, in mail and notifications. */
+export const screenPaths = {
+  lists: "/lists",
+  match: (matchId: string) => `/matches/${matchId}`,
+  event: (tournamentId: string) => `/events/${tournamentId}`,
+  eventPage: (tournamentId: string, page: EventPage) => `/events/${tournamentId}/${page}`,
+};
+
+export type EventPage =
+  | "board"
+  | "checkout"
+  | "control"
+  | "edit"
+  | "invite"
+  | "live"
+  | "log"
+  | "requests"
+  | "review"
+  | "roster"
+  | "terrain"
+  | "tickets";

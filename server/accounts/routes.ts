@@ -1,0 +1,15 @@
+import { api } from "../../core/contracts/api";
+import { handle } from "../http/route";
+import { closeSession } from "./sessions";
+import { sendSignInCode, signIn } from "./signIn";
+import { updateProfile } from "./users";
+
+export const accountRoutes = [
+  handle(api.requestCode, ({ context, body, address }) =>
+    sendSignInCode(context, body.email, address),
+  ),
+  handle(api.signIn, ({ context, body }) => signIn(context, body.email, body.code)),
+  handle(api.signOut, ({ context, user }) => closeSession(context, user)),
+  handle(api.getMe, async ({ user }) => user),
+  handle(api.updateMe, ({ context, user, body }) => updateProfile(context.db, user, body)),
+];

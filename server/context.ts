@@ -1,0 +1,31 @@
+import type { FastifyBaseLogger } from "fastify";
+import type { Db } from "./db/database";
+import type { ListImportSource } from "./gateways/listImport";
+import type { Mailer } from "./gateways/mail";
+import type { PaymentGateway } from "./gateways/payment";
+import type { PushGateway } from "./gateways/push";
+import type { LiveBus } from "./live/bus";
+
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };
+
+/** Everything that a service may touch outside itself. */
+export interface Context {
+  db: Db;
+  bus: LiveBus;
+  clock: Clock;
+  log: FastifyBaseLogger;
+  mailer: Mailer;
+  push: PushGateway;
+  payments: PaymentGateway;
+  listImports: ListImportSource;
+  /** Where links point, without a closing slash. Never taken from a request. */
+  publicUrl(): string;
+  demo: boolean;
+}
+
+export const instantAfter = (start: string, ms: number) =>
+  new Date(Date.parse(start) + ms).toISOString();

@@ -1,0 +1,30 @@
+import type { User } from "../../../core/contracts/accounts";
+import type { NotificationType } from "../../../core/contracts/notifications";
+import type { Flag, Instant } from "./columns";
+
+export interface AccountTables {
+  /** Everyone who can sit at a table: walk-ins and deleted players are rows without an address. */
+  users: {
+    id: string;
+    kind: "account" | "walkIn" | "deleted";
+    email: string | null;
+    displayName: string;
+    named: Flag;
+    nationality: string | null;
+    theme: User["theme"];
+    createdAt: Instant;
+  };
+  sessions: { tokenHash: string; userId: string; expiresAt: Instant };
+  signInCodes: { email: string; salt: string; codeHash: string; tries: number; expiresAt: Instant };
+  allowances: { key: string; used: number; resetsAt: Instant };
+  notificationPrefs: { userId: string; type: NotificationType; enabled: Flag };
+  notifications: {
+    id: string;
+    userId: string;
+    type: NotificationType;
+    title: string;
+    body: string;
+    path: string;
+    createdAt: Instant;
+  };
+}

@@ -1,0 +1,1 @@
+export type ListTables = Record<never, never>;

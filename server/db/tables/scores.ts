@@ -1,0 +1,1 @@
+export type ScoreTables = Record<never, never>;

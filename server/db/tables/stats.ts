@@ -1,0 +1,1 @@
+export type StatsTables = Record<never, never>;

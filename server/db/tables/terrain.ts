@@ -1,0 +1,1 @@
+export type TerrainTables = Record<never, never>;

@@ -1,0 +1,66 @@
+import type { Generated } from "kysely";
+import type { Registration } from "../../../core/contracts/registrations";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import type { Flag, Instant, JsonText } from "./columns";
+
+export interface TournamentTables {
+  tournaments: {
+    id: string;
+    organizerId: string;
+    seasonId: string;
+    name: string;
+    description: string;
+    access: Tournament["access"];
+    format: Tournament["format"];
+    venue: string | null;
+    timeZone: string;
+    startAt: Instant;
+    registrationDeadline: Instant;
+    listDeadline: Instant;
+    playerLimit: number;
+    roundCount: number;
+    scoring: JsonText;
+    pairingRules: JsonText;
+    priceMinor: number | null;
+    currency: string | null;
+    state: Tournament["state"];
+    /** Grows with every transaction on the tournament. */
+    version: Generated<number>;
+    /** The number of its latest broadcast. */
+    sequence: Generated<number>;
+    createdAt: Instant;
+  };
+  registrations: {
+    id: string;
+    tournamentId: string;
+    userId: string;
+    status: Registration["status"];
+    paymentStatus: Generated<Registration["paymentStatus"]>;
+    holdExpiresAt: Instant | null;
+    dropped: Generated<Flag>;
+    fixedTable: number | null;
+    /** Drawn at random once; it orders players who are level on every measure. */
+    lot: number;
+    listId: string | null;
+    submissionId: string | null;
+    reviewedSubmissionId: string | null;
+    submittedHash: string | null;
+    listStatus: Generated<Registration["listStatus"]>;
+    listChanged: Generated<Flag>;
+    listReopened: Generated<Flag>;
+    reopenRequested: Generated<Flag>;
+    reviewNote: string | null;
+    faction: string | null;
+    detachments: Generated<JsonText>;
+    disposition: string | null;
+    createdAt: Instant;
+  };
+  invitations: {
+    id: string;
+    tournamentId: string;
+    email: string;
+    token: string;
+    status: "sent" | "accepted" | "expired";
+    createdAt: Instant;
+  };
+}

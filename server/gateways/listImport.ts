@@ -1,0 +1,3 @@
+export type ListImportSource = Record<never, never>;
+
+export const createLocalListImport = (): ListImportSource => ({});

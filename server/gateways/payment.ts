@@ -1,0 +1,3 @@
+export type PaymentGateway = Record<never, never>;
+
+export const createLocalPayments = (): PaymentGateway => ({});

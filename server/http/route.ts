@@ -1,0 +1,27 @@
+import type { Endpoint, ParsedRequestOf, ReplyOf } from "../../core/contracts/endpoint";
+import type { Caller } from "../accounts/sessions";
+import type { Context } from "../context";
+
+type CallerOf<E extends Endpoint> = {
+  required: Caller;
+  optional: Caller | null;
+  none: null;
+}[E["auth"]];
+
+export type Call<E extends Endpoint> = ParsedRequestOf<E> & {
+  context: Context;
+  user: CallerOf<E>;
+  /** The caller's network address. */
+  address: string;
+};
+
+export interface Route {
+  endpoint: Endpoint;
+  run(call: unknown): Promise<unknown>;
+}
+
+/** Ties a contract to what it does. The input arrives validated, and the caller authenticated. */
+export const handle = <E extends Endpoint>(
+  endpoint: E,
+  run: (call: Call<E>) => Promise<ReplyOf<E>>,
+): Route => ({ endpoint, run: run as Route["run"] });

@@ -1,0 +1,31 @@
+import { Refusal } from "../../core/contracts/errors";
+import type { Topic } from "../../core/contracts/live";
+import { authenticate, signInRequired } from "../accounts/sessions";
+import type { Context } from "../context";
+import { findVisibleRound } from "../rounds/queries";
+import { findVisibleTournament } from "../tournaments/access";
+
+export interface Admission {
+  userId?: string;
+  tournamentId?: string;
+  /** The tournament's latest broadcast at this moment. */
+  sequence?: number;
+}
+
+/** A follower needs the same right as a reader of the same thing over HTTP. */
+export async function admit(
+  context: Context,
+  topic: Topic,
+  token: string | null | undefined,
+): Promise<Admission> {
+  const user = token ? await authenticate(context, token) : null;
+  if (topic.account) {
+    if (!user) throw signInRequired();
+    return { userId: user.id };
+  }
+  const tournament = topic.roundId
+    ? (await findVisibleRound(context.db, topic.roundId, user)).tournament
+    : topic.tournamentId && (await findVisibleTournament(context.db, topic.tournamentId, user));
+  if (!tournament) throw new Refusal("invalid", "Name a roundId, a tournamentId or the account.");
+  return { userId: user?.id, tournamentId: tournament.id, sequence: tournament.sequence };
+}

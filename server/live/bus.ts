@@ -1,0 +1,27 @@
+import { EventEmitter } from "node:events";
+import type { LiveMessage } from "../../core/contracts/live";
+import type { Db } from "../db/database";
+
+export type Envelope =
+  | { kind: "broadcast"; tournamentId: string; sequence: number; message: LiveMessage }
+  | { kind: "direct"; userIds: string[]; tournamentId?: string; message: LiveMessage }
+  | { kind: "recheck"; tournamentId?: string; userId?: string }
+  /** Envelopes may have been lost. */
+  | { kind: "resync" };
+
+/** Carries envelopes from the transaction that made them to every server process. */
+export interface LiveBus {
+  /** Call inside the transaction; call the function that it returns once that has committed. */
+  stage(db: Db, envelopes: Envelope[]): Promise<() => void>;
+  listen(listener: (envelopes: Envelope[]) => void): void;
+  close(): Promise<void>;
+}
+
+export function createProcessBus(): LiveBus {
+  const emitter = new EventEmitter<{ envelopes: [Envelope[]] }>();
+  return {
+    stage: async (_db, envelopes) => () => emitter.emit("envelopes", envelopes),
+    listen: (listener) => emitter.on("envelopes", listener),
+    close: async () => void emitter.removeAllListeners(),
+  };
+}

@@ -1,0 +1,116 @@
+import type { WebSocket } from "@fastify/websocket";
+import { Refusal } from "../../core/contracts/errors";
+import {
+  type ClientFrame,
+  type ServerFrame,
+  type Topic,
+  clientFrameSchema,
+} from "../../core/contracts/live";
+import type { Context } from "../context";
+import { invalidInput, toRefusal } from "../http/errors";
+import { limits } from "../limits";
+import { admit } from "./admission";
+import { type Follower, type Hub, type Subscription, encodeFrame } from "./hub";
+
+const POLICY_VIOLATION = 1008;
+
+const keyOf = ({ account, roundId, tournamentId }: Topic) =>
+  account ? "account" : (roundId ?? tournamentId ?? "");
+
+function readFrame(text: string): ClientFrame {
+  let json: unknown;
+  try {
+    json = JSON.parse(text);
+  } catch {
+    throw new Refusal("invalid", "A message must be JSON.");
+  }
+  const parsed = clientFrameSchema.safeParse(json);
+  if (parsed.success) return parsed.data;
+  const [issue] = parsed.error.issues;
+  throw invalidInput(issue?.path.join(".") || "message", issue?.message);
+}
+
+/** One socket: its subscriptions, and the limits on what it may send and leave unread. */
+export class Connection implements Follower {
+  private readonly subscriptions = new Map<string, Subscription>();
+  /** Frames are answered in order, so that an unsubscribe never overtakes its subscribe. */
+  private queue = Promise.resolve();
+  private framesThisBeat = 0;
+  private heard = true;
+
+  constructor(
+    private readonly socket: WebSocket,
+    private readonly context: Context,
+    private readonly hub: Hub,
+  ) {
+    socket.on("pong", () => (this.heard = true));
+    socket.on("close", () => this.subscriptions.forEach((each) => hub.remove(each)));
+    socket.on("message", (data) => {
+      if (++this.framesThisBeat > limits.socketFramesPerHeartbeat) {
+        return socket.close(POLICY_VIOLATION, "Too many messages.");
+      }
+      this.enqueue({}, () => this.answer(readFrame(String(data))));
+    });
+  }
+
+  send(frame: Buffer) {
+    if (this.socket.bufferedAmount > limits.socketBacklogBytes) return this.socket.terminate();
+    this.socket.send(frame, { binary: false });
+  }
+
+  /** Drops a socket that left the previous ping unanswered. */
+  heartbeat() {
+    if (!this.heard) return this.socket.terminate();
+    this.heard = false;
+    this.framesThisBeat = 0;
+    this.socket.ping();
+  }
+
+  private reply(frame: ServerFrame) {
+    this.send(encodeFrame(frame));
+  }
+
+  private enqueue(topic: Topic, step: () => Promise<void>) {
+    this.queue = this.queue.then(step).catch((error: unknown) => this.refuse(topic, error));
+  }
+
+  private refuse(topic: Topic, error: unknown) {
+    this.unsubscribe(topic);
+    this.reply({ ...topic, type: "error", error: toRefusal(error, this.context.log).toJSON() });
+  }
+
+  private async answer(frame: ClientFrame) {
+    if (frame.type === "ping") return this.reply({ type: "pong", serverTime: this.serverTime() });
+    if (frame.type === "unsubscribe") return this.unsubscribe(frame);
+    const { type, token, ...topic } = frame;
+    await this.subscribe(topic, token).catch((error: unknown) => this.refuse(topic, error));
+  }
+
+  private async subscribe(topic: Topic, token: string | null | undefined) {
+    const { sequence, ...admitted } = await admit(this.context, topic, token);
+    this.unsubscribe(topic);
+    if (this.socket.readyState !== this.socket.OPEN) return;
+    if (this.subscriptions.size >= limits.subscriptionsPerSocket) {
+      throw new Refusal(
+        "rateLimited",
+        `A socket follows at most ${limits.subscriptionsPerSocket} topics.`,
+      );
+    }
+    const recheck = () =>
+      this.enqueue(topic, async () => void (await admit(this.context, topic, token)));
+    const subscription = { ...admitted, follower: this, topic, recheck };
+    this.subscriptions.set(keyOf(topic), subscription);
+    this.hub.add(subscription);
+    this.reply({ ...topic, type: "subscribed", sequence, serverTime: this.serverTime() });
+  }
+
+  private unsubscribe(topic: Topic) {
+    const subscription = this.subscriptions.get(keyOf(topic));
+    if (subscription) this.hub.remove(subscription);
+    this.subscriptions.delete(keyOf(topic));
+  }
+
+  private serverTime() {
+    return this.context.clock.now().toISOString();
+  }
+}

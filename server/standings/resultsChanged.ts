@@ -1,0 +1,14 @@
+import type { TournamentRecord } from "../tournaments/access";
+import type { Work } from "../work";
+
+/**
+ * Call after any write that can move the standings: a result, a round published, closed or taken
+ * back, a change of scoring or state. `playerIds` narrows it to the players whose games changed.
+ */
+export async function resultsChanged(
+  work: Work,
+  tournament: TournamentRecord,
+  _playerIds?: string[],
+) {
+  work.broadcast(tournament.id, { type: "standingsUpdated" });
+}

@@ -1,0 +1,71 @@
+import assert from "node:assert/strict";
+import type { Session } from "../../core/contracts/accounts";
+import {
+  type Endpoint,
+  type ReplyOf,
+  type RequestOf,
+  fillPath,
+} from "../../core/contracts/endpoint";
+import { type ErrorCode, Refusal, errorReplySchema } from "../../core/contracts/errors";
+import { TestSocket } from "./socket";
+
+interface LooseRequest {
+  params?: Record<string, unknown>;
+  query?: Record<string, unknown>;
+  body?: unknown;
+}
+
+/** Calls a server over HTTP, as a visitor or with a token. */
+export class Client {
+  constructor(
+    readonly baseUrl: string,
+    readonly token?: string,
+  ) {}
+
+  /** Sends anything at all, and returns the bare response. */
+  send(endpoint: Pick<Endpoint, "method" | "path">, { params, query, body }: LooseRequest = {}) {
+    const url = new URL(`/api${fillPath(endpoint.path, params)}`, this.baseUrl);
+    for (const [name, value] of Object.entries(query ?? {})) {
+      if (value !== undefined) url.searchParams.set(name, String(value));
+    }
+    return fetch(url, {
+      method: endpoint.method,
+      headers: {
+        ...(this.token && { authorization: `Bearer ${this.token}` }),
+        ...(body !== undefined && { "content-type": "application/json" }),
+      },
+      body: JSON.stringify(body),
+    });
+  }
+
+  /** Returns the reply, or throws the server's `Refusal`. */
+  async call<E extends Endpoint>(endpoint: E, request?: RequestOf<E>): Promise<ReplyOf<E>> {
+    const response = await this.send(endpoint, request as LooseRequest);
+    if (response.ok) return endpoint.reply?.parse(await response.json()) as ReplyOf<E>;
+    const { error } = errorReplySchema.parse(await response.json());
+    throw new Refusal(error.code, error.message, error.field);
+  }
+
+  openSocket() {
+    return TestSocket.open(this.baseUrl, this.token);
+  }
+}
+
+export class Person extends Client {
+  readonly id: string;
+  readonly name: string;
+  readonly email: string;
+
+  constructor(
+    baseUrl: string,
+    readonly session: Session,
+  ) {
+    super(baseUrl, session.token);
+    this.id = session.user.id;
+    this.name = session.user.displayName;
+    this.email = session.user.email;
+  }
+}
+
+export const assertRefused = (call: Promise<unknown>, code: ErrorCode, message?: RegExp) =>
+  assert.rejects(call, { code, ...(message && { message }) });

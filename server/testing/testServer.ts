@@ -1,0 +1,83 @@
+import { api } from "../../core/contracts/api";
+import { type AppOptions, buildApp } from "../app";
+import { type StoreLocation, openStore } from "../db/store";
+import type { Mail } from "../gateways/mail";
+import { Client, Person } from "./client";
+import { freshLocation } from "./testStore";
+
+interface TestServerOptions extends Partial<Omit<AppOptions, "store">> {
+  location?: StoreLocation;
+  host?: string;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** The real server on a free loopback port, with a clock that can be moved and a kept mailbox. */
+export async function startTestServer({
+  location,
+  host = "127.0.0.1",
+  ...overrides
+}: TestServerOptions = {}) {
+  const store = await openStore(location ?? (await freshLocation()));
+  const mailbox: Mail[] = [];
+  let clockOffsetMs = 0;
+  let people = 0;
+  let url = "";
+
+  const listen = async (port: number) => {
+    const built = await buildApp({
+      store,
+      clock: { now: () => new Date(Date.now() + clockOffsetMs) },
+      mailer: { send: async (mail) => void mailbox.push(mail) },
+      publicUrl: () => url,
+      logger: { level: "error" },
+      ...overrides,
+    });
+    url = await built.app.listen({ host, port });
+    return built;
+  };
+  let running = await listen(0);
+  const visitor = new Client(url);
+
+  const stop = async () => {
+    const closing = running.app.close();
+    running.app.websocketServer.clients.forEach((socket) => socket.terminate());
+    running.app.server.closeAllConnections();
+    await closing;
+  };
+  const codeFor = (email: string) =>
+    mailbox
+      .findLast(({ to }) => to === email)
+      ?.summary.split(" ")
+      .at(-1) ?? "";
+
+  return {
+    url,
+    visitor,
+    mailbox,
+    codeFor,
+    get context() {
+      return running.context;
+    },
+    advanceClock: (ms: number) => void (clockOffsetMs += ms),
+    /** A new account, signed in through the mailed code. */
+    async signUp(displayName = `Player ${people + 1}`, nationality = "GB") {
+      const email = `person${++people}@example.com`;
+      await visitor.call(api.requestCode, { body: { email } });
+      const { token } = await visitor.call(api.signIn, { body: { email, code: codeFor(email) } });
+      const user = await new Client(url, token).call(api.updateMe, {
+        body: { displayName, nationality },
+      });
+      return new Person(url, { token, user });
+    },
+    /** Goes down and keeps the data, until `resume`. */
+    stop,
+    async resume() {
+      running = await listen(Number(new URL(url).port));
+    },
+    async close() {
+      await stop();
+      await store.close();
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { randomUUID } from "node:crypto";
+import pg from "pg";
+import type { StoreLocation } from "../db/store";
+
+/** Set by `npm run test:postgres`, which runs the same tests on a throw-away PostgreSQL. */
+export const testPostgresUrl = process.env.TEST_DATABASE_URL;
+
+/** An empty database of the caller's own. */
+export async function freshLocation(): Promise<StoreLocation> {
+  if (!testPostgresUrl) return { kind: "memory" };
+  const name = `test_${randomUUID().replaceAll("-", "")}`;
+  const admin = new pg.Client(testPostgresUrl);
+  await admin.connect();
+  await admin.query(`create database ${name}`);
+  await admin.end();
+  const url = new URL(testPostgresUrl);
+  url.pathname = name;
+  return { kind: "postgres", url: url.href };
+}

@@ -1,0 +1,59 @@
+import type { LiveMessage } from "../core/contracts/live";
+import type { Context } from "./context";
+import type { Db } from "./db/database";
+import type { Envelope } from "./live/bus";
+
+/** One transaction. What it sends leaves only if it commits. */
+export interface Work {
+  db: Db;
+  now: string;
+  /** To everyone who follows the tournament, visitors included. */
+  broadcast(tournamentId: string, message: LiveMessage): void;
+  /** To these users alone: where they follow their account, or the tournament if one is named. */
+  sendTo(userIds: string[], message: LiveMessage, tournamentId?: string): void;
+  /** Checks again who may follow, after a right has been taken away. */
+  recheckFollowers(of: { tournamentId: string } | { userId: string }): void;
+  /** For gateways, which must not hold a transaction open. A failure is logged, not answered. */
+  afterCommit(task: (context: Context) => Promise<unknown>): void;
+}
+
+async function numberBroadcasts(db: Db, envelopes: Envelope[]) {
+  const broadcasts = envelopes.filter((envelope) => envelope.kind === "broadcast");
+  for (const tournamentId of new Set(broadcasts.map((envelope) => envelope.tournamentId))) {
+    const own = broadcasts.filter((envelope) => envelope.tournamentId === tournamentId);
+    const { sequence } = await db
+      .updateTable("tournaments")
+      .set((eb) => ({ sequence: eb("sequence", "+", own.length) }))
+      .where("id", "=", tournamentId)
+      .returning("sequence")
+      .executeTakeFirstOrThrow();
+    own.forEach((envelope, index) => (envelope.sequence = sequence - own.length + index + 1));
+  }
+}
+
+/** Inside `job`, use only `work.db`: the outer database would deadlock on SQLite. */
+export async function transact<Result>(context: Context, job: (work: Work) => Promise<Result>) {
+  const envelopes: Envelope[] = [];
+  const tasks: Parameters<Work["afterCommit"]>[0][] = [];
+
+  const { result, release } = await context.db.transaction().execute(async (db) => {
+    const result = await job({
+      db,
+      now: context.clock.now().toISOString(),
+      broadcast: (tournamentId, message) =>
+        envelopes.push({ kind: "broadcast", tournamentId, message, sequence: 0 }),
+      sendTo: (userIds, message, tournamentId) =>
+        envelopes.push({ kind: "direct", userIds, message, tournamentId }),
+      recheckFollowers: (of) => envelopes.push({ kind: "recheck", ...of }),
+      afterCommit: (task) => tasks.push(task),
+    });
+    await numberBroadcasts(db, envelopes);
+    return { result, release: await context.bus.stage(db, envelopes) };
+  });
+
+  release();
+  for (const task of tasks) {
+    task(context).catch((error: unknown) => context.log.error(error, "A follow-up task failed"));
+  }
+  return result;
+}

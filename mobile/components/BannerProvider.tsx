@@ -7,10 +7,15 @@ import {
   useRef,
 } from "react";
 import { AccessibilityInfo } from "react-native";
-import { ToastBannerProvider, Transition, useToastBannerToggler } from "react-native-toast-banner";
+import {
+  ToastBannerPresenter,
+  ToastBannerProvider,
+  Transition,
+  useToastBannerToggler,
+} from "react-native-toast-banner";
 import { type Announcement, Banner } from "./Banner";
-import { BannerOutlet } from "./BannerOutlet";
 import { useTheme } from "./theme";
+import { useIsAnySheetOpen } from "./useIsTopLayer";
 
 const Announce = createContext<(announcement: Announcement) => void>(() => {});
 
@@ -28,6 +33,7 @@ export function BannerProvider({ children }: { children: ReactNode }) {
 // The library's hook changes with every banner, which would redraw every screen that used it.
 function Announcer({ children }: { children: ReactNode }) {
   const current = { ...useToastBannerToggler(), tones: useTheme().tones };
+  const covered = useIsAnySheetOpen();
   const latest = useRef(current);
   useLayoutEffect(() => {
     latest.current = current;
@@ -55,7 +61,7 @@ function Announcer({ children }: { children: ReactNode }) {
   return (
     <Announce value={announce}>
       {children}
-      <BannerOutlet root />
+      {!covered && <ToastBannerPresenter />}
     </Announce>
   );
 }

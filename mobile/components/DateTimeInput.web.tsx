@@ -43,7 +43,8 @@ export function DateTimeInput({
         boxSizing: "border-box",
         paddingInline: paddingHorizontal,
         borderStyle: "solid",
-        fontFamily: "system-ui, sans-serif",
+        fontFamily:
+          '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
         colorScheme: scheme,
       }}
     />

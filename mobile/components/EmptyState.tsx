@@ -32,7 +32,7 @@ export function EmptyState({ icon, tone, title, message, action, style, children
           </Text>
         )}
       </Column>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
       {children}
     </Column>
   );
@@ -40,5 +40,6 @@ export function EmptyState({ icon, tone, title, message, action, style, children
 
 const styles = StyleSheet.create({
   state: { paddingVertical: 40, paddingHorizontal: space.large },
+  action: { minWidth: 160 },
   words: { width: "100%", maxWidth: 320 },
 });

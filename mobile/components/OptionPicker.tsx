@@ -18,7 +18,7 @@ export function OptionPicker<Value>({
   return (
     <Picker
       {...look}
-      aria-label={label}
+      accessibilityLabel={label}
       prompt={label}
       enabled={!disabled}
       selectedValue={chosen ? String(value) : ""}

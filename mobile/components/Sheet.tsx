@@ -30,5 +30,5 @@ export function Sheet({ title, subtitle, ...panel }: SheetProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { padding: space.small, paddingLeft: space.large },
+  header: { padding: space.small, paddingTop: space.medium, paddingLeft: space.large },
 });

@@ -7,10 +7,11 @@ import { useEffect, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { BannerOutlet } from "./BannerOutlet";
+import { ToastBannerPresenter } from "react-native-toast-banner";
 import { Overlay } from "./Overlay";
 import { InsideSheet, type SheetPanelProps, useSheetLayout } from "./sheetLayout";
 import { radius, useTheme } from "./theme";
+import { useIsTopLayer } from "./useIsTopLayer";
 
 const slide = { duration: 220 };
 
@@ -45,6 +46,7 @@ function OpenPanel({
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const { floats, lift, side, maxHeight, content } = useSheetLayout();
+  const onTop = useIsTopLayer(visible);
   const sheet = useRef<BottomSheet>(null);
   const [swipes, setSwipes] = useState(0);
 
@@ -96,7 +98,7 @@ function OpenPanel({
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
-        {visible && <BannerOutlet />}
+        {onTop && <ToastBannerPresenter />}
       </GestureHandlerRootView>
     </Overlay>
   );

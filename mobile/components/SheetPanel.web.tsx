@@ -1,8 +1,9 @@
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { BannerOutlet } from "./BannerOutlet";
+import { ToastBannerPresenter } from "react-native-toast-banner";
 import { Overlay } from "./Overlay";
 import { type SheetPanelProps, useSheetLayout } from "./sheetLayout";
 import { radius, useTheme } from "./theme";
+import { useIsTopLayer } from "./useIsTopLayer";
 
 /** In a browser the page's own layout sizes and scrolls the sheet, and CSS slides it in. */
 export function SheetPanel({ visible, ...props }: SheetPanelProps) {
@@ -12,8 +13,9 @@ export function SheetPanel({ visible, ...props }: SheetPanelProps) {
 function OpenPanel({ onClose, label, tall, header, children }: Omit<SheetPanelProps, "visible">) {
   const { scheme, colors } = useTheme();
   const { floats, side, maxHeight, content } = useSheetLayout();
+  const onTop = useIsTopLayer();
   return (
-    <Overlay label={label} onRequestClose={onClose}>
+    <Overlay label={label} covered={!onTop} onRequestClose={onClose}>
       <View style={[styles.stage, floats && styles.centred]}>
         <Pressable
           tabIndex={-1}
@@ -40,7 +42,7 @@ function OpenPanel({ onClose, label, tall, header, children }: Omit<SheetPanelPr
           </ScrollView>
         </View>
       </View>
-      <BannerOutlet />
+      {onTop && <ToastBannerPresenter />}
     </Overlay>
   );
 }

@@ -10,12 +10,13 @@ export interface StackProps extends ViewProps {
   wrap?: boolean;
 }
 
-export function Column({ gap = "none", align, justify, flex, wrap, style, ...rest }: StackProps) {
+export function Column({ gap, align, justify, flex, wrap, style, ...rest }: StackProps) {
   return (
     <View
       {...rest}
       style={[
-        { gap: space[gap], alignItems: align, justifyContent: justify },
+        { alignItems: align, justifyContent: justify },
+        gap && { gap: space[gap] },
         flex && { flex: 1 },
         wrap && { flexWrap: "wrap" },
         style,

@@ -33,7 +33,8 @@ export function SwitchRow({ title, subtitle, value, disabled, onChange, ...frame
           {!!subtitle && <Text quiet>{subtitle}</Text>}
         </Pressable>
         <Switch
-          aria-label={title}
+          accessible
+          accessibilityLabel={title}
           value={value}
           disabled={disabled}
           onValueChange={onChange}

@@ -40,3 +40,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: box(64),
   };
 });
+
+// The banner library spreads a key into JSX, which React reports in every test that shows one.
+const logError = console.error;
+console.error = (...parts: unknown[]) => {
+  if (!(String(parts[0]).includes('"key" prop') && parts.includes("ToastBanner")))
+    logError(...parts);
+};

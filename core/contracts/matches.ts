@@ -1,11 +1,20 @@
 import { z } from "zod";
 import { defineEndpoints } from "./endpoint";
+import { id, idParams } from "./fields";
 import { victoryPoints } from "./tournaments";
 
 export const scoreSchema = z.object({ vpA: victoryPoints, vpB: victoryPoints });
 export type Score = z.output<typeof scoreSchema>;
 
 export const forfeitSchema = z.enum(["a", "b", "both"]).describe("Who forfeited");
+export type Forfeit = z.output<typeof forfeitSchema>;
+
+export const scoreReportSchema = scoreSchema.extend({
+  reportId: id
+    .optional()
+    .describe("Made by the device. Applied at most once, and never over a confirmed result"),
+});
+export type ScoreReport = z.output<typeof scoreReportSchema>;
 
 export const matchSchema = z.object({
   id: z.string(),
@@ -20,7 +29,7 @@ export const matchSchema = z.object({
   factionA: z.string().nullable(),
   factionB: z.string().nullable(),
   state: z.enum(["waiting", "inPlay", "reported", "confirmed"]),
-  vpA: z.number().nullable().describe("Final once the match is confirmed"),
+  vpA: z.number().nullable().describe("Final once confirmed; before that, the only report's"),
   vpB: z.number().nullable(),
   reportA: scoreSchema.nullable().describe("What player A entered"),
   reportB: scoreSchema.nullable(),
@@ -32,7 +41,37 @@ export const matchSchema = z.object({
 });
 export type Match = z.output<typeof matchSchema>;
 
-export const matchEndpoints = defineEndpoints({});
+const onMatch = { method: "POST", auth: "required", params: idParams, reply: matchSchema } as const;
+
+export const matchEndpoints = defineEndpoints({
+  getMatch: {
+    ...onMatch,
+    method: "GET",
+    path: "/matches/:id",
+    summary: "A match",
+    auth: "optional",
+  },
+  startMatch: { ...onMatch, path: "/matches/:id/start", summary: "Mark a match as in play" },
+  finishMatch: { ...onMatch, path: "/matches/:id/finish", summary: "Mark a match as over" },
+  scoreMatch: {
+    ...onMatch,
+    path: "/matches/:id/score",
+    summary: "From one of its players, a report; from the organizer, the confirmed result",
+    body: scoreReportSchema,
+  },
+  overrideResult: {
+    ...onMatch,
+    path: "/matches/:id/override",
+    summary: "Set or correct a result as the organizer, in their own match too",
+    body: scoreSchema,
+  },
+  forfeitMatch: {
+    ...onMatch,
+    path: "/matches/:id/forfeit",
+    summary: "Record a forfeit as the organizer",
+    body: z.object({ forfeit: forfeitSchema }),
+  },
+});
 
 export const matchMessages = [
   z.object({ type: z.literal("matchStarted"), match: matchSchema }),

@@ -1,6 +1,7 @@
+import type { User } from "../../core/contracts/accounts";
 import type { Match, Score } from "../../core/contracts/matches";
 import type { Db } from "../db/database";
-import { noSuchPart } from "../tournaments/access";
+import { findVisibleTournament, isOrganizer, noSuchPart } from "../tournaments/access";
 
 const selectMatches = (db: Db) =>
   db
@@ -24,10 +25,24 @@ function toMatch(row: MatchRow): Match {
 }
 
 /** Checks no right. */
-export async function findMatch(db: Db, id: string) {
-  const row = await selectMatches(db).where("matches.id", "=", id).executeTakeFirst();
+export async function findMatchInRound(db: Db, id: string) {
+  const row = await selectMatches(db)
+    .select("rounds.state as roundState")
+    .where("matches.id", "=", id)
+    .executeTakeFirst();
   if (!row) throw noSuchPart("matches");
-  return toMatch(row);
+  const { roundState, ...match } = row;
+  return { match: toMatch(match), roundState };
+}
+
+/** Checks no right. */
+export const findMatch = async (db: Db, id: string) => (await findMatchInRound(db, id)).match;
+
+export async function findVisibleMatch(db: Db, id: string, user: User | null) {
+  const { match, roundState } = await findMatchInRound(db, id);
+  const tournament = await findVisibleTournament(db, match.tournamentId, user);
+  if (roundState === "draft" && !isOrganizer(tournament, user)) throw noSuchPart("matches");
+  return match;
 }
 
 export async function loadRoundMatches(db: Db, roundId: string) {

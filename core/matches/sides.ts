@@ -1,0 +1,39 @@
+import type { Match, Score } from "../contracts/matches";
+
+export type Side = "a" | "b";
+
+export const SIDES = ["a", "b"] as const;
+
+export const otherSide = (side: Side): Side => (side === "a" ? "b" : "a");
+
+/** Null for anyone who isn't playing in the match. */
+export function sideOf(match: Pick<Match, "playerAId" | "playerBId">, userId?: string | null) {
+  if (!userId) return null;
+  if (userId === match.playerAId) return "a";
+  return userId === match.playerBId ? "b" : null;
+}
+
+/** One player's half of a match. Side B of a bye has no id and an empty name. */
+export const seatOf = (match: Match, side: Side) =>
+  side === "a"
+    ? {
+        playerId: match.playerAId,
+        name: match.nameA,
+        faction: match.factionA,
+        report: match.reportA,
+      }
+    : {
+        playerId: match.playerBId,
+        name: match.nameB ?? "",
+        faction: match.factionB,
+        report: match.reportB,
+      };
+
+export const vpOf = (score: Score, side: Side) => (side === "a" ? score.vpA : score.vpB);
+
+/** The confirmed score, or else the only report. */
+export const scoreOf = ({ vpA, vpB }: Pick<Match, "vpA" | "vpB">): Score | null =>
+  vpA === null || vpB === null ? null : { vpA, vpB };
+
+export const isSameScore = (one: Score | null, other: Score | null) =>
+  one !== null && one.vpA === other?.vpA && one.vpB === other.vpB;

@@ -1,4 +1,5 @@
 import type { Generated } from "kysely";
+import type { LogAction } from "../../../core/contracts/log";
 import type { Match } from "../../../core/contracts/matches";
 import type { Round } from "../../../core/contracts/rounds";
 import type { Instant, JsonText } from "./columns";
@@ -12,6 +13,15 @@ export interface RoundTables {
     clockRemainingMs: number | null;
     clockRunningSince: Instant | null;
     version: Generated<number>;
+  };
+  /** Exists from generating a round until publishing it. */
+  drafts: {
+    roundId: string;
+    /** What the pairing rested on. */
+    basis: JsonText;
+    /** The engine's seating, before any swap. */
+    best: JsonText;
+    swaps: JsonText;
   };
   matches: {
     id: string;
@@ -38,9 +48,9 @@ export interface RoundTables {
     /** Counts from 1 within the tournament. */
     position: number;
     actorId: string;
-    action: string;
-    before: JsonText | null;
-    after: JsonText | null;
+    action: LogAction;
+    before: JsonText;
+    after: JsonText;
     createdAt: Instant;
   };
 }

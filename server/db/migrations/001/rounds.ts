@@ -15,6 +15,14 @@ export async function createRoundTables({ schema }: Kysely<unknown>) {
     .execute();
 
   await schema
+    .createTable("drafts")
+    .addColumn("roundId", "text", (column) => belongsTo("rounds")(column).primaryKey())
+    .addColumn("basis", "text", required)
+    .addColumn("best", "text", required)
+    .addColumn("swaps", "text", required)
+    .execute();
+
+  await schema
     .createTable("matches")
     .addColumn("id", "text", primary)
     .addColumn("tournamentId", "text", belongsTo("tournaments"))
@@ -45,8 +53,8 @@ export async function createRoundTables({ schema }: Kysely<unknown>) {
     .addColumn("position", "integer", required)
     .addColumn("actorId", "text", belongsTo("users"))
     .addColumn("action", "text", required)
-    .addColumn("before", "text")
-    .addColumn("after", "text")
+    .addColumn("before", "text", required)
+    .addColumn("after", "text", required)
     .addColumn("createdAt", "text", required)
     .addUniqueConstraint("logOrder", ["tournamentId", "position"])
     .execute();

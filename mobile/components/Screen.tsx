@@ -13,6 +13,7 @@ import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { Column } from "./Stack";
 import { ScreenMargins } from "./screenMargins";
 import { size, space, useTheme } from "./theme";
+import { usePageTitle } from "./usePageTitle";
 import { useRefreshControl } from "./useRefreshControl";
 
 export interface ScreenProps extends ScreenHeaderProps {
@@ -46,6 +47,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const refreshControl = useRefreshControl(onRefresh);
+  usePageTitle(header.title);
 
   const side = Math.max(
     space.large + Math.max(insets.left, insets.right),

@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { ToastBannerPresenter } from "react-native-toast-banner";
 import { Overlay } from "./Overlay";
 import { type SheetPanelProps, useSheetLayout } from "./sheetLayout";
@@ -17,9 +17,9 @@ function OpenPanel({ onClose, label, tall, header, children }: Omit<SheetPanelPr
   return (
     <Overlay label={label} covered={!onTop} onRequestClose={onClose}>
       <View style={[styles.stage, floats && styles.centred]}>
-        <Pressable
-          tabIndex={-1}
-          onPress={onClose}
+        {/* Not a Pressable, which would take the focus that belongs in the sheet. */}
+        <View
+          {...{ onClick: onClose }}
           style={[StyleSheet.absoluteFill, styles.fade, { backgroundColor: colors.backdrop }]}
         />
         <View

@@ -35,9 +35,6 @@
         outline: 2px solid #6b84f5;
         outline-offset: -2px;
       }
-      [role="dialog"] [tabindex="-1"]:focus-visible {
-        outline: none;
-      }
     </style>
   </head>
   <body>

@@ -3,6 +3,7 @@ export const limits = {
   bodyBytes: 128 * 1024,
   requestsPerAddressPerMinute: 120_000,
   requestsPerAccountPerMinute: 12_000,
+  sockets: 20_000,
   socketFrameBytes: 4 * 1024,
   socketHeartbeatMs: 30_000,
   socketFramesPerHeartbeat: 300,

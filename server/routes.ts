@@ -10,6 +10,7 @@ import { reviewRoutes } from "./review/routes";
 import { rosterRoutes } from "./roster/routes";
 import { roundClockRoutes } from "./roundClock/routes";
 import { roundRoutes } from "./rounds/routes";
+import { runningRoutes } from "./running/routes";
 import { standingsRoutes } from "./standings/routes";
 import { statsRoutes } from "./stats/routes";
 import { submissionRoutes } from "./submissions/routes";
@@ -32,6 +33,7 @@ export const routes = [
   ...rosterRoutes,
   ...roundRoutes,
   ...roundClockRoutes,
+  ...runningRoutes,
   ...matchRoutes,
   ...standingsRoutes,
   ...terrainRoutes,

@@ -7,8 +7,8 @@ import { notificationEndpoints } from "./notifications";
 import { registrationEndpoints } from "./registrations";
 import { reviewEndpoints } from "./review";
 import { rosterEndpoints } from "./roster";
-import { roundClockEndpoints } from "./roundClock";
 import { roundEndpoints } from "./rounds";
+import { runningEndpoints } from "./running";
 import { standingsEndpoints } from "./standings";
 import { statsEndpoints } from "./stats";
 import { submissionEndpoints } from "./submissions";
@@ -32,7 +32,7 @@ export const api = {
   ...importEndpoints,
   ...rosterEndpoints,
   ...roundEndpoints,
-  ...roundClockEndpoints,
+  ...runningEndpoints,
   ...matchEndpoints,
   ...standingsEndpoints,
   ...terrainEndpoints,

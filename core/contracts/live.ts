@@ -5,7 +5,6 @@ import { listMessages } from "./lists";
 import { matchMessages } from "./matches";
 import { notificationMessages } from "./notifications";
 import { registrationMessages } from "./registrations";
-import { roundClockMessages } from "./roundClock";
 import { roundMessages } from "./rounds";
 import { standingsMessages } from "./standings";
 import { submissionMessages } from "./submissions";
@@ -30,7 +29,6 @@ export type ClientFrame = z.output<typeof clientFrameSchema>;
 const liveMessageSchema = z.discriminatedUnion("type", [
   ...matchMessages,
   ...roundMessages,
-  ...roundClockMessages,
   ...standingsMessages,
   ...tournamentMessages,
   ...registrationMessages,

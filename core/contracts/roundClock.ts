@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { defineEndpoints } from "./endpoint";
+import { DEFAULT_ROUND_MINUTES, MAX_ROUND_MINUTES } from "../roundClock/clock";
+import { wholeNumber } from "./fields";
 
 export const roundClockSchema = z.object({
   remainingMs: z.number().describe("Time left at `runningSince`, or now if the clock is paused"),
@@ -7,6 +8,8 @@ export const roundClockSchema = z.object({
 });
 export type RoundClock = z.output<typeof roundClockSchema>;
 
-export const roundClockEndpoints = defineEndpoints({});
-
-export const roundClockMessages = [] as const;
+export const clockStartSchema = z.object({
+  minutes: wholeNumber(1, MAX_ROUND_MINUTES)
+    .default(DEFAULT_ROUND_MINUTES)
+    .describe("The round's length. Ignored once the clock has been started"),
+});

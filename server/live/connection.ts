@@ -10,9 +10,12 @@ import type { Context } from "../context";
 import { invalidInput, toRefusal } from "../http/errors";
 import { limits } from "../limits";
 import { admit } from "./admission";
-import { type Follower, type Hub, type Subscription, encodeFrame } from "./hub";
+import { type Hub, encodeFrame } from "./hub";
+import { type Follower, Subscription } from "./subscription";
 
 const POLICY_VIOLATION = 1008;
+const IDLE_BEATS = 2;
+export const BEATS_BETWEEN_CHECKS = 120;
 
 const keyOf = ({ account, roundId, tournamentId }: Topic) =>
   account ? "account" : (roundId ?? tournamentId ?? "");
@@ -37,9 +40,12 @@ export class Connection implements Follower {
   private queue = Promise.resolve();
   private framesThisBeat = 0;
   private heard = true;
+  private beats = 0;
+  private idleBeats = 0;
 
   constructor(
     private readonly socket: WebSocket,
+    readonly send: Follower["send"],
     private readonly context: Context,
     private readonly hub: Hub,
   ) {
@@ -49,21 +55,30 @@ export class Connection implements Follower {
       if (++this.framesThisBeat > limits.socketFramesPerHeartbeat) {
         return socket.close(POLICY_VIOLATION, "Too many messages.");
       }
-      this.enqueue({}, () => this.answer(readFrame(String(data))));
+      void this.enqueue({}, () => this.answer(readFrame(String(data))));
     });
   }
 
-  send(frame: Buffer) {
-    if (this.socket.bufferedAmount > limits.socketBacklogBytes) return this.socket.terminate();
-    this.socket.send(frame, { binary: false });
-  }
-
-  /** Drops a socket that left the previous ping unanswered. */
+  /** Drops a socket that left the previous ping unanswered, or that only takes up room. */
   heartbeat() {
-    if (!this.heard) return this.socket.terminate();
+    const idle = this.subscriptions.size === 0 && this.framesThisBeat === 0;
+    this.idleBeats = idle ? this.idleBeats + 1 : 0;
+    if (!this.heard || this.idleBeats >= IDLE_BEATS) return this.socket.terminate();
     this.heard = false;
     this.framesThisBeat = 0;
     this.socket.ping();
+    // A sign-in runs out without anyone taking it away.
+    if (++this.beats % BEATS_BETWEEN_CHECKS === 0) {
+      this.subscriptions.forEach((subscription) => void subscription.recheck());
+    }
+  }
+
+  recheck(subscription: Subscription) {
+    const { topic, token } = subscription;
+    return this.enqueue(topic, async () => {
+      const stillStands = this.subscriptions.get(keyOf(topic)) === subscription;
+      if (stillStands) await admit(this.context, topic, token);
+    });
   }
 
   private reply(frame: ServerFrame) {
@@ -72,6 +87,7 @@ export class Connection implements Follower {
 
   private enqueue(topic: Topic, step: () => Promise<void>) {
     this.queue = this.queue.then(step).catch((error: unknown) => this.refuse(topic, error));
+    return this.queue;
   }
 
   private refuse(topic: Topic, error: unknown) {
@@ -87,7 +103,8 @@ export class Connection implements Follower {
   }
 
   private async subscribe(topic: Topic, token: string | null | undefined) {
-    const { sequence, ...admitted } = await admit(this.context, topic, token);
+    const { revocations } = this.hub;
+    const admitted = await admit(this.context, topic, token);
     this.unsubscribe(topic);
     if (this.socket.readyState !== this.socket.OPEN) return;
     if (this.subscriptions.size >= limits.subscriptionsPerSocket) {
@@ -96,12 +113,13 @@ export class Connection implements Follower {
         `A socket follows at most ${limits.subscriptionsPerSocket} topics.`,
       );
     }
-    const recheck = () =>
-      this.enqueue(topic, async () => void (await admit(this.context, topic, token)));
-    const subscription = { ...admitted, follower: this, topic, recheck };
+    const subscription = new Subscription(this, topic, token, admitted);
     this.subscriptions.set(keyOf(topic), subscription);
     this.hub.add(subscription);
+    const { sequence } = admitted;
     this.reply({ ...topic, type: "subscribed", sequence, serverTime: this.serverTime() });
+    // The hub could not yet ask this subscription about a right lost while it was being admitted.
+    if (this.hub.revocations !== revocations) void subscription.recheck();
   }
 
   private unsubscribe(topic: Topic) {

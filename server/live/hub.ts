@@ -1,18 +1,6 @@
 import { type LiveMessage, type Topic, parseServerFrame } from "../../core/contracts/live";
 import type { Envelope } from "./bus";
-
-export interface Follower {
-  send(frame: Buffer): void;
-}
-
-export interface Subscription {
-  follower: Follower;
-  topic: Topic;
-  userId?: string;
-  tournamentId?: string;
-  /** Ends the subscription if its right is gone. */
-  recheck(): void;
-}
+import type { Follower, Subscription } from "./subscription";
 
 export const encodeFrame = (frame: unknown) => Buffer.from(JSON.stringify(parseServerFrame(frame)));
 
@@ -32,12 +20,15 @@ class Index {
   }
 }
 
-function sendOnce(subscriptions: Iterable<Subscription>, frame: unknown) {
-  const followers = new Set<Follower>();
-  for (const { follower } of subscriptions) followers.add(follower);
-  if (followers.size === 0) return;
-  const encoded = encodeFrame(frame);
-  for (const follower of followers) follower.send(encoded);
+/** Encodes the frame once, and gives a socket one copy however many of its topics it concerns. */
+function sendOnce(audience: Iterable<Subscription>, frame: unknown) {
+  const served = new Set<Follower>();
+  let encoded: Buffer | undefined;
+  for (const subscription of audience) {
+    if (served.has(subscription.follower)) continue;
+    served.add(subscription.follower);
+    subscription.send((encoded ??= encodeFrame(frame)));
+  }
 }
 
 /** A follower of one round is spared the matches of the others. */
@@ -46,20 +37,23 @@ const concerns = ({ roundId }: Topic, message: LiveMessage) =>
 
 /** Knows who follows what in this process, and hands each envelope to its audience. */
 export class Hub {
+  /** Grows whenever a right may have been taken away. */
+  revocations = 0;
   private readonly all = new Set<Subscription>();
   private readonly byTournament = new Index();
   private readonly byUser = new Index();
 
   add(subscription: Subscription) {
     this.all.add(subscription);
-    this.byTournament.add(subscription.tournamentId, subscription);
-    this.byUser.add(subscription.userId, subscription);
+    this.byTournament.add(subscription.admitted.tournamentId, subscription);
+    this.byUser.add(subscription.admitted.userId, subscription);
   }
 
   remove(subscription: Subscription) {
+    subscription.end();
     this.all.delete(subscription);
-    this.byTournament.remove(subscription.tournamentId, subscription);
-    this.byUser.remove(subscription.userId, subscription);
+    this.byTournament.remove(subscription.admitted.tournamentId, subscription);
+    this.byUser.remove(subscription.admitted.userId, subscription);
   }
 
   deliver(envelope: Envelope) {
@@ -75,15 +69,20 @@ export class Hub {
         const { tournamentId, userIds, message } = envelope;
         const audience = userIds
           .flatMap((userId) => [...this.byUser.get(userId)])
-          .filter((own) => own.topic.account || own.tournamentId === tournamentId);
+          .filter((own) => own.topic.account || own.admitted.tournamentId === tournamentId);
         return sendOnce(audience, { ...message, tournamentId });
       }
       case "recheck":
-        this.byTournament.get(envelope.tournamentId).forEach((each) => each.recheck());
-        return this.byUser.get(envelope.userId).forEach((each) => each.recheck());
+        this.recheck(this.byTournament.get(envelope.tournamentId));
+        return this.recheck(this.byUser.get(envelope.userId));
       case "resync":
-        this.all.forEach((each) => each.recheck());
+        this.recheck(this.all);
         return sendOnce(this.all, { type: "resync" });
     }
+  }
+
+  private recheck(subscriptions: Set<Subscription>) {
+    this.revocations += 1;
+    for (const subscription of subscriptions) void subscription.recheck();
   }
 }

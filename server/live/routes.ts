@@ -4,6 +4,9 @@ import type { Context } from "../context";
 import { limits } from "../limits";
 import { Connection } from "./connection";
 import { Hub } from "./hub";
+import { frameWriter } from "./wire";
+
+const TRY_AGAIN_LATER = 1013;
 
 export async function serveLiveUpdates(app: FastifyInstance, context: Context) {
   const hub = new Hub();
@@ -27,8 +30,11 @@ export async function serveLiveUpdates(app: FastifyInstance, context: Context) {
   app.addHook("onClose", async () => clearInterval(heartbeat));
 
   await app.register(websocket, { options: { maxPayload: limits.socketFrameBytes } });
-  app.get("/api/live", { websocket: true, schema: { hide: true } }, (socket) => {
-    const connection = new Connection(socket, context, hub);
+  app.get("/api/live", { websocket: true, schema: { hide: true } }, (socket, request) => {
+    if (connections.size >= limits.sockets) {
+      return socket.close(TRY_AGAIN_LATER, "The server has too many sockets.");
+    }
+    const connection = new Connection(socket, frameWriter(socket, request.socket), context, hub);
     connections.add(connection);
     socket.on("close", () => connections.delete(connection));
   });

@@ -25,8 +25,9 @@ function tableCosts(field: Field): Float64Array {
   const penaltyScale = (size / 2) * (groupCount - 1) ** 2 + 1;
   const costs = new Float64Array(size * size);
   for (let a = 0; a < size; a++) {
-    for (let b = 0; b < size; b++) {
-      costs[a * size + b] = field.penalty(a, b) * penaltyScale + field.movement(a, b);
+    for (let b = 0; b < a; b++) {
+      const cost = field.penalty(a, b) * penaltyScale + field.movement(a, b);
+      costs[a * size + b] = costs[b * size + a] = cost;
     }
   }
   return costs;

@@ -47,10 +47,6 @@ export class Blossoms {
     }
   }
 
-  isBlossom(node: number): boolean {
-    return node >= this.size;
-  }
-
   /** The vertex to which an outermost node is matched, or NONE. */
   mateOf(node: number): number {
     return this.mate[this.base[node]!]!;
@@ -87,7 +83,7 @@ export class Blossoms {
   }
 
   /** Contracts the linked ring through `stem` into a new blossom, with the stem's base. */
-  close(stem: number): number {
+  close(stem: number): void {
     const blossom = this.spareNodes.pop()!;
     let last = this.lastVertex[stem]!;
     for (let child = this.next[stem]!; child !== stem; child = this.next[child]!) {
@@ -99,7 +95,6 @@ export class Blossoms {
     this.firstChild[blossom] = stem;
     this.base[blossom] = this.base[stem]!;
     this.makeOutermost(blossom);
-    return blossom;
   }
 
   /** Undoes an outermost blossom: one child takes over its base, and the others pair up. */

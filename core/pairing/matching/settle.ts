@@ -1,48 +1,65 @@
 import { NONE } from "./blossoms";
-import type { Graph } from "./graph";
-import type { AlternatingTree } from "./tree";
+import { DUAL_UNIT, type Graph } from "./graph";
+import type { Search } from "./search";
 
 /**
  * Finds the lowest partner that `v` has in any cheapest matching, and removes the two. The graph
  * holds a cheapest perfect matching before and after.
  *
- * Without `v`, one node is left unmatched. Once the tree from it has won back the duals that were
- * lost with the blossoms around `v`, the possible partners are exactly the outer vertices with a
- * tight edge to `v`: for any other, a further shift would prove that the pair costs more.
+ * A tight edge isn't enough, since the rest must stay as cheap. Without `v`, one node is left
+ * unmatched. Once a tree from it has won back the duals that went with the blossoms around `v`,
+ * the possible partners are exactly the outer vertices with a tight edge to `v`: for any other,
+ * one more shift of the duals would prove that the pair costs more.
  */
-export function settle(graph: Graph, tree: AlternatingTree, v: number): number {
-  const widow = graph.mateOf(graph.top[v]!);
-  graph.rebase(widow, NONE);
-  graph.rebase(v, NONE);
-
-  let hope = firstTight(graph, v);
-  let lostDuals = 0;
-  while (graph.top[v] !== v) {
-    const dual = graph.dual[graph.top[v]!]!;
-    graph.dissolve(graph.top[v]!);
-    lostDuals += dual;
-    hope = Math.min(hope, firstTight(graph, v));
-  }
-  const own = graph.potential[v]!;
+export function settle(graph: Graph, search: Search, v: number): number {
+  const { forest } = search;
+  const { abandoned, lostDuals, candidate } = detach(graph, v);
+  const potential = graph.potential[v]!;
   graph.remove(v);
 
-  tree.plant(widow);
-  while (lostDuals > 0) {
-    if (!tree.grow()) lostDuals -= tree.shiftDuals(lostDuals);
+  search.start([abandoned]);
+  for (let owed = lostDuals; owed > 0;) {
+    if (!search.grow()) owed -= search.shiftDuals(owed);
   }
-  const isPartner = (w: number) =>
-    tree.isOuter(w) && graph.costs[v * graph.size + w] === own + graph.potential[w]!;
-  while (!isPartner(hope) && tree.grow());
 
-  let partner = hope;
-  while (!isPartner(partner)) partner++;
-  tree.expose(partner);
+  const isPossible = (w: number) =>
+    forest.isOuter(w) && graph.costs[v * graph.size + w] === potential + graph.potential[w]!;
+
+  // Most often the candidate's partner can simply take the abandoned vertex.
+  if (!forest.isOuter(candidate)) search.reach(graph.mateOf(graph.top[candidate]!));
+  while (!isPossible(candidate) && search.grow());
+  let partner = candidate;
+  while (!isPossible(partner)) partner++;
+
+  // Loosens the tight edges just shown to be of no use, so that they mislead no later vertex.
+  if (partner !== candidate) search.shiftDuals(DUAL_UNIT);
+
+  forest.expose(partner);
   graph.remove(partner);
   return partner;
 }
 
-function firstTight(graph: Graph, v: number): number {
-  let w = graph.start;
-  while (w < graph.size && (graph.top[w] === graph.top[v] || graph.slack(v, w) !== 0)) w++;
+/**
+ * Unmatches `v` and dissolves the blossoms around it. The candidate is the lowest vertex whose
+ * edge to `v` was tight: no lower one can be its partner.
+ */
+function detach(graph: Graph, v: number) {
+  const abandoned = graph.mateOf(graph.top[v]!);
+  graph.rebase(abandoned, NONE);
+  graph.rebase(v, NONE);
+
+  let lostDuals = 0;
+  let candidate = lowestTight(graph, v, graph.size);
+  while (graph.top[v] !== v) {
+    lostDuals += graph.dissolve(graph.top[v]!);
+    candidate = lowestTight(graph, v, candidate);
+  }
+  return { abandoned, lostDuals, candidate };
+}
+
+/** The lowest vertex of another node with a tight edge to `v`, or `limit` if none is below it. */
+function lowestTight(graph: Graph, v: number, limit: number): number {
+  let w = graph.first;
+  while (w < limit && (graph.top[w] === graph.top[v] || graph.slack(v, w) !== 0)) w++;
   return w;
 }

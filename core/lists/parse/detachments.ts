@@ -7,7 +7,6 @@ import { DETACHMENT_POINTS } from "./vocabulary";
 /** In French, `et de …` goes on with the same name. */
 const JOINER = /(,? (?:and|et(?! d(?:e |u |es |['’]))|und|y|[&+/])(?: |$)|[,;] ?)/i;
 const OPENINGS = new Set(DETACHMENT_OPENINGS.map(nameKey));
-const NOTHING = new Set(["", "none", "na", "aucun"]);
 
 export function endsWithJoiner(text: string): boolean {
   return /(?:,| and| et| und)$/i.test(text);
@@ -33,5 +32,5 @@ export function readDetachments(value: string): string[] {
   const single = costs.length === 2 && costs[0] === "1" && !endsWithJoiner(text);
   return (single ? [text] : splitNames(text))
     .map((name) => name.trim().replace(/ detachment$/i, ""))
-    .filter((name) => !NOTHING.has(nameKey(name)));
+    .filter((name) => nameKey(name) !== "");
 }

@@ -5,17 +5,15 @@ import { factionsIn, mostSpecific } from "./faction";
 import type { HeaderFacts } from "./header-facts";
 import type { Line } from "./lines";
 import { numbersIn, withoutBrackets } from "./price";
-import type { Label } from "./vocabulary";
+import { type Label, ROSTER_HEADING } from "./vocabulary";
 
 /** `1990 / 2000 pts`: the total out of the limit. */
 const OUT_OF = /^[\d,.' ]{3,7}(?:pts ?)?\/ ?\d[\d,.' ]{2,6}(?:p|$)/i;
-/** BattleScribe's `++ Army Roster (Chaos - World Eaters) [1,990pts] ++`. */
-const ROSTER = /^army roster\b/i;
 
 function limitIn(value: string): number | undefined {
-  // The bracket comes first, as in `2. Strike Force (2000 Point limit)`.
-  const stated = numbersIn(value.replace(/^\d\. /, ""))[0];
-  return stated ?? findBattleSize(withoutBrackets(value))?.points;
+  // BattleScribe numbers the sizes: `2. Strike Force (2000 Point limit)`.
+  const size = value.replace(/^\d\. /, "");
+  return numbersIn(size)[0] ?? findBattleSize(withoutBrackets(size))?.points;
 }
 
 /** Reads `Label: value` lines, as New Recruit, BattleScribe and WarOrgan print them. */
@@ -24,7 +22,8 @@ export function readLabelledHeader(lines: Line[]): HeaderFacts {
   const labelled = (label: Label) => fields.filter((field) => field.label === label);
   const values = (label: Label) => labelled(label).map((field) => field.value);
 
-  const roster = lines.find((line) => ROSTER.test(line.text));
+  // BattleScribe prints `++ Army Roster (Chaos - World Eaters) [1,990pts] ++`.
+  const roster = lines.find((line) => ROSTER_HEADING.test(line.text));
   const factions = [...values("faction"), roster?.text ?? ""].flatMap(factionsIn);
   const outOf = [...values("total"), ...lines.map((line) => line.text)].find((text) =>
     OUT_OF.test(text),

@@ -1,7 +1,7 @@
 import { canonicalLines } from "../canonical";
 import { nameKey } from "../names";
 import { type Price, bracketedPrice, withoutBrackets } from "./price";
-import { FOOTER, LABEL_BY_KEY, type Label, SECTION_KEY } from "./vocabulary";
+import { FOOTER, LABEL_BY_KEY, type Label, PLACEHOLDER, SECTION_KEY } from "./vocabulary";
 
 /** One line of a pasted list, with its decoration taken off and noted. */
 export type Line = {
@@ -44,7 +44,8 @@ function fieldOf(text: string): Line["field"] {
   if (colon < 0 || colon > LONGEST_HEADING) return null;
   const key = nameKey(withoutBrackets(text.slice(0, colon)));
   const label = LABEL_BY_KEY.get(key.replace(/\d/g, ""));
-  return label ? { label, key, value: text.slice(colon + 1).trim() } : null;
+  const value = text.slice(colon + 1).trim();
+  return label ? { label, key, value: PLACEHOLDER.test(value) ? "" : value } : null;
 }
 
 export function isSectionName(text: string): boolean {
@@ -73,4 +74,9 @@ function readLine(raw: string): Line | null {
 export function readLines(text: string): Line[] {
   const visible = text.replace(INVISIBLE, "").replace(OTHER_LINE_ENDS, "\n");
   return canonicalLines(visible).flatMap((raw) => readLine(raw) ?? []);
+}
+
+export function untilDivider(lines: Line[]): Line[] {
+  const end = lines.findIndex((line) => line.divider);
+  return end < 0 ? lines : lines.slice(0, end);
 }

@@ -13,35 +13,56 @@ function nouns(name: string): string[] {
   return head.split(" ").map((word) => nameKey(word).replace(/(?:ies|ves|e?s|[zyef])$/, ""));
 }
 
-const RANK_NOUNS = new Set([...RANKS].flatMap(nouns));
+const RANK_NOUNS = new Set(RANKS.flatMap(nouns));
 
 const sum = (entries: Entry[], countOf = (entry: Entry) => entry.count ?? 1) =>
   entries.reduce((total, entry) => total + countOf(entry), 0);
 
-function countModels(unitName: string, entries: Entry[], nesting: Nesting): number {
+const hasWargear = (entry: Entry) => entry.equipped || entry.children.length > 0;
+const isVariant = (entry: Entry) => / w\/ /i.test(entry.name);
+const isSeveral = (entry: Entry) => (entry.count ?? 1) > 1;
+
+/** `Scout` is a model of a Scout Squad, while `Scout sniper rifle` is not. */
+function nameTestFor(unitName: string): (entry: Entry) => boolean {
   const unitNouns = new Set(nouns(unitName));
-  // `Scout` is a model of a Scout Squad, while `Scout sniper rifle` is not.
-  const isNamedAsModel = (entry: Entry) => {
+  return (entry) => {
     const noun = nouns(entry.name).at(-1) ?? "";
     return noun !== "" && (unitNouns.has(noun) || RANK_NOUNS.has(noun));
   };
-  const hasWargear = (entry: Entry) => entry.equipped || entry.children.length > 0;
-  const isSureModel = (entry: Entry) =>
-    (entry.count !== null && hasWargear(entry)) || isNamedAsModel(entry);
+}
+
+/** With no nesting left, a squad is still a leader and then troopers, each above their wargear. */
+function modelsByPlace(entries: Entry[], known: Set<Entry>): Entry[] {
+  const [first, second] = entries;
+  const leader = first && second && !isSeveral(first) && !known.has(second) ? first : undefined;
+  const troopers = [...known].some(isSeveral)
+    ? undefined
+    : entries.find((entry, index) => isSeveral(entry) && entry.count === entries[index + 1]?.count);
+  return [leader, troopers].filter((entry) => entry !== undefined);
+}
+
+function countModels(unitName: string, entries: Entry[], nesting: Nesting): number {
+  const isNamedAsModel = nameTestFor(unitName);
+  // BattleScribe and ListForge may group models under an option's name.
+  const modelsUnder = (entry: Entry) =>
+    entry.children.filter((child) => isNamedAsModel(child) || isVariant(child));
 
   const top = outline(entries, nesting);
-  // An entry with no count may be a weapon option with parts; it is a model only among others.
-  if (!top.some(isSureModel) && !top.some((entry) => entry.children.some(isNamedAsModel))) return 1;
-  const models = top.filter(
-    (entry, index) =>
-      isSureModel(entry) ||
-      hasWargear(entry) ||
-      entry.name.includes(" w/ ") ||
-      // With no nesting left, a squad still begins with its leader.
-      (nesting === "none" && index === 0 && top.length > 2 && entry.count === 1),
+  const sure = new Set(
+    top.filter(
+      (entry) =>
+        (entry.count !== null && hasWargear(entry)) ||
+        isNamedAsModel(entry) ||
+        modelsUnder(entry).length > 0,
+    ),
   );
-  // BattleScribe may group models under an option's name.
-  return sum(models, (entry) => entry.count ?? (sum(entry.children.filter(isNamedAsModel)) || 1));
+  if (sure.size === 0) return 1;
+
+  // An entry with no count may be a weapon with parts, so it is a model only beside sure ones.
+  const likely = top.filter((entry) => hasWargear(entry) || isVariant(entry));
+  const placed = nesting === "none" && likely.length === 0 ? modelsByPlace(top, sure) : [];
+  const models = [...new Set([...sure, ...likely, ...placed])];
+  return sum(models, (entry) => entry.count ?? (sum(modelsUnder(entry)) || 1));
 }
 
 /** Gives each unit its number of models, from its own line or from the lines under it. */

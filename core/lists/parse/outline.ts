@@ -23,28 +23,24 @@ const TIMES = /^(\d{1,3}) ?[x×] ?(?=\S)/i;
 /** WarOrgan's `9 Boyz with Choppa and Slugga`. */
 const NUMBER_WITH = /^(\d{1,3}) (?=(?:(?! and )[^,]){1,60} with )/i;
 const REMARK = /^(?:warlord$|attached to |leading |led by |supporting )/i;
-/** One stray space is not a level. */
-const INDENT_STEP = 2;
+/** `B: 1 mauler chainblade, 7 chainblades` names a choice of models. */
+const OPTION_LETTER = /^[a-d]$/i;
 
 const isSubBullet = (line: Line) => /^(?:[◦○]|\. )/.test(line.bullet);
-const isIndentedUnder = (line: Line, above: Line) => line.indent >= above.indent + INDENT_STEP;
+/** Levels are two spaces apart, so one stray space changes nothing. */
+const levelOf = (line: Line) => Math.floor(line.indent / 2);
+const isIndentedUnder = (line: Line, above: Line) => levelOf(line) > levelOf(above);
 
 function readEntry(line: Line): Entry | null {
   if (line.field || REMARK.test(line.text)) return null;
   const numberWith = NUMBER_WITH.exec(line.text);
   const counted = TIMES.exec(line.text) ?? numberWith;
   const [name = "", wargear] = line.text.slice(counted?.[0].length).split(":");
-  // Only BattleScribe names a single model without a count and then lists its wargear.
-  if (!counted && (!line.bullet || (wargear !== undefined && !line.bullet.startsWith("."))))
-    return null;
-  const equipped = wargear !== undefined || counted === numberWith;
-  return {
-    name,
-    count: counted && Number(counted[1]),
-    equipped: counted ? equipped : wargear !== undefined,
-    line,
-    children: [],
-  };
+  const equipped = wargear !== undefined || numberWith !== null;
+  // With no count, `Mark of Chaos: Khorne` is a remark. Only BattleScribe writes a model that way.
+  const remark = equipped && !line.bullet.startsWith(".") && !OPTION_LETTER.test(name);
+  if (!counted && (!line.bullet || remark)) return null;
+  return { name, count: counted && Number(counted[1]), equipped, line, children: [] };
 }
 
 export function readEntries(details: Line[]): Entry[] {
@@ -53,16 +49,16 @@ export function readEntries(details: Line[]): Entry[] {
 
 /** Judged over the whole list, since a single model's wargear looks the same in every style. */
 export function nestingOf(units: Entry[][]): Nesting {
-  const somewhere = (test: (line: Line, above: Line) => boolean) =>
-    units.some((entries) =>
-      entries.some(({ line }, index) => {
-        const above = entries[index - 1]?.line;
-        return !!above?.bullet && test(line, above);
-      }),
-    );
-  if (somewhere(isSubBullet)) return "bullets";
-  if (somewhere((line, above) => !!line.bullet && isIndentedUnder(line, above))) return "indent";
-  return somewhere((line) => !line.bullet) ? "pairs" : "none";
+  const steps = units.flatMap((entries) =>
+    entries.flatMap(({ line }, index) => {
+      const above = entries[index - 1]?.line;
+      return above?.bullet ? { line, deeper: isIndentedUnder(line, above) } : [];
+    }),
+  );
+  if (steps.some(({ line }) => isSubBullet(line))) return "bullets";
+  // Wargear goes on without a bullet only further in. One exception may be a player's note.
+  if (steps.filter(({ line, deeper }) => !line.bullet && !deeper).length > 1) return "pairs";
+  return steps.some(({ deeper }) => deeper) ? "indent" : "none";
 }
 
 function nestWhere(entries: Entry[], isChild: (entry: Entry, parent: Entry) => boolean): Entry[] {
@@ -95,7 +91,8 @@ export function outline(entries: Entry[], nesting: Nesting): Entry[] {
     case "indent":
       return nestWhere(
         entries.filter(({ line }) => line.bullet),
-        (entry, parent) => isIndentedUnder(entry.line, parent.line),
+        (entry, parent) =>
+          !(entry.equipped && parent.equipped) && isIndentedUnder(entry.line, parent.line),
       );
     case "pairs":
       return nestPairs(entries);

@@ -9,6 +9,7 @@ import { type Line, readLines } from "./lines";
 import { withModelCounts } from "./models";
 import { readPlainHeader } from "./plain-header";
 import type { ListWarning, ParsedList } from "./result";
+import { withoutSubtotals } from "./subtotals";
 
 function readHeader(header: Line[], belowHeader: Line[]): HeaderFacts {
   const parts = [
@@ -64,6 +65,6 @@ export function parseArmyList(text: string): ParsedList {
   const lines = readLines(text);
   const layout = readLayout(lines);
   const facts = readHeader(layout.header, lines.slice(layout.header.length));
-  const units = withModelCounts(layout.units);
+  const units = withModelCounts(withoutSubtotals(layout.units, facts.statedTotal));
   return toList(facts, units, [...warningsFor(facts, units)]);
 }

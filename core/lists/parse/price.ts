@@ -6,14 +6,17 @@ const ANY_NUMBER = new RegExp(NUMBER, "g");
 
 /** `(85 Points)`, `[85pts]` or `[4 PL, 85pts]`. Not `(+20 pts)`, which a unit's cost holds already. */
 const BRACKETED = new RegExp(
-  String.raw`[([] ?(?:-?\d{1,3} ?[a-z]{2}, ){0,2}(${NUMBER}) ?${POINTS_WORD}\.?(?:, [^()[\]]{1,40})? ?[)\]]`,
+  String.raw`[([] ?(?:-?\d{1,3} ?[a-z]{2}, ){0,2}(${NUMBER}) ?${POINTS_WORD}\.?(?:, [^()[\]]{1,40}| limit)? ?[)\]]`,
   "i",
 );
 /** As people type it: `Boyz - 85 pts`, `Boyz 85pts` or `Boyz (85)`. */
 const HANDWRITTEN = new RegExp(
-  String.raw`(?: ?[-–—:=,] | )(\d{1,2}[,.]\d{3}|\d{1,4}) ?${POINTS_WORD}\.?$| ?[([](\d{2,4})[)\]]$`,
+  String.raw`(?: ?[-–—:=,] | |^)(\d{1,2}[,.]\d{3}|\d{1,4}) ?${POINTS_WORD}\.?$| ?[([](\d{2,4})[)\]]$`,
   "i",
 );
+
+/** A price below this is never taken for a whole army's by its size alone. */
+export const SMALLEST_ARMY = 500;
 
 export type Price = { before: string; points: number; after: string };
 
@@ -34,7 +37,9 @@ const priceReader = (pattern: RegExp) => (text: string) => {
 };
 
 export const bracketedPrice = priceReader(BRACKETED);
-export const handwrittenPrice = priceReader(HANDWRITTEN);
+const handwrittenPrice = priceReader(HANDWRITTEN);
+
+export const anyPrice = (text: string) => bracketedPrice(text) ?? handwrittenPrice(text);
 
 export function withoutBrackets(text: string): string {
   return text.replace(/ ?(?:\([^()]*\)|\[[^[\]]*\])/g, "").trim();

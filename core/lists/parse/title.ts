@@ -3,22 +3,50 @@ import { readDetachments } from "./detachments";
 import { isDispositionText, readDispositions } from "./dispositions";
 import { splitAtFaction } from "./faction";
 import type { HeaderFacts } from "./header-facts";
-import { SMALLEST_ARMY } from "./layout";
 import type { Line } from "./lines";
-import { handwrittenPrice } from "./price";
+import { SMALLEST_ARMY, anyPrice } from "./price";
+import { ROSTER_HEADING } from "./vocabulary";
 
-const priceOf = (line: Line) => line.price ?? handwrittenPrice(line.text);
+const GAME_SYSTEM = / ?\(warhammer 40[^()]{0,30}\)$/i;
+
+const wordsOf = (line: Line) => anyPrice(line.text)?.before ?? line.text;
+const costsAnArmy = (line: Line) => (anyPrice(line.text)?.points ?? 0) >= SMALLEST_ARMY;
+const isProse = (line: Line) => !line.bullet && !line.field && !line.divider;
+
+/** The line that prices the whole list. Chat messages and notes may stand around it. */
+function findPricedTitle(lines: Line[], isEligible: (line: Line) => boolean): Line | undefined {
+  const eligible = lines.filter(isEligible);
+  const bracketed = eligible.filter((line) => line.price);
+  return (
+    bracketed.filter(costsAnArmy).at(-1) ??
+    bracketed.find(isProse) ??
+    eligible.filter((line) => isProse(line) && costsAnArmy(line)).at(-1)
+  );
+}
+
+/** Above the faction's own line, a title is only a name, whatever it mentions or resembles. */
+export function readTitleAboveFaction(lines: Line[]): HeaderFacts {
+  const priced = findPricedTitle(lines, (line) => !line.field || line.field.label === "note");
+  // A long name wraps, and may leave its price alone on the last line.
+  const upToPrice = priced ? lines.slice(0, lines.indexOf(priced) + 1) : lines;
+  const names = upToPrice
+    .filter((line) => line === priced || (isProse(line) && !findFaction(line.text)))
+    .map(wordsOf);
+  return {
+    name: names.filter(Boolean).at(-1),
+    statedTotal: priced && anyPrice(priced.text)?.points,
+  };
+}
 
 /**
  * ListForge prints `Name - Faction - Detachment`, New Recruit `Group - Faction - Name -`, and
  * Ironbuilt `Name — Faction`.
  */
-function readSegments(title: string): HeaderFacts | null {
+function readSegments(title: string): HeaderFacts {
   const split = splitAtFaction(title);
-  if (!split) return null;
+  if (!split) return { name: title.replace(GAME_SYSTEM, "") };
   const { before, faction, after } = split;
-  const nameLast = title.endsWith(" -");
-  if (nameLast) return { faction: faction.name, name: after.join(" - ") };
+  if (title.endsWith(" -")) return { faction: faction.name, name: after.join(" - ") };
   return {
     faction: faction.name,
     name: before.join(" - ") || title.split(" - ")[0],
@@ -27,19 +55,18 @@ function readSegments(title: string): HeaderFacts | null {
   };
 }
 
-/** Picks the title among the lines on top, where a chat message or notes may stand too. */
-export function readTitle(lines: Line[], place: { aboveFaction: boolean }): HeaderFacts {
-  const priced = lines.filter((line) => line.price && !line.framed);
-  const costingAnArmy = (line: Line) => (priceOf(line)?.points ?? 0) >= SMALLEST_ARMY;
-  const unpriced = place.aboveFaction
-    ? lines.filter((line) => !findFaction(line.text)).at(-1)
-    : lines.filter((line) => splitAtFaction(priceOf(line)?.before ?? line.text)).at(-1);
-  const line = priced.filter(costingAnArmy).at(-1) ?? priced[0] ?? unpriced;
-  if (!line) return {};
-
-  const price = priceOf(line);
-  const title = price?.before ?? line.text;
-  // Above a faction's own line, the title is only a name, whatever it mentions.
-  const facts = place.aboveFaction ? null : readSegments(title);
-  return { ...(facts ?? { name: title }), statedTotal: price?.points };
+/** Where the faction has no line of its own, the title may hold it, and more. */
+export function readCombinedTitle(header: Line[]): HeaderFacts {
+  const lines = header.filter((line) => isProse(line) && !ROSTER_HEADING.test(line.text));
+  const withFaction = lines.filter((line) => splitAtFaction(wordsOf(line)));
+  const priced = withFaction.filter(costsAnArmy).at(-1);
+  const isLabelled = header.some(
+    (line) => line.field?.label === "faction" || ROSTER_HEADING.test(line.text),
+  );
+  // Above a labelled header, a plain line is more likely a chat message than the list's name.
+  const title = isLabelled
+    ? (priced ?? lines.find((line) => line.framed && line.price))
+    : (priced ?? withFaction.at(-1) ?? findPricedTitle(lines, (line) => !!line.price));
+  if (!title) return {};
+  return { ...readSegments(wordsOf(title)), statedTotal: anyPrice(title.text)?.points };
 }

@@ -1,6 +1,6 @@
 import { findBattleSize } from "../names";
 import { type Line, isSectionName } from "./lines";
-import { type Price, handwrittenPrice } from "./price";
+import { type Price, anyPrice } from "./price";
 
 /** A line that has the shape of a unit. A list's title has that shape too. */
 export type UnitLine = {
@@ -18,6 +18,7 @@ const COUNT_BEFORE = /^(\d{1,4})(?: ?[x×] |[x×]| )(?=.)/i;
 const COUNT_AFTER = / [x×] ?(\d{1,3})$/i;
 /** `[WARLORD]` or a nickname. `[Legends]` is part of a datasheet's name. */
 const TAG = / ?\[(?!legends\])[^[\]]*\]/gi;
+const LEADING_TAG = /^\[[^\]]*\] /;
 const WARGEAR_LINE = /^\d+ with /i;
 
 /** Drops `Char1:` or `Troops:` from the front. */
@@ -28,9 +29,9 @@ function withoutSlot(text: string): string {
 }
 
 function nameAndCount(text: string): Pick<UnitLine, "name" | "count"> {
-  const entry = withoutSlot(text).replace(TAG, "").trim();
+  const entry = withoutSlot(text).replace(LEADING_TAG, "");
   const counted = COUNT_BEFORE.exec(entry) ?? COUNT_AFTER.exec(entry);
-  if (!counted) return { name: entry, count: null };
+  if (!counted) return { name: entry.replace(TAG, "").trim(), count: null };
   return { name: entry.replace(counted[0], "").trim(), count: Number(counted[1]) || null };
 }
 
@@ -49,7 +50,7 @@ const isBare = (line: Line) => !line.bullet && !line.framed;
 /** Exports are read the first way. The others are for lists typed by hand. */
 const WAYS_TO_PRICE: ((line: Line) => Price | null)[] = [
   (line) => (isBare(line) ? line.price : null),
-  (line) => (line.framed ? null : (line.price ?? handwrittenPrice(line.text))),
+  (line) => (line.framed ? null : anyPrice(line.text)),
   (line) => line.price,
 ];
 

@@ -44,10 +44,14 @@ const SECTIONS = words(`
 /** Tested against a key without its digits, so `Attached unit 2` matches. */
 export const SECTION_KEY = new RegExp(`^(?:${SECTIONS.join("|")})$`);
 
+/** What builders print for a field that the player left empty. */
+export const PLACEHOLDER = /^(?:[-–—?]|none|n\/a|unknown|aucune?|keine?)$/i;
+
+export const ROSTER_HEADING = /^army roster\b/i;
+
 export const FOOTER = /^(?:exported with|created with|export[ée] avec|exportiert mit|https?:)/i;
 
 /** Ranks that mark a line as a model even when no wargear is listed under it. */
-export const RANKS = new Set(
-  words(`sergeant sergent champion superior leader exarch nob alpha princeps shasui shasvre
-    justicar theyn acothyst sybarite`),
-);
+export const RANKS =
+  words(`sergeant sergent ancient champion superior leader exarch nob alpha princeps shasui shasvre
+    justicar theyn acothyst sybarite`);

@@ -1,0 +1,37 @@
+import fc from "fast-check";
+import type { ListContent } from "../content";
+import { UNITS } from "./exports";
+
+export const SEEDED = { seed: 40_000, numRuns: 300 };
+
+export function listWith(changes: Partial<ListContent> = {}): ListContent {
+  return {
+    name: "Tin Parade",
+    faction: "Orks",
+    detachments: ["Iron Stampede", "Night Looters"],
+    disposition: "Take and Hold",
+    pointsLimit: 1000,
+    units: UNITS,
+    rawText: "",
+    ...changes,
+  };
+}
+
+/** Few letters, so that values collide, among them the ones that separate fields. */
+const anyText = fc.string({ unit: fc.constantFrom(...'aé ,"\\\n💀'), maxLength: 6 });
+
+export const anyUnit = fc.record({
+  name: fc.constantFrom("Baron", "Raiders", "Wagon"),
+  count: fc.integer({ min: 1, max: 2 }),
+  points: fc.integer({ min: 0, max: 2 }),
+});
+
+export const anyList: fc.Arbitrary<ListContent> = fc.record({
+  name: anyText,
+  faction: anyText,
+  detachments: fc.array(anyText, { maxLength: 3 }),
+  disposition: anyText,
+  pointsLimit: fc.integer({ min: 1, max: 3000 }),
+  units: fc.array(anyUnit, { maxLength: 6 }),
+  rawText: anyText,
+});

@@ -29,7 +29,8 @@ export const seatOf = (match: Match, side: Side) =>
         report: match.reportB,
       };
 
-export const vpOf = (score: Score, side: Side) => (side === "a" ? score.vpA : score.vpB);
+export const vpOf = (score: Pick<Match, "vpA" | "vpB">, side: Side) =>
+  (side === "a" ? score.vpA : score.vpB) ?? 0;
 
 /** The confirmed score, or else the only report. */
 export const scoreOf = ({ vpA, vpB }: Pick<Match, "vpA" | "vpB">): Score | null =>

@@ -15,6 +15,7 @@ const PASTING_ACCIDENTS: Record<string, (text: string) => string> = {
   "stray spaces": (text) => text.replace(/(\S) /g, "$1 \u00A0").replaceAll("\n", "  \n "),
   "a code fence": (text) => `\`\`\`text\n${text}\n\`\`\``,
   "a code fence on the same line": (text) => `\`\`\`${text}\`\`\``,
+  "colour codes": (text) => text.replace(/^.+$/gm, "\u001B[1;32m$&\u001B[0m"),
   "a quotation": (text) => text.replace(/^/gm, "> "),
   "a chat message": (text) => `Hi Sam, my list for Saturday (1000 pts) is below!\n${text}\nThanks`,
   "a title": (text) => `Autumn Open\n\n${text}`,

@@ -19,6 +19,8 @@ export type Line = {
 };
 
 const INVISIBLE = /[\uFEFF\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060]/g;
+// eslint-disable-next-line no-control-regex -- lists posted on Discord are coloured this way
+const COLOUR_CODE = /\u001B\[[\d;]{0,20}m/gi;
 const OTHER_LINE_ENDS = /[\v\f\u0085\u2028\u2029]/g;
 const CHAT_MARKUP = /```(?:[a-z]{1,12}$)?|`|\*\*|^(?:> ?){1,3}/gi;
 const BULLET = /^(?:[•◦▪‣●○■·↳]|(?:\. ){0,5}\.(?= )|[-*–&](?= ))/;
@@ -72,7 +74,10 @@ function readLine(raw: string): Line | null {
 
 /** Blank lines and rules are dropped, so nothing that follows can depend on them. */
 export function readLines(text: string): Line[] {
-  const visible = text.replace(INVISIBLE, "").replace(OTHER_LINE_ENDS, "\n");
+  const visible = text
+    .replace(INVISIBLE, "")
+    .replace(COLOUR_CODE, "")
+    .replace(OTHER_LINE_ENDS, "\n");
   return canonicalLines(visible).flatMap((raw) => readLine(raw) ?? []);
 }
 

@@ -1,4 +1,4 @@
-import english from "i18n-iso-countries/langs/en.json";
+import english from "i18n-iso-countries/langs/en.json" with { type: "json" };
 
 /** ISO 3166-1 codes with their English names, the usual one first. */
 export const countries = Object.entries(english.countries).map(([code, names]) => ({

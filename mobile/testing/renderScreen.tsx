@@ -1,17 +1,22 @@
+import { QueryClientProvider } from "@tanstack/react-query";
 import { render } from "@testing-library/react-native";
 import type { ReactElement, ReactNode } from "react";
 import { BannerProvider, ThemeProvider } from "../components";
+import { queryClient } from "../models/query";
+import "./calls";
 import { route } from "./router";
 
 function Providers({ children }: { children: ReactNode }) {
   return (
     <ThemeProvider preference="light">
-      <BannerProvider>{children}</BannerProvider>
+      <QueryClientProvider client={queryClient}>
+        <BannerProvider>{children}</BannerProvider>
+      </QueryClientProvider>
     </ThemeProvider>
   );
 }
 
-/** Renders a screen inside the theme and the banners, with `params` as its route's parameters. */
+/** Renders a screen inside the app's providers, with `params` as its route's parameters. */
 export function renderScreen(ui: ReactElement, { params = {} }: Partial<typeof route> = {}) {
   route.params = params;
   return render(ui, { wrapper: Providers });

@@ -2,7 +2,7 @@ import swagger from "@fastify/swagger";
 import swaggerUi from "@fastify/swagger-ui";
 import type { FastifyInstance } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
-import manifest from "../../package.json";
+import manifest from "../../package.json" with { type: "json" };
 
 /** Register this before the routes that it describes. */
 export async function serveOpenApi(app: FastifyInstance) {

@@ -1,5 +1,6 @@
 import { account } from "./account";
 import { common } from "./common";
+import { connection } from "./connection";
 import { events } from "./events";
 import { imports } from "./imports";
 import { lists } from "./lists";
@@ -16,6 +17,7 @@ import { tickets } from "./tickets";
 export const en = {
   account,
   common,
+  connection,
   events,
   imports,
   lists,

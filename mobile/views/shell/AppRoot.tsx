@@ -1,17 +1,36 @@
 import ErrorBoundary from "react-native-error-boundary";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { BannerProvider, ThemeProvider } from "../../components";
+import { BannerProvider, Screen, ThemeProvider } from "../../components";
+import { t } from "../../i18n";
+import { DataProvider } from "../../models/DataProvider";
+import { useServerAddress } from "../../utils/serverAddress";
+import { useSession } from "../../utils/session";
 import { CrashScreen } from "./CrashScreen";
 import { Navigator } from "./Navigator";
+import { ServerForm } from "./ServerForm";
+
+function Content() {
+  if (useServerAddress() === null) {
+    return (
+      <Screen tab scroll title={t("connection.server.title")}>
+        <ServerForm />
+      </Screen>
+    );
+  }
+  return <Navigator />;
+}
 
 export function AppRoot() {
+  const { user } = useSession();
   return (
     <SafeAreaProvider>
-      <ThemeProvider preference="system">
+      <ThemeProvider preference={user?.theme ?? "system"}>
         <ErrorBoundary FallbackComponent={CrashScreen}>
-          <BannerProvider>
-            <Navigator />
-          </BannerProvider>
+          <DataProvider>
+            <BannerProvider>
+              <Content />
+            </BannerProvider>
+          </DataProvider>
         </ErrorBoundary>
       </ThemeProvider>
     </SafeAreaProvider>

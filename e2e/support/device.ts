@@ -1,0 +1,22 @@
+import type { Browser, BrowserContextOptions } from "@playwright/test";
+import { fileURLToPath } from "node:url";
+import type { Session } from "../../core/contracts/accounts";
+
+export const webFolder = fileURLToPath(new URL("../../mobile/dist", import.meta.url));
+
+/** A browser context of its own, already signed in if given a session. */
+export function openDevice(
+  browser: Browser,
+  origin: string,
+  session: Session | undefined,
+  options?: BrowserContextOptions,
+) {
+  const localStorage = session
+    ? [{ name: "session", value: JSON.stringify({ version: 1, state: session }) }]
+    : [];
+  return browser.newContext({
+    baseURL: origin,
+    storageState: { cookies: [], origins: [{ origin, localStorage }] },
+    ...options,
+  });
+}

@@ -1,0 +1,16 @@
+export const connection = {
+  offline: "You're offline.",
+  tooSlow: "The server is taking too long. Try again.",
+  unreadable: "The server's reply can't be read. This app may need an update.",
+  signIn: "Sign in",
+  signInTitle: "Sign in to continue",
+  signInMessage: "It takes an e-mail address and a minute.",
+  server: {
+    title: "Server",
+    intro: "Enter the address of your club's or your event's server. Its organizer has it.",
+    label: "Server address",
+    hint: "For example events.example.org or 192.168.1.20:3000",
+    connect: "Connect",
+    notFound: "No Tournament Manager server answers at this address.",
+  },
+};

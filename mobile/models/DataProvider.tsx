@@ -1,0 +1,43 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { type ReactNode, useEffect, useState } from "react";
+import { onForegroundChange, onNetworkChange } from "../utils/network";
+import { flushOutboxes } from "../utils/outbox";
+import { session } from "../utils/session";
+import { loadStoredState } from "../utils/storage";
+import { startLiveUpdates } from "./live";
+import { liveHandlers } from "./liveHandlers";
+import { persistOptions } from "./persistence";
+import { queryClient } from "./query";
+
+focusManager.setEventListener(onForegroundChange);
+onlineManager.setEventListener(onNetworkChange);
+
+/** What one account has seen is never shown to the next. */
+const followAccountChanges = () =>
+  session.subscribe((current, previous) => {
+    if (current.user?.id !== previous.user?.id) void queryClient.resetQueries();
+    else if (current.token !== previous.token) void queryClient.invalidateQueries();
+    if (current.token !== previous.token) void flushOutboxes();
+  });
+
+/** Reads the device's storage, then shows the app and keeps its data fresh. */
+export function DataProvider({ children }: { children: ReactNode }) {
+  const [loaded, setLoaded] = useState(false);
+
+  useEffect(() => void loadStoredState().then(() => setLoaded(true)), []);
+
+  useEffect(() => {
+    if (!loaded) return;
+    void flushOutboxes();
+    const stops = [followAccountChanges(), startLiveUpdates(liveHandlers)];
+    return () => stops.forEach((stop) => stop());
+  }, [loaded]);
+
+  if (!loaded) return null;
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,3 @@
+import type { LiveHandlers } from "./query";
+
+export const roundHandlers: LiveHandlers = {};

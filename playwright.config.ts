@@ -1,0 +1,18 @@
+import { defineConfig } from "@playwright/test";
+import { chromiumOptions, phone } from "./e2e/support/chromium";
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    ...phone,
+    launchOptions: chromiumOptions(),
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
+});

@@ -115,7 +115,7 @@ export const setCached = <E extends Endpoint>(
   endpoint: E,
   request: RequestOf<E>,
   reply: ReplyOf<E>,
-) => void queryClient.setQueryData(keyOf(endpoint, request as LooseRequest), reply);
+) => void queryClient.setQueryData<unknown>(keyOf(endpoint, request as LooseRequest), reply);
 
 /** Changes a reply in place, if it is cached. */
 export function updateCached<E extends Endpoint>(

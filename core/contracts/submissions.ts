@@ -1,7 +1,76 @@
 import { z } from "zod";
 import { defineEndpoints } from "./endpoint";
+import { id, idParams, itemsOf } from "./fields";
+import { listContentSchema, listHash } from "./lists";
+import { registrationSchema } from "./registrations";
+import { tournamentSchema } from "./tournaments";
 
-export const submissionEndpoints = defineEndpoints({});
+export const MAX_SUBMISSIONS = 100;
+
+/** A snapshot of a list, as it was submitted. */
+export const submissionSchema = listContentSchema.extend({
+  id: z.string(),
+  contentHash: z.string(),
+  submittedAt: z.string(),
+});
+export type Submission = z.output<typeof submissionSchema>;
+
+/** All that a device needs to notice and explain a changed list, without a connection. */
+export const eventEntrySchema = z.object({
+  tournament: tournamentSchema.pick({ id: true, name: true, state: true, listDeadline: true }),
+  registration: registrationSchema,
+  submission: submissionSchema.nullable(),
+});
+export type EventEntry = z.output<typeof eventEntrySchema>;
+
+export const submittedListSchema = z.object({
+  displayName: z.string(),
+  submission: submissionSchema.nullable(),
+  lastReviewed: submissionSchema
+    .extend({ verdict: z.enum(["approved", "rejected"]), note: z.string().nullable() })
+    .nullable()
+    .describe("An earlier snapshot that had a verdict; for the owner and the organizer"),
+});
+export type SubmittedList = z.output<typeof submittedListSchema>;
+
+export const submissionEndpoints = defineEndpoints({
+  submitList: {
+    method: "POST",
+    path: "/registrations/:id/submit-list",
+    summary: "Submit or resubmit an army list",
+    auth: "required",
+    params: idParams,
+    body: z.object({
+      listId: id,
+      expectedHash: listHash.optional().describe("Refuse if the list is no longer this version"),
+      submissionId: id.optional().describe("Chosen by the caller, so that a repeat acts once"),
+    }),
+    reply: registrationSchema,
+  },
+  requestReopen: {
+    method: "POST",
+    path: "/registrations/:id/request-reopen",
+    summary: "Ask the organizer to accept a list after the deadline",
+    auth: "required",
+    params: idParams,
+    reply: registrationSchema,
+  },
+  getSubmittedList: {
+    method: "GET",
+    path: "/registrations/:id/submission",
+    summary: "The snapshot that stands. The event's players may read it from round 1",
+    auth: "required",
+    params: idParams,
+    reply: submittedListSchema,
+  },
+  listEventEntries: {
+    method: "GET",
+    path: "/me/submissions",
+    summary: "The caller's unfinished events, each with the snapshot that stands",
+    auth: "required",
+    reply: itemsOf(eventEntrySchema),
+  },
+});
 
 export const submissionMessages = [
   z.object({

@@ -1,0 +1,31 @@
+import type { Registration } from "../contracts/registrations";
+
+type Seat = Pick<Registration, "listStatus" | "listChanged" | "reopenRequested">;
+
+/** A list is in one of the four states, and may be changed or asked to reopen besides. */
+const belongsTo = {
+  toReview: (seat: Seat) => seat.listStatus === "submitted",
+  reopenRequested: (seat: Seat) => seat.reopenRequested,
+  changed: (seat: Seat) => seat.listChanged,
+  missing: (seat: Seat) => seat.listStatus === "none",
+  approved: (seat: Seat) => seat.listStatus === "approved",
+  rejected: (seat: Seat) => seat.listStatus === "rejected",
+};
+
+export type ReviewFilter = keyof typeof belongsTo;
+export const REVIEW_FILTERS = Object.keys(belongsTo) as ReviewFilter[];
+
+export const filterQueue = <Item extends { registration: Seat }>(
+  queue: Item[],
+  filter: ReviewFilter,
+) => queue.filter(({ registration }) => belongsTo[filter](registration));
+
+/** The list that waits for a verdict after this one, going round to the top. */
+export function nextToReview<Item extends { registration: Seat & { id: string } }>(
+  queue: Item[],
+  registrationId: string,
+): Item | undefined {
+  const at = queue.findIndex(({ registration }) => registration.id === registrationId);
+  const others = [...queue.slice(at + 1), ...queue.slice(0, Math.max(at, 0))];
+  return filterQueue(others, "toReview")[0];
+}

@@ -1,0 +1,44 @@
+import { Refusal } from "../contracts/errors";
+import type { Registration } from "../contracts/registrations";
+import type { Tournament } from "../contracts/tournaments";
+
+type Event = Pick<Tournament, "state" | "listDeadline">;
+type Seat = Pick<Registration, "status" | "dropped" | "submittedHash" | "listReopened">;
+
+export const isEventOver = ({ state }: Pick<Event, "state">) =>
+  state === "completed" || state === "cancelled";
+
+/** Whether the player still has games to bring a list to. */
+export const needsList = (event: Event, seat: Seat) =>
+  !isEventOver(event) && seat.status === "registered" && !seat.dropped;
+
+/** `currentHash` is that of the list which was submitted, or null once it is deleted. */
+export const hasListChanged = (event: Event, seat: Seat, currentHash: string | null) =>
+  needsList(event, seat) &&
+  currentHash !== null &&
+  seat.submittedHash !== null &&
+  currentHash !== seat.submittedHash;
+
+export type SubmissionWindow = "open" | "reopened" | "closed";
+
+export function submissionWindow(event: Event, seat: Seat, now: string): SubmissionWindow {
+  if (now <= event.listDeadline) return "open";
+  return seat.listReopened ? "reopened" : "closed";
+}
+
+export function assertNeedsList(event: Event, seat: Seat) {
+  if (needsList(event, seat)) return;
+  throw new Refusal(
+    "conflict",
+    isEventOver(event)
+      ? "This tournament is over, so its lists stay as they are."
+      : "Lists are only for players who are registered and haven't dropped.",
+  );
+}
+
+export function assertMaySubmit(event: Event, seat: Seat, now: string) {
+  assertNeedsList(event, seat);
+  if (submissionWindow(event, seat, now) === "closed") {
+    throw new Refusal("deadline", "The list deadline has passed. Ask the organizer to reopen it.");
+  }
+}

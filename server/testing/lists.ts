@@ -1,0 +1,31 @@
+import { api } from "../../core/contracts/api";
+import type { ArmyList, ListInput } from "../../core/contracts/lists";
+import type { Person } from "./client";
+import { type EventPlayer, byId } from "./events";
+
+/** 590 points of 2,000. */
+export const listBody = (overrides: Partial<ListInput> = {}): ListInput => ({
+  name: "Silent Legion",
+  faction: "Necrons",
+  detachments: ["Awakened Dynasty"],
+  disposition: "Take and Hold",
+  pointsLimit: 2000,
+  units: [
+    { name: "Overlord", count: 1, points: 85 },
+    { name: "Necron Warriors", count: 20, points: 200 },
+    { name: "Void Dragon", count: 1, points: 305 },
+  ],
+  ...overrides,
+});
+
+export const submit = (player: EventPlayer, list: Pick<ArmyList, "id">) =>
+  player.call(api.submitList, { ...byId(player.registrationId), body: { listId: list.id } });
+
+/** Creates a list and submits it to the player's event. */
+export async function submitNewList(player: EventPlayer, overrides?: Partial<ListInput>) {
+  const list = await player.call(api.createList, { body: listBody(overrides) });
+  return { list, registration: await submit(player, list) };
+}
+
+export const editList = (owner: Person, list: ArmyList, change: Partial<ListInput>) =>
+  owner.call(api.updateList, { ...byId(list.id), body: { ...list, ...change } });

@@ -1,0 +1,40 @@
+import { useQuery } from "@tanstack/react-query";
+import type { Endpoint, ReplyOf, RequestOf } from "../../core/contracts/endpoint";
+import { call } from "../utils/api";
+import { keyOf, updateCached } from "./query";
+
+/**
+ * A reply, found by id, that live messages change in place. Changes made while a fetch is in
+ * flight are made again to its reply, so a late reply undoes nothing and no message is lost.
+ * A change must therefore leave alone a reply that already has it.
+ */
+export function liveResource<E extends Endpoint>(endpoint: E) {
+  type Change = (reply: ReplyOf<E>) => ReplyOf<E>;
+  const fetches = new Set<{ id: string; missed: Change[] }>();
+  const requestFor = (id: string) => ({ params: { id } }) as RequestOf<E>;
+
+  async function fetchReply(id: string, signal: AbortSignal) {
+    const current = { id, missed: [] as Change[] };
+    fetches.add(current);
+    try {
+      const reply = await call(endpoint, requestFor(id), { signal });
+      return current.missed.reduce<ReplyOf<E>>((changed, change) => change(changed), reply);
+    } finally {
+      fetches.delete(current);
+    }
+  }
+
+  return {
+    /** Waits until there is an id. */
+    useReply: (id: string | null | undefined) =>
+      useQuery({
+        queryKey: keyOf(endpoint, { params: { id: id ?? "" } }),
+        queryFn: ({ signal }) => fetchReply(id ?? "", signal),
+        enabled: !!id,
+      }),
+    update(id: string, change: Change) {
+      fetches.forEach((each) => each.id === id && each.missed.push(change));
+      updateCached(endpoint, requestFor(id), change);
+    },
+  };
+}

@@ -3,6 +3,7 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
   useLayoutEffect,
   useRef,
 } from "react";
@@ -39,6 +40,9 @@ function Announcer({ children }: { children: ReactNode }) {
     latest.current = current;
   });
 
+  const expiry = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(expiry.current), []);
+
   const announce = useCallback(({ tone = "accent", message, action, onPress }: Announcement) => {
     const { showBanner, hideBanner, tones } = latest.current;
     const actThenHide = action && {
@@ -48,10 +52,14 @@ function Announcer({ children }: { children: ReactNode }) {
         action.onPress();
       },
     };
+    const duration = action || onPress || tone === "bad" ? 7000 : 3000;
+    // The library's own clock starts again whenever a sheet opens or closes under the banner.
+    clearTimeout(expiry.current);
+    expiry.current = setTimeout(hideBanner, duration);
     showBanner({
       contentView: <Banner tone={tone} message={message} action={actThenHide} />,
       backgroundColor: tones[tone].text,
-      duration: action || onPress || tone === "bad" ? 7000 : 3000,
+      duration,
       transitions: [Transition.MoveLinear],
       onPress,
     });

@@ -1,11 +1,11 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { useEffect, useRef, useState } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ToastBannerPresenter } from "react-native-toast-banner";
 import { Overlay } from "./Overlay";
@@ -15,9 +15,14 @@ import { useIsTopLayer } from "./useIsTopLayer";
 
 const slide = { duration: 220 };
 
-function Backdrop(props: BottomSheetBackdropProps) {
+/** Only dims. A tap goes through it, and asks the owner to close before anything moves. */
+function Backdrop({ animatedIndex, style }: BottomSheetBackdropProps) {
+  const { colors } = useTheme();
+  const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.value + 1) }));
   return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+    <Animated.View
+      style={[style, { backgroundColor: colors.backdrop, pointerEvents: "none" }, fade]}
+    />
   );
 }
 
@@ -73,6 +78,7 @@ function OpenPanel({
   return (
     <Overlay label={label} onRequestClose={onClose}>
       <GestureHandlerRootView>
+        <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
         <BottomSheet
           ref={sheet}
           accessible={false}

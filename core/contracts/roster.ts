@@ -1,3 +1,100 @@
+import { z } from "zod";
+import { displayName, nationality } from "./accounts";
 import { defineEndpoints } from "./endpoint";
+import { idParams, itemsOf, optionalLine, wholeNumber } from "./fields";
+import { playerSchema, registrationSchema } from "./registrations";
+import { MAX_PLAYERS } from "./tournaments";
 
-export const rosterEndpoints = defineEndpoints({});
+export const tableNumber = wholeNumber(1, 999);
+
+export const walkInSchema = z.object({
+  displayName,
+  faction: optionalLine(100).nullable().default(null),
+  nationality: nationality.nullable().default(null),
+});
+export type WalkIn = z.output<typeof walkInSchema>;
+
+export const rosterPlayerSchema = playerSchema.extend({
+  fixedTable: z.number().nullable(),
+  hasPlayed: z.boolean().describe("Seated in a published round"),
+});
+export type RosterPlayer = z.output<typeof rosterPlayerSchema>;
+
+export const applicantSchema = playerSchema.pick({
+  registrationId: true,
+  displayName: true,
+  nationality: true,
+});
+export type Applicant = z.output<typeof applicantSchema>;
+
+const onRegistration = {
+  method: "POST",
+  auth: "required",
+  params: idParams,
+  reply: registrationSchema,
+} as const;
+
+export const rosterEndpoints = defineEndpoints({
+  getRoster: {
+    method: "GET",
+    path: "/tournaments/:id/roster",
+    summary: "The field and those who have asked to enter it, for the organizer",
+    auth: "required",
+    params: idParams,
+    reply: z.object({ players: z.array(rosterPlayerSchema), applicants: z.array(applicantSchema) }),
+  },
+  dropPlayer: {
+    ...onRegistration,
+    path: "/registrations/:id/drop",
+    summary: "Leave the later rounds and keep the results; by the player or the organizer",
+  },
+  reinstatePlayer: {
+    ...onRegistration,
+    path: "/registrations/:id/reinstate",
+    summary: "Bring a dropped player back",
+  },
+  fixTable: {
+    ...onRegistration,
+    method: "PUT",
+    path: "/registrations/:id/fixed-table",
+    summary: "Keep a player at one table number, or release them with null",
+    body: z.object({ table: tableNumber.nullable() }),
+  },
+  requestLateEntry: {
+    ...onRegistration,
+    path: "/tournaments/:id/late-entries",
+    summary: "Ask the organizer for a seat after registration has closed",
+  },
+  admitLateEntry: {
+    ...onRegistration,
+    path: "/registrations/:id/admit",
+    summary: "Seat somebody who has asked, whatever the deadline; any ticket is paid at the door",
+  },
+  addWalkIns: {
+    method: "POST",
+    path: "/tournaments/:id/walk-ins",
+    summary: "Add players who have no account: all of them, or none",
+    auth: "required",
+    params: idParams,
+    body: z.object({
+      walkIns: z
+        .array(walkInSchema)
+        .min(1, "Name at least one player.")
+        .max(MAX_PLAYERS, `Add at most ${MAX_PLAYERS} players.`),
+    }),
+    reply: itemsOf(registrationSchema),
+  },
+  editWalkIn: {
+    ...onRegistration,
+    method: "PUT",
+    path: "/registrations/:id/walk-in",
+    summary: "Correct a walk-in's name, faction or nationality",
+    body: walkInSchema,
+  },
+  removeWalkIn: {
+    ...onRegistration,
+    method: "DELETE",
+    path: "/registrations/:id/walk-in",
+    summary: "Remove a walk-in who has not been seated in a published round",
+  },
+});

@@ -1,8 +1,11 @@
 import { z } from "zod";
+import { draftEndpoints, roundVersion } from "./drafts";
 import { defineEndpoints } from "./endpoint";
-import { idParams, itemsOf } from "./fields";
+import { id, idParams, itemsOf } from "./fields";
+import { logEndpoints } from "./log";
 import { matchSchema } from "./matches";
 import { roundClockSchema } from "./roundClock";
+import { pairingRulesSchema, tournamentSchema } from "./tournaments";
 
 export const roundSummarySchema = z.object({
   id: z.string(),
@@ -17,7 +20,11 @@ export type RoundSummary = z.output<typeof roundSummarySchema>;
 export const roundSchema = roundSummarySchema.extend({ matches: z.array(matchSchema) });
 export type Round = z.output<typeof roundSchema>;
 
+const organizerCall = { method: "POST", auth: "required", params: idParams } as const;
+
 export const roundEndpoints = defineEndpoints({
+  ...draftEndpoints,
+  ...logEndpoints,
   listRounds: {
     method: "GET",
     path: "/tournaments/:id/rounds",
@@ -33,6 +40,63 @@ export const roundEndpoints = defineEndpoints({
     auth: "optional",
     params: idParams,
     reply: roundSchema,
+  },
+  createRound: {
+    ...organizerCall,
+    path: "/tournaments/:id/rounds",
+    summary: "The next round as an empty draft, or the draft that exists",
+    reply: roundSchema,
+  },
+  generateRound: {
+    ...organizerCall,
+    path: "/rounds/:id/generate",
+    summary: "Pair a draft round. One that is paired and up to date stays, unless named to replace",
+    body: z.object({
+      replaces: roundVersion.optional().describe("The version to throw away, swaps included"),
+    }),
+    reply: roundSchema,
+  },
+  publishRound: {
+    ...organizerCall,
+    path: "/rounds/:id/publish",
+    summary: "Show a draft's pairings to everyone",
+    body: z.object({
+      version: roundVersion.optional().describe("Refuse if the draft is no longer this version"),
+    }),
+    reply: roundSchema,
+  },
+  closeRound: {
+    ...organizerCall,
+    path: "/rounds/:id/close",
+    summary: "Close a round whose results are all confirmed; the last one completes the tournament",
+    reply: roundSchema,
+  },
+  takeBackRound: {
+    method: "DELETE",
+    path: "/tournaments/:id/rounds/:roundId",
+    summary: "Take back the latest round, or discard a draft. Its scores stay in the log",
+    auth: "required",
+    params: idParams.extend({ roundId: id }),
+  },
+  setPairingRules: {
+    ...organizerCall,
+    method: "PUT",
+    path: "/tournaments/:id/pairing-rules",
+    summary: "Change the rules for the rounds still to be paired",
+    body: z.object({ pairingRules: pairingRulesSchema }),
+    reply: tournamentSchema,
+  },
+  endEarly: {
+    ...organizerCall,
+    path: "/tournaments/:id/end",
+    summary: "Complete a tournament between rounds",
+    reply: tournamentSchema,
+  },
+  resumeTournament: {
+    ...organizerCall,
+    path: "/tournaments/:id/resume",
+    summary: "Go on with a tournament that was ended early",
+    reply: tournamentSchema,
   },
 });
 

@@ -1,7 +1,14 @@
 import { api } from "../../core/contracts/api";
 import { handle } from "../http/route";
-import { findVisibleTournament, isOrganizer } from "../tournaments/access";
+import { loadLogPage } from "../log/queries";
+import { findOwnTournament, findVisibleTournament, isOrganizer } from "../tournaments/access";
+import { closeRound } from "./close";
+import { endEarly, resumeTournament, setPairingRules } from "./course";
+import { createRound, generateRound } from "./generate";
+import { getPreview, setSwaps } from "./preview";
+import { publishRound } from "./publish";
 import { findVisibleRound, loadRounds, withMatches } from "./queries";
+import { takeBackRound } from "./takeBack";
 
 export const roundRoutes = [
   handle(api.listRounds, async ({ context: { db }, user, params }) => {
@@ -14,4 +21,32 @@ export const roundRoutes = [
   handle(api.getRound, async ({ context: { db }, user, params }) =>
     withMatches(db, (await findVisibleRound(db, params.id, user)).round),
   ),
+  handle(api.createRound, ({ context, user, params }) => createRound(context, user, params.id)),
+  handle(api.generateRound, ({ context, user, params, body }) =>
+    generateRound(context, user, params.id, body.replaces),
+  ),
+  handle(api.getPreview, async ({ context, user, params }) => ({
+    preview: await getPreview(context, user, params.id),
+  })),
+  handle(api.setSwaps, ({ context, user, params, body }) =>
+    setSwaps(context, user, params.id, body),
+  ),
+  handle(api.publishRound, ({ context, user, params, body }) =>
+    publishRound(context, user, params.id, body.version),
+  ),
+  handle(api.closeRound, ({ context, user, params }) => closeRound(context, user, params.id)),
+  handle(api.takeBackRound, ({ context, user, params }) =>
+    takeBackRound(context, user, params.id, params.roundId),
+  ),
+  handle(api.setPairingRules, ({ context, user, params, body }) =>
+    setPairingRules(context, user, params.id, body.pairingRules),
+  ),
+  handle(api.endEarly, ({ context, user, params }) => endEarly(context, user, params.id)),
+  handle(api.resumeTournament, ({ context, user, params }) =>
+    resumeTournament(context, user, params.id),
+  ),
+  handle(api.listLog, async ({ context: { db }, user, params, query }) => {
+    await findOwnTournament(db, params.id, user);
+    return loadLogPage(db, params.id, query);
+  }),
 ];

@@ -1,0 +1,44 @@
+import type { Basis, Contender } from "../contracts/drafts";
+import type { PairingRule } from "../pairing";
+import { factionKey } from "./pairingInput";
+import { listInWords } from "./wording";
+
+const NAMES_SHOWN = 3;
+
+const differ = (one: unknown, other: unknown) => JSON.stringify(one) !== JSON.stringify(other);
+
+const byId = ({ players }: Basis) => new Map(players.map((player) => [player.id, player]));
+
+/** Why a pairing made on one basis no longer fits today's, or null if it still does. */
+export function whyStale(then: Basis, now: Basis, nameOf: (id: string) => string): string | null {
+  const earlier = byId(then);
+  const current = byId(now);
+  const named = (players: Contender[]) =>
+    listInWords(
+      players.map(({ id }) => nameOf(id)),
+      NAMES_SHOWN,
+    );
+  const changed = (fact: (player: Contender) => unknown) =>
+    now.players.filter((player) => differ(fact(player), fact(earlier.get(player.id) ?? player)));
+  const isOn = (name: PairingRule) =>
+    now.rules.some(({ rule, enabled }) => enabled && rule === name);
+
+  const left = then.players.filter(({ id }) => !current.has(id));
+  if (left.length > 0) return `The field has changed: ${named(left)} dropped or left.`;
+
+  const joined = now.players.filter(({ id }) => !earlier.has(id));
+  if (joined.length > 0) return `The field has changed: ${named(joined)} joined.`;
+
+  if (changed(({ points, tieBreaks }) => [points, tieBreaks]).length > 0) {
+    return "The standings have changed.";
+  }
+  if (differ(then.rules, now.rules)) return "The pairing rules have changed.";
+
+  const otherFaction = isOn("faction") ? changed(({ faction }) => factionKey(faction)) : [];
+  if (otherFaction.length > 0) return `The faction of ${named(otherFaction)} has changed.`;
+
+  const otherNation = isOn("nationality") ? changed(({ nationality }) => nationality) : [];
+  if (otherNation.length > 0) return `The nationality of ${named(otherNation)} has changed.`;
+
+  return null;
+}

@@ -1,0 +1,45 @@
+import type { User } from "../../core/contracts/accounts";
+import { Refusal } from "../../core/contracts/errors";
+import type { RoundSummary } from "../../core/contracts/rounds";
+import type { Context } from "../context";
+import { recordAction } from "../log/recordAction";
+import { loadRoundMatches } from "../matches/queries";
+import { resultsChanged } from "../standings/resultsChanged";
+import { setTournamentState } from "../tournaments/lifecycle";
+import { type OrganizerChange, changeEvent } from "./change";
+import { loadRounds } from "./queries";
+
+/** Deletes a round with its matches, which live on in the log. */
+export async function removeRound(
+  { work, tournament, user }: OrganizerChange,
+  round: RoundSummary,
+) {
+  await recordAction(work, tournament, user, {
+    action: round.state === "draft" ? "draftDiscarded" : "roundTakenBack",
+    before: { round, matches: await loadRoundMatches(work.db, round.id) },
+  });
+  await work.db.deleteFrom("rounds").where("id", "=", round.id).execute();
+
+  const message = { type: "roundTakenBack", roundId: round.id } as const;
+  if (round.state === "draft") work.sendTo([tournament.organizerId], message, tournament.id);
+  else work.broadcast(tournament.id, message);
+}
+
+/** The round is named by id, so that a second tap can't take the one before it as well. */
+export const takeBackRound = (context: Context, user: User, tournamentId: string, id: string) =>
+  changeEvent(context, tournamentId, user, async (change) => {
+    const { work, tournament } = change;
+    const rounds = await loadRounds(work.db, tournamentId);
+    const round = rounds.find((candidate) => candidate.id === id);
+    if (!round) return;
+    const next = rounds.find(({ number }) => number === round.number + 1);
+    if (next && next.state !== "draft") {
+      throw new Refusal("conflict", "Only the latest round can be taken back.");
+    }
+
+    if (next) await removeRound(change, next);
+    await removeRound(change, round);
+    if (round.state === "draft") return;
+    const state = round.number === 1 ? "published" : "running";
+    await resultsChanged(work, await setTournamentState(work, tournament, state));
+  });

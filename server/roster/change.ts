@@ -8,6 +8,7 @@ import { updateRegistration } from "../registrations/changes";
 import { findRegistration } from "../registrations/queries";
 import { type OrganizerChange, assertNotCancelled } from "../rounds/change";
 import { resultsChanged } from "../standings/resultsChanged";
+import { refreshListChanged } from "../submissions/changed";
 import { assertOrganizer, changeTournament, tournamentIdOf } from "../tournaments/access";
 
 export interface PlayerChange extends OrganizerChange {
@@ -48,6 +49,7 @@ export async function savePlayer(
     before: { registrations: [registration] },
     after: { registrations: [saved] },
   });
+  await refreshListChanged(work, tournament.id, registration.userId);
   await resultsChanged(work, tournament, [registration.userId]);
-  return saved;
+  return findRegistration(work.db, registration.id);
 }

@@ -1,6 +1,5 @@
 import type { Basis, Contender } from "../../core/contracts/drafts";
 import type { Db } from "../db/database";
-import { loadField } from "../registrations/queries";
 import { loadStandings } from "../standings/queries";
 import type { TournamentRecord } from "../tournaments/access";
 
@@ -26,23 +25,18 @@ export async function loadGames(db: Db, tournamentId: string) {
 
 /** What the next round would be paired on at this moment, with the players in standings order. */
 export async function loadBasis(db: Db, tournament: TournamentRecord): Promise<Basis> {
-  const field = await loadField(db, tournament.id);
   const standings = await loadStandings(db, tournament);
   const games = await loadGames(db, tournament.id);
-  const active = new Map(field.filter(({ dropped }) => !dropped).map((p) => [p.playerId, p]));
-
-  const players = standings.flatMap(({ playerId, rank, points, ...standing }) => {
-    const entrant = active.get(playerId);
-    if (!entrant) return [];
-    return {
+  const players = standings
+    .filter(({ dropped }) => !dropped)
+    .map(({ playerId, rank, points, faction, nationality, ...standing }) => ({
       id: playerId,
       rank,
       points,
       tieBreaks: [standing.strengthOfSchedule, standing.vpDifference, standing.averageVp],
-      faction: entrant.faction,
-      nationality: entrant.nationality,
+      faction,
+      nationality,
       games: games.get(playerId) ?? [],
-    };
-  });
+    }));
   return { players, rules: tournament.pairingRules };
 }

@@ -4,6 +4,8 @@ import { Refusal } from "../../core/contracts/errors";
 import type { RoundSummary } from "../../core/contracts/rounds";
 import type { Context } from "../context";
 import type { Tables } from "../db/database";
+import { resultsChanged } from "../standings/resultsChanged";
+import { refreshListChanged } from "../submissions/changed";
 import {
   type TournamentRecord,
   assertOrganizer,
@@ -11,6 +13,7 @@ import {
   changeTournament,
   tournamentIdOf,
 } from "../tournaments/access";
+import { setTournamentState } from "../tournaments/lifecycle";
 import type { Work } from "../work";
 import { findVisibleRound, toRoundSummary } from "./queries";
 
@@ -73,6 +76,20 @@ export async function saveRound(
     .returningAll()
     .executeTakeFirstOrThrow();
   return toRoundSummary(row);
+}
+
+/** Ends each step that changes which rounds count. The state may stay the same. */
+export async function moveTournament(
+  { work, tournament }: OrganizerChange,
+  state: TournamentRecord["state"],
+) {
+  if (state !== tournament.state) {
+    await setTournamentState(work, tournament, state);
+    await refreshListChanged(work, tournament.id);
+  }
+  const moved = { ...tournament, state };
+  await resultsChanged(work, moved);
+  return moved;
 }
 
 /** Of a draft, only the organizer's other devices hear. */

@@ -3,9 +3,7 @@ import { Refusal } from "../../core/contracts/errors";
 import { listInWords } from "../../core/rounds/wording";
 import type { Context } from "../context";
 import { recordAction } from "../log/recordAction";
-import { resultsChanged } from "../standings/resultsChanged";
-import { setTournamentState } from "../tournaments/lifecycle";
-import { changeRound, saveRound } from "./change";
+import { changeRound, moveTournament, saveRound } from "./change";
 import { withMatches } from "./queries";
 
 const TABLES_NAMED = 12;
@@ -30,16 +28,13 @@ export const closeRound = (context: Context, user: User, id: string) =>
       clockRemainingMs: null,
       clockRunningSince: null,
     });
-    const after =
-      round.number >= tournament.roundCount
-        ? await setTournamentState(work, tournament, "completed")
-        : tournament;
+    work.broadcast(tournament.id, { type: "roundChanged", round: closed });
+    const isLast = round.number >= tournament.roundCount;
+    const after = await moveTournament(change, isLast ? "completed" : "running");
     await recordAction(work, tournament, user, {
       action: "roundClosed",
       before: { round, tournament },
       after: { round: closed, tournament: after },
     });
-    work.broadcast(tournament.id, { type: "roundChanged", round: closed });
-    await resultsChanged(work, after);
     return { ...closed, matches: round.matches };
   });

@@ -5,27 +5,21 @@ import type { LogAction } from "../../core/contracts/log";
 import type { PairingRules, Tournament } from "../../core/contracts/tournaments";
 import type { Context } from "../context";
 import { recordAction } from "../log/recordAction";
-import { resultsChanged } from "../standings/resultsChanged";
-import { setTournamentState } from "../tournaments/lifecycle";
 import { describeTournament } from "../tournaments/queries";
-import { type OrganizerChange, assertNotOver, changeEvent } from "./change";
+import { type OrganizerChange, assertNotOver, changeEvent, moveTournament } from "./change";
 import { loadRounds } from "./queries";
 import { removeRound } from "./takeBack";
 
 // The organizer's decisions about the rounds still to come.
 
-async function moveTo(
-  { work, tournament, user }: OrganizerChange,
-  state: Tournament["state"],
-  action: LogAction,
-) {
-  const after = await setTournamentState(work, tournament, state);
+async function moveTo(change: OrganizerChange, state: Tournament["state"], action: LogAction) {
+  const { work, tournament, user } = change;
+  const after = await moveTournament(change, state);
   await recordAction(work, tournament, user, {
     action,
     before: { tournament },
     after: { tournament: after },
   });
-  await resultsChanged(work, after);
   return describeTournament(work.db, after, user);
 }
 

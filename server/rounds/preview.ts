@@ -8,14 +8,19 @@ import { rulesSplittingLeaders } from "../../core/pairing";
 import { toPairingInput } from "../../core/rounds/pairingInput";
 import { applySwaps } from "../../core/rounds/seating";
 import type { Context } from "../context";
+import type { Db } from "../db/database";
 import { recordAction } from "../log/recordAction";
 import { loadRoundMatches } from "../matches/queries";
+import { type TournamentRecord, assertOrganizer } from "../tournaments/access";
 import { type RoundChange, changeRound } from "./change";
 import { checkDraft, findDraft, loadFixedTables, saveDraft } from "./drafts";
 import { assertDraft } from "./generate";
+import { findVisibleRound } from "./queries";
 
 async function describeDraft(
-  { work: { db }, tournament, round }: RoundChange,
+  db: Db,
+  tournament: TournamentRecord,
+  round: RoundSummary,
   draft: Draft,
 ): Promise<Preview> {
   const { names, staleReason } = await checkDraft(db, tournament, draft);
@@ -32,12 +37,13 @@ async function describeDraft(
   };
 }
 
-/** Read under the lock, so that the version and the seating belong together. */
-export const getPreview = (context: Context, user: User, id: string) =>
-  changeRound(context, id, user, async (change) => {
-    const draft = await findDraft(change.work.db, id);
-    return draft ? describeDraft(change, draft) : null;
-  });
+/** The version is read before the seating, so a race can only make publishing refuse. */
+export async function getPreview(db: Db, user: User, id: string) {
+  const { round, tournament } = await findVisibleRound(db, id, user);
+  await assertOrganizer(db, tournament, user);
+  const draft = await findDraft(db, id);
+  return draft ? describeDraft(db, tournament, round, draft) : null;
+}
 
 export async function requireDraft({ work, round }: RoundChange) {
   const draft = await findDraft(work.db, round.id);
@@ -69,7 +75,8 @@ export const setSwaps = (
     const { work, tournament, round } = change;
     assertDraft(round);
     const draft = await requireDraft(change);
-    if (isDeepStrictEqual(swaps, draft.swaps)) return describeDraft(change, draft);
+    if (isDeepStrictEqual(swaps, draft.swaps))
+      return describeDraft(work.db, tournament, round, draft);
     assertVersion(round, version);
     const seated = new Set(draft.basis.players.map((player) => player.id));
     if (!swaps.flat().every((playerId) => seated.has(playerId))) {
@@ -83,5 +90,5 @@ export const setSwaps = (
       before: { matches: matchesNotIn(saved.matches, before) },
       after: { round, matches: matchesNotIn(before, saved.matches) },
     });
-    return describeDraft({ ...change, round: saved }, { ...draft, swaps });
+    return describeDraft(work.db, tournament, saved, { ...draft, swaps });
   });

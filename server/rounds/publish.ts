@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
 import type { Match } from "../../core/contracts/matches";
@@ -5,9 +6,7 @@ import { screenPaths } from "../../core/screenPaths";
 import type { Context } from "../context";
 import { recordAction } from "../log/recordAction";
 import { type Notice, notify } from "../notifications/notify";
-import { resultsChanged } from "../standings/resultsChanged";
-import { setTournamentState } from "../tournaments/lifecycle";
-import { type RoundChange, changeRound, saveRound } from "./change";
+import { type RoundChange, changeRound, moveTournament, saveRound } from "./change";
 import { checkDraft } from "./drafts";
 import { assertVersion, requireDraft } from "./preview";
 import { withMatches } from "./queries";
@@ -19,7 +18,7 @@ async function settleMatches({ work: { db, now }, tournament, round }: RoundChan
       .selectFrom("registrations")
       .select("faction")
       .where("registrations.tournamentId", "=", tournament.id)
-      .where("registrations.userId", "=", db.dynamic.ref(player));
+      .where("registrations.userId", "=", sql.ref<string>(player));
   const matches = db.updateTable("matches").where("roundId", "=", round.id);
   await matches
     .set({ factionA: factionOf("matches.playerAId"), factionB: factionOf("matches.playerBId") })
@@ -56,10 +55,6 @@ export const publishRound = (context: Context, user: User, id: string, version?:
     await work.db.deleteFrom("drafts").where("roundId", "=", id).execute();
     const summary = await saveRound(change, { state: "published" });
     const published = await withMatches(work.db, summary);
-    const running =
-      tournament.state === "running"
-        ? tournament
-        : await setTournamentState(work, tournament, "running");
 
     await recordAction(work, tournament, user, {
       action: "roundPublished",
@@ -67,7 +62,7 @@ export const publishRound = (context: Context, user: User, id: string, version?:
       after: { round: summary, matches: published.matches },
     });
     work.broadcast(tournament.id, { type: "roundPublished", round: summary });
-    await resultsChanged(work, running);
+    await moveTournament(change, "running");
     await notify(
       work,
       "pairingsPublished",

@@ -26,7 +26,7 @@ export const roundRoutes = [
     generateRound(context, user, params.id, body.replaces),
   ),
   handle(api.getPreview, async ({ context, user, params }) => ({
-    preview: await getPreview(context, user, params.id),
+    preview: await getPreview(context.db, user, params.id),
   })),
   handle(api.setSwaps, ({ context, user, params, body }) =>
     setSwaps(context, user, params.id, body),

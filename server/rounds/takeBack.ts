@@ -4,9 +4,7 @@ import type { RoundSummary } from "../../core/contracts/rounds";
 import type { Context } from "../context";
 import { recordAction } from "../log/recordAction";
 import { loadRoundMatches } from "../matches/queries";
-import { resultsChanged } from "../standings/resultsChanged";
-import { setTournamentState } from "../tournaments/lifecycle";
-import { type OrganizerChange, changeEvent } from "./change";
+import { type OrganizerChange, changeEvent, moveTournament } from "./change";
 import { loadRounds } from "./queries";
 
 /** Deletes a round with its matches, which live on in the log. */
@@ -28,8 +26,7 @@ export async function removeRound(
 /** The round is named by id, so that a second tap can't take the one before it as well. */
 export const takeBackRound = (context: Context, user: User, tournamentId: string, id: string) =>
   changeEvent(context, tournamentId, user, async (change) => {
-    const { work, tournament } = change;
-    const rounds = await loadRounds(work.db, tournamentId);
+    const rounds = await loadRounds(change.work.db, tournamentId);
     const round = rounds.find((candidate) => candidate.id === id);
     if (!round) return;
     const next = rounds.find(({ number }) => number === round.number + 1);
@@ -40,6 +37,5 @@ export const takeBackRound = (context: Context, user: User, tournamentId: string
     if (next) await removeRound(change, next);
     await removeRound(change, round);
     if (round.state === "draft") return;
-    const state = round.number === 1 ? "published" : "running";
-    await resultsChanged(work, await setTournamentState(work, tournament, state));
+    await moveTournament(change, round.number === 1 ? "published" : "running");
   });

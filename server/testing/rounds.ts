@@ -37,20 +37,18 @@ export async function finishRound({ organizer }: Event, round: Round, score = fi
 export const playRound = async (event: Event, score?: Scorer) =>
   finishRound(event, await publishNextRound(event), score);
 
-/** Publishes the next round with these names at its tables, by swapping. Whoever is left has the bye. */
+/** Swaps until these names sit at the next round's tables, and publishes it. */
 export async function publishSeating(event: Event, tables: [string, string][]) {
   const draft = await generateNextRound(event);
-  const seats = draft.matches.flatMap(({ playerAId, nameA, playerBId, nameB }) => [
-    { id: playerAId, name: nameA },
-    ...(playerBId ? [{ id: playerBId, name: nameB }] : []),
-  ]);
+  const { best, names } = await previewOf(event, draft.id);
+  const seats = [...best.tables.flatMap(({ a, b }) => [a, b]), ...(best.bye ? [best.bye] : [])];
   const swaps: [string, string][] = [];
   tables.flat().forEach((name, place) => {
-    const from = seats.findIndex((seat) => seat.name === name);
+    const from = seats.findIndex((id) => names[id] === name);
     const [wanted, sitting] = [seats[from], seats[place]];
     if (!wanted || !sitting) throw new Error(`${name} has no seat in this round.`);
     if (from === place) return;
-    swaps.push([wanted.id, sitting.id]);
+    swaps.push([wanted, sitting]);
     [seats[place], seats[from]] = [wanted, sitting];
   });
   const body = { swaps, version: draft.version };
@@ -90,3 +88,12 @@ export const playHistory = async (event: Event) =>
 /** The tables by name, such as `["A–E", "F"]`. */
 export const tablesOf = ({ matches }: Round) =>
   matches.map(({ nameA, nameB }) => (nameB ? `${nameA}–${nameB}` : nameA));
+
+export async function previewOf({ organizer }: Event, roundId: string) {
+  const { preview } = await organizer.call(api.getPreview, byId(roundId));
+  if (!preview) throw new Error("This round is not a paired draft.");
+  return preview;
+}
+
+export const takeBack = ({ organizer, tournament }: Event, round: { id: string }) =>
+  organizer.call(api.takeBackRound, { params: { id: tournament.id, roundId: round.id } });

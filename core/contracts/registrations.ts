@@ -40,6 +40,14 @@ export const registrationSchema = z.object({
 });
 export type Registration = z.output<typeof registrationSchema>;
 
+const joinRequestSchema = z.object({
+  registrationId: z.string(),
+  displayName: z.string(),
+  nationality: z.string().nullable(),
+  rejected: z.boolean(),
+});
+export type JoinRequest = z.output<typeof joinRequestSchema>;
+
 export const registrationEndpoints = defineEndpoints({
   join: {
     method: "POST",
@@ -53,6 +61,38 @@ export const registrationEndpoints = defineEndpoints({
     method: "GET",
     path: "/registrations/:id",
     summary: "A registration, for its owner or the organizer",
+    auth: "required",
+    params: idParams,
+    reply: registrationSchema,
+  },
+  withdraw: {
+    method: "POST",
+    path: "/registrations/:id/withdraw",
+    summary: "Give up your seat or request before the start; a ticket is refunded",
+    auth: "required",
+    params: idParams,
+    reply: registrationSchema,
+  },
+  listJoinRequests: {
+    method: "GET",
+    path: "/tournaments/:id/requests",
+    summary: "Requests to join that wait or were rejected, oldest first",
+    auth: "required",
+    params: idParams,
+    reply: itemsOf(joinRequestSchema),
+  },
+  approveJoinRequest: {
+    method: "POST",
+    path: "/registrations/:id/approve-request",
+    summary: "Give a seat to a player who asked for one",
+    auth: "required",
+    params: idParams,
+    reply: registrationSchema,
+  },
+  rejectJoinRequest: {
+    method: "POST",
+    path: "/registrations/:id/reject-request",
+    summary: "Turn down a request to join",
     auth: "required",
     params: idParams,
     reply: registrationSchema,

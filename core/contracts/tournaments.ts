@@ -1,6 +1,17 @@
 import { z } from "zod";
+import { isTimeZone } from "../events/timeZones";
+import { isCurrencyCode } from "../tickets/currencies";
 import { defineEndpoints } from "./endpoint";
-import { idParams, instant, line, optionalLine, text, wholeNumber } from "./fields";
+import {
+  idParams,
+  instant,
+  line,
+  optionalLine,
+  pageOf,
+  pageQuery,
+  text,
+  wholeNumber,
+} from "./fields";
 import { registrationSchema } from "./registrations";
 
 export const MAX_PLAYERS = 256;
@@ -11,12 +22,15 @@ export const accessSchema = z.enum(["open", "request", "invite"]);
 export const formatSchema = z.enum(["inPerson", "online"]);
 export const pairingRuleSchema = z.enum(["repeat", "faction", "nationality"]);
 
-export const scoringSchema = z.object({
-  win: wholeNumber(0, 1000),
-  draw: wholeNumber(0, 1000),
-  loss: wholeNumber(0, 1000),
-  byeVp: victoryPoints,
-});
+export const scoringSchema = z
+  .object({
+    win: wholeNumber(0, 1000),
+    draw: wholeNumber(0, 1000),
+    loss: wholeNumber(0, 1000),
+    byeVp: victoryPoints,
+  })
+  .refine(({ win, draw }) => draw <= win, { path: ["draw"], error: "A draw can't beat a win." })
+  .refine(({ draw, loss }) => loss <= draw, { path: ["loss"], error: "A loss can't beat a draw." });
 export type Scoring = z.output<typeof scoringSchema>;
 
 export const pairingRulesSchema = z
@@ -34,24 +48,54 @@ export const defaultPairingRules: PairingRules = [
   { rule: "nationality", enabled: false },
 ];
 
-export const tournamentInputSchema = z.object({
+const stateSchema = z.enum(["draft", "published", "running", "completed", "cancelled"]);
+
+/** Without defaults, so that an edit leaves alone what it doesn't name. */
+const settings = {
   name: line(120),
-  description: text(10_000).default(""),
+  description: text(10_000),
   access: accessSchema,
   format: formatSchema,
-  venue: optionalLine(300).nullable().default(null),
-  timeZone: line(64).default("UTC"),
+  venue: optionalLine(300).nullable(),
+  timeZone: line(64).refine(isTimeZone, "Choose a time zone, such as Europe/London."),
   startAt: instant,
   registrationDeadline: instant,
   listDeadline: instant,
   playerLimit: wholeNumber(2, MAX_PLAYERS),
   roundCount: wholeNumber(1, MAX_ROUNDS),
-  scoring: scoringSchema.default(defaultScoring),
-  pairingRules: pairingRulesSchema.default(defaultPairingRules),
-  priceMinor: wholeNumber(0, 100_000_000).nullable().default(null),
-  currency: line(3).nullable().default(null),
-});
+  scoring: scoringSchema,
+  pairingRules: pairingRulesSchema,
+  priceMinor: wholeNumber(0, 100_000_000).nullable(),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine(isCurrencyCode, "Choose a currency, such as EUR.")
+    .nullable(),
+};
+
+export const currencyRule = {
+  holds: (price: { priceMinor: number | null; currency: string | null }) =>
+    !price.priceMinor || price.currency !== null,
+  message: "Choose a currency for the price.",
+};
+
+export const tournamentInputSchema = z
+  .object({
+    ...settings,
+    description: settings.description.default(""),
+    venue: settings.venue.default(null),
+    timeZone: settings.timeZone.default("UTC"),
+    scoring: settings.scoring.default(defaultScoring),
+    pairingRules: settings.pairingRules.default(defaultPairingRules),
+    priceMinor: settings.priceMinor.default(null),
+    currency: settings.currency.default(null),
+  })
+  .refine(currencyRule.holds, { path: ["currency"], error: currencyRule.message });
 export type TournamentInput = z.output<typeof tournamentInputSchema>;
+
+const tournamentChangeSchema = z.object(settings).partial();
+export type TournamentChange = z.output<typeof tournamentChangeSchema>;
 
 export const tournamentSchema = z.object({
   id: z.string(),
@@ -73,13 +117,44 @@ export const tournamentSchema = z.object({
   pairingRules: pairingRulesSchema,
   priceMinor: z.number().nullable(),
   currency: z.string().nullable(),
-  state: z.enum(["draft", "published", "running", "completed", "cancelled"]),
+  state: stateSchema,
   playerCount: z.number().describe("Players in the field who have not dropped"),
   myRegistration: registrationSchema.nullable(),
+  invited: z.boolean().optional().describe("Whether the caller's address was invited"),
 });
 export type Tournament = z.output<typeof tournamentSchema>;
 
+const listedTournamentSchema = tournamentSchema.extend({
+  group: z.enum(["recent", "running", "upcoming", "past"]).describe("Its part of the listing"),
+});
+export type ListedTournament = z.output<typeof listedTournamentSchema>;
+
+const listingQuery = pageQuery.extend({
+  scope: z
+    .enum(["discover", "mine", "organizing"])
+    .default("discover")
+    .describe("Public events; those you are in, asked to join or are invited to; or your own"),
+  order: z
+    .enum(["newest", "soonest"])
+    .default("newest")
+    .describe("By publication or by start. Finished events come last in both"),
+  format: formatSchema.optional(),
+  state: stateSchema.optional(),
+  from: instant.optional().describe("The earliest start"),
+  to: instant.optional().describe("The latest start"),
+  search: optionalLine(120).optional().describe("Words of the name or the venue"),
+});
+export type ListingQuery = z.output<typeof listingQuery>;
+
 export const tournamentEndpoints = defineEndpoints({
+  listTournaments: {
+    method: "GET",
+    path: "/tournaments",
+    summary: "Find tournaments",
+    auth: "optional",
+    query: listingQuery,
+    reply: pageOf(listedTournamentSchema),
+  },
   createTournament: {
     method: "POST",
     path: "/tournaments",
@@ -96,6 +171,30 @@ export const tournamentEndpoints = defineEndpoints({
     params: idParams,
     reply: tournamentSchema,
   },
+  editTournament: {
+    method: "PATCH",
+    path: "/tournaments/:id",
+    summary: "Change the settings that the body names",
+    auth: "required",
+    params: idParams,
+    body: tournamentChangeSchema,
+    reply: tournamentSchema,
+  },
+  deleteDraftTournament: {
+    method: "DELETE",
+    path: "/tournaments/:id",
+    summary: "Delete a draft",
+    auth: "required",
+    params: idParams,
+  },
+  cancelTournament: {
+    method: "POST",
+    path: "/tournaments/:id/cancel",
+    summary: "Call a tournament off, tell its players and refund their tickets",
+    auth: "required",
+    params: idParams,
+    reply: tournamentSchema,
+  },
   publishTournament: {
     method: "POST",
     path: "/tournaments/:id/publish",
@@ -106,4 +205,8 @@ export const tournamentEndpoints = defineEndpoints({
   },
 });
 
-export const tournamentMessages = [z.object({ type: z.literal("tournamentChanged") })] as const;
+export const tournamentMessages = [
+  z.object({ type: z.literal("tournamentChanged") }),
+  // To the organizer, and to those whom it lets in or shuts out.
+  z.object({ type: z.literal("invitationsChanged") }),
+] as const;

@@ -3,6 +3,7 @@ import { Refusal } from "../../core/contracts/errors";
 import type { PairingRules, Scoring } from "../../core/contracts/tournaments";
 import type { Context } from "../context";
 import type { Db, Row } from "../db/database";
+import { validInvitationsOf } from "../invitations/queries";
 import { type Work, transact } from "../work";
 
 export interface TournamentRecord extends Omit<Row<"tournaments">, "scoring" | "pairingRules"> {
@@ -26,18 +27,11 @@ export const isOrganizer = (tournament: { organizerId: string }, user: User | nu
 async function isInvitedOrRegistered(db: Db, tournamentId: string, user: User) {
   const tie = await db
     .selectFrom("registrations")
-    .select("id")
+    .select("tournamentId")
     .where("tournamentId", "=", tournamentId)
     .where("userId", "=", user.id)
     .where("status", "in", ["invited", "registered"])
-    .unionAll(
-      db
-        .selectFrom("invitations")
-        .select("id")
-        .where("tournamentId", "=", tournamentId)
-        .where("email", "=", user.email)
-        .where("status", "!=", "expired"),
-    )
+    .unionAll(validInvitationsOf(db, user).where("tournamentId", "=", tournamentId))
     .executeTakeFirst();
   return tie !== undefined;
 }
@@ -112,9 +106,15 @@ export const changeAsOrganizer = <Result>(
     return job(work, tournament);
   });
 
-const partNames = { rounds: "round", matches: "match", registrations: "registration" };
+const partNames = {
+  rounds: "round",
+  matches: "match",
+  registrations: "registration",
+  invitations: "invitation",
+  coupons: "coupon",
+};
 
-/** Which tournament to lock for a round, match or registration. Read the row again under the lock. */
+/** Which tournament to lock for one of its parts. Read the row again under the lock. */
 export async function tournamentIdOf(db: Db, table: keyof typeof partNames, id: string) {
   const row = await db
     .selectFrom(table)
@@ -127,3 +127,12 @@ export async function tournamentIdOf(db: Db, table: keyof typeof partNames, id: 
 
 export const noSuchPart = (table: keyof typeof partNames) =>
   new Refusal("notFound", `This ${partNames[table]} doesn't exist, or was taken back.`);
+
+/** The organizer's transaction on the tournament that one of these parts belongs to. */
+export const changePartAsOrganizer = async <Result>(
+  context: Context,
+  table: keyof typeof partNames,
+  id: string,
+  user: User,
+  job: TournamentJob<Result>,
+) => changeAsOrganizer(context, await tournamentIdOf(context.db, table, id), user, job);

@@ -3,23 +3,20 @@ import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
 import type { Tournament, TournamentInput } from "../../core/contracts/tournaments";
 import type { Context } from "../context";
-import { seasonIdAt } from "../stats/seasons";
 import { addStartingTerrain } from "../terrain/startingTerrain";
 import { type Work, transact } from "../work";
 import { type TournamentRecord, changeAsOrganizer, toTournamentRecord } from "./access";
 import { describeTournament } from "./queries";
+import { toSettingColumns } from "./settings";
 
 export const createTournament = (context: Context, user: User, input: TournamentInput) =>
   transact(context, async (work) => {
     const row = await work.db
       .insertInto("tournaments")
       .values({
-        ...input,
+        ...(await toSettingColumns(work.db, input)),
         id: randomUUID(),
         organizerId: user.id,
-        seasonId: await seasonIdAt(work.db, input.startAt, input.timeZone),
-        scoring: JSON.stringify(input.scoring),
-        pairingRules: JSON.stringify(input.pairingRules),
         state: "draft",
         createdAt: work.now,
       })
@@ -39,13 +36,30 @@ export async function setTournamentState(
   return { ...tournament, state };
 }
 
+export function assertNotCancelled(tournament: TournamentRecord) {
+  if (tournament.state === "cancelled") {
+    throw new Refusal("conflict", "This tournament was cancelled.");
+  }
+}
+
 export const publishTournament = (context: Context, user: User, id: string) =>
   changeAsOrganizer(context, id, user, async (work, tournament) => {
-    if (tournament.state === "cancelled")
-      throw new Refusal("conflict", "This tournament was cancelled.");
-    const published =
-      tournament.state === "draft"
-        ? await setTournamentState(work, tournament, "published")
-        : tournament;
+    assertNotCancelled(tournament);
+    if (tournament.state !== "draft") return describeTournament(work.db, tournament, user);
+    await work.db
+      .updateTable("tournaments")
+      .set({ publishedAt: work.now })
+      .where("id", "=", id)
+      .execute();
+    const published = await setTournamentState(work, tournament, "published");
     return describeTournament(work.db, published, user);
+  });
+
+export const deleteDraft = (context: Context, user: User, id: string) =>
+  changeAsOrganizer(context, id, user, async (work, tournament) => {
+    if (tournament.state !== "draft") {
+      throw new Refusal("conflict", "Only a draft can be deleted. Cancel the tournament instead.");
+    }
+    await work.db.deleteFrom("tournaments").where("id", "=", id).execute();
+    work.recheckFollowers({ tournamentId: id });
   });

@@ -1,15 +1,16 @@
 import type { User } from "../../core/contracts/accounts";
 import type { Tournament } from "../../core/contracts/tournaments";
 import type { Db } from "../db/database";
+import { validInvitationsOf } from "../invitations/queries";
 import { isActive, toRegistration } from "../registrations/queries";
 import type { TournamentRecord } from "./access";
 
 /** Adds what a reader sees beside each tournament's own row. */
-export async function describeTournaments(
+export async function describeTournaments<Stored extends TournamentRecord>(
   db: Db,
-  tournaments: TournamentRecord[],
+  tournaments: Stored[],
   user: User | null,
-): Promise<Tournament[]> {
+): Promise<(Stored & Tournament)[]> {
   if (tournaments.length === 0) return [];
   const ids = tournaments.map(({ id }) => id);
   const extras = await db
@@ -35,7 +36,11 @@ export async function describeTournaments(
         .where("tournamentId", "in", ids)
         .execute()
     : [];
+  const invitations = user
+    ? await validInvitationsOf(db, user).where("tournamentId", "in", ids).execute()
+    : [];
 
+  const invitedTo = new Set(invitations.map(({ tournamentId }) => tournamentId));
   const extrasById = new Map(extras.map((extra) => [extra.id, extra]));
   const ownById = new Map(own.map((row) => [row.tournamentId, toRegistration(row)]));
   return tournaments.map((tournament) => ({
@@ -43,6 +48,7 @@ export async function describeTournaments(
     organizerName: extrasById.get(tournament.id)?.organizerName ?? "",
     playerCount: extrasById.get(tournament.id)?.playerCount ?? 0,
     myRegistration: ownById.get(tournament.id) ?? null,
+    invited: invitedTo.has(tournament.id),
   }));
 }
 

@@ -1,4 +1,5 @@
 import type { Generated } from "kysely";
+import type { Invitation } from "../../../core/contracts/invitations";
 import type { Registration } from "../../../core/contracts/registrations";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import type { Flag, Instant, JsonText } from "./columns";
@@ -28,6 +29,9 @@ export interface TournamentTables {
     version: Generated<number>;
     /** The number of its latest broadcast. */
     sequence: Generated<number>;
+    /** The name and the venue, in the form that searches compare. */
+    searchKey: Generated<string>;
+    publishedAt: Instant | null;
     createdAt: Instant;
   };
   registrations: {
@@ -60,7 +64,9 @@ export interface TournamentTables {
     tournamentId: string;
     email: string;
     token: string;
-    status: "sent" | "accepted" | "expired";
+    /** Stored as expired only when revoked: a deadline that has passed can still be moved. */
+    status: Invitation["status"];
+    mail: Generated<Invitation["mail"]>;
     createdAt: Instant;
   };
 }

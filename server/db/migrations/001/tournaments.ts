@@ -1,4 +1,4 @@
-import type { Kysely } from "kysely";
+import { type Kysely, sql } from "kysely";
 import { belongsTo, defaultsTo, primary, required } from "../columns";
 
 export async function createTournamentTables({ schema }: Kysely<unknown>) {
@@ -25,12 +25,19 @@ export async function createTournamentTables({ schema }: Kysely<unknown>) {
     .addColumn("state", "text", required)
     .addColumn("version", "integer", defaultsTo(0))
     .addColumn("sequence", "integer", defaultsTo(0))
+    .addColumn("searchKey", "text", defaultsTo(""))
+    .addColumn("publishedAt", "text")
     .addColumn("createdAt", "text", required)
     .execute();
   await schema
     .createIndex("tournamentsByStart")
     .on("tournaments")
     .columns(["startAt", "id"])
+    .execute();
+  await schema
+    .createIndex("tournamentsByPublication")
+    .on("tournaments")
+    .expression(sql`coalesce("publishedAt", "createdAt"), id`)
     .execute();
   await schema
     .createIndex("tournamentsByOrganizer")
@@ -73,6 +80,7 @@ export async function createTournamentTables({ schema }: Kysely<unknown>) {
     .addColumn("email", "text", required)
     .addColumn("token", "text", required)
     .addColumn("status", "text", required)
+    .addColumn("mail", "text", defaultsTo("sending"))
     .addColumn("createdAt", "text", required)
     .addUniqueConstraint("oneInvitationEach", ["tournamentId", "email"])
     .execute();

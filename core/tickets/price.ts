@@ -1,0 +1,27 @@
+import type { Registration } from "../contracts/registrations";
+import type { Tournament } from "../contracts/tournaments";
+import type { Money } from "./money";
+
+export const HOLD_MINUTES = 15;
+
+/** Null for a free event. */
+export const ticketPrice = ({
+  priceMinor,
+  currency,
+}: Pick<Tournament, "priceMinor" | "currency">): Money | null =>
+  priceMinor && currency ? { amountMinor: priceMinor, currency } : null;
+
+/** A half rounds up. */
+export const discountedTotal = (priceMinor: number, percentOff: number) =>
+  Math.round((priceMinor * (100 - percentOff)) / 100);
+
+type Seat = Pick<Registration, "status" | "paymentStatus" | "holdExpiresAt">;
+
+export const awaitsPayment = (seat: Seat) =>
+  seat.status === "registered" && seat.paymentStatus === "pending";
+
+export const holdsSeat = (seat: Seat, now: string) =>
+  awaitsPayment(seat) && seat.holdExpiresAt !== null && seat.holdExpiresAt > now;
+
+/** In the field: admitted, with nothing left to pay. */
+export const hasSeat = (seat: Seat) => seat.status === "registered" && !awaitsPayment(seat);

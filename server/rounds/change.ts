@@ -1,7 +1,9 @@
 import type { Updateable } from "kysely";
 import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
+import type { Match } from "../../core/contracts/matches";
 import type { RoundSummary } from "../../core/contracts/rounds";
+import { playersAt } from "../../core/rounds/seating";
 import type { Context } from "../context";
 import type { Tables } from "../db/database";
 import { resultsChanged } from "../standings/resultsChanged";
@@ -90,6 +92,14 @@ export async function moveTournament(
   const moved = { ...tournament, state };
   await resultsChanged(work, moved);
   return moved;
+}
+
+/** Reaches the phones that don't follow the tournament yet, whatever their notification settings. */
+export function tellPlayers({ work, tournament }: OrganizerChange, matches: Match[]) {
+  // Table by table, because the ids of a whole field would not fit in one message.
+  for (const userIds of [[tournament.organizerId], ...matches.map(playersAt)]) {
+    work.sendTo(userIds, { type: "tournamentChanged" }, tournament.id);
+  }
 }
 
 /** Of a draft, only the organizer's other devices hear. */

@@ -3,7 +3,7 @@ import { Refusal } from "../../core/contracts/errors";
 import { listInWords } from "../../core/rounds/wording";
 import type { Context } from "../context";
 import { recordAction } from "../log/recordAction";
-import { changeRound, moveTournament, saveRound } from "./change";
+import { changeRound, moveTournament, saveRound, tellPlayers } from "./change";
 import { withMatches } from "./queries";
 
 const TABLES_NAMED = 12;
@@ -31,6 +31,7 @@ export const closeRound = (context: Context, user: User, id: string) =>
     work.broadcast(tournament.id, { type: "roundChanged", round: closed });
     const isLast = round.number >= tournament.roundCount;
     const after = await moveTournament(change, isLast ? "completed" : "running");
+    if (isLast) tellPlayers(change, round.matches);
     await recordAction(work, tournament, user, {
       action: "roundClosed",
       before: { round, tournament },

@@ -6,7 +6,7 @@ import { screenPaths } from "../../core/screenPaths";
 import type { Context } from "../context";
 import { recordAction } from "../log/recordAction";
 import { type Notice, notify } from "../notifications/notify";
-import { type RoundChange, changeRound, moveTournament, saveRound } from "./change";
+import { type RoundChange, changeRound, moveTournament, saveRound, tellPlayers } from "./change";
 import { checkDraft } from "./drafts";
 import { assertVersion, requireDraft } from "./preview";
 import { withMatches } from "./queries";
@@ -63,6 +63,7 @@ export const publishRound = (context: Context, user: User, id: string, version?:
     });
     work.broadcast(tournament.id, { type: "roundPublished", round: summary });
     await moveTournament(change, "running");
+    tellPlayers(change, published.matches);
     await notify(
       work,
       "pairingsPublished",

@@ -4,23 +4,23 @@ import type { RoundSummary } from "../../core/contracts/rounds";
 import type { Context } from "../context";
 import { recordAction } from "../log/recordAction";
 import { loadRoundMatches } from "../matches/queries";
-import { type OrganizerChange, changeEvent, moveTournament } from "./change";
+import { type OrganizerChange, changeEvent, moveTournament, tellPlayers } from "./change";
 import { loadRounds } from "./queries";
 
 /** Deletes a round with its matches, which live on in the log. */
-export async function removeRound(
-  { work, tournament, user }: OrganizerChange,
-  round: RoundSummary,
-) {
+export async function removeRound(change: OrganizerChange, round: RoundSummary) {
+  const { work, tournament, user } = change;
+  const matches = await loadRoundMatches(work.db, round.id);
   await recordAction(work, tournament, user, {
     action: round.state === "draft" ? "draftDiscarded" : "roundTakenBack",
-    before: { round, matches: await loadRoundMatches(work.db, round.id) },
+    before: { round, matches },
   });
   await work.db.deleteFrom("rounds").where("id", "=", round.id).execute();
 
   const message = { type: "roundTakenBack", roundId: round.id } as const;
-  if (round.state === "draft") work.sendTo([tournament.organizerId], message, tournament.id);
-  else work.broadcast(tournament.id, message);
+  if (round.state === "draft") return work.sendTo([tournament.organizerId], message, tournament.id);
+  work.broadcast(tournament.id, message);
+  tellPlayers(change, matches);
 }
 
 /** The round is named by id, so that a second tap can't take the one before it as well. */

@@ -52,7 +52,9 @@ export async function buildApp(options: AppOptions) {
     listImports: options.listImports ?? createLocalListImport(),
     publicUrl: options.publicUrl,
     demo: demoRoutes !== undefined,
+    followUps: new Set(),
   };
+  app.addHook("onClose", async () => void (await Promise.all(context.followUps)));
 
   app.setErrorHandler(answerWithRefusal);
   await app.register(helmet, {

@@ -25,6 +25,8 @@ export interface Context {
   /** Where links point, without a closing slash. Never taken from a request. */
   publicUrl(): string;
   demo: boolean;
+  /** Tasks that go on after their call was answered. The server waits for them when it stops. */
+  followUps: Set<Promise<unknown>>;
 }
 
 export const instantAfter = (start: string, ms: number) =>

@@ -53,7 +53,10 @@ export async function transact<Result>(context: Context, job: (work: Work) => Pr
 
   release();
   for (const task of tasks) {
-    task(context).catch((error: unknown) => context.log.error(error, "A follow-up task failed"));
+    const followUp = task(context)
+      .catch((error: unknown) => context.log.error(error, "A follow-up task failed"))
+      .finally(() => context.followUps.delete(followUp));
+    context.followUps.add(followUp);
   }
   return result;
 }

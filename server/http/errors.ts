@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
 import { Refusal, statusOfError } from "../../core/contracts/errors";
+import { describeDatabaseFault } from "../db/faults";
 
 export const invalidInput = (field: string, problem = "Not valid.") =>
   new Refusal("invalid", `${field}: ${problem}`, field);
@@ -17,6 +18,8 @@ export function toRefusal(error: unknown, log: FastifyBaseLogger): Refusal {
   if (statusCode === 413) return new Refusal("tooLarge", "body: The request is too large.", "body");
   if (statusCode < 500) return new Refusal("invalid", message);
   log.error(error);
+  const fault = describeDatabaseFault(error);
+  if (fault) return new Refusal("unavailable", fault);
   return new Refusal("internal", "Something went wrong on the server. Try again.");
 }
 

@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import pg from "pg";
 import type { StoreLocation } from "../db/store";
 
@@ -15,5 +17,5 @@ export async function freshLocation(): Promise<StoreLocation> {
   await admin.end();
   const url = new URL(testPostgresUrl);
   url.pathname = name;
-  return { kind: "postgres", url: url.href };
+  return { kind: "postgres", url: url.href, folder: join(tmpdir(), name) };
 }

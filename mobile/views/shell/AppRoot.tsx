@@ -1,8 +1,10 @@
+import { useEffect } from "react";
 import ErrorBoundary from "react-native-error-boundary";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { BannerProvider, Screen, ThemeProvider } from "../../components";
 import { t } from "../../i18n";
 import { DataProvider } from "../../models/DataProvider";
+import { keepAppOnDevice } from "../../utils/keepAppOnDevice";
 import { useServerAddress } from "../../utils/serverAddress";
 import { useSession } from "../../utils/session";
 import { CrashScreen } from "./CrashScreen";
@@ -22,6 +24,7 @@ function Content() {
 
 export function AppRoot() {
   const { user } = useSession();
+  useEffect(keepAppOnDevice, []);
   return (
     <SafeAreaProvider>
       <ThemeProvider preference={user?.theme ?? "system"}>

@@ -1,0 +1,32 @@
+import { HOUR_MS } from "../accounts/allowances";
+import { removeExpiredSecrets } from "../accounts/housekeeping";
+import { createSmtpMailer, terminalMailer } from "../gateways/mail";
+import { createLocalPayments } from "../gateways/payment";
+import { openConfigured } from "./openConfigured";
+import { prepareServer } from "./prepareServer";
+import { type Settings, locationOf } from "./settings";
+
+function mailerFor({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings) {
+  if (!SMTP_URL) return terminalMailer;
+  const domain = PUBLIC_URL ? new URL(PUBLIC_URL).hostname : "localhost";
+  return createSmtpMailer(SMTP_URL, MAIL_FROM ?? `Tournament Manager <noreply@${domain}>`);
+}
+
+export async function serve(settings: Settings) {
+  const location = locationOf(settings);
+  const { context, open } = await prepareServer(settings, settings.HOST ?? "0.0.0.0", {
+    store: await openConfigured(location),
+    mailer: mailerFor(settings),
+    payments: createLocalPayments(),
+  });
+  await open([
+    `Data is kept in ${location.kind === "postgres" ? "PostgreSQL" : location.folder}.`,
+    ...(settings.SMTP_URL
+      ? []
+      : ["No SMTP_URL is set, so sign-in codes and other mail are printed here."]),
+  ]);
+  setInterval(
+    () => removeExpiredSecrets(context).catch((error) => context.log.error(error)),
+    HOUR_MS,
+  ).unref();
+}

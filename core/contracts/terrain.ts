@@ -13,23 +13,23 @@ const inches = (min: number, max: number) => {
 
 const shapeSchema = z.enum(["rect", "L"]);
 
-export const terrainInputSchema = z
-  .object({
-    table: wholeNumber(1, 999).nullable().default(null).describe("Null for every table"),
-    shape: shapeSchema,
-    x: inches(0, BOARD.width).describe("From the left edge to the anchor corner"),
-    y: inches(0, BOARD.depth).describe("From the top edge to the anchor corner"),
-    width: inches(0.5, BOARD.width),
-    depth: inches(0.5, BOARD.width),
-    rotationDeg: wholeNumber(-360, 360)
-      .overwrite((degrees) => (degrees + 360) % 360)
-      .default(0)
-      .describe("Clockwise about the anchor corner"),
-  })
-  .superRefine((piece, context) => {
-    const message = context.issues.length === 0 && describeOverhang(piece);
-    if (message) context.addIssue({ code: "custom", path: ["placement"], message });
-  });
+export const terrainFieldsSchema = z.object({
+  table: wholeNumber(1, 999).nullable().default(null).describe("Null for every table"),
+  shape: shapeSchema,
+  x: inches(0, BOARD.width).describe("From the left edge to the anchor corner"),
+  y: inches(0, BOARD.depth).describe("From the top edge to the anchor corner"),
+  width: inches(0.5, BOARD.width),
+  depth: inches(0.5, BOARD.width),
+  rotationDeg: wholeNumber(-360, 360)
+    .overwrite((degrees) => (degrees + 360) % 360)
+    .default(0)
+    .describe("Clockwise about the anchor corner"),
+});
+
+const terrainInputSchema = terrainFieldsSchema.superRefine((piece, context) => {
+  const message = context.issues.length === 0 && describeOverhang(piece);
+  if (message) context.addIssue({ code: "custom", path: ["placement"], message });
+});
 export type TerrainInput = z.output<typeof terrainInputSchema>;
 
 export const terrainPieceSchema = z.object({

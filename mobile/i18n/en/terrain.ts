@@ -1,1 +1,30 @@
-export const terrain = {};
+export const terrain = {
+  title: "Battlefield",
+  size: "%{width} × %{depth}",
+  inches: "%{inches}″",
+  hint: "Tap a piece for its measurements.",
+  empty: "The organizer hasn't placed any terrain.",
+  shape: { label: "Shape", rect: "Rectangle", L: "L shape" },
+  piece: "%{shape}, %{width} by %{depth} inches, %{left} from the left, %{top} from the top",
+  width: "Width",
+  depth: "Depth",
+  rotation: "Rotation",
+  degrees: "%{degrees}°",
+  measuredTo: "Distances run to the marked corner.",
+  from: {
+    left: "From the left edge",
+    right: "From the right edge",
+    top: "From the top edge",
+    bottom: "From the bottom edge",
+  },
+  allTables: "All tables",
+  onlyTable: "Table %{table} only",
+  form: {
+    add: "Add piece",
+    edit: "Edit piece",
+    units: "Lengths are in inches.",
+    rotationHint: "Degrees clockwise",
+    table: "Table",
+    tableHint: "Empty for all tables",
+  },
+};

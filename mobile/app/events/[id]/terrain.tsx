@@ -1,0 +1,1 @@
+export { TerrainScreen as default } from "../../../views/terrain/TerrainScreen";

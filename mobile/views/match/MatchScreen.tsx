@@ -1,0 +1,64 @@
+import { useLocalSearchParams } from "expo-router";
+import { sideOf } from "../../../core/matches/sides";
+import { screenPaths } from "../../../core/screenPaths";
+import { Notice, Screen, Section } from "../../components";
+import { t } from "../../i18n";
+import { useFollowTournament } from "../../models/live";
+import { useMatch } from "../../models/matches";
+import { useTournament } from "../../models/tournaments";
+import { useSession } from "../../utils/session";
+import { Pending, usableData } from "../shared/Loaded";
+import { Battlefield } from "../terrain/Battlefield";
+import { MatchTools } from "./MatchTools";
+import { NextAction } from "./NextAction";
+import { ReportCards } from "./ReportCards";
+import { Scoreboard } from "./Scoreboard";
+
+type MatchQuery = ReturnType<typeof useMatch>;
+
+function LoadedMatch({
+  match,
+  round,
+  query,
+}: NonNullable<MatchQuery["data"]> & { query: MatchQuery }) {
+  const { tournamentId, table } = match;
+  useFollowTournament(tournamentId);
+  const tournament = useTournament(tournamentId).data;
+  const side = sideOf(match, useSession().user?.id);
+  const closure =
+    (tournament?.state === "cancelled" && t("match.cancelled")) ||
+    (round.state === "draft" && t("match.draft"));
+
+  return (
+    <Screen
+      scroll
+      title={t("match.round", { round: match.roundNumber })}
+      subtitle={tournament?.name}
+      parent={screenPaths.eventPage(tournamentId, "live")}
+      onRefresh={query.refetch}
+      footer={side && !closure && <NextAction match={match} />}
+    >
+      {closure && <Notice tone="attention" message={closure} />}
+      <Scoreboard match={match} viewer={side} />
+      {!side && match.mismatch && <ReportCards match={match} />}
+      {tournament && <MatchTools match={match} tournament={tournament} isOpen={!closure} />}
+      {match.playerBId !== null && (
+        <Section title={t("terrain.title")}>
+          <Battlefield tournamentId={tournamentId} table={table} />
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+export function MatchScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useMatch(id);
+  const found = usableData(query);
+  if (found) return <LoadedMatch {...found} query={query} />;
+  return (
+    <Screen scroll title={t("match.title")}>
+      <Pending query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { router } from "expo-router";
+import Gavel from "lucide-react-native/icons/gavel";
+import Rows3 from "lucide-react-native/icons/rows-3";
+import { useState } from "react";
+import type { Match } from "../../../core/contracts/matches";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { sideOf } from "../../../core/matches/sides";
+import { screenPaths } from "../../../core/screenPaths";
+import { PillBar, PillButton } from "../../components";
+import { t } from "../../i18n";
+import { useSession } from "../../utils/session";
+import { SettleSheet } from "./SettleSheet";
+
+interface Props {
+  match: Match;
+  tournament: Tournament;
+  /** Whether the match can still take a result. */
+  isOpen: boolean;
+}
+
+function settleTitle(match: Match, plays: boolean) {
+  if (match.state === "confirmed") return t("match.settle.correct");
+  return t(plays ? "match.settle.override" : "match.settle.enter");
+}
+
+export function MatchTools({ match, tournament, isOpen }: Props) {
+  const { user } = useSession();
+  const [settling, setSettling] = useState(false);
+  const canSettle = isOpen && match.playerBId !== null && tournament.organizerId === user?.id;
+  return (
+    <>
+      <PillBar wrap>
+        {canSettle && (
+          <PillButton
+            icon={Gavel}
+            title={settleTitle(match, !!sideOf(match, user?.id))}
+            onPress={() => setSettling(true)}
+          />
+        )}
+        <PillButton
+          icon={Rows3}
+          title={t("match.wholeRound")}
+          onPress={() => router.dismissTo(screenPaths.eventPage(tournament.id, "live"))}
+        />
+      </PillBar>
+      <SettleSheet
+        match={settling ? match : null}
+        tournament={tournament}
+        onClose={() => setSettling(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { Controller } from "react-hook-form";
+import type { Match } from "../../../core/contracts/matches";
+import { SIDES, type Side, seatOf } from "../../../core/matches/sides";
+import { Column, Group, Text } from "../../components";
+import { VpField } from "../../components/VpField";
+import { t } from "../../i18n";
+import type { ScoreForm } from "./useScoreForm";
+import { describeOutcome } from "./wording";
+
+interface Props {
+  match: Match;
+  form: ScoreForm;
+  viewer: Side | null;
+  autoFocus?: boolean;
+  /** Enter moves from the first field to the second, and from there calls this. */
+  onSubmit: () => void;
+}
+
+export function ScoreFields({ match, form, viewer, autoFocus, onSubmit }: Props) {
+  const { control, score, setFocus } = form;
+  return (
+    <Column gap="medium">
+      <Group>
+        {SIDES.map((side) => {
+          const { name, faction } = seatOf(match, side);
+          const isFirst = side === "a";
+          return (
+            <Controller
+              key={side}
+              control={control}
+              name={isFirst ? "vpA" : "vpB"}
+              render={({ field: { ref, value, onChange }, fieldState }) => (
+                <VpField
+                  ref={ref}
+                  name={name}
+                  faction={faction}
+                  mine={side === viewer}
+                  value={value}
+                  onChangeText={onChange}
+                  error={fieldState.error?.message}
+                  autoFocus={autoFocus && isFirst}
+                  enterKeyHint={isFirst ? "next" : "send"}
+                  submitBehavior="submit"
+                  onSubmitEditing={isFirst ? () => setFocus("vpB") : onSubmit}
+                />
+              )}
+            />
+          );
+        })}
+      </Group>
+      <Text
+        role="status"
+        center
+        variant="heading"
+        quiet={!score}
+        style={!score && { fontWeight: "400" }}
+      >
+        {score ? describeOutcome(match, score, viewer) : t("match.outcome.unknown")}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Match, Score } from "../../../core/contracts/matches";
+import { type Side, isSameScore, otherSide, seatOf } from "../../../core/matches/sides";
+import { Button, Notice, Sheet } from "../../components";
+import { t } from "../../i18n";
+import { ScoreFields } from "./ScoreFields";
+import { useScoreForm } from "./useScoreForm";
+import { useSendScore } from "./useSendScore";
+import { describePlace } from "./wording";
+
+interface Props {
+  match: Match;
+  side: Side;
+  /** The player's own last numbers. */
+  entered: Score | null;
+  visible: boolean;
+  onClose: () => void;
+}
+
+function ReportForm({ match, side, entered, onClose }: Omit<Props, "visible">) {
+  const form = useScoreForm(entered);
+  const sendScore = useSendScore(match);
+  const opponent = seatOf(match, otherSide(side));
+  const differs = !!form.score && !!opponent.report && !isSameScore(opponent.report, form.score);
+  const send = form.handleSubmit((score) => {
+    sendScore(score);
+    onClose();
+  });
+  return (
+    <>
+      <ScoreFields match={match} form={form} viewer={side} autoFocus onSubmit={send} />
+      {differs && (
+        <Notice tone="attention" message={t("match.report.willDiffer", { name: opponent.name })} />
+      )}
+      <Button title={t("match.action.send")} onPress={send} />
+    </>
+  );
+}
+
+/** Where a player reports their own match. */
+export function ScoreSheet({ visible, ...props }: Props) {
+  return (
+    <Sheet
+      visible={visible}
+      onClose={props.onClose}
+      title={t("match.report.title")}
+      subtitle={describePlace(props.match)}
+    >
+      <ReportForm {...props} />
+    </Sheet>
+  );
+}

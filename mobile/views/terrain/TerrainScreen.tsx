@@ -1,0 +1,79 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import type { TerrainInput } from "../../../core/contracts/terrain";
+import { screenPaths } from "../../../core/screenPaths";
+import { Chip, ChipBar, CreateButton, Screen, Sheet } from "../../components";
+import { t } from "../../i18n";
+import { useFollowTournament } from "../../models/live";
+import { useTerrain } from "../../models/terrain";
+import { useTournament } from "../../models/tournaments";
+import { useSession } from "../../utils/session";
+import { Battlefield } from "./Battlefield";
+import { PieceForm } from "./PieceForm";
+
+const newPiece = { shape: "rect", x: 27, y: 20, width: 6, depth: 4, rotationDeg: 0 } as const;
+
+export function TerrainScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  useFollowTournament(id);
+  const { user } = useSession();
+  const tournament = useTournament(id).data;
+  const terrain = useTerrain(id);
+  const [chosenTable, setChosenTable] = useState<number | null>(null);
+  const [editing, setEditing] = useState<(TerrainInput & { id?: string }) | null>(null);
+
+  const organizes = !!user && tournament?.organizerId === user.id;
+  const ownLayouts = [...new Set(terrain.data?.flatMap(({ table }) => table ?? []))].sort(
+    (a, b) => a - b,
+  );
+  const table = ownLayouts.find((number) => number === chosenTable) ?? null;
+
+  return (
+    <Screen
+      scroll
+      title={t("terrain.title")}
+      subtitle={tournament?.name}
+      parent={screenPaths.event(id)}
+      onRefresh={terrain.refetch}
+      floating={
+        organizes && (
+          <CreateButton
+            label={t("terrain.form.add")}
+            onPress={() => setEditing({ ...newPiece, table })}
+          />
+        )
+      }
+    >
+      {ownLayouts.length > 0 && (
+        <ChipBar>
+          {[null, ...ownLayouts].map((number) => (
+            <Chip
+              key={number ?? "all"}
+              title={number === null ? t("terrain.allTables") : t("match.table", { table: number })}
+              selected={number === table}
+              onPress={() => setChosenTable(number)}
+            />
+          ))}
+        </ChipBar>
+      )}
+      <Battlefield tournamentId={id} table={table} onEdit={organizes ? setEditing : undefined} />
+      <Sheet
+        visible={!!editing}
+        onClose={() => setEditing(null)}
+        title={t(editing?.id ? "terrain.form.edit" : "terrain.form.add")}
+        subtitle={t("terrain.form.units")}
+      >
+        {editing && (
+          <PieceForm
+            tournamentId={id}
+            piece={editing}
+            onDone={(saved) => {
+              setEditing(null);
+              if (saved?.table) setChosenTable(saved.table);
+            }}
+          />
+        )}
+      </Sheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,120 @@
+import { type WalkIn, walkInSchema } from "../contracts/roster";
+import { canonicalFaction, findFaction, nameKey } from "../lists/names";
+import { peelFacts, splitCells } from "./cells";
+import { findCountry } from "./findCountry";
+import { personKey } from "./names";
+
+/** Room for a full field with a spreadsheet's other columns beside it. */
+export const MAX_PASTE_CHARACTERS = 100_000;
+const LONGEST_CELL = 200;
+
+type Problem = "noName" | "unreadable" | "duplicate" | "notACountry" | "unplaced";
+type Doubt = "unknownFaction" | "maybeTitle";
+
+export type PastedLine = { number: number; text: string } & Reading;
+
+type Reading =
+  | { kind: "player"; walkIn: WalkIn; doubt?: Doubt }
+  | { kind: "problem"; problem: Problem; value: string }
+  | { kind: "heading" };
+
+const HEADINGS = {
+  name: /^(?:(?:player|display|full|nick)?names?|players?|spieler|joueur|nom)$/,
+  firstName: /^(?:(?:player)?(?:first|given)name|forename)$/,
+  lastName: /^(?:(?:player)?(?:last|family)name|surname)$/,
+  faction: /^(?:factions?|army|armies|race|codex|fraktion|armee)$/,
+  nationality: /^(?:nationality|nation|nat|country(?:code)?|flag|land|pays)$/,
+};
+type Columns = Record<keyof typeof HEADINGS, number>;
+
+function readHeader(cells: string[]): Columns | undefined {
+  const keys = cells.map(nameKey);
+  const columns = Object.fromEntries(
+    Object.entries(HEADINGS).map(([name, words]) => [
+      name,
+      keys.findIndex((key) => words.test(key)),
+    ]),
+  ) as Columns;
+  return columns.name >= 0 || columns.firstName >= 0 ? columns : undefined;
+}
+
+const problem = (kind: Problem, value = ""): Reading => ({ kind: "problem", problem: kind, value });
+
+function player(displayName: string, faction = "", country = ""): Reading {
+  if (!displayName) return problem("noName");
+  const nationality = country ? findCountry(country) : null;
+  if (nationality === undefined) return problem("notACountry", country);
+  const { data: walkIn } = walkInSchema.safeParse({
+    displayName,
+    faction: canonicalFaction(faction) || null,
+    nationality,
+  });
+  if (!walkIn) return problem("unreadable");
+  const known = !faction || findFaction(faction);
+  return { kind: "player", walkIn, ...(!known && { doubt: "unknownFaction" }) };
+}
+
+function readByColumns(cells: string[], columns: Columns) {
+  const { name, firstName, lastName, faction, nationality } = columns;
+  const fullName = [cells[firstName >= 0 ? firstName : name], cells[lastName]].join(" ").trim();
+  return player(fullName, cells[faction], cells[nationality]);
+}
+
+/** Without a header the name comes first, and each other cell is known by what it holds. */
+function readByContent(cells: string[]) {
+  const filled = cells.filter((cell) => cell && !/^#?\d+\.?$/.test(cell));
+  const nameAt = filled.findIndex((cell) => !findFaction(cell));
+  const [name = "", ...beside] = peelFacts(filled[nameAt] ?? "");
+  const facts = [...beside, ...filled.filter((_, index) => index !== nameAt)].flatMap((cell) =>
+    findFaction(cell) ? cell : peelFacts(cell),
+  );
+
+  const country = facts.find(findCountry);
+  const others = facts.filter((fact) => !country || findCountry(fact) !== findCountry(country));
+  const faction = others.find(findFaction) ?? others.find((fact) => !findCountry(fact));
+  const leftOver = others.find((fact) => fact !== faction);
+  return leftOver ? problem("unplaced", leftOver) : player(name, faction, country);
+}
+
+/** "1 Ann", "2 Bo": a bare number is a list's numbering only if several lines start with one. */
+function withoutNumbering(lines: string[]) {
+  const numbering = /^ *\d{1,3} +(?=\p{L})/u;
+  const isNumbered = lines.filter((line) => numbering.test(line)).length > 1;
+  return isNumbered ? lines.map((line) => line.replace(numbering, "")) : lines;
+}
+
+/** A title looks like a bare name, so it is only pointed out, and only where the rest differ. */
+function doubtTitle([first, ...rest]: PastedLine[]) {
+  const isBare = (line: PastedLine) =>
+    line.kind === "player" && !line.walkIn.faction && !line.walkIn.nationality;
+  if (first?.kind !== "player" || !isBare(first) || !rest[0]) return;
+  if (!rest.some(isBare) || rest[0].number > first.number + 1) first.doubt = "maybeTitle";
+}
+
+/** Reads one player a line, as a spreadsheet, a chat or a typed list gives them. */
+export function parseWalkIns(pasted: string, takenNames: readonly string[] = []): PastedLine[] {
+  const rows = withoutNumbering(pasted.split(/\r\n|[\r\n\u2028]/))
+    .map((text, index) => ({ number: index + 1, text: text.trim(), cells: splitCells(text) }))
+    .filter(({ text }) => /\p{L}/u.test(text));
+  const header = rows.find(({ cells }) => readHeader(cells));
+  const columns = header && header.cells.length > 1 ? readHeader(header.cells) : undefined;
+  const taken = new Set(takenNames.map(personKey));
+
+  function read({ number, text, cells }: (typeof rows)[number]): Reading {
+    if (number < (header?.number ?? 0) || readHeader(cells) || text.endsWith(":")) {
+      return { kind: "heading" };
+    }
+    const fits = columns && cells.length > 1;
+    if (!fits && cells.some((cell) => cell.length > LONGEST_CELL)) return problem("unreadable");
+    const reading = fits ? readByColumns(cells, columns) : readByContent(cells);
+    if (reading.kind !== "player") return reading;
+    const { displayName } = reading.walkIn;
+    if (taken.has(personKey(displayName))) return problem("duplicate", displayName);
+    taken.add(personKey(displayName));
+    return reading;
+  }
+
+  const lines = rows.map((row) => ({ number: row.number, text: row.text, ...read(row) }));
+  doubtTitle(lines);
+  return lines;
+}

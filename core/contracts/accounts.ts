@@ -4,6 +4,7 @@ import { defineEndpoints } from "./endpoint";
 import { emailAddress, line } from "./fields";
 
 export const SIGN_IN_CODE_DIGITS = 6;
+export const SIGN_IN_CODE_MINUTES = 10;
 
 export const displayName = line(60);
 export const nationality = z
@@ -12,6 +13,9 @@ export const nationality = z
   .toUpperCase()
   .refine(isCountryCode, "Choose a country, by its two-letter code.");
 export const themeSchema = z.enum(["system", "light", "dark"]);
+
+export const profileSchema = z.object({ displayName, nationality });
+export type Profile = z.output<typeof profileSchema>;
 
 export const userSchema = z.object({
   id: z.string(),
@@ -59,7 +63,7 @@ export const accountEndpoints = defineEndpoints({
     path: "/me",
     summary: "Change your name, nationality or theme",
     auth: "required",
-    body: z.object({ displayName, nationality, theme: themeSchema }).partial(),
+    body: profileSchema.extend({ theme: themeSchema }).partial(),
     reply: userSchema,
   },
 });

@@ -1,12 +1,11 @@
 import { randomBytes, randomInt } from "node:crypto";
-import { SIGN_IN_CODE_DIGITS } from "../../core/contracts/accounts";
+import { SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_MINUTES } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
 import { type Context, instantAfter } from "../context";
 import { transact } from "../work";
 import { type Allowance, DAY_MS, HOUR_MS, MINUTE_MS, spendAllowance } from "./allowances";
 import { openSession, sha256 } from "./sessions";
 
-const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 
 const codesPerEmail: Allowance[] = [
@@ -37,7 +36,7 @@ export async function sendSignInCode(context: Context, email: string, networkAdd
   await transact(context, async (work) => {
     for (const allowance of codesPerEmail) await spendAllowance(work, allowance, sha256(email));
     await spendAllowance(work, codesPerNetwork, networkAddress);
-    const expiresAt = instantAfter(work.now, CODE_MINUTES * MINUTE_MS);
+    const expiresAt = instantAfter(work.now, SIGN_IN_CODE_MINUTES * MINUTE_MS);
     const stored = { salt, codeHash: sha256(salt + code), tries: 0, expiresAt };
     await work.db
       .insertInto("signInCodes")
@@ -49,7 +48,7 @@ export async function sendSignInCode(context: Context, email: string, networkAdd
     await context.mailer.send({
       to: email,
       subject: "Your Tournament Manager sign-in code",
-      text: `Your sign-in code is ${code}\n\nIt works once, for ${CODE_MINUTES} minutes. If you didn't ask for it, ignore this mail.`,
+      text: `Your sign-in code is ${code}\n\nIt works once, for ${SIGN_IN_CODE_MINUTES} minutes. If you didn't ask for it, ignore this mail.`,
       summary: `Sign-in code for ${email}: ${code}`,
     });
   } catch (error) {

@@ -8,6 +8,8 @@ export interface Notice {
   body: string;
   /** From `screenPaths`. */
   path: string;
+  /** The users whom the text names. The entry goes when one of them deletes their account. */
+  mentions?: (string | null)[];
 }
 
 /** Logs and pushes each notice, unless its user has switched the type off or has no account. */
@@ -28,12 +30,23 @@ export async function notify(work: Work, type: NotificationType, notices: Notice
     .where((eb) => eb.or([eb("pref.enabled", "is", null), eb("pref.enabled", "=", 1)]))
     .execute();
   const listeners = new Set(listening.map(({ id }) => id));
-  const entries = notices
+  const wanted = notices
     .filter(({ userId }) => listeners.has(userId))
-    .map((notice) => ({ ...notice, id: randomUUID(), type, createdAt: work.now }));
-  if (entries.length === 0) return;
+    .map((notice) => ({ ...notice, id: randomUUID() }));
+  if (wanted.length === 0) return;
 
+  const entries = wanted.map(({ mentions, ...notice }) => ({
+    ...notice,
+    type,
+    createdAt: work.now,
+  }));
+  const mentions = wanted.flatMap(({ id, mentions }) =>
+    [...new Set(mentions)].flatMap((userId) => (userId ? { notificationId: id, userId } : [])),
+  );
   await work.db.insertInto("notifications").values(entries).execute();
+  if (mentions.length > 0) {
+    await work.db.insertInto("notificationMentions").values(mentions).execute();
+  }
   work.afterCommit(({ push }) =>
     Promise.all(entries.map(({ userId, type, ...payload }) => push.send(userId, type, payload))),
   );

@@ -1,1 +1,30 @@
-export const account = {};
+export const account = {
+  signIn: {
+    title: "Sign in",
+    emailTitle: "Join events and keep your lists",
+    emailMessage: "We'll mail you a code. There is no password, and a new address gets an account.",
+    expiredTitle: "Your sign-in has ended",
+    expiredMessage: "Sign in again as %{email}. Anything unsent is kept, and goes out then.",
+    email: "E-mail address",
+    sendCode: "Send code",
+    codeTitle: "Check your mail",
+    codeMessage: "We sent a code to %{email}. It works for %{minutes} minutes.",
+    code: "Code",
+    resend: "Send a new code",
+    resent: "A new code is on its way. The earlier one no longer works.",
+    changeAddress: "Change address",
+    welcomeTitle: "What should we call you?",
+    welcomeMessage: "Other players see your name in pairings and standings.",
+    continue: "Continue",
+    demoTitle: "Or try the demo",
+    demoOrganizer: "Sign in as an organizer",
+    demoPlayer: "Sign in as a player",
+  },
+  profile: {
+    displayName: "Display name",
+    nationality: "Nationality",
+    nationalityHint: "Organizers can use it to keep compatriots apart in pairings.",
+    chooseCountry: "Choose a country",
+    noCountry: "Choose your country.",
+  },
+};

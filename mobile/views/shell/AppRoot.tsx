@@ -4,6 +4,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { BannerProvider, Screen, ThemeProvider } from "../../components";
 import { t } from "../../i18n";
 import { DataProvider } from "../../models/DataProvider";
+import { useFreshUser } from "../../models/account";
 import { keepAppOnDevice } from "../../utils/keepAppOnDevice";
 import { useServerAddress } from "../../utils/serverAddress";
 import { useSession } from "../../utils/session";
@@ -12,6 +13,7 @@ import { Navigator } from "./Navigator";
 import { ServerForm } from "./ServerForm";
 
 function Content() {
+  useFreshUser();
   if (useServerAddress() === null) {
     return (
       <Screen tab scroll title={t("connection.server.title")}>

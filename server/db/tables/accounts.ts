@@ -27,4 +27,6 @@ export interface AccountTables {
     path: string;
     createdAt: Instant;
   };
+  /** Whom a notification's text names. */
+  notificationMentions: { notificationId: string; userId: string };
 }

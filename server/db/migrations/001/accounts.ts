@@ -61,4 +61,16 @@ export async function createAccountTables({ schema }: Kysely<unknown>) {
     .on("notifications")
     .columns(["userId", "createdAt"])
     .execute();
+
+  await schema
+    .createTable("notificationMentions")
+    .addColumn("notificationId", "text", belongsTo("notifications"))
+    .addColumn("userId", "text", belongsTo("users"))
+    .addPrimaryKeyConstraint("notificationMentionsKey", ["notificationId", "userId"])
+    .execute();
+  await schema
+    .createIndex("notificationMentionsByUser")
+    .on("notificationMentions")
+    .column("userId")
+    .execute();
 }

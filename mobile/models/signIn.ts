@@ -1,0 +1,37 @@
+import { useMutation } from "@tanstack/react-query";
+import { z } from "zod";
+import { SIGN_IN_CODE_MINUTES, type Session } from "../../core/contracts/accounts";
+import { api } from "../../core/contracts/api";
+import { demoApi } from "../../core/contracts/demo";
+import { call } from "../utils/api";
+import { session } from "../utils/session";
+import { createStoredState } from "../utils/storage";
+import { useAction } from "./query";
+
+// Stored, because a phone may close the app while its owner fetches the code from their mail.
+const awaitedCode = createStoredState({
+  key: "awaitedCode",
+  schema: z.object({ email: z.string(), expiresAt: z.number() }).nullable(),
+  initial: null,
+});
+
+export const stopAwaitingCode = () => awaitedCode.update(() => null);
+
+/** The address that a code is on its way to. */
+export const useAwaitedAddress = () =>
+  awaitedCode.use((awaited) => (awaited && awaited.expiresAt > Date.now() ? awaited.email : null));
+
+async function requestCode(email: string) {
+  await call(api.requestCode, { body: { email } });
+  const expiresAt = Date.now() + SIGN_IN_CODE_MINUTES * 60_000;
+  await awaitedCode.update(() => ({ email, expiresAt }));
+}
+
+async function begin(opened: Session) {
+  await session.update(() => opened);
+  await stopAwaitingCode();
+}
+
+export const useRequestCode = () => useMutation({ mutationFn: requestCode });
+export const useSignIn = () => useAction(api.signIn, { onSuccess: begin });
+export const useDemoSignIn = () => useAction(demoApi.signIn, { onSuccess: begin });

@@ -1,0 +1,30 @@
+import { useFocusEffect, useLocalSearchParams } from "expo-router";
+import { useCallback } from "react";
+import { Screen, goBack } from "../../components";
+import { t } from "../../i18n";
+import { useAwaitedAddress } from "../../models/signIn";
+import { useSession } from "../../utils/session";
+import { CodeStep } from "./CodeStep";
+import { EmailStep } from "./EmailStep";
+import { WelcomeStep } from "./WelcomeStep";
+import { returnPath } from "./returnPath";
+
+function CurrentStep() {
+  const { signedIn, user } = useSession();
+  const awaited = useAwaitedAddress();
+  if (signedIn) return user?.named ? null : <WelcomeStep />;
+  return awaited ? <CodeStep email={awaited} /> : <EmailStep />;
+}
+
+export function SignInScreen() {
+  const origin = returnPath(useLocalSearchParams().from);
+  const { signedIn, user } = useSession();
+  const done = signedIn && !!user?.named;
+  useFocusEffect(useCallback(() => void (done && goBack(origin)), [done, origin]));
+
+  return (
+    <Screen scroll title={t("account.signIn.title")} parent={origin}>
+      <CurrentStep />
+    </Screen>
+  );
+}

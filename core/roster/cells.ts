@@ -1,5 +1,5 @@
 import { findFaction } from "../lists/names";
-import { findCountry } from "./findCountry";
+import { spotCountry } from "./findCountry";
 
 const QUOTED = /"((?:[^"]|"")*)"/;
 const LIST_MARKER = /^ *(?:#?\d{1,3} ?[.):] *|#\d{1,3} +|[-*•–] +)(?=\S)/;
@@ -33,7 +33,7 @@ export function splitCells(line: string): string[] {
   return [...cells, text.slice(start)].map(tidy);
 }
 
-const isFact = (text: string) => !!(findFaction(text) ?? findCountry(text));
+const isFact = (text: string) => !!(findFaction(text) ?? spotCountry(text));
 
 /** Takes apart "Ann (Orks, DE)", "🇩🇪 Ann" and "Ann Orks DE". A nickname in brackets stays. */
 export function peelFacts(cell: string): string[] {
@@ -52,7 +52,7 @@ export function peelFacts(cell: string): string[] {
     for (let end = words.length; end > start; end--) {
       const faction = words.slice(start, end).join(" ");
       const country = words.slice(end).join(" ");
-      if (findFaction(faction) && (!country || findCountry(country))) {
+      if (findFaction(faction) && (!country || spotCountry(country))) {
         return [words.slice(0, start).join(" "), faction, country, ...facts].filter(Boolean);
       }
     }

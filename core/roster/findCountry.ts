@@ -39,3 +39,7 @@ const flagAsLetters = (text: string) =>
 /** The two-letter code for a country's name, code or flag. */
 export const findCountry = (text: string) =>
   codesByKey.get(nameKey(text) || nameKey(flagAsLetters(text)));
+
+/** For text that may be anything: "BO" and "bo" are Bolivia, but "Bo" is somebody's name. */
+export const spotCountry = (text: string) =>
+  /^\p{Lu}\p{Ll}{1,2}$/u.test(text) ? undefined : findCountry(text);

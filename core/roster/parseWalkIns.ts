@@ -1,7 +1,7 @@
 import { type WalkIn, walkInSchema } from "../contracts/roster";
 import { canonicalFaction, findFaction, nameKey } from "../lists/names";
 import { peelFacts, splitCells } from "./cells";
-import { findCountry } from "./findCountry";
+import { findCountry, spotCountry } from "./findCountry";
 import { personKey } from "./names";
 
 /** Room for a full field with a spreadsheet's other columns beside it. */
@@ -69,9 +69,9 @@ function readByContent(cells: string[]) {
     findFaction(cell) ? cell : peelFacts(cell),
   );
 
-  const country = facts.find(findCountry);
-  const others = facts.filter((fact) => !country || findCountry(fact) !== findCountry(country));
-  const faction = others.find(findFaction) ?? others.find((fact) => !findCountry(fact));
+  const country = facts.find(spotCountry);
+  const others = facts.filter((fact) => !country || spotCountry(fact) !== spotCountry(country));
+  const faction = others.find(findFaction) ?? others.find((fact) => !spotCountry(fact));
   const leftOver = others.find((fact) => fact !== faction);
   return leftOver ? problem("unplaced", leftOver) : player(name, faction, country);
 }
@@ -84,7 +84,8 @@ function withoutNumbering(lines: string[]) {
 }
 
 /** A title looks like a bare name, so it is only pointed out, and only where the rest differ. */
-function doubtTitle([first, ...rest]: PastedLine[]) {
+function doubtTitle(lines: PastedLine[]) {
+  const [first, ...rest] = lines.filter(({ kind }) => kind !== "problem");
   const isBare = (line: PastedLine) =>
     line.kind === "player" && !line.walkIn.faction && !line.walkIn.nationality;
   if (first?.kind !== "player" || !isBare(first) || !rest[0]) return;

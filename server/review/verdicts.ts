@@ -1,28 +1,44 @@
 import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
+import type { LogAction } from "../../core/contracts/log";
 import type { Verdict } from "../../core/contracts/review";
 import { screenPaths } from "../../core/screenPaths";
 import { assertNeedsList, submissionWindow } from "../../core/submissions/rules";
 import type { Context } from "../context";
+import { recordAction } from "../log/recordAction";
 import { notify } from "../notifications/notify";
 import { updateRegistration } from "../registrations/changes";
 import { findRegistration } from "../registrations/queries";
 import type { RegistrationJob } from "../submissions/access";
 import { changeAsOrganizer, tournamentIdOf } from "../tournaments/access";
 
-async function changeAsReviewer(context: Context, user: User, id: string, job: RegistrationJob) {
+/** A job that changes nothing returns the registration that it was given, and is not logged. */
+async function changeAsReviewer(
+  context: Context,
+  user: User,
+  id: string,
+  action: LogAction,
+  job: RegistrationJob,
+) {
   const tournamentId = await tournamentIdOf(context.db, "registrations", id);
   return changeAsOrganizer(context, tournamentId, user, async (work, tournament) => {
     const registration = await findRegistration(work.db, id);
     assertNeedsList(tournament, registration);
-    return job(work, tournament, registration);
+    const changed = await job(work, tournament, registration);
+    if (changed === registration) return registration;
+    await recordAction(work, tournament, user, {
+      action,
+      before: { registrations: [registration] },
+      after: { registrations: [changed] },
+    });
+    return changed;
   });
 }
 
 const reopened = { listReopened: 1, reopenRequested: 0 } as const;
 
 export const reviewList = (context: Context, user: User, id: string, given: Verdict) =>
-  changeAsReviewer(context, user, id, async (work, tournament, registration) => {
+  changeAsReviewer(context, user, id, "listReviewed", async (work, tournament, registration) => {
     const { submissionId, verdict } = given;
     if (submissionId !== registration.submissionId) {
       throw new Refusal("stale", "The player has submitted another version. Read that one first.");
@@ -56,7 +72,7 @@ export const reviewList = (context: Context, user: User, id: string, given: Verd
   });
 
 export const reopenList = (context: Context, user: User, id: string) =>
-  changeAsReviewer(context, user, id, async (work, tournament, registration) => {
+  changeAsReviewer(context, user, id, "listReopened", async (work, tournament, registration) => {
     if (submissionWindow(tournament, registration, work.now) !== "closed") return registration;
     await notify(work, "listReviewed", [
       {

@@ -1,0 +1,74 @@
+import { useMemo } from "react";
+import { api } from "../../core/contracts/api";
+import type { Registration } from "../../core/contracts/registrations";
+import type { EventEntry, Submission } from "../../core/contracts/submissions";
+import { hasListChanged } from "../../core/submissions/rules";
+import { eventEntries } from "./listMirror";
+import { type ListChange, type ListVersion, listOutbox, ofKind } from "./listOutbox";
+import { type DeviceList, useLists } from "./lists";
+import { invalidate, useAction } from "./query";
+
+export interface ListAlert extends EventEntry {
+  tournamentId: string;
+  submission: Submission;
+  list: DeviceList;
+  /** The submission of this very version, if it is on its way or was refused. */
+  attempt?: ListChange<"submit">;
+}
+
+/** The submissions that the server doesn't have: waiting, or refused. */
+export function useUnsentSubmissions() {
+  const changes = listOutbox.useEntries();
+  return useMemo(() => ofKind(changes, "submit"), [changes]);
+}
+
+/** One for each event whose submitted list has since been edited. It needs no connection. */
+export function useListAlerts(): ListAlert[] {
+  const { data: entries } = eventEntries.use();
+  const { data: lists } = useLists();
+  const attempts = useUnsentSubmissions();
+  return useMemo(
+    () =>
+      (entries ?? []).flatMap(({ tournament, registration, submission }) => {
+        const list = lists?.find(({ id }) => id === registration.listId);
+        if (!list || !submission || !hasListChanged(tournament, registration, list.contentHash)) {
+          return [];
+        }
+        const attempt = attempts.find(
+          ({ item }) =>
+            item.registrationId === registration.id && item.list.contentHash === list.contentHash,
+        );
+        return { tournamentId: tournament.id, tournament, registration, submission, list, attempt };
+      }),
+    [entries, lists, attempts],
+  );
+}
+
+export type SubmitOutcome =
+  { state: "sent" | "queued" } | { state: "refused"; attempt: ListChange; message: string };
+
+/** Queues exactly this version behind its unsent edits, and says how far it got. */
+export async function submitList(
+  { id: registrationId, tournamentId }: Registration,
+  { unsent: _, ...list }: ListVersion & Pick<DeviceList, "unsent">,
+): Promise<SubmitOutcome> {
+  const id = await listOutbox.add(
+    { kind: "submit", list, registrationId, tournamentId },
+    (earlier) => earlier.kind === "submit" && earlier.registrationId === registrationId,
+  );
+  await listOutbox.flush();
+  const attempt = listOutbox.entries().find((entry) => entry.id === id);
+  if (!attempt) return { state: "sent" };
+  return attempt.refusal
+    ? { state: "refused", attempt, message: attempt.refusal.message }
+    : { state: "queued" };
+}
+
+export const useRequestReopen = () =>
+  useAction(api.requestReopen, {
+    onSuccess: ({ tournamentId: id }) =>
+      Promise.all([
+        invalidate(api.listEventEntries),
+        invalidate(api.getTournament, { params: { id } }),
+      ]),
+  });

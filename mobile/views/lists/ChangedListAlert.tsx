@@ -1,0 +1,77 @@
+import FileDiff from "lucide-react-native/icons/file-diff";
+import History from "lucide-react-native/icons/history";
+import Send from "lucide-react-native/icons/send";
+import { useMemo, useState } from "react";
+import { compareLists, pointsOver } from "../../../core/lists";
+import { Button, Column, Notice, Sheet, Text } from "../../components";
+import { t } from "../../i18n";
+import type { ListAlert } from "../../models/submissions";
+import { ListDifferences } from "./ListDifferences";
+import { useAskToReopen } from "./useAskToReopen";
+import { useListDeadline } from "./useListDeadline";
+import { ago, describeChange, figure } from "./wording";
+
+interface Props {
+  alert: ListAlert;
+  sending: boolean;
+  onResubmit: () => void;
+  onRestore: () => void;
+}
+
+export function ChangedListAlert({ alert, sending, onResubmit, onRestore }: Props) {
+  const { tournament, registration, submission, list } = alert;
+  const [comparing, setComparing] = useState(false);
+  const change = useMemo(() => describeChange(compareLists(submission, list)), [submission, list]);
+  const deadline = useListDeadline(tournament, registration);
+  const askToReopen = useAskToReopen(registration);
+  const over = pointsOver(list);
+
+  const resubmit = { title: t("lists.alert.resubmit"), icon: Send, loading: sending };
+  const mainActions = deadline.closed ? askToReopen : [{ ...resubmit, onPress: onResubmit }];
+  const compare = { title: t("lists.alert.compare"), onPress: () => setComparing(true) };
+  const restore = { title: t("lists.alert.restore"), onPress: onRestore, disabled: sending };
+  const standing = [
+    deadline.sentence,
+    deadline.closed && t("lists.alert.stands", { when: ago(submission.submittedAt) }),
+    deadline.closed && registration.reopenRequested && t("lists.alert.asked"),
+  ];
+  const closingFirst = (action: () => void) => () => {
+    setComparing(false);
+    action();
+  };
+
+  return (
+    <>
+      <Notice
+        tone="attention"
+        icon={FileDiff}
+        title={t("lists.alert.title", { event: tournament.name })}
+        message={t("lists.alert.change", { list: list.name, change })}
+        actions={[...mainActions, compare, restore]}
+      >
+        <Column>
+          {over > 0 && (
+            <Text bold tone="attention">
+              {t("lists.alert.over", { points: figure(over) })}
+            </Text>
+          )}
+          <Text tone="attention">{standing.filter(Boolean).join(" ")}</Text>
+        </Column>
+      </Notice>
+      <Sheet
+        visible={comparing}
+        onClose={() => setComparing(false)}
+        title={t("lists.compare.title")}
+        subtitle={t("lists.compare.sinceSubmitted", { event: tournament.name })}
+      >
+        <ListDifferences before={submission} after={list} />
+        <Column gap="small">
+          {mainActions.map((action) => (
+            <Button key={action.title} {...action} onPress={closingFirst(action.onPress)} />
+          ))}
+          <Button {...restore} variant="tinted" icon={History} onPress={closingFirst(onRestore)} />
+        </Column>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { Button, Column, Row, Text } from "../../components";
+import { t } from "../../i18n";
+import { eventEntries } from "../../models/listMirror";
+import { useListAlerts, useUnsentSubmissions } from "../../models/submissions";
+import { ChangedListAlert } from "./ChangedListAlert";
+import { UnsentSubmission } from "./UnsentSubmission";
+import { useAlertActions } from "./useAlertActions";
+import { windowNow } from "./useListDeadline";
+
+interface Props {
+  tournamentId?: string;
+  listId?: string;
+}
+
+/** The changed lists and unsent submissions of one event, of one list, or of all. */
+export function ChangedListAlerts({ tournamentId, listId }: Props) {
+  const { isSending, resubmit, restore } = useAlertActions();
+  const { data: entries } = eventEntries.use();
+  const concerns = (subject: { tournamentId: string; list: { id: string } }) =>
+    (tournamentId ?? subject.tournamentId) === subject.tournamentId &&
+    (listId ?? subject.list.id) === subject.list.id;
+
+  // An alert keeps its place while its tap is in the air. After that, the attempt speaks for it.
+  const alerts = useListAlerts().filter(
+    (alert) => concerns(alert) && (!alert.attempt || isSending(alert.registration.id)),
+  );
+  const unsent = useUnsentSubmissions().flatMap((attempt) => {
+    const { item } = attempt;
+    const entry = entries?.find(({ registration }) => registration.id === item.registrationId);
+    return entry && concerns(item) && !isSending(item.registrationId) ? { attempt, entry } : [];
+  });
+  const open = alerts.filter(
+    (alert) => windowNow(alert.tournament, alert.registration) !== "closed",
+  );
+
+  if (alerts.length + unsent.length === 0) return null;
+  return (
+    <Column gap="small">
+      {open.length > 1 && (
+        <Row gap="medium" justify="space-between">
+          <Text bold>{t("lists.alert.several", { count: open.length })}</Text>
+          <Button
+            compact
+            tone="attention"
+            title={t("lists.alert.resubmitAll")}
+            loading={open.every(({ registration }) => isSending(registration.id))}
+            onPress={() => resubmit(open)}
+          />
+        </Row>
+      )}
+      {unsent.map((props) => (
+        <UnsentSubmission key={props.attempt.id} {...props} />
+      ))}
+      {alerts.map((alert) => (
+        <ChangedListAlert
+          key={alert.registration.id}
+          alert={alert}
+          sending={isSending(alert.registration.id)}
+          onResubmit={() => resubmit([alert])}
+          onRestore={() => restore(alert)}
+        />
+      ))}
+    </Column>
+  );
+}

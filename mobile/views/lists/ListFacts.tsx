@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { type ListContent, pointsOver, totalPoints } from "../../../core/lists";
+import { Column, FactRow, Group } from "../../components";
+import { t } from "../../i18n";
+import { figure } from "./wording";
+
+export function ListFacts({ list, children }: { list: ListContent; children?: ReactNode }) {
+  const over = pointsOver(list);
+  const total = t("lists.points.total", {
+    total: figure(totalPoints(list)),
+    limit: figure(list.pointsLimit),
+  });
+  const facts = {
+    faction: list.faction,
+    detachments: list.detachments.join(", "),
+    disposition: list.disposition,
+  };
+  return (
+    <Group padded>
+      <Column>
+        {(["faction", "detachments", "disposition"] as const).map((field) => (
+          <FactRow
+            key={field}
+            label={t(`lists.field.${field}`)}
+            value={facts[field] || t("lists.notSet")}
+            tone={facts[field] ? undefined : "neutral"}
+          />
+        ))}
+        <FactRow
+          label={t("lists.field.total")}
+          value={over ? `${total}, ${t("lists.points.overBy", { points: figure(over) })}` : total}
+          tone={over ? "bad" : undefined}
+        />
+        {children}
+      </Column>
+    </Group>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from "react";
+import { useAnnounce } from "../../components";
+import { t } from "../../i18n";
+import { saveList } from "../../models/lists";
+import { type ListAlert, submitList } from "../../models/submissions";
+import { useListWriter } from "./useListWriter";
+
+export function useAlertActions() {
+  const announce = useAnnounce();
+  const write = useListWriter();
+  const [sending, setSending] = useState<ListAlert[]>([]);
+
+  async function resubmit(alerts: ListAlert[]) {
+    const outcomes = await Promise.all(
+      alerts.map(({ registration, list }) => submitList(registration, list)),
+    );
+    const refused = outcomes.find((outcome) => outcome.state === "refused");
+    if (refused) return announce({ tone: "bad", message: refused.message });
+    if (outcomes.some(({ state }) => state === "queued")) {
+      return announce({ tone: "attention", message: t("lists.alert.queued") });
+    }
+    const event = alerts[0]?.tournament.name ?? "";
+    announce({
+      tone: "good",
+      message: t("lists.alert.resubmitted", { count: alerts.length, event }),
+    });
+  }
+
+  async function restore({ list, submission }: ListAlert) {
+    const restored = await saveList(list.id, submission, list.contentHash);
+    const undo = () => write(() => saveList(list.id, list, restored.contentHash));
+    announce({
+      tone: "good",
+      message: t("lists.alert.restored"),
+      action: { title: t("lists.alert.undo"), onPress: undo },
+    });
+  }
+
+  return {
+    isSending: (registrationId: string) =>
+      sending.some(({ registration }) => registration.id === registrationId),
+    async resubmit(alerts: ListAlert[]) {
+      setSending((earlier) => [...earlier, ...alerts]);
+      await write(() => resubmit(alerts));
+      setSending((earlier) => earlier.filter((alert) => !alerts.includes(alert)));
+    },
+    restore: (alert: ListAlert) => write(() => restore(alert)),
+  };
+}

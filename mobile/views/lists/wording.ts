@@ -1,0 +1,51 @@
+import dayjs from "dayjs";
+import relativeTime from "dayjs/plugin/relativeTime";
+import type { ListComparison, ListContent, ListUnit } from "../../../core/lists";
+import { t } from "../../i18n";
+import { serverNow } from "../../utils/serverClock";
+
+dayjs.extend(relativeTime);
+
+export const figure = (value: number) => value.toLocaleString("en");
+
+export const signed = (value: number) => `${value < 0 ? "−" : "+"}${figure(Math.abs(value))}`;
+
+/** "in 2 days" or "an hour ago", by the server's clock. */
+export const fromNow = (instant: string) => dayjs(instant).from(serverNow());
+
+/** For what has happened, so that a clock a second out never puts it in the future. */
+export const ago = (instant: string) =>
+  dayjs(Math.min(Date.parse(instant), serverNow())).from(serverNow());
+
+export const describeArmy = ({
+  faction,
+  detachments,
+}: Pick<ListContent, "detachments"> & { faction: string | null }) =>
+  [faction || t("lists.noFaction"), ...detachments.filter(Boolean)].join(" · ");
+
+export const describeUnit = ({ count, points }: ListUnit) =>
+  t("lists.unitFigures", { models: t("lists.models", { count }), points: figure(points) });
+
+/** "2 units added, 1 removed, +35 points" */
+export function describeChange(comparison: ListComparison) {
+  const { fields, pointsDifference, reordered, textChanged } = comparison;
+  const units = (["added", "removed", "changed"] as const)
+    .filter((kind) => comparison[kind].length > 0)
+    .map((kind, index) =>
+      t(index === 0 ? "lists.change.firstUnits" : "lists.change.moreUnits", {
+        count: comparison[kind].length,
+        verb: t(`lists.change.${kind}`),
+      }),
+    );
+  return [
+    ...units,
+    pointsDifference !== 0 && t("lists.change.points", { difference: signed(pointsDifference) }),
+    ...fields.map(({ field }) =>
+      t("lists.change.field", { field: t(`lists.field.${field}`).toLowerCase() }),
+    ),
+    reordered && t("lists.change.reordered"),
+    textChanged && units.length === 0 && t("lists.change.text"),
+  ]
+    .filter(Boolean)
+    .join(", ");
+}

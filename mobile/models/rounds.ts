@@ -9,6 +9,7 @@ import {
   keyOf,
   queryClient,
   setCached,
+  useApi,
 } from "./query";
 
 const roundList = liveResource(api.listRounds);
@@ -18,6 +19,8 @@ const roundDetail = liveResource(api.getRound);
 export const useRounds = roundList.useReply;
 /** Always read a round through this hook: it is what keeps a late reply from undoing a message. */
 export const useRound = roundDetail.useReply;
+
+export const useRunningEvents = () => useApi(api.listRunningEvents);
 
 const newer = <Item extends { version: number }>(kept: Item | undefined, incoming: Item) =>
   kept && kept.version > incoming.version ? kept : incoming;
@@ -86,5 +89,6 @@ export const roundHandlers: LiveHandlers = {
   resultConfirmed: hearMatch,
   roundPublished: hearRound,
   roundChanged: hearRound,
+  tournamentChanged: () => invalidateSoon(api.listRunningEvents),
   roundTakenBack: ({ tournamentId, roundId }) => tournamentId && removeRound(tournamentId, roundId),
 };

@@ -1,0 +1,77 @@
+import type { Match } from "../contracts/matches";
+import { nameKey } from "../lists/names";
+import { sideOf } from "../matches/sides";
+
+export type TableState = "waiting" | "inPlay" | "unconfirmed" | "mismatch" | "confirmed" | "bye";
+
+export function tableStateOf(match: Match): TableState {
+  if (match.playerBId === null) return "bye";
+  if (match.state !== "reported") return match.state;
+  return match.mismatch ? "mismatch" : "unconfirmed";
+}
+
+const statesOfFilter = {
+  all: ["waiting", "inPlay", "unconfirmed", "mismatch", "confirmed"],
+  waiting: ["waiting"],
+  inPlay: ["inPlay"],
+  finished: ["unconfirmed", "mismatch", "confirmed"],
+  unconfirmed: ["unconfirmed", "mismatch"],
+  mismatch: ["mismatch"],
+} satisfies Record<string, TableState[]>;
+
+export type TableFilter = keyof typeof statesOfFilter;
+
+const passes = (match: Match, filter: TableFilter) =>
+  statesOfFilter[filter].some((state) => state === tableStateOf(match));
+
+/** A bye is no table. */
+export const countTables = (matches: Match[], filter: TableFilter) =>
+  matches.filter((match) => passes(match, filter)).length;
+
+export const findOwnMatch = (matches: Match[], userId: string | undefined) =>
+  matches.find((match) => sideOf(match, userId));
+
+export const involvesAny = (match: Match, playerIds: string[]) =>
+  playerIds.some((id) => sideOf(match, id));
+
+/** "12", "table 12" and "#12" mean that table. Other words are sought in names and factions. */
+function searchFor(typed: string): (match: Match) => boolean {
+  const table = /^(?:table|t)?(\d+)$/.exec(nameKey(typed))?.[1];
+  if (table) return (match) => match.playerBId !== null && match.table === Number(table);
+  const words = typed.split(/\s+/).map(nameKey).filter(Boolean);
+  return ({ nameA, nameB, factionA, factionB }) =>
+    words.every((word) =>
+      [nameA, nameB, factionA, factionB].some((text) => text && nameKey(text).includes(word)),
+    );
+}
+
+export interface TableView {
+  filter: TableFilter;
+  search: string;
+  followedIds: string[];
+}
+
+/** The tables to list: those of followed players first, each group in table order. */
+export function arrangeTables(matches: Match[], { filter, search, followedIds }: TableView) {
+  const shown = matches
+    .filter((match) => filter === "all" || passes(match, filter))
+    .filter(searchFor(search));
+  const isFollowed = (match: Match) => involvesAny(match, followedIds);
+  return [...shown.filter(isFollowed), ...shown.filter((match) => !isFollowed(match))];
+}
+
+/** Null unless the game was started and, if it is over, played to its end. */
+export function timeInPlayMs({ startedAt, finishedAt, forfeit }: Match, nowMs: number) {
+  if (!startedAt || forfeit) return null;
+  return Math.max(0, (finishedAt ? Date.parse(finishedAt) : nowMs) - Date.parse(startedAt));
+}
+
+/** The tables that most recently started or finished, latest first. */
+export const latestHappenings = (matches: Match[], count: number) =>
+  matches
+    .flatMap((match) => {
+      const at = match.finishedAt ?? match.startedAt;
+      return at && match.playerBId !== null ? [{ match, at }] : [];
+    })
+    .sort((a, b) => (a.at === b.at ? 0 : a.at < b.at ? 1 : -1))
+    .slice(0, count);

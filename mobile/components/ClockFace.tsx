@@ -1,0 +1,41 @@
+import type { StyleProp, ViewStyle } from "react-native";
+import type { RoundClock } from "../../core/contracts/roundClock";
+import { MINUTE_MS } from "../../core/roundClock/clock";
+import { t } from "../i18n";
+import { formatCountdown } from "../utils/durations";
+import { useTimeLeft } from "../utils/useTimeLeft";
+import { Column } from "./Stack";
+import { Text } from "./Text";
+import { scaledType } from "./scaledType";
+import type { Tone } from "./theme";
+
+const LAST_CALL_MS = 15 * MINUTE_MS;
+
+interface Props {
+  clock: RoundClock | null;
+  /** Enlarges it, for a screen across the hall. */
+  scale?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+function readingOf(clock: RoundClock | null, leftMs: number): { caption: string; tone?: Tone } {
+  if (!clock) return { caption: t("live.clock.notStarted"), tone: "neutral" };
+  if (leftMs === 0) return { caption: t("live.clock.over"), tone: "bad" };
+  if (!clock.runningSince) return { caption: t("live.clock.paused"), tone: "attention" };
+  return { caption: t("live.clock.left"), tone: leftMs <= LAST_CALL_MS ? "attention" : undefined };
+}
+
+export function ClockFace({ clock, scale = 1, style }: Props) {
+  const leftMs = useTimeLeft(clock ?? { remainingMs: 0, runningSince: null });
+  const { caption, tone } = readingOf(clock, leftMs);
+  return (
+    <Column accessible role="timer" style={style}>
+      <Text variant="display" tabular tone={tone} style={scaledType("display", scale)}>
+        {clock ? formatCountdown(leftMs) : "–:––:––"}
+      </Text>
+      <Text variant="caption" quiet tone={tone} style={scaledType("caption", Math.sqrt(scale))}>
+        {caption}
+      </Text>
+    </Column>
+  );
+}

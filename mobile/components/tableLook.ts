@@ -1,0 +1,51 @@
+import type { Match } from "../../core/contracts/matches";
+import { type TableState, tableStateOf } from "../../core/live/tables";
+import { type Side, scoreOf, seatOf, vpOf } from "../../core/matches/sides";
+import { outcomeOf } from "../../core/standings/result";
+import { t } from "../i18n";
+import type { Tone } from "./theme";
+
+export const tableTones: Record<TableState, Tone> = {
+  waiting: "neutral",
+  inPlay: "accent",
+  unconfirmed: "attention",
+  mismatch: "bad",
+  confirmed: "good",
+  bye: "neutral",
+};
+
+/** A table's state as the props of a `Badge`. */
+export function tableBadge(match: Match) {
+  const state = tableStateOf(match);
+  return { title: t(`live.state.${state}`), tone: tableTones[state] };
+}
+
+/** What must be said beside a table's state for its score to be read rightly. */
+export function scoreCaveat(match: Match) {
+  if (match.forfeit) return t("live.row.forfeit");
+  if (tableStateOf(match) !== "unconfirmed") return null;
+  return t(scoreOf(match) ? "live.row.unconfirmed" : "live.row.noScore");
+}
+
+/** One player's half of a table. A loser steps back, and an unconfirmed score is amber. */
+export function seatLook(match: Match, side: Side) {
+  const confirmed = match.state === "confirmed";
+  const vp = side === "a" ? match.vpA : match.vpB;
+  return {
+    ...seatOf(match, side),
+    vp,
+    vpTone: confirmed ? undefined : tableTones.unconfirmed,
+    lost: confirmed && outcomeOf(match, side) === "loss",
+  };
+}
+
+/** The whole row in a sentence, for screen readers. */
+export function describeTable(match: Match) {
+  if (match.playerBId === null) return t("live.row.byeLabel", { name: match.nameA });
+  const player = (side: Side) => {
+    const { name } = seatOf(match, side);
+    return scoreOf(match) ? t("live.row.scored", { name, vp: vpOf(match, side) }) : name;
+  };
+  const state = [tableBadge(match).title, scoreCaveat(match)].filter(Boolean).join(", ");
+  return t("live.row.label", { table: match.table, a: player("a"), b: player("b"), state });
+}

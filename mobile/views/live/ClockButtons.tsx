@@ -1,0 +1,66 @@
+import AlarmClockPlus from "lucide-react-native/icons/alarm-clock-plus";
+import Pause from "lucide-react-native/icons/pause";
+import Play from "lucide-react-native/icons/play";
+import { useState } from "react";
+import type { RoundSummary } from "../../../core/contracts/rounds";
+import { Button, IconButton, Row, Sheet, useAnnounce } from "../../components";
+import { t } from "../../i18n";
+import { usePauseClock, useStartClock } from "../../models/roundClock";
+import { ChangeTimeForm, StartClockForm } from "./ClockForms";
+
+export function ClockButtons({ round }: { round: RoundSummary }) {
+  const announce = useAnnounce();
+  const [sheet, setSheet] = useState<"start" | "change">();
+  const close = () => setSheet(undefined);
+  const pause = usePauseClock();
+  const resume = useStartClock();
+
+  const running = !!round.clock?.runningSince;
+  function toggle() {
+    const params = { id: round.id };
+    const onError = ({ message }: Error) => announce({ tone: "bad", message });
+    if (running) pause.mutate({ params }, { onError });
+    else resume.mutate({ params, body: {} }, { onError });
+  }
+
+  return (
+    <Row gap="small">
+      {round.clock ? (
+        <>
+          <IconButton
+            tinted
+            tone="accent"
+            icon={running ? Pause : Play}
+            label={t(running ? "live.clock.pause" : "live.clock.resume")}
+            loading={pause.isPending || resume.isPending}
+            onPress={toggle}
+          />
+          <IconButton
+            tinted
+            tone="accent"
+            icon={AlarmClockPlus}
+            label={t("live.clock.adjust")}
+            onPress={() => setSheet("change")}
+          />
+        </>
+      ) : (
+        <Button
+          compact
+          icon={Play}
+          title={t("live.clock.start")}
+          onPress={() => setSheet("start")}
+        />
+      )}
+      <Sheet
+        visible={sheet === "start"}
+        onClose={close}
+        title={t("live.clock.startTitle", { number: round.number })}
+      >
+        <StartClockForm round={round} onDone={close} />
+      </Sheet>
+      <Sheet visible={sheet === "change"} onClose={close} title={t("live.clock.adjust")}>
+        <ChangeTimeForm round={round} onDone={close} />
+      </Sheet>
+    </Row>
+  );
+}

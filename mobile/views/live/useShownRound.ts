@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { useFollowTournament } from "../../models/live";
+import { useRound, useRounds } from "../../models/rounds";
+import { usableData } from "../shared/Loaded";
+
+export type ShownRound = ReturnType<typeof useShownRound>;
+
+/** A tournament's public rounds, and the one on show: the latest, until the reader picks another. */
+export function useShownRound(tournamentId: string) {
+  useFollowTournament(tournamentId);
+  const roundsQuery = useRounds(tournamentId);
+  const rounds = usableData(roundsQuery)?.items.filter(({ state }) => state !== "draft");
+  const latestId = rounds?.at(-1)?.id;
+
+  // A pick lapses when a new round is published.
+  const [pick, setPick] = useState<{ id: string; latestId?: string }>();
+  const shownId = pick && pick.latestId === latestId ? pick.id : latestId;
+  const shownQuery = useRound(shownId);
+  const latestQuery = useRound(latestId);
+
+  return {
+    /** Undefined until known. */
+    rounds,
+    shownId,
+    round: usableData(shownQuery),
+    latest: usableData(latestQuery),
+    /** Whichever query stands between the reader and the round. */
+    query: shownId ? shownQuery : roundsQuery,
+    show: (id: string) => setPick({ id, latestId }),
+    refresh: () => Promise.all([roundsQuery.refetch(), shownId && shownQuery.refetch()]),
+  };
+}

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { Dot, Row, Text, type Tone, radius, space, useTheme } from "../../components";
 import { t } from "../../i18n";
 import { useConnection } from "../../models/live";
@@ -11,7 +11,7 @@ const statusTones: Record<ConnectionStatus, Tone> = {
   offline: "bad",
 };
 
-export function ConnectionBadge() {
+export function ConnectionBadge({ style }: { style?: StyleProp<ViewStyle> }) {
   const status = useConnection();
   const tone = statusTones[status];
   const word = t(`live.connection.${status}`);
@@ -21,7 +21,7 @@ export function ConnectionBadge() {
       accessible
       role="status"
       aria-label={t("live.connection.label", { status: word })}
-      style={[styles.pill, { backgroundColor }]}
+      style={[styles.pill, { backgroundColor }, style]}
     >
       <Dot tone={tone} size={8} />
       <Text variant="caption" bold tone={tone}>

@@ -1,0 +1,94 @@
+import { StyleSheet } from "react-native";
+import type { Match } from "../../../core/contracts/matches";
+import type { Standing } from "../../../core/contracts/standings";
+import type { Seat } from "../../../core/live/board";
+import type { Side } from "../../../core/matches/sides";
+import { Column, Row, type Tone } from "../../components";
+import { ChangeHighlight } from "../../components/ChangeHighlight";
+import { scoreCaveat, seatLook, tableBadge } from "../../components/tableLook";
+import { t } from "../../i18n";
+import { BoardText } from "./BoardText";
+import { useBoardScale } from "./boardScale";
+
+function Figure({ tone, children }: { tone?: Tone; children: string | number }) {
+  const minWidth = 42 * useBoardScale();
+  return (
+    <BoardText variant="figure" center tone={tone} style={[styles.fixed, { minWidth }]}>
+      {children}
+    </BoardText>
+  );
+}
+
+function PlayerLine({ match, side }: { match: Match; side: Side }) {
+  const { name, faction, vp, vpTone, lost } = seatLook(match, side);
+  return (
+    <Row gap="small">
+      <BoardText bold={!lost} quiet={lost}>
+        {name}
+      </BoardText>
+      <BoardText variant="caption" quiet style={styles.fill}>
+        {faction}
+      </BoardText>
+      <BoardText bold tabular tone={vpTone} quiet={lost} style={styles.fixed}>
+        {vp}
+      </BoardText>
+    </Row>
+  );
+}
+
+export function BoardTable({ match }: { match: Match }) {
+  const { title, tone } = tableBadge(match);
+  const width = 72 * useBoardScale();
+  return (
+    <>
+      <ChangeHighlight subject={match.id} version={match.version} tone={tone} />
+      <Figure tone={tone}>{match.playerBId ? match.table : "–"}</Figure>
+      <Column flex>
+        <PlayerLine match={match} side="a" />
+        {!!match.playerBId && <PlayerLine match={match} side="b" />}
+      </Column>
+      <Column align="flex-end" style={{ width }}>
+        <BoardText variant="caption" bold tone={tone}>
+          {title}
+        </BoardText>
+        {!!scoreCaveat(match) && (
+          <BoardText variant="caption" quiet>
+            {scoreCaveat(match)}
+          </BoardText>
+        )}
+      </Column>
+    </>
+  );
+}
+
+export function BoardSeat({ seat }: { seat: Seat }) {
+  return (
+    <>
+      <Figure tone="accent">{seat.table ?? t("live.state.bye")}</Figure>
+      <BoardText bold>{seat.name}</BoardText>
+    </>
+  );
+}
+
+export function BoardStanding({ standing }: { standing: Standing }) {
+  const { rank, displayName, faction, wins, losses, draws, points, dropped } = standing;
+  return (
+    <>
+      <Figure tone={rank <= 3 ? "accent" : "neutral"}>{rank}</Figure>
+      <BoardText bold={!dropped} quiet={dropped}>
+        {displayName}
+      </BoardText>
+      <BoardText variant="caption" quiet style={styles.fill}>
+        {dropped ? t("live.board.dropped") : faction}
+      </BoardText>
+      <BoardText variant="caption" quiet tabular style={styles.fixed}>
+        {t("live.board.record", { wins, losses, draws })}
+      </BoardText>
+      <BoardText bold tabular style={styles.fixed}>
+        {t("live.board.points", { count: points })}
+      </BoardText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, fixed: { flexShrink: 0 } });

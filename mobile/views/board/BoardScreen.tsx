@@ -1,0 +1,66 @@
+import { useLocalSearchParams } from "expo-router";
+import { useWindowDimensions } from "react-native";
+import { api } from "../../../core/contracts/api";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { screenPaths } from "../../../core/screenPaths";
+import { Column, Screen, space } from "../../components";
+import { t } from "../../i18n";
+import { useApi } from "../../models/query";
+import { useTournament } from "../../models/tournaments";
+import { ConnectionBadge } from "../live/ConnectionBadge";
+import { useDataAge } from "../live/useDataAge";
+import { type ShownRound, useShownRound } from "../live/useShownRound";
+import { Loaded, Pending, usableData } from "../shared/Loaded";
+import { BoardPages } from "./BoardPages";
+import { BoardPanel } from "./BoardPanel";
+import { BoardScale, scaleFor } from "./boardScale";
+
+function Board({ tournament, shown }: { tournament: Tournament; shown: ShownRound }) {
+  const { width, height } = useWindowDimensions();
+  const standings = useApi(api.getStandings, { params: { id: tournament.id } }).data?.items ?? [];
+  const scale = scaleFor(width, height);
+  const beside = width > height;
+  const { rounds, round, query } = shown;
+  if (!round && rounds?.length !== 0) return <Pending query={query} />;
+
+  return (
+    <BoardScale value={scale}>
+      <Column
+        flex
+        style={{
+          flexDirection: beside ? "row-reverse" : "column",
+          gap: space.large * scale,
+          paddingBottom: space.large,
+        }}
+      >
+        <BoardPanel tournament={tournament} round={round} beside={beside} />
+        <BoardPages
+          round={round}
+          standings={standings}
+          completed={tournament.state === "completed"}
+        />
+      </Column>
+    </BoardScale>
+  );
+}
+
+/** For the screen on the venue's wall. Nobody needs to touch it all weekend. */
+export function BoardScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useTournament(id);
+  const shown = useShownRound(id);
+  const age = useDataAge(shown.query);
+  return (
+    <Screen
+      wide
+      title={usableData(query)?.name ?? t("live.links.board")}
+      subtitle={age}
+      parent={screenPaths.event(id)}
+      actions={<ConnectionBadge style={{ marginRight: space.small }} />}
+    >
+      <Loaded query={query}>
+        {(tournament) => <Board tournament={tournament} shown={shown} />}
+      </Loaded>
+    </Screen>
+  );
+}

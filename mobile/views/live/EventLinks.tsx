@@ -1,0 +1,37 @@
+import { router } from "expo-router";
+import Monitor from "lucide-react-native/icons/monitor";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import Trophy from "lucide-react-native/icons/trophy";
+import { memo } from "react";
+import { screenPaths } from "../../../core/screenPaths";
+import { PillBar, PillButton } from "../../components";
+import { t } from "../../i18n";
+
+interface Props {
+  tournamentId: string;
+  organizing: boolean;
+}
+
+export const EventLinks = memo(function EventLinks({ tournamentId, organizing }: Props) {
+  return (
+    <PillBar>
+      {organizing && (
+        <PillButton
+          icon={SlidersHorizontal}
+          title={t("live.links.control")}
+          onPress={() => router.navigate(screenPaths.eventPage(tournamentId, "control"))}
+        />
+      )}
+      <PillButton
+        icon={Trophy}
+        title={t("live.board.standings")}
+        onPress={() => router.navigate(`${screenPaths.event(tournamentId)}?tab=standings`)}
+      />
+      <PillButton
+        icon={Monitor}
+        title={t("live.links.board")}
+        onPress={() => router.push(screenPaths.eventPage(tournamentId, "board"))}
+      />
+    </PillBar>
+  );
+});

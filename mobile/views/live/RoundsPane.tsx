@@ -1,0 +1,40 @@
+import { router } from "expo-router";
+import Radio from "lucide-react-native/icons/radio";
+import type { ReactNode } from "react";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { screenPaths } from "../../../core/screenPaths";
+import { Button, SectionTitle, Text } from "../../components";
+import { t } from "../../i18n";
+import { RoundStrip } from "./RoundStrip";
+import { TableList } from "./TableList";
+import { useDataAge } from "./useDataAge";
+import { useShownRound } from "./useShownRound";
+
+/** The Rounds tab of a tournament. */
+export function RoundsPane({ tournament, header }: { tournament: Tournament; header: ReactNode }) {
+  const shown = useShownRound(tournament.id);
+  const age = useDataAge(shown.query);
+  const openLive = () => router.navigate(screenPaths.eventPage(tournament.id, "live"));
+  const trailing = tournament.state === "running" && (
+    <Button compact variant="tinted" icon={Radio} title={t("live.links.live")} onPress={openLive} />
+  );
+  return (
+    <TableList
+      tournament={tournament}
+      shown={shown}
+      header={
+        <>
+          {header}
+          <RoundStrip {...shown} />
+          {shown.round && (
+            <SectionTitle
+              title={t("live.round", { number: shown.round.number })}
+              trailing={trailing}
+            />
+          )}
+          {!!age && <Text quiet>{age}</Text>}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, type Ref, useCallback, useState } from "react";
+import type { Match } from "../../../core/contracts/matches";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { type TableFilter, arrangeTables, involvesAny } from "../../../core/live/tables";
+import { sideOf } from "../../../core/matches/sides";
+import { Column, GroupedList } from "../../components";
+import { TableRow } from "../../components/TableRow";
+import { t } from "../../i18n";
+import { useFollowedIds } from "../../models/followedPlayers";
+import { useSession } from "../../utils/session";
+import { SettleSheet } from "../match/SettleSheet";
+import { NoTables } from "./NoTables";
+import { TableSheet } from "./TableSheet";
+import type { ShownRound } from "./useShownRound";
+import { useSteadyOrder } from "./useSteadyOrder";
+
+interface Props {
+  tournament: Tournament;
+  shown: ShownRound;
+  filter?: TableFilter;
+  search?: string;
+  onShowAll?(): void;
+  header: ReactNode;
+  footer?: ReactNode;
+  ref?: Ref<FlashListRef<Match>>;
+}
+
+const holdsRoundUp = (match: Match) => match.mismatch || match.state === "waiting";
+
+/** The tables of the round on show, with the sheets that their rows open. */
+export function TableList(props: Props) {
+  const { tournament, shown, filter = "all", search = "", onShowAll, ...list } = props;
+  const { user } = useSession();
+  const organizing = tournament.organizerId === user?.id;
+  const followedIds = useFollowedIds();
+  const matches = shown.round?.matches ?? [];
+  const { items, touchHandlers } = useSteadyOrder(
+    arrangeTables(matches, { filter, search, followedIds }),
+    matches,
+    JSON.stringify([shown.round?.id, filter, search, followedIds]),
+  );
+
+  const [sheet, setSheet] = useState<{ kind: "details" | "settle"; matchId: string }>();
+  const open = useCallback(({ id }: Match) => setSheet({ kind: "details", matchId: id }), []);
+  const settle = useCallback(({ id }: Match) => setSheet({ kind: "settle", matchId: id }), []);
+  const close = () => setSheet(undefined);
+  const matchIn = (kind: "details" | "settle") =>
+    sheet?.kind === kind ? matches.find(({ id }) => id === sheet.matchId) : undefined;
+
+  const isFollowed = (match: Match | undefined) => !!match && involvesAny(match, followedIds);
+  const sectionOf = (match: Match) =>
+    t(isFollowed(match) ? "live.sections.followed" : "live.sections.others");
+
+  return (
+    <>
+      <Column flex {...touchHandlers}>
+        <GroupedList
+          {...list}
+          items={items}
+          keyOf={(match) => match.id}
+          sectionOf={isFollowed(items[0]) ? sectionOf : undefined}
+          onRefresh={shown.refresh}
+          empty={
+            <NoTables
+              tournamentId={tournament.id}
+              shown={shown}
+              organizing={organizing}
+              searching={search !== ""}
+              onShowAll={onShowAll}
+            />
+          }
+          renderItem={(match, position) => (
+            <TableRow
+              {...position}
+              match={match}
+              mine={sideOf(match, user?.id) !== null}
+              followedIds={followedIds}
+              onPress={open}
+              onSettle={organizing && holdsRoundUp(match) ? settle : undefined}
+            />
+          )}
+        />
+      </Column>
+      <TableSheet
+        match={matchIn("details")}
+        onClose={close}
+        onSettle={organizing ? settle : undefined}
+      />
+      {organizing && (
+        <SettleSheet match={matchIn("settle") ?? null} tournament={tournament} onClose={close} />
+      )}
+    </>
+  );
+}

@@ -17,10 +17,20 @@ interface Props {
   vp: number | null;
   /** Only a confirmed score has one. */
   outcome: Outcome | null;
+  onViewList?: () => void;
 }
 
 /** One player's side of a match. */
-export function SeatRow({ name, faction, player, mine, forfeited, vp, outcome }: Props) {
+export function SeatRow({
+  name,
+  faction,
+  player,
+  mine,
+  forfeited,
+  vp,
+  outcome,
+  onViewList,
+}: Props) {
   // A played match keeps its faction, which a later list may not share.
   const army = player?.faction === faction ? [...player.detachments, player.disposition] : [];
   const details = army.filter(Boolean).join(" · ");
@@ -28,6 +38,8 @@ export function SeatRow({ name, faction, player, mine, forfeited, vp, outcome }:
     <ListRow
       title={name}
       mine={mine}
+      onPress={onViewList}
+      chevron={!!onViewList && vp === null}
       badges={
         <>
           {mine && <Badge tone="accent" title={t("match.you")} />}
@@ -41,6 +53,11 @@ export function SeatRow({ name, faction, player, mine, forfeited, vp, outcome }:
           {!!details && (
             <Text variant="caption" quiet>
               {details}
+            </Text>
+          )}
+          {onViewList && (
+            <Text variant="caption" bold tone="accent">
+              {t("match.viewList")}
             </Text>
           )}
         </Column>

@@ -7,6 +7,7 @@ import { t } from "../i18n";
 import { call } from "../utils/api";
 import { keyOf, queryClient, useAction, useApi } from "./query";
 import { applyMatch, useRound } from "./rounds";
+import { usePlayers } from "./tournaments";
 
 const cachedRoundOf = (matchId: string) =>
   queryClient
@@ -42,16 +43,23 @@ export const useFinishMatch = () => useAction(api.finishMatch, keepReply);
 export const useOverrideResult = () => useAction(api.overrideResult, keepReply);
 export const useForfeitMatch = () => useAction(api.forfeitMatch, keepReply);
 
-/** Fetches ahead what the Match screen shows beside the round, for when the connection is gone. */
-export function useMatchReadyOffline(tournamentId: string) {
+function fetchAhead(endpoint: typeof api.listTerrain | typeof api.getSubmittedList, id: string) {
+  const request = { params: { id } };
+  void queryClient.prefetchQuery({
+    queryKey: keyOf(endpoint, request),
+    queryFn: () => call(endpoint, request),
+    staleTime: Infinity,
+  });
+}
+
+/** Loads the map and the opponent's list while there is a connection: the table may have none. */
+export function useMatchReadyOffline(tournamentId: string, opponentId: string | null) {
+  const opponent = usePlayers(tournamentId).data?.items.find(
+    ({ playerId }) => playerId === opponentId,
+  );
+  const listToRead = opponent?.faction && !opponent.walkIn ? opponent.registrationId : null;
   useEffect(() => {
-    const request = { params: { id: tournamentId } };
-    for (const endpoint of [api.listTerrain, api.listPlayers]) {
-      void queryClient.prefetchQuery({
-        queryKey: keyOf(endpoint, request),
-        queryFn: () => call(endpoint, request),
-        staleTime: Infinity,
-      });
-    }
-  }, [tournamentId]);
+    fetchAhead(api.listTerrain, tournamentId);
+    if (listToRead) fetchAhead(api.getSubmittedList, listToRead);
+  }, [tournamentId, listToRead]);
 }

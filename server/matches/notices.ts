@@ -49,7 +49,12 @@ export async function notifyOfChange(change: MatchChange, match: Match) {
   }
   if (match.mismatch) {
     const body = `${match.nameA} and ${match.nameB} entered different scores.`;
-    return tell("resultConfirmNeeded", withOrganizer, "scores differ", body);
+    return tell(
+      "resultConfirmNeeded",
+      before.mismatch ? players : withOrganizer,
+      "scores differ",
+      body,
+    );
   }
   if (match.vpA === null) return tell("matchFinished", players, "game finished", pairing);
 

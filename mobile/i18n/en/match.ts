@@ -1,7 +1,6 @@
 export const match = {
   title: "Match",
   table: "Table %{table}",
-  tableWord: "Table",
   round: "Round %{round}",
   place: "Round %{round}, table %{table}",
   bye: "Bye",
@@ -10,7 +9,6 @@ export const match = {
   forfeited: "Forfeited",
   noFaction: "No list submitted",
   viewList: "View list",
-  viewListOf: "View the list of %{name}",
   wholeRound: "All tables",
   vp: "VP",
   vpOf: "VP for %{name}",

@@ -2,11 +2,14 @@ import { useLocalSearchParams } from "expo-router";
 import { sideOf } from "../../../core/matches/sides";
 import { screenPaths } from "../../../core/screenPaths";
 import { Notice, Screen, Section } from "../../components";
+import { MatchHeading } from "../../components/MatchHeading";
 import { t } from "../../i18n";
 import { useFollowTournament } from "../../models/live";
 import { useMatch } from "../../models/matches";
 import { useTournament } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
+import { ConnectionBadge } from "../live/ConnectionBadge";
+import { useDataAge } from "../live/useDataAge";
 import { Pending, usableData } from "../shared/Loaded";
 import { Battlefield } from "../terrain/Battlefield";
 import { MatchTools } from "./MatchTools";
@@ -25,6 +28,7 @@ function LoadedMatch({
   useFollowTournament(tournamentId);
   const tournament = useTournament(tournamentId).data;
   const side = sideOf(match, useSession().user?.id);
+  const age = useDataAge(query);
   const closure =
     (tournament?.state === "cancelled" && t("match.cancelled")) ||
     (round.state === "draft" && t("match.draft"));
@@ -33,13 +37,15 @@ function LoadedMatch({
     <Screen
       scroll
       title={t("match.round", { round: match.roundNumber })}
-      subtitle={tournament?.name}
+      subtitle={age ?? tournament?.name}
+      actions={<ConnectionBadge />}
       parent={screenPaths.eventPage(tournamentId, "live")}
       onRefresh={query.refetch}
       footer={side && !closure && <NextAction match={match} />}
     >
       {closure && <Notice tone="attention" message={closure} />}
-      <Scoreboard match={match} viewer={side} />
+      <MatchHeading match={match} clock={round.clock} />
+      <Scoreboard match={match} organizerId={tournament?.organizerId} />
       {!side && match.mismatch && <ReportCards match={match} />}
       {tournament && <MatchTools match={match} tournament={tournament} isOpen={!closure} />}
       {match.playerBId !== null && (

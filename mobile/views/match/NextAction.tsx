@@ -17,7 +17,8 @@ import { useHasBeenSeen } from "./useHasBeenSeen";
 import { useSendScore } from "./useSendScore";
 
 function PlayerActions({ match, side }: { match: Match; side: Side }) {
-  useMatchReadyOffline(match.tournamentId);
+  const { playerId: opponentId, report: theirs } = seatOf(match, otherSide(side));
+  useMatchReadyOffline(match.tournamentId, opponentId);
   const { gated } = useSignInGate();
   const start = useStartMatch();
   const finish = useFinishMatch();
@@ -26,7 +27,6 @@ function PlayerActions({ match, side }: { match: Match; side: Side }) {
   const [reporting, setReporting] = useState(false);
 
   const step = nextStep(match, side);
-  const theirs = seatOf(match, otherSide(side)).report;
   const theirsWasSeen = useHasBeenSeen(JSON.stringify(theirs));
   const advance = (title: TextKey, action: typeof start | typeof finish): ButtonProps => ({
     title: t(title),

@@ -1,31 +1,44 @@
+import { useState } from "react";
 import type { Match } from "../../../core/contracts/matches";
 import { SIDES, type Side, seatOf, vpOf } from "../../../core/matches/sides";
 import { outcomeOf } from "../../../core/standings";
 import { Group } from "../../components";
 import { SeatRow } from "../../components/SeatRow";
 import { usePlayers } from "../../models/tournaments";
+import { useSession } from "../../utils/session";
+import { SubmittedListSheet } from "../review/SubmittedListSheet";
 
-export function Scoreboard({ match, viewer }: { match: Match; viewer: Side | null }) {
+export function Scoreboard({ match, organizerId }: { match: Match; organizerId?: string }) {
+  const { user, signedIn } = useSession();
   const players = usePlayers(match.tournamentId).data?.items;
+  const [reading, setReading] = useState<string | null>(null);
+  const entrant = (id?: string) => players?.find(({ playerId }) => playerId === id);
+  const mayReadLists = signedIn && (user?.id === organizerId || !!entrant(user?.id));
+
+  const seatRow = (side: Side) => {
+    const { playerId, name, faction } = seatOf(match, side);
+    if (!playerId) return null;
+    const player = entrant(playerId);
+    const hasList = !!player?.faction && !player.walkIn;
+    return (
+      <SeatRow
+        key={side}
+        name={name}
+        faction={faction}
+        player={player}
+        mine={playerId === user?.id}
+        forfeited={match.forfeit === side || match.forfeit === "both"}
+        vp={match.vpA === null ? null : vpOf(match, side)}
+        outcome={match.state === "confirmed" ? outcomeOf(match, side) : null}
+        onViewList={mayReadLists && hasList ? () => setReading(player.registrationId) : undefined}
+      />
+    );
+  };
+
   return (
-    <Group>
-      {SIDES.map((side) => {
-        const { playerId, name, faction } = seatOf(match, side);
-        return (
-          playerId && (
-            <SeatRow
-              key={side}
-              name={name}
-              faction={faction}
-              player={players?.find((player) => player.playerId === playerId)}
-              mine={side === viewer}
-              forfeited={match.forfeit === side || match.forfeit === "both"}
-              vp={match.vpA === null ? null : vpOf(match, side)}
-              outcome={match.state === "confirmed" ? outcomeOf(match, side) : null}
-            />
-          )
-        );
-      })}
-    </Group>
+    <>
+      <Group>{SIDES.map(seatRow)}</Group>
+      <SubmittedListSheet registrationId={reading} onClose={() => setReading(null)} />
+    </>
   );
 }

@@ -1,0 +1,142 @@
+import type { Page } from "@playwright/test";
+import { screenPaths } from "../core/screenPaths";
+import { matchAtTableOne } from "../server/testing/matches";
+import { takeBack } from "../server/testing/rounds";
+import { button, expect, test, text } from "./support";
+
+async function typeScore(page: Page, ana: number, bo: number) {
+  await page.getByLabel("VP for Ana").fill(String(ana));
+  await page.getByLabel("VP for Bo").fill(String(bo));
+}
+
+async function report(page: Page, ana: number, bo: number) {
+  await button(page, "Report score").click();
+  await typeScore(page, ana, bo);
+  await button(page, "Send score").click();
+}
+
+/** The page itself still loads, as an installed app does, but no call gets through. */
+async function cutOffCalls(page: Page) {
+  await page.route("**/api/**", (route) => route.abort());
+  await page.routeWebSocket("**/api/live", (socket) => socket.close());
+}
+
+const isSavedOnDevice = (page: Page, wanted: string) =>
+  expect.poll(() => page.evaluate(() => localStorage.getItem("cache"))).toContain(wanted);
+
+test("acceptance 12: a score entered offline is pending, then delivered", async ({
+  server,
+  open,
+}) => {
+  const { match, ana, reload } = await matchAtTableOne(server);
+  const page = await open(ana, screenPaths.match(match.id));
+  await expect(button(page, "Start game")).toBeVisible();
+
+  await page.context().setOffline(true);
+  await report(page, 72, 60);
+  await expect(text(page, "Score pending")).toBeVisible();
+  expect((await reload()).state).toBe("waiting");
+
+  await page.context().setOffline(false);
+  await expect(text(page, "Waiting for Bo")).toBeVisible();
+  expect((await reload()).reportA).toEqual({ vpA: 72, vpB: 60 });
+});
+
+test("scenario 14: an offline score survives a restart and a lost reply, and counts once", async ({
+  server,
+  open,
+}) => {
+  const { match, ana, reload } = await matchAtTableOne(server);
+  const page = await open(ana, screenPaths.match(match.id));
+  await isSavedOnDevice(page, "rotationDeg");
+  await cutOffCalls(page);
+  await report(page, 72, 60);
+  await expect(text(page, "Score pending")).toBeVisible();
+
+  await page.reload();
+  await expect(text(page, "Score pending")).toBeVisible();
+  await expect(button(page, /10 from the left, 6 from the top/)).toBeVisible();
+
+  const reportIds: string[] = [];
+  await page.route("**/api/matches/*/score", async (route) => {
+    const response = await route.fetch();
+    reportIds.push(route.request().postDataJSON().reportId);
+    await (reportIds.length === 1 ? route.abort() : route.fulfill({ response }));
+  });
+  await expect(text(page, "Waiting for Bo")).toBeVisible({ timeout: 30_000 });
+  expect(reportIds).toEqual([reportIds[0], reportIds[0]]);
+  expect(await reload()).toMatchObject({
+    reportA: { vpA: 72, vpB: 60 },
+    version: match.version + 1,
+  });
+});
+
+test("scenario 15: the organizer's result stands, and the player sees both on any screen", async ({
+  server,
+  open,
+}) => {
+  const { match, organizer, ana, score, reload } = await matchAtTableOne(server);
+  const page = await open(ana, screenPaths.match(match.id));
+  await page.route("**/api/matches/*/score", (route) => route.abort());
+  await report(page, 72, 60);
+  await expect(text(page, "Score pending")).toBeVisible();
+  await page.goto("/stats");
+  await score(organizer, 50, 55);
+  await page.unrouteAll();
+
+  const sheet = page.getByRole("dialog", { name: "Your score wasn't recorded" });
+  await expect(sheet.getByRole("group", { name: "You entered" })).toContainText("Ana72Bo60");
+  await expect(sheet.getByRole("group", { name: "The result that stands" })).toContainText(
+    "Ana50Bo55",
+  );
+  await button(page, "Got it").click();
+  await expect(sheet).toBeHidden();
+  expect(await reload()).toMatchObject({ vpA: 50, vpB: 55 });
+});
+
+test("a pending score whose round is taken back is shown with its numbers", async ({
+  server,
+  open,
+}) => {
+  const event = await matchAtTableOne(server);
+  const page = await open(event.ana, screenPaths.match(event.match.id));
+  await page.route("**/api/matches/*/score", (route) => route.abort());
+  await report(page, 72, 60);
+  await takeBack(event, event.round);
+  await page.unrouteAll();
+
+  const sheet = page.getByRole("dialog", { name: "Your score wasn't recorded" });
+  await expect(sheet).toContainText("taken back");
+  await expect(sheet).toContainText("Ana72Bo60");
+  await button(page, "Got it").click();
+  await expect(text(page, /taken back/)).toBeVisible();
+  await expect(button(page, "Report score")).toBeHidden();
+});
+
+test("the organizer sees both sides of a mismatch, settles it and corrects it", async ({
+  server,
+  open,
+}) => {
+  const { match, organizer, ana, bo, score } = await matchAtTableOne(server);
+  const path = screenPaths.match(match.id);
+  const [desk, bosPhone] = [await open(organizer, path), await open(bo, path)];
+  await score(ana, 72, 60);
+  await button(bosPhone, "Other numbers").click();
+  await typeScore(bosPhone, 60, 72);
+  await button(bosPhone, "Send score").click();
+  await expect(text(bosPhone, "The scores differ")).toBeVisible();
+
+  await button(desk, "Enter result").click();
+  await button(desk, "Use these numbers, from Ana").click();
+  await button(desk, "Confirm result").click();
+  await expect(text(bosPhone, "Ana wins by 12 VP")).toBeVisible();
+  await expect(text(bosPhone, "You had entered Ana 60, Bo 72.")).toBeVisible();
+
+  await button(desk, "Correct result").click();
+  await expect(desk.getByLabel("VP for Ana")).toBeFocused();
+  for (const vp of ["40", "80"]) {
+    await desk.keyboard.type(vp);
+    await desk.keyboard.press("Enter");
+  }
+  await expect(text(bosPhone, "You win by 40 VP")).toBeVisible();
+});

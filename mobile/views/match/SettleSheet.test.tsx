@@ -1,0 +1,57 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { api } from "../../../core/contracts/api";
+import type { Match } from "../../../core/contracts/matches";
+import { defaultScoring } from "../../../core/contracts/tournaments";
+import { aMatch } from "../../../core/testing/aMatch";
+import { answer, signInAs } from "../../testing/calls";
+import { renderScreen } from "../../testing/renderScreen";
+import { countUnsent } from "../../utils/outbox";
+import { SettleSheet } from "./SettleSheet";
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const press = (name: string | RegExp) =>
+  act(async () => fireEvent.press(screen.getByRole("button", { name })));
+
+async function openAs(id: string, match: Match) {
+  await signInAs({ id });
+  const onClose = jest.fn();
+  renderScreen(
+    <SettleSheet match={match} tournament={{ scoring: defaultScoring }} onClose={onClose} />,
+  );
+  await screen.findByLabelText("VP for Ana");
+  return onClose;
+}
+
+const reported = aMatch({ state: "reported", reportA: { vpA: 72, vpB: 60 }, vpA: 72, vpB: 60 });
+
+test("offline, a first result waits in the outbox", async () => {
+  const onClose = await openAs("organizer", reported);
+  await press("Confirm result");
+  await waitFor(() => expect(onClose).toHaveBeenCalled());
+  expect(countUnsent()).toBe(1);
+});
+
+test.each([
+  ["a correction", "organizer", { ...reported, state: "confirmed" as const }, "Save correction"],
+  ["an override of one's own match", "ana", reported, "Confirm result"],
+])("offline, %s stays in its form", async (_what, userId, match, save) => {
+  const onClose = await openAs(userId, match);
+  await press(save);
+  await screen.findByText("You're offline.");
+  expect(screen.getByDisplayValue("72")).toBeOnTheScreen();
+  expect(onClose).not.toHaveBeenCalled();
+  expect(countUnsent()).toBe(0);
+});
+
+test("a forfeit names who gives up and who wins", async () => {
+  const server = answer(api.forfeitMatch, () => aMatch());
+  const onClose = await openAs("organizer", aMatch());
+  await press("Record a forfeit");
+  expect(screen.getByText("Ana wins at 60 VP")).toBeOnTheScreen();
+  await press(/Bo forfeits/);
+  await press("Confirm forfeit");
+  await waitFor(() => expect(onClose).toHaveBeenCalled());
+  expect(server.mock.calls[0]?.[0].body).toEqual({ forfeit: "b" });
+});

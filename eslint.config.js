@@ -8,7 +8,7 @@ import typescript from "typescript-eslint";
 const tests = ["**/*.test.{ts,tsx}", "**/testing/**"];
 
 const folders = (...names) => ({
-  regex: `^\\.\\.?/(.*/)?(${names.join("|")})(/|$)`,
+  regex: `^(\\.\\./)+(${names.join("|")})(/|$)`,
   message:
     "Imports go one way: mobile → core ← server, and app → views → models, components → utils.",
 });

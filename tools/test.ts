@@ -1,4 +1,5 @@
 // Runs the core and server tests. With --postgres, the server's run on a throw-away PostgreSQL.
+// Files named *.postgres.test.ts are about PostgreSQL itself, and run only then.
 // Any other arguments name the test files to run.
 import { spawnSync } from "node:child_process";
 import { readdirSync } from "node:fs";
@@ -14,6 +15,7 @@ const { values, positionals } = parseArgs({
 const testsIn = (folder: string) =>
   readdirSync(folder, { recursive: true, encoding: "utf8" })
     .filter((file) => file.endsWith(".test.ts"))
+    .filter((file) => values.postgres || !file.endsWith(".postgres.test.ts"))
     .map((file) => join(folder, file));
 
 const folders = values.postgres ? ["server"] : ["core", "server"];

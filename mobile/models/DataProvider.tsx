@@ -3,6 +3,7 @@ import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client
 import { type ReactNode, useEffect, useState } from "react";
 import { onForegroundChange, onNetworkChange } from "../utils/network";
 import { flushOutboxes } from "../utils/outbox";
+import { useServerAddress } from "../utils/serverAddress";
 import { session } from "../utils/session";
 import { loadStoredState } from "../utils/storage";
 import { startLiveUpdates } from "./live";
@@ -24,15 +25,16 @@ const followAccountChanges = () =>
 /** Reads the device's storage, then shows the app and keeps its data fresh. */
 export function DataProvider({ children }: { children: ReactNode }) {
   const [loaded, setLoaded] = useState(false);
+  const address = useServerAddress();
 
   useEffect(() => void loadStoredState().then(() => setLoaded(true)), []);
 
   useEffect(() => {
-    if (!loaded) return;
+    if (!loaded || !address) return;
     void flushOutboxes();
     const stops = [followAccountChanges(), startLiveUpdates(liveHandlers)];
     return () => stops.forEach((stop) => stop());
-  }, [loaded]);
+  }, [loaded, address]);
 
   if (!loaded) return null;
   return (

@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import type { AddressInfo } from "node:net";
 import { fileURLToPath } from "node:url";
 import { type AppOptions, buildApp } from "../app";
@@ -10,7 +11,7 @@ const GRACE_MS = 10_000;
 /** A whole hall reconnects in the same second after an outage. */
 const CONNECTION_BACKLOG = 4096;
 
-/** The build puts the web app beside the bundled command. */
+/** The build puts the web app beside the bundled command. Run from source, there is none. */
 const webFolder = fileURLToPath(new URL("web", import.meta.url));
 
 function explain(error: NodeJS.ErrnoException, host: string, port: number) {
@@ -28,7 +29,7 @@ export async function prepareServer(
   let publicUrl = "";
   const { app, context } = await buildApp({
     ...options,
-    webFolder,
+    webFolder: existsSync(webFolder) ? webFolder : undefined,
     publicUrl: () => publicUrl,
     logger: { level: settings.LOG_LEVEL },
     trustProxy: (_address, hop) => hop < settings.TRUST_PROXY,

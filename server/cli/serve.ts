@@ -17,7 +17,7 @@ export async function serve(settings: Settings) {
   const { context, open } = await prepareServer(settings, settings.HOST ?? "0.0.0.0", {
     store: await openConfigured(location),
     mailer: mailerFor(settings),
-    payments: createLocalPayments(),
+    payments: createLocalPayments(settings.PAYMENT_OUTCOME),
   });
   await open([
     `Data is kept in ${location.kind === "postgres" ? "PostgreSQL" : location.folder}.`,

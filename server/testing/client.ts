@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import type { Session } from "../../core/contracts/accounts";
+import { api } from "../../core/contracts/api";
 import {
   type Endpoint,
   type ReplyOf,
@@ -65,6 +66,19 @@ export class Person extends Client {
     this.name = session.user.displayName;
     this.email = session.user.email;
   }
+}
+
+/** Signs in with the mailed code, and sets the profile. */
+export async function signUpThrough(
+  visitor: Client,
+  email: string,
+  codeFor: (email: string) => string | Promise<string>,
+  profile: { displayName: string; nationality: string },
+) {
+  await visitor.call(api.requestCode, { body: { email } });
+  const { token } = await visitor.call(api.signIn, { body: { email, code: await codeFor(email) } });
+  const user = await new Client(visitor.baseUrl, token).call(api.updateMe, { body: profile });
+  return new Person(visitor.baseUrl, { token, user });
 }
 
 export const assertRefused = (call: Promise<unknown>, code: ErrorCode, message?: RegExp) =>

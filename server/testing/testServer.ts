@@ -1,8 +1,7 @@
-import { api } from "../../core/contracts/api";
 import { type AppOptions, buildApp } from "../app";
 import { type StoreLocation, openStore } from "../db/store";
 import type { Mail } from "../gateways/mail";
-import { Client, Person } from "./client";
+import { Client, signUpThrough } from "./client";
 import { freshLocation } from "./testStore";
 
 interface TestServerOptions extends Partial<Omit<AppOptions, "store">> {
@@ -61,15 +60,11 @@ export async function startTestServer({
     },
     advanceClock: (ms: number) => void (clockOffsetMs += ms),
     /** A new account, signed in through the mailed code. */
-    async signUp(displayName = `Player ${people + 1}`, nationality = "GB") {
-      const email = `person${++people}@example.com`;
-      await visitor.call(api.requestCode, { body: { email } });
-      const { token } = await visitor.call(api.signIn, { body: { email, code: codeFor(email) } });
-      const user = await new Client(url, token).call(api.updateMe, {
-        body: { displayName, nationality },
-      });
-      return new Person(url, { token, user });
-    },
+    signUp: (displayName = `Player ${people + 1}`, nationality = "GB") =>
+      signUpThrough(visitor, `person${++people}@example.com`, codeFor, {
+        displayName,
+        nationality,
+      }),
     /** Goes down and keeps the data, until `resume`. */
     stop,
     async resume() {

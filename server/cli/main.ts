@@ -4,6 +4,7 @@ import { Refusal } from "../../core/contracts/errors";
 import manifest from "../../package.json" with { type: "json" };
 import { OperatorError } from "../operatorError";
 import { backUpCommand, moveToPostgresCommand, restoreCommand } from "./data";
+import { serveDemo } from "./demo";
 import { serve } from "./serve";
 import { readSettings, settingsHelp } from "./settings";
 
@@ -17,6 +18,11 @@ program
   .command("serve", { isDefault: true })
   .description("run the server (the default)")
   .action(() => serve(readSettings()));
+
+program
+  .command("demo")
+  .description("run with made-up events, in memory")
+  .action(() => serveDemo(readSettings()));
 
 program
   .command("backup [file]")

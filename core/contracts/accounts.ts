@@ -66,4 +66,10 @@ export const accountEndpoints = defineEndpoints({
     body: profileSchema.extend({ theme: themeSchema }).partial(),
     reply: userSchema,
   },
+  deleteMe: {
+    method: "DELETE",
+    path: "/me",
+    summary: "Delete your account. Your results stay, under “Deleted player”",
+    auth: "required",
+  },
 });

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { defineEndpoints } from "./endpoint";
+import { itemsOf, line, pageOf, pageQuery } from "./fields";
 
 export const notificationTypeSchema = z.enum([
   "pairingsPublished",
@@ -28,7 +29,42 @@ export const notificationSchema = notificationPayloadSchema.extend({
 });
 export type Notification = z.output<typeof notificationSchema>;
 
-export const notificationEndpoints = defineEndpoints({});
+const notificationPrefSchema = z.object({ type: notificationTypeSchema, enabled: z.boolean() });
+export type NotificationPref = z.output<typeof notificationPrefSchema>;
+
+export const notificationEndpoints = defineEndpoints({
+  listNotifications: {
+    method: "GET",
+    path: "/me/notifications",
+    summary: "Your notifications, the latest first",
+    auth: "required",
+    query: pageQuery,
+    reply: pageOf(notificationSchema),
+  },
+  listNotificationPrefs: {
+    method: "GET",
+    path: "/me/notification-prefs",
+    summary: "Whether you receive each type of notification",
+    auth: "required",
+    reply: itemsOf(notificationPrefSchema),
+  },
+  setNotificationPref: {
+    method: "PUT",
+    path: "/me/notification-prefs/:type",
+    summary: "Switch one type of notification on or off",
+    auth: "required",
+    params: notificationPrefSchema.pick({ type: true }),
+    body: notificationPrefSchema.pick({ enabled: true }),
+    reply: notificationPrefSchema,
+  },
+  registerDevice: {
+    method: "POST",
+    path: "/me/devices",
+    summary: "Name a device to the push gateway",
+    auth: "required",
+    body: z.object({ token: line(4096) }),
+  },
+});
 
 export const notificationMessages = [
   z.object({ type: z.literal("notification"), notification: notificationSchema }),

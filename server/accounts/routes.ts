@@ -1,5 +1,6 @@
 import { api } from "../../core/contracts/api";
 import { handle } from "../http/route";
+import { deleteAccount } from "./deletion";
 import { closeSession } from "./sessions";
 import { sendSignInCode, signIn } from "./signIn";
 import { updateProfile } from "./users";
@@ -12,4 +13,5 @@ export const accountRoutes = [
   handle(api.signOut, ({ context, user }) => closeSession(context, user)),
   handle(api.getMe, async ({ user }) => user),
   handle(api.updateMe, ({ context, user, body }) => updateProfile(context.db, user, body)),
+  handle(api.deleteMe, ({ context, user }) => deleteAccount(context, user)),
 ];

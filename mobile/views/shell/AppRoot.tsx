@@ -8,6 +8,7 @@ import { useFreshUser } from "../../models/account";
 import { keepAppOnDevice } from "../../utils/keepAppOnDevice";
 import { useServerAddress } from "../../utils/serverAddress";
 import { useSession } from "../../utils/session";
+import { ScoreDelivery } from "../match/ScoreDelivery";
 import { CrashScreen } from "./CrashScreen";
 import { Navigator } from "./Navigator";
 import { ServerForm } from "./ServerForm";
@@ -21,7 +22,12 @@ function Content() {
       </Screen>
     );
   }
-  return <Navigator />;
+  return (
+    <>
+      <Navigator />
+      <ScoreDelivery />
+    </>
+  );
 }
 
 export function AppRoot() {

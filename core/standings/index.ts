@@ -1,2 +1,3 @@
+export * from "./ledger";
 export * from "./result";
 export * from "./table";

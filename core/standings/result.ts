@@ -1,24 +1,29 @@
 import type { Match } from "../contracts/matches";
+import type { Scoring } from "../contracts/tournaments";
+import { type Side, otherSide, vpOf } from "../matches/sides";
 
 /** A confirmed match. */
-export interface Result extends Pick<Match, "playerAId" | "playerBId" | "forfeit"> {
-  vpA: number | null;
-  vpB: number | null;
-}
+export type Result = Pick<Match, "playerAId" | "playerBId" | "vpA" | "vpB" | "forfeit">;
 
-export type Side = "a" | "b";
 export type Outcome = "win" | "draw" | "loss";
+
+export const countedAs = { win: "wins", draw: "draws", loss: "losses" } as const;
+
+export const playerOn = (result: Result, side: Side) =>
+  side === "a" ? result.playerAId : result.playerBId;
 
 /** Byes and forfeits are decided without a game. */
 export const wasPlayed = (result: Result) => result.playerBId !== null && result.forfeit === null;
-
-export const vpOf = (result: Result, side: Side) => (side === "a" ? result.vpA : result.vpB) ?? 0;
-
-export const otherSide = (side: Side): Side => (side === "a" ? "b" : "a");
 
 export function outcomeOf(result: Result, side: Side): Outcome {
   if (result.playerBId === null) return "win";
   if (result.forfeit) return result.forfeit === otherSide(side) ? "win" : "loss";
   const lead = vpOf(result, side) - vpOf(result, otherSide(side));
   return lead === 0 ? "draw" : lead > 0 ? "win" : "loss";
+}
+
+/** A win without a game is worth the scoring's `byeVp` as it is now, whatever was stored. */
+export function countedVp(result: Result, side: Side, { byeVp }: Scoring) {
+  if (wasPlayed(result)) return vpOf(result, side);
+  return outcomeOf(result, side) === "win" ? byeVp : 0;
 }

@@ -1,5 +1,6 @@
 import type { Scoring } from "../contracts/tournaments";
-import { type Result, type Side, otherSide, outcomeOf, vpOf, wasPlayed } from "./result";
+import { type Side, otherSide, vpOf } from "../matches/sides";
+import { type Result, countedAs, countedVp, outcomeOf, playerOn, wasPlayed } from "./result";
 
 /** In the order in which they decide a rank. */
 export const measures = ["points", "strengthOfSchedule", "vpDifference", "averageVp"] as const;
@@ -16,8 +17,6 @@ export interface Tally extends Record<Measure, number> {
   opponents: string[];
 }
 
-const countedAs = { win: "wins", draw: "draws", loss: "losses" } as const;
-
 /** The first measure on which two players differ. */
 export const decidingMeasure = (a: Record<Measure, number>, b: Record<Measure, number>) =>
   measures.find((measure) => a[measure] !== b[measure]);
@@ -25,17 +24,13 @@ export const decidingMeasure = (a: Record<Measure, number>, b: Record<Measure, n
 function count(tally: Tally | undefined, result: Result, side: Side, scoring: Scoring) {
   if (!tally) return;
   const outcome = outcomeOf(result, side);
-  const opponent = side === "a" ? result.playerBId : result.playerAId;
+  const opponent = playerOn(result, otherSide(side));
   tally[countedAs[outcome]]++;
   tally.points += scoring[outcome];
   if (opponent === null) tally.byes++;
   else tally.opponents.push(opponent);
-  if (wasPlayed(result)) {
-    tally.totalVp += vpOf(result, side);
-    tally.vpDifference += vpOf(result, side) - vpOf(result, otherSide(side));
-  } else if (outcome === "win") {
-    tally.totalVp += scoring.byeVp;
-  }
+  tally.totalVp += countedVp(result, side, scoring);
+  if (wasPlayed(result)) tally.vpDifference += vpOf(result, side) - vpOf(result, otherSide(side));
 }
 
 /** Best first. Players level on every measure share a rank, and keep the order they came in. */

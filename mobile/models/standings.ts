@@ -1,3 +1,41 @@
-import type { LiveHandlers } from "./query";
+import { useMutation } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { api } from "../../core/contracts/api";
+import type { RequestOf } from "../../core/contracts/endpoint";
+import { standingsOf, withResult } from "../../core/standings";
+import { call } from "../utils/api";
+import { printPage, saveCsv } from "../utils/documents";
+import { liveResource } from "./liveResource";
+import { type LiveHandlers, invalidateSoon } from "./query";
 
-export const standingsHandlers: LiveHandlers = {};
+const ledgers = liveResource(api.getLedger);
+
+/** Worked out on the device, so they move as soon as a followed tournament reports a result. */
+export function useStandings(tournamentId: string | null | undefined) {
+  const { data: ledger, error, refetch } = ledgers.useReply(tournamentId);
+  const data = useMemo(() => ledger && { ...standingsOf(ledger), ledger }, [ledger]);
+  return { data, error, refetch };
+}
+
+export type LiveStandings = NonNullable<ReturnType<typeof useStandings>["data"]>;
+
+/** Fetches a printout, and hands it to the printer or saves it. */
+export const usePrintout = (id: string, onError: (error: Error) => void) =>
+  useMutation({
+    async mutationFn(query: RequestOf<typeof api.getPrintout>["query"]) {
+      const file = await call(api.getPrintout, { params: { id }, query });
+      await (query.format === "html" ? printPage(file.content) : saveCsv(file));
+    },
+    onError,
+  });
+
+const fetchAgain = (id?: string) => invalidateSoon(api.getLedger, { params: { id } });
+
+export const standingsHandlers: LiveHandlers = {
+  resultConfirmed: ({ match }) =>
+    ledgers.update(match.tournamentId, (ledger) => withResult(ledger, match)),
+  playersChanged: ({ tournamentId }) => fetchAgain(tournamentId),
+  standingsUpdated({ tournamentId, playerIds }) {
+    if (!playerIds) fetchAgain(tournamentId);
+  },
+};

@@ -8,7 +8,7 @@ import type { Work } from "../work";
 export async function resultsChanged(
   work: Work,
   tournament: TournamentRecord,
-  _playerIds?: string[],
+  playerIds?: string[],
 ) {
-  work.broadcast(tournament.id, { type: "standingsUpdated" });
+  work.broadcast(tournament.id, { type: "standingsUpdated", playerIds });
 }

@@ -1,0 +1,99 @@
+import type { Standing } from "../../../core/contracts/standings";
+import { gamesOf, measures } from "../../../core/standings";
+import { formatMeasure, formatRecord } from "../../../core/standings/figures";
+import { Column, FactRow, Group, Row, Section, Sheet, Text } from "../../components";
+import { GameRow } from "../../components/GameRow";
+import { Movement } from "../../components/Movement";
+import { t } from "../../i18n";
+import type { LiveStandings } from "../../models/standings";
+import { RankReason } from "./RankReason";
+
+interface Props {
+  standings: LiveStandings;
+  /** Keep it while the sheet closes, so that the content slides out with it. */
+  playerId: string | null;
+  visible: boolean;
+  onChoose(playerId: string): void;
+  onClose(): void;
+}
+
+/** A player's figures and games, and why they rank where they do. It follows the standings live. */
+export function StandingSheet({ standings, playerId, visible, onChoose, onClose }: Props) {
+  const standing = standings.items.find((each) => each.playerId === playerId);
+  const notes = [standing?.faction, standing?.dropped && t("standings.dropped")];
+  return (
+    <Sheet
+      visible={visible && !!standing}
+      onClose={onClose}
+      title={standing?.displayName ?? ""}
+      subtitle={notes.filter(Boolean).join(" · ")}
+    >
+      {standing && (
+        <>
+          <Figures standing={standing} items={standings.items} />
+          <Games standing={standing} standings={standings} onChoose={onChoose} />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function Figures({ standing, items }: { standing: Standing; items: Standing[] }) {
+  const index = items.indexOf(standing);
+  const above = items[index - 1];
+  const below = items[index + 1];
+  const levelBothWays = above?.rank === standing.rank && below?.rank === standing.rank;
+  return (
+    <>
+      <Column>
+        <FactRow
+          label={t("standings.rank")}
+          value={
+            <Row gap="small">
+              <Movement places={standing.movement} />
+              <Text bold tabular>
+                {t("standings.rankOf", { rank: standing.rank, count: items.length })}
+              </Text>
+            </Row>
+          }
+        />
+        <FactRow label={t("standings.record")} value={formatRecord(standing)} />
+        {measures.map((measure) => (
+          <FactRow
+            key={measure}
+            label={t(`standings.measures.${measure}`)}
+            value={formatMeasure(measure, standing[measure])}
+          />
+        ))}
+      </Column>
+      <Column gap="small">
+        {above && !levelBothWays && <RankReason own={standing} other={above} />}
+        {below && <RankReason own={standing} other={below} />}
+      </Column>
+    </>
+  );
+}
+
+type GamesProps = Pick<Props, "standings" | "onChoose"> & { standing: Standing };
+
+function Games({ standing, standings: { ledger, items }, onChoose }: GamesProps) {
+  const games = gamesOf(ledger, standing.playerId);
+  return (
+    <Section title={t("standings.games.title")}>
+      {games.length === 0 && <Text quiet>{t("standings.games.none")}</Text>}
+      <Group>
+        {games.map((game) => {
+          const opponent = items.find(({ playerId }) => playerId === game.opponentId);
+          return (
+            <GameRow
+              key={game.roundNumber}
+              game={game}
+              opponent={opponent}
+              onPress={opponent && (() => onChoose(opponent.playerId))}
+            />
+          );
+        })}
+      </Group>
+    </Section>
+  );
+}

@@ -1,0 +1,132 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import ListOrdered from "lucide-react-native/icons/list-ordered";
+import { type ReactNode, useMemo, useRef, useState } from "react";
+import type { Standing } from "../../../core/contracts/standings";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { nameKey } from "../../../core/lists/names";
+import { Column, EmptyState, GroupedList, PillBar, SearchField, Text } from "../../components";
+import { StandingRow } from "../../components/StandingRow";
+import { t } from "../../i18n";
+import { useFollowTournament } from "../../models/live";
+import { useStandings } from "../../models/standings";
+import { useSession } from "../../utils/session";
+import { Pending, usableData } from "../shared/Loaded";
+import { ExportTools } from "./ExportTools";
+import { OwnStanding } from "./OwnStanding";
+import { Podium } from "./Podium";
+import { StandingSheet } from "./StandingSheet";
+import { StandingsStatus } from "./StandingsStatus";
+
+interface Props {
+  tournament: Pick<Tournament, "id" | "state">;
+  header?: ReactNode;
+}
+
+/** A field of up to this size is read at a glance, and needs no docked row. */
+const GLANCE = 6;
+
+function matching(items: Standing[], search: string) {
+  const words = search.split(/\s+/).map(nameKey).filter(Boolean);
+  if (words.length === 0) return items;
+  return items.filter(({ displayName, faction }) => {
+    const text = `${nameKey(displayName)} ${nameKey(faction ?? "")}`;
+    return words.every((word) => text.includes(word));
+  });
+}
+
+export function StandingsPane({ tournament, header }: Props) {
+  useFollowTournament(tournament.id);
+  const query = useStandings(tournament.id);
+  const userId = useSession().user?.id;
+  const list = useRef<FlashListRef<Standing>>(null);
+  const [search, setSearch] = useState("");
+  const [sheet, setSheet] = useState({ playerId: null as string | null, visible: false });
+
+  const standings = usableData(query);
+  const shown = useMemo(
+    () => (standings?.round ? matching(standings.items, search) : []),
+    [standings, search],
+  );
+  const own = shown.find(({ playerId }) => playerId === userId);
+  const completed = tournament.state === "completed";
+  const choose = (playerId: string) => setSheet({ playerId, visible: true });
+
+  return (
+    <Column flex>
+      <GroupedList
+        ref={list}
+        items={shown}
+        keyOf={({ playerId }) => playerId}
+        onRefresh={query.refetch}
+        header={
+          <>
+            {header}
+            {standings?.round && (
+              <>
+                {completed && <Podium tournament={tournament} />}
+                <StandingsStatus round={standings.round} completed={completed} />
+                <SearchField label={t("standings.search")} value={search} onChange={setSearch} />
+              </>
+            )}
+          </>
+        }
+        empty={standings ? <NoRows started={!!standings.round} /> : <Pending query={query} />}
+        footer={
+          shown.length > 0 && (
+            <>
+              <Text variant="caption" quiet>
+                {t("standings.legend")}
+              </Text>
+              <PillBar wrap>
+                <ExportTools tournament={tournament} />
+              </PillBar>
+            </>
+          )
+        }
+        renderItem={(standing, position) => (
+          <StandingRow
+            {...position}
+            standing={standing}
+            mine={standing === own}
+            onPress={() => choose(standing.playerId)}
+          />
+        )}
+      />
+      {own && shown.length > GLANCE && (
+        <OwnStanding
+          standing={own}
+          onPress={() => choose(own.playerId)}
+          onLocate={() =>
+            void list.current?.scrollToIndex({
+              index: shown.indexOf(own),
+              viewPosition: 0.5,
+              animated: true,
+            })
+          }
+        />
+      )}
+      {standings && (
+        <StandingSheet
+          {...sheet}
+          standings={standings}
+          onChoose={choose}
+          onClose={() => setSheet({ ...sheet, visible: false })}
+        />
+      )}
+    </Column>
+  );
+}
+
+function NoRows({ started }: { started: boolean }) {
+  return started ? (
+    <Text quiet center>
+      {t("common.noMatches")}
+    </Text>
+  ) : (
+    <EmptyState
+      icon={ListOrdered}
+      title={t("standings.emptyTitle")}
+      message={t("standings.emptyMessage")}
+    />
+  );
+}

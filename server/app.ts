@@ -12,6 +12,7 @@ import { serveApi } from "./http/api";
 import { answerWithRefusal } from "./http/errors";
 import { serveOpenApi } from "./http/openapi";
 import type { Route } from "./http/route";
+import { SharedReplies } from "./http/sharedReplies";
 import { serveWebApp } from "./http/webApp";
 import { limits } from "./limits";
 import { serveLiveUpdates } from "./live/routes";
@@ -52,6 +53,7 @@ export async function buildApp(options: AppOptions) {
     listImports: options.listImports ?? createLocalListImport(),
     publicUrl: options.publicUrl,
     demo: demoRoutes !== undefined,
+    shared: new SharedReplies(),
     followUps: new Set(),
   };
   app.addHook("onClose", async () => void (await Promise.all(context.followUps)));

@@ -4,6 +4,7 @@ import type { ListImportSource } from "./gateways/listImport";
 import type { Mailer } from "./gateways/mail";
 import type { PaymentGateway } from "./gateways/payment";
 import type { PushGateway } from "./gateways/push";
+import type { SharedReplies } from "./http/sharedReplies";
 import type { LiveBus } from "./live/bus";
 
 export interface Clock {
@@ -25,6 +26,7 @@ export interface Context {
   /** Where links point, without a closing slash. Never taken from a request. */
   publicUrl(): string;
   demo: boolean;
+  shared: SharedReplies;
   /** Tasks that go on after their call was answered. The server waits for them when it stops. */
   followUps: Set<Promise<unknown>>;
 }

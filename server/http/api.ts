@@ -8,6 +8,7 @@ import { type Caller, authenticate, signInRequired } from "../accounts/sessions"
 import type { Context } from "../context";
 import { limits } from "../limits";
 import type { Route } from "./route";
+import { serializeReply } from "./sharedReplies";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -41,11 +42,10 @@ export async function serveApi(app: FastifyInstance, context: Context, routes: R
   app.decorateRequest("caller", null);
   app.addHook("onRequest", ignoreTypeOfEmptyBody);
   app.setValidatorCompiler(validatorCompiler);
-  // Parsing strips every field that the contract does not name, so that none can leak.
   app.setSerializerCompiler<z.ZodType>(
     ({ schema }) =>
       (data) =>
-        JSON.stringify(schema.parse(data)),
+        serializeReply(schema, data),
   );
 
   await app.register(rateLimit, {
@@ -79,10 +79,16 @@ export async function serveApi(app: FastifyInstance, context: Context, routes: R
       bodyLimit: endpoint.bodyLimit,
       preParsing: async (request) => identify(request, endpoint),
       preValidation: async (request) => void (request.body ??= {}),
-      async handler({ caller, params, query, body, ip }, reply) {
+      async handler({ caller, params, query, body, ip, headers }, reply) {
         const result = await run({ context, user: caller, params, query, body, address: ip });
         reply.header("cache-control", "no-store");
-        return endpoint.reply ? result : reply.status(204).send();
+        if (!endpoint.reply) return reply.status(204).send();
+        const ready = context.shared.bodiesOf(result);
+        if (!ready) return result;
+        reply.type("application/json; charset=utf-8");
+        if (!/\bgzip\b(?!;)/.test(String(headers["accept-encoding"]))) return ready.plain;
+        reply.headers({ "content-encoding": "gzip", vary: "accept-encoding" });
+        return ready.gzipped;
       },
     });
   }

@@ -18,7 +18,8 @@ export {
   type Faction,
   type FactionGroup,
 } from "./facts";
+export { listFromText, USUAL_POINTS_LIMIT } from "./from-text";
 export { isListTextTooLarge, MAX_LIST_TEXT_BYTES } from "./limits";
-export { canonicalFaction, findFaction } from "./names";
+export { canonicalFaction, findFaction, nameKey } from "./names";
 export { parseArmyList } from "./parse/parse-army-list";
 export type { ListWarning, ParsedList } from "./parse/result";

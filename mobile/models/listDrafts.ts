@@ -51,6 +51,8 @@ export const keepDraft = (draft: Omit<ListDraft, "userId">) =>
 
 export const discardDraft = (listId: string) => drafts.update((all) => without(all, listId));
 
+export const useHasDraft = (listId: string) => drafts.use((all) => all.some(isDraftOf(listId)));
+
 export function useDrafts() {
   const all = drafts.use();
   const userId = session.use(({ user }) => user?.id);

@@ -5,6 +5,7 @@ import { useMemo, useState } from "react";
 import { compareLists, pointsOver } from "../../../core/lists";
 import { Button, Column, Notice, Sheet, Text } from "../../components";
 import { t } from "../../i18n";
+import { useHasDraft } from "../../models/listDrafts";
 import type { ListAlert } from "../../models/submissions";
 import { ListDifferences } from "./ListDifferences";
 import { useAskToReopen } from "./useAskToReopen";
@@ -14,26 +15,33 @@ import { ago, describeChange, figure } from "./wording";
 interface Props {
   alert: ListAlert;
   sending: boolean;
+  disabled?: boolean;
   onResubmit: () => void;
   onRestore: () => void;
 }
 
-export function ChangedListAlert({ alert, sending, onResubmit, onRestore }: Props) {
+export function ChangedListAlert({ alert, sending, disabled, onResubmit, onRestore }: Props) {
   const { tournament, registration, submission, list } = alert;
   const [comparing, setComparing] = useState(false);
   const change = useMemo(() => describeChange(compareLists(submission, list)), [submission, list]);
   const deadline = useListDeadline(tournament, registration);
   const askToReopen = useAskToReopen(registration);
+  const hasDraft = useHasDraft(list.id);
   const over = pointsOver(list);
 
-  const resubmit = { title: t("lists.alert.resubmit"), icon: Send, loading: sending };
+  const resubmit = { title: t("lists.alert.resubmit"), icon: Send, loading: sending, disabled };
   const mainActions = deadline.closed ? askToReopen : [{ ...resubmit, onPress: onResubmit }];
   const compare = { title: t("lists.alert.compare"), onPress: () => setComparing(true) };
-  const restore = { title: t("lists.alert.restore"), onPress: onRestore, disabled: sending };
+  const restore = {
+    title: t("lists.alert.restore"),
+    onPress: onRestore,
+    disabled: disabled || sending,
+  };
   const standing = [
     deadline.sentence,
     deadline.closed && t("lists.alert.stands", { when: ago(submission.submittedAt) }),
     deadline.closed && registration.reopenRequested && t("lists.alert.asked"),
+    hasDraft && !disabled && t("lists.alert.unsaved"),
   ];
   const closingFirst = (action: () => void) => () => {
     setComparing(false);

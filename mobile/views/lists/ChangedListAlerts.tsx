@@ -10,10 +10,12 @@ import { windowNow } from "./useListDeadline";
 interface Props {
   tournamentId?: string;
   listId?: string;
+  /** For a screen that shows another version than the saved one, which is what a tap would send. */
+  disabled?: boolean;
 }
 
 /** The changed lists and unsent submissions of one event, of one list, or of all. */
-export function ChangedListAlerts({ tournamentId, listId }: Props) {
+export function ChangedListAlerts({ tournamentId, listId, disabled }: Props) {
   const { isSending, resubmit, restore } = useAlertActions();
   const { data: entries } = eventEntries.use();
   const concerns = (subject: { tournamentId: string; list: { id: string } }) =>
@@ -42,6 +44,7 @@ export function ChangedListAlerts({ tournamentId, listId }: Props) {
           <Button
             compact
             tone="attention"
+            disabled={disabled}
             title={t("lists.alert.resubmitAll")}
             loading={open.every(({ registration }) => isSending(registration.id))}
             onPress={() => resubmit(open)}
@@ -55,6 +58,7 @@ export function ChangedListAlerts({ tournamentId, listId }: Props) {
         <ChangedListAlert
           key={alert.registration.id}
           alert={alert}
+          disabled={disabled}
           sending={isSending(alert.registration.id)}
           onResubmit={() => resubmit([alert])}
           onRestore={() => restore(alert)}

@@ -4,7 +4,14 @@ import { Column, FactRow, Group } from "../../components";
 import { t } from "../../i18n";
 import { figure } from "./wording";
 
-export function ListFacts({ list, children }: { list: ListContent; children?: ReactNode }) {
+interface Props {
+  list: ListContent;
+  /** Leads with the list's name, where nothing above says it. */
+  named?: boolean;
+  children?: ReactNode;
+}
+
+export function ListFacts({ list, named, children }: Props) {
   const over = pointsOver(list);
   const total = t("lists.points.total", {
     total: figure(totalPoints(list)),
@@ -18,6 +25,7 @@ export function ListFacts({ list, children }: { list: ListContent; children?: Re
   return (
     <Group padded>
       <Column>
+        {named && <FactRow label={t("lists.field.name")} value={list.name} />}
         {(["faction", "detachments", "disposition"] as const).map((field) => (
           <FactRow
             key={field}

@@ -5,5 +5,5 @@ export const listPaths = {
   import: "/lists/import",
   edit: (listId: string) => `/lists/${listId}`,
   /** The id is in the address from the start, so that a reload finds the draft. */
-  build: () => `/lists/${randomId()}?fresh=1`,
+  build: (listId = randomId()) => `/lists/${listId}?fresh=1`,
 };

@@ -1,5 +1,6 @@
 import dayjs from "dayjs";
 import relativeTime from "dayjs/plugin/relativeTime";
+import { listLimits } from "../../../core/contracts/lists";
 import type { ListComparison, ListContent, ListUnit } from "../../../core/lists";
 import { t } from "../../i18n";
 import { serverNow } from "../../utils/serverClock";
@@ -22,6 +23,12 @@ export const describeArmy = ({
   detachments,
 }: Pick<ListContent, "detachments"> & { faction: string | null }) =>
   [faction || t("lists.noFaction"), ...detachments.filter(Boolean)].join(" · ");
+
+export function copyName({ name }: Pick<ListContent, "name">) {
+  const suffix = t("lists.copySuffix");
+  const fitting = name.slice(0, listLimits.nameLength - suffix.length);
+  return fitting.replace(/\p{Surrogate}$/u, "") + suffix;
+}
 
 export const describeUnit = ({ count, points }: ListUnit) =>
   t("lists.unitFigures", { models: t("lists.models", { count }), points: figure(points) });

@@ -14,8 +14,7 @@ function Snapshot({ registrationId }: { registrationId: string }) {
       {({ displayName, submission }) =>
         submission ? (
           <>
-            <ListFacts list={submission}>
-              <FactRow label={t("lists.field.name")} value={submission.name} />
+            <ListFacts named list={submission}>
               <FactRow label={t("review.player")} value={displayName} />
               <FactRow label={t("review.submitted")} value={ago(submission.submittedAt)} />
             </ListFacts>

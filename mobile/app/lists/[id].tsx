@@ -1,0 +1,1 @@
+export { ListBuilderScreen as default } from "../../views/lists/ListBuilderScreen";

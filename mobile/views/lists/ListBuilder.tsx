@@ -1,0 +1,91 @@
+import Undo from "lucide-react-native/icons/undo-2";
+import { useState } from "react";
+import { FormProvider } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { screenPaths } from "../../../core/screenPaths";
+import { Button, ConfirmSheet, Row, Screen, goBack, useAnnounce } from "../../components";
+import { t } from "../../i18n";
+import { useHasDraft } from "../../models/listDrafts";
+import type { DeviceList } from "../../models/lists";
+import { ChangedListAlerts } from "./ChangedListAlerts";
+import { HeaderFields } from "./HeaderFields";
+import { ListTools } from "./ListTools";
+import { PastedText } from "./PastedText";
+import { RunningTotal } from "./RunningTotal";
+import { UnitFields } from "./UnitFields";
+import { useListForm } from "./useListForm";
+import { useListWriter } from "./useListWriter";
+
+export function ListBuilder({ listId, list }: { listId: string; list?: DeviceList }) {
+  const announce = useAnnounce();
+  const write = useListWriter();
+  const { form, save, discard } = useListForm(listId, list);
+  const unsaved = useHasDraft(listId);
+  const [discarding, setDiscarding] = useState(false);
+  const [saving, setSaving] = useState(false);
+
+  async function saveAndLeave() {
+    if (list && !unsaved) return goBack(screenPaths.lists);
+    setSaving(true);
+    const saved = await save().finally(() => setSaving(false));
+    if (!saved) return announce({ tone: "bad", message: t("lists.builder.fixErrors") });
+    announce({ tone: "good", message: t("lists.builder.saved", { list: saved.name }) });
+    goBack(screenPaths.lists);
+  }
+
+  function discardEdits() {
+    setDiscarding(false);
+    discard();
+    if (!list) goBack(screenPaths.lists);
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        scroll
+        title={t(list ? "lists.builder.editTitle" : "lists.builder.newTitle")}
+        subtitle={unsaved ? t("lists.builder.draftKept") : undefined}
+        parent={screenPaths.lists}
+        actions={
+          unsaved ? (
+            <Button
+              compact
+              variant="plain"
+              title={t("lists.builder.discard")}
+              onPress={() => setDiscarding(true)}
+            />
+          ) : (
+            list && <ListTools list={list} />
+          )
+        }
+        footer={
+          <Row gap="large">
+            <RunningTotal />
+            <Button
+              title={t("common.save")}
+              disabled={saving}
+              onPress={() => write(saveAndLeave)}
+              style={styles.save}
+            />
+          </Row>
+        }
+      >
+        <ChangedListAlerts listId={listId} disabled={unsaved} />
+        <HeaderFields />
+        <UnitFields />
+        {(list || form.getValues("rawText") !== "") && <PastedText listId={listId} />}
+      </Screen>
+      <ConfirmSheet
+        danger
+        visible={discarding}
+        onClose={() => setDiscarding(false)}
+        icon={Undo}
+        title={t("lists.builder.discardTitle")}
+        confirmTitle={t("lists.builder.discard")}
+        onConfirm={discardEdits}
+      />
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({ save: { minWidth: 96 } });

@@ -1,0 +1,117 @@
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useState } from "react";
+import { CreateButton, EmptyState, GroupedList, Notice, Screen, Sheet } from "../../components";
+import { t } from "../../i18n";
+import { useDrafts } from "../../models/listDrafts";
+import { eventEntries } from "../../models/listMirror";
+import { listOutbox, refreshLists } from "../../models/listOutbox";
+import { type DeviceList, useLists } from "../../models/lists";
+import { useConnection } from "../../models/live";
+import { useListAlerts } from "../../models/submissions";
+import { useSession } from "../../utils/session";
+import { Pending } from "../shared/Loaded";
+import { SignInPrompt } from "../shared/SignInPrompt";
+import { useSignInGate } from "../shared/useSignInGate";
+import { type Army, ArmyRow } from "./ArmyRow";
+import { ChangedListAlerts } from "./ChangedListAlerts";
+import { SyncNotices, originalOf } from "./SyncNotices";
+import { WaysToCreate } from "./WaysToCreate";
+
+/** Drafts that were never saved come first, then the lists. */
+function useArmies(lists: DeviceList[]): Army[] {
+  const drafts = useDrafts();
+  const alerts = useListAlerts();
+  const { data: entries = [] } = eventEntries.use();
+  const neverSaved = drafts
+    .filter(({ listId }) => !lists.some(({ id }) => id === listId))
+    .map(({ listId, values }) => ({
+      id: listId,
+      list: values,
+      marks: { draft: true },
+      entries: [],
+    }));
+  const saved = lists.map((list) => {
+    const own = alerts.filter((alert) => alert.list.id === list.id);
+    const waiting = own.filter(({ attempt }) => attempt && !attempt.refusal);
+    return {
+      id: list.id,
+      list,
+      entries: entries.filter(({ registration }) => registration.listId === list.id),
+      marks: {
+        changed: own.length > waiting.length,
+        pending: waiting.length > 0,
+        unsaved: drafts.some(({ listId }) => listId === list.id),
+        unsynced: list.unsent !== undefined && waiting.length === 0,
+        copy: originalOf(list, lists) !== undefined,
+      },
+    };
+  });
+  return [...neverSaved, ...saved];
+}
+
+function SyncState() {
+  const { expired } = useSession();
+  const { signIn } = useSignInGate();
+  const offline = useConnection() === "offline";
+  if (expired) {
+    const actions = [{ title: t("connection.signIn"), onPress: signIn }];
+    return <Notice message={t("lists.expired")} actions={actions} />;
+  }
+  return offline && <Notice tone="neutral" icon={WifiOff} message={t("lists.offline")} />;
+}
+
+function Armies() {
+  const query = useLists();
+  const lists = query.data ?? [];
+  const armies = useArmies(lists);
+  return (
+    <GroupedList
+      items={armies}
+      keyOf={({ id }) => id}
+      renderItem={(army, position) => <ArmyRow {...position} army={army} />}
+      onRefresh={() => listOutbox.flush().then(refreshLists)}
+      header={
+        <>
+          <SyncState />
+          <ChangedListAlerts />
+          <SyncNotices lists={lists} />
+        </>
+      }
+      empty={
+        query.data ? (
+          <>
+            <EmptyState
+              icon={ScrollText}
+              title={t("lists.emptyTitle")}
+              message={t("lists.emptyMessage")}
+            />
+            <WaysToCreate />
+          </>
+        ) : (
+          <Pending query={query} />
+        )
+      }
+    />
+  );
+}
+
+export function ListsScreen() {
+  const { user } = useSession();
+  const [creating, setCreating] = useState(false);
+  const close = () => setCreating(false);
+  return (
+    <Screen
+      tab
+      title={t("common.tabs.lists")}
+      floating={
+        user && <CreateButton label={t("lists.create")} onPress={() => setCreating(true)} />
+      }
+    >
+      {user ? <Armies /> : <SignInPrompt message={t("lists.signIn")} />}
+      <Sheet visible={creating} onClose={close} title={t("lists.create")}>
+        <WaysToCreate onLeave={close} />
+      </Sheet>
+    </Screen>
+  );
+}

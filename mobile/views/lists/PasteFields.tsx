@@ -1,0 +1,131 @@
+import { getStringAsync } from "expo-clipboard";
+import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import type { ListWarning } from "../../../core/lists";
+import {
+  Button,
+  Chip,
+  ChipBar,
+  Column,
+  FactRow,
+  Group,
+  Notice,
+  Section,
+  Text,
+  TextField,
+} from "../../components";
+import { t } from "../../i18n";
+import { ListFacts } from "./ListFacts";
+import type { PastedList } from "./usePastedList";
+import { figure } from "./wording";
+
+function wordsFor(warning: ListWarning) {
+  switch (warning.code) {
+    case "tooLarge":
+    case "chooseDisposition":
+      return [];
+    case "totalMismatch":
+      return t("lists.paste.warning.totalMismatch", {
+        stated: figure(warning.stated),
+        counted: figure(warning.counted),
+      });
+    default:
+      return t(`lists.paste.warning.${warning.code}`, warning);
+  }
+}
+
+function Understood({ pasted: { list, read, setDisposition } }: { pasted: PastedList }) {
+  if (!list || !read) return null;
+  const doubts = read.warnings.flatMap(wordsFor);
+  const choice = read.warnings.find((warning) => warning.code === "chooseDisposition");
+  return (
+    <>
+      {doubts.length > 0 && (
+        <Notice tone="attention" title={t("lists.paste.check")} message={doubts.join("\n")} />
+      )}
+      {choice && (
+        <Section title={t("lists.paste.chooseDisposition")}>
+          <ChipBar wrap>
+            {choice.options.map((option) => (
+              <Chip
+                key={option}
+                title={option}
+                selected={option === list.disposition}
+                onPress={() => setDisposition(option)}
+              />
+            ))}
+          </ChipBar>
+        </Section>
+      )}
+      <Section title={t("lists.paste.understood")}>
+        <ListFacts named list={list} />
+      </Section>
+      {list.units.length > 0 && (
+        <Section title={t("lists.field.units")} trailing={<Text quiet>{list.units.length}</Text>}>
+          <Group padded>
+            <Column>
+              {list.units.map(({ name, count, points }, index) => (
+                <FactRow key={index} label={`${count} × ${name}`} value={figure(points)} />
+              ))}
+            </Column>
+          </Group>
+          <Text variant="caption" quiet>
+            {t("lists.paste.skipped")}
+          </Text>
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function PasteFields({ pasted }: { pasted: PastedList }) {
+  const [unreadable, setUnreadable] = useState(false);
+
+  async function readClipboard() {
+    // A browser refuses on plain http, and a person may refuse anywhere.
+    const text = await getStringAsync().catch(() => "");
+    setUnreadable(text === "");
+    if (text !== "") pasted.setText(text);
+  }
+
+  return (
+    <>
+      <Column gap="small">
+        <TextField
+          multiline
+          autoCorrect={false}
+          label={t("lists.paste.text")}
+          placeholder={t("lists.paste.placeholder")}
+          hint={unreadable && pasted.text === "" ? t("lists.paste.noClipboard") : undefined}
+          value={pasted.text}
+          error={pasted.error}
+          onChange={pasted.setText}
+          inputStyle={styles.text}
+        />
+        {pasted.text === "" ? (
+          <Button
+            variant="tinted"
+            icon={ClipboardPaste}
+            title={t("lists.paste.fromClipboard")}
+            onPress={readClipboard}
+          />
+        ) : (
+          <Button
+            compact
+            variant="plain"
+            title={t("common.clear")}
+            onPress={() => pasted.setText("")}
+            style={styles.clear}
+          />
+        )}
+      </Column>
+      <Understood pasted={pasted} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { height: 160 },
+  clear: { alignSelf: "flex-end", marginVertical: -8 },
+});

@@ -1,0 +1,131 @@
+import { router } from "expo-router";
+import ChevronsRight from "lucide-react-native/icons/chevrons-right";
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import { useState } from "react";
+import type { ReviewItem } from "../../../core/contracts/review";
+import type { SubmittedList } from "../../../core/contracts/submissions";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { filterQueue, nextToReview } from "../../../core/submissions/review";
+import { isEventOver } from "../../../core/submissions/rules";
+import {
+  EmptyState,
+  FactRow,
+  IconButton,
+  Notice,
+  Row,
+  Screen,
+  Section,
+  Text,
+  goBack,
+} from "../../components";
+import { t } from "../../i18n";
+import { usePrefetchSubmittedList, useSubmittedList } from "../../models/review";
+import { ListDifferences } from "../lists/ListDifferences";
+import { ListFacts } from "../lists/ListFacts";
+import { useListDeadline } from "../lists/useListDeadline";
+import { ago } from "../lists/wording";
+import { Pending } from "../shared/Loaded";
+import { ReopenControl } from "./ReopenControl";
+import { ReviewBadges } from "./ReviewBadges";
+import { SnapshotText } from "./SnapshotText";
+import { VerdictButtons } from "./VerdictButtons";
+import { queuePath } from "./reviewPaths";
+
+/** Holds on to the version that was opened, so that another never slips under a verdict. */
+function useVersionOnScreen({ id, submissionId }: ReviewItem["registration"]) {
+  const query = useSubmittedList(id);
+  const [shown, setShown] = useState<SubmittedList>();
+  const latest = query.data;
+  const idOf = (list: SubmittedList) => list.submission?.id ?? null;
+  const isCurrent = latest && (idOf(latest) === submissionId || !query.isFetching);
+  if (isCurrent && !shown?.submission && shown !== latest) setShown(latest);
+  return {
+    query,
+    shown,
+    outdated: !!shown && !!latest && idOf(shown) !== idOf(latest),
+    showLatest: () => setShown(latest),
+  };
+}
+
+function Snapshot({ shown: { displayName, submission, lastReviewed } }: { shown: SubmittedList }) {
+  if (!submission) {
+    return <EmptyState icon={ScrollText} title={t("review.noList", { name: displayName })} />;
+  }
+  return (
+    <>
+      <ListFacts named list={submission}>
+        <FactRow label={t("review.submitted")} value={ago(submission.submittedAt)} />
+      </ListFacts>
+      {lastReviewed && (
+        <Section title={t(`review.since.${lastReviewed.verdict}`)}>
+          {!!lastReviewed.note && (
+            <Text quiet>{t("review.yourNote", { note: lastReviewed.note })}</Text>
+          )}
+          <ListDifferences before={lastReviewed} after={submission} />
+        </Section>
+      )}
+      <SnapshotText list={submission} />
+    </>
+  );
+}
+
+interface Props {
+  tournament: Tournament;
+  queue: ReviewItem[];
+  item: ReviewItem;
+}
+
+export function ListUnderReview({ tournament, queue, item }: Props) {
+  const { registration } = item;
+  const { query, shown, outdated, showLatest } = useVersionOnScreen(registration);
+  const { closed } = useListDeadline(tournament, registration);
+  const next = nextToReview(queue, registration.id)?.registration.id;
+  usePrefetchSubmittedList(next);
+
+  const parent = queuePath(tournament.id);
+  const moveOn = () => (next ? router.setParams({ registrationId: next }) : goBack(parent));
+  const over = isEventOver(tournament);
+  return (
+    <Screen
+      scroll
+      title={item.displayName}
+      subtitle={t("review.left", { count: filterQueue(queue, "toReview").length })}
+      parent={parent}
+      actions={
+        next && <IconButton icon={ChevronsRight} label={t("review.skip")} onPress={moveOn} />
+      }
+      pinned={
+        outdated && (
+          <Notice
+            title={t("review.newerTitle")}
+            message={t("review.newerMessage")}
+            actions={[{ title: t("review.showNewer"), onPress: showLatest }]}
+          />
+        )
+      }
+      footer={
+        shown?.submission &&
+        !over && (
+          <VerdictButtons
+            key={shown.submission.id}
+            item={item}
+            submissionId={shown.submission.id}
+            closed={closed}
+            disabled={outdated}
+            onJudged={moveOn}
+          />
+        )
+      }
+    >
+      <Row wrap gap="small">
+        <ReviewBadges registration={registration} />
+      </Row>
+      {registration.listChanged && <Text quiet>{t("review.changedMessage")}</Text>}
+      {!!registration.reviewNote && (
+        <Text quiet>{t("review.yourNote", { note: registration.reviewNote })}</Text>
+      )}
+      {!over && <ReopenControl item={item} closed={closed} />}
+      {shown ? <Snapshot shown={shown} /> : <Pending query={query} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,164 @@
+import { router, useLocalSearchParams } from "expo-router";
+import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import { useState } from "react";
+import type { ReviewItem } from "../../../core/contracts/review";
+import { nameKey } from "../../../core/lists";
+import { screenPaths } from "../../../core/screenPaths";
+import { REVIEW_FILTERS, type ReviewFilter, filterQueue } from "../../../core/submissions/review";
+import {
+  Button,
+  Chip,
+  ChipBar,
+  Column,
+  EmptyState,
+  GroupedList,
+  ListRow,
+  ProgressBar,
+  Screen,
+  SearchField,
+  Text,
+  type Tone,
+} from "../../components";
+import { t } from "../../i18n";
+import { useReviewQueue } from "../../models/review";
+import { useTournament } from "../../models/tournaments";
+import { useSession } from "../../utils/session";
+import { PointsFigure } from "../lists/PointsFigure";
+import { describeArmy } from "../lists/wording";
+import { Pending, usableData } from "../shared/Loaded";
+import { SignInPrompt } from "../shared/SignInPrompt";
+import { ReviewBadges } from "./ReviewBadges";
+import { reviewPath } from "./reviewPaths";
+
+/** A field this small fits on the screen. */
+const SEARCH_FROM = 9;
+
+const filterTones: Record<ReviewFilter, Tone> = {
+  toReview: "accent",
+  reopenRequested: "attention",
+  changed: "attention",
+  missing: "neutral",
+  approved: "good",
+  rejected: "bad",
+};
+
+const openList = ({ registration }: ReviewItem) => router.push(reviewPath(registration));
+
+function Progress({ queue }: { queue: ReviewItem[] }) {
+  const count = (filter: ReviewFilter) => filterQueue(queue, filter).length;
+  const words = t("review.progress", { approved: count("approved"), count: queue.length });
+  const segments = (["approved", "rejected", "toReview"] as const).map((filter) => ({
+    value: count(filter),
+    tone: filterTones[filter],
+  }));
+  return (
+    <Column gap="tiny">
+      <Text bold>{words}</Text>
+      <ProgressBar label={words} total={queue.length} segments={segments} />
+    </Column>
+  );
+}
+
+function Queue({ queue, onRefresh }: { queue: ReviewItem[]; onRefresh: () => unknown }) {
+  const [filter, setFilter] = useState<ReviewFilter>();
+  const [search, setSearch] = useState("");
+  if (queue.length === 0) {
+    const words = { title: t("review.emptyTitle"), message: t("review.emptyMessage") };
+    return <EmptyState icon={ClipboardCheck} {...words} />;
+  }
+
+  const sought = nameKey(search);
+  const items = (filter ? filterQueue(queue, filter) : queue).filter(
+    ({ displayName }) => sought === "" || nameKey(displayName).includes(sought),
+  );
+  const filters = REVIEW_FILTERS.map((each) => ({ each, count: filterQueue(queue, each).length }))
+    // Requests are rare, so their chip comes only with the first.
+    .filter(({ each, count }) => each !== "reopenRequested" || count > 0 || each === filter);
+  const header = (
+    <>
+      <Progress queue={queue} />
+      <ChipBar>
+        <Chip
+          title={t("review.filter.all")}
+          count={queue.length}
+          selected={!filter}
+          onPress={() => setFilter(undefined)}
+        />
+        {filters.map(({ each, count }) => (
+          <Chip
+            key={each}
+            title={t(`review.filter.${each}`)}
+            dot={filterTones[each]}
+            count={count}
+            selected={each === filter}
+            onPress={() => setFilter(each)}
+          />
+        ))}
+      </ChipBar>
+      {queue.length >= SEARCH_FROM && (
+        <SearchField label={t("review.search")} value={search} onChange={setSearch} />
+      )}
+    </>
+  );
+  return (
+    <GroupedList
+      items={items}
+      keyOf={({ registration }) => registration.id}
+      header={header}
+      onRefresh={onRefresh}
+      empty={
+        <EmptyState
+          icon={ClipboardCheck}
+          title={t("review.noneTitle")}
+          message={t("review.noneMessage")}
+        />
+      }
+      renderItem={(item, position) => (
+        <ListRow
+          {...position}
+          title={item.displayName}
+          badges={<ReviewBadges registration={item.registration} />}
+          subtitle={item.list && describeArmy(item.registration)}
+          trailing={
+            item.list && (
+              <PointsFigure total={item.list.totalPoints} limit={item.list.pointsLimit} />
+            )
+          }
+          onPress={() => openList(item)}
+        />
+      )}
+    />
+  );
+}
+
+export function ReviewQueueScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { signedIn } = useSession();
+  const tournament = useTournament(id).data;
+  const query = useReviewQueue(id);
+  const queue = usableData(query);
+  const waiting = filterQueue(queue ?? [], "toReview");
+  const [first] = waiting;
+  const content = queue ? (
+    <Queue queue={queue} onRefresh={query.refetch} />
+  ) : (
+    <Pending query={query} />
+  );
+  return (
+    <Screen
+      title={t("review.title")}
+      subtitle={tournament?.name}
+      parent={screenPaths.event(id)}
+      footer={
+        first && (
+          <Button
+            title={t("review.start", { count: waiting.length })}
+            onPress={() => openList(first)}
+          />
+        )
+      }
+    >
+      {signedIn ? content : <SignInPrompt />}
+    </Screen>
+  );
+}

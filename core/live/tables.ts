@@ -10,6 +10,10 @@ export function tableStateOf(match: Match): TableState {
   return match.mismatch ? "mismatch" : "unconfirmed";
 }
 
+/** A dispute is for the table's players and the organizer. Others just see no score yet. */
+export const asOnlookersSee = (match: Match) =>
+  match.mismatch ? { ...match, mismatch: false } : match;
+
 const statesOfFilter = {
   all: ["waiting", "inPlay", "unconfirmed", "mismatch", "confirmed"],
   waiting: ["waiting"],

@@ -31,7 +31,7 @@ export function ClockFace({ clock, scale = 1, style }: Props) {
   return (
     <Column accessible role="timer" style={style}>
       <Text variant="display" tabular tone={tone} style={scaledType("display", scale)}>
-        {clock ? formatCountdown(leftMs) : "–:––:––"}
+        {formatCountdown(leftMs)}
       </Text>
       <Text variant="caption" quiet tone={tone} style={scaledType("caption", Math.sqrt(scale))}>
         {caption}

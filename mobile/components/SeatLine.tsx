@@ -13,7 +13,7 @@ interface Props {
   followedIds?: string[];
 }
 
-/** A player's name, faction and score on one line. The faction gives way first. */
+/** A player's name, faction and score on one line. The faction gives way first, but not wholly. */
 export function SeatLine({ match, side, followedIds }: Props) {
   const { mark } = useTheme().tones.attention;
   const { playerId, name, faction, vp, vpTone, lost } = seatLook(match, side);
@@ -37,6 +37,6 @@ export function SeatLine({ match, side, followedIds }: Props) {
 
 const styles = StyleSheet.create({
   line: { minHeight: 24, gap: 6 },
-  faction: { flex: 1 },
+  faction: { flex: 1, minWidth: 44 },
   vp: { flexShrink: 0, fontSize: 16, lineHeight: 22 },
 });

@@ -1,6 +1,7 @@
 import { type ReactNode, memo } from "react";
 import { StyleSheet } from "react-native";
 import type { Match } from "../../core/contracts/matches";
+import { asOnlookersSee } from "../../core/live/tables";
 import { t } from "../i18n";
 import { Badge } from "./Badge";
 import { ChangeHighlight } from "./ChangeHighlight";
@@ -16,6 +17,8 @@ import { size, space } from "./theme";
 interface Props extends RowFrameProps {
   match: Match;
   followedIds?: string[];
+  /** The reader neither plays here nor organizes. */
+  onlooker?: boolean;
   onPress: (match: Match) => void;
   /** Makes the table's state a button of its own. */
   onSettle?: (match: Match) => void;
@@ -35,7 +38,8 @@ function StateNote({ match }: { match: Match }) {
 
 /** Its height is the same in every state. Keep the props stable, and one update redraws one row. */
 export const TableRow = memo(function TableRow(props: Props) {
-  const { match, followedIds, onPress, onSettle, children, ...frame } = props;
+  const { match: given, followedIds, onlooker, onPress, onSettle, children, ...frame } = props;
+  const match = onlooker ? asOnlookersSee(given) : given;
   const badge = tableBadge(match);
   const isBye = match.playerBId === null;
   return (

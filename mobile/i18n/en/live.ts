@@ -3,7 +3,8 @@ export const live = {
   round: "Round %{number}",
   roundOf: "Round %{number} of %{total}",
   table: "Table %{table}",
-  updated: "Updated %{age}",
+  updated: "As of %{age}",
+  updatedJustNow: "As of just now",
   connection: {
     label: "Connection: %{status}",
     connecting: "Connecting",
@@ -88,23 +89,18 @@ export const live = {
     follow: "Follow %{name}",
     unfollow: "Stop following %{name}",
     followHint: "Star a player to keep their table on top in every round.",
-    noFaction: "No list",
-    state: "State",
-    timeInPlay: "Time in play",
     open: "Open match",
     enter: "Enter result",
     correct: "Correct result",
   },
   links: {
     live: "Match group live",
-    event: "Event",
+    standings: "Standings",
     board: "Venue board",
     control: "Round control",
   },
   clock: {
-    label: "Round clock",
     left: "left in the round",
-    leftShort: "%{time} left",
     paused: "Paused",
     over: "Time's up",
     notStarted: "Clock not started",
@@ -121,8 +117,6 @@ export const live = {
   },
   running: {
     title: "Running now",
-    line: "Round %{round} · %{place}",
-    against: "against %{name}",
   },
   board: {
     seats: "Round %{number}: find your table",

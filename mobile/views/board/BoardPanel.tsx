@@ -30,9 +30,12 @@ export function BoardPanel({ tournament, round, beside }: Props) {
   return (
     <Frame gap="large" justify="space-between" style={beside && { width: 176 * scale }}>
       <Column style={[{ gap: space.medium * scale }, !beside && styles.fill]}>
+        <BoardText variant="title" tone="accent" numberOfLines={beside ? 3 : 1}>
+          {tournament.name}
+        </BoardText>
         {running && round?.state === "published" && (
           <>
-            <ClockFace clock={round.clock} scale={1.5 * scale} />
+            {round.clock && <ClockFace clock={round.clock} scale={1.45 * scale} />}
             <RoundProgress matches={round.matches} scale={scale} />
           </>
         )}
@@ -42,7 +45,8 @@ export function BoardPanel({ tournament, round, beside }: Props) {
           <QrCode
             value={publicUrl + path}
             label={t("live.board.qrLabel")}
-            size={beside ? 176 * scale - 2 * space.large : 88 * scale}
+            size={(beside ? 112 : 88) * scale}
+            style={{ padding: space.medium * scale }}
           />
           {beside && (
             <BoardText variant="caption" quiet center numberOfLines={2}>

@@ -72,6 +72,7 @@ export function BoardSeat({ seat }: { seat: Seat }) {
 
 export function BoardStanding({ standing }: { standing: Standing }) {
   const { rank, displayName, faction, wins, losses, draws, points, dropped } = standing;
+  const minWidth = 44 * useBoardScale();
   return (
     <>
       <Figure tone={rank <= 3 ? "accent" : "neutral"}>{rank}</Figure>
@@ -84,11 +85,15 @@ export function BoardStanding({ standing }: { standing: Standing }) {
       <BoardText variant="caption" quiet tabular style={styles.fixed}>
         {t("live.board.record", { wins, losses, draws })}
       </BoardText>
-      <BoardText bold tabular style={styles.fixed}>
+      <BoardText bold tabular style={[styles.fixed, styles.right, { minWidth }]}>
         {t("live.board.points", { count: points })}
       </BoardText>
     </>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, fixed: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  fixed: { flexShrink: 0 },
+  right: { textAlign: "right" },
+});

@@ -10,7 +10,7 @@ import { useTournament } from "../../models/tournaments";
 import { ConnectionBadge } from "../live/ConnectionBadge";
 import { useDataAge } from "../live/useDataAge";
 import { type ShownRound, useShownRound } from "../live/useShownRound";
-import { Loaded, Pending, usableData } from "../shared/Loaded";
+import { Loaded, Pending } from "../shared/Loaded";
 import { BoardPages } from "./BoardPages";
 import { BoardPanel } from "./BoardPanel";
 import { BoardScale, scaleFor } from "./boardScale";
@@ -53,7 +53,7 @@ export function BoardScreen() {
   return (
     <Screen
       wide
-      title={usableData(query)?.name ?? t("live.links.board")}
+      title={t("live.links.board")}
       subtitle={age}
       parent={screenPaths.event(id)}
       actions={<ConnectionBadge style={{ marginRight: space.small }} />}

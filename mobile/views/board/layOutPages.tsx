@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import type { Round } from "../../../core/contracts/rounds";
 import type { Standing } from "../../../core/contracts/standings";
 import { isFindingTables, paginate, seatsByName } from "../../../core/live/board";
+import { asOnlookersSee } from "../../../core/live/tables";
 import { t } from "../../i18n";
 import { BoardSeat, BoardStanding, BoardTable } from "./BoardRows";
 
@@ -33,7 +34,9 @@ function pagesOf(title: string, rows: ReactElement[], cell: Size, room: Size): B
 }
 
 function pairingPages({ number, matches }: Round, room: Size) {
-  const tables = matches.map((match) => <BoardTable key={match.id} match={match} />);
+  const tables = matches.map((match) => (
+    <BoardTable key={match.id} match={asOnlookersSee(match)} />
+  ));
   const byTable = pagesOf(t("live.board.tables", { number }), tables, cells.table, room);
   if (byTable.length < 2 || !isFindingTables(matches)) return byTable;
   const seats = seatsByName(matches).map((seat) => <BoardSeat key={seat.playerId} seat={seat} />);

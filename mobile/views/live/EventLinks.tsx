@@ -6,6 +6,7 @@ import { memo } from "react";
 import { screenPaths } from "../../../core/screenPaths";
 import { PillBar, PillButton } from "../../components";
 import { t } from "../../i18n";
+import { openStandings } from "./openStandings";
 
 interface Props {
   tournamentId: string;
@@ -23,14 +24,14 @@ export const EventLinks = memo(function EventLinks({ tournamentId, organizing }:
         />
       )}
       <PillButton
-        icon={Trophy}
-        title={t("live.board.standings")}
-        onPress={() => router.navigate(`${screenPaths.event(tournamentId)}?tab=standings`)}
-      />
-      <PillButton
         icon={Monitor}
         title={t("live.links.board")}
         onPress={() => router.push(screenPaths.eventPage(tournamentId, "board"))}
+      />
+      <PillButton
+        icon={Trophy}
+        title={t("live.links.standings")}
+        onPress={() => openStandings(tournamentId)}
       />
     </PillBar>
   );

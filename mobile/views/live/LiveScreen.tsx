@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import Search from "lucide-react-native/icons/search";
+import Trophy from "lucide-react-native/icons/trophy";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { screenPaths } from "../../../core/screenPaths";
 import { IconButton, Screen, SearchField } from "../../components";
 import { t } from "../../i18n";
@@ -9,10 +11,15 @@ import { useTournament } from "../../models/tournaments";
 import { Loaded, usableData } from "../shared/Loaded";
 import { ConnectionBadge } from "./ConnectionBadge";
 import { MatchGroup } from "./MatchGroup";
+import { openStandings } from "./openStandings";
 import { useDataAge } from "./useDataAge";
 import { useShownRound } from "./useShownRound";
 
+/** Narrower phones find the standings under the tables. */
+const ROOM_FOR_STANDINGS = 360;
+
 export function LiveScreen() {
+  const { width } = useWindowDimensions();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useTournament(id);
   const tournament = usableData(query);
@@ -34,6 +41,13 @@ export function LiveScreen() {
       actions={
         <>
           <ConnectionBadge />
+          {width >= ROOM_FOR_STANDINGS && (
+            <IconButton
+              icon={Trophy}
+              label={t("live.links.standings")}
+              onPress={() => openStandings(id)}
+            />
+          )}
           <IconButton
             icon={searching ? X : Search}
             label={t(searching ? "live.search.close" : "live.search.open")}

@@ -1,15 +1,14 @@
-import { router } from "expo-router";
 import Coffee from "lucide-react-native/icons/coffee";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { Round } from "../../../core/contracts/rounds";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { findOwnMatch } from "../../../core/live/tables";
 import { sideOf } from "../../../core/matches/sides";
-import { screenPaths } from "../../../core/screenPaths";
 import { Notice } from "../../components";
 import { t } from "../../i18n";
 import { useSession } from "../../utils/session";
 import { OwnTable } from "./OwnTable";
+import { openStandings } from "./openStandings";
 
 interface Props {
   tournament: Tournament;
@@ -23,7 +22,7 @@ export function OwnPlace({ tournament, round, justPaired }: Props) {
   const { user } = useSession();
   if (tournament.state === "cancelled") return <Notice tone="bad" message={t("live.cancelled")} />;
   if (tournament.state === "completed") {
-    const onPress = () => router.navigate(`${screenPaths.event(tournament.id)}?tab=standings`);
+    const onPress = () => openStandings(tournament.id);
     const actions = [{ title: t("live.completed.action"), onPress }];
     return <Notice tone="good" icon={Trophy} title={t("live.completed.title")} actions={actions} />;
   }

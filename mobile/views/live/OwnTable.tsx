@@ -5,8 +5,19 @@ import { StyleSheet } from "react-native";
 import type { Match } from "../../../core/contracts/matches";
 import { type Side, otherSide, seatOf } from "../../../core/matches/sides";
 import { screenPaths } from "../../../core/screenPaths";
-import { Badge, Column, Icon, Row, RowFrame, Text, Touchable, space } from "../../components";
+import {
+  Badge,
+  Column,
+  Icon,
+  Row,
+  RowFrame,
+  Text,
+  Touchable,
+  space,
+  useTheme,
+} from "../../components";
 import { ChangeHighlight } from "../../components/ChangeHighlight";
+import { FadingTint } from "../../components/FadingTint";
 import { TimeInPlay } from "../../components/TimeInPlay";
 import { tableBadge } from "../../components/tableLook";
 import { t } from "../../i18n";
@@ -22,9 +33,11 @@ interface Props {
 /** Where to go, against whom, and the one thing to do next. */
 export const OwnTable = memo(function OwnTable({ match, side, justPaired }: Props) {
   const opponent = seatOf(match, otherSide(side));
+  const { tones } = useTheme();
   const badge = tableBadge(match);
   return (
-    <RowFrame first last mine selected={justPaired && match.state === "waiting"}>
+    <RowFrame first last mine>
+      {justPaired && <FadingTint key={match.id} color={tones.accent.tint} />}
       <ChangeHighlight subject={match.id} version={match.version} tone={badge.tone} />
       <Touchable
         label={t("live.mine.open", { table: match.table, name: opponent.name })}
@@ -41,7 +54,9 @@ export const OwnTable = memo(function OwnTable({ match, side, justPaired }: Prop
         </Column>
         <Column flex gap="tiny">
           <Text variant="title" numberOfLines={2}>
-            <Text quiet>{t("live.mine.against")} </Text>
+            <Text quiet style={styles.against}>
+              {t("live.mine.against")}{" "}
+            </Text>
             {opponent.name}
           </Text>
           {!!opponent.faction && <Text numberOfLines={1}>{opponent.faction}</Text>}
@@ -71,6 +86,7 @@ const styles = StyleSheet.create({
     padding: space.medium,
     paddingLeft: space.large,
   },
+  against: { fontWeight: "400" },
   number: { minWidth: 64 },
   action: { padding: space.medium, paddingTop: 0, paddingLeft: space.large },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import type { Round } from "../../../core/contracts/rounds";
+import { asOnlookersSee } from "../../../core/live/tables";
 import { Group, Row } from "../../components";
 import { ClockFace } from "../../components/ClockFace";
 import { RoundProgress } from "../../components/RoundProgress";
@@ -15,7 +16,7 @@ export function RoundStatus({ round, organizing }: { round: Round; organizing: b
         {!organizing && round.clock && <ClockFace clock={round.clock} />}
         <RoundProgress matches={round.matches} style={styles.progress} />
       </Row>
-      <Feed matches={round.matches} />
+      <Feed matches={organizing ? round.matches : round.matches.map(asOnlookersSee)} />
     </Group>
   );
 }

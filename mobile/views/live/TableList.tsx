@@ -2,7 +2,12 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactNode, type Ref, useCallback, useState } from "react";
 import type { Match } from "../../../core/contracts/matches";
 import type { Tournament } from "../../../core/contracts/tournaments";
-import { type TableFilter, arrangeTables, involvesAny } from "../../../core/live/tables";
+import {
+  type TableFilter,
+  arrangeTables,
+  asOnlookersSee,
+  involvesAny,
+} from "../../../core/live/tables";
 import { sideOf } from "../../../core/matches/sides";
 import { Column, GroupedList } from "../../components";
 import { TableRow } from "../../components/TableRow";
@@ -48,6 +53,8 @@ export function TableList(props: Props) {
   const matchIn = (kind: "details" | "settle") =>
     sheet?.kind === kind ? matches.find(({ id }) => id === sheet.matchId) : undefined;
 
+  const isOnlooker = (match: Match) => !organizing && !sideOf(match, user?.id);
+  const detailed = matchIn("details");
   const isFollowed = (match: Match | undefined) => !!match && involvesAny(match, followedIds);
   const sectionOf = (match: Match) =>
     t(isFollowed(match) ? "live.sections.followed" : "live.sections.others");
@@ -75,6 +82,7 @@ export function TableList(props: Props) {
               {...position}
               match={match}
               mine={sideOf(match, user?.id) !== null}
+              onlooker={isOnlooker(match)}
               followedIds={followedIds}
               onPress={open}
               onSettle={organizing && holdsRoundUp(match) ? settle : undefined}
@@ -83,7 +91,7 @@ export function TableList(props: Props) {
         />
       </Column>
       <TableSheet
-        match={matchIn("details")}
+        match={detailed && isOnlooker(detailed) ? asOnlookersSee(detailed) : detailed}
         onClose={close}
         onSettle={organizing ? settle : undefined}
       />

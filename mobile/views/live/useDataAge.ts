@@ -7,11 +7,12 @@ import { useServerTime } from "../../utils/serverClock";
 
 dayjs.extend(relativeTime);
 
-/** "Updated 5 minutes ago" while what is shown may be out of date, and nothing while it is live. */
+/** "As of 5 minutes ago" while what is shown may be out of date, and nothing while it is live. */
 export function useDataAge(query: { dataUpdatedAt: number; error: Error | null }) {
   const status = useConnection();
   useServerTime(MINUTE_MS);
   const mayBeOld = status === "reconnecting" || status === "offline" || query.error !== null;
   if (!mayBeOld || query.dataUpdatedAt === 0) return undefined;
+  if (Date.now() - query.dataUpdatedAt < MINUTE_MS) return t("live.updatedJustNow");
   return t("live.updated", { age: dayjs(query.dataUpdatedAt).fromNow() });
 }

@@ -38,8 +38,10 @@ export const findOwnMatch = (matches: Match[], userId: string | undefined) =>
 export const involvesAny = (match: Match, playerIds: string[]) =>
   playerIds.some((id) => sideOf(match, id));
 
+type Searchable = Pick<Match, "table" | "playerBId" | "nameA" | "nameB" | "factionA" | "factionB">;
+
 /** "12", "table 12" and "#12" mean that table. Other words are sought in names and factions. */
-function searchFor(typed: string): (match: Match) => boolean {
+export function searchFor(typed: string): (match: Searchable) => boolean {
   const table = /^(?:table|t)?(\d+)$/.exec(nameKey(typed))?.[1];
   if (table) return (match) => match.playerBId !== null && match.table === Number(table);
   const words = typed.split(/\s+/).map(nameKey).filter(Boolean);

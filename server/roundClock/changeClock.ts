@@ -19,6 +19,7 @@ async function callPlayersToTables(work: Work, tournament: TournamentRecord, rou
       title: `Round ${round.number} is starting`,
       body: `${tournament.name}: table ${table} against ${opponent}.`,
       path: screenPaths.eventPage(tournament.id, "live"),
+      mentions: [playerAId, playerBId],
     });
     return [notice(playerAId, nameB), notice(playerBId, nameA)];
   });

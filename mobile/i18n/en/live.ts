@@ -124,7 +124,6 @@ export const live = {
     standings: "Standings",
     finalStandings: "Final standings",
     page: "%{page} / %{total}",
-    record: "%{wins}–%{losses}–%{draws}",
     points: { one: "1 pt", other: "%{count} pts" },
     dropped: "Dropped",
     scan: "Scan to follow on your phone",

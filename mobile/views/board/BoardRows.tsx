@@ -3,6 +3,7 @@ import type { Match } from "../../../core/contracts/matches";
 import type { Standing } from "../../../core/contracts/standings";
 import type { Seat } from "../../../core/live/board";
 import type { Side } from "../../../core/matches/sides";
+import { formatRecord } from "../../../core/standings/figures";
 import { Column, Row, type Tone } from "../../components";
 import { ChangeHighlight } from "../../components/ChangeHighlight";
 import { scoreCaveat, seatLook, tableBadge } from "../../components/tableLook";
@@ -71,7 +72,7 @@ export function BoardSeat({ seat }: { seat: Seat }) {
 }
 
 export function BoardStanding({ standing }: { standing: Standing }) {
-  const { rank, displayName, faction, wins, losses, draws, points, dropped } = standing;
+  const { rank, displayName, faction, points, dropped } = standing;
   const minWidth = 44 * useBoardScale();
   return (
     <>
@@ -83,7 +84,7 @@ export function BoardStanding({ standing }: { standing: Standing }) {
         {dropped ? t("live.board.dropped") : faction}
       </BoardText>
       <BoardText variant="caption" quiet tabular style={styles.fixed}>
-        {t("live.board.record", { wins, losses, draws })}
+        {formatRecord(standing)}
       </BoardText>
       <BoardText bold tabular style={[styles.fixed, styles.right, { minWidth }]}>
         {t("live.board.points", { count: points })}

@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import { useWindowDimensions } from "react-native";
-import { api } from "../../../core/contracts/api";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { screenPaths } from "../../../core/screenPaths";
 import { Column, Screen, space } from "../../components";
 import { t } from "../../i18n";
-import { useApi } from "../../models/query";
+import { useStandings } from "../../models/standings";
 import { useTournament } from "../../models/tournaments";
 import { ConnectionBadge } from "../live/ConnectionBadge";
 import { useDataAge } from "../live/useDataAge";
@@ -17,7 +16,7 @@ import { BoardScale, scaleFor } from "./boardScale";
 
 function Board({ tournament, shown }: { tournament: Tournament; shown: ShownRound }) {
   const { width, height } = useWindowDimensions();
-  const standings = useApi(api.getStandings, { params: { id: tournament.id } }).data?.items ?? [];
+  const standings = useStandings(tournament.id).data?.items ?? [];
   const scale = scaleFor(width, height);
   const beside = width > height;
   const { rounds, round, query } = shown;

@@ -2,8 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 import { api } from "../../core/contracts/api";
 import { t } from "../i18n";
 import { call } from "../utils/api";
-import { chooseServer } from "../utils/serverAddress";
-import { useApi } from "./query";
+import { chooseServer, serverAddress } from "../utils/serverAddress";
+import { queryClient, useApi } from "./query";
+import { signOut } from "./signOut";
 
 export const useServerInfo = () => useApi(api.getHealth, undefined, { staleTime: 60_000 });
 
@@ -13,10 +14,18 @@ function addressesToTry(typed: string) {
   return (scheme ? [scheme] : ["https://", "http://"]).map((each) => `${each}${host}`);
 }
 
+/** Signs out first, so that one server's token and data never reach another. */
+async function moveTo(address: string) {
+  if (address === serverAddress()) return;
+  await signOut();
+  await chooseServer(address);
+  void queryClient.resetQueries();
+}
+
 async function connectTo(typed: string) {
   for (const address of addressesToTry(typed)) {
     const health = await call(api.getHealth, undefined, { address }).catch(() => null);
-    if (health) return chooseServer(address);
+    if (health) return moveTo(address);
   }
   throw new Error(t("connection.server.notFound"));
 }

@@ -13,3 +13,5 @@ export const cancelScheduledNotificationAsync = jest.fn(async () => {});
 export const cancelAllScheduledNotificationsAsync = jest.fn(async () => {});
 export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove: jest.fn() }));
 export const useLastNotificationResponse = jest.fn(() => null);
+export const clearLastNotificationResponse = jest.fn();
+export const dismissAllNotificationsAsync = jest.fn(async () => {});

@@ -7,6 +7,7 @@ import { eraseListsOf } from "../lists/remove";
 import { eraseNotificationsOf } from "../notifications/log";
 import { releaseSeatsOf } from "../registrations/withdraw";
 import { transact } from "../work";
+import { touchTournamentsOf } from "./profile";
 
 async function assertNothingToRun(db: Db, userId: string) {
   const unfinished = await db
@@ -39,6 +40,7 @@ export const deleteAccount = (context: Context, { id, email }: User) =>
   transact(context, async (work) => {
     const { db } = work;
     await assertNothingToRun(db, id);
+    await touchTournamentsOf(work, id);
     await eraseListsOf(work, id);
     await releaseSeatsOf(work, id);
     await anonymize(db, id);

@@ -1,9 +1,9 @@
 import { api } from "../../core/contracts/api";
 import { handle } from "../http/route";
 import { deleteAccount } from "./deletion";
+import { changeProfile } from "./profile";
 import { closeSession } from "./sessions";
 import { sendSignInCode, signIn } from "./signIn";
-import { updateProfile } from "./users";
 
 export const accountRoutes = [
   handle(api.requestCode, ({ context, body, address }) =>
@@ -12,6 +12,6 @@ export const accountRoutes = [
   handle(api.signIn, ({ context, body }) => signIn(context, body.email, body.code)),
   handle(api.signOut, ({ context, user }) => closeSession(context, user)),
   handle(api.getMe, async ({ user }) => user),
-  handle(api.updateMe, ({ context, user, body }) => updateProfile(context.db, user, body)),
+  handle(api.updateMe, ({ context, user, body }) => changeProfile(context, user, body)),
   handle(api.deleteMe, ({ context, user }) => deleteAccount(context, user)),
 ];

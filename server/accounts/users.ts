@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from "node:crypto";
 import type { User } from "../../core/contracts/accounts";
+import { Refusal } from "../../core/contracts/errors";
 import type { Db, Row } from "../db/database";
 import type { Work } from "../work";
 
@@ -29,7 +30,7 @@ export async function findOrCreateAccount({ db, now }: Work, email: string) {
   );
 }
 
-type ProfileChange = Partial<Pick<User, "displayName" | "nationality" | "theme">>;
+export type ProfileChange = Partial<Pick<User, "displayName" | "nationality" | "theme">>;
 
 export async function updateProfile(db: Db, user: User, change: ProfileChange) {
   if (Object.keys(change).length === 0) return user;
@@ -37,7 +38,8 @@ export async function updateProfile(db: Db, user: User, change: ProfileChange) {
     .updateTable("users")
     .set({ ...change, ...(change.displayName && { named: 1 as const }) })
     .where("id", "=", user.id)
+    .where("kind", "=", "account")
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => new Refusal("unauthorized", "This account was deleted."));
   return toUser(row);
 }

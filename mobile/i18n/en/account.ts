@@ -27,4 +27,35 @@ export const account = {
     chooseCountry: "Choose a country",
     noCountry: "Choose your country.",
   },
+  settings: {
+    title: "Settings",
+    account: "Account",
+    editProfile: "Name and nationality",
+    chooseName: "Choose a name",
+    saved: "Saved",
+    theme: "Theme",
+    themes: { system: "System", light: "Light", dark: "Dark" },
+    changeServer: "Change server",
+    serverSignsOut: "Connecting to another server signs you out of this one.",
+  },
+  unsent: {
+    one: "1 score, list or draft is only on this device, and will be lost.",
+    other: "%{count} scores, lists or drafts are only on this device, and will be lost.",
+  },
+  signOut: {
+    action: "Sign out",
+    title: "Sign out?",
+    message: "Your data leaves this device. What the server has is there when you sign in again.",
+    confirm: "Sign out of this device",
+    confirmLoss: "Sign out and lose unsent work",
+    done: "Signed out",
+  },
+  deletion: {
+    action: "Delete account",
+    title: "Delete your account?",
+    message:
+      "Your name, address and lists are erased, and you leave the events you're in. Your results stay under “Deleted player”. This can't be undone.",
+    confirm: "Delete my account",
+    done: "Your account is deleted",
+  },
 };

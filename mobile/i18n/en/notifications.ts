@@ -1,1 +1,32 @@
-export const notifications = {};
+export const notifications = {
+  title: "Notifications",
+  channel: "Tournaments",
+  chooseTypes: "Choose notifications",
+  emptyTitle: "No notifications yet",
+  emptyMessage: "Pairings, scores to confirm and list reviews will show here.",
+  signInMessage: "Your pairings, scores and list reviews show here.",
+  today: "Today",
+  yesterday: "Yesterday",
+  notSaved: "Not saved. %{reason}",
+  permission: {
+    deniedTitle: "Notifications are off for this app",
+    askableTitle: "Notifications are not allowed yet",
+    message: "You'll see them only while the app is open.",
+    openSettings: "Open system settings",
+    allow: "Allow notifications",
+  },
+  types: {
+    pairingsPublished: { title: "Pairings published", hint: "Your table and your opponent" },
+    roundStarting: { title: "Round starting", hint: "The organizer starts the clock" },
+    matchStarted: { title: "Match started", hint: "Your opponent starts your game" },
+    matchFinished: { title: "Match finished", hint: "Your game ends or its result stands" },
+    resultConfirmNeeded: { title: "Result to confirm", hint: "A score waits for you" },
+    listReviewed: { title: "List reviewed", hint: "Approved, rejected or reopened" },
+    listChangedAfterSubmit: {
+      title: "List changed",
+      hint: "A list differs from what was submitted",
+    },
+    inviteReceived: { title: "Invitation", hint: "An organizer invites you" },
+    joinRequest: { title: "Join request", hint: "A player asks to join your event" },
+  },
+};

@@ -3,11 +3,11 @@ import { useCallback } from "react";
 import { Screen, goBack } from "../../components";
 import { t } from "../../i18n";
 import { useAwaitedAddress } from "../../models/signIn";
+import { inAppPath } from "../../utils/inAppPath";
 import { useSession } from "../../utils/session";
 import { CodeStep } from "./CodeStep";
 import { EmailStep } from "./EmailStep";
 import { WelcomeStep } from "./WelcomeStep";
-import { returnPath } from "./returnPath";
 
 function CurrentStep() {
   const { signedIn, user } = useSession();
@@ -17,7 +17,8 @@ function CurrentStep() {
 }
 
 export function SignInScreen() {
-  const origin = returnPath(useLocalSearchParams().from);
+  const { from } = useLocalSearchParams();
+  const origin = from === "/sign-in" ? "/" : inAppPath(from);
   const { signedIn, user } = useSession();
   const done = signedIn && !!user?.named;
   useFocusEffect(useCallback(() => void (done && goBack(origin)), [done, origin]));

@@ -5,10 +5,11 @@ import { BannerProvider, Screen, ThemeProvider } from "../../components";
 import { t } from "../../i18n";
 import { DataProvider } from "../../models/DataProvider";
 import { useFreshUser } from "../../models/account";
+import { useThemePreference } from "../../models/theme";
 import { keepAppOnDevice } from "../../utils/keepAppOnDevice";
 import { useServerAddress } from "../../utils/serverAddress";
-import { useSession } from "../../utils/session";
 import { ScoreDelivery } from "../match/ScoreDelivery";
+import { NotificationDelivery } from "../notifications/NotificationDelivery";
 import { CrashScreen } from "./CrashScreen";
 import { Navigator } from "./Navigator";
 import { ServerForm } from "./ServerForm";
@@ -26,16 +27,17 @@ function Content() {
     <>
       <Navigator />
       <ScoreDelivery />
+      <NotificationDelivery />
     </>
   );
 }
 
 export function AppRoot() {
-  const { user } = useSession();
+  const theme = useThemePreference();
   useEffect(keepAppOnDevice, []);
   return (
     <SafeAreaProvider>
-      <ThemeProvider preference={user?.theme ?? "system"}>
+      <ThemeProvider preference={theme}>
         <ErrorBoundary FallbackComponent={CrashScreen}>
           <DataProvider>
             <BannerProvider>

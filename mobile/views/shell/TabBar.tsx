@@ -5,6 +5,7 @@ import ScrollText from "lucide-react-native/icons/scroll-text";
 import Swords from "lucide-react-native/icons/swords";
 import { TabButton, TabRail } from "../../components";
 import { t } from "../../i18n";
+import { useListAlerts } from "../../models/submissions";
 
 const tabs = [
   { route: "index", name: "events", icon: Swords },
@@ -13,7 +14,8 @@ const tabs = [
   { route: "profile", name: "profile", icon: CircleUserRound },
 ] as const;
 
-export function TabBar({ listsCount }: { listsCount?: number }) {
+export function TabBar() {
+  const changedLists = useListAlerts().length;
   return (
     <Tabs
       detachInactiveScreens
@@ -25,7 +27,7 @@ export function TabBar({ listsCount }: { listsCount?: number }) {
               key={route}
               title={t(`common.tabs.${name}`)}
               icon={icon}
-              count={name === "lists" ? listsCount : undefined}
+              count={name === "lists" ? changedLists : undefined}
               selected={state.routes[state.index]?.name === route}
               onPress={() => navigation.navigate(route)}
             />

@@ -1,0 +1,43 @@
+import { useEffect, useRef } from "react";
+import { AppState } from "react-native";
+import type { Notification } from "../../../core/contracts/notifications";
+import { type Announcement, useAnnounce } from "../../components";
+import { useLiveMessage } from "../../models/live";
+import { useDeviceRegistration } from "../../models/notificationDevice";
+import { onForegroundChange } from "../../utils/network";
+import { showSystemNotification, useSystemNotificationTap } from "../../utils/systemNotifications";
+import { openSubject } from "./openSubject";
+
+const asBanner = ({ title, body, path }: Notification): Announcement => ({
+  message: `${title}\n${body}`,
+  onPress: () => openSubject(path),
+});
+
+/**
+ * Shows each notification as a banner, or in the background through the system. Where the system
+ * won't show it, the latest one waits for the user's return. Mount it once.
+ */
+export function NotificationDelivery() {
+  const announce = useAnnounce();
+  const waiting = useRef<Notification>(undefined);
+  useDeviceRegistration();
+  useSystemNotificationTap(openSubject);
+
+  useLiveMessage("notification", async ({ notification }) => {
+    if (AppState.currentState !== "background") return announce(asBanner(notification));
+    const shown = await showSystemNotification(notification).catch(() => false);
+    if (!shown) waiting.current = notification;
+  });
+
+  useEffect(
+    () =>
+      onForegroundChange((inForeground) => {
+        if (!inForeground || !waiting.current) return;
+        announce(asBanner(waiting.current));
+        waiting.current = undefined;
+      }),
+    [announce],
+  );
+
+  return null;
+}

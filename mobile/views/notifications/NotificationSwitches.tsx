@@ -1,0 +1,33 @@
+import { Group, Section, SwitchRow, useAnnounce } from "../../components";
+import { t } from "../../i18n";
+import { useNotificationPrefs, useSetNotificationPref } from "../../models/notifications";
+import { Loaded } from "../shared/Loaded";
+import { PermissionNotice } from "./PermissionNotice";
+
+export function NotificationSwitches() {
+  const announce = useAnnounce();
+  const prefs = useNotificationPrefs();
+  const setPref = useSetNotificationPref(({ message }) =>
+    announce({ tone: "bad", message: t("notifications.notSaved", { reason: message }) }),
+  );
+  return (
+    <Section title={t("notifications.title")}>
+      <PermissionNotice />
+      <Loaded query={prefs}>
+        {({ items }) => (
+          <Group>
+            {items.map(({ type, enabled }) => (
+              <SwitchRow
+                key={type}
+                title={t(`notifications.types.${type}.title`)}
+                subtitle={t(`notifications.types.${type}.hint`)}
+                value={enabled}
+                onChange={(enabled) => setPref({ type, enabled })}
+              />
+            ))}
+          </Group>
+        )}
+      </Loaded>
+    </Section>
+  );
+}

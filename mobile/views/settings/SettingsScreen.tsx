@@ -1,0 +1,44 @@
+import { themeSchema } from "../../../core/contracts/accounts";
+import { Column, Screen, Section, Segments } from "../../components";
+import { t } from "../../i18n";
+import { chooseTheme, useThemePreference } from "../../models/theme";
+import { canChooseServer } from "../../utils/serverAddress";
+import { useSession } from "../../utils/session";
+import { ListAccountSection } from "../imports/ListAccountSection";
+import { NotificationSwitches } from "../notifications/NotificationSwitches";
+import { AccountSection } from "./AccountSection";
+import { DeleteAccountButton } from "./DeleteAccountButton";
+import { ServerSection } from "./ServerSection";
+import { SignOutButton } from "./SignOutButton";
+
+const themes = themeSchema.options.map((value) => ({
+  value,
+  label: t(`account.settings.themes.${value}`),
+}));
+
+export function SettingsScreen() {
+  const { user, signedIn } = useSession();
+  const theme = useThemePreference();
+  return (
+    <Screen scroll title={t("account.settings.title")} parent="/profile">
+      <AccountSection />
+      <Section title={t("account.settings.theme")}>
+        <Segments
+          label={t("account.settings.theme")}
+          options={themes}
+          value={theme}
+          onChange={chooseTheme}
+        />
+      </Section>
+      {signedIn && <NotificationSwitches />}
+      {signedIn && <ListAccountSection />}
+      {canChooseServer && <ServerSection />}
+      {user && (
+        <Column gap="tiny">
+          <SignOutButton />
+          {signedIn && <DeleteAccountButton />}
+        </Column>
+      )}
+    </Screen>
+  );
+}

@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import type { Match, Score } from "../../core/contracts/matches";
 import { t } from "../i18n";
 import { Column, Row, type StackProps } from "./Stack";
@@ -25,8 +26,10 @@ export function ScoreLines({ names, score, ...rest }: Props) {
           gap="medium"
           justify="space-between"
         >
-          <Text numberOfLines={2}>{name}</Text>
-          <Text variant="figure" tabular style={{ flexShrink: 0 }}>
+          <Text numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          <Text variant="figure" tabular style={styles.vp}>
             {vp}
           </Text>
         </Row>
@@ -34,3 +37,9 @@ export function ScoreLines({ names, score, ...rest }: Props) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long name gives way, never the number.
+  name: { flex: 1, minWidth: 0 },
+  vp: { flexShrink: 0 },
+});

@@ -64,7 +64,7 @@ export function SeatRow({
       }
       trailing={
         vp !== null && (
-          <Row gap="small">
+          <Row gap="medium">
             <Text
               variant="numeral"
               tabular
@@ -73,7 +73,7 @@ export function SeatRow({
             >
               {vp}
             </Text>
-            {outcome && <OutcomeMark outcome={outcome} />}
+            {outcome && <OutcomeMark outcome={outcome} size={20} />}
           </Row>
         )
       }

@@ -3,6 +3,7 @@ import { Refusal } from "../../core/contracts/errors";
 import type { Match, Score } from "../../core/contracts/matches";
 import { type Side, sideOf } from "../../core/matches/sides";
 import type { Context } from "../context";
+import { syncResult } from "../imports/resultSync";
 import { resultsChanged } from "../standings/resultsChanged";
 import {
   type TournamentRecord,
@@ -77,6 +78,7 @@ export async function saveMatch(change: MatchChange, changed: Match) {
   if (state === "confirmed") {
     const playerIds = [match.playerAId, match.playerBId].filter((id) => id !== null);
     await resultsChanged(work, tournament, playerIds);
+    await syncResult(work, match);
   }
   await notifyOfChange(change, match);
   return match;

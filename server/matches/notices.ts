@@ -38,6 +38,7 @@ export async function notifyOfChange(change: MatchChange, match: Match) {
           userId,
           title: `Table ${match.table}: ${news}`,
           body,
+          mentions: players,
           path: screenPaths.match(match.id),
         })),
     );

@@ -22,6 +22,8 @@ export const terrain = {
   form: {
     add: "Add piece",
     edit: "Edit piece",
+    discardTitle: "Discard your changes?",
+    discard: "Discard",
     units: "Lengths are in inches.",
     rotationHint: "Degrees clockwise",
     table: "Table",

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { sideOf } from "../../../core/matches/sides";
 import { screenPaths } from "../../../core/screenPaths";
-import { Notice, Screen, Section } from "../../components";
+import { Notice, Row, Screen, Section, space } from "../../components";
 import { MatchHeading } from "../../components/MatchHeading";
 import { t } from "../../i18n";
 import { useFollowTournament } from "../../models/live";
@@ -13,8 +13,9 @@ import { useDataAge } from "../live/useDataAge";
 import { Pending, usableData } from "../shared/Loaded";
 import { Battlefield } from "../terrain/Battlefield";
 import { MatchTools } from "./MatchTools";
-import { NextAction } from "./NextAction";
+import { PlayerActions } from "./PlayerActions";
 import { ReportCards } from "./ReportCards";
+import { ScoreStatus } from "./ScoreStatus";
 import { Scoreboard } from "./Scoreboard";
 
 type MatchQuery = ReturnType<typeof useMatch>;
@@ -38,14 +39,23 @@ function LoadedMatch({
       scroll
       title={t("match.round", { round: match.roundNumber })}
       subtitle={age ?? tournament?.name}
-      actions={<ConnectionBadge />}
+      actions={
+        <Row style={{ marginRight: space.small }}>
+          <ConnectionBadge />
+        </Row>
+      }
       parent={screenPaths.eventPage(tournamentId, "live")}
       onRefresh={query.refetch}
-      footer={side && !closure && <NextAction match={match} />}
+      footer={
+        side &&
+        !closure &&
+        match.state !== "confirmed" && <PlayerActions match={match} side={side} withNumbers />
+      }
     >
       {closure && <Notice tone="attention" message={closure} />}
       <MatchHeading match={match} clock={round.clock} />
       <Scoreboard match={match} organizerId={tournament?.organizerId} />
+      {side && !closure && <ScoreStatus match={match} side={side} />}
       {!side && match.mismatch && <ReportCards match={match} />}
       {tournament && <MatchTools match={match} tournament={tournament} isOpen={!closure} />}
       {match.playerBId !== null && (
@@ -61,7 +71,7 @@ export function MatchScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useMatch(id);
   const found = usableData(query);
-  if (found) return <LoadedMatch {...found} query={query} />;
+  if (found) return <LoadedMatch key={id} {...found} query={query} />;
   return (
     <Screen scroll title={t("match.title")}>
       <Pending query={query} />

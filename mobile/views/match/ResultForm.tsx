@@ -1,6 +1,6 @@
 import type { Match, Score } from "../../../core/contracts/matches";
 import { type Side, scoreOf } from "../../../core/matches/sides";
-import { Button, useAnnounce } from "../../components";
+import { Button, Notice, useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useOverrideResult } from "../../models/matches";
 import { usePendingScore } from "../../models/scores";
@@ -24,7 +24,9 @@ export function ResultForm({ match, side, onDone }: Props) {
   const override = useOverrideResult();
   const sendScore = useSendScore(match);
   const pending = usePendingScore(match.id);
-  const form = useScoreForm(pending?.item.score ?? (match.forfeit ? null : scoreOf(match)));
+  const form = useScoreForm(
+    asTyped(pending?.item.score ?? (match.forfeit ? null : scoreOf(match))),
+  );
   const isCorrection = match.state === "confirmed";
 
   // A correction or an override can't wait in the outbox, which never replaces a result.
@@ -44,6 +46,7 @@ export function ResultForm({ match, side, onDone }: Props) {
   return (
     <>
       {pending && <PendingScore entry={pending} />}
+      {match.mismatch && <Notice tone="bad" message={t("match.report.differ")} />}
       <ReportCards match={match} onUse={(score) => form.reset(asTyped(score))} />
       <ScoreFields
         match={match}

@@ -1,4 +1,6 @@
+import { useRef } from "react";
 import { Controller } from "react-hook-form";
+import type { TextInput } from "react-native";
 import type { Match } from "../../../core/contracts/matches";
 import { SIDES, type Side, seatOf } from "../../../core/matches/sides";
 import { Column, Group, Text } from "../../components";
@@ -17,7 +19,8 @@ interface Props {
 }
 
 export function ScoreFields({ match, form, viewer, autoFocus, onSubmit }: Props) {
-  const { control, score, setFocus } = form;
+  const { control, score } = form;
+  const secondField = useRef<TextInput>(null);
   return (
     <Column gap="medium">
       <Group>
@@ -29,9 +32,9 @@ export function ScoreFields({ match, form, viewer, autoFocus, onSubmit }: Props)
               key={side}
               control={control}
               name={isFirst ? "vpA" : "vpB"}
-              render={({ field: { ref, value, onChange }, fieldState }) => (
+              render={({ field: { value, onChange }, fieldState }) => (
                 <VpField
-                  ref={ref}
+                  ref={isFirst ? undefined : secondField}
                   name={name}
                   faction={faction}
                   mine={side === viewer}
@@ -40,8 +43,8 @@ export function ScoreFields({ match, form, viewer, autoFocus, onSubmit }: Props)
                   error={fieldState.error?.message}
                   autoFocus={autoFocus && isFirst}
                   enterKeyHint={isFirst ? "next" : "send"}
-                  submitBehavior="submit"
-                  onSubmitEditing={isFirst ? () => setFocus("vpB") : onSubmit}
+                  blurOnSubmit={false}
+                  onSubmitEditing={isFirst ? () => secondField.current?.focus() : onSubmit}
                 />
               )}
             />

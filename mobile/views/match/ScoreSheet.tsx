@@ -1,9 +1,10 @@
+import { type RefObject, useEffect, useRef } from "react";
 import type { Match, Score } from "../../../core/contracts/matches";
 import { type Side, isSameScore, otherSide, seatOf } from "../../../core/matches/sides";
 import { Button, Notice, Sheet } from "../../components";
 import { t } from "../../i18n";
 import { ScoreFields } from "./ScoreFields";
-import { useScoreForm } from "./useScoreForm";
+import { type TypedScore, asTyped, useScoreForm } from "./useScoreForm";
 import { useSendScore } from "./useSendScore";
 import { describePlace } from "./wording";
 
@@ -16,13 +17,25 @@ interface Props {
   onClose: () => void;
 }
 
-function ReportForm({ match, side, entered, onClose }: Omit<Props, "visible">) {
-  const form = useScoreForm(entered);
+type FormProps = Omit<Props, "visible"> & { draft: RefObject<TypedScore | null> };
+
+function ReportForm({ match, side, entered, draft, onClose }: FormProps) {
+  const form = useScoreForm(draft.current ?? asTyped(entered));
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values, type }) => type === "change" && (draft.current = values),
+      }),
+    [subscribe, draft],
+  );
   const sendScore = useSendScore(match);
   const opponent = seatOf(match, otherSide(side));
   const differs = !!form.score && !!opponent.report && !isSameScore(opponent.report, form.score);
   const send = form.handleSubmit((score) => {
     sendScore(score);
+    draft.current = null;
     onClose();
   });
   return (
@@ -38,6 +51,8 @@ function ReportForm({ match, side, entered, onClose }: Omit<Props, "visible">) {
 
 /** Where a player reports their own match. */
 export function ScoreSheet({ visible, ...props }: Props) {
+  // A tap meant to put the keyboard away may close the sheet. The numbers are there when it reopens.
+  const draft = useRef<TypedScore>(null);
   return (
     <Sheet
       visible={visible}
@@ -45,7 +60,7 @@ export function ScoreSheet({ visible, ...props }: Props) {
       title={t("match.report.title")}
       subtitle={describePlace(props.match)}
     >
-      <ReportForm {...props} />
+      <ReportForm {...props} draft={draft} />
     </Sheet>
   );
 }

@@ -33,7 +33,6 @@ function Settlement({
   return (
     <Column gap="medium">
       {side && <Notice tone="attention" message={t("match.settle.ownMatch")} />}
-      {match.mismatch && <Notice tone="bad" message={t("match.report.differ")} />}
       {match.state === "confirmed" && <Notice message={t("match.settle.correction")} />}
       {forfeiting ? (
         <ForfeitForm match={match} byeVp={byeVp} onDone={onDone} />

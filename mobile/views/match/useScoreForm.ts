@@ -11,16 +11,18 @@ const typedScoreSchema = z.object({
   vpB: typedNumber.pipe(scoreSchema.shape.vpB),
 });
 
+export type TypedScore = z.input<typeof typedScoreSchema>;
+
 export const asTyped = (score: Score | null | undefined) => ({
   vpA: String(score?.vpA ?? ""),
   vpB: String(score?.vpB ?? ""),
 });
 
 /** `score` is what has been typed so far, once both numbers are valid. */
-export function useScoreForm(initial: Score | null | undefined) {
+export function useScoreForm(initial: TypedScore) {
   const form = useForm({
     resolver: zodResolver(typedScoreSchema),
-    defaultValues: asTyped(initial),
+    defaultValues: initial,
   });
   const score = typedScoreSchema.safeParse(useWatch({ control: form.control })).data;
   return { ...form, score };

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect } from "react";
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import type { z } from "zod";
@@ -15,19 +16,22 @@ import { t } from "../../i18n";
 import { useTerrain, useTerrainActions } from "../../models/terrain";
 import { ActionError } from "../shared/ActionError";
 
+/** A new piece has no id. */
+export type PieceDraft = TerrainInput & { id?: string };
+
 interface Props {
   tournamentId: string;
-  /** A new piece has no id. */
-  piece: TerrainInput & Partial<Pick<TerrainPiece, "id">>;
+  piece: PieceDraft;
+  onEdited: (edited: boolean) => void;
   onDone: (saved?: TerrainPiece) => void;
 }
 
 type NumberName = Exclude<keyof TerrainInput, "shape">;
 
-export function PieceForm({ tournamentId: id, piece, onDone }: Props) {
+export function PieceForm({ tournamentId: id, piece, onEdited, onDone }: Props) {
   const { add, update, remove } = useTerrainActions(id);
   const others = useTerrain(id).data?.filter((other) => other.id !== piece.id) ?? [];
-  const { control, handleSubmit } = useForm<
+  const { control, handleSubmit, formState } = useForm<
     z.input<typeof terrainFieldsSchema>,
     unknown,
     TerrainInput
@@ -35,6 +39,7 @@ export function PieceForm({ tournamentId: id, piece, onDone }: Props) {
     resolver: zodResolver(terrainFieldsSchema),
     defaultValues: piece,
   });
+  useEffect(() => onEdited(formState.isDirty), [onEdited, formState.isDirty]);
   const typed = terrainFieldsSchema.safeParse(useWatch({ control })).data;
   const overhang = typed && describeOverhang(typed);
   const params = piece.id ? { id, pieceId: piece.id } : null;
@@ -51,7 +56,7 @@ export function PieceForm({ tournamentId: id, piece, onDone }: Props) {
       render={({ field, fieldState }) => (
         <NumberField
           {...field}
-          decimal={!hint}
+          decimal={name !== "table" && name !== "rotationDeg"}
           label={label}
           hint={hint}
           error={fieldState.error?.message}

@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import type { TerrainInput } from "../../../core/contracts/terrain";
 import { screenPaths } from "../../../core/screenPaths";
-import { Chip, ChipBar, CreateButton, Screen, Sheet } from "../../components";
+import { Chip, ChipBar, CreateButton, Screen } from "../../components";
 import { t } from "../../i18n";
 import { useFollowTournament } from "../../models/live";
 import { useTerrain } from "../../models/terrain";
 import { useTournament } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
 import { Battlefield } from "./Battlefield";
-import { PieceForm } from "./PieceForm";
+import type { PieceDraft } from "./PieceForm";
+import { PieceSheet } from "./PieceSheet";
 
 const newPiece = { shape: "rect", x: 27, y: 20, width: 6, depth: 4, rotationDeg: 0 } as const;
 
@@ -20,7 +20,7 @@ export function TerrainScreen() {
   const tournament = useTournament(id).data;
   const terrain = useTerrain(id);
   const [chosenTable, setChosenTable] = useState<number | null>(null);
-  const [editing, setEditing] = useState<(TerrainInput & { id?: string }) | null>(null);
+  const [editing, setEditing] = useState<PieceDraft | null>(null);
 
   const organizes = !!user && tournament?.organizerId === user.id;
   const ownLayouts = [...new Set(terrain.data?.flatMap(({ table }) => table ?? []))].sort(
@@ -57,23 +57,14 @@ export function TerrainScreen() {
         </ChipBar>
       )}
       <Battlefield tournamentId={id} table={table} onEdit={organizes ? setEditing : undefined} />
-      <Sheet
-        visible={!!editing}
-        onClose={() => setEditing(null)}
-        title={t(editing?.id ? "terrain.form.edit" : "terrain.form.add")}
-        subtitle={t("terrain.form.units")}
-      >
-        {editing && (
-          <PieceForm
-            tournamentId={id}
-            piece={editing}
-            onDone={(saved) => {
-              setEditing(null);
-              if (saved?.table) setChosenTable(saved.table);
-            }}
-          />
-        )}
-      </Sheet>
+      <PieceSheet
+        tournamentId={id}
+        piece={editing}
+        onClose={(saved) => {
+          setEditing(null);
+          if (saved?.table) setChosenTable(saved.table);
+        }}
+      />
     </Screen>
   );
 }

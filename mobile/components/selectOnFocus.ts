@@ -1,0 +1,4 @@
+import type { TextInputProps } from "react-native";
+
+/** Typing in the field replaces what it held. */
+export const selectOnFocus: TextInputProps = { selectTextOnFocus: true };

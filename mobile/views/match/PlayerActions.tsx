@@ -1,0 +1,91 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import type { Match } from "../../../core/contracts/matches";
+import { type Side, otherSide, seatOf } from "../../../core/matches/sides";
+import { type Step, nextStep } from "../../../core/matches/step";
+import { Button, type ButtonProps, Column, Row, Text } from "../../components";
+import { type TextKey, t } from "../../i18n";
+import { useFinishMatch, useMatchReadyOffline, useStartMatch } from "../../models/matches";
+import { usePendingScore } from "../../models/scores";
+import { ActionError } from "../shared/ActionError";
+import { useSignInGate } from "../shared/useSignInGate";
+import { ScoreSheet } from "./ScoreSheet";
+import { useHasBeenSeen } from "./useHasBeenSeen";
+import { useSendScore } from "./useSendScore";
+import { describeScore } from "./wording";
+
+interface Props {
+  match: Match;
+  side: Side;
+  /** Repeats the numbers to confirm, where they may have scrolled out of sight. */
+  withNumbers?: boolean;
+}
+
+/** A player's buttons for a match that is not yet confirmed. */
+export function PlayerActions({ match, side, withNumbers }: Props) {
+  const { playerId: opponentId, report: theirs } = seatOf(match, otherSide(side));
+  useMatchReadyOffline(match.tournamentId, opponentId);
+  const { gated } = useSignInGate();
+  const start = useStartMatch();
+  const finish = useFinishMatch();
+  const sendScore = useSendScore(match);
+  const pending = usePendingScore(match.id);
+  const [reporting, setReporting] = useState(false);
+
+  const step = nextStep(match, side);
+  const theirsWasSeen = useHasBeenSeen(JSON.stringify(theirs));
+  const advance = (title: TextKey, action: typeof start | typeof finish): ButtonProps => ({
+    title: t(title),
+    loading: action.isPending,
+    onPress: gated(() => action.mutate({ params: { id: match.id } })),
+  });
+  const enter = (title: TextKey): ButtonProps => ({
+    title: t(title),
+    onPress: () => setReporting(true),
+  });
+  // It sends the numbers on screen, so a report changed in the meantime is not confirmed unseen.
+  const agree = (title: TextKey): ButtonProps => ({
+    title: t(title),
+    disabled: !theirsWasSeen,
+    onPress: () => theirs && sendScore(theirs),
+  });
+
+  const buttons: Record<Step, { main?: ButtonProps; other?: ButtonProps }> = {
+    start: { main: advance("match.action.start", start), other: enter("match.action.report") },
+    play: { main: enter("match.action.report"), other: advance("match.action.finish", finish) },
+    report: { main: enter("match.action.report") },
+    confirm: { main: agree("match.action.confirm"), other: enter("match.action.differ") },
+    await: { other: enter("match.action.change") },
+    disagree: { main: enter("match.action.changeMine"), other: agree("match.action.accept") },
+    done: {},
+  };
+  const { main, other } = buttons[pending ? "await" : step];
+  const failure = (step === "start" && start.error) || (step === "play" && finish.error) || null;
+
+  return (
+    <Column gap="small">
+      {withNumbers && theirs && !pending && (
+        <Text center bold>
+          {t("match.report.theirs", { score: describeScore(match, theirs) })}
+        </Text>
+      )}
+      {!pending && <ActionError error={failure} />}
+      {/* New buttons for each step, so that a press begun on one never ends on another. */}
+      <Row key={step} wrap gap="small">
+        {main && <Button {...main} style={styles.button} />}
+        {other && <Button variant="tinted" {...other} style={styles.button} />}
+      </Row>
+      <ScoreSheet
+        match={match}
+        side={side}
+        entered={pending?.item.score ?? seatOf(match, side).report}
+        visible={reporting}
+        onClose={() => setReporting(false)}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

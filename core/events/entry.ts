@@ -1,4 +1,5 @@
 import type { Tournament } from "../contracts/tournaments";
+import { awaitsPayment, holdsSeat } from "../tickets/price";
 
 export const isRegistrationOpen = (
   { state, registrationDeadline }: Pick<Tournament, "state" | "registrationDeadline">,
@@ -10,3 +11,48 @@ export const isUnstarted = ({ state }: Pick<Tournament, "state">) =>
 
 export const isOver = ({ state }: Pick<Tournament, "state">) =>
   state === "completed" || state === "cancelled";
+
+/** Whether a player who owes for their seat may still pay. */
+export function mayPay(
+  tournament: Pick<Tournament, "state" | "registrationDeadline" | "access">,
+  registration: Parameters<typeof holdsSeat>[0],
+  now: string,
+) {
+  // An approval can come at any hour, so the deadline doesn't bind a player who asked in time.
+  const hasClaim = holdsSeat(registration, now) || tournament.access === "request";
+  return hasClaim ? tournament.state === "published" : isRegistrationOpen(tournament, now);
+}
+
+export type EntryStatus =
+  "invited" | "requested" | "rejected" | "unpaid" | "registered" | "dropped";
+
+/** Where the viewer stands with a tournament, if anywhere. */
+export function entryStatus({ myRegistration: own, invited }: Tournament): EntryStatus | null {
+  if (own?.status === "registered") {
+    if (awaitsPayment(own)) return "unpaid";
+    return own.dropped ? "dropped" : "registered";
+  }
+  if (own?.status === "requested" || own?.status === "rejected") return own.status;
+  return invited && own?.status !== "withdrawn" ? "invited" : null;
+}
+
+export type EntryStep = "join" | "request" | "pay" | "lateEntry";
+
+/** What the viewer can do next to get a seat. The server has the last word, as on a full event. */
+export function nextEntryStep(
+  tournament: Tournament,
+  viewerId: string | undefined,
+  now: string,
+): EntryStep | null {
+  const { myRegistration: own, access, invited, organizerId } = tournament;
+  const status = entryStatus(tournament);
+  if (tournament.state === "draft" || isOver(tournament)) return null;
+  if (status === "registered" || status === "dropped") return null;
+  if (own && status === "unpaid") return mayPay(tournament, own, now) ? "pay" : "lateEntry";
+
+  const answered = status === "requested" || status === "rejected";
+  if (!isRegistrationOpen(tournament, now)) return answered ? null : "lateEntry";
+  if (invited || organizerId === viewerId) return "join";
+  if (access === "request") return answered ? null : "request";
+  return status === "rejected" ? null : "join";
+}

@@ -3,6 +3,7 @@ import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
 import type { InvitationOutcome } from "../../core/contracts/invitations";
 import { readAddresses } from "../../core/events/addresses";
+import { isOver } from "../../core/events/entry";
 import { screenPaths } from "../../core/screenPaths";
 import { type Allowance, DAY_MS, spendAllowance } from "../accounts/allowances";
 import type { Context } from "../context";
@@ -11,7 +12,7 @@ import { type TournamentRecord, changeAsOrganizer } from "../tournaments/access"
 import { invitationMail, mailEach } from "../tournaments/mails";
 import { type Work, transact } from "../work";
 import { announceInvitations } from "./changes";
-import { loadInvitations, takesInvitations } from "./queries";
+import { loadInvitations } from "./queries";
 
 const invitationsPerAccount: Allowance = {
   name: "invitations",
@@ -92,8 +93,8 @@ export const invite = (context: Context, user: User, tournamentId: string, text:
     tournamentId,
     user,
     async (work, tournament): Promise<InvitationOutcome> => {
-      if (!takesInvitations(tournament, work.now)) {
-        throw new Refusal("deadline", "Registration has closed, so nobody could accept.");
+      if (isOver(tournament)) {
+        throw new Refusal("deadline", "This tournament is over.");
       }
       const { addresses, unreadable } = readAddresses(text);
       const reached = new Set(

@@ -1,6 +1,6 @@
 import type { User } from "../../core/contracts/accounts";
 import type { Invitation } from "../../core/contracts/invitations";
-import { isRegistrationOpen } from "../../core/events/entry";
+import { isOver } from "../../core/events/entry";
 import { MINUTE_MS } from "../accounts/allowances";
 import { instantAfter } from "../context";
 import type { Db } from "../db/database";
@@ -14,9 +14,6 @@ export const validInvitationsOf = (db: Db, user: User) =>
     .where("email", "=", user.email)
     .where("status", "!=", "expired");
 
-export const takesInvitations = (tournament: TournamentRecord, now: string) =>
-  tournament.state === "draft" || isRegistrationOpen(tournament, now);
-
 export async function loadInvitations(
   db: Db,
   tournament: TournamentRecord,
@@ -28,12 +25,15 @@ export async function loadInvitations(
     .where("tournamentId", "=", tournament.id)
     .orderBy("email")
     .execute();
-  const closed = !takesInvitations(tournament, now);
+  const { registrationDeadline: deadline } = tournament;
+  // One that was sent after the deadline is for a late entry, and lasts as long as the event.
+  const hasLapsed = (sentAt: string) =>
+    isOver(tournament) || (sentAt <= deadline && deadline < now);
   // A mail that is still waiting after this long was cut off by a restart.
   const givenUpBefore = instantAfter(now, -15 * MINUTE_MS);
   return rows.map(({ status, mail, createdAt, ...row }) => ({
     ...row,
-    status: status === "sent" && closed ? "expired" : status,
+    status: status === "sent" && hasLapsed(createdAt) ? "expired" : status,
     mail: mail === "sending" && createdAt < givenUpBefore ? "failed" : mail,
   }));
 }

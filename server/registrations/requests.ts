@@ -7,6 +7,7 @@ import { approvalMail, mailEach } from "../tournaments/mails";
 import { changeRegistrationAsOrganizer } from "./access";
 import { updateRegistration } from "./changes";
 import { registrationClosed } from "./join";
+import { logChange } from "./logChange";
 import { giveSeat } from "./seats";
 
 export async function loadJoinRequests(db: Db, tournamentId: string): Promise<JoinRequest[]> {
@@ -41,14 +42,17 @@ export const approveRequest = (context: Context, user: User, id: string) =>
       .executeTakeFirstOrThrow();
     if (email)
       work.afterCommit(() => mailEach(context, [approvalMail(context, tournament, email)]));
-    return giveSeat(work, tournament, registration.userId);
+    await giveSeat(work, tournament, registration.userId);
+    return logChange(work, user, "requestApproved", registration);
   });
 
 export const rejectRequest = (context: Context, user: User, id: string) =>
   changeRegistrationAsOrganizer(context, id, user, async (work, tournament, registration) => {
+    if (registration.status === "rejected") return registration;
     if (registration.status === "withdrawn") throw requestWithdrawn();
     if (registration.status === "registered") {
       throw new Refusal("conflict", "This player already has a seat. Remove them in Roster.");
     }
-    return updateRegistration(work, tournament, id, { status: "rejected" });
+    await updateRegistration(work, tournament, id, { status: "rejected" });
+    return logChange(work, user, "requestRejected", registration);
   });

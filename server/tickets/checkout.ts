@@ -2,8 +2,8 @@ import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
 import type { Registration } from "../../core/contracts/registrations";
 import type { Order } from "../../core/contracts/tickets";
-import { isRegistrationOpen } from "../../core/events/entry";
-import { awaitsPayment, hasSeat, holdsSeat } from "../../core/tickets/price";
+import { mayPay } from "../../core/events/entry";
+import { awaitsPayment, hasSeat } from "../../core/tickets/price";
 import type { Context } from "../context";
 import { changeOwnRegistration } from "../registrations/access";
 import { updateRegistration } from "../registrations/changes";
@@ -15,14 +15,6 @@ import { confirmPayment, insertPayment, openIntent, paidSeat } from "./payments"
 import { loadTicket } from "./queries";
 import { countCouponTry, priceTicket } from "./quote";
 
-function assertMayPay(tournament: TournamentRecord, registration: Registration, now: string) {
-  if (!awaitsPayment(registration)) throw new Refusal("conflict", "Get a seat before you pay.");
-  // An approval can come at any hour, so the deadline doesn't bind a player who asked in time.
-  const hasClaim = holdsSeat(registration, now) || tournament.access === "request";
-  const inTime = hasClaim ? tournament.state === "published" : isRegistrationOpen(tournament, now);
-  if (!inTime) throw registrationClosed(tournament);
-}
-
 /** Holds the seat and the coupon use afresh. Returns the payment, if there is anything to pay. */
 async function placeOrder(
   work: Work,
@@ -30,7 +22,8 @@ async function placeOrder(
   registration: Registration,
   order: Order,
 ) {
-  assertMayPay(tournament, registration, work.now);
+  if (!awaitsPayment(registration)) throw new Refusal("conflict", "Get a seat before you pay.");
+  if (!mayPay(tournament, registration, work.now)) throw registrationClosed(tournament);
   const held = await giveSeat(work, tournament, registration.userId);
   const priced = await priceTicket(work, tournament, order.couponCode);
   if (order.totalMinor !== undefined && order.totalMinor !== priced.totalMinor) {

@@ -6,6 +6,7 @@ import type { Context } from "../context";
 import { changeRegistrationAsOrganizer } from "../registrations/access";
 import { assertSeatFor, updateRegistration } from "../registrations/changes";
 import { registrationClosed } from "../registrations/join";
+import { logChange } from "../registrations/logChange";
 import { freeSeat } from "../registrations/seats";
 import { resultsChanged } from "../standings/resultsChanged";
 import { assertNotCancelled } from "../tournaments/lifecycle";
@@ -30,6 +31,7 @@ export const markTicketPaid = (context: Context, user: User, id: string) =>
     const priced = await priceTicket(work, tournament);
     await insertPayment(work, registration, priced, { method: "door", status: "succeeded" });
     await updateRegistration(work, tournament, id, paidSeat);
+    await logChange(work, user, "ticketMarkedPaid", registration);
     if (entersField) await resultsChanged(work, tournament, [registration.userId]);
     return loadTicket(work.db, id);
   });
@@ -43,5 +45,6 @@ export const refundTicket = (context: Context, user: User, id: string) =>
     }
     if (isUnstarted(tournament)) await freeSeat(work, tournament, registration);
     else await updateRegistration(work, tournament, id, await returnPayments(work, registration));
+    await logChange(work, user, "ticketRefunded", registration);
     return loadTicket(work.db, id);
   });

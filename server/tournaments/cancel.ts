@@ -1,8 +1,10 @@
 import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
 import type { Context } from "../context";
+import { recordAction } from "../log/recordAction";
 import { updateRegistration } from "../registrations/changes";
 import { resultsChanged } from "../standings/resultsChanged";
+import { refreshListChanged } from "../submissions/changed";
 import { returnPayments } from "../tickets/refunds";
 import type { Work } from "../work";
 import { type TournamentRecord, changeAsOrganizer } from "./access";
@@ -47,6 +49,12 @@ export const cancelTournament = (context: Context, user: User, id: string) =>
     }
     const cancelled = await setTournamentState(work, tournament, "cancelled");
     await refundAndTellPlayers(work, cancelled);
+    await refreshListChanged(work, id);
     await resultsChanged(work, cancelled);
+    await recordAction(work, tournament, user, {
+      action: "tournamentCancelled",
+      before: { tournament },
+      after: { tournament: cancelled },
+    });
     return describeTournament(work.db, cancelled, user);
   });

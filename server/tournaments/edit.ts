@@ -4,6 +4,7 @@ import { Refusal } from "../../core/contracts/errors";
 import { type TournamentChange, currencyRule } from "../../core/contracts/tournaments";
 import { ticketPrice } from "../../core/tickets/price";
 import type { Context } from "../context";
+import { recordAction } from "../log/recordAction";
 import { countSeatsTaken } from "../registrations/changes";
 import { waiveUnpaidTickets } from "../registrations/seats";
 import { resultsChanged } from "../standings/resultsChanged";
@@ -72,6 +73,16 @@ export const editTournament = (
     if (ticketPrice(before) && !ticketPrice(after)) await waiveUnpaidTickets(work, after);
     if (differs("scoring", "startAt", "timeZone", "access")) await resultsChanged(work, after);
     if (differs("access")) work.recheckFollowers({ tournamentId: id });
+    if (
+      before.state !== "draft" &&
+      differs("playerLimit", "roundCount", "scoring", "pairingRules")
+    ) {
+      await recordAction(work, after, user, {
+        action: "settingsChanged",
+        before: { tournament: before },
+        after: { tournament: after },
+      });
+    }
     work.broadcast(id, { type: "tournamentChanged" });
     return describeTournament(work.db, after, user);
   });

@@ -24,11 +24,11 @@ interface Group {
 }
 
 const eb = expressionBuilder<Tables, "tournaments">();
+const unfinished = eb("state", "in", ["draft", "published", "running"]);
 const start = eb.ref("startAt");
 const publication = sql<string>`coalesce("publishedAt", "createdAt")`;
 
 function groupsOf({ order, scope }: ListingQuery, now: string): Group[] {
-  const unfinished = eb("state", "in", ["draft", "published", "running"]);
   const past = (current: Expression<SqlBool>): Group => ({
     name: "past",
     members: eb.not(current),
@@ -66,7 +66,7 @@ function inScope(db: Db, scope: ListingQuery["scope"], user: User | null) {
   return eb.or([
     eb("id", "in", entered.where("status", "in", ["invited", "registered"])),
     eb("id", "in", entered.where("status", "=", "requested")).and("access", "!=", "invite"),
-    eb("id", "in", validInvitationsOf(db, user).where("status", "=", "sent")),
+    eb("id", "in", validInvitationsOf(db, user).where("status", "=", "sent")).and(unfinished),
   ]);
 }
 

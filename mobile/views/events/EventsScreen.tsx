@@ -1,0 +1,88 @@
+import { router, useFocusEffect } from "expo-router";
+import SearchX from "lucide-react-native/icons/search-x";
+import Trophy from "lucide-react-native/icons/trophy";
+import { useState } from "react";
+import type { ListingQuery } from "../../../core/contracts/tournaments";
+import { CreateButton, EmptyState, GroupedList, Loading, Screen, Segments } from "../../components";
+import { t } from "../../i18n";
+import { refreshListings, useTournaments } from "../../models/tournaments";
+import { Pending, usableData } from "../shared/Loaded";
+import { SignInPrompt } from "../shared/SignInPrompt";
+import { useSignInGate } from "../shared/useSignInGate";
+import { DiscoverFilters, isFiltered, noFilters, toListingFilters } from "./DiscoverFilters";
+import { EventRow } from "./EventRow";
+import { useNow } from "./useNow";
+import { useSettled } from "./useSettled";
+
+const scopes = ["discover", "mine", "organizing"] as const;
+
+export function EventsScreen() {
+  const { signedIn } = useSignInGate();
+  const now = useNow();
+  const [scope, setScope] = useState<ListingQuery["scope"]>("discover");
+  const [filters, setFilters] = useState(noFilters);
+  const search = useSettled(filters.search);
+
+  const discovering = scope === "discover";
+  const allowed = discovering || signedIn;
+  const listing = useTournaments(
+    { scope, order: "soonest", ...(discovering && toListingFilters({ ...filters, search }, now)) },
+    { enabled: allowed },
+  );
+  const tournaments = allowed ? usableData(listing) : [];
+  useFocusEffect(refreshListings);
+
+  const create = () => router.push("/events/new");
+  const renderEmpty = () => {
+    if (!allowed) return <SignInPrompt message={t(`events.empty.${scope}`)} />;
+    if (!tournaments) return <Pending query={listing} />;
+    return discovering && isFiltered(filters) ? (
+      <EmptyState
+        icon={SearchX}
+        title={t("events.empty.filteredTitle")}
+        message={t("events.empty.filtered")}
+        action={{ title: t("events.empty.clear"), onPress: () => setFilters(noFilters) }}
+      />
+    ) : (
+      <EmptyState
+        icon={Trophy}
+        title={t("events.empty.title")}
+        message={t(`events.empty.${scope}`)}
+        action={{ title: t("common.create"), onPress: create }}
+      />
+    );
+  };
+  const offersCreate =
+    allowed && tournaments?.length === 0 && !(discovering && isFiltered(filters));
+
+  return (
+    <Screen
+      tab
+      title={t("common.tabs.events")}
+      floating={!offersCreate && <CreateButton label={t("common.create")} onPress={create} />}
+    >
+      <GroupedList
+        items={tournaments ?? []}
+        keyOf={({ id }) => id}
+        sectionOf={({ group }) => t(`events.group.${group}`)}
+        renderItem={(tournament, position) => (
+          <EventRow {...position} tournament={tournament} now={now} />
+        )}
+        header={
+          <>
+            <Segments
+              options={scopes.map((value) => ({ value, label: t(`events.scope.${value}`) }))}
+              value={scope}
+              onChange={setScope}
+            />
+            {discovering && <DiscoverFilters value={filters} onChange={setFilters} />}
+          </>
+        }
+        empty={renderEmpty()}
+        footer={allowed && listing.hasNextPage && listing.isFetching && <Loading />}
+        onRefresh={allowed ? listing.refetch : undefined}
+        onEndReached={listing.loadMore}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { router } from "expo-router";
+import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import Mail from "lucide-react-native/icons/mail";
+import Map from "lucide-react-native/icons/map";
+import Pencil from "lucide-react-native/icons/pencil";
+import History from "lucide-react-native/icons/rotate-ccw";
+import Swords from "lucide-react-native/icons/swords";
+import Ticket from "lucide-react-native/icons/ticket";
+import Tv from "lucide-react-native/icons/tv";
+import UserCheck from "lucide-react-native/icons/user-check";
+import Users from "lucide-react-native/icons/users";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { screenPaths } from "../../../core/screenPaths";
+import { PillBar, PillButton } from "../../components";
+import { t } from "../../i18n";
+import { useJoinRequests } from "../../models/registrations";
+
+const icons = {
+  control: Swords,
+  requests: UserCheck,
+  review: ClipboardCheck,
+  invite: Mail,
+  tickets: Ticket,
+  roster: Users,
+  edit: Pencil,
+  terrain: Map,
+  board: Tv,
+  log: History,
+};
+type Tool = keyof typeof icons;
+
+/** What an organizer reaches for most at each stage comes first. */
+const toolsByState: Record<Tournament["state"], Tool[]> = {
+  draft: ["edit", "invite", "tickets", "terrain"],
+  published: [
+    "requests",
+    "invite",
+    "review",
+    "edit",
+    "control",
+    "roster",
+    "tickets",
+    "terrain",
+    "board",
+    "log",
+  ],
+  running: [
+    "control",
+    "roster",
+    "board",
+    "review",
+    "requests",
+    "terrain",
+    "tickets",
+    "invite",
+    "edit",
+    "log",
+  ],
+  completed: ["control", "board", "review", "roster", "tickets", "edit", "log"],
+  cancelled: ["tickets", "log"],
+};
+
+export function OrganizerTools({ tournament: { id, state, access } }: { tournament: Tournament }) {
+  const requests = useJoinRequests(id).data?.items ?? [];
+  const waiting = requests.filter(({ rejected }) => !rejected).length;
+  const takesRequests = access === "request" || requests.length > 0;
+  return (
+    <PillBar>
+      {toolsByState[state]
+        .filter((tool) => tool !== "requests" || takesRequests)
+        .map((tool) => (
+          <PillButton
+            key={tool}
+            icon={icons[tool]}
+            title={t(`events.tools.${tool}`)}
+            count={tool === "requests" ? waiting : undefined}
+            onPress={() => router.push(screenPaths.eventPage(id, tool))}
+          />
+        ))}
+    </PillBar>
+  );
+}

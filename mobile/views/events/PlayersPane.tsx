@@ -1,0 +1,87 @@
+import Users from "lucide-react-native/icons/users";
+import { type ReactNode, useState } from "react";
+import { api } from "../../../core/contracts/api";
+import type { Player } from "../../../core/contracts/registrations";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { countryName } from "../../../core/countries";
+import { nameKey } from "../../../core/lists/names";
+import { Badge, EmptyState, GroupedList, ListRow, SearchField, Text } from "../../components";
+import { t } from "../../i18n";
+import { invalidate } from "../../models/query";
+import { usePlayers } from "../../models/tournaments";
+import { useSession } from "../../utils/session";
+import { Pending, usableData } from "../shared/Loaded";
+import { dotted } from "./labels";
+
+const SEARCHABLE_FROM = 12;
+
+const matches = (search: string) => (player: Player) =>
+  nameKey(`${player.displayName} ${player.faction ?? ""}`).includes(nameKey(search));
+
+export function PlayersPane({ tournament, header }: { tournament: Tournament; header: ReactNode }) {
+  const { user } = useSession();
+  const query = usePlayers(tournament.id);
+  const players = usableData(query)?.items;
+  const [search, setSearch] = useState("");
+
+  const renderEmpty = () => {
+    if (!players) return <Pending query={query} />;
+    if (players.length > 0)
+      return (
+        <Text quiet center>
+          {t("common.noMatches")}
+        </Text>
+      );
+    return (
+      <EmptyState
+        icon={Users}
+        title={t("events.detail.noPlayers")}
+        message={t("events.detail.noPlayersOpen")}
+      />
+    );
+  };
+
+  return (
+    <GroupedList
+      items={players?.filter(matches(search)) ?? []}
+      keyOf={({ playerId }) => playerId}
+      header={
+        <>
+          {header}
+          {((players?.length ?? 0) >= SEARCHABLE_FROM || search !== "") && (
+            <SearchField
+              label={t("events.detail.findPlayer")}
+              value={search}
+              onChange={setSearch}
+            />
+          )}
+        </>
+      }
+      empty={renderEmpty()}
+      onRefresh={() => Promise.all([query.refetch(), invalidate(api.getTournament)])}
+      renderItem={(player, position) => (
+        <ListRow
+          {...position}
+          title={player.displayName}
+          mine={player.playerId === user?.id}
+          subtitle={
+            dotted(player.faction, player.detachments.join(", ")) || t("events.detail.noList")
+          }
+          badges={
+            <>
+              {player.dropped && <Badge title={t("events.status.dropped")} />}
+              {player.walkIn && <Badge title={t("events.detail.walkIn")} />}
+            </>
+          }
+          trailing={
+            player.nationality && (
+              <Text variant="caption" bold quiet aria-label={countryName(player.nationality)}>
+                {player.nationality}
+              </Text>
+            )
+          }
+        />
+      )}
+    />
+  );
+}

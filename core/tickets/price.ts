@@ -1,4 +1,5 @@
 import type { Registration } from "../contracts/registrations";
+import type { Coupon } from "../contracts/tickets";
 import type { Tournament } from "../contracts/tournaments";
 import type { Money } from "./money";
 
@@ -14,6 +15,8 @@ export const ticketPrice = ({
 /** A half rounds up. */
 export const discountedTotal = (priceMinor: number, percentOff: number) =>
   Math.round((priceMinor * (100 - percentOff)) / 100);
+
+export const isExhausted = ({ uses, maxUses }: Coupon) => uses >= maxUses;
 
 type Seat = Pick<Registration, "status" | "paymentStatus" | "holdExpiresAt">;
 

@@ -30,8 +30,6 @@ export const selectCoupons = ({ db, now }: Pick<Work, "db" | "now">) =>
       .as("uses"),
   ]);
 
-export const isExhausted = ({ uses, maxUses }: Coupon) => uses >= maxUses;
-
 export const createCoupon = (
   context: Context,
   user: User,

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Registration } from "../../core/contracts/registrations";
 import type { Payment } from "../../core/contracts/tickets";
-import { awaitsPayment } from "../../core/tickets/price";
+import { awaitsPayment, isExhausted } from "../../core/tickets/price";
 import { MINUTE_MS } from "../accounts/allowances";
 import { type Context, instantAfter } from "../context";
 import type { Confirmation } from "../gateways/payment";
@@ -9,7 +9,7 @@ import { countSeatsTaken, updateRegistration } from "../registrations/changes";
 import { findRegistration } from "../registrations/queries";
 import { type TournamentRecord, changeTournament, tournamentIdOf } from "../tournaments/access";
 import type { Work } from "../work";
-import { isExhausted, selectCoupons } from "./coupons";
+import { selectCoupons } from "./coupons";
 import type { PaymentRow } from "./queries";
 import type { PricedTicket } from "./quote";
 import { refundPayment, sendRefund } from "./refunds";

@@ -1,12 +1,12 @@
 import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
-import { discountedTotal, ticketPrice } from "../../core/tickets/price";
+import { discountedTotal, isExhausted, ticketPrice } from "../../core/tickets/price";
 import { type Allowance, HOUR_MS, spendAllowance } from "../accounts/allowances";
 import type { Context } from "../context";
 import { changeOwnRegistration } from "../registrations/access";
 import type { TournamentRecord } from "../tournaments/access";
 import { type Work, transact } from "../work";
-import { isExhausted, selectCoupons } from "./coupons";
+import { selectCoupons } from "./coupons";
 
 const couponTries: Allowance = {
   name: "couponTries",

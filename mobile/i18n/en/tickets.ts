@@ -26,7 +26,7 @@ export const tickets = {
     failed: { title: "Payment failed", message: "Nothing was charged." },
     refunded: {
       title: "Ticket refunded",
-      message: "You don't have a seat, so your payment was returned.",
+      message: "Your payment was returned. The tournament's page shows whether you have a seat.",
     },
     nothingDue: {
       title: "Nothing to pay",
@@ -35,9 +35,8 @@ export const tickets = {
   },
   sales: "Tickets",
   coupons: "Coupons",
-  taken: "Taken",
-  paidCount: "Paid",
-  unpaidCount: "Not paid",
+  taken: "Takings",
+  paidCount: "Tickets paid",
   status: { none: "Not paid", pending: "Payment due", paid: "Paid", refunded: "Refunded" },
   method: { card: "Card", wallet: "Wallet", door: "At the door", coupon: "Coupon" },
   markPaid: "Mark paid",

@@ -1,13 +1,17 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import Radio from "lucide-react-native/icons/radio";
 import Share from "lucide-react-native/icons/share-2";
+import Swords from "lucide-react-native/icons/swords";
 import { useState } from "react";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { nextEntryStep } from "../../../core/events/entry";
-import { screenPaths } from "../../../core/screenPaths";
-import { Button, IconButton, Notice, Screen, Segments } from "../../components";
+import { type EventPage, screenPaths } from "../../../core/screenPaths";
+import { type Action, Button, IconButton, Notice, Screen, Segments } from "../../components";
 import { t } from "../../i18n";
 import { useSession } from "../../utils/session";
+import { ChangedListAlerts } from "../lists/ChangedListAlerts";
+import { MyListCard } from "../lists/MyListCard";
+import { RoundsPane } from "../live/RoundsPane";
 import { DetailsSheet } from "./DetailsSheet";
 import { EntryButton } from "./EntryButton";
 import { EventFrame } from "./EventFrame";
@@ -20,8 +24,9 @@ import { PublishButton } from "./PublishButton";
 import { ShareSheet } from "./ShareSheet";
 import { useNow } from "./useNow";
 
-const panes = { players: PlayersPane, rounds: PlayersPane, standings: PlayersPane };
+const panes = { players: PlayersPane, rounds: RoundsPane, standings: PlayersPane };
 type PaneName = keyof typeof panes;
+const paneNames = Object.keys(panes) as PaneName[];
 
 const firstPane: Record<Tournament["state"], PaneName> = {
   draft: "players",
@@ -30,6 +35,17 @@ const firstPane: Record<Tournament["state"], PaneName> = {
   completed: "standings",
   cancelled: "players",
 };
+
+function findMainAction(
+  { id, state, playerCount }: Tournament,
+  organizing: boolean,
+): Action | null {
+  const open = (page: EventPage) => () => router.push(screenPaths.eventPage(id, page));
+  if (state === "running")
+    return { title: t("events.detail.follow"), icon: Radio, onPress: open("live") };
+  if (state !== "published" || !organizing || playerCount < 2) return null;
+  return { title: t("events.detail.pairFirstRound"), icon: Swords, onPress: open("control") };
+}
 
 export function EventScreen() {
   return (
@@ -43,12 +59,12 @@ function Detail({ tournament }: { tournament: Tournament }) {
   const { id, state } = tournament;
   const { user, signedIn } = useSession();
   const now = useNow();
-  const [chosenPane, setPane] = useState<PaneName>();
+  const { tab } = useLocalSearchParams();
   const [openSheet, setSheet] = useState<"details" | "share" | "leave">();
 
   const organizing = signedIn && tournament.organizerId === user?.id;
   const step = nextEntryStep(tournament, user?.id, now);
-  const paneName = chosenPane ?? firstPane[state];
+  const paneName = paneNames.find((name) => name === tab) ?? firstPane[state];
   const Pane = panes[paneName];
   const sheet = (name: typeof openSheet) => ({
     tournament,
@@ -59,39 +75,32 @@ function Detail({ tournament }: { tournament: Tournament }) {
   const header = (
     <>
       {state === "cancelled" && <Notice tone="bad" message={t("events.detail.cancelled")} />}
+      <ChangedListAlerts tournamentId={id} />
       <EventSummary tournament={tournament} now={now} onOpenDetails={() => setSheet("details")} />
       {organizing && <OrganizerTools tournament={tournament} />}
       <MyEntry tournament={tournament} now={now} onLeave={() => setSheet("leave")} />
+      <MyListCard tournament={tournament} />
       <Segments
-        options={(Object.keys(panes) as PaneName[]).map((value) => ({
+        options={paneNames.map((value) => ({
           value,
           label: t(`events.detail.${value}`),
         }))}
         value={paneName}
-        onChange={setPane}
+        onChange={(name) => router.setParams({ tab: name })}
       />
     </>
   );
 
   const renderFooter = () => {
     if (state === "draft") return organizing && <PublishButton tournamentId={id} />;
-    const entry = step && (
-      <EntryButton
-        tournament={tournament}
-        step={step}
-        secondary={organizing || state === "running"}
-      />
-    );
-    if (state !== "running") return entry;
-    return (
-      <>
-        {!organizing && signedIn && entry}
-        <Button
-          icon={Radio}
-          title={t("events.detail.follow")}
-          onPress={() => router.push(screenPaths.eventPage(id, "live"))}
-        />
-      </>
+    const main = findMainAction(tournament, organizing);
+    const button = main && <Button {...main} style={{ flexGrow: 1 }} />;
+    // Most people who open a running event have come to watch.
+    const offersEntry = step && (step !== "lateEntry" || (signedIn && !organizing));
+    return offersEntry ? (
+      <EntryButton tournament={tournament} step={step} beside={button} />
+    ) : (
+      button
     );
   };
 

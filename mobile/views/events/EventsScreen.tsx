@@ -6,6 +6,8 @@ import type { ListingQuery } from "../../../core/contracts/tournaments";
 import { CreateButton, EmptyState, GroupedList, Loading, Screen, Segments } from "../../components";
 import { t } from "../../i18n";
 import { refreshListings, useTournaments } from "../../models/tournaments";
+import { ChangedListAlerts } from "../lists/ChangedListAlerts";
+import { RunningEvents } from "../live/RunningEvents";
 import { Pending, usableData } from "../shared/Loaded";
 import { SignInPrompt } from "../shared/SignInPrompt";
 import { useSignInGate } from "../shared/useSignInGate";
@@ -70,6 +72,8 @@ export function EventsScreen() {
         )}
         header={
           <>
+            <RunningEvents />
+            <ChangedListAlerts />
             <Segments
               options={scopes.map((value) => ({ value, label: t(`events.scope.${value}`) }))}
               value={scope}

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import Logs from "lucide-react-native/icons/logs";
 import Mail from "lucide-react-native/icons/mail";
-import Map from "lucide-react-native/icons/map";
+import MapIcon from "lucide-react-native/icons/map";
+import Monitor from "lucide-react-native/icons/monitor";
 import Pencil from "lucide-react-native/icons/pencil";
-import History from "lucide-react-native/icons/rotate-ccw";
 import Swords from "lucide-react-native/icons/swords";
 import Ticket from "lucide-react-native/icons/ticket";
-import Tv from "lucide-react-native/icons/tv";
 import UserCheck from "lucide-react-native/icons/user-check";
 import Users from "lucide-react-native/icons/users";
 import type { Tournament } from "../../../core/contracts/tournaments";
@@ -23,9 +23,9 @@ const icons = {
   tickets: Ticket,
   roster: Users,
   edit: Pencil,
-  terrain: Map,
-  board: Tv,
-  log: History,
+  terrain: MapIcon,
+  board: Monitor,
+  log: Logs,
 };
 type Tool = keyof typeof icons;
 

@@ -4,12 +4,15 @@ import { api } from "../../../core/contracts/api";
 import type { Player } from "../../../core/contracts/registrations";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { countryName } from "../../../core/countries";
+import { isUnstarted } from "../../../core/events/entry";
 import { nameKey } from "../../../core/lists/names";
+import { hasSeat } from "../../../core/tickets/price";
 import { Badge, EmptyState, GroupedList, ListRow, SearchField, Text } from "../../components";
 import { t } from "../../i18n";
 import { invalidate } from "../../models/query";
 import { usePlayers } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
+import { SubmittedListSheet } from "../review/SubmittedListSheet";
 import { Pending, usableData } from "../shared/Loaded";
 import { dotted } from "./labels";
 
@@ -23,6 +26,13 @@ export function PlayersPane({ tournament, header }: { tournament: Tournament; he
   const query = usePlayers(tournament.id);
   const players = usableData(query)?.items;
   const [search, setSearch] = useState("");
+  const [reading, setReading] = useState<string | null>(null);
+
+  const own = tournament.myRegistration;
+  const readsAllLists =
+    tournament.organizerId === user?.id || (!!own && hasSeat(own) && !isUnstarted(tournament));
+  const hasReadableList = ({ playerId, faction, walkIn }: Player) =>
+    faction !== null && !walkIn && (readsAllLists || playerId === user?.id);
 
   const renderEmpty = () => {
     if (!players) return <Pending query={query} />;
@@ -42,46 +52,51 @@ export function PlayersPane({ tournament, header }: { tournament: Tournament; he
   };
 
   return (
-    <GroupedList
-      items={players?.filter(matches(search)) ?? []}
-      keyOf={({ playerId }) => playerId}
-      header={
-        <>
-          {header}
-          {((players?.length ?? 0) >= SEARCHABLE_FROM || search !== "") && (
-            <SearchField
-              label={t("events.detail.findPlayer")}
-              value={search}
-              onChange={setSearch}
-            />
-          )}
-        </>
-      }
-      empty={renderEmpty()}
-      onRefresh={() => Promise.all([query.refetch(), invalidate(api.getTournament)])}
-      renderItem={(player, position) => (
-        <ListRow
-          {...position}
-          title={player.displayName}
-          mine={player.playerId === user?.id}
-          subtitle={
-            dotted(player.faction, player.detachments.join(", ")) || t("events.detail.noList")
-          }
-          badges={
-            <>
-              {player.dropped && <Badge title={t("events.status.dropped")} />}
-              {player.walkIn && <Badge title={t("events.detail.walkIn")} />}
-            </>
-          }
-          trailing={
-            player.nationality && (
-              <Text variant="caption" bold quiet aria-label={countryName(player.nationality)}>
-                {player.nationality}
-              </Text>
-            )
-          }
-        />
-      )}
-    />
+    <>
+      <SubmittedListSheet registrationId={reading} onClose={() => setReading(null)} />
+      <GroupedList
+        items={players?.filter(matches(search)) ?? []}
+        keyOf={({ playerId }) => playerId}
+        header={
+          <>
+            {header}
+            {((players?.length ?? 0) >= SEARCHABLE_FROM || search !== "") && (
+              <SearchField
+                label={t("events.detail.findPlayer")}
+                value={search}
+                onChange={setSearch}
+              />
+            )}
+          </>
+        }
+        empty={renderEmpty()}
+        onRefresh={() => Promise.all([query.refetch(), invalidate(api.getTournament)])}
+        renderItem={(player, position) => (
+          <ListRow
+            {...position}
+            title={player.displayName}
+            chevron={hasReadableList(player)}
+            onPress={hasReadableList(player) ? () => setReading(player.registrationId) : undefined}
+            mine={player.playerId === user?.id}
+            subtitle={
+              dotted(player.faction, player.detachments.join(", ")) || t("events.detail.noList")
+            }
+            badges={
+              <>
+                {player.dropped && <Badge title={t("events.status.dropped")} />}
+                {player.walkIn && <Badge title={t("events.detail.walkIn")} />}
+              </>
+            }
+            trailing={
+              player.nationality && (
+                <Text variant="caption" bold quiet aria-label={countryName(player.nationality)}>
+                  {player.nationality}
+                </Text>
+              )
+            }
+          />
+        )}
+      />
+    </>
   );
 }

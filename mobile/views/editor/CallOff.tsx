@@ -1,0 +1,59 @@
+import { router } from "expo-router";
+import Ban from "lucide-react-native/icons/ban";
+import Trash from "lucide-react-native/icons/trash";
+import { useState } from "react";
+import { api } from "../../../core/contracts/api";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { screenPaths } from "../../../core/screenPaths";
+import { Button, ConfirmSheet, goBack } from "../../components";
+import { t } from "../../i18n";
+import { useDeleteDraft, useTournamentAction } from "../../models/tournaments";
+
+interface Props {
+  tournament: Tournament;
+  /** Closes the editor without asking about unsaved changes. */
+  leave: (go: () => void) => void;
+}
+
+/** Deletes a draft, or cancels a tournament that was announced. */
+export function CallOff({ tournament: { id, state }, leave }: Props) {
+  const [asking, setAsking] = useState(false);
+  const ways = {
+    delete: { icon: Trash, action: useDeleteDraft(), go: () => router.dismissTo("/") },
+    cancel: {
+      icon: Ban,
+      action: useTournamentAction(api.cancelTournament),
+      go: () => goBack(screenPaths.event(id)),
+    },
+  };
+  const way = state === "draft" ? "delete" : "cancel";
+  const { icon, action, go } = ways[way];
+  const onSuccess = () => {
+    setAsking(false);
+    leave(go);
+  };
+  return (
+    <>
+      <Button
+        variant="tinted"
+        tone="bad"
+        icon={icon}
+        title={t(`events.editor.${way}`)}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        danger
+        visible={asking}
+        icon={icon}
+        title={t(`events.editor.${way}Title`)}
+        message={t(`events.editor.${way}Message`)}
+        confirmTitle={t(`events.editor.${way}`)}
+        cancelTitle={t("events.editor.keep")}
+        loading={action.isPending}
+        error={action.error?.message}
+        onConfirm={() => action.mutate({ params: { id } }, { onSuccess })}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { router } from "expo-router";
+import Undo from "lucide-react-native/icons/undo-2";
+import { useRef } from "react";
+import type { FieldErrors } from "react-hook-form";
+import type { ScrollView } from "react-native";
+import { api } from "../../../core/contracts/api";
+import { Refusal } from "../../../core/contracts/errors";
+import type { Tournament, TournamentInput } from "../../../core/contracts/tournaments";
+import { screenPaths } from "../../../core/screenPaths";
+import { Button, ConfirmSheet, Notice, Screen, goBack } from "../../components";
+import { t } from "../../i18n";
+import { useTournamentAction } from "../../models/tournaments";
+import { pageHeader } from "../events/EventFrame";
+import { BasicFields } from "./BasicFields";
+import { CallOff } from "./CallOff";
+import { PlayFields } from "./PlayFields";
+import { PriceFields } from "./PriceFields";
+import { ScheduleFields } from "./ScheduleFields";
+import { useSettingsForm } from "./settingsForm";
+import { useLeaveGuard } from "./useLeaveGuard";
+
+type Setting = keyof TournamentInput;
+
+const labelOf = (name: Setting) => t(`events.editor.${name}`);
+
+/** The form for a new tournament, or for this one. */
+export function Editor({ tournament }: { tournament?: Tournament }) {
+  const form = useSettingsForm(tournament);
+  const { isDirty, dirtyFields, errors } = form.formState;
+  const create = useTournamentAction(api.createTournament);
+  const edit = useTournamentAction(api.editTournament);
+  const guard = useLeaveGuard(isDirty);
+  const scroller = useRef<ScrollView>(null);
+
+  function onError(error: Error) {
+    if (error instanceof Refusal && error.field) {
+      form.setError(error.field as Setting, { message: error.message });
+    }
+  }
+
+  function save(settings: TournamentInput) {
+    if (!tournament) {
+      const onSuccess = ({ id }: Tournament) =>
+        guard.leave(() => router.replace(screenPaths.event(id)));
+      return create.mutate({ body: settings }, { onSuccess, onError });
+    }
+    // Only what was changed here, so that a change made meanwhile on another device stays.
+    const body = Object.fromEntries(
+      Object.entries(settings).filter(([name]) => name in dirtyFields),
+    );
+    const onSuccess = () => guard.leave(() => goBack(screenPaths.event(tournament.id)));
+    edit.mutate({ params: { id: tournament.id }, body }, { onSuccess, onError });
+  }
+
+  function showTopFields({ name, description, venue }: FieldErrors<TournamentInput>) {
+    if (name ?? description ?? venue) scroller.current?.scrollTo({ y: 0 });
+  }
+
+  const saving = tournament ? edit : create;
+  const faulty = (Object.keys(errors) as Setting[]).map(labelOf).join(", ");
+  const isAboutField = saving.error instanceof Refusal && !!saving.error.field;
+  const problem = faulty
+    ? t("events.editor.check", { fields: faulty })
+    : !isAboutField && saving.error?.message;
+
+  return (
+    <Screen
+      scroll
+      scrollRef={scroller}
+      {...(tournament
+        ? pageHeader(tournament, t("events.editor.editTitle"))
+        : { title: t("events.editor.newTitle") })}
+      footer={
+        <>
+          {!!problem && <Notice tone="bad" message={problem} />}
+          <Button
+            title={t("common.save")}
+            loading={saving.isPending}
+            onPress={() => void form.handleSubmit(save, showTopFields)()}
+          />
+        </>
+      }
+    >
+      <BasicFields form={form} />
+      <ScheduleFields form={form} />
+      <PlayFields form={form} />
+      <PriceFields form={form} />
+      {tournament && tournament.state !== "completed" && (
+        <CallOff tournament={tournament} leave={guard.leave} />
+      )}
+      <ConfirmSheet
+        danger
+        visible={guard.asking}
+        icon={Undo}
+        title={t("events.editor.discardTitle")}
+        confirmTitle={t("events.editor.discard")}
+        cancelTitle={t("events.editor.keepEditing")}
+        onConfirm={() => guard.leave()}
+        onClose={guard.stay}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { Screen } from "../../components";
+import { t } from "../../i18n";
+import { useSession } from "../../utils/session";
+import { EventFrame } from "../events/EventFrame";
+import { SignInPrompt } from "../shared/SignInPrompt";
+import { Editor } from "./Editor";
+
+export function NewEventScreen() {
+  if (useSession().signedIn) return <Editor />;
+  return (
+    <Screen scroll title={t("events.editor.newTitle")}>
+      <SignInPrompt />
+    </Screen>
+  );
+}
+
+export function EditEventScreen() {
+  return (
+    <EventFrame audience="organizer" title={t("events.editor.editTitle")}>
+      {(tournament) => <Editor tournament={tournament} />}
+    </EventFrame>
+  );
+}

@@ -1,0 +1,42 @@
+import { StyleSheet } from "react-native";
+import { NumberField, Row, Section } from "../../components";
+import { t } from "../../i18n";
+import { RulePriorityField } from "../rounds/RulePriorityField";
+import { FormField } from "../shared/FormField";
+import type { SettingsForm } from "./settingsForm";
+
+export function PlayFields({ form: { control } }: { form: SettingsForm }) {
+  return (
+    <>
+      <Section title={t("events.editor.play")}>
+        <Row gap="small" align="flex-start">
+          {(["playerLimit", "roundCount"] as const).map((name) => (
+            <FormField key={name} control={control} name={name}>
+              {(field) => (
+                <NumberField {...field} label={t(`events.editor.${name}`)} style={styles.share} />
+              )}
+            </FormField>
+          ))}
+        </Row>
+      </Section>
+      <Section title={t("events.editor.scoring")}>
+        <Row gap="small" align="flex-start">
+          {(["win", "draw", "loss", "byeVp"] as const).map((name) => (
+            <FormField key={name} control={control} name={`scoring.${name}`}>
+              {(field) => (
+                <NumberField {...field} label={t(`events.editor.${name}`)} style={styles.share} />
+              )}
+            </FormField>
+          ))}
+        </Row>
+      </Section>
+      <Section title={t("events.editor.pairingRules")}>
+        <FormField control={control} name="pairingRules">
+          {(field) => <RulePriorityField {...field} />}
+        </FormField>
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ share: { flex: 1 } });

@@ -1,0 +1,72 @@
+import zoneNames from "@vvo/tzdb/time-zones-names.json";
+import { useWatch } from "react-hook-form";
+import { isTimeZone, keepClockTime } from "../../../core/events/timeZones";
+import { DateTimeField, SearchSelectField, Section } from "../../components";
+import { t } from "../../i18n";
+import { useNow } from "../events/useNow";
+import { FormField } from "../shared/FormField";
+import type { SettingsForm } from "./settingsForm";
+
+const zoneOptions = [...new Set(["UTC", ...zoneNames])].map((value) => ({
+  value,
+  label: value.replaceAll("_", " "),
+}));
+
+const deadlines = ["registrationDeadline", "listDeadline"] as const;
+const moments = ["startAt", ...deadlines] as const;
+
+export function ScheduleFields({ form }: { form: SettingsForm }) {
+  const { control, getValues, setValue, setError, formState } = form;
+  const [timeZone, startAt] = useWatch({ control, name: ["timeZone", "startAt"] });
+  const now = useNow();
+  const asEdit = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+
+  /** The organizer means the times that they see, wherever the event turns out to be. */
+  function changeZone(zone: string) {
+    if (!isTimeZone(zone)) return setError("timeZone", { message: t("events.editor.unknownZone") });
+    for (const name of moments) {
+      if (getValues(name)) setValue(name, keepClockTime(getValues(name), timeZone, zone), asEdit);
+    }
+    setValue("timeZone", zone, { shouldDirty: true, shouldValidate: true });
+  }
+
+  /** A deadline that stands at the start moves with it. */
+  function changeStart(instant: string) {
+    const following = deadlines.filter((name) => getValues(name) === getValues("startAt"));
+    for (const name of ["startAt", ...following] as const) setValue(name, instant, asEdit);
+  }
+
+  function remarkOn(instant: string) {
+    if (instant && instant < now) return t("events.editor.inThePast");
+    if (startAt && instant > startAt) return t("events.editor.afterStart");
+  }
+
+  return (
+    <Section title={t("events.editor.when")}>
+      <FormField control={control} name="timeZone">
+        {(field) => (
+          <SearchSelectField
+            {...field}
+            label={t("events.editor.timeZone")}
+            options={zoneOptions}
+            onChange={changeZone}
+          />
+        )}
+      </FormField>
+      {moments.map((name) => (
+        <FormField key={name} control={control} name={name}>
+          {({ value, onChange, error }) => (
+            <DateTimeField
+              label={t(`events.editor.${name}`)}
+              timeZone={timeZone}
+              value={value}
+              hint={remarkOn(value)}
+              error={error && (value ? error : t("events.editor.enterDate"))}
+              onChange={(instant) => (name === "startAt" ? changeStart : onChange)(instant ?? "")}
+            />
+          )}
+        </FormField>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,101 @@
+import UserCheck from "lucide-react-native/icons/user-check";
+import { api } from "../../../core/contracts/api";
+import type { JoinRequest } from "../../../core/contracts/registrations";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { countryName } from "../../../core/countries";
+import { Button, EmptyState, GroupedList, ListRow, Screen, Text } from "../../components";
+import { t } from "../../i18n";
+import { useJoinRequests, useRegistrationAction } from "../../models/registrations";
+import { ActionError } from "../shared/ActionError";
+import { Loaded } from "../shared/Loaded";
+import { EventFrame, pageHeader } from "./EventFrame";
+
+export function RequestsScreen() {
+  return (
+    <EventFrame audience="organizer" title={t("events.tools.requests")}>
+      {(tournament) => <Requests tournament={tournament} />}
+    </EventFrame>
+  );
+}
+
+function Requests({ tournament }: { tournament: Tournament }) {
+  const query = useJoinRequests(tournament.id);
+  const answers = {
+    reject: useRegistrationAction(api.rejectJoinRequest),
+    approve: useRegistrationAction(
+      tournament.state === "running" ? api.admitLateEntry : api.approveJoinRequest,
+    ),
+  };
+
+  function renderButton(
+    { registrationId: id, displayName }: JoinRequest,
+    answer: keyof typeof answers,
+  ) {
+    const action = answers[answer];
+    const title = t(`events.requests.${answer}`);
+    return (
+      <Button
+        compact
+        variant={answer === "approve" ? "tinted" : "plain"}
+        tone={answer === "approve" ? "good" : "neutral"}
+        title={title}
+        label={t("common.labelled", { label: title, value: displayName })}
+        loading={action.isPending && action.variables.params.id === id}
+        onPress={() => {
+          Object.values(answers).forEach(({ reset }) => reset());
+          action.mutate({ params: { id } });
+        }}
+      />
+    );
+  }
+
+  const error = answers.approve.error ?? answers.reject.error;
+  return (
+    <Screen
+      {...pageHeader(tournament, t("events.tools.requests"))}
+      pinned={error && <ActionError error={error} />}
+    >
+      <Loaded query={query}>
+        {({ items }) => (
+          <GroupedList
+            items={items}
+            keyOf={({ registrationId }) => registrationId}
+            sectionOf={({ rejected }) =>
+              t(rejected ? "events.requests.declined" : "events.requests.waiting")
+            }
+            header={
+              <Text quiet>
+                {t("events.seats", {
+                  count: tournament.playerCount,
+                  limit: tournament.playerLimit,
+                })}
+              </Text>
+            }
+            empty={
+              <EmptyState
+                icon={UserCheck}
+                title={t("events.requests.emptyTitle")}
+                message={t("events.requests.empty")}
+              />
+            }
+            onRefresh={query.refetch}
+            renderItem={(request, position) => (
+              <ListRow
+                {...position}
+                title={request.displayName}
+                subtitle={request.nationality && countryName(request.nationality)}
+                actions={
+                  <>
+                    {!request.rejected && renderButton(request, "reject")}
+                    {(!request.rejected || tournament.state === "published") &&
+                      renderButton(request, "approve")}
+                  </>
+                }
+              />
+            )}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -12,6 +12,7 @@ import { useSession } from "../../utils/session";
 import { ChangedListAlerts } from "../lists/ChangedListAlerts";
 import { MyListCard } from "../lists/MyListCard";
 import { RoundsPane } from "../live/RoundsPane";
+import { StandingsPane } from "../standings/StandingsPane";
 import { DetailsSheet } from "./DetailsSheet";
 import { EntryButton } from "./EntryButton";
 import { EventFrame } from "./EventFrame";
@@ -24,7 +25,7 @@ import { PublishButton } from "./PublishButton";
 import { ShareSheet } from "./ShareSheet";
 import { useNow } from "./useNow";
 
-const panes = { players: PlayersPane, rounds: RoundsPane, standings: PlayersPane };
+const panes = { players: PlayersPane, rounds: RoundsPane, standings: StandingsPane };
 type PaneName = keyof typeof panes;
 const paneNames = Object.keys(panes) as PaneName[];
 

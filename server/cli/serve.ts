@@ -2,6 +2,7 @@ import { HOUR_MS } from "../accounts/allowances";
 import { removeExpiredSecrets } from "../accounts/housekeeping";
 import { createSmtpMailer, terminalMailer } from "../gateways/mail";
 import { createLocalPayments } from "../gateways/payment";
+import { trimNotifications } from "../notifications/log";
 import { openConfigured } from "./openConfigured";
 import { prepareServer } from "./prepareServer";
 import { type Settings, locationOf } from "./settings";
@@ -25,8 +26,10 @@ export async function serve(settings: Settings) {
       ? []
       : ["No SMTP_URL is set, so sign-in codes and other mail are printed here."]),
   ]);
-  setInterval(
-    () => removeExpiredSecrets(context).catch((error) => context.log.error(error)),
-    HOUR_MS,
-  ).unref();
+  const tidy = () =>
+    removeExpiredSecrets(context)
+      .then(() => trimNotifications(context))
+      .catch((error) => context.log.error(error));
+  context.followUps.add(tidy());
+  setInterval(tidy, HOUR_MS).unref();
 }

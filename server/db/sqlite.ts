@@ -44,6 +44,8 @@ export function openSqlite(file: string): Db {
   database.pragma("journal_mode = WAL");
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
+  // What a deleted account held must not linger in the file's free pages.
+  database.pragma("secure_delete = ON");
 
   // Kysely prepares each query afresh, which costs more than running most of them.
   const statements = new LRUCache<string, Database.Statement>({

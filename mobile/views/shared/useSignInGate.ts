@@ -1,11 +1,11 @@
 import { router, usePathname } from "expo-router";
 import { useSession } from "../../utils/session";
 
-/** `gated(action)` runs the action, or leads a visitor to sign-in, which returns to this screen. */
+/** `gated(action)` runs the action, or first asks for a sign-in or a name, and then returns here. */
 export function useSignInGate() {
-  const { signedIn } = useSession();
+  const { signedIn, user } = useSession();
   const from = usePathname();
   const signIn = () => router.push({ pathname: "/sign-in", params: { from } });
-  const gated = (action: () => void) => (signedIn ? action : signIn);
+  const gated = (action: () => void) => (signedIn && user?.named ? action : signIn);
   return { signedIn, signIn, gated };
 }

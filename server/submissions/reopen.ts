@@ -18,6 +18,7 @@ export const requestReopen = (context: Context, user: User, registrationId: stri
         title: `${user.displayName} asks you to reopen their list`,
         body: `The list deadline of ${tournament.name} has passed.`,
         path: screenPaths.eventPage(tournament.id, "review"),
+        mentions: [user.id],
       },
     ]);
     return updateRegistration(work, tournament, registrationId, { reopenRequested: 1 });

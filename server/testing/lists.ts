@@ -1,7 +1,10 @@
 import { api } from "../../core/contracts/api";
 import type { ArmyList, ListInput } from "../../core/contracts/lists";
-import type { Person } from "./client";
+import type { NotificationType } from "../../core/contracts/notifications";
+import { DAY_MS } from "../accounts/allowances";
+import type { Client, Person } from "./client";
 import { type EventPlayer, byId } from "./events";
+import type { TestServer } from "./testServer";
 
 /** 590 points of 2,000. */
 export const listBody = (overrides: Partial<ListInput> = {}): ListInput => ({
@@ -29,3 +32,18 @@ export async function submitNewList(player: EventPlayer, overrides?: Partial<Lis
 
 export const editList = (owner: Person, list: ArmyList, change: Partial<ListInput>) =>
   owner.call(api.updateList, { ...byId(list.id), body: { ...list, ...change } });
+
+export const registrationOf = (player: EventPlayer) =>
+  player.call(api.getRegistration, byId(player.registrationId));
+
+export const snapshotOf = (player: EventPlayer, reader: Client = player) =>
+  reader.call(api.getSubmittedList, byId(player.registrationId));
+
+/** The titles of this person's notifications of one type. */
+export async function noticesOf(person: Person, wanted: NotificationType) {
+  const { items } = await person.call(api.listNotifications, { query: {} });
+  return items.filter(({ type }) => type === wanted).map(({ title }) => title);
+}
+
+export const passListDeadline = (server: Pick<TestServer, "advanceClock">) =>
+  server.advanceClock(6.5 * DAY_MS);

@@ -35,3 +35,19 @@ export const anyList: fc.Arbitrary<ListContent> = fc.record({
   units: fc.array(anyUnit, { maxLength: 6 }),
   rawText: anyText,
 });
+
+const AWKWARD = [" ", "\u00A0", "e\u0301", "é", "💀", '"', "\\", "\uFEFF", "\u2028"];
+const typedLine = fc
+  .string({ unit: fc.constantFrom(...AWKWARD), maxLength: 4 })
+  .chain((edge) => fc.constantFrom(`a${edge}`, `${edge}a`));
+
+/** A list that can be saved, with the text that trimming, encoding and databases trip over. */
+export const anyTypedList: fc.Arbitrary<ListContent> = fc.record({
+  name: typedLine,
+  faction: typedLine,
+  detachments: fc.array(typedLine, { maxLength: 2 }),
+  disposition: typedLine,
+  pointsLimit: fc.integer({ min: 1, max: 3000 }),
+  units: fc.array(fc.record({ name: typedLine, count: fc.constant(1), points: fc.nat(500) })),
+  rawText: fc.string({ unit: fc.constantFrom(...AWKWARD, "\r", "\n", "\0", "\uD83D", "\uDC80") }),
+});

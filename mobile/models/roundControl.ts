@@ -1,3 +1,76 @@
-import type { LiveHandlers } from "./query";
+import { useMutation } from "@tanstack/react-query";
+import { api } from "../../core/contracts/api";
+import type { Round, RoundSummary } from "../../core/contracts/rounds";
+import type { Tournament } from "../../core/contracts/tournaments";
+import { call } from "../utils/api";
+import { refreshPreviews, storePreview } from "./drafts";
+import { type LiveHandlers, invalidate, invalidateSoon, setCached, useAction } from "./query";
+import { applyRound, removeRound } from "./rounds";
 
-export const roundControlHandlers: LiveHandlers = {};
+const byId = (id: string) => ({ params: { id } });
+
+/** Once a step is done its screen must be right, even if the socket is down. */
+function refreshEvent(tournamentId: string) {
+  void invalidate(api.getStandings, byId(tournamentId));
+  return invalidate(api.getTournament, byId(tournamentId));
+}
+
+/** Creates the next round if need be, and pairs it. `replaces` is the version of a draft to redo. */
+export const useGenerate = (tournamentId: string) =>
+  useMutation({
+    async mutationFn({ replaces }: { replaces?: number }) {
+      const { id } = await call(api.createRound, byId(tournamentId));
+      const round = await call(api.generateRound, { ...byId(id), body: { replaces } });
+      const { preview } = await call(api.getPreview, byId(id));
+      if (preview) storePreview(preview);
+      applyRound(round);
+    },
+  });
+
+export type Generate = ReturnType<typeof useGenerate>;
+
+async function storeStep(round: Round) {
+  await refreshEvent(round.tournamentId);
+  applyRound(round);
+}
+
+export const usePublishRound = () =>
+  useAction(api.publishRound, { onSuccess: storeStep, onError: refreshPreviews });
+
+export const useCloseRound = () => useAction(api.closeRound, { onSuccess: storeStep });
+
+export const useTakeBack = () =>
+  useMutation({
+    async mutationFn({ id, tournamentId }: RoundSummary) {
+      await call(api.takeBackRound, { params: { id: tournamentId, roundId: id } });
+      await refreshEvent(tournamentId);
+      removeRound(tournamentId, id);
+    },
+  });
+
+const keepTournament = {
+  onSuccess(tournament: Tournament) {
+    setCached(api.getTournament, byId(tournament.id), tournament);
+    void invalidate(api.listRounds, byId(tournament.id));
+    refreshPreviews();
+  },
+};
+
+export const useEndEarly = () => useAction(api.endEarly, keepTournament);
+export const useResume = () => useAction(api.resumeTournament, keepTournament);
+export const useSetPairingRules = () => useAction(api.setPairingRules, keepTournament);
+
+function hearChange({ tournamentId: id }: { tournamentId?: string }) {
+  refreshPreviews();
+  invalidateSoon(api.getRoster, { params: { id } });
+  invalidateSoon(api.listLog, { params: { id } });
+}
+
+export const roundControlHandlers: LiveHandlers = {
+  roundChanged: hearChange,
+  roundTakenBack: hearChange,
+  standingsUpdated: hearChange,
+  tournamentChanged: hearChange,
+  playersChanged: hearChange,
+  registrationChanged: hearChange,
+};

@@ -2,14 +2,16 @@ import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
 import type { LogAction } from "../../core/contracts/log";
 import type { Registration } from "../../core/contracts/registrations";
+import { hasSeat } from "../../core/tickets/price";
 import type { Context } from "../context";
 import { recordAction } from "../log/recordAction";
 import { updateRegistration } from "../registrations/changes";
 import { findRegistration } from "../registrations/queries";
-import { type OrganizerChange, assertNotCancelled } from "../rounds/change";
+import type { OrganizerChange } from "../rounds/change";
 import { resultsChanged } from "../standings/resultsChanged";
 import { refreshListChanged } from "../submissions/changed";
 import { assertOrganizer, changeTournament, tournamentIdOf } from "../tournaments/access";
+import { assertNotCancelled } from "../tournaments/lifecycle";
 
 export interface PlayerChange extends OrganizerChange {
   registration: Registration;
@@ -33,9 +35,9 @@ export const changePlayer = async (
     },
   );
 
-export function assertInField({ status, paymentStatus }: Registration) {
-  if (status === "registered" && paymentStatus !== "pending") return;
-  throw new Refusal("conflict", "This player is not in the tournament.");
+export function assertInField(registration: Registration) {
+  if (!hasSeat(registration))
+    throw new Refusal("conflict", "This player is not in the tournament.");
 }
 
 export async function savePlayer(

@@ -1,6 +1,7 @@
 import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
 import { screenPaths } from "../../core/screenPaths";
+import { hasSeat } from "../../core/tickets/price";
 import type { Context } from "../context";
 import { notify } from "../notifications/notify";
 import { assertSeatFor, putRegistration } from "../registrations/changes";
@@ -17,8 +18,7 @@ export const requestLateEntry = (context: Context, user: User, tournamentId: str
     await assertVisible(work.db, tournament, user);
     assertNotOver(tournament);
     const earlier = await findRegistrationOf(work.db, tournamentId, user.id);
-    const hasSeat = earlier?.status === "registered" && earlier.paymentStatus !== "pending";
-    if (earlier && (hasSeat || earlier.status === "requested")) return earlier;
+    if (earlier && (hasSeat(earlier) || earlier.status === "requested")) return earlier;
     if (earlier?.status === "rejected") {
       throw new Refusal("forbidden", "The organizer has declined your request.");
     }
@@ -31,6 +31,7 @@ export const requestLateEntry = (context: Context, user: User, tournamentId: str
         userId: tournament.organizerId,
         title: `${user.displayName} asks for a late entry`,
         body: tournament.name,
+        mentions: [user.id],
         path: screenPaths.eventPage(tournamentId, "roster"),
       },
     ]);
@@ -40,7 +41,7 @@ export const requestLateEntry = (context: Context, user: User, tournamentId: str
 export const admitLateEntry = (context: Context, user: User, id: string) =>
   changePlayer(context, { id, user }, async (change) => {
     const { work, tournament, registration } = change;
-    if (registration.status === "registered") return registration;
+    if (hasSeat(registration)) return registration;
     assertNotOver(tournament);
     if (registration.status !== "requested") {
       throw new Refusal("conflict", "This player is not asking for a seat.");

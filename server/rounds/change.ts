@@ -15,7 +15,7 @@ import {
   changeTournament,
   tournamentIdOf,
 } from "../tournaments/access";
-import { setTournamentState } from "../tournaments/lifecycle";
+import { assertNotCancelled, setTournamentState } from "../tournaments/lifecycle";
 import type { Work } from "../work";
 import { findVisibleRound, toRoundSummary } from "./queries";
 
@@ -28,10 +28,6 @@ export interface OrganizerChange {
 
 export interface RoundChange extends OrganizerChange {
   round: RoundSummary;
-}
-
-export function assertNotCancelled({ state }: TournamentRecord) {
-  if (state === "cancelled") throw new Refusal("conflict", "This tournament was cancelled.");
 }
 
 export function assertNotOver(tournament: TournamentRecord) {

@@ -37,10 +37,11 @@ export async function loadFixedTables(db: Db, tournamentId: string) {
 /** Compares a draft with the tournament as it is now. */
 export async function checkDraft(db: Db, tournament: TournamentRecord, { basis }: Draft) {
   const current = await loadBasis(db, tournament);
-  const names = await loadNames(
-    db,
-    [...basis.players, ...current.players].map(({ id }) => id),
-  );
+  const mentioned = [...basis.players, ...current.players].flatMap(({ id, games }) => [
+    id,
+    ...games.flatMap(({ opponentId }) => opponentId ?? []),
+  ]);
+  const names = await loadNames(db, mentioned);
   return { current, names, staleReason: whyStale(basis, current, (id) => names.get(id) ?? "") };
 }
 

@@ -34,6 +34,7 @@ function noticesFor(eventName: string, match: Match): Notice[] {
     userId,
     title: `Round ${match.roundNumber}: ${news}`,
     body: eventName,
+    mentions: [match.playerAId, match.playerBId],
     path: screenPaths.match(match.id),
   });
   if (!match.playerBId) return [notice(match.playerAId, "you have the bye")];

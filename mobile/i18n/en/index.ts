@@ -5,9 +5,11 @@ import { events } from "./events";
 import { imports } from "./imports";
 import { lists } from "./lists";
 import { live } from "./live";
+import { log } from "./log";
 import { match } from "./match";
 import { notifications } from "./notifications";
 import { review } from "./review";
+import { roster } from "./roster";
 import { rounds } from "./rounds";
 import { standings } from "./standings";
 import { stats } from "./stats";
@@ -22,9 +24,11 @@ export const en = {
   imports,
   lists,
   live,
+  log,
   match,
   notifications,
   review,
+  roster,
   rounds,
   standings,
   stats,

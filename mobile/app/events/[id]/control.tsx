@@ -1,0 +1,1 @@
+export { ControlScreen as default } from "../../../views/rounds/ControlScreen";

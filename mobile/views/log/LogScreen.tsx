@@ -1,0 +1,81 @@
+import dayjs from "dayjs";
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import { useState } from "react";
+import type { LogAction, LogEntry } from "../../../core/contracts/log";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import {
+  EmptyState,
+  GroupedList,
+  ListRow,
+  Loading,
+  Screen,
+  Text,
+  type Tone,
+} from "../../components";
+import { t } from "../../i18n";
+import { useLog } from "../../models/roster";
+import { EventFrame, pageHeader } from "../events/EventFrame";
+import { Loaded } from "../shared/Loaded";
+import { EntrySheet } from "./EntrySheet";
+import { summaryOf, titleOf } from "./describeEntry";
+
+/** The entries that somebody comes looking for stand out from the routine. */
+const tones: Partial<Record<LogAction, Tone>> = {
+  roundPublished: "accent",
+  roundClosed: "good",
+  playersSwapped: "attention",
+  resultCorrected: "attention",
+  ownResultOverridden: "attention",
+  forfeitEntered: "attention",
+  roundTakenBack: "bad",
+  endedEarly: "bad",
+  tournamentCancelled: "bad",
+};
+
+function Log({ tournament }: { tournament: Tournament }) {
+  const query = useLog(tournament.id);
+  const [open, setOpen] = useState<LogEntry>();
+  return (
+    <Screen {...pageHeader(tournament, t("log.title"))}>
+      <Loaded query={query}>
+        {(entries) => (
+          <GroupedList
+            items={entries}
+            keyOf={({ id }) => id}
+            sectionOf={({ createdAt }) => dayjs(createdAt).format("dddd D MMMM")}
+            onRefresh={query.refetch}
+            onEndReached={query.loadMore}
+            footer={query.hasNextPage && query.isFetching && <Loading />}
+            empty={
+              <EmptyState icon={ScrollText} title={t("log.emptyTitle")} message={t("log.empty")} />
+            }
+            renderItem={(entry, position) => (
+              <ListRow
+                {...position}
+                chevron
+                title={titleOf(entry)}
+                tone={tones[entry.action]}
+                subtitle={summaryOf(entry)}
+                trailing={
+                  <Text quiet tabular>
+                    {dayjs(entry.createdAt).format("HH:mm")}
+                  </Text>
+                }
+                onPress={() => setOpen(entry)}
+              />
+            )}
+          />
+        )}
+      </Loaded>
+      <EntrySheet entry={open} onClose={() => setOpen(undefined)} />
+    </Screen>
+  );
+}
+
+export function LogScreen() {
+  return (
+    <EventFrame audience="organizer" title={t("log.title")}>
+      {(tournament) => <Log tournament={tournament} />}
+    </EventFrame>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from "react";
+import { Notice, Sheet } from "../../components";
+import { t } from "../../i18n";
+import { useAddWalkIns } from "../../models/roster";
+import { WalkInForm } from "./WalkInForm";
+
+interface Props {
+  tournamentId: string;
+  visible: boolean;
+  onClose: () => void;
+}
+
+/** After each player the form starts afresh, for the next one in the queue. */
+function AddOneByOne({ tournamentId }: Pick<Props, "tournamentId">) {
+  const add = useAddWalkIns();
+  const [added, setAdded] = useState<string>();
+  return (
+    <>
+      {!!added && <Notice tone="good" message={t("roster.walkIn.added", { name: added })} />}
+      <WalkInForm
+        key={added}
+        submitTitle={t("roster.walkIn.add")}
+        saving={add}
+        onSubmit={(walkIn) =>
+          add.mutate(
+            { params: { id: tournamentId }, body: { walkIns: [walkIn] } },
+            { onSuccess: () => setAdded(walkIn.displayName) },
+          )
+        }
+      />
+    </>
+  );
+}
+
+export function AddWalkInSheet({ tournamentId, ...sheet }: Props) {
+  return (
+    <Sheet {...sheet} title={t("roster.walkIn.title")} subtitle={t("roster.walkIn.hint")}>
+      <AddOneByOne tournamentId={tournamentId} />
+    </Sheet>
+  );
+}

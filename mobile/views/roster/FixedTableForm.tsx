@@ -1,0 +1,41 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { Controller, useForm } from "react-hook-form";
+import { api } from "../../../core/contracts/api";
+import type { RosterPlayer } from "../../../core/contracts/roster";
+import { Button, NumberField } from "../../components";
+import { t } from "../../i18n";
+import { useFixTable } from "../../models/roster";
+import { ActionError } from "../shared/ActionError";
+
+export function FixedTableForm({ player, onDone }: { player: RosterPlayer; onDone: () => void }) {
+  const fix = useFixTable();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(api.fixTable.body),
+    defaultValues: { table: player.fixedTable },
+  });
+  const save = handleSubmit((body) =>
+    fix.mutate({ params: { id: player.registrationId }, body }, { onSuccess: onDone }),
+  );
+  return (
+    <>
+      <Controller
+        control={control}
+        name="table"
+        render={({ field, fieldState }) => (
+          <NumberField
+            {...field}
+            label={t("roster.player.fixedTable")}
+            hint={t("roster.player.fixedHint")}
+            placeholder={t("roster.player.anyTable")}
+            error={fieldState.error?.message}
+            onSubmitEditing={() => save()}
+          />
+        )}
+      />
+      <ActionError error={fix.error} />
+      {formState.isDirty && (
+        <Button title={t("roster.player.saveTable")} loading={fix.isPending} onPress={save} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,125 @@
+import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import Users from "lucide-react-native/icons/users";
+import { useState } from "react";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { isOver } from "../../../core/events/entry";
+import { nameKey } from "../../../core/lists/names";
+import {
+  EmptyState,
+  GroupedList,
+  PillBar,
+  PillButton,
+  Screen,
+  SearchField,
+  Text,
+} from "../../components";
+import { RosterRow } from "../../components/RosterRow";
+import { t } from "../../i18n";
+import { useRoster } from "../../models/roster";
+import { EventFrame, pageHeader } from "../events/EventFrame";
+import { Loaded } from "../shared/Loaded";
+import { AddWalkInSheet } from "./AddWalkInSheet";
+import { Applicants } from "./Applicants";
+import { PasteSheet } from "./PasteSheet";
+import { PlayerSheet } from "./PlayerSheet";
+
+function Roster({ tournament }: { tournament: Tournament }) {
+  const query = useRoster(tournament.id);
+  const [search, setSearch] = useState("");
+  const [adding, setAdding] = useState<"one" | "many">();
+  const [openId, setOpenId] = useState<string>();
+  const players = query.data?.players ?? [];
+  const found = players.filter(({ displayName }) => nameKey(displayName).includes(nameKey(search)));
+  const active = players.filter(({ dropped }) => !dropped).length;
+
+  const tools = (
+    <PillBar wrap>
+      <PillButton
+        icon={UserPlus}
+        title={t("roster.walkIn.open")}
+        onPress={() => setAdding("one")}
+      />
+      <PillButton
+        icon={ClipboardPaste}
+        title={t("roster.paste.open")}
+        onPress={() => setAdding("many")}
+      />
+    </PillBar>
+  );
+  const empty =
+    players.length > 0 ? (
+      <Text quiet center>
+        {t("common.noMatches")}
+      </Text>
+    ) : (
+      <EmptyState icon={Users} title={t("roster.emptyTitle")} message={t("roster.empty")} />
+    );
+
+  return (
+    <Screen
+      {...pageHeader(tournament, t("roster.title"))}
+      pinned={
+        players.length > 0 && (
+          <SearchField label={t("roster.search")} value={search} onChange={setSearch} />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {({ applicants }) => (
+          <GroupedList
+            items={[...found.filter((p) => !p.dropped), ...found.filter((p) => p.dropped)]}
+            keyOf={({ playerId }) => playerId}
+            sectionOf={({ dropped }) =>
+              dropped
+                ? t("roster.dropped")
+                : t("roster.active", { count: active, limit: tournament.playerLimit })
+            }
+            onRefresh={query.refetch}
+            header={
+              !isOver(tournament) && (
+                <>
+                  {tools}
+                  <Applicants applicants={applicants} />
+                </>
+              )
+            }
+            empty={empty}
+            renderItem={(player, position) => (
+              <RosterRow
+                {...position}
+                player={player}
+                mine={player.playerId === tournament.organizerId}
+                onPress={() => setOpenId(player.playerId)}
+              />
+            )}
+          />
+        )}
+      </Loaded>
+      <AddWalkInSheet
+        tournamentId={tournament.id}
+        visible={adding === "one"}
+        onClose={() => setAdding(undefined)}
+      />
+      <PasteSheet
+        tournamentId={tournament.id}
+        takenNames={players.map(({ displayName }) => displayName)}
+        visible={adding === "many"}
+        onClose={() => setAdding(undefined)}
+      />
+      <PlayerSheet
+        player={players.find(({ playerId }) => playerId === openId)}
+        isOver={isOver(tournament)}
+        onClose={() => setOpenId(undefined)}
+      />
+    </Screen>
+  );
+}
+
+export function RosterScreen() {
+  return (
+    <EventFrame audience="organizer" title={t("roster.title")}>
+      {(tournament) => <Roster tournament={tournament} />}
+    </EventFrame>
+  );
+}

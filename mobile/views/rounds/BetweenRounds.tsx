@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import type { RoundSummary } from "../../../core/contracts/rounds";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { Notice } from "../../components";
+import { t } from "../../i18n";
+import { type Generate, useResume } from "../../models/roundControl";
+import { ListReadiness } from "../review/ListReadiness";
+import { ActionError } from "../shared/ActionError";
+import { StandingsPane } from "../standings/StandingsPane";
+import { ControlFrame } from "./ControlFrame";
+import { NextRoundCard } from "./NextRoundCard";
+
+export interface BetweenRoundsProps {
+  tournament: Tournament;
+  rounds: RoundSummary[];
+  header: ReactNode;
+  generate: Generate;
+}
+
+function Completion({ tournament, played }: { tournament: Tournament; played: number }) {
+  const resume = useResume();
+  if (played >= tournament.roundCount) {
+    return <Notice tone="good" title={t("rounds.complete")} message={t("rounds.completeHint")} />;
+  }
+  const action = {
+    title: t("rounds.endEarly.resume"),
+    loading: resume.isPending,
+    onPress: () => resume.mutate({ params: { id: tournament.id } }),
+  };
+  return (
+    <>
+      <Notice
+        title={t("rounds.complete")}
+        message={t("rounds.endEarly.ended", { played, total: tournament.roundCount })}
+        actions={[action]}
+      />
+      <ActionError error={resume.error} />
+    </>
+  );
+}
+
+/** No round is open: the next one waits to be paired, or the tournament is over. */
+export function BetweenRounds({ tournament, rounds, header, generate }: BetweenRoundsProps) {
+  const { state } = tournament;
+  const played = rounds.filter((round) => round.state === "closed").length;
+  const top = (
+    <>
+      {header}
+      {state === "draft" && <Notice tone="attention" message={t("rounds.next.unpublished")} />}
+      {state === "cancelled" && <Notice tone="bad" message={t("rounds.cancelled")} />}
+      {state === "completed" && <Completion tournament={tournament} played={played} />}
+      {(state === "published" || state === "running") && played < tournament.roundCount && (
+        <NextRoundCard tournament={tournament} number={played + 1} generate={generate} />
+      )}
+      <ListReadiness tournament={tournament} />
+    </>
+  );
+  return (
+    <ControlFrame scroll={played === 0} tournament={tournament}>
+      {played === 0 ? top : <StandingsPane tournament={tournament} header={top} />}
+    </ControlFrame>
+  );
+}

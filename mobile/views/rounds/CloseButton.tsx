@@ -1,0 +1,31 @@
+import Lock from "lucide-react-native/icons/lock";
+import Trophy from "lucide-react-native/icons/trophy";
+import type { Round } from "../../../core/contracts/rounds";
+import { whatBlocksClosing } from "../../../core/rounds/closing";
+import { Button, Text } from "../../components";
+import { t } from "../../i18n";
+import { useCloseRound } from "../../models/roundControl";
+import { ActionError } from "../shared/ActionError";
+
+export function CloseButton({ round, roundCount }: { round: Round; roundCount: number }) {
+  const close = useCloseRound();
+  const blocker = whatBlocksClosing(round.matches);
+  const isLast = round.number >= roundCount;
+  return (
+    <>
+      <ActionError error={close.error} />
+      {!!blocker && (
+        <Text variant="caption" quiet center>
+          {blocker}
+        </Text>
+      )}
+      <Button
+        icon={isLast ? Trophy : Lock}
+        title={t(isLast ? "rounds.closeLast" : "rounds.close", { number: round.number })}
+        disabled={!!blocker}
+        loading={close.isPending}
+        onPress={() => close.mutate({ params: { id: round.id } })}
+      />
+    </>
+  );
+}

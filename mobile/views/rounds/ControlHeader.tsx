@@ -1,0 +1,99 @@
+import { router } from "expo-router";
+import Flag from "lucide-react-native/icons/flag";
+import ListOrdered from "lucide-react-native/icons/list-ordered";
+import Radio from "lucide-react-native/icons/radio";
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import Users from "lucide-react-native/icons/users";
+import type { RoundSummary } from "../../../core/contracts/rounds";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { isOver } from "../../../core/events/entry";
+import { type EventPage, screenPaths } from "../../../core/screenPaths";
+import { Card, CardStrip, PillBar, PillButton } from "../../components";
+import { RoundCard } from "../../components/RoundCard";
+import { t } from "../../i18n";
+import { useRoster } from "../../models/roster";
+import { ExportTools } from "../standings/ExportTools";
+
+export type ControlSheet =
+  | { kind: "rules" | "endEarly" }
+  // The round is fixed when the sheet opens, so that another device can't change what goes.
+  | { kind: "takeBack"; round: RoundSummary };
+
+interface Props {
+  tournament: Tournament;
+  rounds: RoundSummary[];
+  shownId: string | undefined;
+  /** Without an id, back to the present. */
+  onShow: (roundId?: string) => void;
+  onOpen: (sheet: ControlSheet) => void;
+}
+
+function Rounds({ tournament, rounds, shownId, onShow }: Omit<Props, "onOpen">) {
+  if (!rounds.some(({ state }) => state === "closed")) return null;
+  const over = isOver(tournament);
+  return (
+    <CardStrip>
+      {rounds.at(-1)?.state === "closed" && (
+        <Card
+          title={over ? t("rounds.final") : t("rounds.round", { number: rounds.length + 1 })}
+          lines={[t(over ? "rounds.standings" : "rounds.next.notPaired")]}
+          selected={!shownId}
+          onPress={() => onShow()}
+        />
+      )}
+      {[...rounds].reverse().map((round) => (
+        <RoundCard
+          key={round.id}
+          round={round}
+          selected={round.id === shownId}
+          onPress={() => onShow(round.state === "closed" ? round.id : undefined)}
+        />
+      ))}
+    </CardStrip>
+  );
+}
+
+/** The strip of rounds, latest first, and the organizer's tools. */
+export function ControlHeader({ onOpen, ...props }: Props) {
+  const { tournament, rounds } = props;
+  const { id, state } = tournament;
+  const waiting = useRoster(id).data?.applicants.length;
+  const latest = rounds.filter((round) => round.state !== "draft").at(-1);
+  const shown = rounds.find((round) => round.id === props.shownId);
+  const go = (page: EventPage) => () => router.navigate(screenPaths.eventPage(id, page));
+  return (
+    <>
+      <Rounds {...props} />
+      <PillBar>
+        <PillButton icon={Users} title={t("roster.title")} count={waiting} onPress={go("roster")} />
+        {!isOver(tournament) && (
+          <PillButton
+            icon={ListOrdered}
+            title={t("rounds.rules.short")}
+            onPress={() => onOpen({ kind: "rules" })}
+          />
+        )}
+        {latest && <PillButton icon={Radio} title={t("rounds.liveTables")} onPress={go("live")} />}
+        {shown && shown.state !== "draft" && <ExportTools tournament={tournament} round={shown} />}
+        <PillButton icon={ScrollText} title={t("log.title")} onPress={go("log")} />
+        {latest && state !== "cancelled" && (
+          <PillButton
+            icon={Undo2}
+            tone="bad"
+            title={t("rounds.takeBack.open")}
+            onPress={() => onOpen({ kind: "takeBack", round: latest })}
+          />
+        )}
+        {state === "running" && latest?.state === "closed" && (
+          <PillButton
+            icon={Flag}
+            tone="bad"
+            title={t("rounds.endEarly.open")}
+            onPress={() => onOpen({ kind: "endEarly" })}
+          />
+        )}
+      </PillBar>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import Shuffle from "lucide-react-native/icons/shuffle";
+import { useState } from "react";
+import type { Preview } from "../../../core/contracts/drafts";
+import type { RoundSummary } from "../../../core/contracts/rounds";
+import type { DraftReview, ReviewedTable } from "../../../core/rounds/review";
+import { Button, Chip, Column, ConfirmSheet, Row, Text, useAnnounce } from "../../components";
+import { t } from "../../i18n";
+import type { Generate } from "../../models/roundControl";
+
+interface Props {
+  round: RoundSummary;
+  preview: Preview;
+  review: DraftReview;
+  generate: Generate;
+  disabled: boolean;
+  flaggedOnly: boolean;
+  onFlaggedOnly: (flaggedOnly: boolean) => void;
+}
+
+export const isFlagged = ({ violations, pairedDown, swapped }: ReviewedTable) =>
+  violations.length > 0 || pairedDown || swapped;
+
+export function DraftTools(props: Props) {
+  const { round, preview, review, generate, disabled, flaggedOnly, onFlaggedOnly } = props;
+  const announce = useAnnounce();
+  const [confirming, setConfirming] = useState(false);
+  const flagged = review.tables.filter(isFlagged).length;
+  const swaps = preview.swaps.length;
+
+  function again() {
+    setConfirming(false);
+    const message = t(round.number === 1 ? "rounds.again.drawn" : "rounds.again.best");
+    generate.mutate({ replaces: preview.version }, { onSuccess: () => announce({ message }) });
+  }
+
+  return (
+    <Column>
+      <Row wrap justify="space-between">
+        {flagged > 0 || flaggedOnly ? (
+          <Chip
+            title={t("rounds.draft.flagged")}
+            dot="attention"
+            count={flagged}
+            selected={flaggedOnly}
+            onPress={() => onFlaggedOnly(!flaggedOnly)}
+          />
+        ) : (
+          <Text variant="heading">{t("rounds.draft.title", { number: round.number })}</Text>
+        )}
+        <Button
+          compact
+          variant="plain"
+          icon={Shuffle}
+          title={t("rounds.again.title")}
+          loading={generate.isPending}
+          disabled={disabled}
+          onPress={swaps > 0 ? () => setConfirming(true) : again}
+        />
+      </Row>
+      <Text variant="caption" quiet>
+        {t("rounds.draft.hint")}
+      </Text>
+      <ConfirmSheet
+        visible={confirming}
+        onClose={() => setConfirming(false)}
+        icon={Shuffle}
+        title={t("rounds.again.question")}
+        message={t("rounds.again.losesSwaps", { count: swaps })}
+        confirmTitle={t("rounds.again.title")}
+        onConfirm={again}
+      />
+    </Column>
+  );
+}

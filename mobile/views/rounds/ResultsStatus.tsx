@@ -1,0 +1,55 @@
+import Keyboard from "lucide-react-native/icons/keyboard";
+import { useState } from "react";
+import { useWindowDimensions } from "react-native";
+import type { Match } from "../../../core/contracts/matches";
+import type { Round } from "../../../core/contracts/rounds";
+import { countTables } from "../../../core/live/tables";
+import { Button, Group, Notice, ProgressBar, Text, size } from "../../components";
+import { t } from "../../i18n";
+import { ClockControls } from "../live/ClockControls";
+import { SlipEntry } from "./SlipEntry";
+
+interface Props {
+  round: Round;
+  isOpen: boolean;
+  onCorrect: (match: Match) => void;
+}
+
+export function ResultsStatus({ round, isOpen, onCorrect }: Props) {
+  const onLaptop = useWindowDimensions().width > size.column;
+  const [typing, setTyping] = useState(false);
+  if (round.state === "closed") return <Notice message={t("rounds.results.closedHint")} />;
+  if (!isOpen) return <Notice tone="bad" message={t("rounds.cancelled")} />;
+
+  const total = countTables(round.matches, "all");
+  const confirmed = total - round.matches.filter(({ state }) => state !== "confirmed").length;
+  const progress = t("rounds.results.progress", { number: round.number, confirmed, count: total });
+  return (
+    <>
+      <Group padded>
+        <Text variant="heading" tabular>
+          {progress}
+        </Text>
+        <ProgressBar
+          label={progress}
+          total={total}
+          segments={[{ value: confirmed, tone: "good" }]}
+        />
+        <ClockControls round={round} />
+      </Group>
+      {onLaptop || typing ? (
+        <SlipEntry matches={round.matches} autoFocus={typing} onCorrect={onCorrect} />
+      ) : (
+        confirmed < total && (
+          <Button
+            compact
+            variant="tinted"
+            icon={Keyboard}
+            title={t("rounds.slip.open")}
+            onPress={() => setTyping(true)}
+          />
+        )
+      )}
+    </>
+  );
+}

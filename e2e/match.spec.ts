@@ -24,6 +24,28 @@ async function cutOffCalls(page: Page) {
 const isSavedOnDevice = (page: Page, wanted: string) =>
   expect.poll(() => page.evaluate(() => localStorage.getItem("cache"))).toContain(wanted);
 
+test("acceptance 8: 72–60, confirmed by both players, gives the first 3 points", async ({
+  server,
+  open,
+}) => {
+  const { tournament, match, ana, bo } = await matchAtTableOne(server);
+  const path = screenPaths.match(match.id);
+  const [anasPhone, bosPhone] = [await open(ana, path), await open(bo, path)];
+  const standings = await open(null, screenPaths.event(tournament.id));
+  await standings.getByRole("tab", { name: "Standings" }).click();
+
+  await button(anasPhone, "Start game").click();
+  await button(bosPhone, "Finish game").click();
+  await expect(text(anasPhone, "no score yet")).toBeVisible();
+  await report(anasPhone, 72, 60);
+  await expect(text(bosPhone, "Ana wins by 12 VP")).toBeVisible();
+  await expect(button(standings, /Ana, 0 points/)).toBeVisible();
+  await button(bosPhone, "Confirm score").click();
+
+  await expect(text(anasPhone, "Result confirmed")).toBeVisible();
+  await expect(button(standings, /^Rank 1, Ana, 3 points/)).toBeVisible();
+});
+
 test("acceptance 12: a score entered offline is pending, then delivered", async ({
   server,
   open,
@@ -69,6 +91,22 @@ test("scenario 14: an offline score survives a restart and a lost reply, and cou
     reportA: { vpA: 72, vpB: 60 },
     version: match.version + 1,
   });
+});
+
+test("a match never opened before opens offline from the last known round", async ({
+  server,
+  open,
+}) => {
+  const { tournament, ana } = await matchAtTableOne(server);
+  const page = await open(ana, screenPaths.eventPage(tournament.id, "live"));
+  await isSavedOnDevice(page, "rotationDeg");
+  await cutOffCalls(page);
+  await page.reload();
+
+  await button(page, /^Your table: 1/).click();
+  await expect(page.getByRole("heading", { name: "Table 1" })).toBeVisible();
+  await expect(text(page, /^As of /)).toBeVisible();
+  await expect(button(page, /10 from the left, 6 from the top/)).toBeVisible();
 });
 
 test("scenario 15: the organizer's result stands, and the player sees both on any screen", async ({
@@ -123,6 +161,11 @@ test("the organizer sees both sides of a mismatch, settles it and corrects it", 
   await score(ana, 72, 60);
   await button(bosPhone, "Other numbers").click();
   await typeScore(bosPhone, 60, 72);
+  await bosPhone.keyboard.press("Escape");
+  await button(bosPhone, "Other numbers").click();
+  await expect(bosPhone.getByLabel("VP for Bo"), "closing the sheet loses nothing").toHaveValue(
+    "72",
+  );
   await button(bosPhone, "Send score").click();
   await expect(text(bosPhone, "The scores differ")).toBeVisible();
 

@@ -38,6 +38,9 @@ test("the organizer adds a piece to one table, and a near miss still opens it", 
   await field("Depth").fill("0.5");
   await expect(text(desk, "2″ over the right edge")).toBeVisible();
   await expect(button(desk, "Save")).toBeDisabled();
+  await desk.keyboard.press("Escape");
+  await expect(text(desk, "Discard your changes?")).toBeVisible();
+  await button(desk, "Cancel").click();
   await field("From the left edge").fill("53.5");
   await field("Table").fill(String(match.table));
   await button(desk, "Save").click();

@@ -1,12 +1,13 @@
-import { useEffect } from "react";
 import { api } from "../../core/contracts/api";
 import { Refusal } from "../../core/contracts/errors";
 import type { Match } from "../../core/contracts/matches";
+import type { Player } from "../../core/contracts/registrations";
 import type { Round } from "../../core/contracts/rounds";
 import { t } from "../i18n";
-import { call } from "../utils/api";
 import { keyOf, queryClient, useAction, useApi } from "./query";
+import { usePrefetchSubmittedList } from "./review";
 import { applyMatch, useRound } from "./rounds";
+import { useTerrain } from "./terrain";
 import { usePlayers } from "./tournaments";
 
 const cachedRoundOf = (matchId: string) =>
@@ -43,23 +44,13 @@ export const useFinishMatch = () => useAction(api.finishMatch, keepReply);
 export const useOverrideResult = () => useAction(api.overrideResult, keepReply);
 export const useForfeitMatch = () => useAction(api.forfeitMatch, keepReply);
 
-function fetchAhead(endpoint: typeof api.listTerrain | typeof api.getSubmittedList, id: string) {
-  const request = { params: { id } };
-  void queryClient.prefetchQuery({
-    queryKey: keyOf(endpoint, request),
-    queryFn: () => call(endpoint, request),
-    staleTime: Infinity,
-  });
-}
+/** A walk-in has a faction without one. */
+export const hasList = (player: Player | undefined) => !!player?.faction && !player.walkIn;
 
 /** Loads the map and the opponent's list while there is a connection: the table may have none. */
 export function useMatchReadyOffline(tournamentId: string, opponentId: string | null) {
-  const opponent = usePlayers(tournamentId).data?.items.find(
-    ({ playerId }) => playerId === opponentId,
-  );
-  const listToRead = opponent?.faction && !opponent.walkIn ? opponent.registrationId : null;
-  useEffect(() => {
-    fetchAhead(api.listTerrain, tournamentId);
-    if (listToRead) fetchAhead(api.getSubmittedList, listToRead);
-  }, [tournamentId, listToRead]);
+  useTerrain(tournamentId);
+  const players = usePlayers(tournamentId).data?.items;
+  const opponent = players?.find(({ playerId }) => playerId === opponentId);
+  usePrefetchSubmittedList(hasList(opponent) ? opponent?.registrationId : undefined);
 }

@@ -4,6 +4,7 @@ import { SIDES, type Side, seatOf, vpOf } from "../../../core/matches/sides";
 import { outcomeOf } from "../../../core/standings";
 import { Group } from "../../components";
 import { SeatRow } from "../../components/SeatRow";
+import { hasList } from "../../models/matches";
 import { usePlayers } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
 import { SubmittedListSheet } from "../review/SubmittedListSheet";
@@ -19,7 +20,7 @@ export function Scoreboard({ match, organizerId }: { match: Match; organizerId?:
     const { playerId, name, faction } = seatOf(match, side);
     if (!playerId) return null;
     const player = entrant(playerId);
-    const hasList = !!player?.faction && !player.walkIn;
+    const readable = mayReadLists && hasList(player) ? player : undefined;
     return (
       <SeatRow
         key={side}
@@ -30,7 +31,7 @@ export function Scoreboard({ match, organizerId }: { match: Match; organizerId?:
         forfeited={match.forfeit === side || match.forfeit === "both"}
         vp={match.vpA === null ? null : vpOf(match, side)}
         outcome={match.state === "confirmed" ? outcomeOf(match, side) : null}
-        onViewList={mayReadLists && hasList ? () => setReading(player.registrationId) : undefined}
+        onViewList={readable && (() => setReading(readable.registrationId))}
       />
     );
   };

@@ -16,7 +16,7 @@ export const playerOn = (result: Result, side: Side) =>
 export const wasPlayed = (result: Result) => result.playerBId !== null && result.forfeit === null;
 
 export function outcomeOf(result: Result, side: Side): Outcome {
-  if (result.playerBId === null) return "win";
+  if (result.playerBId === null) return side === "a" ? "win" : "loss";
   if (result.forfeit) return result.forfeit === otherSide(side) ? "win" : "loss";
   const lead = vpOf(result, side) - vpOf(result, otherSide(side));
   return lead === 0 ? "draw" : lead > 0 ? "win" : "loss";

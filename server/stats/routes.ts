@@ -1,3 +1,23 @@
-import type { Route } from "../http/route";
+import { api } from "../../core/contracts/api";
+import { handle } from "../http/route";
+import { loadCareer } from "./career";
+import { loadFactions } from "./factions";
+import { loadLeaderboard, loadPlayerSeason } from "./leaderboard";
+import { chooseSeason } from "./seasons";
 
-export const statsRoutes: Route[] = [];
+export const statsRoutes = [
+  handle(api.getStats, async ({ context: { db, clock }, user, query }) => {
+    const { season, seasons } = await chooseSeason(db, clock.now(), query.seasonId);
+    return {
+      season,
+      seasons,
+      player: user && (await loadPlayerSeason(db, season.id, user.id)),
+      factions: await loadFactions(db, season.id),
+    };
+  }),
+  handle(api.getLeaderboard, async ({ context: { db, clock }, query }) => {
+    const { season } = await chooseSeason(db, clock.now(), query.seasonId);
+    return loadLeaderboard(db, season.id, query);
+  }),
+  handle(api.getCareer, ({ context: { db }, user }) => loadCareer(db, user.id)),
+];

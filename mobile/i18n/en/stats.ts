@@ -1,1 +1,42 @@
-export const stats = {};
+export const stats = {
+  season: "Season",
+  views: { leaderboard: "Leaderboard", player: "Player", faction: "Faction" },
+  gameCount: { one: "1 game", other: "%{count} games" },
+  winRate: "Win rate",
+  percent: "%{value}%",
+  averageVp: "Average VP",
+  counts: "%{wins} W · %{losses} L · %{draws} D",
+  leaderboard: {
+    emptyTitle: "Nobody is ranked yet",
+    emptyMessage: "Players appear here after %{count} confirmed games in the season.",
+    legend:
+      "3 points for a win and 1 for a draw, in every event. A player needs %{count} games to appear.",
+    summary: "%{games} · %{winRate} won",
+  },
+  player: {
+    signIn: "Sign in to see your win rate, record and average VP.",
+    emptyTitle: "No games this season",
+    rank: "Leaderboard rank",
+    points: "Season points",
+    unranked: { one: "After 1 more game", other: "After %{count} more games" },
+  },
+  faction: {
+    emptyTitle: "No faction has played yet",
+    emptyMessage: "A game counts here once it is confirmed, for each player who has a faction.",
+    legend: "Byes and forfeits don't count. A draw is not a win.",
+    label: "%{faction}, %{games}, win rate %{winRate}, %{record}",
+  },
+  noGames: "Play in a tournament, and each confirmed result counts here.",
+  findEvent: "Find an event",
+  profile: {
+    signIn: "Sign in to keep your games, factions and placings.",
+    settings: "Settings",
+    notifications: "Notifications",
+    emptyTitle: "No games yet",
+    factions: "Most played",
+    tournaments: "Recent tournaments",
+    running: "Running",
+    outOf: "of %{count}",
+    placingLabel: "%{name}, rank %{rank} of %{count}",
+  },
+};

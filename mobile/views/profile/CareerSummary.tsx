@@ -1,0 +1,42 @@
+import { router } from "expo-router";
+import type { Career } from "../../../core/contracts/stats";
+import { screenPaths } from "../../../core/screenPaths";
+import { Group, Section } from "../../components";
+import { FactionRow } from "../../components/FactionRow";
+import { PerformanceCard } from "../../components/PerformanceCard";
+import { PlacingRow } from "../../components/PlacingRow";
+import { t } from "../../i18n";
+import { NoGames } from "../stats/NoGames";
+
+export function CareerSummary({ career: { overall, factions, tournaments } }: { career: Career }) {
+  if (overall.games === 0 && tournaments.length === 0) {
+    return <NoGames title={t("stats.profile.emptyTitle")} />;
+  }
+  return (
+    <>
+      {overall.games > 0 && <PerformanceCard performance={overall} />}
+      {factions.length > 0 && (
+        <Section title={t("stats.profile.factions")}>
+          <Group>
+            {factions.map((stats) => (
+              <FactionRow key={stats.faction} stats={stats} />
+            ))}
+          </Group>
+        </Section>
+      )}
+      {tournaments.length > 0 && (
+        <Section title={t("stats.profile.tournaments")}>
+          <Group>
+            {tournaments.map((placing) => (
+              <PlacingRow
+                key={placing.tournamentId}
+                placing={placing}
+                onPress={() => router.push(screenPaths.event(placing.tournamentId))}
+              />
+            ))}
+          </Group>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { router, useFocusEffect } from "expo-router";
+import Bell from "lucide-react-native/icons/bell";
+import Settings from "lucide-react-native/icons/settings";
+import UserRound from "lucide-react-native/icons/user-round";
+import { useCallback } from "react";
+import type { User } from "../../../core/contracts/accounts";
+import { countryName } from "../../../core/countries";
+import { Column, Emblem, IconButton, Row, Screen, Text } from "../../components";
+import { t } from "../../i18n";
+import { refreshCareer, useCareer } from "../../models/stats";
+import { useSession } from "../../utils/session";
+import { Loaded } from "../shared/Loaded";
+import { SignInPrompt } from "../shared/SignInPrompt";
+import { CareerSummary } from "./CareerSummary";
+
+export function ProfileScreen() {
+  const { user, signedIn } = useSession();
+  const career = useCareer();
+  useFocusEffect(useCallback(() => void refreshCareer(), []));
+
+  return (
+    <Screen
+      tab
+      scroll
+      title={t("common.tabs.profile")}
+      onRefresh={refreshCareer}
+      actions={
+        <>
+          {signedIn && (
+            <IconButton
+              icon={Bell}
+              label={t("stats.profile.notifications")}
+              onPress={() => router.push("/notifications")}
+            />
+          )}
+          <IconButton
+            icon={Settings}
+            label={t("stats.profile.settings")}
+            onPress={() => router.push("/settings")}
+          />
+        </>
+      }
+    >
+      {signedIn && user ? (
+        <>
+          <Identity user={user} />
+          <Loaded query={career}>{(data) => <CareerSummary career={data} />}</Loaded>
+        </>
+      ) : (
+        <SignInPrompt message={t("stats.profile.signIn")} />
+      )}
+    </Screen>
+  );
+}
+
+function Identity({ user: { displayName, nationality } }: { user: User }) {
+  return (
+    <Row gap="medium">
+      <Emblem icon={UserRound} size={56} />
+      <Column flex>
+        <Text variant="title">{displayName}</Text>
+        {!!nationality && <Text quiet>{countryName(nationality)}</Text>}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,31 @@
+import Shield from "lucide-react-native/icons/shield";
+import type { Stats } from "../../../core/contracts/stats";
+import { EmptyState, GroupedList, Text } from "../../components";
+import { FactionRow } from "../../components/FactionRow";
+import { t } from "../../i18n";
+import { refreshStats } from "../../models/stats";
+
+export function FactionView({ stats: { factions } }: { stats: Stats }) {
+  return (
+    <GroupedList
+      items={factions}
+      keyOf={({ faction }) => faction}
+      onRefresh={refreshStats}
+      empty={
+        <EmptyState
+          icon={Shield}
+          title={t("stats.faction.emptyTitle")}
+          message={t("stats.faction.emptyMessage")}
+        />
+      }
+      footer={
+        factions.length > 0 && (
+          <Text variant="caption" quiet>
+            {t("stats.faction.legend")}
+          </Text>
+        )
+      }
+      renderItem={(stats, position) => <FactionRow {...position} stats={stats} />}
+    />
+  );
+}

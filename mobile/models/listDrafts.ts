@@ -46,8 +46,6 @@ const without = (all: ListDraft[], listId: string) =>
 
 export const findDraft = (listId: string) => drafts.get().find(isDraftOf(listId));
 
-export const currentDrafts = () => drafts.get().filter(({ userId }) => userId === currentUserId());
-
 export const keepDraft = (draft: Omit<ListDraft, "userId">) =>
   drafts.update((all) => [{ ...draft, userId: currentUserId() }, ...without(all, draft.listId)]);
 

@@ -3,7 +3,7 @@ import { api } from "../../core/contracts/api";
 import { type ArmyList, type ListInput, listInputSchema } from "../../core/contracts/lists";
 import { hashOnDevice } from "../utils/listHash";
 import { session } from "../utils/session";
-import { currentDrafts, discardDraft } from "./listDrafts";
+import { discardDraft } from "./listDrafts";
 import { eventEntries, syncedLists } from "./listMirror";
 import { type ListChange, type ListVersion, listOutbox, ofKind } from "./listOutbox";
 import { type LiveHandlers, invalidate } from "./query";
@@ -75,14 +75,6 @@ export async function deleteList({ id, contentHash }: ListVersion) {
   );
   await discardDraft(id);
 }
-
-/** The lists that have a queued edit or an unsaved draft. */
-export const unsentListIds = () => [
-  ...new Set([
-    ...ofKind(listOutbox.entries(), "save").map(({ item }) => item.list.id),
-    ...currentDrafts().map(({ listId }) => listId),
-  ]),
-];
 
 function isOwnEcho(listId: string, contentHash: string | null) {
   const known = currentLists().find(({ id }) => id === listId);

@@ -1,10 +1,11 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { router } from "expo-router";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import { useState } from "react";
 import type { ReviewItem } from "../../../core/contracts/review";
+import type { Tournament } from "../../../core/contracts/tournaments";
 import { nameKey } from "../../../core/lists";
-import { screenPaths } from "../../../core/screenPaths";
 import { REVIEW_FILTERS, type ReviewFilter, filterQueue } from "../../../core/submissions/review";
+import { isEventOver } from "../../../core/submissions/rules";
 import {
   Button,
   Chip,
@@ -21,12 +22,10 @@ import {
 } from "../../components";
 import { t } from "../../i18n";
 import { useReviewQueue } from "../../models/review";
-import { useTournament } from "../../models/tournaments";
-import { useSession } from "../../utils/session";
+import { EventFrame, pageHeader } from "../events/EventFrame";
 import { PointsFigure } from "../lists/PointsFigure";
 import { describeArmy } from "../lists/wording";
-import { Pending, usableData } from "../shared/Loaded";
-import { SignInPrompt } from "../shared/SignInPrompt";
+import { Loaded } from "../shared/Loaded";
 import { ReviewBadges } from "./ReviewBadges";
 import { reviewPath } from "./reviewPaths";
 
@@ -131,34 +130,25 @@ function Queue({ queue, onRefresh }: { queue: ReviewItem[]; onRefresh: () => unk
   );
 }
 
-export function ReviewQueueScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const { signedIn } = useSession();
-  const tournament = useTournament(id).data;
-  const query = useReviewQueue(id);
-  const queue = usableData(query);
-  const waiting = filterQueue(queue ?? [], "toReview");
+function QueuePage({ tournament }: { tournament: Tournament }) {
+  const query = useReviewQueue(tournament.id);
+  const waiting = isEventOver(tournament) ? [] : filterQueue(query.data ?? [], "toReview");
   const [first] = waiting;
-  const content = queue ? (
-    <Queue queue={queue} onRefresh={query.refetch} />
-  ) : (
-    <Pending query={query} />
-  );
+  const title = t("review.start", { count: waiting.length });
   return (
     <Screen
-      title={t("review.title")}
-      subtitle={tournament?.name}
-      parent={screenPaths.event(id)}
-      footer={
-        first && (
-          <Button
-            title={t("review.start", { count: waiting.length })}
-            onPress={() => openList(first)}
-          />
-        )
-      }
+      {...pageHeader(tournament, t("review.title"))}
+      footer={first && <Button title={title} onPress={() => openList(first)} />}
     >
-      {signedIn ? content : <SignInPrompt />}
+      <Loaded query={query}>{(queue) => <Queue queue={queue} onRefresh={query.refetch} />}</Loaded>
     </Screen>
+  );
+}
+
+export function ReviewQueueScreen() {
+  return (
+    <EventFrame audience="organizer" title={t("review.title")}>
+      {(tournament) => <QueuePage tournament={tournament} />}
+    </EventFrame>
   );
 }

@@ -1,0 +1,152 @@
+import { api } from "../core/contracts/api";
+import { screenPaths } from "../core/screenPaths";
+import { byId, eventWithPlayers, publishEvent } from "../server/testing/events";
+import {
+  editList,
+  listBody,
+  passListDeadline,
+  registrationOf,
+  snapshotOf,
+} from "../server/testing/lists";
+import { button, expect, test, text } from "./support";
+import { VENUE_HOST } from "./support/chromium";
+import { addUnit, addUnitTo, eventWithSubmittedList, listRow, saveList } from "./support/lists";
+
+const ALERT = "List changed for Winter Open";
+const BADGE = "Changed after submit";
+
+test("acceptance 3: a submitted list is edited, the alert shows, and Resubmit clears it", async ({
+  server,
+  open,
+}) => {
+  const { organizer, tournament, player } = await eventWithPlayers(server, ["Ada"]);
+  const ada = player("Ada");
+  await ada.call(api.createList, { body: listBody() });
+  const desk = await open(organizer, screenPaths.eventPage(tournament.id, "review"));
+  const tablet = await open(ada, screenPaths.lists);
+  // Plain http, as at a venue, where the browser offers no SHA-256.
+  const baseURL = server.url.replace("127.0.0.1", VENUE_HOST);
+  const phone = await open(ada, screenPaths.event(tournament.id), { baseURL });
+
+  await button(phone, "Submit list").click();
+  await expect(phone.getByRole("dialog")).toContainText("Take and Hold");
+  await button(phone, "Submit").click();
+  await expect(text(phone, "Necrons · Awakened Dynasty · Take and Hold")).toBeVisible();
+  await expect(text(desk, "Necrons · Awakened Dynasty")).toBeVisible();
+
+  await button(phone, "Edit list").click();
+  await button(phone, "Remove Overlord").click();
+  await addUnit(phone, "Immortals", 5, 70);
+  await addUnit(phone, "Scarabs", 3, 50);
+  await saveList(phone);
+  await expect(text(phone, ALERT)).toBeVisible();
+  await expect(text(phone, "2 units added, 1 removed, +35 points")).toBeVisible();
+  await expect(text(phone, "Lists close in 6 days.")).toBeVisible();
+  await expect(text(tablet, ALERT)).toBeVisible();
+  await expect(tablet.getByRole("tab", { name: /Lists.*1 needs attention/ })).toBeVisible();
+  await expect(text(desk, BADGE)).toBeVisible();
+
+  await button(phone, "Compare").click();
+  await expect(phone.getByRole("dialog")).toContainText("590 → 625");
+  await button(phone, "Close").click();
+
+  await button(phone, "Resubmit").click();
+  await expect(text(phone, ALERT)).toBeHidden();
+  await expect(text(tablet, ALERT)).toBeHidden();
+  await expect(text(desk, BADGE)).toBeHidden();
+  await expect(text(desk, "625")).toBeVisible();
+});
+
+test("offline the alert shows at once, and Resubmit waits through a restart", async ({
+  server,
+  open,
+}) => {
+  const { ada, list } = await eventWithSubmittedList(server);
+  const page = await open(ada, screenPaths.lists);
+  await expect(text(page, "Winter Open · Awaiting review")).toBeVisible();
+
+  await page.route("**/api/**", (route) => route.abort());
+  await addUnitTo(page, list.name);
+  await expect(text(page, "1 unit added, +35 points")).toBeVisible();
+  await button(page, "Resubmit").click();
+  await expect(text(page, "Submission pending for Winter Open")).toBeVisible();
+  await page.reload();
+  await expect(text(page, "Submission pending for Winter Open")).toBeVisible();
+  expect((await registrationOf(ada)).submittedHash).toBe(list.contentHash);
+
+  await page.unroute("**/api/**");
+  await expect(text(page, "Submission pending")).toBeHidden();
+  await expect(text(page, ALERT)).toBeHidden();
+  expect((await snapshotOf(ada)).submission?.units).toHaveLength(4);
+});
+
+test("when the deadline comes first, the player learns what stands and can ask to reopen", async ({
+  server,
+  open,
+}) => {
+  const { ada, list, organizer, tournament } = await eventWithSubmittedList(server);
+  const page = await open(ada, screenPaths.lists);
+  await expect(text(page, "Winter Open · Awaiting review")).toBeVisible();
+  await page.context().setOffline(true);
+  await addUnitTo(page, list.name);
+  await button(page, "Resubmit").click();
+  await expect(text(page, "Submission pending")).toBeVisible();
+
+  passListDeadline(server);
+  await page.context().setOffline(false);
+  await expect(text(page, "The deadline for Winter Open came first")).toBeVisible();
+  await expect(text(page, "The version that you submitted 7 days ago stands.")).toBeVisible();
+  await button(page, "Dismiss").click();
+  await expect(text(page, ALERT)).toBeVisible();
+  await expect(button(page, "Resubmit")).toBeHidden();
+  await button(page, "Ask to reopen").click();
+  await expect(text(page, "You've asked the organizer")).toBeVisible();
+
+  const desk = await open(organizer, screenPaths.eventPage(tournament.id, "review"));
+  await button(desk, /^Ada.*Asks to reopen/).click();
+  await button(desk, "Reopen for this player").click();
+  await button(page, "Resubmit").click();
+  await expect(text(page, ALERT)).toBeHidden();
+  expect(await registrationOf(ada)).toMatchObject({ listChanged: false, listReopened: false });
+});
+
+test("restoring the submitted version clears the alert, and can be undone", async ({
+  server,
+  open,
+}) => {
+  const { ada, list } = await eventWithSubmittedList(server);
+  await editList(ada, list, { name: "Second Thoughts" });
+  const page = await open(ada, screenPaths.lists);
+
+  await button(page, "Restore submitted version").click();
+  await button(page, "Undo").click();
+  await expect(listRow(page, "Second Thoughts Changed")).toBeVisible();
+
+  await button(page, "Restore submitted version").click();
+  await expect(listRow(page, list.name)).toBeVisible();
+  await expect(text(page, ALERT)).toBeHidden();
+  await expect(text(page, "Not synced")).toBeHidden();
+  expect((await registrationOf(ada)).listChanged).toBe(false);
+  expect((await ada.call(api.listLists, { query: {} })).items).toHaveLength(1);
+});
+
+test("scenario 16: each event has its own alert, and Resubmit all clears the rest", async ({
+  server,
+  open,
+}) => {
+  const { ada, list, organizer } = await eventWithSubmittedList(server);
+  for (const name of ["Spring Open", "Summer Open"]) {
+    const { id } = await ada.call(api.join, byId((await publishEvent(organizer, { name })).id));
+    await ada.call(api.submitList, { ...byId(id), body: { listId: list.id } });
+  }
+  const page = await open(ada, screenPaths.lists);
+  await addUnitTo(page, list.name);
+  const alerts = text(page, /^List changed for/);
+  await expect(alerts).toHaveCount(3);
+
+  await button(page, "Resubmit").first().click();
+  await expect(alerts).toHaveText([/Spring Open/, /Summer Open/]);
+  await button(page, "Resubmit all").click();
+  await expect(text(page, "Resubmitted to 2 events.")).toBeVisible();
+  await expect(alerts).toHaveCount(0);
+});

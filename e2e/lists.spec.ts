@@ -1,0 +1,152 @@
+import { api } from "../core/contracts/api";
+import { MAX_LIST_TEXT_BYTES } from "../core/lists";
+import { EXPORTS, UNITS } from "../core/lists/testing/exports";
+import type { Person } from "../server/testing/client";
+import { editList, listBody } from "../server/testing/lists";
+import { button, expect, test, text } from "./support";
+import { VENUE_HOST } from "./support/chromium";
+import { addUnit, addUnitTo, field, listRow, saveList } from "./support/lists";
+
+const RED = "rgb(194, 31, 31)";
+
+const listsOf = async (owner: Person) => (await owner.call(api.listLists, { query: {} })).items;
+
+test("acceptance 1: the empty state, and a total over the limit in red", async ({
+  server,
+  open,
+}) => {
+  const ada = await server.signUp("Ada");
+  const page = await open(ada, "/lists");
+  await expect(text(page, "Build or import your first list.")).toBeVisible();
+
+  await button(page, "Build a list").click();
+  await field(page, "List name").fill("Green Tide");
+  await button(page, /^Faction/).click();
+  await button(page, "Orks").click();
+  await field(page, "Detachment").fill("War Horde");
+  await button(page, "Add a detachment").click();
+  await field(page, "Detachment 2").fill("Bully Boyz");
+  await addUnit(page, "Boyz", 20, 1000);
+  await button(page, "Duplicate Boyz").click();
+  await expect(text(page, "2,000 / 2,000")).not.toHaveCSS("color", RED);
+  await addUnit(page, "Grots", 10, 50);
+  await expect(text(page, "2,050 / 2,000")).toHaveCSS("color", RED);
+  await expect(text(page, "50 over the limit")).toBeVisible();
+
+  await saveList(page);
+  await expect(text(page, "2,050")).toHaveCSS("color", RED);
+  await expect
+    .poll(() => listsOf(ada))
+    .toMatchObject([{ faction: "Orks", detachments: ["War Horde", "Bully Boyz"] }]);
+});
+
+test("a draft outlives the app, and a fault in it is shown at its field", async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.signUp(), "/lists");
+  await button(page, "Build a list").click();
+  await addUnit(page, "Warboss", 0, 65);
+  await page.reload();
+  await expect(text(page, "65 / 2,000")).toBeVisible();
+
+  await page.goto("/lists");
+  await listRow(page, "Untitled list Draft").click();
+  await button(page, "Save").click();
+  await expect(text(page, "Fill this in.")).toBeVisible();
+  await expect(text(page, "Enter a whole number from 1 to 1,000.")).toBeVisible();
+  await field(page, "List name").fill("Mended");
+  await field(page, "Models").fill("1");
+  await saveList(page);
+  await expect(listRow(page, "Mended")).toBeVisible();
+  await expect(text(page, "Draft")).toBeHidden();
+});
+
+test("lists are made, edited and deleted offline, and sync later", async ({ server, open }) => {
+  const ada = await server.signUp();
+  for (const name of ["Kept", "Doomed"])
+    await ada.call(api.createList, { body: listBody({ name }) });
+  const page = await open(ada, "/lists");
+  await expect(listRow(page, "Kept")).toBeVisible();
+
+  await page.context().setOffline(true);
+  await addUnitTo(page, "Kept");
+  await listRow(page, "Doomed").click();
+  await button(page, "Delete list").click();
+  await button(page, "Delete").click();
+  await button(page, "Create a list").click();
+  await button(page, "Build a list").click();
+  await field(page, "List name").fill("Fresh");
+  await saveList(page);
+  await expect(text(page, "Not synced")).toHaveCount(2);
+  await expect(listRow(page, "Doomed")).toBeHidden();
+
+  await page.context().setOffline(false);
+  await expect(text(page, "Not synced")).toHaveCount(0);
+  const synced = (await listsOf(ada)).map(({ name, units }) => [name, units.length]);
+  expect(Object.fromEntries(synced)).toEqual({ Fresh: 0, Kept: 4 });
+});
+
+test("edits on two devices are both kept, and the player is told", async ({ server, open }) => {
+  const ada = await server.signUp();
+  const list = await ada.call(api.createList, { body: listBody() });
+  const page = await open(ada, "/lists");
+  await expect(listRow(page, list.name)).toBeVisible();
+
+  await page.context().setOffline(true);
+  await addUnitTo(page, list.name, "Scarabs");
+  await addUnitTo(page, list.name, "Wraiths");
+  await editList(ada, list, { pointsLimit: 1000 });
+  await page.context().setOffline(false);
+
+  await expect(text(page, "Not synced")).toBeHidden();
+  await expect(text(page, "Edited on two devices")).toBeVisible();
+  await button(page, "Keep both").click();
+  await expect
+    .poll(async () => (await listsOf(ada)).map((each) => [each.name, each.units.length]))
+    .toEqual([
+      [`${list.name} (copy)`, 5],
+      [list.name, 3],
+    ]);
+  await expect(text(page, "Edited on two devices")).toBeHidden();
+});
+
+test("a list from the clipboard is read, corrected and saved with its original", async ({
+  server,
+  open,
+}) => {
+  const ada = await server.signUp();
+  const original = EXPORTS["official app"].text;
+  const permissions = ["clipboard-read", "clipboard-write"];
+  const page = await open(ada, "/lists", { permissions });
+  await button(page, "Paste a list").click();
+  await page.evaluate((pasted) => navigator.clipboard.writeText(pasted), original);
+  await button(page, "Paste from clipboard").click();
+  await expect(text(page, "Iron Stampede, Night Looters")).toBeVisible();
+  await expect(text(page, "995 / 1,000 points")).toBeVisible();
+
+  await button(page, "Correct").click();
+  await button(page, "Remove Gun Wagon").click();
+  await expect(text(page, /no longer match the pasted text/)).toBeVisible();
+  await saveList(page);
+  await expect
+    .poll(() => listsOf(ada))
+    .toMatchObject([{ source: "paste", rawText: original, units: UNITS.slice(0, 2) }]);
+});
+
+test("on plain http any text is saved, up to 200 KB", async ({ server, open }) => {
+  const ada = await server.signUp();
+  const baseURL = server.url.replace("127.0.0.1", VENUE_HOST);
+  const page = await open(ada, "/lists/paste", { baseURL });
+  await button(page, "Paste from clipboard").click();
+  await expect(text(page, /Press and hold in the field/)).toBeVisible();
+
+  await field(page, "List text").fill("x".repeat(MAX_LIST_TEXT_BYTES + 1));
+  await expect(text(page, "Use at most 200 KB of text.")).toBeVisible();
+  await expect(button(page, "Save")).toBeDisabled();
+
+  await field(page, "List text").fill("whatever fits in the case");
+  await expect(text(page, /No units were found/)).toBeVisible();
+  await saveList(page);
+  await expect.poll(() => listsOf(ada)).toMatchObject([{ rawText: "whatever fits in the case" }]);
+});

@@ -40,6 +40,7 @@ export const lists = {
   badge: {
     changed: "Changed",
     pending: "Pending",
+    listChanged: "List changed",
     draft: "Draft",
     unsaved: "Unsaved edits",
     unsynced: "Not synced",

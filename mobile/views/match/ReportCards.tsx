@@ -13,7 +13,7 @@ interface Props {
 export function ReportCards({ match, onUse }: Props) {
   if (!match.reportA && !match.reportB) return null;
   return (
-    <Row gap="small" align="stretch">
+    <Row wrap gap="small" align="stretch">
       {SIDES.map((side) => {
         const { name, report } = seatOf(match, side);
         return (
@@ -23,7 +23,7 @@ export function ReportCards({ match, onUse }: Props) {
               title={t("match.report.by", { name })}
               names={match}
               score={report}
-              style={{ flex: 1 }}
+              style={{ flexGrow: 1, flexBasis: 160 }}
             >
               {onUse && (
                 <Button

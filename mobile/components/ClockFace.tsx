@@ -1,3 +1,4 @@
+import { memo } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import type { RoundClock } from "../../core/contracts/roundClock";
 import { MINUTE_MS } from "../../core/roundClock/clock";
@@ -25,7 +26,7 @@ function readingOf(clock: RoundClock | null, leftMs: number): { caption: string;
   return { caption: t("live.clock.left"), tone: leftMs <= LAST_CALL_MS ? "attention" : undefined };
 }
 
-export function ClockFace({ clock, scale = 1, style }: Props) {
+export const ClockFace = memo(function ClockFace({ clock, scale = 1, style }: Props) {
   const leftMs = useTimeLeft(clock ?? { remainingMs: 0, runningSince: null });
   const { caption, tone } = readingOf(clock, leftMs);
   return (
@@ -38,4 +39,4 @@ export function ClockFace({ clock, scale = 1, style }: Props) {
       </Text>
     </Column>
   );
-}
+});

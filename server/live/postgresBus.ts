@@ -6,6 +6,8 @@ import type { Envelope, LiveBus } from "./bus";
 const CHANNEL = "live";
 const MAX_PAYLOAD_BYTES = 7_999;
 const RETRY_MS = 500;
+/** This connection only listens, so nothing else would notice that it has died. */
+const KEEP_ALIVE_MS = 10_000;
 
 function toPayload(envelope: Envelope, index: number) {
   // PostgreSQL folds equal payloads of one transaction into one; the index keeps them apart.
@@ -28,6 +30,7 @@ export async function createPostgresBus(connectionString: string): Promise<LiveB
       connectionString,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     });
     client.on("error", () => {}); // "end" follows
     client.on("notification", ({ payload }) => payload && deliver(JSON.parse(payload) as Envelope));

@@ -29,7 +29,14 @@ export async function serveLiveUpdates(app: FastifyInstance, context: Context) {
   ).unref();
   app.addHook("onClose", async () => clearInterval(heartbeat));
 
-  await app.register(websocket, { options: { maxPayload: limits.socketFrameBytes } });
+  await app.register(websocket, {
+    options: { maxPayload: limits.socketFrameBytes },
+    // A broken or oversized frame is the client's fault, and must not fill the operator's log.
+    errorHandler(error, socket, request) {
+      request.log.debug(error);
+      socket.terminate();
+    },
+  });
   app.get("/api/live", { websocket: true, schema: { hide: true } }, (socket, request) => {
     if (connections.size >= limits.sockets) {
       return socket.close(TRY_AGAIN_LATER, "The server has too many sockets.");

@@ -41,6 +41,7 @@ export const live = {
     title: "Your table",
     against: "against",
     open: "Your table: %{table}, against %{name}",
+    result: "%{result} against %{name}",
     isNew: "New: round %{round}",
     byeTitle: "You have a bye in round %{round}",
     byeMessage: "It counts as a win. Your next table will appear here.",

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import type { Match } from "../../../core/contracts/matches";
 import { latestHappenings } from "../../../core/live/tables";
@@ -14,11 +15,34 @@ const LINE_HEIGHT = 20;
 
 const formatAge = (ms: number) => (ms < MINUTE_MS ? t("live.justNow") : formatDuration(ms));
 
+interface LineProps {
+  match: Match;
+  at: string;
+  height: number;
+}
+
+const FeedLine = memo(function FeedLine({ match, at, height }: LineProps) {
+  const nowMs = useServerTime(MINUTE_MS, Date.parse(at));
+  return (
+    <Row gap="small" style={{ height }}>
+      <Dot tone={tableBadge(match).tone} size={8} />
+      <Text variant="caption" numberOfLines={1} style={styles.words}>
+        <Text variant="caption" bold>
+          {t("live.table", { table: match.table })}
+        </Text>{" "}
+        {describeHappening(match)}
+      </Text>
+      <Text variant="caption" quiet tabular style={styles.age}>
+        {formatAge(nowMs - Date.parse(at))}
+      </Text>
+    </Row>
+  );
+});
+
 /** It always takes the room of all its lines, so that news never pushes the tables down. */
 export function Feed({ matches }: { matches: Match[] }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const nowMs = useServerTime(MINUTE_MS);
   const happenings = latestHappenings(matches, LINES);
   const height = LINE_HEIGHT * fontScale;
   return (
@@ -36,18 +60,7 @@ export function Feed({ matches }: { matches: Match[] }) {
           </Column>
         )}
         {happenings.map(({ match, at }) => (
-          <Row key={match.id} gap="small" style={{ height }}>
-            <Dot tone={tableBadge(match).tone} size={8} />
-            <Text variant="caption" numberOfLines={1} style={styles.words}>
-              <Text variant="caption" bold>
-                {t("live.table", { table: match.table })}
-              </Text>{" "}
-              {describeHappening(match)}
-            </Text>
-            <Text variant="caption" quiet tabular style={styles.age}>
-              {formatAge(nowMs - Date.parse(at))}
-            </Text>
-          </Row>
+          <FeedLine key={match.id} match={match} at={at} height={height} />
         ))}
       </Column>
     </Column>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import type { Match } from "../../../core/contracts/matches";
 import { type TableFilter, countTables } from "../../../core/live/tables";
 import { Chip, ChipBar, type Tone } from "../../components";
@@ -24,17 +25,33 @@ interface Props {
   onChange(filter: TableFilter): void;
 }
 
+interface FilterChipProps extends Pick<Props, "onChange"> {
+  filter: TableFilter;
+  count: number;
+  selected: boolean;
+}
+
+const FilterChip = memo(function FilterChip({ filter, onChange, ...chip }: FilterChipProps) {
+  return (
+    <Chip
+      {...chip}
+      title={t(`live.filter.${filter}`)}
+      dot={dots[filter]}
+      onPress={() => onChange(chip.selected ? "all" : filter)}
+    />
+  );
+});
+
 export function FilterChips({ matches, organizing, value, onChange }: Props) {
   return (
     <ChipBar>
       {(organizing ? organizersFilters : everyonesFilters).map((filter) => (
-        <Chip
+        <FilterChip
           key={filter}
-          title={t(`live.filter.${filter}`)}
-          dot={dots[filter]}
+          filter={filter}
           count={countTables(matches, filter)}
           selected={filter === value}
-          onPress={() => onChange(filter === value ? "all" : filter)}
+          onChange={onChange}
         />
       ))}
     </ChipBar>

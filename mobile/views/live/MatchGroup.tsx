@@ -54,7 +54,12 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
         <OwnPlace tournament={tournament} round={latest} justPaired={latest.id === arrivedId} />
       )}
       {organizing && <EventLinks tournamentId={tournament.id} organizing />}
-      <RoundStrip {...shown} />
+      <RoundStrip
+        tournament={tournament}
+        rounds={shown.rounds}
+        shownId={shown.shownId}
+        show={shown.show}
+      />
       {beingPlayed && (
         <>
           <RoundStatus round={round} organizing={organizing} />

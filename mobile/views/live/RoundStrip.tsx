@@ -1,20 +1,46 @@
+import { memo } from "react";
+import type { Ledger } from "../../../core/contracts/standings";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { gamesOf } from "../../../core/standings";
 import { CardStrip } from "../../components";
 import { RoundCard } from "../../components/RoundCard";
+import { t } from "../../i18n";
+import { useStandings } from "../../models/standings";
 import type { ShownRound } from "./useShownRound";
 
-/** The latest round comes first, so that it needs no scrolling. */
-export function RoundStrip({ rounds = [], shownId, show }: ShownRound) {
+/** "Win against Bo", by the round's number. */
+function describeGames(ledger: Ledger, playerId: string) {
+  return new Map(
+    gamesOf(ledger, playerId).map(({ roundNumber, outcome, opponentId }) => {
+      const name = ledger.players.find((each) => each.playerId === opponentId)?.displayName;
+      const result = t(opponentId === null ? "live.state.bye" : `common.outcome.${outcome}`);
+      return [roundNumber, name ? t("live.mine.result", { result, name }) : result];
+    }),
+  );
+}
+
+interface Props extends Pick<ShownRound, "rounds" | "shownId" | "show"> {
+  tournament: Tournament;
+}
+
+/** The latest round comes first, so that it needs no scrolling. A player sees their own results. */
+export const RoundStrip = memo(function RoundStrip(props: Props) {
+  const { tournament, rounds = [], shownId, show } = props;
+  const playerId = tournament.myRegistration?.userId;
+  const ledger = useStandings(playerId && rounds.length > 1 ? tournament.id : null).data?.ledger;
   if (rounds.length < 2) return null;
+  const results = ledger && playerId ? describeGames(ledger, playerId) : undefined;
   return (
     <CardStrip>
       {[...rounds].reverse().map((round) => (
         <RoundCard
           key={round.id}
           round={round}
+          note={results?.get(round.number)}
           selected={round.id === shownId}
           onPress={() => show(round.id)}
         />
       ))}
     </CardStrip>
   );
-}
+});

@@ -25,7 +25,12 @@ export function RoundsPane({ tournament, header }: { tournament: Tournament; hea
       header={
         <>
           {header}
-          <RoundStrip {...shown} />
+          <RoundStrip
+            tournament={tournament}
+            rounds={shown.rounds}
+            shownId={shown.shownId}
+            show={shown.show}
+          />
           {shown.round && (
             <SectionTitle
               title={t("live.round", { number: shown.round.number })}

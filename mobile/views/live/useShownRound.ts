@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useFollowTournament } from "../../models/live";
 import { useRound, useRounds } from "../../models/rounds";
 import { usableData } from "../shared/Loaded";
@@ -9,7 +9,8 @@ export type ShownRound = ReturnType<typeof useShownRound>;
 export function useShownRound(tournamentId: string) {
   useFollowTournament(tournamentId);
   const roundsQuery = useRounds(tournamentId);
-  const rounds = usableData(roundsQuery)?.items.filter(({ state }) => state !== "draft");
+  const listed = usableData(roundsQuery)?.items;
+  const rounds = useMemo(() => listed?.filter(({ state }) => state !== "draft"), [listed]);
   const latestId = rounds?.at(-1)?.id;
 
   // A pick lapses when a new round is published.
@@ -26,7 +27,7 @@ export function useShownRound(tournamentId: string) {
     latest: usableData(latestQuery),
     /** Whichever query stands between the reader and the round. */
     query: shownId ? shownQuery : roundsQuery,
-    show: (id: string) => setPick({ id, latestId }),
+    show: useCallback((id: string) => setPick({ id, latestId }), [latestId]),
     refresh: () => Promise.all([roundsQuery.refetch(), shownId && shownQuery.refetch()]),
   };
 }

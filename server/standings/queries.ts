@@ -1,4 +1,3 @@
-import { LRUCache } from "lru-cache";
 import type { Ledger } from "../../core/contracts/standings";
 import { computeStandings, toEntries } from "../../core/standings";
 import type { Db } from "../db/database";
@@ -41,26 +40,14 @@ export const findLatestRound = (db: Db, tournamentId: string) =>
     .limit(1)
     .executeTakeFirst();
 
-async function loadPlay(db: Db, tournamentId: string) {
-  const latest = await findLatestRound(db, tournamentId);
+export async function loadLedger(db: Db, { id, scoring }: TournamentRecord): Promise<Ledger> {
+  const latest = await findLatestRound(db, id);
   const round = latest && {
     number: latest.number,
     open: latest.state === "published",
     matchCount: latest.matchCount ?? 0,
   };
-  return { round: round ?? null, results: await loadResults(db, tournamentId) };
-}
-
-/** A whole hall asks at once when a round starts. Every write gives the tournament a new version. */
-const recentPlay = new LRUCache<string, Awaited<ReturnType<typeof loadPlay>>>({ max: 32 });
-
-/** For reads alone: inside a transaction, the version does not yet stand for what is stored. */
-export async function loadLedger(db: Db, tournament: TournamentRecord): Promise<Ledger> {
-  const { id, version, scoring } = tournament;
-  const key = `${id}@${version}`;
-  const play = recentPlay.get(key) ?? (await loadPlay(db, id));
-  recentPlay.set(key, play);
-  // Names belong to accounts and change without the tournament, so they are never kept.
+  const results = await loadResults(db, id);
   const players = await loadField(db, id);
-  return { scoring, round: play.round, players, results: toEntries(players, play.results) };
+  return { scoring, round: round ?? null, players, results: toEntries(players, results) };
 }

@@ -6,12 +6,16 @@ import { makePrintoutFile } from "./printouts/file";
 import { loadLedger } from "./queries";
 
 export const standingsRoutes = [
-  handle(api.getStandings, async ({ context: { db }, user, params }) =>
-    standingsOf(await loadLedger(db, await findVisibleTournament(db, params.id, user))),
-  ),
-  handle(api.getLedger, async ({ context: { db }, user, params }) =>
-    loadLedger(db, await findVisibleTournament(db, params.id, user)),
-  ),
+  handle(api.getStandings, async ({ context: { db, shared }, user, params: { id } }) => {
+    const tournament = await findVisibleTournament(db, id, user);
+    return shared.get(api.getStandings, id, tournament, async () =>
+      standingsOf(await loadLedger(db, tournament)),
+    );
+  }),
+  handle(api.getLedger, async ({ context: { db, shared }, user, params: { id } }) => {
+    const tournament = await findVisibleTournament(db, id, user);
+    return shared.get(api.getLedger, id, tournament, () => loadLedger(db, tournament));
+  }),
   handle(api.getPrintout, ({ context: { db }, user, params, query }) =>
     makePrintoutFile(db, user, params.id, query),
   ),

@@ -30,8 +30,6 @@ export const stats = {
   findEvent: "Find an event",
   profile: {
     signIn: "Sign in to keep your games, factions and placings.",
-    settings: "Settings",
-    notifications: "Notifications",
     emptyTitle: "No games yet",
     factions: "Most played",
     tournaments: "Recent tournaments",

@@ -29,13 +29,13 @@ export function ProfileScreen() {
           {signedIn && (
             <IconButton
               icon={Bell}
-              label={t("stats.profile.notifications")}
+              label={t("notifications.title")}
               onPress={() => router.push("/notifications")}
             />
           )}
           <IconButton
             icon={Settings}
-            label={t("stats.profile.settings")}
+            label={t("account.settings.title")}
             onPress={() => router.push("/settings")}
           />
         </>

@@ -5,6 +5,7 @@ import type { Tournament, tournamentSchema } from "../../core/contracts/tourname
 import { session } from "../utils/session";
 import {
   type LiveHandlers,
+  getCached,
   invalidate,
   invalidateSoon,
   keyOf,
@@ -34,9 +35,13 @@ export const useTournament = (id: string) => useApi(api.getTournament, { params:
 
 export const usePlayers = (id: string) => useApi(api.listPlayers, { params: { id } });
 
-/** Lets a tournament's screen open at once, and offline, from the row that was tapped. */
-export const rememberTournament = (tournament: Tournament) =>
+const storeTournament = (tournament: Tournament) =>
   setCached(api.getTournament, { params: { id: tournament.id } }, tournament);
+
+/** Lets a tournament's screen open at once, and offline, from the row that was tapped. */
+export function rememberTournament(row: Tournament) {
+  if (!getCached(api.getTournament, { params: { id: row.id } })) storeTournament(row);
+}
 
 /** A call that answers with the tournament as it now is. */
 export const useTournamentAction = <E extends Endpoint & { reply: typeof tournamentSchema }>(
@@ -44,7 +49,7 @@ export const useTournamentAction = <E extends Endpoint & { reply: typeof tournam
 ) =>
   useAction(endpoint, {
     onSuccess(reply) {
-      rememberTournament(reply as Tournament);
+      storeTournament(reply as Tournament);
       void invalidate(api.listTournaments);
     },
   });

@@ -53,6 +53,7 @@ async function notifyInvitees(
   const notice = {
     title: `You're invited to ${tournament.name}`,
     body: `${organizer.displayName} invites you to play.`,
+    mentions: [organizer.id],
     path: screenPaths.event(tournament.id),
   };
   await notify(

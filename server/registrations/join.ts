@@ -31,6 +31,7 @@ async function requestSeat(work: Work, tournament: TournamentRecord, user: User)
       userId: tournament.organizerId,
       title: `${user.displayName} asks to join`,
       body: tournament.name,
+      mentions: [user.id],
       path: screenPaths.eventPage(tournament.id, "requests"),
     },
   ]);

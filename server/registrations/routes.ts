@@ -23,9 +23,11 @@ export const registrationRoutes = [
   handle(api.rejectJoinRequest, ({ context, user, params }) =>
     rejectRequest(context, user, params.id),
   ),
-  handle(api.listPlayers, async ({ context: { db }, user, params }) => {
-    await findVisibleTournament(db, params.id, user);
-    const field = await loadField(db, params.id);
-    return { items: field.sort((a, b) => a.displayName.localeCompare(b.displayName)) };
+  handle(api.listPlayers, async ({ context: { db, shared }, user, params }) => {
+    const tournament = await findVisibleTournament(db, params.id, user);
+    return shared.get(api.listPlayers, tournament.id, tournament, async () => {
+      const field = await loadField(db, tournament.id);
+      return { items: field.sort((a, b) => a.displayName.localeCompare(b.displayName)) };
+    });
   }),
 ];

@@ -26,6 +26,7 @@ export const events = {
   },
   access: { open: "Open", request: "Request to join", invite: "Invite-only" },
   format: { inPerson: "In person", online: "Online" },
+  listChanged: "List changed",
   full: "Full",
   closed: "Registration closed",
   free: "Free",

@@ -19,9 +19,10 @@ const NEAR_MS = 180 * 24 * 60 * 60 * 1000;
 interface Props extends RowPosition {
   tournament: Tournament;
   now: string;
+  listChanged: boolean;
 }
 
-export function EventRow({ tournament, now, ...position }: Props) {
+export function EventRow({ tournament, now, listChanged, ...position }: Props) {
   const { id, name, startAt, playerCount, playerLimit } = tournament;
   const status = entryStatus(tournament);
   const near = Math.abs(Date.parse(startAt) - Date.parse(now)) < NEAR_MS;
@@ -43,6 +44,7 @@ export function EventRow({ tournament, now, ...position }: Props) {
             {status && !isOver(tournament) && (
               <Badge tone={entryTones[status]} title={t(`events.status.${status}`)} />
             )}
+            {listChanged && <Badge tone="attention" title={t("events.listChanged")} />}
             {(!status || tournament.state !== "published") && (
               <EventBadges tournament={tournament} now={now} />
             )}

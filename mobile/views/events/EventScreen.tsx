@@ -1,12 +1,10 @@
 import { router, useLocalSearchParams } from "expo-router";
-import Radio from "lucide-react-native/icons/radio";
 import Share from "lucide-react-native/icons/share-2";
-import Swords from "lucide-react-native/icons/swords";
 import { useState } from "react";
 import type { Tournament } from "../../../core/contracts/tournaments";
-import { nextEntryStep } from "../../../core/events/entry";
-import { type EventPage, screenPaths } from "../../../core/screenPaths";
-import { type Action, Button, IconButton, Notice, Screen, Segments } from "../../components";
+import { isUnstarted } from "../../../core/events/entry";
+import { hasSeat } from "../../../core/tickets/price";
+import { IconButton, Notice, Screen, Segments } from "../../components";
 import { t } from "../../i18n";
 import { useSession } from "../../utils/session";
 import { ChangedListAlerts } from "../lists/ChangedListAlerts";
@@ -14,14 +12,13 @@ import { MyListCard } from "../lists/MyListCard";
 import { RoundsPane } from "../live/RoundsPane";
 import { StandingsPane } from "../standings/StandingsPane";
 import { DetailsSheet } from "./DetailsSheet";
-import { EntryButton } from "./EntryButton";
+import { EventActions, findActions } from "./EventActions";
 import { EventFrame } from "./EventFrame";
 import { EventSummary } from "./EventSummary";
 import { LeaveSheet } from "./LeaveSheet";
 import { MyEntry } from "./MyEntry";
 import { OrganizerTools } from "./OrganizerTools";
 import { PlayersPane } from "./PlayersPane";
-import { PublishButton } from "./PublishButton";
 import { ShareSheet } from "./ShareSheet";
 import { useNow } from "./useNow";
 
@@ -37,17 +34,6 @@ const firstPane: Record<Tournament["state"], PaneName> = {
   cancelled: "players",
 };
 
-function findMainAction(
-  { id, state, playerCount }: Tournament,
-  organizing: boolean,
-): Action | null {
-  const open = (page: EventPage) => () => router.push(screenPaths.eventPage(id, page));
-  if (state === "running")
-    return { title: t("events.detail.follow"), icon: Radio, onPress: open("live") };
-  if (state !== "published" || !organizing || playerCount < 2) return null;
-  return { title: t("events.detail.pairFirstRound"), icon: Swords, onPress: open("control") };
-}
-
 export function EventScreen() {
   return (
     <EventFrame title={t("events.detail.title")}>
@@ -57,14 +43,14 @@ export function EventScreen() {
 }
 
 function Detail({ tournament }: { tournament: Tournament }) {
-  const { id, state } = tournament;
+  const { id, state, myRegistration: own } = tournament;
   const { user, signedIn } = useSession();
   const now = useNow();
   const { tab } = useLocalSearchParams();
   const [openSheet, setSheet] = useState<"details" | "share" | "leave">();
 
   const organizing = signedIn && tournament.organizerId === user?.id;
-  const step = nextEntryStep(tournament, user?.id, now);
+  const actions = findActions(tournament, signedIn ? user?.id : undefined, now);
   const paneName = paneNames.find((name) => name === tab) ?? firstPane[state];
   const Pane = panes[paneName];
   const sheet = (name: typeof openSheet) => ({
@@ -73,14 +59,20 @@ function Detail({ tournament }: { tournament: Tournament }) {
     onClose: () => setSheet(undefined),
   });
 
+  // Once play has begun, tables and standings come first: what is settled moves under Players.
+  const settledIn = !isUnstarted(tournament) && !!own && hasSeat(own);
+  const listSettled =
+    settledIn && (own.listStatus === "submitted" || own.listStatus === "approved");
+  const entry = <MyEntry tournament={tournament} now={now} onLeave={() => setSheet("leave")} />;
+  const list = <MyListCard tournament={tournament} />;
   const header = (
     <>
       {state === "cancelled" && <Notice tone="bad" message={t("events.detail.cancelled")} />}
       <ChangedListAlerts tournamentId={id} />
       <EventSummary tournament={tournament} now={now} onOpenDetails={() => setSheet("details")} />
       {organizing && <OrganizerTools tournament={tournament} />}
-      <MyEntry tournament={tournament} now={now} onLeave={() => setSheet("leave")} />
-      <MyListCard tournament={tournament} />
+      {!settledIn && entry}
+      {!listSettled && list}
       <Segments
         options={paneNames.map((value) => ({
           value,
@@ -89,21 +81,10 @@ function Detail({ tournament }: { tournament: Tournament }) {
         value={paneName}
         onChange={(name) => router.setParams({ tab: name })}
       />
+      {paneName === "players" && settledIn && entry}
+      {paneName === "players" && listSettled && list}
     </>
   );
-
-  const renderFooter = () => {
-    if (state === "draft") return organizing && <PublishButton tournamentId={id} />;
-    const main = findMainAction(tournament, organizing);
-    const button = main && <Button {...main} style={{ flexGrow: 1 }} />;
-    // Most people who open a running event have come to watch.
-    const offersEntry = step && (step !== "lateEntry" || (signedIn && !organizing));
-    return offersEntry ? (
-      <EntryButton tournament={tournament} step={step} beside={button} />
-    ) : (
-      button
-    );
-  };
 
   return (
     <Screen
@@ -112,7 +93,9 @@ function Detail({ tournament }: { tournament: Tournament }) {
       actions={
         <IconButton icon={Share} label={t("common.share")} onPress={() => setSheet("share")} />
       }
-      footer={renderFooter()}
+      footer={
+        (actions.main ?? actions.step) && <EventActions tournament={tournament} {...actions} />
+      }
     >
       <DetailsSheet {...sheet("details")} />
       <ShareSheet {...sheet("share")} />

@@ -5,6 +5,7 @@ import { useState } from "react";
 import type { ListingQuery } from "../../../core/contracts/tournaments";
 import { CreateButton, EmptyState, GroupedList, Loading, Screen, Segments } from "../../components";
 import { t } from "../../i18n";
+import { useListAlerts } from "../../models/submissions";
 import { refreshListings, useTournaments } from "../../models/tournaments";
 import { ChangedListAlerts } from "../lists/ChangedListAlerts";
 import { RunningEvents } from "../live/RunningEvents";
@@ -21,6 +22,7 @@ const scopes = ["discover", "mine", "organizing"] as const;
 export function EventsScreen() {
   const { signedIn } = useSignInGate();
   const now = useNow();
+  const alerts = useListAlerts();
   const [scope, setScope] = useState<ListingQuery["scope"]>("discover");
   const [filters, setFilters] = useState(noFilters);
   const search = useSettled(filters.search);
@@ -68,7 +70,12 @@ export function EventsScreen() {
         keyOf={({ id }) => id}
         sectionOf={({ group }) => t(`events.group.${group}`)}
         renderItem={(tournament, position) => (
-          <EventRow {...position} tournament={tournament} now={now} />
+          <EventRow
+            {...position}
+            tournament={tournament}
+            now={now}
+            listChanged={alerts.some(({ tournamentId }) => tournamentId === tournament.id)}
+          />
         )}
         header={
           <>

@@ -10,10 +10,13 @@ import Ticket from "lucide-react-native/icons/ticket";
 import UserCheck from "lucide-react-native/icons/user-check";
 import Users from "lucide-react-native/icons/users";
 import type { Tournament } from "../../../core/contracts/tournaments";
+import { isOver } from "../../../core/events/entry";
 import { screenPaths } from "../../../core/screenPaths";
+import { filterQueue } from "../../../core/submissions/review";
 import { PillBar, PillButton } from "../../components";
 import { t } from "../../i18n";
 import { useJoinRequests } from "../../models/registrations";
+import { useReviewQueue } from "../../models/review";
 
 const icons = {
   control: Swords,
@@ -62,7 +65,11 @@ const toolsByState: Record<Tournament["state"], Tool[]> = {
 
 export function OrganizerTools({ tournament: { id, state, access } }: { tournament: Tournament }) {
   const requests = useJoinRequests(id).data?.items ?? [];
-  const waiting = requests.filter(({ rejected }) => !rejected).length;
+  const lists = useReviewQueue(id).data ?? [];
+  const waiting: Partial<Record<Tool, number>> = {
+    requests: requests.filter(({ rejected }) => !rejected).length,
+    review: filterQueue(lists, "toReview").length,
+  };
   const takesRequests = access === "request" || requests.length > 0;
   return (
     <PillBar>
@@ -73,7 +80,7 @@ export function OrganizerTools({ tournament: { id, state, access } }: { tourname
             key={tool}
             icon={icons[tool]}
             title={t(`events.tools.${tool}`)}
-            count={tool === "requests" ? waiting : undefined}
+            count={isOver({ state }) ? undefined : waiting[tool]}
             onPress={() => router.push(screenPaths.eventPage(id, tool))}
           />
         ))}

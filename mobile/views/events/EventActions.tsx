@@ -1,0 +1,53 @@
+import { router } from "expo-router";
+import Radio from "lucide-react-native/icons/radio";
+import Swords from "lucide-react-native/icons/swords";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { type EntryStep, nextEntryStep } from "../../../core/events/entry";
+import { screenPaths } from "../../../core/screenPaths";
+import { Button } from "../../components";
+import { t } from "../../i18n";
+import { EntryButton } from "./EntryButton";
+import { PublishButton } from "./PublishButton";
+
+const links = {
+  follow: { icon: Radio, page: "live" },
+  pairFirstRound: { icon: Swords, page: "control" },
+} as const;
+
+interface Actions {
+  main: "publish" | keyof typeof links | null;
+  step: EntryStep | null;
+}
+
+function findMain({ state, playerCount }: Tournament, organizing: boolean): Actions["main"] {
+  if (state === "running") return "follow";
+  if (!organizing) return null;
+  if (state === "draft") return "publish";
+  return state === "published" && playerCount >= 2 ? "pairFirstRound" : null;
+}
+
+export function findActions(
+  tournament: Tournament,
+  viewerId: string | undefined,
+  now: string,
+): Actions {
+  const organizing = tournament.organizerId === viewerId;
+  const step = nextEntryStep(tournament, viewerId, now);
+  // Visitors to an event that has closed have come to watch, and its organizer asks nobody.
+  const withheld = step === "lateEntry" && (!viewerId || organizing);
+  return { main: findMain(tournament, organizing), step: withheld ? null : step };
+}
+
+/** The buttons at the foot of a tournament's page. */
+export function EventActions({ tournament, main, step }: Actions & { tournament: Tournament }) {
+  if (main === "publish") return <PublishButton tournamentId={tournament.id} />;
+  const link = main && (
+    <Button
+      icon={links[main].icon}
+      title={t(`events.detail.${main}`)}
+      onPress={() => router.push(screenPaths.eventPage(tournament.id, links[main].page))}
+      style={{ flexGrow: 1 }}
+    />
+  );
+  return step ? <EntryButton tournament={tournament} step={step} beside={link} /> : link;
+}

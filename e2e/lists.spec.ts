@@ -29,7 +29,16 @@ test("acceptance 1: the empty state, and a total over the limit in red", async (
   await addUnit(page, "Boyz", 20, 1000);
   await button(page, "Duplicate Boyz").click();
   await expect(text(page, "2,000 / 2,000")).not.toHaveCSS("color", RED);
-  await addUnit(page, "Grots", 10, 50);
+  // The keyboard alone leads from field to field.
+  await button(page, "Add a unit").click();
+  await expect(field(page, "Unit name")).toBeFocused();
+  await page.keyboard.type("Grots\n");
+  await expect(field(page, "Models")).toBeFocused();
+  await field(page, "Models").fill("10");
+  await page.keyboard.press("Enter");
+  await expect(field(page, "Unit points")).toBeFocused();
+  await page.keyboard.type("50\n");
+  await expect(field(page, "Unit name")).toBeEmpty();
   await expect(text(page, "2,050 / 2,000")).toHaveCSS("color", RED);
   await expect(text(page, "50 over the limit")).toBeVisible();
 
@@ -56,7 +65,9 @@ test("a draft outlives the app, and a fault in it is shown at its field", async 
   await expect(text(page, "Fill this in.")).toBeVisible();
   await expect(text(page, "Enter a whole number from 1 to 1,000.")).toBeVisible();
   await field(page, "List name").fill("Mended");
-  await field(page, "Models").fill("1");
+  await field(page, "Models").clear();
+  await field(page, "Models").pressSequentially("10");
+  await expect(text(page, "10 models")).toBeVisible();
   await saveList(page);
   await expect(listRow(page, "Mended")).toBeVisible();
   await expect(text(page, "Draft")).toBeHidden();

@@ -32,15 +32,20 @@ export const unitInputSchema = z.object({
   points: wholeNumber(0, listLimits.points).describe("The cost of the whole unit"),
 });
 
+/** A text may state no faction or disposition, and null says so as well as "" does. */
+const nameIfAny = optionalLine(listLimits.nameLength)
+  .nullable()
+  .transform((name) => name ?? "");
+
 const sourceSchema = z.enum(["builder", "import", "paste"]);
 
 export const listInputSchema = z.object({
   name: line(listLimits.nameLength),
-  faction: optionalLine(listLimits.nameLength),
+  faction: nameIfAny,
   detachments: z
     .array(line(listLimits.nameLength))
     .max(listLimits.detachments, `Use at most ${listLimits.detachments} detachments.`),
-  disposition: optionalLine(listLimits.nameLength),
+  disposition: nameIfAny,
   pointsLimit: wholeNumber(1, listLimits.points),
   units: z.array(unitInputSchema).max(listLimits.units, `Use at most ${listLimits.units} units.`),
   // An edit that leaves these out keeps what the list has.

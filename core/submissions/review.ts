@@ -20,6 +20,9 @@ export const filterQueue = <Item extends { registration: Seat }>(
   filter: ReviewFilter,
 ) => queue.filter(({ registration }) => belongsTo[filter](registration));
 
+/** Whether the next step is the player's. */
+export const isListWanting = (seat: Seat) => belongsTo.missing(seat) || belongsTo.rejected(seat);
+
 /** The list that waits for a verdict after this one, going round to the top. */
 export function nextToReview<Item extends { registration: Seat & { id: string } }>(
   queue: Item[],

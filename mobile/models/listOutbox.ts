@@ -19,6 +19,7 @@ const changeSchema = z.discriminatedUnion("kind", [
     list: versionSchema,
     registrationId: z.string(),
     tournamentId: z.string(),
+    eventName: z.string(),
   }),
 ]);
 type Change = z.output<typeof changeSchema>;
@@ -43,6 +44,10 @@ async function sendSave(
   ]);
   // It became a copy, so another device has edited the original.
   if (saved.id !== list.id) void invalidate(api.listLists);
+  // The alert rests on the event's state and deadline, which move without a word to this device.
+  if (eventEntries.get()?.some(({ registration }) => registration.listId === list.id)) {
+    void invalidate(api.listEventEntries);
+  }
 }
 
 async function sendDelete({ userId, item }: ListChange<"delete">, send: typeof call) {

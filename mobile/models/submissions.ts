@@ -19,7 +19,15 @@ export interface ListAlert extends EventEntry {
 /** The submissions that the server doesn't have: waiting, or refused. */
 export function useUnsentSubmissions() {
   const changes = listOutbox.useEntries();
-  return useMemo(() => ofKind(changes, "submit"), [changes]);
+  const { data: entries } = eventEntries.use();
+  return useMemo(() => {
+    const reopened = entries?.filter(({ registration }) => registration.listReopened) ?? [];
+    // Having been too late is no longer news once the organizer has let the player in.
+    const isOvertaken = ({ item, refusal }: ListChange<"submit">) =>
+      refusal?.code === "deadline" &&
+      reopened.some(({ registration }) => registration.id === item.registrationId);
+    return ofKind(changes, "submit").filter((attempt) => !isOvertaken(attempt));
+  }, [changes, entries]);
 }
 
 /** One for each event whose submitted list has since been edited. It needs no connection. */
@@ -49,11 +57,12 @@ export type SubmitOutcome =
 
 /** Queues exactly this version behind its unsent edits, and says how far it got. */
 export async function submitList(
+  eventName: string,
   { id: registrationId, tournamentId }: Registration,
   { unsent: _, ...list }: ListVersion & Pick<DeviceList, "unsent">,
 ): Promise<SubmitOutcome> {
   const id = await listOutbox.add(
-    { kind: "submit", list, registrationId, tournamentId },
+    { kind: "submit", list, registrationId, tournamentId, eventName },
     (earlier) => earlier.kind === "submit" && earlier.registrationId === registrationId,
   );
   await listOutbox.flush();

@@ -10,7 +10,7 @@ import type { ListAlert } from "../../models/submissions";
 import { ListDifferences } from "./ListDifferences";
 import { useAskToReopen } from "./useAskToReopen";
 import { useListDeadline } from "./useListDeadline";
-import { ago, describeChange, figure } from "./wording";
+import { ago, describeChange, figure, sentences } from "./wording";
 
 interface Props {
   alert: ListAlert;
@@ -34,15 +34,16 @@ export function ChangedListAlert({ alert, sending, disabled, onResubmit, onResto
   const compare = { title: t("lists.alert.compare"), onPress: () => setComparing(true) };
   const restore = {
     title: t("lists.alert.restore"),
+    label: t("lists.alert.restore"),
     onPress: onRestore,
     disabled: disabled || sending,
   };
-  const standing = [
+  const standing = sentences(
     deadline.sentence,
     deadline.closed && t("lists.alert.stands", { when: ago(submission.submittedAt) }),
     deadline.closed && registration.reopenRequested && t("lists.alert.asked"),
     hasDraft && !disabled && t("lists.alert.unsaved"),
-  ];
+  );
   const closingFirst = (action: () => void) => () => {
     setComparing(false);
     action();
@@ -55,7 +56,7 @@ export function ChangedListAlert({ alert, sending, disabled, onResubmit, onResto
         icon={FileDiff}
         title={t("lists.alert.title", { event: tournament.name })}
         message={t("lists.alert.change", { list: list.name, change })}
-        actions={[...mainActions, compare, restore]}
+        actions={[...mainActions, compare, { ...restore, title: t("lists.alert.restoreShort") }]}
       >
         <Column>
           {over > 0 && (
@@ -63,7 +64,7 @@ export function ChangedListAlert({ alert, sending, disabled, onResubmit, onResto
               {t("lists.alert.over", { points: figure(over) })}
             </Text>
           )}
-          <Text tone="attention">{standing.filter(Boolean).join(" ")}</Text>
+          <Text tone="attention">{standing}</Text>
         </Column>
       </Notice>
       <Sheet

@@ -26,11 +26,9 @@ export function ChangedListAlerts({ tournamentId, listId, disabled }: Props) {
   const alerts = useListAlerts().filter(
     (alert) => concerns(alert) && (!alert.attempt || isSending(alert.registration.id)),
   );
-  const unsent = useUnsentSubmissions().flatMap((attempt) => {
-    const { item } = attempt;
-    const entry = entries?.find(({ registration }) => registration.id === item.registrationId);
-    return entry && concerns(item) && !isSending(item.registrationId) ? { attempt, entry } : [];
-  });
+  const unsent = useUnsentSubmissions().filter(
+    ({ item }) => concerns(item) && !isSending(item.registrationId),
+  );
   const open = alerts.filter(
     (alert) => windowNow(alert.tournament, alert.registration) !== "closed",
   );
@@ -51,8 +49,14 @@ export function ChangedListAlerts({ tournamentId, listId, disabled }: Props) {
           />
         </Row>
       )}
-      {unsent.map((props) => (
-        <UnsentSubmission key={props.attempt.id} {...props} />
+      {unsent.map((attempt) => (
+        <UnsentSubmission
+          key={attempt.id}
+          attempt={attempt}
+          entry={entries?.find(
+            ({ registration }) => registration.id === attempt.item.registrationId,
+          )}
+        />
       ))}
       {alerts.map((alert) => (
         <ChangedListAlert

@@ -66,7 +66,8 @@ export function HeaderFields() {
               {BATTLE_SIZES.map(({ name, points }) => (
                 <Chip
                   key={name}
-                  title={t("lists.builder.battleSize", { name, points: figure(points) })}
+                  title={name}
+                  label={t("lists.builder.battleSize", { name, points: figure(points) })}
                   selected={field.value === points}
                   onPress={() => field.onChange(points)}
                 />

@@ -12,7 +12,7 @@ import {
 import { Column, Emblem, FactRow, Group, ListRow, Section, Text } from "../../components";
 import { t } from "../../i18n";
 import { TextDifferences } from "./TextDifferences";
-import { describeUnit, figure, signed } from "./wording";
+import { describeUnit, figure, fromTo, signed } from "./wording";
 
 const looks = {
   added: { icon: Plus, tone: "good" },
@@ -20,23 +20,28 @@ const looks = {
   changed: { icon: Pencil, tone: "attention" },
 } as const;
 
-const arrow = (before: string, after: string) => t("lists.compare.beforeAfter", { before, after });
-
 function wordsFor(value: ListFieldChange["before"]) {
   if (typeof value === "number") return figure(value);
   return [value].flat().join(", ") || t("lists.notSet");
 }
 
-function UnitDifference({ before, after }: { before?: ListUnit; after?: ListUnit }) {
-  const kind = before && after ? "changed" : after ? "added" : "removed";
-  const difference = (after?.points ?? 0) - (before?.points ?? 0);
-  const versions = [before, after].filter((unit) => unit !== undefined);
-  const [first = "", second] = versions.map(describeUnit);
+interface UnitProps {
+  kind: keyof typeof looks;
+  unit: ListUnit;
+  later?: ListUnit;
+}
+
+function UnitDifference({ kind, unit, later = unit }: UnitProps) {
+  const difference = {
+    added: unit.points,
+    removed: -unit.points,
+    changed: later.points - unit.points,
+  }[kind];
   return (
     <ListRow
       leading={<Emblem {...looks[kind]} size={32} />}
-      title={versions[0]?.name ?? ""}
-      subtitle={`${t(`lists.compare.${kind}`)}: ${second ? arrow(first, second) : first}`}
+      title={unit.name}
+      subtitle={`${t(`lists.compare.${kind}`)}: ${describeUnit(unit, later)}`}
       trailing={
         difference !== 0 && (
           <Text variant="figure" tone={looks[kind].tone}>
@@ -48,14 +53,25 @@ function UnitDifference({ before, after }: { before?: ListUnit; after?: ListUnit
   );
 }
 
+interface Props {
+  before: ListContent;
+  after: ListContent;
+  /** For a reader who must not be shown a pasted text that the list has outgrown. */
+  withoutText?: boolean;
+}
+
 /** Header fields, units and text, as they differ between two versions of a list. */
-export function ListDifferences({ before, after }: { before: ListContent; after: ListContent }) {
+export function ListDifferences({ before, after, withoutText }: Props) {
   const comparison = useMemo(() => compareLists(before, after), [before, after]);
   if (comparison.same) return <Text quiet>{t("lists.compare.same")}</Text>;
-  const units = [
-    ...comparison.added.map((unit) => ({ after: unit })),
-    ...comparison.removed.map((unit) => ({ before: unit })),
-    ...comparison.changed,
+  const units: UnitProps[] = [
+    ...comparison.added.map((unit) => ({ kind: "added" as const, unit })),
+    ...comparison.removed.map((unit) => ({ kind: "removed" as const, unit })),
+    ...comparison.changed.map((pair) => ({
+      kind: "changed" as const,
+      unit: pair.before,
+      later: pair.after,
+    })),
   ];
   const total = (list: ListContent) => figure(totalPoints(list));
   return (
@@ -66,7 +82,7 @@ export function ListDifferences({ before, after }: { before: ListContent; after:
             <FactRow
               key={change.field}
               label={t(`lists.field.${change.field}`)}
-              value={arrow(wordsFor(change.before), wordsFor(change.after))}
+              value={fromTo(wordsFor(change.before), wordsFor(change.after))}
             />
           ))}
           {comparison.reordered && (
@@ -74,7 +90,7 @@ export function ListDifferences({ before, after }: { before: ListContent; after:
           )}
           <FactRow
             label={t("lists.field.total")}
-            value={comparison.pointsDifference ? arrow(total(before), total(after)) : total(after)}
+            value={fromTo(total(before), total(after))}
             tone={totalPoints(after) > after.pointsLimit ? "bad" : undefined}
           />
         </Column>
@@ -86,7 +102,7 @@ export function ListDifferences({ before, after }: { before: ListContent; after:
           ))}
         </Group>
       )}
-      {comparison.textChanged && (
+      {comparison.textChanged && !withoutText && (
         <Section title={t("lists.compare.text")}>
           <TextDifferences before={before.rawText} after={after.rawText} />
         </Section>

@@ -6,12 +6,11 @@ import { figure } from "./wording";
 
 interface Props {
   list: ListContent;
-  /** Leads with the list's name, where nothing above says it. */
-  named?: boolean;
+  /** Rows that come before the list's own. */
   children?: ReactNode;
 }
 
-export function ListFacts({ list, named, children }: Props) {
+export function ListFacts({ list, children }: Props) {
   const over = pointsOver(list);
   const total = t("lists.points.total", {
     total: figure(totalPoints(list)),
@@ -25,7 +24,7 @@ export function ListFacts({ list, named, children }: Props) {
   return (
     <Group padded>
       <Column>
-        {named && <FactRow label={t("lists.field.name")} value={list.name} />}
+        {children}
         {(["faction", "detachments", "disposition"] as const).map((field) => (
           <FactRow
             key={field}
@@ -39,7 +38,6 @@ export function ListFacts({ list, named, children }: Props) {
           value={over ? `${total}, ${t("lists.points.overBy", { points: figure(over) })}` : total}
           tone={over ? "bad" : undefined}
         />
-        {children}
       </Column>
     </Group>
   );

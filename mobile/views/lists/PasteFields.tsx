@@ -11,9 +11,11 @@ import {
   FactRow,
   Group,
   Notice,
+  Row,
   Section,
   Text,
   TextField,
+  space,
 } from "../../components";
 import { t } from "../../i18n";
 import { ListFacts } from "./ListFacts";
@@ -59,16 +61,24 @@ function Understood({ pasted: { list, read, setDisposition } }: { pasted: Pasted
         </Section>
       )}
       <Section title={t("lists.paste.understood")}>
-        <ListFacts named list={list} />
+        <ListFacts list={list}>
+          <FactRow label={t("lists.field.name")} value={list.name} />
+        </ListFacts>
       </Section>
       {list.units.length > 0 && (
         <Section title={t("lists.field.units")} trailing={<Text quiet>{list.units.length}</Text>}>
           <Group padded>
-            <Column>
-              {list.units.map(({ name, count, points }, index) => (
-                <FactRow key={index} label={`${count} × ${name}`} value={figure(points)} />
-              ))}
-            </Column>
+            {list.units.map(({ name, count, points }, index) => (
+              <Row key={index} gap="small" align="flex-start">
+                <Text quiet tabular style={styles.count}>
+                  {count}×
+                </Text>
+                <Text style={styles.unit}>{name}</Text>
+                <Text bold tabular>
+                  {figure(points)}
+                </Text>
+              </Row>
+            ))}
           </Group>
           <Text variant="caption" quiet>
             {t("lists.paste.skipped")}
@@ -127,5 +137,7 @@ export function PasteFields({ pasted }: { pasted: PastedList }) {
 
 const styles = StyleSheet.create({
   text: { height: 160 },
-  clear: { alignSelf: "flex-end", marginVertical: -8 },
+  clear: { alignSelf: "flex-end", marginVertical: -space.small },
+  count: { minWidth: space.huge, textAlign: "right" },
+  unit: { flex: 1 },
 });

@@ -12,7 +12,7 @@ import { usePastedList } from "./usePastedList";
 function PasteOver({ listId, onDone }: { listId: string; onDone: () => void }) {
   const { getValues, reset } = useListFields();
   const write = useListWriter();
-  const pasted = usePastedList(listId);
+  const pasted = usePastedList(listId, getValues("rawText"));
 
   function replaceList() {
     const { list, read } = pasted;
@@ -75,6 +75,7 @@ export function PastedText({ listId }: { listId: string }) {
   const { control } = useListFields();
   const rawText = useWatch({ control, name: "rawText" });
   const [pasting, setPasting] = useState(false);
+  const title = t(rawText === "" ? "lists.builder.pasteOver" : "lists.builder.editText");
   return (
     <>
       {rawText !== "" && <Original />}
@@ -82,15 +83,10 @@ export function PastedText({ listId }: { listId: string }) {
         variant="tinted"
         tone="neutral"
         icon={ClipboardPaste}
-        title={t("lists.builder.pasteOver")}
+        title={title}
         onPress={() => setPasting(true)}
       />
-      <Sheet
-        tall
-        visible={pasting}
-        onClose={() => setPasting(false)}
-        title={t("lists.builder.pasteOver")}
-      >
+      <Sheet tall visible={pasting} onClose={() => setPasting(false)} title={title}>
         <PasteOver listId={listId} onDone={() => setPasting(false)} />
       </Sheet>
     </>

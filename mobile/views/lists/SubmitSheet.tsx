@@ -43,7 +43,7 @@ function SubmitForm({ eventName, registration, onClose }: Props) {
   const [chosenId, setChosenId] = useState<string>();
   const submit = useMutation({
     async mutationFn(list: DeviceList) {
-      const outcome = await submitList(registration, list);
+      const outcome = await submitList(eventName, registration, list);
       if (outcome.state !== "refused") return outcome.state;
       await listOutbox.remove(outcome.attempt.id);
       throw new Error(outcome.message);

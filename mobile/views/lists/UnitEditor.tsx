@@ -2,7 +2,16 @@ import Copy from "lucide-react-native/icons/copy";
 import Trash from "lucide-react-native/icons/trash";
 import { Controller, useFormState, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { IconButton, ListRow, NumberField, Row, Text, TextField, useTheme } from "../../components";
+import {
+  IconButton,
+  ListRow,
+  NumberField,
+  Row,
+  Text,
+  TextField,
+  space,
+  useTheme,
+} from "../../components";
 import { t } from "../../i18n";
 import { useListFields } from "./useListForm";
 import { figure } from "./wording";
@@ -10,20 +19,26 @@ import { figure } from "./wording";
 interface Props {
   index: number;
   open: boolean;
-  onToggle: () => void;
+  onOpenChange: (open: boolean) => void;
   onDuplicate?: () => void;
   onRemove: () => void;
   /** The keyboard's action in the last field. */
   onNext: () => void;
 }
 
-function UnitInputs({ index, onNext }: Pick<Props, "index" | "onNext">) {
+function UnitInputs({
+  index,
+  onOpenChange,
+  onNext,
+}: Pick<Props, "index" | "onOpenChange" | "onNext">) {
   const { control, setFocus } = useListFields();
   const { colors } = useTheme();
   const shared = {
     inputStyle: { backgroundColor: colors.page },
     enterKeyHint: "next",
     submitBehavior: "submit",
+    // A row that a fault opened must not close under the thumb that mends it.
+    onFocus: () => onOpenChange(true),
   } as const;
   const numbers = [
     { key: "count", label: "unitModels", next: () => setFocus(`units.${index}.points`) },
@@ -71,7 +86,7 @@ function UnitInputs({ index, onNext }: Pick<Props, "index" | "onNext">) {
 }
 
 /** One unit as a row, which opens in place to show its fields. */
-export function UnitEditor({ index, open, onToggle, onDuplicate, onRemove, onNext }: Props) {
+export function UnitEditor({ index, open, onOpenChange, onDuplicate, onRemove, onNext }: Props) {
   const { control } = useListFields();
   const values = useWatch({ control, name: `units.${index}` });
   const { errors } = useFormState({ control, name: `units.${index}` });
@@ -83,7 +98,7 @@ export function UnitEditor({ index, open, onToggle, onDuplicate, onRemove, onNex
       tone={atFault ? "bad" : undefined}
       subtitle={t("lists.models", { count: values?.count || 0 })}
       trailing={<Text variant="figure">{figure(values?.points || 0)}</Text>}
-      onPress={onToggle}
+      onPress={() => onOpenChange(!open)}
       actions={
         <Row style={styles.actions}>
           <IconButton
@@ -102,12 +117,14 @@ export function UnitEditor({ index, open, onToggle, onDuplicate, onRemove, onNex
         </Row>
       }
     >
-      {(open || atFault) && <UnitInputs index={index} onNext={onNext} />}
+      {(open || atFault) && (
+        <UnitInputs index={index} onOpenChange={onOpenChange} onNext={onNext} />
+      )}
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
   half: { flex: 1 },
-  actions: { marginLeft: -8, marginRight: -4 },
+  actions: { marginLeft: -space.small, marginRight: -space.tiny },
 });

@@ -50,7 +50,7 @@ export function UnitFields() {
               key={id}
               index={index}
               open={index === openIndex}
-              onToggle={() => setOpenIndex(index === openIndex ? undefined : index)}
+              onOpenChange={(open) => setOpenIndex(open ? index : undefined)}
               onDuplicate={hasRoom ? () => duplicate(index) : undefined}
               onRemove={() => removeWithUndo(index)}
               onNext={index === fields.length - 1 && hasRoom ? add : () => setOpenIndex(undefined)}

@@ -1,55 +1,91 @@
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import { StyleSheet } from "react-native";
 import type { EventEntry } from "../../../core/contracts/submissions";
-import { Notice } from "../../components";
+import { type Action, Button, Notice, space } from "../../components";
 import { t } from "../../i18n";
 import { type ListChange, listOutbox } from "../../models/listOutbox";
 import { useAskToReopen } from "./useAskToReopen";
 import { useListDeadline } from "./useListDeadline";
 import { useListWriter } from "./useListWriter";
-import { ago } from "./wording";
+import { ago, sentences } from "./wording";
 
 interface Props {
   attempt: ListChange<"submit">;
-  entry: EventEntry;
+  /** What the device knows of the event; nothing once the player is out of it. */
+  entry?: EventEntry;
 }
 
-/** A submission that waits for a connection, or that didn't count. It says which version stands. */
-export function UnsentSubmission({ attempt, entry }: Props) {
-  const { tournament, registration, submission } = entry;
-  const write = useListWriter();
-  const deadline = useListDeadline(tournament, registration);
-  const askToReopen = useAskToReopen(registration);
-  const names = { event: tournament.name, list: attempt.item.list.name };
-  const forget = () => write(() => listOutbox.remove(attempt.id));
+interface NoticeProps {
+  attempt: Props["attempt"];
+  late?: boolean;
+  more?: string;
+  actions?: Action[];
+}
 
-  if (!attempt.refusal && !deadline.closed) {
+function AttemptNotice({ attempt: { id, item, refusal }, late, more, actions = [] }: NoticeProps) {
+  const write = useListWriter();
+  const forget = () => write(() => listOutbox.remove(id));
+  const names = { event: item.eventName, list: item.list.name };
+
+  if (!refusal && !late) {
     return (
       <Notice
         icon={CloudUpload}
         title={t("lists.attempt.pending", names)}
-        message={`${t("lists.attempt.pendingMessage", names)} ${deadline.sentence}`}
-        actions={[{ title: t("lists.attempt.cancel"), onPress: forget }]}
-      />
+        message={sentences(t("lists.attempt.pendingMessage", names), more)}
+      >
+        <Button
+          compact
+          variant="plain"
+          title={t("lists.attempt.cancel")}
+          onPress={forget}
+          style={styles.cancel}
+        />
+      </Notice>
     );
   }
+  // Without an answer, the list may have arrived in time and only the reply been lost.
+  const lateness = t(refusal ? "lists.attempt.lateMessage" : "lists.attempt.unanswered", names);
+  return (
+    <Notice
+      tone="bad"
+      title={t(late ? "lists.attempt.late" : "lists.attempt.refused", names)}
+      message={sentences(late ? lateness : refusal?.message, more)}
+      actions={[...actions, { title: t("lists.dismiss"), onPress: forget }]}
+    />
+  );
+}
 
-  const reason = attempt.refusal?.code === "deadline" ? undefined : attempt.refusal?.message;
-  const sentences = [
-    reason ?? t("lists.attempt.lateMessage", names),
+function AttemptInEvent({ attempt, entry }: Required<Props>) {
+  const { tournament, registration, submission } = entry;
+  const deadline = useListDeadline(tournament, registration);
+  const askToReopen = useAskToReopen(registration);
+  const late = attempt.refusal ? attempt.refusal.code === "deadline" : deadline.closed;
+  const standing = sentences(
     submission
       ? t("lists.alert.stands", { when: ago(submission.submittedAt) })
       : t("lists.attempt.nothingStands"),
     registration.reopenRequested && t("lists.alert.asked"),
-  ];
+  );
   return (
-    <Notice
-      tone="bad"
-      title={t(reason ? "lists.attempt.refused" : "lists.attempt.late", names)}
-      message={sentences.filter(Boolean).join(" ")}
-      actions={[
-        ...(deadline.closed ? askToReopen : []),
-        { title: t("lists.dismiss"), onPress: forget },
-      ]}
+    <AttemptNotice
+      attempt={attempt}
+      late={late}
+      more={late || attempt.refusal ? standing : deadline.sentence}
+      actions={deadline.closed ? askToReopen : []}
     />
   );
 }
+
+/** A submission that waits for a connection, or that didn't count. It says which version stands. */
+export function UnsentSubmission({ attempt, entry }: Props) {
+  return entry ? (
+    <AttemptInEvent attempt={attempt} entry={entry} />
+  ) : (
+    <AttemptNotice attempt={attempt} />
+  );
+}
+
+const styles = StyleSheet.create({
+  cancel: { alignSelf: "flex-start", paddingHorizontal: 0, marginVertical: -space.small },
+});

@@ -12,7 +12,9 @@ export function useAlertActions() {
 
   async function resubmit(alerts: ListAlert[]) {
     const outcomes = await Promise.all(
-      alerts.map(({ registration, list }) => submitList(registration, list)),
+      alerts.map(({ tournament, registration, list }) =>
+        submitList(tournament.name, registration, list),
+      ),
     );
     const refused = outcomes.find((outcome) => outcome.state === "refused");
     if (refused) return announce({ tone: "bad", message: refused.message });

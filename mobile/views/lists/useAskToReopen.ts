@@ -1,4 +1,3 @@
-import LockOpen from "lucide-react-native/icons/lock-open";
 import type { Registration } from "../../../core/contracts/registrations";
 import { type Action, useAnnounce } from "../../components";
 import { t } from "../../i18n";
@@ -18,7 +17,6 @@ export function useAskToReopen({ id, reopenRequested }: Registration): Action[] 
     : [
         {
           title: t("lists.alert.askToReopen"),
-          icon: LockOpen,
           loading: request.isPending,
           onPress,
         },

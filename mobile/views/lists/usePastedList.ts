@@ -8,9 +8,9 @@ import { useListWriter } from "./useListWriter";
 export type PastedList = ReturnType<typeof usePastedList>;
 
 /** A paste field's text and what it reads as. The text is kept under `place` until `forget`. */
-export function usePastedList(place: string) {
+export function usePastedList(place: string, startingText = "") {
   const write = useListWriter();
-  const [text, setText] = useState(() => pastedText.get(place));
+  const [text, setText] = useState(() => pastedText.get(place) || startingText);
   const [disposition, setDisposition] = useState<string>();
 
   const reading = useMemo(() => {

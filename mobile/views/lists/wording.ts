@@ -30,8 +30,21 @@ export function copyName({ name }: Pick<ListContent, "name">) {
   return fitting.replace(/\p{Surrogate}$/u, "") + suffix;
 }
 
-export const describeUnit = ({ count, points }: ListUnit) =>
-  t("lists.unitFigures", { models: t("lists.models", { count }), points: figure(points) });
+export const sentences = (...parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join(" ");
+
+export const fromTo = (before: string, after: string) =>
+  before === after ? after : t("lists.compare.beforeAfter", { before, after });
+
+/** "5 models, 65 points", or with a later version, "5 → 10 models, 65 → 130 points". */
+export const describeUnit = (unit: ListUnit, later = unit) =>
+  t("lists.unitFigures", {
+    models:
+      unit.count === later.count
+        ? t("lists.models", { count: unit.count })
+        : t("lists.modelsChanged", { change: fromTo(figure(unit.count), figure(later.count)) }),
+    points: fromTo(figure(unit.points), figure(later.points)),
+  });
 
 /** "2 units added, 1 removed, +35 points" */
 export function describeChange(comparison: ListComparison) {

@@ -5,11 +5,11 @@ import { useState } from "react";
 import type { ReviewItem } from "../../../core/contracts/review";
 import type { SubmittedList } from "../../../core/contracts/submissions";
 import type { Tournament } from "../../../core/contracts/tournaments";
+import { listAsText } from "../../../core/lists";
 import { filterQueue, nextToReview } from "../../../core/submissions/review";
 import { isEventOver } from "../../../core/submissions/rules";
 import {
   EmptyState,
-  FactRow,
   IconButton,
   Notice,
   Row,
@@ -21,12 +21,11 @@ import {
 import { t } from "../../i18n";
 import { usePrefetchSubmittedList, useSubmittedList } from "../../models/review";
 import { ListDifferences } from "../lists/ListDifferences";
-import { ListFacts } from "../lists/ListFacts";
 import { useListDeadline } from "../lists/useListDeadline";
-import { ago } from "../lists/wording";
 import { Pending } from "../shared/Loaded";
 import { ReopenControl } from "./ReopenControl";
 import { ReviewBadges } from "./ReviewBadges";
+import { SnapshotFacts } from "./SnapshotFacts";
 import { SnapshotText } from "./SnapshotText";
 import { VerdictButtons } from "./VerdictButtons";
 import { queuePath } from "./reviewPaths";
@@ -53,15 +52,17 @@ function Snapshot({ shown: { displayName, submission, lastReviewed } }: { shown:
   }
   return (
     <>
-      <ListFacts named list={submission}>
-        <FactRow label={t("review.submitted")} value={ago(submission.submittedAt)} />
-      </ListFacts>
+      <SnapshotFacts playerName={displayName} submission={submission} />
       {lastReviewed && (
         <Section title={t(`review.since.${lastReviewed.verdict}`)}>
           {!!lastReviewed.note && (
             <Text quiet>{t("review.yourNote", { note: lastReviewed.note })}</Text>
           )}
-          <ListDifferences before={lastReviewed} after={submission} />
+          <ListDifferences
+            before={lastReviewed}
+            after={submission}
+            withoutText={listAsText(submission).originalOutdated}
+          />
         </Section>
       )}
       <SnapshotText list={submission} />

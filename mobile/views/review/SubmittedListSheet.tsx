@@ -1,10 +1,10 @@
 import ScrollText from "lucide-react-native/icons/scroll-text";
-import { EmptyState, FactRow, Sheet } from "../../components";
+import type { ReactNode } from "react";
+import { EmptyState, Sheet } from "../../components";
 import { t } from "../../i18n";
 import { useSubmittedList } from "../../models/review";
-import { ListFacts } from "../lists/ListFacts";
-import { ago } from "../lists/wording";
 import { Loaded } from "../shared/Loaded";
+import { SnapshotFacts } from "./SnapshotFacts";
 import { SnapshotText } from "./SnapshotText";
 
 function Snapshot({ registrationId }: { registrationId: string }) {
@@ -14,10 +14,7 @@ function Snapshot({ registrationId }: { registrationId: string }) {
       {({ displayName, submission }) =>
         submission ? (
           <>
-            <ListFacts named list={submission}>
-              <FactRow label={t("review.player")} value={displayName} />
-              <FactRow label={t("review.submitted")} value={ago(submission.submittedAt)} />
-            </ListFacts>
+            <SnapshotFacts playerName={displayName} submission={submission} />
             <SnapshotText list={submission} />
           </>
         ) : (
@@ -31,12 +28,15 @@ function Snapshot({ registrationId }: { registrationId: string }) {
 interface Props {
   registrationId: string | null;
   onClose: () => void;
+  /** Shown above the list. */
+  children?: ReactNode;
 }
 
 /** A player's snapshot. Open it only for someone who is signed in; the server says who may read. */
-export function SubmittedListSheet({ registrationId, onClose }: Props) {
+export function SubmittedListSheet({ registrationId, onClose, children }: Props) {
   return (
     <Sheet visible={registrationId !== null} onClose={onClose} title={t("review.submittedList")}>
+      {children}
       {registrationId !== null && <Snapshot registrationId={registrationId} />}
     </Sheet>
   );

@@ -61,11 +61,13 @@ export function DraftRow({ table, pickedId, onPick, onExplain, ...frame }: Props
           onPress={() => onExplain(table.table)}
           style={styles.flags}
         >
-          <Row wrap gap="tiny">
-            {flags.map((flag) => (
-              <Badge key={flag.title} {...flag} />
-            ))}
-            <Text variant="caption" bold tone="accent" style={styles.why}>
+          <Row gap="small">
+            <Row flex wrap gap="tiny">
+              {flags.map((flag) => (
+                <Badge key={flag.title} {...flag} />
+              ))}
+            </Row>
+            <Text variant="caption" bold tone="accent">
               {t("rounds.draft.whyShort")}
             </Text>
           </Row>
@@ -84,5 +86,4 @@ const styles = StyleSheet.create({
     paddingLeft: size.touch + space.large,
     paddingRight: space.medium,
   },
-  why: { paddingLeft: space.tiny },
 });

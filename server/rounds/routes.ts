@@ -7,7 +7,7 @@ import { endEarly, resumeTournament, setPairingRules } from "./course";
 import { createRound, generateRound } from "./generate";
 import { getPreview, setSwaps } from "./preview";
 import { publishRound } from "./publish";
-import { findVisibleRound, loadRounds, withMatches } from "./queries";
+import { findRound, findVisibleRound, loadRounds, withMatches } from "./queries";
 import { takeBackRound } from "./takeBack";
 
 export const roundRoutes = [
@@ -18,9 +18,12 @@ export const roundRoutes = [
       items: rounds.filter(({ state }) => state !== "draft" || isOrganizer(tournament, user)),
     };
   }),
-  handle(api.getRound, async ({ context: { db }, user, params }) =>
-    withMatches(db, (await findVisibleRound(db, params.id, user)).round),
-  ),
+  handle(api.getRound, async ({ context: { db, shared }, user, params: { id } }) => {
+    const { tournament } = await findVisibleRound(db, id, user);
+    return shared.get(api.getRound, id, tournament, async () =>
+      withMatches(db, await findRound(db, id)),
+    );
+  }),
   handle(api.createRound, ({ context, user, params }) => createRound(context, user, params.id)),
   handle(api.generateRound, ({ context, user, params, body }) =>
     generateRound(context, user, params.id, body.replaces),

@@ -46,6 +46,7 @@ function Rounds({ tournament, rounds, shownId, onShow }: Omit<Props, "onOpen">) 
         <RoundCard
           key={round.id}
           round={round}
+          note={round.state === "draft" ? t("rounds.draft.private") : undefined}
           selected={round.id === shownId}
           onPress={() => onShow(round.state === "closed" ? round.id : undefined)}
         />

@@ -56,7 +56,7 @@ export function ResultsStage({ tournament, round, header }: Props) {
           search === null && (
             <>
               {header}
-              {loaded && <ResultsStatus round={loaded} isOpen={isOpen} onCorrect={settle} />}
+              {loaded && <ResultsStatus round={loaded} isOpen={isOpen} />}
             </>
           )
         }

@@ -1,7 +1,6 @@
 import Keyboard from "lucide-react-native/icons/keyboard";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
-import type { Match } from "../../../core/contracts/matches";
 import type { Round } from "../../../core/contracts/rounds";
 import { countTables } from "../../../core/live/tables";
 import { Button, Group, Notice, ProgressBar, Text, size } from "../../components";
@@ -12,10 +11,9 @@ import { SlipEntry } from "./SlipEntry";
 interface Props {
   round: Round;
   isOpen: boolean;
-  onCorrect: (match: Match) => void;
 }
 
-export function ResultsStatus({ round, isOpen, onCorrect }: Props) {
+export function ResultsStatus({ round, isOpen }: Props) {
   const onLaptop = useWindowDimensions().width > size.column;
   const [typing, setTyping] = useState(false);
   if (round.state === "closed") return <Notice message={t("rounds.results.closedHint")} />;
@@ -38,7 +36,7 @@ export function ResultsStatus({ round, isOpen, onCorrect }: Props) {
         <ClockControls round={round} />
       </Group>
       {onLaptop || typing ? (
-        <SlipEntry matches={round.matches} autoFocus={typing} onCorrect={onCorrect} />
+        <SlipEntry matches={round.matches} autoFocus={typing} />
       ) : (
         confirmed < total && (
           <Button

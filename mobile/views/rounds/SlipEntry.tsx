@@ -1,104 +1,94 @@
-import Check from "lucide-react-native/icons/check";
+import { useRef } from "react";
 import { Controller } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type TextInput } from "react-native";
 import type { Match } from "../../../core/contracts/matches";
-import { SIDES, scoreOf, seatOf } from "../../../core/matches/sides";
-import { Column, IconButton, Notice, Row, Section, Text, TextField, space } from "../../components";
+import { SIDES, seatOf } from "../../../core/matches/sides";
+import { Button, Column, Group, Row, Section, Text, TextField, typeScale } from "../../components";
+import { VpField } from "../../components/VpField";
 import { t } from "../../i18n";
-import { describeScore } from "../match/wording";
-import { useSlipForm } from "./useSlipForm";
+import { SetAsideNotice } from "./SetAsideNotice";
+import { matchAt, useSlipForm } from "./useSlipForm";
 
-interface Props {
-  matches: Match[];
-  autoFocus: boolean;
-  onCorrect: (match: Match) => void;
+// The web knows only the older name for keeping the focus on Enter.
+const keepsFocus = { submitBehavior: "submit", blurOnSubmit: false } as const;
+
+function warningFor(table: string, match: Match | undefined) {
+  if (table !== "" && !match) return t("rounds.slip.noTable", { table });
+  return match?.state === "confirmed" ? t("rounds.slip.confirmed", { table }) : undefined;
 }
 
-const quickNumber = {
-  inputMode: "numeric",
-  maxLength: 3,
-  selectTextOnFocus: true,
-  submitBehavior: "submit",
-  // The web knows only this older name for keeping the focus.
-  blurOnSubmit: false,
-} as const;
-
 /** Table, Enter, VP, Enter, VP, Enter. Tab works as well. */
-export function SlipEntry({ matches, autoFocus, onCorrect }: Props) {
-  const { form, tableInput, table, setTable, match, note, save } = useSlipForm(matches);
-  const { errors } = form.formState;
-  const invalid = (errors.vpA ?? errors.vpB)?.message;
-  const standing = match?.state === "confirmed" && scoreOf(match);
+export function SlipEntry({ matches, autoFocus }: { matches: Match[]; autoFocus: boolean }) {
+  const { form, tableInput, table, setTable, match, save, ...slips } = useSlipForm(matches);
+  // The form's own `setFocus` acts a moment later, by when a fast typist's next key has landed.
+  const inputs = useRef<(TextInput | null)[]>([]);
+  const warning = warningFor(table, match);
 
   return (
     <Section title={t("rounds.slip.title")}>
-      <Row gap="small" align="flex-end">
+      <Row gap="small" align="stretch">
         <TextField
-          {...quickNumber}
+          {...keepsFocus}
           ref={tableInput}
           label={t("rounds.slip.table")}
+          inputMode="numeric"
           value={table}
           onChange={setTable}
           autoFocus={autoFocus}
           enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus("vpA")}
+          onSubmitEditing={() => inputs.current[0]?.focus()}
           style={styles.table}
+          inputStyle={styles.tableInput}
         />
-        {SIDES.map((side, index) => (
-          <Controller
-            key={side}
-            control={form.control}
-            name={index ? "vpB" : "vpA"}
-            render={({ field: { ref, value, onChange } }) => (
-              <TextField
-                {...quickNumber}
-                ref={ref}
-                label={match ? seatOf(match, side).name : t(`rounds.slip.player.${side}`)}
-                placeholder={t("rounds.slip.vp")}
-                value={value}
-                onChange={onChange}
-                enterKeyHint={index ? "send" : "next"}
-                onSubmitEditing={index ? () => save() : () => form.setFocus("vpB")}
-                style={styles.score}
-              />
-            )}
-          />
-        ))}
-        <IconButton
-          tinted
-          tone="accent"
-          icon={Check}
-          label={t("rounds.slip.save")}
-          onPress={save}
-          style={styles.save}
-        />
+        <Group style={styles.scores}>
+          {SIDES.map((side, index) => (
+            <Controller
+              key={side}
+              control={form.control}
+              name={index ? "vpB" : "vpA"}
+              render={({ field, fieldState }) => (
+                <VpField
+                  {...keepsFocus}
+                  ref={(input) => field.ref((inputs.current[index] = input))}
+                  name={match ? seatOf(match, side).name : t(`rounds.slip.player.${side}`)}
+                  faction={null}
+                  value={field.value}
+                  onChangeText={field.onChange}
+                  error={fieldState.error?.message}
+                  enterKeyHint={index ? "send" : "next"}
+                  onSubmitEditing={() => (index ? save() : inputs.current[1]?.focus())}
+                />
+              )}
+            />
+          ))}
+        </Group>
       </Row>
-      <Column accessible role="status">
-        <Text
-          variant="caption"
-          quiet
-          bold={!!(invalid ?? note)}
-          tone={invalid ? "bad" : note?.tone}
-        >
-          {invalid ?? note?.text ?? t("rounds.slip.hint")}
-        </Text>
-      </Column>
-      {standing && (
-        <Notice
-          tone="attention"
-          message={t("rounds.slip.confirmed", {
-            table: match.table,
-            score: describeScore(match, standing),
-          })}
-          actions={[{ title: t("rounds.slip.correct"), onPress: () => onCorrect(match) }]}
+      <Row gap="small">
+        <Column flex accessible role="status">
+          <Text
+            variant="caption"
+            quiet
+            tone={warning ? "attention" : slips.lastSaved ? "good" : undefined}
+          >
+            {warning ?? slips.lastSaved ?? t("rounds.slip.hint")}
+          </Text>
+        </Column>
+        <Button compact variant="tinted" title={t("rounds.slip.save")} onPress={save} />
+      </Row>
+      {slips.setAside.map((slip) => (
+        <SetAsideNotice
+          key={slip.id}
+          slip={slip}
+          match={matchAt(matches, slip.table)}
+          onDismiss={() => slips.dismiss(slip)}
         />
-      )}
+      ))}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  table: { width: 60 },
-  score: { flex: 1 },
-  save: { marginBottom: space.tiny / 2 },
+  table: { width: 72 },
+  tableInput: { flexGrow: 1, paddingHorizontal: 0, textAlign: "center", ...typeScale.display },
+  scores: { flex: 1 },
 });

@@ -1,0 +1,186 @@
+import type { Page } from "@playwright/test";
+import { api } from "../core/contracts/api";
+import { screenPaths } from "../core/screenPaths";
+import { type TestEvent, byId, eventWithPlayers } from "../server/testing/events";
+import { submitNewList } from "../server/testing/lists";
+import { playHistory, playRound, publishSeating, tablesOf } from "../server/testing/rounds";
+import { button, expect, test, text } from "./support";
+
+const LAPTOP = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
+
+const control = ({ tournament }: TestEvent) => screenPaths.eventPage(tournament.id, "control");
+
+async function latestRound({ organizer, tournament }: TestEvent) {
+  const { items } = await organizer.call(api.listRounds, byId(tournament.id));
+  return organizer.call(api.getRound, byId(items.at(-1)?.id ?? "none"));
+}
+
+async function publish(page: Page, round: number) {
+  await button(page, `Publish round ${round}`).click();
+  await expect(button(page, new RegExp(`^Close round ${round}`))).toBeVisible();
+}
+
+test("acceptance 4: five players get two matches and a bye, which is a win", async ({
+  server,
+  open,
+}) => {
+  const event = await eventWithPlayers(server, 5);
+  const page = await open(event.organizer, control(event));
+  await button(page, "Generate pairings").click();
+  await expect(button(page, /^Why table \d\?$/)).toHaveCount(2);
+  await expect(button(page, "Why this bye?")).toHaveCount(1);
+  await publish(page, 1);
+
+  const bye = (await latestRound(event)).matches.find(({ playerBId }) => !playerBId);
+  const visitor = await open(null, `${screenPaths.event(event.tournament.id)}?tab=standings`);
+  await expect(
+    button(visitor, new RegExp(`^Rank 1, ${bye?.nameA}, 3 points, won 1`)),
+  ).toBeVisible();
+});
+
+test("acceptance 5: no pair of round 1 meets again in round 2", async ({ server, open }) => {
+  const event = await eventWithPlayers(server, 4);
+  // Two draws rank each player right beside their first opponent.
+  const first = await playRound(event, ({ table }) => ({ vpA: 20 * table, vpB: 20 * table }));
+  const page = await open(event.organizer, control(event));
+  await button(page, "Generate pairings").click();
+  await expect(text(page, "No rule broken")).toBeVisible();
+  await publish(page, 2);
+
+  const pairs = [first, await latestRound(event)].flatMap(({ matches }) =>
+    matches.map(({ nameA, nameB }) => [nameA, nameB].sort().join()),
+  );
+  expect(new Set(pairs).size).toBe(4);
+});
+
+test("acceptance 6: with the faction rule off, a mirror match is not flagged", async ({
+  server,
+  open,
+}) => {
+  const event = await eventWithPlayers(server, 2, {
+    pairingRules: [
+      { rule: "repeat", enabled: true },
+      { rule: "faction", enabled: true },
+      { rule: "nationality", enabled: false },
+    ],
+  });
+  for (const player of event.players) await submitNewList(player, { faction: "Orks" });
+  const page = await open(event.organizer, control(event));
+  await button(page, "Generate pairings").click();
+  await expect(text(page, "1 same-faction table")).toBeVisible();
+  await button(page, "Same faction. Why table 1?").click();
+  await expect(text(page, "Both play Orks.")).toBeVisible();
+  await button(page, "Close").click();
+
+  await button(page, "Rules").click();
+  await page.getByRole("switch", { name: "Same faction" }).click();
+  await button(page, "Save rules").click();
+  await expect(text(page, "The pairing rules have changed.")).toBeVisible();
+  await expect(button(page, "Publish round 1")).toBeDisabled();
+  await button(page, "Pair again").click();
+  await expect(text(page, "No rule broken")).toBeVisible();
+  await expect(text(page, "Same faction")).toHaveCount(0);
+  await publish(page, 1);
+});
+
+test("a rule is dragged to the top, and another is moved by its arrow", async ({
+  server,
+  open,
+}) => {
+  const event = await eventWithPlayers(server, 2);
+  const page = await open(event.organizer, control(event));
+  await button(page, "Rules").click();
+  await page.getByTestId("drag-nationality").dragTo(page.getByTestId("drag-repeat"));
+  await expect(button(page, "Move Same nation up")).toBeDisabled();
+  await button(page, "Move Repeat games down").click();
+  await button(page, "Save rules").click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+
+  const saved = await event.organizer.call(api.getTournament, byId(event.tournament.id));
+  expect(saved.pairingRules.map(({ rule }) => rule)).toEqual(["nationality", "faction", "repeat"]);
+});
+
+test("a swap is costed, undone, made again, and published as shown", async ({ server, open }) => {
+  const event = await eventWithPlayers(server, [..."ABCDEF"]);
+  await playHistory(event);
+  const page = await open(event.organizer, control(event));
+  const swap = async (one: string, other: string) => {
+    await button(page, one).click();
+    await button(page, other).click();
+  };
+  await button(page, "Generate pairings").click();
+
+  await swap("F", "D");
+  await expect(text(page, "Penalty 10,000; the best is 0")).toBeVisible();
+  await button(page, /^Repeat game.* Why table 2\?$/).click();
+  await expect(text(page, "They met in round 1.")).toBeVisible();
+  await button(page, "Close").click();
+  await button(page, "Undo").click();
+  await expect(text(page, "No rule broken")).toBeVisible();
+
+  await swap("A", "F");
+  await expect(button(page, "Publish round 3")).toBeEnabled();
+  await page.reload();
+  await expect(button(page, "Undo")).toBeVisible();
+  await publish(page, 3);
+  expect(tablesOf(await latestRound(event))).toEqual(["F–E", "C–A", "D–B"]);
+});
+
+test("offline, pairing says so and changes nothing", async ({ server, open }) => {
+  const event = await eventWithPlayers(server, 4);
+  const page = await open(event.organizer, control(event));
+  await expect(button(page, "Generate pairings")).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, "Generate pairings").click();
+  await expect(text(page, "You're offline.")).toBeVisible();
+  expect((await event.organizer.call(api.listRounds, byId(event.tournament.id))).items).toEqual([]);
+});
+
+test("paper slips are typed without a pause, and the last round ends on the podium", async ({
+  server,
+  open,
+}) => {
+  const event = await eventWithPlayers(server, [..."ABCDEF"], { roundCount: 1 });
+  await publishSeating(event, [
+    ["A", "B"],
+    ["C", "D"],
+    ["E", "F"],
+  ]);
+  const page = await open(event.organizer, control(event), LAPTOP);
+  await expect(text(page, "Tables 1, 2 and 3 have no confirmed result yet.")).toBeVisible();
+  await page.getByLabel("Table", { exact: true }).focus();
+  await page.keyboard.type("3\n0\n100\n1\t72\t60\n");
+  await expect(text(page, "Table 2 has no confirmed result yet.")).toBeVisible();
+
+  await page.keyboard.type("1\n55\n55\n2\n55\n55\n");
+  await expect(text(page, /^Table 1 is confirmed as A 72, B 60/)).toBeVisible();
+  await button(page, "Close round 1 and finish").click();
+  await expect(text(page, "Tournament complete")).toBeVisible();
+  await expect(button(page, /^Rank 1, F, 3 points/)).toBeVisible();
+  const { matches } = await latestRound(event);
+  expect(matches.map(({ vpA, vpB }) => `${vpA}–${vpB}`)).toEqual(["72–60", "55–55", "0–100"]);
+});
+
+test("pasted walk-ins are paired, and a round taken back stays in the log", async ({
+  server,
+  open,
+}) => {
+  const event = await eventWithPlayers(server, 0);
+  const page = await open(event.organizer, control(event));
+  await button(page, "Add players").click();
+  await button(page, "Paste a list").click();
+  await page.getByLabel("Players, one a line").fill("Name\tArmy\nAnn Weber\torks\nBo Smith\tTau\n");
+  await button(page, "Add 2 players").click();
+  await expect(text(page, "Playing: 2 of 256")).toBeVisible();
+  await page.goBack();
+
+  await button(page, "Generate pairings").click();
+  await publish(page, 1);
+  const [match] = (await latestRound(event)).matches;
+  await event.organizer.call(api.scoreMatch, { ...byId(match!.id), body: { vpA: 91, vpB: 19 } });
+  await button(page, "Take back").click();
+  await button(page, "Take back round 1").click();
+  await expect(button(page, "Generate pairings")).toBeVisible();
+  await button(page, "Log").click();
+  await expect(button(page, /^Round 1 taken back.*91.*19/)).toBeVisible();
+});

@@ -1,0 +1,66 @@
+import assert from "node:assert/strict";
+import { api } from "../../core/contracts/api";
+import type { Tournament } from "../../core/contracts/tournaments";
+import { RULES } from "../../core/pairing/testing/events";
+import { type Draw, seededDraw, shuffled } from "../../core/pairing/testing/random";
+import type { Person } from "../../server/testing/client";
+import { byId, publishEvent } from "../../server/testing/events";
+import type { TestServer } from "../../server/testing/testServer";
+import { checkStandings, seatsOf } from "./checks";
+import type { EventRecord } from "./record";
+
+export const drawRules = (draw: Draw) =>
+  shuffled(RULES, draw).map((rule) => ({ rule, enabled: draw(4) > 0 }));
+
+/** One event on a real server, with the simulation's own record of it. */
+export class SimulatedEvent {
+  readonly steps: string[] = [];
+  readonly accounts = new Map<string, Person>();
+  readonly record: EventRecord;
+
+  private constructor(
+    readonly server: TestServer,
+    readonly draw: Draw,
+    readonly organizer: Person,
+    readonly tournament: Tournament,
+  ) {
+    const { scoring, pairingRules: rules } = tournament;
+    this.record = { scoring, rules, players: [], rounds: [] };
+  }
+
+  static async create(server: TestServer, seed: number) {
+    const draw = seededDraw(seed);
+    const organizer = await server.signUp("Organizer");
+    const tournament = await publishEvent(organizer, {
+      roundCount: 1 + draw(7),
+      scoring: { win: 3 + draw(3), draw: 1 + draw(2), loss: draw(2), byeVp: draw(101) },
+      pairingRules: drawRules(draw),
+    });
+    return new SimulatedEvent(server, draw, organizer, tournament);
+  }
+
+  get active() {
+    return this.record.players.filter(({ dropped }) => !dropped);
+  }
+
+  chance = (percent: number) => this.draw(100) < percent;
+
+  pick = <Item>(items: readonly Item[]): Item | undefined => items[this.draw(items.length)];
+
+  async standings() {
+    return (await this.server.visitor.call(api.getStandings, byId(this.tournament.id))).items;
+  }
+
+  /** Ends every step: what a visitor sees must agree with the record. */
+  async did(step: string) {
+    this.steps.push(step);
+    checkStandings(this.record, await this.standings());
+    const latest = this.record.rounds.at(-1);
+    if (!latest) return;
+    assert.deepEqual(
+      seatsOf(await this.server.visitor.call(api.getRound, byId(latest.id))),
+      latest.games.map(({ a, b }) => ({ a, b })),
+      "a published round stays as it was",
+    );
+  }
+}

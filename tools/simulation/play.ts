@@ -1,0 +1,88 @@
+import assert from "node:assert/strict";
+import { api } from "../../core/contracts/api";
+import type { Round } from "../../core/contracts/rounds";
+import { shuffled } from "../../core/pairing/testing/random";
+import { assertRefused } from "../../server/testing/client";
+import { byId } from "../../server/testing/events";
+import { bare, generateNextRound } from "../../server/testing/rounds";
+import { addAccount, addWalkIns, correct, drop, incident, settle, takeBackLatest } from "./actions";
+import { checkPairing, checkSeating } from "./checks";
+import type { SimulatedEvent } from "./event";
+
+/** Most fields are small enough for an exhaustive search. Seats stay free for late entries. */
+function drawFieldSize({ chance, draw }: SimulatedEvent) {
+  if (chance(1)) return 120 + draw(100);
+  return chance(10) ? 13 + draw(30) : 2 + draw(11);
+}
+
+async function swapTwo(event: SimulatedEvent, { id, version }: Round) {
+  const [one, other] = shuffled(event.active, event.draw);
+  await event.organizer.call(api.setSwaps, {
+    ...byId(id),
+    body: { swaps: [[one!.id, other!.id]], version },
+  });
+  await event.did("swap");
+}
+
+/** Returns the published round's record, or nothing if the draft was spoiled first. */
+async function openRound(event: SimulatedEvent) {
+  const { organizer, record, chance } = event;
+  const draft = await generateNextRound(event);
+  checkSeating(record, draft);
+  await event.did(`pairing: ${checkPairing(record, await event.standings(), draft)}`);
+  if (chance(10)) await swapTwo(event, draft);
+  if (chance(8)) {
+    await (chance(50) ? drop(event) : addWalkIns(event, 1));
+    await assertRefused(organizer.call(api.publishRound, bare(draft.id)), "stale");
+    return void (await event.did("stale draft refused"));
+  }
+
+  const round = await organizer.call(api.publishRound, bare(draft.id));
+  checkSeating(record, round);
+  const games = round.matches.map(({ id, playerAId: a, playerBId: b }) =>
+    b ? { id, a, b } : { id, a, b, result: "bye" as const },
+  );
+  record.rounds.push({ id: round.id, games });
+  await event.did("publish");
+  return record.rounds.at(-1);
+}
+
+async function playRound(event: SimulatedEvent) {
+  const { organizer, chance, draw } = event;
+  const round = await openRound(event);
+  if (!round) return;
+  const games = shuffled(round.games, draw).filter(({ b }) => b);
+  const mishapAt = chance(6) ? draw(games.length) : -1;
+  const incidentAt = draw(games.length * 3);
+  for (const [index, game] of games.entries()) {
+    if (index === mishapAt) return takeBackLatest(event);
+    if (index === incidentAt) await incident(event);
+    await event.did(await settle(event, game));
+  }
+  await organizer.call(api.closeRound, byId(round.id));
+  await event.did("close");
+  if (chance(5)) await takeBackLatest(event);
+}
+
+export async function playEvent(event: SimulatedEvent) {
+  const { organizer, tournament, record, chance } = event;
+  const size = drawFieldSize(event);
+  const accounts = event.draw(Math.min(size, 7));
+  for (let joined = 0; joined < accounts; joined++) await addAccount(event);
+  await addWalkIns(event, size - accounts);
+
+  while (record.rounds.length < tournament.roundCount) {
+    while (chance(35)) await incident(event);
+    if (event.active.length >= 2) await playRound(event);
+    else if (record.rounds.length === 0) await addWalkIns(event, 2);
+    else {
+      await assertRefused(generateNextRound(event), "conflict", /two players/);
+      await organizer.call(api.endEarly, byId(tournament.id));
+      await event.did("early end");
+      break;
+    }
+  }
+
+  await correct(event);
+  assert.equal((await organizer.call(api.getTournament, byId(tournament.id))).state, "completed");
+}

@@ -89,3 +89,12 @@ test("behind a proxy, the caller is the address that the proxy saw", async (t) =
     assert.equal(/"remoteAddress":"([^"]+)"/.exec(server.output())?.[1], caller);
   }
 });
+
+test("seasons are added, listed and removed by command", async (t) => {
+  const storage = await useStorage(t);
+  const season = (...args: string[]) => runCommand(["season", ...args], storage);
+  assert.equal((await season("add", "Winter League", "2027-11-01", "2028-02-29")).status, 0);
+  assert.match((await season("list")).output, /2027-11-01 to 2028-02-29 {2}Winter League/);
+  assert.equal((await season("remove", "Winter League")).status, 0);
+  assert.equal((await season("remove", "Winter League")).status, 1);
+});

@@ -5,6 +5,7 @@ import manifest from "../../package.json" with { type: "json" };
 import { OperatorError } from "../operatorError";
 import { backUpCommand, moveToPostgresCommand, restoreCommand } from "./data";
 import { serveDemo } from "./demo";
+import { seasonCommand } from "./seasons";
 import { serve } from "./serve";
 import { readSettings, settingsHelp } from "./settings";
 
@@ -38,6 +39,8 @@ program
   .command("move-to-postgres")
   .description("copy the SQLite database in DATA_DIR to the empty PostgreSQL at DATABASE_URL")
   .action(() => moveToPostgresCommand(readSettings()));
+
+program.addCommand(seasonCommand);
 
 try {
   await program.parseAsync();

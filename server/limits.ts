@@ -1,6 +1,9 @@
 /** Limits on traffic. A whole hall shares one address, so the limits per address are generous. */
 export const limits = {
   bodyBytes: 128 * 1024,
+  /** Above every contract's own limit. */
+  arrayItems: 1000,
+  /** For requests without a valid token. The others count for their account alone. */
   requestsPerAddressPerMinute: 120_000,
   requestsPerAccountPerMinute: 12_000,
   sockets: 20_000,

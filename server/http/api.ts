@@ -1,22 +1,13 @@
-import rateLimit from "@fastify/rate-limit";
-import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { FastifyInstance } from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
 import { z } from "zod";
 import type { Endpoint } from "../../core/contracts/endpoint";
-import { Refusal, errorReplySchema } from "../../core/contracts/errors";
-import { type Caller, authenticate, signInRequired } from "../accounts/sessions";
+import { errorReplySchema } from "../../core/contracts/errors";
 import type { Context } from "../context";
-import { limits } from "../limits";
+import { acceptJsonBodies, checkBody } from "./bodies";
+import { guardRequests } from "./gate";
 import type { Route } from "./route";
 import { serializeReply } from "./sharedReplies";
-
-declare module "fastify" {
-  interface FastifyRequest {
-    caller: Caller | null;
-  }
-}
-
-const tooManyRequests = () => new Refusal("rateLimited", "Too many requests. Wait a minute.");
 
 function schemaOf({ summary, path, auth, params, query, body, reply }: Endpoint) {
   const bearer = { bearer: [] };
@@ -31,16 +22,8 @@ function schemaOf({ summary, path, auth, params, query, body, reply }: Endpoint)
   };
 }
 
-/** Clients label a missing body in all sorts of ways, and mean the same by each. */
-async function ignoreTypeOfEmptyBody({ headers }: FastifyRequest) {
-  if (!headers["transfer-encoding"] && !Number(headers["content-length"])) {
-    delete headers["content-type"];
-  }
-}
-
 export async function serveApi(app: FastifyInstance, context: Context, routes: Route[]) {
-  app.decorateRequest("caller", null);
-  app.addHook("onRequest", ignoreTypeOfEmptyBody);
+  acceptJsonBodies(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler<z.ZodType>(
     ({ schema }) =>
@@ -48,28 +31,7 @@ export async function serveApi(app: FastifyInstance, context: Context, routes: R
         serializeReply(schema, data),
   );
 
-  await app.register(rateLimit, {
-    max: limits.requestsPerAddressPerMinute,
-    timeWindow: "1 minute",
-    errorResponseBuilder: tooManyRequests,
-  });
-  const accountRate = app.createRateLimit({
-    max: limits.requestsPerAccountPerMinute,
-    timeWindow: "1 minute",
-    keyGenerator: (request) => request.caller?.id ?? "",
-  });
-
-  async function identify(request: FastifyRequest, { auth }: Endpoint) {
-    if (auth === "none") return;
-    const token = request.headers.authorization?.replace(/^Bearer\s+/i, "");
-    if (!token) {
-      if (auth === "required") throw signInRequired();
-      return;
-    }
-    request.caller = await authenticate(context, token);
-    const rate = await accountRate(request);
-    if (!rate.isAllowed && rate.isExceeded) throw tooManyRequests();
-  }
+  await guardRequests(app, context);
 
   for (const { endpoint, run } of routes) {
     app.route({
@@ -77,8 +39,8 @@ export async function serveApi(app: FastifyInstance, context: Context, routes: R
       url: `/api${endpoint.path}`,
       schema: schemaOf(endpoint),
       bodyLimit: endpoint.bodyLimit,
-      preParsing: async (request) => identify(request, endpoint),
-      preValidation: async (request) => void (request.body ??= {}),
+      config: { auth: endpoint.auth },
+      preValidation: checkBody,
       async handler({ caller, params, query, body, ip, headers }, reply) {
         const result = await run({ context, user: caller, params, query, body, address: ip });
         reply.header("cache-control", "no-store");

@@ -6,6 +6,19 @@ import { describeDatabaseFault } from "../db/faults";
 export const invalidInput = (field: string, problem = "Not valid.") =>
   new Refusal("invalid", `${field}: ${problem}`, field);
 
+export const notJson = () =>
+  invalidInput("body", "Send JSON, with Content-Type: application/json.");
+
+/** Answered with a Retry-After header. */
+export class RateRefusal extends Refusal {
+  constructor(
+    message: string,
+    readonly waitMs: number,
+  ) {
+    super("rateLimited", message);
+  }
+}
+
 /** Turns whatever was thrown into words for the caller, and logs what is our fault. */
 export function toRefusal(error: unknown, log: FastifyBaseLogger): Refusal {
   if (error instanceof Refusal) return error;
@@ -14,8 +27,12 @@ export function toRefusal(error: unknown, log: FastifyBaseLogger): Refusal {
     const field = issue?.instancePath.slice(1).replaceAll("/", ".");
     return invalidInput(field || (error.validationContext ?? "body"), issue?.message);
   }
-  const { statusCode = 500, message } = error as FastifyError;
+  const { statusCode = 500, code = "", message } = error as FastifyError;
   if (statusCode === 413) return new Refusal("tooLarge", "body: The request is too large.", "body");
+  if (statusCode === 415) return notJson();
+  if (statusCode < 500 && code.startsWith("FST_ERR_CTP_")) {
+    return invalidInput("body", "Send valid JSON in UTF-8, with no __proto__ or constructor key.");
+  }
   if (statusCode < 500) return new Refusal("invalid", message);
   log.error(error);
   const fault = describeDatabaseFault(error);
@@ -25,5 +42,6 @@ export function toRefusal(error: unknown, log: FastifyBaseLogger): Refusal {
 
 export function answerWithRefusal(error: unknown, request: FastifyRequest, reply: FastifyReply) {
   const refusal = toRefusal(error, request.log);
+  if (refusal instanceof RateRefusal) reply.header("retry-after", Math.ceil(refusal.waitMs / 1000));
   return reply.status(statusOfError[refusal.code]).send({ error: refusal.toJSON() });
 }

@@ -1,0 +1,98 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { api } from "../../core/contracts/api";
+import { assertRefused } from "../testing/client";
+import { byId, publishEvent } from "../testing/events";
+import { type Role, accesses, roles } from "./roles";
+import { type Scene, stages, useScenes } from "./scene";
+import { leakCheck } from "./secrets";
+import { type CallName, calls, make } from "./table";
+import { wiretap } from "./wiretap";
+
+const reads = calls.filter(({ endpoint }) => endpoint.method === "GET");
+
+/** Also the calls that are too early for the stage, since that is when a secret is at stake. */
+async function readEverything(scene: Scene, role: Role) {
+  const texts = [];
+  for (const { name } of reads) texts.push((await make(scene, name, role)).text);
+  for (const scope of ["mine", "organizing"]) {
+    texts.push(await (await scene.as(role).send(api.listTournaments, { query: { scope } })).text());
+  }
+  return texts;
+}
+
+async function whoMay(scene: Scene, name: CallName) {
+  const allowed = [];
+  for (const role of roles) if ((await make(scene, name, role)).status === 200) allowed.push(role);
+  return allowed;
+}
+
+for (const access of accesses) {
+  test(`no reply or message of an ${access} event gives a secret away`, async (t) => {
+    const scene = await (await useScenes(t, access))("none");
+    const tap = await wiretap(scene);
+    for (const stage of stages) {
+      await scene.advanceTo(stage);
+      if (stage === "joined") await make(scene, "reviewList");
+      const assertNoLeak = await leakCheck(scene);
+      const heard = await tap.take();
+      for (const role of roles) {
+        const texts = [...heard[role], ...(await readEverything(scene, role))];
+        for (const text of texts) assertNoLeak(role, text);
+      }
+      await tap.followEvent();
+    }
+  });
+}
+
+test("a draft tournament is the organizer's alone", async (t) => {
+  const scene = await (await useScenes(t, "open"))("draft");
+  const ofTournament = reads.filter(({ endpoint }) => endpoint.path.startsWith("/tournaments/:id"));
+  for (const { name } of ofTournament.filter(({ name }) => name !== "getPrintout")) {
+    assert.deepEqual(await whoMay(scene, name), ["organizer"], name);
+  }
+  await assertRefused(scene.cast.outsider.call(api.join, byId(scene.tournament.id)), "notFound");
+});
+
+test("before round 1, the pairings and the lists are not for the players", async (t) => {
+  const scene = await (await useScenes(t, "open"))("paired");
+  assert.deepEqual(await whoMay(scene, "getRound"), ["organizer"]);
+  assert.deepEqual(await whoMay(scene, "getMatch"), ["organizer"]);
+  assert.deepEqual(await whoMay(scene, "getSubmittedList"), ["owner", "organizer"]);
+  for (const name of ["startMatch", "finishMatch", "scoreMatch"] as const) {
+    assert.deepEqual(await whoMay(scene, name), [], name);
+  }
+  const query = { kind: "pairingsByName", format: "html", roundId: scene.roundId } as const;
+  const printout = scene.cast.owner.call(api.getPrintout, { ...byId(scene.tournament.id), query });
+  await assertRefused(printout, "notFound");
+});
+
+test("an event of one's own is no way into the parts of another", async (t) => {
+  const scene = await (await useScenes(t, "invite"))("playing");
+  const { outsider, organizer } = scene.cast;
+  const { id } = await publishEvent(outsider);
+  const terrain = () => organizer.call(api.listTerrain, byId(scene.tournament.id));
+  const before = await terrain();
+  const [piece] = before.items;
+  assert.ok(piece);
+
+  const params = { id, pieceId: piece.id, roundId: scene.roundId };
+  const query = { kind: "pairingsByName", format: "csv", roundId: scene.roundId } as const;
+  await assertRefused(outsider.call(api.getPrintout, { params, query }), "notFound");
+  await assertRefused(outsider.call(api.updateTerrainPiece, { params, body: piece }), "notFound");
+  await outsider.send(api.removeTerrainPiece, { params });
+  await outsider.send(api.takeBackRound, { params });
+  assert.deepEqual(await terrain(), before);
+  assert.equal((await organizer.call(api.getRound, byId(scene.roundId))).state, "published");
+});
+
+test("another player's list can't be submitted or written over by its id", async (t) => {
+  const scene = await (await useScenes(t, "open"))("joined");
+  const { list, cast, tournament } = scene;
+  const seat = await cast.opponent.call(api.join, byId(tournament.id));
+  const body = { ...list, name: "Mine now", listId: list.id, baseHash: list.contentHash };
+  await assertRefused(cast.opponent.call(api.submitList, { ...byId(seat.id), body }), "notFound");
+  await assertRefused(cast.opponent.call(api.createList, { body }), "notFound");
+  await assertRefused(cast.opponent.call(api.updateList, { ...byId(list.id), body }), "notFound");
+  assert.deepEqual(await cast.owner.call(api.getList, byId(list.id)), list);
+});

@@ -3,6 +3,8 @@ import type { Context } from "./context";
 import type { Db } from "./db/database";
 import type { Envelope } from "./live/bus";
 
+type Task = (context: Context) => Promise<unknown>;
+
 /** One transaction. What it sends leaves only if it commits. */
 export interface Work {
   db: Db;
@@ -14,7 +16,7 @@ export interface Work {
   /** Checks again who may follow, after a right has been taken away. */
   recheckFollowers(of: { tournamentId: string } | { userId: string }): void;
   /** For gateways, which must not hold a transaction open. A failure is logged, not answered. */
-  afterCommit(task: (context: Context) => Promise<unknown>): void;
+  afterCommit(task: Task): void;
 }
 
 async function numberBroadcasts(db: Db, envelopes: Envelope[]) {
@@ -31,10 +33,18 @@ async function numberBroadcasts(db: Db, envelopes: Envelope[]) {
   }
 }
 
+/** Runs a task that no caller waits for. */
+export function followUp(context: Context, task: Task) {
+  const running = task(context)
+    .catch((error: unknown) => context.log.error(error, "A follow-up task failed"))
+    .finally(() => context.followUps.delete(running));
+  context.followUps.add(running);
+}
+
 /** Inside `job`, use only `work.db`: the outer database would deadlock on SQLite. */
 export async function transact<Result>(context: Context, job: (work: Work) => Promise<Result>) {
   const envelopes: Envelope[] = [];
-  const tasks: Parameters<Work["afterCommit"]>[0][] = [];
+  const tasks: Task[] = [];
 
   const { result, release } = await context.db.transaction().execute(async (db) => {
     const result = await job({
@@ -52,11 +62,6 @@ export async function transact<Result>(context: Context, job: (work: Work) => Pr
   });
 
   release();
-  for (const task of tasks) {
-    const followUp = task(context)
-      .catch((error: unknown) => context.log.error(error, "A follow-up task failed"))
-      .finally(() => context.followUps.delete(followUp));
-    context.followUps.add(followUp);
-  }
+  for (const task of tasks) followUp(context, task);
   return result;
 }

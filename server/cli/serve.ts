@@ -1,8 +1,11 @@
-import { HOUR_MS } from "../accounts/allowances";
+import { HOUR_MS, MINUTE_MS } from "../accounts/allowances";
 import { removeExpiredSecrets } from "../accounts/housekeeping";
+import type { Context } from "../context";
 import { createSmtpMailer, terminalMailer } from "../gateways/mail";
 import { createLocalPayments } from "../gateways/payment";
 import { trimNotifications } from "../notifications/log";
+import { reconcilePayments } from "../tickets/payments";
+import { followUp } from "../work";
 import { openConfigured } from "./openConfigured";
 import { prepareServer } from "./prepareServer";
 import { type Settings, locationOf } from "./settings";
@@ -11,6 +14,16 @@ function mailerFor({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings) {
   if (!SMTP_URL) return terminalMailer;
   const domain = PUBLIC_URL ? new URL(PUBLIC_URL).hostname : "localhost";
   return createSmtpMailer(SMTP_URL, MAIL_FROM ?? `Tournament Manager <noreply@${domain}>`);
+}
+
+/** Also at once, since a laptop's server may never live a whole period. */
+function keepDoing(
+  context: Context,
+  periodMs: number,
+  chore: (context: Context) => Promise<unknown>,
+) {
+  followUp(context, chore);
+  setInterval(() => followUp(context, chore), periodMs).unref();
 }
 
 export async function serve(settings: Settings) {
@@ -26,10 +39,7 @@ export async function serve(settings: Settings) {
       ? []
       : ["No SMTP_URL is set, so sign-in codes and other mail are printed here."]),
   ]);
-  const tidy = () =>
-    removeExpiredSecrets(context)
-      .then(() => trimNotifications(context))
-      .catch((error) => context.log.error(error));
-  context.followUps.add(tidy());
-  setInterval(tidy, HOUR_MS).unref();
+  keepDoing(context, MINUTE_MS, reconcilePayments);
+  keepDoing(context, HOUR_MS, removeExpiredSecrets);
+  keepDoing(context, HOUR_MS, trimNotifications);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
 import type { Tournament, TournamentInput } from "../../core/contracts/tournaments";
+import { type Allowance, DAY_MS, spendAllowance } from "../accounts/allowances";
 import type { Context } from "../context";
 import { addStartingTerrain } from "../terrain/startingTerrain";
 import { type Work, transact } from "../work";
@@ -9,8 +10,16 @@ import { type TournamentRecord, changeAsOrganizer, toTournamentRecord } from "./
 import { describeTournament } from "./queries";
 import { toSettingColumns } from "./settings";
 
+const tournamentsPerAccount: Allowance = {
+  name: "tournaments",
+  limit: 2000,
+  periodMs: DAY_MS,
+  refusal: "You can create 2,000 tournaments a day. Go on tomorrow.",
+};
+
 export const createTournament = (context: Context, user: User, input: TournamentInput) =>
   transact(context, async (work) => {
+    await spendAllowance(work, tournamentsPerAccount, user.id);
     const row = await work.db
       .insertInto("tournaments")
       .values({

@@ -1,0 +1,53 @@
+import type { Registration } from "../contracts/registrations";
+import { type Tournament, defaultPairingRules, defaultScoring } from "../contracts/tournaments";
+
+/** An open event, far in the future, that Olivia organizes. */
+export const tournamentWith = (overrides: Partial<Tournament> = {}): Tournament => ({
+  id: "open",
+  organizerId: "olivia",
+  organizerName: "Olivia",
+  seasonId: "2099",
+  name: "Winter Open",
+  description: "",
+  access: "open",
+  format: "inPerson",
+  venue: "Town Hall",
+  timeZone: "UTC",
+  startAt: "2099-01-10T09:00:00.000Z",
+  registrationDeadline: "2099-01-08T09:00:00.000Z",
+  listDeadline: "2099-01-09T09:00:00.000Z",
+  playerLimit: 16,
+  roundCount: 3,
+  scoring: defaultScoring,
+  pairingRules: defaultPairingRules,
+  priceMinor: null,
+  currency: null,
+  state: "published",
+  playerCount: 0,
+  myRegistration: null,
+  ...overrides,
+});
+
+/** Ada's seat in that event. */
+export const registrationWith = (overrides: Partial<Registration> = {}): Registration => ({
+  id: "ada-seat",
+  tournamentId: "open",
+  userId: "ada",
+  status: "registered",
+  paymentStatus: "none",
+  holdExpiresAt: null,
+  dropped: false,
+  fixedTable: null,
+  listId: null,
+  submissionId: null,
+  submittedHash: null,
+  listStatus: "none",
+  listChanged: false,
+  listReopened: false,
+  reopenRequested: false,
+  reviewNote: null,
+  faction: null,
+  detachments: [],
+  disposition: null,
+  ...overrides,
+});

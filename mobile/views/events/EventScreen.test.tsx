@@ -1,0 +1,51 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { api } from "../../../core/contracts/api";
+import { Refusal } from "../../../core/contracts/errors";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { registrationWith, tournamentWith } from "../../../core/events/testing";
+import { answer, signInAs } from "../../testing/calls";
+import { renderScreen } from "../../testing/renderScreen";
+import { EventScreen } from "./EventScreen";
+
+function show(overrides?: Partial<Tournament>) {
+  answer(api.getTournament, () => tournamentWith(overrides));
+  answer(api.listPlayers, () => ({ items: [] }));
+  renderScreen(<EventScreen />, { params: { id: "open" } });
+}
+
+const press = async (name: string) => fireEvent.press(await screen.findByRole("button", { name }));
+
+test("a visitor who taps Join is led to sign in", async () => {
+  show();
+  await press("Join");
+  expect(router.push).toHaveBeenCalledWith(expect.objectContaining({ pathname: "/sign-in" }));
+  expect(screen.queryByText("Invite")).toBeNull();
+});
+
+test("a refusal shows inline", async () => {
+  await signInAs();
+  answer(api.join, () => {
+    throw new Refusal("full", "Tournament full.");
+  });
+  show();
+  await press("Join");
+  expect(await screen.findByText("Tournament full.")).toBeOnTheScreen();
+});
+
+test("joining a paid event leads to checkout", async () => {
+  await signInAs();
+  answer(api.join, () => registrationWith({ paymentStatus: "pending" }));
+  show({ priceMinor: 2000, currency: "USD" });
+  await press("Join");
+  await waitFor(() => expect(router.push).toHaveBeenCalledWith("/events/open/checkout"));
+});
+
+test("publishing a draft brings the organizer's other tools", async () => {
+  await signInAs({ id: "olivia" });
+  answer(api.publishTournament, () => tournamentWith());
+  show({ state: "draft" });
+  await press("Publish");
+  await press("Round control");
+  expect(router.push).toHaveBeenCalledWith("/events/open/control");
+});

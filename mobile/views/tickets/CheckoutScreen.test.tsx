@@ -1,0 +1,69 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { api } from "../../../core/contracts/api";
+import { Refusal } from "../../../core/contracts/errors";
+import { registrationWith, tournamentWith } from "../../../core/events/testing";
+import { answer, signInAs } from "../../testing/calls";
+import { renderScreen } from "../../testing/renderScreen";
+import { CheckoutScreen } from "./CheckoutScreen";
+
+const price = { priceMinor: 2000, currency: "USD" };
+
+async function checkOutWith(code: string) {
+  await signInAs();
+  let registration = registrationWith({ paymentStatus: "pending" });
+  const ticket = () => ({ registration, displayName: "Ada", payment: null });
+  answer(api.getTournament, () => tournamentWith({ ...price, myRegistration: registration }));
+  answer(api.getTicket, ticket);
+  const pay = answer(api.payTicket, () => {
+    registration = registrationWith({ paymentStatus: "paid" });
+    return ticket();
+  });
+  renderScreen(<CheckoutScreen />, { params: { id: "open" } });
+  fireEvent.changeText(await screen.findByLabelText("Coupon code"), code);
+  return pay;
+}
+
+const press = (name: string) => fireEvent.press(screen.getByRole("button", { name }));
+
+test("a typed coupon is applied before anything is paid, and the total seen is the one sent", async () => {
+  answer(api.quoteTicket, () => ({
+    ...price,
+    totalMinor: 1000,
+    couponCode: "HALF",
+    percentOff: 50,
+  }));
+  const pay = await checkOutWith("half");
+  press("Pay with wallet");
+  await screen.findByText(/10\.00/);
+  expect(pay).not.toHaveBeenCalled();
+
+  press("Pay with wallet");
+  await screen.findByText("You're in");
+  expect(pay.mock.calls[0]?.[0].body).toEqual({
+    method: "wallet",
+    couponCode: "half",
+    totalMinor: 1000,
+  });
+});
+
+test("a total of 0 offers no way to pay", async () => {
+  answer(api.quoteTicket, () => ({
+    ...price,
+    totalMinor: 0,
+    couponCode: "GUEST",
+    percentOff: 100,
+  }));
+  await checkOutWith("guest");
+  press("Apply");
+  await screen.findByRole("button", { name: "Get my ticket" });
+  expect(screen.queryByText("Pay by card")).toBeNull();
+});
+
+test("a coupon that is used up says so", async () => {
+  answer(api.quoteTicket, () => {
+    throw new Refusal("couponExhausted", "This coupon has been used up.");
+  });
+  await checkOutWith("half");
+  press("Apply");
+  expect(await screen.findByText("This coupon has been used up.")).toBeOnTheScreen();
+});

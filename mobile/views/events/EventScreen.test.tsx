@@ -8,16 +8,17 @@ import { answer, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
 import { EventScreen } from "./EventScreen";
 
-function show(overrides?: Partial<Tournament>) {
+async function show(overrides?: Partial<Tournament>) {
   answer(api.getTournament, () => tournamentWith(overrides));
   answer(api.listPlayers, () => ({ items: [] }));
   renderScreen(<EventScreen />, { params: { id: "open" } });
+  await screen.findByText("No players yet");
 }
 
 const press = async (name: string) => fireEvent.press(await screen.findByRole("button", { name }));
 
 test("a visitor who taps Join is led to sign in", async () => {
-  show();
+  await show();
   await press("Join");
   expect(router.push).toHaveBeenCalledWith(expect.objectContaining({ pathname: "/sign-in" }));
   expect(screen.queryByText("Invite")).toBeNull();
@@ -28,7 +29,7 @@ test("a refusal shows inline", async () => {
   answer(api.join, () => {
     throw new Refusal("full", "Tournament full.");
   });
-  show();
+  await show();
   await press("Join");
   expect(await screen.findByText("Tournament full.")).toBeOnTheScreen();
 });
@@ -36,16 +37,18 @@ test("a refusal shows inline", async () => {
 test("joining a paid event leads to checkout", async () => {
   await signInAs();
   answer(api.join, () => registrationWith({ paymentStatus: "pending" }));
-  show({ priceMinor: 2000, currency: "USD" });
+  await show({ priceMinor: 2000, currency: "USD" });
   await press("Join");
+  await screen.findByText("Payment due");
   await waitFor(() => expect(router.push).toHaveBeenCalledWith("/events/open/checkout"));
 });
 
 test("publishing a draft brings the organizer's other tools", async () => {
   await signInAs({ id: "olivia" });
   answer(api.publishTournament, () => tournamentWith());
-  show({ state: "draft" });
+  await show({ state: "draft" });
   await press("Publish");
+  await screen.findByText("Published. Players can join now.");
   await press("Round control");
   expect(router.push).toHaveBeenCalledWith("/events/open/control");
 });

@@ -1,6 +1,6 @@
 import type { Match } from "../../core/contracts/matches";
 import { type TableState, tableStateOf } from "../../core/live/tables";
-import { type Side, scoreOf, seatOf, vpOf } from "../../core/matches/sides";
+import { SIDES, type Side, scoreOf, seatOf, vpOf } from "../../core/matches/sides";
 import { outcomeOf } from "../../core/standings/result";
 import { t } from "../i18n";
 import type { Tone } from "./theme";
@@ -39,13 +39,16 @@ export function seatLook(match: Match, side: Side) {
   };
 }
 
+/** "Ana 72", or "Ana" while there is no score. */
+export function nameWithScore(match: Match, side: Side) {
+  const { name } = seatOf(match, side);
+  return scoreOf(match) ? t("live.row.scored", { name, vp: vpOf(match, side) }) : name;
+}
+
 /** The whole row in a sentence, for screen readers. */
 export function describeTable(match: Match) {
   if (match.playerBId === null) return t("live.row.byeLabel", { name: match.nameA });
-  const player = (side: Side) => {
-    const { name } = seatOf(match, side);
-    return scoreOf(match) ? t("live.row.scored", { name, vp: vpOf(match, side) }) : name;
-  };
+  const [a = "", b = ""] = SIDES.map((side) => nameWithScore(match, side));
   const state = [tableBadge(match).title, scoreCaveat(match)].filter(Boolean).join(", ");
-  return t("live.row.label", { table: match.table, a: player("a"), b: player("b"), state });
+  return t("live.row.label", { table: match.table, a, b, state });
 }

@@ -5,7 +5,8 @@ import { flushOutboxes } from "../utils/outbox";
 import { serverAddress } from "../utils/serverAddress";
 import { session } from "../utils/session";
 import { follow, openSocket } from "../utils/socket";
-import { type LiveHandlers, queryClient } from "./query";
+import { catchUp } from "./catchUp";
+import type { LiveHandlers } from "./query";
 
 export { serverNow } from "../utils/serverClock";
 export { useConnection } from "../utils/socket";
@@ -20,13 +21,6 @@ export function dispatch(handlers: LiveHandlers[], message: HeardMessage) {
   listeners.forEach((listener) => listener(message));
 }
 
-async function catchUp() {
-  void flushOutboxes();
-  // A first fetch in flight would otherwise be kept, though it may predate what was missed.
-  await queryClient.cancelQueries({ type: "active" });
-  await queryClient.invalidateQueries();
-}
-
 function connect(handlers: LiveHandlers[]) {
   const address = serverAddress();
   const { token } = session.get();
@@ -35,7 +29,10 @@ function connect(handlers: LiveHandlers[]) {
     url: `${address.replace(/^http/, "ws")}/api/live`,
     token,
     onMessage: (message) => dispatch(handlers, message),
-    onStale: () => void catchUp(),
+    onStale(tournamentId) {
+      void flushOutboxes();
+      void catchUp(tournamentId);
+    },
   });
   return token ? [close, follow({ account: true })] : [close];
 }

@@ -10,8 +10,8 @@ export interface ChannelOptions {
   url: string;
   token: string | null;
   onMessage(message: HeardMessage): void;
-  /** Messages may have been missed: whatever is shown must be fetched again. */
-  onStale(): void;
+  /** Messages may have been missed, about this tournament or else about anything. */
+  onStale(tournamentId?: string): void;
   onStatus(status: ConnectionStatus): void;
 }
 
@@ -38,6 +38,7 @@ export class LiveChannel {
   private line?: SocketLine;
   private retry?: ReturnType<typeof setTimeout>;
   private failures = 0;
+  private live = false;
 
   constructor(private readonly options: ChannelOptions) {
     this.connect();
@@ -69,6 +70,7 @@ export class LiveChannel {
     clearTimeout(this.retry);
     this.line?.close();
     this.line = undefined;
+    this.live = false;
   }
 
   private connect() {
@@ -97,14 +99,14 @@ export class LiveChannel {
       case "pong":
         // A right may have been granted since, by an invitation for example.
         this.followed.forEach(({ topic, state }) => state === "refused" && this.subscribe(topic));
-        return this.allAnswered() && this.goLive();
+        return this.goLiveOnceAnswered();
       case "subscribed":
         return following && this.settle(following, "subscribed", frame.sequence);
       case "error":
         if (statusOfError[frame.error.code] >= 500) return this.reconnectLater();
         return following && following.state !== "refused" && this.settle(following, "refused");
       case "resync":
-        return this.options.onStale();
+        return this.options.onStale(frame.tournamentId);
       default:
         this.options.onMessage(frame);
         return following && this.checkForGap(following, frame.sequence);
@@ -114,24 +116,23 @@ export class LiveChannel {
   /** What was fetched before a subscription began may already be out of date. */
   private settle(following: Following, state: Following["state"], sequence?: number) {
     Object.assign(following, { state, sequence });
-    if (!this.allAnswered()) return;
-    this.goLive();
-    this.options.onStale();
+    if (this.live) this.options.onStale(following.topic.tournamentId);
+    else this.goLiveOnceAnswered();
   }
 
-  private allAnswered() {
-    return [...this.followed.values()].every(({ state }) => state !== "asked");
-  }
-
-  private goLive() {
+  private goLiveOnceAnswered() {
+    if (this.live || [...this.followed.values()].some(({ state }) => state === "asked")) return;
+    const mayHaveMissed = this.followed.size > 0 || this.failures > 0;
+    this.live = true;
     this.failures = 0;
     this.options.onStatus("live");
+    if (mayHaveMissed) this.options.onStale();
   }
 
   private checkForGap(following: Following, sequence: number | undefined) {
     const last = following.sequence;
     if (sequence === undefined || last === undefined || sequence <= last) return;
     following.sequence = sequence;
-    if (sequence > last + 1) this.options.onStale();
+    if (sequence > last + 1) this.options.onStale(following.topic.tournamentId);
   }
 }

@@ -6,8 +6,8 @@ export type Envelope =
   | { kind: "broadcast"; tournamentId: string; sequence: number; message: LiveMessage }
   | { kind: "direct"; userIds: string[]; tournamentId?: string; message: LiveMessage }
   | { kind: "recheck"; tournamentId?: string; userId?: string }
-  /** Envelopes may have been lost. */
-  | { kind: "resync" };
+  /** Envelopes may have been lost: those for these users, else this tournament's, else anyone's. */
+  | { kind: "resync"; userIds?: string[]; tournamentId?: string };
 
 /** Carries envelopes from the transaction that made them to every server process. */
 export interface LiveBus {

@@ -67,18 +67,28 @@ export class Hub {
       }
       case "direct": {
         const { tournamentId, userIds, message } = envelope;
-        const audience = userIds
-          .flatMap((userId) => [...this.byUser.get(userId)])
-          .filter((own) => own.topic.account || own.admitted.tournamentId === tournamentId);
-        return sendOnce(audience, { ...message, tournamentId });
+        return sendOnce(this.audienceAmong(userIds, tournamentId), { ...message, tournamentId });
       }
       case "recheck":
         this.recheck(this.byTournament.get(envelope.tournamentId));
         return this.recheck(this.byUser.get(envelope.userId));
-      case "resync":
+      case "resync": {
+        const { userIds, tournamentId } = envelope;
+        if (userIds) return sendOnce(this.audienceAmong(userIds, tournamentId), { type: "resync" });
+        if (tournamentId) {
+          return sendOnce(this.byTournament.get(tournamentId), { type: "resync", tournamentId });
+        }
+        // What was lost may have been a recheck.
         this.recheck(this.all);
         return sendOnce(this.all, { type: "resync" });
+      }
     }
+  }
+
+  private audienceAmong(userIds: string[], tournamentId: string | undefined) {
+    return userIds
+      .flatMap((userId) => [...this.byUser.get(userId)])
+      .filter((own) => own.topic.account || own.admitted.tournamentId === tournamentId);
   }
 
   private recheck(subscriptions: Set<Subscription>) {

@@ -9,12 +9,25 @@ const RETRY_MS = 500;
 /** This connection only listens, so nothing else would notice that it has died. */
 const KEEP_ALIVE_MS = 10_000;
 
+/** Few enough that their ids leave most of a payload to the message. */
+const USERS_PER_PAYLOAD = 50;
+
+function splitAudience(envelope: Envelope): Envelope[] {
+  if (envelope.kind !== "direct") return [envelope];
+  const parts = Math.ceil(envelope.userIds.length / USERS_PER_PAYLOAD);
+  return Array.from({ length: parts }, (_, part) => ({
+    ...envelope,
+    userIds: envelope.userIds.slice(part * USERS_PER_PAYLOAD, (part + 1) * USERS_PER_PAYLOAD),
+  }));
+}
+
+/** A message too large for NOTIFY is replaced by word to its own audience to fetch again. */
 function toPayload(envelope: Envelope, index: number) {
   // PostgreSQL folds equal payloads of one transaction into one; the index keeps them apart.
   const payload = JSON.stringify({ ...envelope, index });
   return Buffer.byteLength(payload) <= MAX_PAYLOAD_BYTES
     ? payload
-    : JSON.stringify({ kind: "resync" } satisfies Envelope);
+    : JSON.stringify({ ...envelope, index, kind: "resync", message: undefined });
 }
 
 /** NOTIFY is part of its transaction, so every process hears of commits only, and in their order. */
@@ -51,7 +64,7 @@ export async function createPostgresBus(connectionString: string): Promise<LiveB
   return {
     async stage(db, envelopes) {
       if (envelopes.length > 0) {
-        const payloads = envelopes.map(toPayload);
+        const payloads = envelopes.flatMap(splitAudience).map(toPayload);
         await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
           db,
         );

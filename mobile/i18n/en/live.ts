@@ -68,14 +68,12 @@ export const live = {
   feed: {
     title: "Latest",
     empty: "Games appear here as they start and finish.",
-    started: "%{a} and %{b} started",
-    finished: "%{a} and %{b} finished",
-    reported: "%{a} %{vpA}, %{b} %{vpB}, unconfirmed",
-    mismatch: "%{a} and %{b} reported different scores",
-    won: "%{winner} (%{winnerVp}) beat %{loser} (%{loserVp})",
-    drew: "%{a} and %{b} drew on %{vp}",
-    forfeited: "%{name} forfeited",
-    bothForfeited: "%{a} and %{b} both forfeited",
+    started: "Table %{table} started:",
+    finished: "Table %{table} finished:",
+    reported: "Table %{table} reported:",
+    mismatch: "Table %{table} mismatch:",
+    final: "Table %{table} final:",
+    forfeited: "Table %{table} forfeited:",
   },
   empty: {
     noRoundsTitle: "No rounds yet",
@@ -95,7 +93,6 @@ export const live = {
     correct: "Correct result",
   },
   links: {
-    live: "Match group live",
     standings: "Standings",
     board: "Venue board",
     control: "Round control",
@@ -118,6 +115,8 @@ export const live = {
   },
   running: {
     title: "Running now",
+    against: "against %{name}",
+    seat: "Table %{table} against %{name}",
   },
   board: {
     seats: "Round %{number}: find your table",

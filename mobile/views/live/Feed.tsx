@@ -23,14 +23,15 @@ interface LineProps {
 
 const FeedLine = memo(function FeedLine({ match, at, height }: LineProps) {
   const nowMs = useServerTime(MINUTE_MS, Date.parse(at));
+  const { headline, players } = describeHappening(match);
   return (
     <Row gap="small" style={{ height }}>
       <Dot tone={tableBadge(match).tone} size={8} />
       <Text variant="caption" numberOfLines={1} style={styles.words}>
         <Text variant="caption" bold>
-          {t("live.table", { table: match.table })}
+          {headline}
         </Text>{" "}
-        {describeHappening(match)}
+        {players}
       </Text>
       <Text variant="caption" quiet tabular style={styles.age}>
         {formatAge(nowMs - Date.parse(at))}

@@ -1,9 +1,6 @@
-import { router } from "expo-router";
-import Radio from "lucide-react-native/icons/radio";
 import type { ReactNode } from "react";
 import type { Tournament } from "../../../core/contracts/tournaments";
-import { screenPaths } from "../../../core/screenPaths";
-import { Button, SectionTitle, Text } from "../../components";
+import { SectionTitle, Text } from "../../components";
 import { t } from "../../i18n";
 import { RoundStrip } from "./RoundStrip";
 import { TableList } from "./TableList";
@@ -14,10 +11,6 @@ import { useShownRound } from "./useShownRound";
 export function RoundsPane({ tournament, header }: { tournament: Tournament; header: ReactNode }) {
   const shown = useShownRound(tournament.id);
   const age = useDataAge(shown.query);
-  const openLive = () => router.navigate(screenPaths.eventPage(tournament.id, "live"));
-  const trailing = tournament.state === "running" && (
-    <Button compact variant="tinted" icon={Radio} title={t("live.links.live")} onPress={openLive} />
-  );
   return (
     <TableList
       tournament={tournament}
@@ -34,10 +27,15 @@ export function RoundsPane({ tournament, header }: { tournament: Tournament; hea
           {shown.round && (
             <SectionTitle
               title={t("live.round", { number: shown.round.number })}
-              trailing={trailing}
+              trailing={
+                !!age && (
+                  <Text variant="caption" quiet>
+                    {age}
+                  </Text>
+                )
+              }
             />
           )}
-          {!!age && <Text quiet>{age}</Text>}
         </>
       }
     />

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import type { RunningEvent } from "../../../core/contracts/running";
 import { findOwnMatch } from "../../../core/live/tables";
+import { otherSide, seatOf, sideOf } from "../../../core/matches/sides";
 import { screenPaths } from "../../../core/screenPaths";
-import { Card, CardStrip, Section } from "../../components";
+import { Badge, Card, CardStrip, ListRow, Section, Text } from "../../components";
 import { tableBadge } from "../../components/tableLook";
 import { t } from "../../i18n";
 import { useRunningEvents } from "../../models/rounds";
@@ -10,23 +11,64 @@ import { useTournament } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
 import { useShownRound } from "./useShownRound";
 
-function RunningEventCard({ event }: { event: RunningEvent }) {
-  const { user } = useSession();
+interface Props {
+  event: RunningEvent;
+}
+
+function useOwnPlace(event: RunningEvent) {
+  const userId = useSession().user?.id;
   // Loading these now keeps the card live, and lets the match group open with no connection.
   useTournament(event.id);
   const { latest } = useShownRound(event.id);
   const round = latest ?? event.round;
-  const match = latest ? findOwnMatch(latest.matches, user?.id) : event.match;
+  const match = latest ? findOwnMatch(latest.matches, userId) : event.match;
+  const open = round.state === "published";
+  const side = match && sideOf(match, userId);
+  return {
+    roundName: t("live.round", { number: round.number }),
+    badge:
+      match && open
+        ? tableBadge(match)
+        : ({ title: t(`live.roundState.${round.state}`), tone: open ? "accent" : "good" } as const),
+    seat:
+      open && side && match.playerBId
+        ? { table: match.table, name: seatOf(match, otherSide(side)).name }
+        : undefined,
+    onPress: () => router.push(screenPaths.eventPage(event.id, "live")),
+  };
+}
 
-  const roundName = t("live.round", { number: round.number });
-  const state = match ? tableBadge(match).title : t(`live.roundState.${round.state}`);
-  const atTable = match?.playerBId && round.state === "published";
+function RunningEventCard({ event }: Props) {
+  const { roundName, badge, seat, onPress } = useOwnPlace(event);
   return (
     <Card
-      tone={round.state === "published" ? "accent" : "neutral"}
-      title={atTable ? t("live.table", { table: match.table }) : roundName}
-      lines={[event.name, atTable ? `${roundName} · ${state}` : state]}
-      onPress={() => router.push(screenPaths.eventPage(event.id, "live"))}
+      tone={badge.tone}
+      title={seat ? t("live.table", seat) : roundName}
+      lines={[seat ? t("live.running.against", seat) : badge.title, event.name]}
+      onPress={onPress}
+    />
+  );
+}
+
+function RunningEventRow({ event }: Props) {
+  const { roundName, badge, seat, onPress } = useOwnPlace(event);
+  return (
+    <ListRow
+      first
+      last
+      mine
+      chevron
+      leading={
+        seat && (
+          <Text aria-hidden variant="numeral" tone="accent" style={{ flexShrink: 0 }}>
+            {seat.table}
+          </Text>
+        )
+      }
+      title={seat ? t("live.running.seat", seat) : roundName}
+      badges={<Badge {...badge} />}
+      subtitle={seat ? `${roundName} · ${event.name}` : event.name}
+      onPress={onPress}
     />
   );
 }
@@ -34,14 +76,19 @@ function RunningEventCard({ event }: { event: RunningEvent }) {
 /** One tap from the Events tab to the reader's table. Draws nothing while no event of theirs runs. */
 export function RunningEvents() {
   const events = useRunningEvents().data?.items ?? [];
-  if (events.length === 0) return null;
+  const [first] = events;
+  if (!first) return null;
   return (
     <Section title={t("live.running.title")}>
-      <CardStrip>
-        {events.map((event) => (
-          <RunningEventCard key={event.id} event={event} />
-        ))}
-      </CardStrip>
+      {events.length === 1 ? (
+        <RunningEventRow event={first} />
+      ) : (
+        <CardStrip>
+          {events.map((event) => (
+            <RunningEventCard key={event.id} event={event} />
+          ))}
+        </CardStrip>
+      )}
     </Section>
   );
 }

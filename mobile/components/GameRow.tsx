@@ -18,8 +18,7 @@ export function GameRow({ game, opponent, onPress }: Props) {
   const isBye = game.opponentId === null;
   const details = [
     t("standings.games.round", { number: game.roundNumber }),
-    opponent?.faction,
-    opponent && t("standings.points", { count: opponent.points }),
+    opponent && t("standings.games.opponentPoints", { count: opponent.points }),
   ];
   return (
     <ListRow
@@ -27,7 +26,18 @@ export function GameRow({ game, opponent, onPress }: Props) {
         opponent?.displayName ?? t(isBye ? "standings.games.bye" : "standings.games.formerPlayer")
       }
       badges={game.forfeited && <Badge title={t("standings.games.forfeit")} />}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={
+        <Column>
+          {!!opponent?.faction && (
+            <Text variant="caption" numberOfLines={1}>
+              {opponent.faction}
+            </Text>
+          )}
+          <Text variant="caption" quiet>
+            {details.filter(Boolean).join(" · ")}
+          </Text>
+        </Column>
+      }
       leading={<OutcomeMark outcome={game.outcome} />}
       trailing={
         <Column align="flex-end">

@@ -12,9 +12,9 @@ const ledgers = liveResource(api.getLedger);
 
 /** Worked out on the device, so they move as soon as a followed tournament reports a result. */
 export function useStandings(tournamentId: string | null | undefined) {
-  const { data: ledger, error, refetch } = ledgers.useReply(tournamentId);
+  const { data: ledger, error, refetch, dataUpdatedAt } = ledgers.useReply(tournamentId);
   const data = useMemo(() => ledger && { ...standingsOf(ledger), ledger }, [ledger]);
-  return { data, error, refetch };
+  return { data, error, refetch, dataUpdatedAt };
 }
 
 export type LiveStandings = NonNullable<ReturnType<typeof useStandings>["data"]>;

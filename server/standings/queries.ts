@@ -1,5 +1,7 @@
+import { api } from "../../core/contracts/api";
 import type { Ledger } from "../../core/contracts/standings";
-import { computeStandings, toEntries } from "../../core/standings";
+import { computeStandings, standingsOf, toEntries } from "../../core/standings";
+import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { loadField } from "../registrations/queries";
 import type { TournamentRecord } from "../tournaments/access";
@@ -51,3 +53,9 @@ export async function loadLedger(db: Db, { id, scoring }: TournamentRecord): Pro
   const players = await loadField(db, id);
   return { scoring, round: round ?? null, players, results: toEntries(players, results) };
 }
+
+/** Worked out once for each version of the tournament, so not for use inside a transaction. */
+export const readStandings = ({ db, shared }: Context, tournament: TournamentRecord) =>
+  shared.get(api.getStandings, tournament.id, tournament, async () =>
+    standingsOf(await loadLedger(db, tournament)),
+  );

@@ -41,6 +41,7 @@ export const standings = {
     title: "Games",
     none: "No confirmed result yet.",
     round: "Round %{number}",
+    opponentPoints: { one: "now on 1 point", other: "now on %{count} points" },
     bye: "Bye",
     forfeit: "Forfeit",
     formerPlayer: "Former player",

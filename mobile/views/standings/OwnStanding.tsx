@@ -3,7 +3,7 @@ import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Standing } from "../../../core/contracts/standings";
 import { IconButton, space } from "../../components";
-import { StandingRow } from "../../components/StandingRow";
+import { RankRow } from "../../components/RankRow";
 import { ScreenMargins } from "../../components/screenMargins";
 import { t } from "../../i18n";
 
@@ -18,12 +18,12 @@ export function OwnStanding({ standing, onPress, onLocate }: Props) {
   const { bottom } = useContext(ScreenMargins);
   return (
     <View style={[styles.dock, { paddingBottom: bottom - space.small }]}>
-      <StandingRow
+      <RankRow
         first
         last
         mine
         selected
-        standing={standing}
+        entry={standing}
         onPress={onPress}
         actions={
           <IconButton icon={LocateFixed} label={t("standings.showMine")} onPress={onLocate} />

@@ -3,13 +3,14 @@ import ListOrdered from "lucide-react-native/icons/list-ordered";
 import { type ReactNode, useMemo, useRef, useState } from "react";
 import type { Standing } from "../../../core/contracts/standings";
 import type { Tournament } from "../../../core/contracts/tournaments";
-import { nameKey } from "../../../core/lists/names";
+import { searchFor } from "../../../core/search";
 import { Column, EmptyState, GroupedList, PillBar, SearchField, Text } from "../../components";
 import { StandingRow } from "../../components/StandingRow";
 import { t } from "../../i18n";
 import { useFollowTournament } from "../../models/live";
 import { useStandings } from "../../models/standings";
 import { useSession } from "../../utils/session";
+import { useDataAge } from "../live/useDataAge";
 import { Pending, usableData } from "../shared/Loaded";
 import { ExportTools } from "./ExportTools";
 import { OwnStanding } from "./OwnStanding";
@@ -22,31 +23,24 @@ interface Props {
   header?: ReactNode;
 }
 
-/** A field of up to this size is read at a glance, and needs no docked row. */
 const GLANCE = 6;
-
-function matching(items: Standing[], search: string) {
-  const words = search.split(/\s+/).map(nameKey).filter(Boolean);
-  if (words.length === 0) return items;
-  return items.filter(({ displayName, faction }) => {
-    const text = `${nameKey(displayName)} ${nameKey(faction ?? "")}`;
-    return words.every((word) => text.includes(word));
-  });
-}
 
 export function StandingsPane({ tournament, header }: Props) {
   useFollowTournament(tournament.id);
   const query = useStandings(tournament.id);
+  const age = useDataAge(query);
   const userId = useSession().user?.id;
   const list = useRef<FlashListRef<Standing>>(null);
   const [search, setSearch] = useState("");
   const [sheet, setSheet] = useState({ playerId: null as string | null, visible: false });
 
   const standings = usableData(query);
-  const shown = useMemo(
-    () => (standings?.round ? matching(standings.items, search) : []),
-    [standings, search],
-  );
+  const shown = useMemo(() => {
+    const found = searchFor(search);
+    return standings?.round
+      ? standings.items.filter((row) => found(row.displayName, row.faction))
+      : [];
+  }, [standings, search]);
   const own = shown.find(({ playerId }) => playerId === userId);
   const completed = tournament.state === "completed";
   const choose = (playerId: string) => setSheet({ playerId, visible: true });
@@ -64,7 +58,7 @@ export function StandingsPane({ tournament, header }: Props) {
             {standings?.round && (
               <>
                 {completed && <Podium tournament={tournament} />}
-                <StandingsStatus round={standings.round} completed={completed} />
+                <StandingsStatus round={standings.round} completed={completed} age={age} />
                 <SearchField label={t("standings.search")} value={search} onChange={setSearch} />
               </>
             )}

@@ -1,3 +1,4 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { Standings } from "../../../core/contracts/standings";
 import { Badge, Row, Text } from "../../components";
 import { t } from "../../i18n";
@@ -5,10 +6,12 @@ import { t } from "../../i18n";
 interface Props {
   round: NonNullable<Standings["round"]>;
   completed: boolean;
+  /** Set while they may be out of date. */
+  age?: string;
 }
 
 /** How far the standings can be trusted: mid-round, between rounds, or final. */
-export function StandingsStatus({ round, completed }: Props) {
+export function StandingsStatus({ round, completed, age }: Props) {
   const { number, open, confirmedCount: confirmed, matchCount: total } = round;
   return (
     <Row gap="small" wrap>
@@ -17,6 +20,7 @@ export function StandingsStatus({ round, completed }: Props) {
       <Text quiet>
         {t(open ? "standings.duringRound" : "standings.afterRound", { number, confirmed, total })}
       </Text>
+      {!!age && <Badge icon={CloudOff} title={age} />}
     </Row>
   );
 }

@@ -31,7 +31,7 @@ export function StatsScreen() {
               label={t("stats.season")}
               options={choices.seasons.map(({ id, name }) => ({ value: id, label: name }))}
               value={seasonId ?? choices.season.id}
-              onChange={setSeasonId}
+              onChange={(id) => setSeasonId(id === choices.season.id ? undefined : id)}
             />
             <Segments
               options={(Object.keys(views) as ViewName[]).map((value) => ({

@@ -4,11 +4,11 @@ import type { api } from "../../../core/contracts/api";
 import type { ParsedRequestOf } from "../../../core/contracts/endpoint";
 import { Refusal } from "../../../core/contracts/errors";
 import type { TextFile } from "../../../core/contracts/standings";
-import { standingsOf } from "../../../core/standings";
+import type { Context } from "../../context";
 import type { Db } from "../../db/database";
 import { findVisibleRound, withMatches } from "../../rounds/queries";
 import { findVisibleTournament, noSuchPart } from "../../tournaments/access";
-import { findLatestRound, loadLedger } from "../queries";
+import { findLatestRound, readStandings } from "../queries";
 import { toPage } from "./page";
 import { type Printout, pairingsByName, pairingsByTable, standingsTable } from "./tables";
 
@@ -36,15 +36,16 @@ async function loadRound(db: Db, user: User | null, tournamentId: string, roundI
 }
 
 export async function makePrintoutFile(
-  db: Db,
+  context: Context,
   user: User | null,
   tournamentId: string,
   { kind, format, roundId }: ParsedRequestOf<typeof api.getPrintout>["query"],
 ): Promise<TextFile> {
+  const { db } = context;
   const tournament = await findVisibleTournament(db, tournamentId, user);
   const printout =
     kind === "standings"
-      ? standingsTable(standingsOf(await loadLedger(db, tournament)))
+      ? standingsTable(await readStandings(context, tournament))
       : pairings[kind](await loadRound(db, user, tournamentId, roundId));
   const name = [tournament.name, printout.title].map(toFileName).filter(Boolean).join("-");
   return {

@@ -4,7 +4,7 @@ const escape = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.ch
 
 const STYLE = `
 @page { margin: 14mm }
-body { margin: 0; color: #000; font: 11pt/1.3 system-ui, sans-serif }
+body { margin: 0; color: #000; font: 10pt/1.3 system-ui, sans-serif }
 h1 { margin: 0; font-size: 20pt }
 p { margin: 2pt 0 12pt; font-size: 13pt }
 table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums }

@@ -32,6 +32,13 @@ export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.output<typeof sessionSchema>;
 
 export const accountEndpoints = defineEndpoints({
+  getCodeDelivery: {
+    method: "GET",
+    path: "/auth/delivery",
+    summary: "Whether sign-in codes are mailed, or printed in the server's terminal",
+    auth: "none",
+    reply: z.object({ mailed: z.boolean() }),
+  },
   requestCode: {
     method: "POST",
     path: "/auth/code",

@@ -6,7 +6,7 @@ import { demoApi } from "../../core/contracts/demo";
 import { call } from "../utils/api";
 import { session } from "../utils/session";
 import { createStoredState } from "../utils/storage";
-import { useAction } from "./query";
+import { useAction, useApi } from "./query";
 
 // Stored, because a phone may close the app while its owner fetches the code from their mail.
 const awaitedCode = createStoredState({
@@ -31,6 +31,9 @@ async function begin(opened: Session) {
   await session.update(() => opened);
   await stopAwaitingCode();
 }
+
+/** A server without a mail server prints the codes in its terminal. */
+export const useCodesArePrinted = () => useApi(api.getCodeDelivery).data?.mailed === false;
 
 export const useRequestCode = () => useMutation({ mutationFn: requestCode });
 export const useSignIn = () => useAction(api.signIn, { onSuccess: begin });

@@ -1,4 +1,5 @@
 import { api } from "../../core/contracts/api";
+import { terminalMailer } from "../gateways/mail";
 import { handle } from "../http/route";
 import { deleteAccount } from "./deletion";
 import { changeProfile } from "./profile";
@@ -6,6 +7,9 @@ import { closeSession } from "./sessions";
 import { sendSignInCode, signIn } from "./signIn";
 
 export const accountRoutes = [
+  handle(api.getCodeDelivery, async ({ context }) => ({
+    mailed: context.mailer !== terminalMailer,
+  })),
   handle(api.requestCode, ({ context, body, address }) =>
     sendSignInCode(context, body.email, address),
   ),

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { api } from "../../core/contracts/api";
+import { terminalMailer } from "../gateways/mail";
 import { Client, assertRefused } from "../testing/client";
 import type { TestServer } from "../testing/testServer";
 import { useServer } from "../testing/useServer";
@@ -83,4 +84,10 @@ test("a token lasts while it is used, and ends when idle or signed out", async (
   assert.equal((await socket.next("error")).error.code, "unauthorized");
   await assertRefused(busy.call(api.getMe), "unauthorized");
   await assertRefused(new Client(server.url).call(api.getMe), "unauthorized");
+});
+
+test("the server says whether it mails its codes or prints them", async (t) => {
+  const [mailing, printing] = [await useServer(t), await useServer(t, { mailer: terminalMailer })];
+  assert.deepEqual(await mailing.visitor.call(api.getCodeDelivery), { mailed: true });
+  assert.deepEqual(await printing.visitor.call(api.getCodeDelivery), { mailed: false });
 });

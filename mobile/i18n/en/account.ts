@@ -2,13 +2,21 @@ export const account = {
   signIn: {
     title: "Sign in",
     emailTitle: "Join events and keep your lists",
-    emailMessage: "We'll mail you a code. There is no password, and a new address gets an account.",
+    emailMessage:
+      "You sign in with a one-time code and no password. A new address gets an account.",
     expiredTitle: "Your sign-in has ended",
     expiredMessage: "Sign in again as %{email}. Anything unsent is kept, and goes out then.",
     email: "E-mail address",
     sendCode: "Send code",
-    codeTitle: "Check your mail",
-    codeMessage: "We sent a code to %{email}. It works for %{minutes} minutes.",
+    mailed: {
+      title: "Check your mail",
+      message: "We sent a code to %{email}. It works for %{minutes} minutes.",
+    },
+    printed: {
+      title: "Get your code from the organizer",
+      message:
+        "This server sends no mail. The code for %{email} is printed in its terminal, and works for %{minutes} minutes.",
+    },
     code: "Code",
     resend: "Send a new code",
     resent: "A new code is on its way. The earlier one no longer works.",

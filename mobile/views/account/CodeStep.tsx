@@ -1,14 +1,22 @@
 import MailCheck from "lucide-react-native/icons/mail-check";
+import SquareTerminal from "lucide-react-native/icons/square-terminal";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_MINUTES } from "../../../core/contracts/accounts";
 import { Button, Notice, Row, TextField, space, typeScale } from "../../components";
 import { t } from "../../i18n";
-import { stopAwaitingCode, useRequestCode, useSignIn } from "../../models/signIn";
+import { useRequestCode, useSignIn } from "../../models/signIn";
 import { ActionError } from "../shared/ActionError";
 import { StepIntro } from "./StepIntro";
 
-export function CodeStep({ email }: { email: string }) {
+interface Props {
+  email: string;
+  printed: boolean;
+  onChangeAddress: () => void;
+}
+
+export function CodeStep({ email, printed, onChangeAddress }: Props) {
+  const delivery = printed ? "printed" : "mailed";
   const [code, setCode] = useState("");
   const signIn = useSignIn();
   const resend = useRequestCode();
@@ -37,9 +45,9 @@ export function CodeStep({ email }: { email: string }) {
   return (
     <>
       <StepIntro
-        icon={MailCheck}
-        title={t("account.signIn.codeTitle")}
-        message={t("account.signIn.codeMessage", { email, minutes: SIGN_IN_CODE_MINUTES })}
+        icon={printed ? SquareTerminal : MailCheck}
+        title={t(`account.signIn.${delivery}.title`)}
+        message={t(`account.signIn.${delivery}.message`, { email, minutes: SIGN_IN_CODE_MINUTES })}
       />
       <TextField
         label={t("account.signIn.code")}
@@ -70,7 +78,7 @@ export function CodeStep({ email }: { email: string }) {
         <Button
           variant="plain"
           title={t("account.signIn.changeAddress")}
-          onPress={stopAwaitingCode}
+          onPress={onChangeAddress}
         />
       </Row>
     </>

@@ -11,12 +11,12 @@ import { ActionError } from "../shared/ActionError";
 import { DemoSignIn } from "./DemoSignIn";
 import { StepIntro } from "./StepIntro";
 
-export function EmailStep() {
+export function EmailStep({ suggested = "" }: { suggested?: string }) {
   const { user: expiredUser } = useSession();
   const request = useRequestCode();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(api.requestCode.body),
-    defaultValues: { email: expiredUser?.email ?? "" },
+    defaultValues: { email: suggested },
   });
   const submit = handleSubmit(({ email }) => request.isPending || request.mutate(email));
 

@@ -1,8 +1,8 @@
 import { useFocusEffect, useLocalSearchParams } from "expo-router";
-import { useCallback } from "react";
+import { useCallback, useState } from "react";
 import { Screen, goBack } from "../../components";
 import { t } from "../../i18n";
-import { useAwaitedAddress } from "../../models/signIn";
+import { stopAwaitingCode, useAwaitedAddress, useCodesArePrinted } from "../../models/signIn";
 import { inAppPath } from "../../utils/inAppPath";
 import { useSession } from "../../utils/session";
 import { CodeStep } from "./CodeStep";
@@ -12,8 +12,15 @@ import { WelcomeStep } from "./WelcomeStep";
 function CurrentStep() {
   const { signedIn, user } = useSession();
   const awaited = useAwaitedAddress();
+  const printed = useCodesArePrinted();
+  const [lastTried, setLastTried] = useState<string>();
   if (signedIn) return user?.named ? null : <WelcomeStep />;
-  return awaited ? <CodeStep email={awaited} /> : <EmailStep />;
+  if (!awaited) return <EmailStep suggested={lastTried ?? user?.email} />;
+  const changeAddress = () => {
+    setLastTried(awaited);
+    void stopAwaitingCode();
+  };
+  return <CodeStep email={awaited} printed={printed} onChangeAddress={changeAddress} />;
 }
 
 export function SignInScreen() {

@@ -1,0 +1,62 @@
+import type { Page } from "@playwright/test";
+import { api } from "../core/contracts/api";
+import { screenPaths } from "../core/screenPaths";
+import { byId } from "../server/testing/events";
+import { matchAtTableOne } from "../server/testing/matches";
+import { logOf } from "../server/testing/notifications";
+import { button, expect, test, text } from "./support";
+
+/** Loads the page again and waits until it follows its account. Returns what its socket hears. */
+async function listen(page: Page) {
+  const frames: string[] = [];
+  await page.goto("about:blank");
+  page.on("websocket", (socket) =>
+    socket.on("framereceived", ({ payload }) => frames.push(String(payload))),
+  );
+  await page.goBack();
+  await expect.poll(() => frames.join()).toContain('"account":true');
+  return frames;
+}
+
+test("acceptance 11: with matchStarted off, an opponent's Start sends no push", async ({
+  server,
+  open,
+}) => {
+  const { match, ana, bo, reload } = await matchAtTableOne(server);
+  const anas = await open(ana, "/settings");
+  const frames = await listen(anas);
+  const saved = anas.waitForResponse("**/notification-prefs/matchStarted");
+  await anas.getByRole("switch", { name: "Match started" }).click();
+  await saved;
+
+  const bos = await open(bo, screenPaths.match(match.id));
+  await button(bos, "Start game").click();
+  await expect.poll(async () => (await reload()).state).toBe("inPlay");
+
+  // A later type still arrives, which shows that the earlier one was not merely slow.
+  await bo.call(api.finishMatch, byId(match.id));
+  await expect(anas.getByRole("alert")).toContainText("game finished");
+  expect(frames.join()).not.toContain("game started");
+  expect((await logOf(ana)).map(({ type }) => type)).not.toContain("matchStarted");
+
+  await anas.reload();
+  await expect(anas.getByRole("switch", { name: "Match started" })).not.toBeChecked();
+  await expect(anas.getByRole("switch", { checked: true })).toHaveCount(8);
+});
+
+test("a notification shows as a banner and in the log, and both open its subject", async ({
+  server,
+  open,
+}) => {
+  const { match, ana, bo } = await matchAtTableOne(server);
+  const page = await open(ana, "/notifications");
+  await listen(page);
+  await bo.call(api.startMatch, byId(match.id));
+
+  await page.getByRole("alert").getByText("game started").click();
+  await expect(page).toHaveURL(screenPaths.match(match.id));
+  await page.goBack();
+  await expect(text(page, "Today")).toBeVisible();
+  await button(page, /game started.*\d\d:\d\d/).click();
+  await expect(page).toHaveURL(screenPaths.match(match.id));
+});

@@ -1,0 +1,116 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { api } from "../../../core/contracts/api";
+import { demoApi } from "../../../core/contracts/demo";
+import { Refusal } from "../../../core/contracts/errors";
+import { answer, signInAs } from "../../testing/calls";
+import { renderScreen } from "../../testing/renderScreen";
+import { session } from "../../utils/session";
+import { SignInScreen } from "./SignInScreen";
+
+const user = {
+  id: "zoe",
+  email: "zoe@example.com",
+  displayName: "Player 1234",
+  nationality: null,
+  theme: "system",
+  named: false,
+  createdAt: "2027-01-01T00:00:00.000Z",
+} as const;
+
+const press = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole("button", { name }));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function reachCodeStep() {
+  const requested = answer(api.requestCode, () => {});
+  renderScreen(<SignInScreen />, { params: { from: "/lists" } });
+  await type("E-mail address", " Zoe@Example.com");
+  await press("Send code");
+  await screen.findByText(/We sent a code to zoe@example.com/);
+  return requested;
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+test("a first sign-in takes a pasted code, a name and a country, then goes back", async () => {
+  const signIn = answer(api.signIn, () => ({ token: "new", user }));
+  answer(api.updateMe, ({ body }) => ({ ...user, ...body, named: true }));
+  await reachCodeStep();
+  await type("Code", "Your sign-in code is 012 345");
+  await type("Display name", "Zoë");
+  expect(signIn.mock.calls).toMatchObject([[{ body: { email: user.email, code: "012345" } }]]);
+
+  await press("Continue");
+  await screen.findByText("Choose your country.");
+  expect(router.back).not.toHaveBeenCalled();
+  await press(/^Nationality/);
+  await type("Search", "cote");
+  await press(/Ivoire/);
+  await press("Continue");
+  await waitFor(() => expect(router.back).toHaveBeenCalledTimes(1));
+  expect(session.get().user).toMatchObject({ displayName: "Zoë", nationality: "CI" });
+});
+
+test("after a wrong code, a new one can be sent or the address changed", async () => {
+  answer(api.signIn, () => {
+    throw new Refusal("wrongCode", "That code is not right.");
+  });
+  const requested = await reachCodeStep();
+  await type("Code", "111111");
+  await screen.findByText("That code is not right.");
+
+  await press("Send a new code");
+  await screen.findByText(/A new code is on its way/);
+  expect(requested).toHaveBeenCalledTimes(2);
+  await press("Change address");
+  expect(await screen.findByLabelText("E-mail address")).toHaveDisplayValue(user.email);
+});
+
+test("a bad address and a dead network are each named, and the text stays", async () => {
+  renderScreen(<SignInScreen />);
+  await type("E-mail address", "zoe");
+  await press("Send code");
+  await screen.findByText("Enter an e-mail address.");
+  await type("E-mail address", user.email);
+  await press("Send code");
+  await screen.findByText("You're offline.");
+  expect(screen.getByLabelText("E-mail address")).toHaveDisplayValue(user.email);
+  expect(screen.queryByText("Or try the demo")).toBeNull();
+});
+
+test("a server that sends no mail says where the code is", async () => {
+  answer(api.getCodeDelivery, () => ({ mailed: false }));
+  answer(api.requestCode, () => {});
+  renderScreen(<SignInScreen />);
+  await type("E-mail address", user.email);
+  await press("Send code");
+  expect(await screen.findByText(/printed in its terminal/)).toBeOnTheScreen();
+});
+
+test("the demo signs in with one tap", async () => {
+  answer(api.getHealth, () => ({
+    status: "ok" as const,
+    publicUrl: "http://localhost",
+    demo: true,
+  }));
+  answer(demoApi.signIn, ({ body }) => ({ token: body.role, user: { ...user, named: true } }));
+  renderScreen(<SignInScreen />);
+  await press("Sign in as an organizer");
+  await waitFor(() => expect(router.back).toHaveBeenCalled());
+  expect(session.get().token).toBe("organizer");
+});
+
+test.each([
+  ["/events/e-1/checkout", "/events/e-1/checkout"],
+  ["https://example.com", "/"],
+  ["//example.com", "/"],
+  ["/\\example.com", "/"],
+  ["/sign-in", "/"],
+])("opened by a link from %s, it ends at %s", async (from, path) => {
+  jest.mocked(router.canGoBack).mockReturnValueOnce(false);
+  await signInAs();
+  renderScreen(<SignInScreen />, { params: { from } });
+  await waitFor(() => expect(router.replace).toHaveBeenCalledWith(path));
+});

@@ -91,10 +91,10 @@ export const rosterEndpoints = defineEndpoints({
     summary: "Correct a walk-in's name, faction or nationality",
     body: walkInSchema,
   },
-  removeWalkIn: {
+  removePlayer: {
     ...onRegistration,
     method: "DELETE",
-    path: "/registrations/:id/walk-in",
-    summary: "Remove a walk-in who has not been seated in a published round",
+    path: "/registrations/:id",
+    summary: "Remove a player who is in no published round, and refund their ticket",
   },
 });

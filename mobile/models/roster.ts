@@ -21,4 +21,7 @@ export const useFixTable = () => useAction(api.fixTable, showChange);
 export const useAdmitLateEntry = () => useAction(api.admitLateEntry, showChange);
 export const useAddWalkIns = () => useAction(api.addWalkIns, showChange);
 export const useEditWalkIn = () => useAction(api.editWalkIn, showChange);
-export const useRemoveWalkIn = () => useAction(api.removeWalkIn, showChange);
+
+/** `onRemoved` runs even though the player's own sheet has gone with them. */
+export const useRemovePlayer = (onRemoved: () => void) =>
+  useAction(api.removePlayer, { onSuccess: () => showChange.onSuccess().then(onRemoved) });

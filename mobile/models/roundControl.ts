@@ -34,8 +34,12 @@ async function storeStep(round: Round) {
   applyRound(round);
 }
 
-export const usePublishRound = () =>
-  useAction(api.publishRound, { onSuccess: storeStep, onError: refreshPreviews });
+/** `onPublished` runs even though the draft has left the screen by then. */
+export const usePublishRound = (onPublished: () => void) =>
+  useAction(api.publishRound, {
+    onSuccess: (round) => storeStep(round).then(onPublished),
+    onError: refreshPreviews,
+  });
 
 export const useCloseRound = () => useAction(api.closeRound, { onSuccess: storeStep });
 

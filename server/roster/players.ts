@@ -2,10 +2,14 @@ import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
+import { recordAction } from "../log/recordAction";
 import { assertSeatFor } from "../registrations/changes";
+import { freeSeat } from "../registrations/seats";
+import { loadGames } from "../rounds/basis";
 import { assertNotOver } from "../rounds/change";
 import { findDraft, saveDraft } from "../rounds/drafts";
 import { loadRounds } from "../rounds/queries";
+import { resultsChanged } from "../standings/resultsChanged";
 import { type PlayerChange, assertInField, changePlayer, savePlayer } from "./change";
 
 export const findPerson = (db: Db, userId: string) =>
@@ -34,6 +38,24 @@ export const reinstatePlayer = (context: Context, user: User, id: string) =>
     }
     await assertSeatFor(work, tournament, registration.userId);
     return savePlayer(change, "playerReinstated", { dropped: 0 });
+  });
+
+export const removePlayer = (context: Context, user: User, id: string) =>
+  changePlayer(context, { id, user }, async ({ work, tournament, registration }) => {
+    if (registration.status === "withdrawn") return registration;
+    assertInField(registration);
+    assertNotOver(tournament);
+    if ((await loadGames(work.db, tournament.id)).has(registration.userId)) {
+      throw new Refusal("conflict", "This player is in a published round. Drop them instead.");
+    }
+    const removed = await freeSeat(work, tournament, registration);
+    await recordAction(work, tournament, user, {
+      action: "playerRemoved",
+      before: { registrations: [registration] },
+      after: { registrations: [removed] },
+    });
+    await resultsChanged(work, tournament, [registration.userId]);
+    return removed;
   });
 
 /** Numbering never changes who plays whom, so a draft keeps its pairs and its swaps. */

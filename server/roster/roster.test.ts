@@ -103,20 +103,28 @@ test("walk-ins are added all together or not at all", async (t) => {
   );
 });
 
-test("a walk-in can be edited, and removed until they are paired; an account can't", async (t) => {
+test("only a walk-in can be edited, and nobody is removed once paired", async (t) => {
   const event = await eventWithPlayers(await useServer(t), ["Ann"]);
   const { organizer } = event;
   const [bo, cy] = await addWalkIns(event, named("Bo", "Cy"));
   const body = { displayName: "Bob", faction: "Orks" };
   await organizer.call(api.editWalkIn, { ...byId(bo!.id), body });
-  await organizer.call(api.removeWalkIn, byId(cy!.id));
+  await organizer.call(api.removePlayer, byId(cy!.id));
   const { matches } = await publishNextRound(event);
   assert.deepEqual(matches.flatMap(({ nameA, nameB }) => [nameA, nameB]).sort(), ["Ann", "Bob"]);
 
-  await assertRefused(organizer.call(api.removeWalkIn, byId(bo!.id)), "conflict", /Drop them/);
+  await assertRefused(organizer.call(api.removePlayer, byId(bo!.id)), "conflict", /Drop them/);
   const ann = byId(event.player("Ann").registrationId);
   await assertRefused(organizer.call(api.editWalkIn, { ...ann, body }), "conflict", /account/);
-  await assertRefused(organizer.call(api.removeWalkIn, ann), "conflict", /account/);
+});
+
+test("a player who is removed before they play leaves the standings and frees a seat", async (t) => {
+  const event = await eventWithPlayers(await useServer(t), ["Ann", "Bo"], { playerLimit: 2 });
+  const ann = event.player("Ann");
+  const removed = await event.organizer.call(api.removePlayer, byId(ann.registrationId));
+  assert.equal(removed.status, "withdrawn");
+  assert.equal(await standingOf(event, ann.id), undefined);
+  assert.equal((await addWalkIns(event, named("Cy"))).length, 1);
 });
 
 test("a player may drop themselves, and do nothing else to the roster", async (t) => {
@@ -131,7 +139,7 @@ test("a player may drop themselves, and do nothing else to the roster", async (t
     [api.admitLateEntry, own],
     [api.fixTable, { ...own, body: { table: 1 } }],
     [api.editWalkIn, { ...own, body: { displayName: "Cy" } }],
-    [api.removeWalkIn, own],
+    [api.removePlayer, own],
   ] as const;
   for (const [endpoint, request] of calls) {
     assert.equal((await player("Ann").send(endpoint, request)).status, 403, endpoint.path);

@@ -2,9 +2,9 @@ import { api } from "../../core/contracts/api";
 import { handle } from "../http/route";
 import { findOwnTournament } from "../tournaments/access";
 import { admitLateEntry, requestLateEntry } from "./lateEntry";
-import { dropPlayer, fixTable, reinstatePlayer } from "./players";
+import { dropPlayer, fixTable, reinstatePlayer, removePlayer } from "./players";
 import { loadRoster } from "./queries";
-import { addWalkIns, editWalkIn, removeWalkIn } from "./walkIns";
+import { addWalkIns, editWalkIn } from "./walkIns";
 
 export const rosterRoutes = [
   handle(api.getRoster, async ({ context: { db }, user, params }) => {
@@ -30,5 +30,5 @@ export const rosterRoutes = [
   handle(api.editWalkIn, ({ context, user, params, body }) =>
     editWalkIn(context, user, params.id, body),
   ),
-  handle(api.removeWalkIn, ({ context, user, params }) => removeWalkIn(context, user, params.id)),
+  handle(api.removePlayer, ({ context, user, params }) => removePlayer(context, user, params.id)),
 ];

@@ -15,11 +15,10 @@ import {
   updateRegistration,
 } from "../registrations/changes";
 import { loadField } from "../registrations/queries";
-import { loadGames } from "../rounds/basis";
 import { type OrganizerChange, assertNotOver, changeEvent } from "../rounds/change";
 import { resultsChanged } from "../standings/resultsChanged";
 import type { Work } from "../work";
-import { type PlayerChange, assertInField, changePlayer, savePlayer } from "./change";
+import { type PlayerChange, assertInField, changePlayer } from "./change";
 import { findPerson } from "./players";
 
 const factionOf = ({ faction }: WalkIn) => (faction ? canonicalFaction(faction) : null);
@@ -113,15 +112,4 @@ export const editWalkIn = (context: Context, user: User, id: string, walkIn: Wal
     });
     await resultsChanged(work, tournament, [registration.userId]);
     return saved;
-  });
-
-export const removeWalkIn = (context: Context, user: User, id: string) =>
-  changePlayer(context, { id, user }, async (change) => {
-    const { work, tournament, registration } = change;
-    const { displayName } = await findWalkIn(change);
-    if (registration.status === "withdrawn") return registration;
-    if ((await loadGames(work.db, tournament.id)).has(registration.userId)) {
-      throw new Refusal("conflict", `${displayName} has been paired. Drop them instead.`);
-    }
-    return savePlayer(change, "playerRemoved", { status: "withdrawn", fixedTable: null });
   });

@@ -27,7 +27,11 @@ async function swapTwo(event: SimulatedEvent, { id, version }: Round) {
 /** Returns the published round's record, or nothing if the draft was spoiled first. */
 async function openRound(event: SimulatedEvent) {
   const { organizer, record, chance } = event;
-  const draft = await generateNextRound(event);
+  const { id, version } = await organizer.call(api.createRound, byId(event.tournament.id));
+  const draft = await organizer.call(api.generateRound, {
+    ...byId(id),
+    body: { replaces: version },
+  });
   checkSeating(record, draft);
   await event.did(`pairing: ${checkPairing(record, await event.standings(), draft)}`);
   if (chance(10)) await swapTwo(event, draft);

@@ -25,8 +25,9 @@ export const roster = {
       done: "%{name} is back in.",
     },
     remove: {
-      title: "Remove walk-in",
-      hint: "They have not played, so nothing else changes.",
+      title: "Remove from the event",
+      question: "Remove %{name}?",
+      message: "They have not played. Their seat is freed, and any ticket is refunded.",
       done: "%{name} is removed.",
     },
   },

@@ -23,7 +23,9 @@ interface Props {
 export function DraftFooter(props: Props) {
   const { round, preview, review, editor, generate, pickedName, onUnpick } = props;
   const announce = useAnnounce();
-  const publish = usePublishRound();
+  const publish = usePublishRound(() =>
+    announce({ tone: "good", message: t("rounds.draft.published", { number: round.number }) }),
+  );
   const { staleReason, version } = preview;
 
   function clearErrors() {
@@ -33,12 +35,7 @@ export function DraftFooter(props: Props) {
   }
   function publishNow() {
     clearErrors();
-    const message = t("rounds.draft.published", { number: round.number });
-    // This footer is gone by the time the call settles, and a mutation's own callbacks with it.
-    publish.mutateAsync({ params: { id: round.id }, body: { version } }).then(
-      () => announce({ tone: "good", message }),
-      () => {},
-    );
+    publish.mutate({ params: { id: round.id }, body: { version } });
   }
   function regenerate() {
     clearErrors();

@@ -97,5 +97,5 @@ export const eventRows = {
       body: { ...walkIn, faction: null },
     }),
   },
-  removeWalkIn: { may: organizer, at: "joined", request: walkInSeat },
+  removePlayer: { may: organizer, at: "joined", request: walkInSeat },
 } satisfies Partial<Rows>;

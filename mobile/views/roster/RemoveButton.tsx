@@ -1,0 +1,40 @@
+import Trash from "lucide-react-native/icons/trash";
+import { useState } from "react";
+import type { RosterPlayer } from "../../../core/contracts/roster";
+import { Button, ConfirmSheet, useAnnounce } from "../../components";
+import { t } from "../../i18n";
+import { useRemovePlayer } from "../../models/roster";
+
+export function RemoveButton({ player, onDone }: { player: RosterPlayer; onDone: () => void }) {
+  const { displayName: name, registrationId: id } = player;
+  const announce = useAnnounce();
+  const [asking, setAsking] = useState(false);
+  const remove = useRemovePlayer(() => {
+    onDone();
+    announce({ tone: "good", message: t("roster.player.remove.done", { name }) });
+  });
+  return (
+    <>
+      <Button
+        compact
+        variant="plain"
+        tone="bad"
+        icon={Trash}
+        title={t("roster.player.remove.title")}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        danger
+        visible={asking}
+        onClose={() => setAsking(false)}
+        icon={Trash}
+        title={t("roster.player.remove.question", { name })}
+        message={t("roster.player.remove.message")}
+        confirmTitle={t("common.remove")}
+        loading={remove.isPending}
+        error={remove.error?.message}
+        onConfirm={() => remove.mutate({ params: { id } })}
+      />
+    </>
+  );
+}

@@ -1,6 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import X from "lucide-react-native/icons/x";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import type { ReviewItem, Verdict } from "../../../core/contracts/review";
 import { Button, Row, useAnnounce } from "../../components";
@@ -8,6 +8,9 @@ import { t } from "../../i18n";
 import { useReviewList } from "../../models/review";
 import { ActionError } from "../shared/ActionError";
 import { RejectSheet } from "./RejectSheet";
+
+/** A double tap on one list's Approve must not approve the next, unread. */
+const READING_MS = 600;
 
 interface Props {
   item: ReviewItem;
@@ -22,6 +25,11 @@ export function VerdictButtons({ item, submissionId, closed, disabled, onJudged 
   const announce = useAnnounce();
   const review = useReviewList();
   const [rejecting, setRejecting] = useState(false);
+  const [justShown, setJustShown] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setJustShown(false), READING_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const name = item.displayName;
 
   const judge = (body: Pick<Verdict, "submissionId" | "verdict">) =>
@@ -52,7 +60,7 @@ export function VerdictButtons({ item, submissionId, closed, disabled, onJudged 
         <Button
           icon={Check}
           title={t("review.approve")}
-          disabled={disabled || item.registration.listStatus === "approved"}
+          disabled={disabled || justShown || item.registration.listStatus === "approved"}
           loading={review.isPending && !rejecting}
           onPress={() => judge({ submissionId, verdict: "approved" })}
           style={styles.half}

@@ -1,0 +1,59 @@
+import fc from "fast-check";
+import { api } from "../../core/contracts/api";
+import { Refusal } from "../../core/contracts/errors";
+import { SEEDED, anyTypedList, listWith } from "../../core/lists/testing/lists";
+import { answer, signInAs } from "../testing/calls";
+import { serveLists } from "../testing/lists";
+import { findDraft, keepDraft } from "./listDrafts";
+import { syncedLists } from "./listMirror";
+import { listOutbox } from "./listOutbox";
+import { saveList } from "./lists";
+
+test("the hash made by expo-crypto is the one that the server makes of what was sent", async () => {
+  await signInAs();
+  const { held } = serveLists([]);
+  await fc.assert(
+    fc.asyncProperty(anyTypedList, async (typed) => {
+      const onDevice = await saveList("tin", typed, null);
+      await listOutbox.flush();
+      expect(held.lists.map(({ contentHash }) => contentHash)).toEqual([onDevice.contentHash]);
+    }),
+    { ...SEEDED, numRuns: 100 },
+  );
+});
+
+test("one account's lists, drafts and unsent edits never reach another", async () => {
+  await signInAs({ id: "ada" });
+  await saveList("tin", listWith(), null);
+  await keepDraft({ listId: "tin", baseHash: null, values: { ...listWith(), source: "builder" } });
+  await listOutbox.flush();
+
+  await signInAs({ id: "ben" });
+  const { create } = serveLists([]);
+  await listOutbox.flush();
+  expect(create).not.toHaveBeenCalled();
+  expect(findDraft("tin")).toBeUndefined();
+
+  await signInAs({ id: "ada" });
+  await listOutbox.flush();
+  expect(create.mock.calls.map(([{ token }]) => token)).toEqual(["token-of-ada"]);
+  expect(syncedLists.get()).toHaveLength(1);
+  await signInAs({ id: "ben" });
+  expect(syncedLists.get()).toBeUndefined();
+});
+
+test("a save that was refused stays on the device, and the next takes its place", async () => {
+  await signInAs();
+  answer(api.createList, () => {
+    throw new Refusal("conflict", "No room.");
+  });
+  const refused = await saveList("tin", listWith(), null);
+  await listOutbox.flush();
+  expect(listOutbox.entries()).toMatchObject([{ refusal: { message: "No room." } }]);
+
+  const { create } = serveLists([]);
+  await saveList("tin", listWith({ name: "Second" }), refused.contentHash);
+  await listOutbox.flush();
+  expect(create.mock.calls.map(([{ body }]) => body.name)).toEqual(["Second"]);
+  expect(listOutbox.entries()).toEqual([]);
+});

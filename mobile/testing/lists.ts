@@ -3,6 +3,7 @@ import { api } from "../../core/contracts/api";
 import { type ArmyList, listInputSchema } from "../../core/contracts/lists";
 import type { Registration } from "../../core/contracts/registrations";
 import type { EventEntry } from "../../core/contracts/submissions";
+import { registrationWith } from "../../core/events/testing";
 import { type ListContent, hashList } from "../../core/lists";
 import { listWith } from "../../core/lists/testing/lists";
 import { answer } from "./calls";
@@ -29,28 +30,17 @@ export function anEntry(
   list: ArmyList,
   { hoursLeft = 3, ...changes }: Partial<Registration> & { hoursLeft?: number } = {},
 ) {
-  const registration: Registration = {
+  const registration = registrationWith({
     id: "seat",
     tournamentId: "winter",
     userId: "ada",
-    status: "registered",
-    paymentStatus: "none",
-    holdExpiresAt: null,
-    dropped: false,
-    fixedTable: null,
     listId: list.id,
     submissionId: "first",
     submittedHash: list.contentHash,
     listStatus: "submitted",
-    listChanged: false,
-    listReopened: false,
-    reopenRequested: false,
-    reviewNote: null,
     faction: list.faction,
-    detachments: list.detachments,
-    disposition: list.disposition,
     ...changes,
-  };
+  });
   return {
     tournament: {
       id: "winter",

@@ -27,11 +27,12 @@ export function EventFrame({ title, audience = "anyone", children }: Props) {
   const { user, signedIn } = useSession();
   const query = useTournament(id);
   const tournament = usableData(query);
-  useFollowTournament(tournament?.id);
+  const isHidden = query.error instanceof Refusal && query.error.code === "notFound";
+  useFollowTournament(isHidden ? null : id);
 
   const findObstacle = () => {
     if (audience !== "anyone" && !signedIn) return <SignInPrompt />;
-    if (query.error instanceof Refusal && query.error.code === "notFound") return <Hidden />;
+    if (isHidden) return <Hidden />;
     if (!tournament) return <Pending query={query} />;
     if (audience !== "organizer" || tournament.organizerId === user?.id) return null;
     return (

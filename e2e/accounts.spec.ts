@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { api } from "../core/contracts/api";
 import { screenPaths } from "../core/screenPaths";
-import { byId } from "../server/testing/events";
+import { byId, publishEvent } from "../server/testing/events";
 import { listBody } from "../server/testing/lists";
 import { matchAtTableOne } from "../server/testing/matches";
 import type { TestServer } from "../server/testing/testServer";
@@ -38,6 +38,20 @@ test("a first sign-in asks for a name and a country, then returns to its screen"
   await expect(text(page, "No notifications yet")).toBeVisible();
   await page.goto("/settings");
   await expect(button(page, /Zoë.*United Kingdom.*zoe@example.com/)).toBeVisible();
+});
+
+test("a visitor who taps Join signs in and is back at the event", async ({ server, open }) => {
+  const { id } = await publishEvent(await server.signUp());
+  const ana = await server.signUp("Ana");
+  const page = await open(null, screenPaths.event(id));
+  await button(page, /join$/i).click();
+  await page.getByLabel("E-mail address").fill(ana.email);
+  await askForCode(page);
+  await enterCode(page, server, ana.email);
+
+  await expect(page).toHaveURL(screenPaths.event(id));
+  await button(page, "Join").click();
+  await expect(button(page, "Submit list")).toBeVisible();
 });
 
 test("an ended sign-in offers the same address, and unsent work then goes out", async ({

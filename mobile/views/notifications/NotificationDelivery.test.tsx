@@ -19,10 +19,12 @@ const notification: Notification = {
   createdAt: "2027-01-01T10:00:00.000Z",
 };
 
-async function receiveWhile(state: AppStateStatus) {
+async function receiveWhile(state: AppStateStatus, path = notification.path) {
   Object.defineProperty(AppState, "currentState", { value: state, configurable: true });
   renderScreen(<NotificationDelivery />);
-  await act(async () => dispatch([], { type: "notification", notification }));
+  await act(async () =>
+    dispatch([], { type: "notification", notification: { ...notification, path } }),
+  );
 }
 
 const withholdPermission = (canAskAgain: boolean) =>
@@ -37,6 +39,11 @@ test("in the open app it is a banner, which opens its subject", async () => {
   fireEvent.press(await screen.findByText(/Round 2: table 7/));
   expect(router.navigate).toHaveBeenCalledWith("/matches/m7");
   expect(System.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test("on its subject's own screen there is no banner", async () => {
+  await receiveWhile("active", "/");
+  expect(screen.queryByText(/Round 2/)).toBeNull();
 });
 
 test("in the background the system shows it", async () => {

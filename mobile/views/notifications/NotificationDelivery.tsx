@@ -1,3 +1,4 @@
+import { usePathname } from "expo-router";
 import { useEffect, useRef } from "react";
 import { AppState } from "react-native";
 import type { Notification } from "../../../core/contracts/notifications";
@@ -19,14 +20,19 @@ const asBanner = ({ title, body, path }: Notification): Announcement => ({
  */
 export function NotificationDelivery() {
   const announce = useAnnounce();
+  const pathname = usePathname();
   const waiting = useRef<Notification>(undefined);
   useDeviceRegistration();
   useSystemNotificationTap(openSubject);
 
   useLiveMessage("notification", async ({ notification }) => {
-    if (AppState.currentState !== "background") return announce(asBanner(notification));
-    const shown = await showSystemNotification(notification).catch(() => false);
-    if (!shown) waiting.current = notification;
+    if (AppState.currentState === "background") {
+      const shown = await showSystemNotification(notification).catch(() => false);
+      if (!shown) waiting.current = notification;
+    } else if (notification.path !== pathname) {
+      // The subject's own screen shows the news by itself.
+      announce(asBanner(notification));
+    }
   });
 
   useEffect(

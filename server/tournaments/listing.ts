@@ -2,6 +2,7 @@ import { type Expression, type SqlBool, expressionBuilder, sql } from "kysely";
 import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
 import type { ListedTournament, ListingQuery } from "../../core/contracts/tournaments";
+import { searchWords } from "../../core/search";
 import { DAY_MS } from "../accounts/allowances";
 import { signInRequired } from "../accounts/sessions";
 import { type Context, instantAfter } from "../context";
@@ -10,7 +11,6 @@ import { readCursor, toPage } from "../db/paging";
 import { validInvitationsOf } from "../invitations/queries";
 import { toTournamentRecord } from "./access";
 import { describeTournaments } from "./queries";
-import { searchWords } from "./settings";
 
 /** Some organizers never end an event. This long after its start, Discover counts it as past. */
 const ABANDONED_AFTER_MS = 3 * DAY_MS;

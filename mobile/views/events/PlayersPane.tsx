@@ -5,7 +5,7 @@ import type { Player } from "../../../core/contracts/registrations";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { countryName } from "../../../core/countries";
 import { isUnstarted } from "../../../core/events/entry";
-import { nameKey } from "../../../core/lists/names";
+import { searchFor } from "../../../core/search";
 import { hasSeat } from "../../../core/tickets/price";
 import { Badge, EmptyState, GroupedList, ListRow, SearchField, Text } from "../../components";
 import { t } from "../../i18n";
@@ -18,9 +18,6 @@ import { dotted } from "./labels";
 
 const SEARCHABLE_FROM = 12;
 
-const matches = (search: string) => (player: Player) =>
-  nameKey(`${player.displayName} ${player.faction ?? ""}`).includes(nameKey(search));
-
 export function PlayersPane({ tournament, header }: { tournament: Tournament; header: ReactNode }) {
   const { user } = useSession();
   const query = usePlayers(tournament.id);
@@ -28,6 +25,7 @@ export function PlayersPane({ tournament, header }: { tournament: Tournament; he
   const [search, setSearch] = useState("");
   const [reading, setReading] = useState<string | null>(null);
 
+  const matches = searchFor(search);
   const own = tournament.myRegistration;
   const readsAllLists =
     tournament.organizerId === user?.id || (!!own && hasSeat(own) && !isUnstarted(tournament));
@@ -55,7 +53,7 @@ export function PlayersPane({ tournament, header }: { tournament: Tournament; he
     <>
       <SubmittedListSheet registrationId={reading} onClose={() => setReading(null)} />
       <GroupedList
-        items={players?.filter(matches(search)) ?? []}
+        items={players?.filter(({ displayName, faction }) => matches(displayName, faction)) ?? []}
         keyOf={({ playerId }) => playerId}
         header={
           <>

@@ -40,10 +40,15 @@ export const emailAddress = z
   .check(z.email({ pattern: z.regexes.html5Email, error: "Enter an e-mail address." }));
 
 /** Stored in UTC with milliseconds, so that instants compare as text. */
-export const instant = z.iso
-  .datetime({ offset: true, abort: true, error: "Enter a date and time in ISO 8601 form." })
-  .refine((value) => /^2\d{3}-/.test(value), { error: "Enter a year from 2000.", abort: true })
-  .overwrite((value) => new Date(value).toISOString());
+export const instant = z
+  .string()
+  // ISO 8601 lets the seconds be left out.
+  .overwrite((value) => value.replace(/(T\d\d:\d\d)(?=[Z+-])/, "$1:00"))
+  .check(
+    z.iso.datetime({ offset: true, abort: true, error: "Enter a date and time in ISO 8601 form." }),
+  )
+  .overwrite((value) => new Date(value).toISOString())
+  .refine((value) => value >= "1970" && value < "3000", "Enter a year from 1970 to 2999.");
 
 export const pageQuery = z.object({
   cursor: optionalLine(200).optional(),

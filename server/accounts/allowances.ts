@@ -1,5 +1,5 @@
-import { Refusal } from "../../core/contracts/errors";
 import { instantAfter } from "../context";
+import { RateRefusal } from "../http/errors";
 import type { Work } from "../work";
 
 export interface Allowance {
@@ -18,13 +18,15 @@ export async function spendAllowance(work: Work, allowance: Allowance, holder: s
   const { db, now } = work;
   const key = `${allowance.name}:${holder}`;
   await db.deleteFrom("allowances").where("key", "=", key).where("resetsAt", "<=", now).execute();
-  const { used } = await db
+  const { used, resetsAt } = await db
     .insertInto("allowances")
     .values({ key, used: amount, resetsAt: instantAfter(now, allowance.periodMs) })
     .onConflict((conflict) =>
       conflict.column("key").doUpdateSet((eb) => ({ used: eb("allowances.used", "+", amount) })),
     )
-    .returning("used")
+    .returning(["used", "resetsAt"])
     .executeTakeFirstOrThrow();
-  if (used > allowance.limit) throw new Refusal("rateLimited", allowance.refusal);
+  if (used > allowance.limit) {
+    throw new RateRefusal(allowance.refusal, Date.parse(resetsAt) - Date.parse(now));
+  }
 }

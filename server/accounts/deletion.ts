@@ -8,6 +8,7 @@ import { eraseNotificationsOf } from "../notifications/log";
 import { releaseSeatsOf } from "../registrations/withdraw";
 import { transact } from "../work";
 import { touchTournamentsOf } from "./profile";
+import { lockAccount } from "./users";
 
 async function assertNothingToRun(db: Db, userId: string) {
   const unfinished = await db
@@ -39,6 +40,7 @@ const anonymize = (db: Db, userId: string) =>
 export const deleteAccount = (context: Context, { id, email }: User) =>
   transact(context, async (work) => {
     const { db } = work;
+    await lockAccount(work, id);
     await assertNothingToRun(db, id);
     await touchTournamentsOf(work, id);
     await eraseListsOf(work, id);

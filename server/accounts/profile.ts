@@ -1,16 +1,15 @@
 import type { User } from "../../core/contracts/accounts";
 import type { Context } from "../context";
-import { lockListsOf } from "../lists/lock";
 import { lockTournament } from "../tournaments/access";
 import { type Work, transact } from "../work";
-import { type ProfileChange, updateProfile } from "./users";
+import { type ProfileChange, lockAccount, updateProfile } from "./users";
 
 /**
  * Call before changing how a user shows to others. It takes the locks in the order that every
  * writer does, and makes what servers and phones have cached of their tournaments out of date.
  */
 export async function touchTournamentsOf(work: Work, userId: string) {
-  await lockListsOf(work, userId);
+  await lockAccount(work, userId);
   const entered = await work.db
     .selectFrom("registrations")
     .select("tournamentId")

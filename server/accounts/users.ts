@@ -30,6 +30,22 @@ export async function findOrCreateAccount({ db, now }: Work, email: string) {
   );
 }
 
+const accountDeleted = () => new Refusal("unauthorized", "This account was deleted.");
+
+/**
+ * Makes every other writer of what this account owns wait for the transaction, its deletion
+ * included. Take it before any tournament's lock.
+ */
+export async function lockAccount({ db }: Work, userId: string) {
+  await db
+    .updateTable("users")
+    .set({ kind: "account" })
+    .where("id", "=", userId)
+    .where("kind", "=", "account")
+    .returning("id")
+    .executeTakeFirstOrThrow(accountDeleted);
+}
+
 export type ProfileChange = Partial<Pick<User, "displayName" | "nationality" | "theme">>;
 
 export async function updateProfile(db: Db, user: User, change: ProfileChange) {
@@ -40,6 +56,6 @@ export async function updateProfile(db: Db, user: User, change: ProfileChange) {
     .where("id", "=", user.id)
     .where("kind", "=", "account")
     .returningAll()
-    .executeTakeFirstOrThrow(() => new Refusal("unauthorized", "This account was deleted."));
+    .executeTakeFirstOrThrow(accountDeleted);
   return toUser(row);
 }

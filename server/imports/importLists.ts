@@ -2,9 +2,9 @@ import { Refusal } from "../../core/contracts/errors";
 import type { ImportChoices, ImportedList } from "../../core/contracts/imports";
 import { type ArmyList, listInputSchema } from "../../core/contracts/lists";
 import { canonicalFaction, hashList } from "../../core/lists";
+import { lockAccount } from "../accounts/users";
 import type { Context } from "../context";
 import type { ExternalList } from "../gateways/listImport";
-import { lockListsOf } from "../lists/lock";
 import { findOwnList } from "../lists/queries";
 import { createList, updateList } from "../lists/save";
 import { type Work, transact } from "../work";
@@ -45,7 +45,7 @@ async function importList(
   const input = readExternalList(external);
   const taken = (list: ArmyList) => markImported(work, list, external.id);
 
-  await lockListsOf(work, ownerId);
+  await lockAccount(work, ownerId);
   const earlier = await work.db
     .selectFrom("importedLists")
     .selectAll()

@@ -3,6 +3,7 @@ import { Refusal } from "../../core/contracts/errors";
 import { isRegistrationOpen } from "../../core/events/entry";
 import { screenPaths } from "../../core/screenPaths";
 import { awaitsPayment, hasSeat, holdsSeat } from "../../core/tickets/price";
+import { lockAccount } from "../accounts/users";
 import type { Context } from "../context";
 import { acceptInvitation } from "../invitations/changes";
 import { validInvitationsOf } from "../invitations/queries";
@@ -10,10 +11,10 @@ import { notify } from "../notifications/notify";
 import {
   type TournamentRecord,
   assertVisible,
-  changeTournament,
   isOrganizer,
+  lockTournament,
 } from "../tournaments/access";
-import type { Work } from "../work";
+import { type Work, transact } from "../work";
 import { assertSeatFor, putRegistration } from "./changes";
 import { findRegistrationOf } from "./queries";
 import { giveSeat } from "./seats";
@@ -40,7 +41,9 @@ async function requestSeat(work: Work, tournament: TournamentRecord, user: User)
 
 /** Takes a seat, or asks for one where the organizer decides. Repeating it changes nothing. */
 export const join = (context: Context, user: User, tournamentId: string) =>
-  changeTournament(context, tournamentId, async (work, tournament) => {
+  transact(context, async (work) => {
+    await lockAccount(work, user.id);
+    const tournament = await lockTournament(work, tournamentId);
     if (tournament.state === "draft") {
       await assertVisible(work.db, tournament, user);
       throw new Refusal("conflict", "Registration opens when the tournament is published.");

@@ -82,6 +82,13 @@ test("visitors and wrong tokens count for their address, and shut no player out"
   assert.equal((await player.send(api.listTournaments)).status, 200);
 });
 
+test("an allowance that is used up says when it comes back", async (t) => {
+  const { visitor } = await useServer(t);
+  const askFor = (email: string) => visitor.send(api.requestCode, { body: { email } });
+  assert.equal(await flood(() => askFor("ana@example.com")), 10);
+  assert.equal((await askFor("bo@example.com")).status, 204);
+});
+
 test("a forwarded address counts only behind a trusted proxy", async (t) => {
   lower(t, { requestsPerAddressPerMinute: 5 });
   for (const proxies of [0, 1]) {

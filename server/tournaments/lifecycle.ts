@@ -3,6 +3,7 @@ import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
 import type { Tournament, TournamentInput } from "../../core/contracts/tournaments";
 import { type Allowance, DAY_MS, spendAllowance } from "../accounts/allowances";
+import { lockAccount } from "../accounts/users";
 import type { Context } from "../context";
 import { addStartingTerrain } from "../terrain/startingTerrain";
 import { type Work, transact } from "../work";
@@ -19,6 +20,7 @@ const tournamentsPerAccount: Allowance = {
 
 export const createTournament = (context: Context, user: User, input: TournamentInput) =>
   transact(context, async (work) => {
+    await lockAccount(work, user.id);
     await spendAllowance(work, tournamentsPerAccount, user.id);
     const row = await work.db
       .insertInto("tournaments")

@@ -97,5 +97,5 @@ export const eventRows = {
       body: { ...walkIn, faction: null },
     }),
   },
-  removePlayer: { may: organizer, at: "joined", request: walkInSeat },
+  removePlayer: onRegistration(organizer, "joined"),
 } satisfies Partial<Rows>;

@@ -193,7 +193,6 @@ export const lists = {
   mine: {
     title: "Your list",
     none: "No list submitted",
-    submitted: "Submitted list",
     note: "The organizer's note",
     edit: "Edit list",
   },

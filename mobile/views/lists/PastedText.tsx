@@ -1,5 +1,5 @@
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { type ListContent, listAsText } from "../../../core/lists";
 import { Button, Group, Notice, Section, Sheet, Text } from "../../components";
@@ -45,7 +45,8 @@ function PasteOver({ listId, onDone }: { listId: string; onDone: () => void }) {
 
 function Original() {
   const { control } = useListFields();
-  const values = useWatch({ control }) as ListContent;
+  // Comparing reads the whole text again, which must not hold up typing.
+  const values = useDeferredValue(useWatch({ control }) as ListContent);
   const [shown, setShown] = useState(false);
   const outdated = useMemo(() => listAsText(values).originalOutdated, [values]);
   return (

@@ -40,7 +40,6 @@ export function computeStandings<Entrant extends { playerId: string }>(
   scoring: Scoring,
 ): (Entrant & Tally)[] {
   const rows = field.map((entrant): Entrant & Tally => ({
-    ...entrant,
     rank: 0,
     points: 0,
     strengthOfSchedule: 0,
@@ -52,6 +51,7 @@ export function computeStandings<Entrant extends { playerId: string }>(
     byes: 0,
     totalVp: 0,
     opponents: [],
+    ...entrant,
   }));
   const byId = new Map(rows.map((row) => [row.playerId, row]));
 

@@ -73,11 +73,11 @@ test("in a large field, your own row is at hand and others can be found", async 
   await button(page, "Clear").click();
 
   await button(page, "Scroll to my place").click();
-  await expect(own).toHaveCount(2);
-  await expect(own.first()).toBeInViewport();
+  await expect(button(page, "Scroll to my place")).toBeHidden();
+  await expect(own).toBeInViewport();
 });
 
-test("a private event's standings print and export, with names as text", async ({
+test("a private event's standings and pairings print and export, with names as text", async ({
   server,
   open,
 }) => {
@@ -96,14 +96,13 @@ test("a private event's standings print and export, with names as text", async (
   const rows = parse(await readFile(await download.path()), { bom: true });
   expect(rows.map((row) => row[1])).toEqual(["Player", `'${formula}`, markup]);
 
+  await page.goto(`${pathOf(event)}/control`);
   // A headless browser has no print dialog, but tells the frame when it would print.
   await page.evaluate(`document.addEventListener("load", ({ target }) => {
     target.contentWindow?.addEventListener("beforeprint", () => (target.dataset.printed = "yes"));
   }, true)`);
   await button(page, "Print").click();
+  await button(page, /^Pairings by table/).click();
   await expect(page.locator("#printout")).toHaveAttribute("data-printed", "yes");
-  await expect(page.frameLocator("#printout").locator("td:nth-child(2)")).toHaveText([
-    formula,
-    markup,
-  ]);
+  await expect(page.frameLocator("#printout").locator("bdi")).toHaveText([formula, markup]);
 });

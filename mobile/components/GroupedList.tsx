@@ -22,12 +22,14 @@ interface Props<Item> {
   footer?: ReactNode;
   onRefresh?: () => unknown;
   onEndReached?: () => void;
+  onRowsInView?: (indexes: number[]) => void;
   ref?: Ref<FlashListRef<Item>>;
   style?: StyleProp<ViewStyle>;
 }
 
 // Rows that arrive at the top must show, not push the list down out of sight.
 const keepOffset = { disabled: true };
+const mostlyInView = { itemVisiblePercentThreshold: 60, minimumViewTime: 0 };
 
 export function GroupedList<Item>({
   items,
@@ -39,6 +41,7 @@ export function GroupedList<Item>({
   footer,
   onRefresh,
   onEndReached,
+  onRowsInView,
   ref,
   style,
 }: Props<Item>) {
@@ -62,7 +65,7 @@ export function GroupedList<Item>({
 
   return (
     <View style={[styles.list, { marginHorizontal: -side }, style]}>
-      <FlashList
+      <FlashList<Item>
         ref={ref}
         tabIndex={0}
         data={items}
@@ -88,6 +91,11 @@ export function GroupedList<Item>({
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         onEndReached={onEndReached}
+        viewabilityConfig={mostlyInView}
+        onViewableItemsChanged={
+          onRowsInView &&
+          (({ viewableItems }) => onRowsInView(viewableItems.flatMap(({ index }) => index ?? [])))
+        }
       />
     </View>
   );

@@ -44,6 +44,8 @@ const styles = StyleSheet.create({
   track: { borderRadius: radius.medium, overflow: "hidden" },
   segment: {
     flex: 1,
+    // A word is never broken: its segment takes room from the others.
+    minWidth: "auto",
     paddingHorizontal: space.tiny,
     borderWidth: 3,
     borderRadius: radius.medium + 1,

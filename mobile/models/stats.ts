@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { api } from "../../core/contracts/api";
 import { keyOf, queryClient, useApi, usePagedApi } from "./query";
 
@@ -5,8 +6,15 @@ import { keyOf, queryClient, useApi, usePagedApi } from "./query";
 export const useStats = (seasonId: string | undefined) =>
   useApi(api.getStats, { query: { seasonId } });
 
-export const useLeaderboard = (seasonId: string) =>
-  usePagedApi(api.getLeaderboard, { query: { seasonId, limit: 100 } });
+export function useLeaderboard(seasonId: string) {
+  const query = usePagedApi(api.getLeaderboard, { query: { seasonId, limit: 100 } });
+  // A player who loses a game between two pages can be on both.
+  const data = useMemo(
+    () => query.data && [...new Map(query.data.map((each) => [each.playerId, each])).values()],
+    [query.data],
+  );
+  return { ...query, data };
+}
 
 export const useCareer = () => useApi(api.getCareer);
 

@@ -1,6 +1,7 @@
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
+import { type StoreApi, useStore } from "zustand";
 import type { Standing } from "../../../core/contracts/standings";
 import { IconButton, space } from "../../components";
 import { RankRow } from "../../components/RankRow";
@@ -9,13 +10,18 @@ import { t } from "../../i18n";
 
 interface Props {
   standing: Standing;
+  /** Its place in the list. */
+  index: number;
+  rowsInView: StoreApi<number[]>;
   onPress(): void;
   onLocate(): void;
 }
 
-/** Your own row, docked under the list wherever that is scrolled to. */
-export function OwnStanding({ standing, onPress, onLocate }: Props) {
+/** Your own row, docked under the list for as long as it is out of sight there. */
+export function OwnStanding({ standing, index, rowsInView, onPress, onLocate }: Props) {
   const { bottom } = useContext(ScreenMargins);
+  const inView = useStore(rowsInView, (indexes) => indexes.includes(index));
+  if (inView) return null;
   return (
     <View style={[styles.dock, { paddingBottom: bottom - space.small }]}>
       <RankRow

@@ -1,6 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
 import { type ReactNode, useMemo, useRef, useState } from "react";
+import { createStore } from "zustand";
 import type { Standing } from "../../../core/contracts/standings";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { searchFor } from "../../../core/search";
@@ -23,6 +24,7 @@ interface Props {
   header?: ReactNode;
 }
 
+/** A field of up to this size is read at a glance, and needs no docked row. */
 const GLANCE = 6;
 
 export function StandingsPane({ tournament, header }: Props) {
@@ -31,6 +33,8 @@ export function StandingsPane({ tournament, header }: Props) {
   const age = useDataAge(query);
   const userId = useSession().user?.id;
   const list = useRef<FlashListRef<Standing>>(null);
+  // Kept outside React's state, so that scrolling doesn't draw the list again.
+  const [rowsInView] = useState(() => createStore<number[]>(() => []));
   const [search, setSearch] = useState("");
   const [sheet, setSheet] = useState({ playerId: null as string | null, visible: false });
 
@@ -41,7 +45,8 @@ export function StandingsPane({ tournament, header }: Props) {
       ? standings.items.filter((row) => found(row.displayName, row.faction))
       : [];
   }, [standings, search]);
-  const own = shown.find(({ playerId }) => playerId === userId);
+  const ownIndex = shown.findIndex(({ playerId }) => playerId === userId);
+  const own = shown[ownIndex];
   const completed = tournament.state === "completed";
   const choose = (playerId: string) => setSheet({ playerId, visible: true });
 
@@ -52,6 +57,7 @@ export function StandingsPane({ tournament, header }: Props) {
         items={shown}
         keyOf={({ playerId }) => playerId}
         onRefresh={query.refetch}
+        onRowsInView={(indexes) => rowsInView.setState(indexes, true)}
         header={
           <>
             {header}
@@ -89,10 +95,12 @@ export function StandingsPane({ tournament, header }: Props) {
       {own && shown.length > GLANCE && (
         <OwnStanding
           standing={own}
+          index={ownIndex}
+          rowsInView={rowsInView}
           onPress={() => choose(own.playerId)}
           onLocate={() =>
             void list.current?.scrollToIndex({
-              index: shown.indexOf(own),
+              index: ownIndex,
               viewPosition: 0.5,
               animated: true,
             })

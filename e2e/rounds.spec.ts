@@ -149,7 +149,8 @@ test("paper slips are typed without a pause, and the last round ends on the podi
   const page = await open(event.organizer, control(event), LAPTOP);
   await expect(text(page, "Tables 1, 2 and 3 have no confirmed result yet.")).toBeVisible();
   await page.getByLabel("Table", { exact: true }).focus();
-  await page.keyboard.type("3\n0\n100\n1\t72\t60\n");
+  await page.keyboard.type("3\n0\n100\n");
+  for (const key of "1 Tab 7 2 Tab 6 0 Enter".split(" ")) await page.keyboard.press(key);
   await expect(text(page, "Table 2 has no confirmed result yet.")).toBeVisible();
 
   await page.keyboard.type("1\n55\n55\n2\n55\n55\n");

@@ -1,0 +1,73 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { api } from "../../../core/contracts/api";
+import { Refusal } from "../../../core/contracts/errors";
+import type { RosterPlayer } from "../../../core/contracts/roster";
+import { tournamentWith } from "../../../core/events/testing";
+import { answer, signInAs } from "../../testing/calls";
+import { renderScreen } from "../../testing/renderScreen";
+import { RosterScreen } from "./RosterScreen";
+
+const ann: RosterPlayer = {
+  playerId: "ann",
+  registrationId: "seat-of-ann",
+  displayName: "Ann",
+  nationality: "DE",
+  faction: "Orks",
+  detachments: [],
+  disposition: null,
+  dropped: false,
+  walkIn: false,
+  fixedTable: null,
+  hasPlayed: true,
+};
+
+const button = (name: string | RegExp) => screen.getByRole("button", { name });
+
+async function open(players: RosterPlayer[]) {
+  await signInAs({ id: "olivia" });
+  answer(api.getTournament, () => tournamentWith({ state: "running" }));
+  answer(api.getRoster, () => ({ players, applicants: [] }));
+  renderScreen(<RosterScreen />, { params: { id: "open" } });
+  await screen.findByText("Paste a list");
+}
+
+test("a pasted list is added only once every line is understood, and outlives the sheet", async () => {
+  const add = answer(api.addWalkIns, () => ({ items: [] }));
+  await open([ann]);
+  const field = () => screen.getByLabelText("Players, one a line");
+  fireEvent.press(button("Paste a list"));
+  fireEvent.changeText(field(), "1. Bo Smith, tau, England\n2. ann");
+  expect(await screen.findByText(/ann is there already/)).toBeOnTheScreen();
+  expect(button("Add 1 player")).toBeDisabled();
+
+  fireEvent.changeText(field(), "1. Bo Smith, tau, England");
+  fireEvent.press(button("Close"));
+  fireEvent.press(button("Paste a list"));
+  fireEvent.press(button("Add 1 player"));
+  await screen.findByText("1 player added.");
+  expect(add.mock.calls[0]?.[0].body.walkIns).toEqual([
+    { displayName: "Bo Smith", faction: "T'au Empire", nationality: "GB" },
+  ]);
+});
+
+test("a walk-in who is refused stays in the form", async () => {
+  answer(api.addWalkIns, () => {
+    throw new Refusal("full", "Tournament full.");
+  });
+  await open([]);
+  fireEvent.press(button("Add a walk-in"));
+  fireEvent.changeText(screen.getByLabelText("Name"), "Cy");
+  fireEvent.press(button("Add player"));
+  expect(await screen.findByText("Tournament full.")).toBeOnTheScreen();
+  expect(screen.getByDisplayValue("Cy")).toBeOnTheScreen();
+});
+
+test("a player who has played can be dropped but not removed, and a table is checked", async () => {
+  await open([ann]);
+  fireEvent.press(button(/^Ann/));
+  expect(button("Drop player")).toBeOnTheScreen();
+  expect(screen.queryByText("Remove from the event")).toBeNull();
+  fireEvent.changeText(screen.getByLabelText("Fixed table"), "0");
+  fireEvent.press(await screen.findByRole("button", { name: "Save table" }));
+  expect(await screen.findByText("Enter a whole number from 1 to 999.")).toBeOnTheScreen();
+});

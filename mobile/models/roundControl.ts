@@ -20,7 +20,11 @@ export const useGenerate = (tournamentId: string) =>
   useMutation({
     async mutationFn({ replaces }: { replaces?: number }) {
       const { id } = await call(api.createRound, byId(tournamentId));
-      const round = await call(api.generateRound, { ...byId(id), body: { replaces } });
+      // Swaps would leave a cached copy of the matches behind, so only the preview holds a draft.
+      const { matches, ...round } = await call(api.generateRound, {
+        ...byId(id),
+        body: { replaces },
+      });
       const { preview } = await call(api.getPreview, byId(id));
       if (preview) storePreview(preview);
       applyRound(round);
@@ -29,9 +33,9 @@ export const useGenerate = (tournamentId: string) =>
 
 export type Generate = ReturnType<typeof useGenerate>;
 
-async function storeStep(round: Round) {
-  await refreshEvent(round.tournamentId);
+function storeStep(round: Round) {
   applyRound(round);
+  return refreshEvent(round.tournamentId);
 }
 
 /** `onPublished` runs even though the draft has left the screen by then. */
@@ -64,17 +68,23 @@ export const useEndEarly = () => useAction(api.endEarly, keepTournament);
 export const useResume = () => useAction(api.resumeTournament, keepTournament);
 export const useSetPairingRules = () => useAction(api.setPairingRules, keepTournament);
 
-function hearChange({ tournamentId: id }: { tournamentId?: string }) {
+type Heard = { tournamentId?: string };
+
+function hearAction({ tournamentId: id }: Heard) {
   refreshPreviews();
-  invalidateSoon(api.getRoster, { params: { id } });
   invalidateSoon(api.listLog, { params: { id } });
 }
 
+function hearField(message: Heard) {
+  hearAction(message);
+  invalidateSoon(api.getRoster, { params: { id: message.tournamentId } });
+}
+
 export const roundControlHandlers: LiveHandlers = {
-  roundChanged: hearChange,
-  roundTakenBack: hearChange,
-  standingsUpdated: hearChange,
-  tournamentChanged: hearChange,
-  playersChanged: hearChange,
-  registrationChanged: hearChange,
+  roundChanged: hearAction,
+  roundTakenBack: hearAction,
+  standingsUpdated: hearAction,
+  tournamentChanged: hearField,
+  playersChanged: hearField,
+  registrationChanged: hearField,
 };

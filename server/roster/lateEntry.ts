@@ -2,19 +2,23 @@ import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
 import { screenPaths } from "../../core/screenPaths";
 import { hasSeat } from "../../core/tickets/price";
+import { lockAccount } from "../accounts/users";
 import type { Context } from "../context";
 import { notify } from "../notifications/notify";
 import { assertSeatFor, putRegistration } from "../registrations/changes";
 import { findRegistrationOf } from "../registrations/queries";
 import { assertNotOver } from "../rounds/change";
-import { assertVisible, changeTournament } from "../tournaments/access";
+import { assertVisible, lockTournament } from "../tournaments/access";
+import { transact } from "../work";
 import { changePlayer, savePlayer } from "./change";
 
 // The player asks and the organizer admits. So nobody is entered against their will, and the
 // organizer learns nothing about who has an account.
 
 export const requestLateEntry = (context: Context, user: User, tournamentId: string) =>
-  changeTournament(context, tournamentId, async (work, tournament) => {
+  transact(context, async (work) => {
+    await lockAccount(work, user.id);
+    const tournament = await lockTournament(work, tournamentId);
     await assertVisible(work.db, tournament, user);
     assertNotOver(tournament);
     const earlier = await findRegistrationOf(work.db, tournamentId, user.id);

@@ -4,6 +4,7 @@ import { Refusal } from "../../core/contracts/errors";
 import type { RoundSummary } from "../../core/contracts/rounds";
 import { pairPlayers } from "../../core/pairing";
 import { toPairingInput } from "../../core/rounds/pairingInput";
+import { type Allowance, HOUR_MS, spendAllowance } from "../accounts/allowances";
 import type { Context } from "../context";
 import { recordAction } from "../log/recordAction";
 import { loadRoundMatches } from "../matches/queries";
@@ -44,6 +45,14 @@ export function assertDraft({ state, number }: RoundSummary) {
   if (state !== "draft") throw new Refusal("conflict", `Round ${number} is already published.`);
 }
 
+/** Each pairing goes into the log whole, so this bounds the log's growth. */
+const pairingsPerOrganizer: Allowance = {
+  name: "pairings",
+  limit: 2000,
+  periodMs: HOUR_MS,
+  refusal: "You have generated 2,000 pairings within an hour. Try again later.",
+};
+
 function shuffled<Item>(items: readonly Item[]) {
   const result: Item[] = [];
   for (const item of items) result.splice(randomInt(result.length + 1), 0, item);
@@ -60,6 +69,7 @@ export const generateRound = (context: Context, user: User, id: string, replaces
       return withMatches(work.db, round);
     }
 
+    await spendAllowance(work, pairingsPerOrganizer, user.id);
     const { players, rules } = await loadBasis(work.db, tournament);
     if (players.length < 2) {
       const wayOut = round.number === 1 ? "Add players first." : "Add one, or end the tournament.";

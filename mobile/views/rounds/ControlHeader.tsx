@@ -6,53 +6,21 @@ import ScrollText from "lucide-react-native/icons/scroll-text";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import Users from "lucide-react-native/icons/users";
 import type { RoundSummary } from "../../../core/contracts/rounds";
-import type { Tournament } from "../../../core/contracts/tournaments";
 import { isOver } from "../../../core/events/entry";
 import { type EventPage, screenPaths } from "../../../core/screenPaths";
-import { Card, CardStrip, PillBar, PillButton } from "../../components";
-import { RoundCard } from "../../components/RoundCard";
+import { PillBar, PillButton } from "../../components";
 import { t } from "../../i18n";
 import { useRoster } from "../../models/roster";
 import { ExportTools } from "../standings/ExportTools";
+import { RoundPicker, type RoundPickerProps } from "./RoundPicker";
 
 export type ControlSheet =
   | { kind: "rules" | "endEarly" }
   // The round is fixed when the sheet opens, so that another device can't change what goes.
   | { kind: "takeBack"; round: RoundSummary };
 
-interface Props {
-  tournament: Tournament;
-  rounds: RoundSummary[];
-  shownId: string | undefined;
-  /** Without an id, back to the present. */
-  onShow: (roundId?: string) => void;
+interface Props extends RoundPickerProps {
   onOpen: (sheet: ControlSheet) => void;
-}
-
-function Rounds({ tournament, rounds, shownId, onShow }: Omit<Props, "onOpen">) {
-  if (!rounds.some(({ state }) => state === "closed")) return null;
-  const over = isOver(tournament);
-  return (
-    <CardStrip>
-      {rounds.at(-1)?.state === "closed" && (
-        <Card
-          title={over ? t("rounds.final") : t("rounds.round", { number: rounds.length + 1 })}
-          lines={[t(over ? "rounds.standings" : "rounds.next.notPaired")]}
-          selected={!shownId}
-          onPress={() => onShow()}
-        />
-      )}
-      {[...rounds].reverse().map((round) => (
-        <RoundCard
-          key={round.id}
-          round={round}
-          note={round.state === "draft" ? t("rounds.draft.private") : undefined}
-          selected={round.id === shownId}
-          onPress={() => onShow(round.state === "closed" ? round.id : undefined)}
-        />
-      ))}
-    </CardStrip>
-  );
 }
 
 /** The strip of rounds, latest first, and the organizer's tools. */
@@ -65,7 +33,7 @@ export function ControlHeader({ onOpen, ...props }: Props) {
   const go = (page: EventPage) => () => router.navigate(screenPaths.eventPage(id, page));
   return (
     <>
-      <Rounds {...props} />
+      <RoundPicker {...props} />
       <PillBar>
         <PillButton icon={Users} title={t("roster.title")} count={waiting} onPress={go("roster")} />
         {!isOver(tournament) && (

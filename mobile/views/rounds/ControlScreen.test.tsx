@@ -6,6 +6,7 @@ import type { Round } from "../../../core/contracts/rounds";
 import { tournamentWith } from "../../../core/events/testing";
 import { aMatch } from "../../../core/testing/aMatch";
 import { aPreview } from "../../../core/testing/aPreview";
+import { getCached } from "../../models/query";
 import { aRound } from "../../testing/aRound";
 import { answer, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
@@ -69,6 +70,17 @@ test("swaps show before they are saved, and Publish waits for the last one", asy
   press("Publish round 3");
   await screen.findByText("Round 3 is published.");
   expect(publish.mock.calls[0]?.[0].body).toEqual({ version: 3 });
+});
+
+test("a draft's matches are not cached, where they would outlive a swap", async () => {
+  const generated = { ...draft, matches: [aMatch()] };
+  await open([]);
+  answer(api.createRound, () => draft);
+  answer(api.generateRound, () => generated);
+  answer(api.getPreview, () => ({ preview: aPreview() }));
+  fireEvent.press(await screen.findByRole("button", { name: "Generate pairings" }));
+  await screen.findByText("No rule broken");
+  expect(getCached(api.getRound, { params: { id: draft.id } })).toBeUndefined();
 });
 
 test("a swap that is refused leaves the screen, with the reason", async () => {

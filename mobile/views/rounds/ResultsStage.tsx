@@ -35,7 +35,7 @@ export function ResultsStage({ tournament, round, header }: Props) {
   const [search, setSearch] = useState<string | null>(null);
   const [settlingId, setSettlingId] = useState<string>();
   const settle = useCallback(({ id }: Match) => setSettlingId(id), []);
-  const isOpen = round.state === "published" && tournament.state === "running";
+  const isOpen = round.state === "published" && tournament.state !== "cancelled";
 
   const found = matches.filter(searchFor(search ?? ""));
   const items = SECTIONS.flatMap((name) => found.filter((match) => sectionOf(match) === name));

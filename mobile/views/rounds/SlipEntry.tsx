@@ -20,7 +20,8 @@ function warningFor(table: string, match: Match | undefined) {
 /** Table, Enter, VP, Enter, VP, Enter. Tab works as well. */
 export function SlipEntry({ matches, autoFocus }: { matches: Match[]; autoFocus: boolean }) {
   const { form, tableInput, table, setTable, match, save, ...slips } = useSlipForm(matches);
-  // The form's own `setFocus` acts a moment later, by when a fast typist's next key has landed.
+  // The form gets no refs. It would move the focus a moment after the next key has landed, and
+  // after an error it would let the next slip's numbers overwrite this one's.
   const inputs = useRef<(TextInput | null)[]>([]);
   const warning = warningFor(table, match);
 
@@ -49,7 +50,7 @@ export function SlipEntry({ matches, autoFocus }: { matches: Match[]; autoFocus:
               render={({ field, fieldState }) => (
                 <VpField
                   {...keepsFocus}
-                  ref={(input) => field.ref((inputs.current[index] = input))}
+                  ref={(input) => void (inputs.current[index] = input)}
                   name={match ? seatOf(match, side).name : t(`rounds.slip.player.${side}`)}
                   faction={null}
                   value={field.value}

@@ -10,6 +10,7 @@ const connectEveryone = ({ cast }: Scene) =>
 
 export const accountRows = {
   getHealth: plain(anyone),
+  getCodeDelivery: plain(anyone),
   requestCode: plain(anyone, { body: { email } }),
   signIn: {
     may: anyone,

@@ -1,6 +1,7 @@
 import type { Match } from "../contracts/matches";
 import { nameKey } from "../lists/names";
 import { sideOf } from "../matches/sides";
+import { searchFor as searchTexts } from "../search";
 
 export type TableState = "waiting" | "inPlay" | "unconfirmed" | "mismatch" | "confirmed" | "bye";
 
@@ -44,11 +45,8 @@ type Searchable = Pick<Match, "table" | "playerBId" | "nameA" | "nameB" | "facti
 export function searchFor(typed: string): (match: Searchable) => boolean {
   const table = /^(?:table|t)?(\d+)$/.exec(nameKey(typed))?.[1];
   if (table) return (match) => match.playerBId !== null && match.table === Number(table);
-  const words = typed.split(/\s+/).map(nameKey).filter(Boolean);
-  return ({ nameA, nameB, factionA, factionB }) =>
-    words.every((word) =>
-      [nameA, nameB, factionA, factionB].some((text) => text && nameKey(text).includes(word)),
-    );
+  const isFoundIn = searchTexts(typed);
+  return ({ nameA, nameB, factionA, factionB }) => isFoundIn(nameA, nameB, factionA, factionB);
 }
 
 export interface TableView {

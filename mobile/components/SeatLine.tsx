@@ -1,5 +1,5 @@
 import Star from "lucide-react-native/icons/star";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import type { Match } from "../../core/contracts/matches";
 import type { Side } from "../../core/matches/sides";
 import { Row } from "./Stack";
@@ -13,8 +13,9 @@ interface Props {
   followedIds?: string[];
 }
 
-/** A player's name, faction and score on one line. The faction gives way first, but not wholly. */
+/** A player's name, faction and score on one line. The faction gives way first. */
 export function SeatLine({ match, side, followedIds }: Props) {
+  const roomy = useWindowDimensions().width >= 375;
   const { mark } = useTheme().tones.attention;
   const { playerId, name, faction, vp, vpTone, lost } = seatLook(match, side);
   return (
@@ -23,7 +24,12 @@ export function SeatLine({ match, side, followedIds }: Props) {
       <Text bold={!lost} quiet={lost} numberOfLines={1}>
         {name}
       </Text>
-      <Text variant="caption" quiet numberOfLines={1} style={styles.faction}>
+      <Text
+        variant="caption"
+        quiet
+        numberOfLines={1}
+        style={[styles.faction, roomy && styles.keepsRoom]}
+      >
         {faction}
       </Text>
       {vp !== null && (
@@ -37,6 +43,7 @@ export function SeatLine({ match, side, followedIds }: Props) {
 
 const styles = StyleSheet.create({
   line: { minHeight: 24, gap: 6 },
-  faction: { flex: 1, minWidth: 44 },
+  faction: { flex: 1 },
+  keepsRoom: { minWidth: 44 },
   vp: { flexShrink: 0, fontSize: 16, lineHeight: 22 },
 });

@@ -1,7 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 import type { Endpoint, ReplyOf, RequestOf } from "../../core/contracts/endpoint";
-import { call } from "../utils/api";
-import { keyOf, updateCached } from "./query";
+import { call, isTemporary } from "../utils/api";
+import { useConnection } from "../utils/socket";
+import { invalidateSoon, keyOf, queryClient, updateCached } from "./query";
+
+const RETRY_MS = 4000;
 
 /**
  * A reply, found by id, that live messages change in place. Changes made while a fetch is in
@@ -31,9 +34,16 @@ export function liveResource<E extends Endpoint>(endpoint: E) {
         queryKey: keyOf(endpoint, { params: { id: id ?? "" } }),
         queryFn: ({ signal }) => fetchReply(id ?? "", signal),
         enabled: !!id,
+        // Without a socket there is no need: its return fetches everything.
+        refetchInterval: ({ state: { error } }) =>
+          error && isTemporary(error) && useConnection.getState() === "live" ? RETRY_MS : false,
       }),
     update(id: string, change: Change) {
       fetches.forEach((each) => each.id === id && each.missed.push(change));
+      // The change clears a failed fetch's error, but not the need for that fetch.
+      const request = { params: { id } };
+      if (queryClient.getQueryState(keyOf(endpoint, request))?.error)
+        invalidateSoon(endpoint, request);
       updateCached(endpoint, requestFor(id), change);
     },
   };

@@ -7,7 +7,7 @@ import { answer, signInAs } from "../testing/calls";
 import { FakeSocket } from "../testing/fakeSocket";
 import { renderScreen } from "../testing/renderScreen";
 import { catchUp } from "./catchUp";
-import { dispatch, startLiveUpdates } from "./live";
+import { dispatch, startLiveUpdates, useConnection } from "./live";
 import { getCached, invalidate } from "./query";
 import { applyMatch, applyRound, roundHandlers, useRound } from "./rounds";
 
@@ -70,6 +70,18 @@ test("catching up lets a first reply show, then fetches only that tournament's r
   await deliver(aRound([waiting]));
   expect(cached()?.matches).toEqual([inPlay]);
   await act(() => catchUp("another-event"));
+  expect(fetches).toHaveBeenCalledTimes(1);
+});
+
+test.each([false, true])("a fetch that fails is repeated (a message between: %s)", async (news) => {
+  useConnection.setState("live", true);
+  applyRound(aRound([waiting]));
+  renderScreen(<Reader />);
+  await settle();
+
+  const fetches = answer(api.getRound, () => aRound([inPlay]));
+  if (news) await hear({ type: "matchStarted", match: inPlay });
+  await act(() => jest.advanceTimersByTimeAsync(20_000));
   expect(fetches).toHaveBeenCalledTimes(1);
 });
 

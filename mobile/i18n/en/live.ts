@@ -116,7 +116,7 @@ export const live = {
   running: {
     title: "Running now",
     against: "against %{name}",
-    seat: "Table %{table} against %{name}",
+    table: "Table",
   },
   board: {
     seats: "Round %{number}: find your table",

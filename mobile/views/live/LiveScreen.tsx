@@ -28,9 +28,10 @@ export function LiveScreen() {
   const [search, setSearch] = useState<string | null>(null);
   const searching = search !== null;
 
+  const number = shown.rounds?.find((round) => round.id === shown.shownId)?.number;
   const title =
-    tournament && shown.round
-      ? t("live.roundOf", { number: shown.round.number, total: tournament.roundCount })
+    tournament && number
+      ? t("live.roundOf", { number, total: tournament.roundCount })
       : t("live.title");
 
   return (

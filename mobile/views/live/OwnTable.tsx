@@ -18,6 +18,7 @@ import {
 } from "../../components";
 import { ChangeHighlight } from "../../components/ChangeHighlight";
 import { FadingTint } from "../../components/FadingTint";
+import { TableNumber } from "../../components/TableNumber";
 import { TimeInPlay } from "../../components/TimeInPlay";
 import { tableBadge } from "../../components/tableLook";
 import { t } from "../../i18n";
@@ -44,14 +45,7 @@ export const OwnTable = memo(function OwnTable({ match, side, justPaired }: Prop
         onPress={() => router.push(screenPaths.match(match.id))}
         style={styles.top}
       >
-        <Column align="center" style={styles.number}>
-          <Text variant="caption" quiet>
-            {t("live.mine.title")}
-          </Text>
-          <Text variant="numeral" tone="accent">
-            {match.table}
-          </Text>
-        </Column>
+        <TableNumber caption={t("live.mine.title")} table={match.table} />
         <Column flex gap="tiny">
           <Text variant="title" numberOfLines={2}>
             <Text quiet style={styles.against}>
@@ -87,6 +81,5 @@ const styles = StyleSheet.create({
     paddingLeft: space.large,
   },
   against: { fontWeight: "400" },
-  number: { minWidth: 64 },
   action: { padding: space.medium, paddingTop: 0, paddingLeft: space.large },
 });

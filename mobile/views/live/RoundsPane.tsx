@@ -24,17 +24,11 @@ export function RoundsPane({ tournament, header }: { tournament: Tournament; hea
             shownId={shown.shownId}
             show={shown.show}
           />
-          {shown.round && (
-            <SectionTitle
-              title={t("live.round", { number: shown.round.number })}
-              trailing={
-                !!age && (
-                  <Text variant="caption" quiet>
-                    {age}
-                  </Text>
-                )
-              }
-            />
+          {shown.rounds?.length === 1 && <SectionTitle title={t("live.round", { number: 1 })} />}
+          {!!age && (
+            <Text variant="caption" quiet>
+              {age}
+            </Text>
           )}
         </>
       }

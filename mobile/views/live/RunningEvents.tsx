@@ -3,7 +3,8 @@ import type { RunningEvent } from "../../../core/contracts/running";
 import { findOwnMatch } from "../../../core/live/tables";
 import { otherSide, seatOf, sideOf } from "../../../core/matches/sides";
 import { screenPaths } from "../../../core/screenPaths";
-import { Badge, Card, CardStrip, ListRow, Section, Text } from "../../components";
+import { Badge, Card, CardStrip, ListRow, Section } from "../../components";
+import { TableNumber } from "../../components/TableNumber";
 import { tableBadge } from "../../components/tableLook";
 import { t } from "../../i18n";
 import { useRunningEvents } from "../../models/rounds";
@@ -58,14 +59,8 @@ function RunningEventRow({ event }: Props) {
       last
       mine
       chevron
-      leading={
-        seat && (
-          <Text aria-hidden variant="numeral" tone="accent" style={{ flexShrink: 0 }}>
-            {seat.table}
-          </Text>
-        )
-      }
-      title={seat ? t("live.running.seat", seat) : roundName}
+      leading={seat && <TableNumber caption={t("live.running.table")} table={seat.table} />}
+      title={seat ? t("live.running.against", seat) : roundName}
       badges={<Badge {...badge} />}
       subtitle={seat ? `${roundName} · ${event.name}` : event.name}
       onPress={onPress}

@@ -97,7 +97,8 @@ test("a changed table is highlighted, and its score is unconfirmed until it is f
 
 test("a filtered list keeps its rows while a finger is on it", async () => {
   await openAs(null);
-  fireEvent.press(button(/^Waiting ?3$/));
+  const [chip] = screen.getAllByText("Waiting");
+  fireEvent.press(chip!);
   const row = button(/^Table 3,/);
   fireEvent(row, "touchStart");
   await change(one, { state: "inPlay" });

@@ -11,6 +11,7 @@ import {
   snapshotOf,
   submitNewList,
 } from "../server/testing/lists";
+import { publishNextRound } from "../server/testing/rounds";
 import { button, expect, test, text } from "./support";
 import { VENUE_HOST } from "./support/chromium";
 import {
@@ -176,4 +177,23 @@ test("a newer export pasted over a submitted list shows as changed text", async 
   await expect(text(page, "Tin Parade: text edited.")).toBeVisible();
   await button(page, "Compare").click();
   await expect(page.getByRole("dialog")).toContainText(/− +• 1x Big wrench\+ +• 1x Bigger wrench/);
+});
+
+test("during play a list is changed from its sheet, and a late one is refused there", async ({
+  server,
+  open,
+}) => {
+  const event = await eventWithSubmittedList(server);
+  const { ada, list, tournament } = event;
+  await ada.call(api.createList, { body: listBody({ name: "Plan B" }) });
+  await publishNextRound(event);
+  const page = await open(ada, screenPaths.event(tournament.id));
+
+  await listRow(page, list.name).click();
+  await button(page, "Change list").click();
+  await listRow(page, "Plan B").click();
+  passListDeadline(server);
+  await button(page, "Submit").click();
+  await expect(page.getByRole("dialog")).toContainText("The list deadline has passed.");
+  expect((await registrationOf(ada)).listId).toBe(list.id);
 });

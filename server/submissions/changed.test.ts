@@ -134,3 +134,25 @@ test("a player who returns is alerted to what they changed while away", async (t
   await organizer.call(api.reinstatePlayer, byId(p.registrationId));
   assert.equal(await isChanged(), true);
 });
+
+test("the flag is right however an edit and a submission cross", async (t) => {
+  const { p, list } = await submittedEvent(t);
+  for (let turn = 1; turn <= 15; turn++) {
+    const [, edited] = await Promise.all([
+      submit(p, list),
+      editList(p, list, { pointsLimit: turn }),
+    ]);
+    const { listChanged, submittedHash } = await registrationOf(p);
+    assert.equal(listChanged, submittedHash !== edited.contentHash);
+  }
+});
+
+test("the hall hears of a resubmission only when the army in the players' list changes", async (t) => {
+  const { p, list, tournament, player } = await submittedEvent(t);
+  const hall = await player("Q").openSocket();
+  await hall.subscribe({ tournamentId: tournament.id });
+  await submit(p, await editList(p, list, { units: [] }));
+  assert.deepEqual(await hall.drain(), []);
+  await submit(p, await editList(p, list, { detachments: ["Canoptek Court"] }));
+  await hall.next("playersChanged");
+});

@@ -18,6 +18,21 @@ import { factionChanged } from "./faction";
 
 type SubmitBody = ParsedRequestOf<typeof api.submitList>["body"];
 
+/** Empty for the same army, since a change to it has every follower fetch the players again. */
+function armyChange(registration: Registration, list: ArmyList) {
+  const army = {
+    faction: canonicalFaction(list.faction) || null,
+    detachments: JSON.stringify(list.detachments),
+    disposition: list.disposition || null,
+  };
+  const isSame =
+    registration.listStatus !== "none" &&
+    army.faction === registration.faction &&
+    army.detachments === JSON.stringify(registration.detachments) &&
+    army.disposition === registration.disposition;
+  return isSame ? {} : army;
+}
+
 /** Stores a snapshot, and returns what it changes on the registration. */
 async function takeSnapshot(work: Work, registration: Registration, list: ArmyList, id: string) {
   const stored = await work.db
@@ -38,9 +53,7 @@ async function takeSnapshot(work: Work, registration: Registration, list: ArmyLi
     submittedHash: list.contentHash,
     listStatus: "submitted" as const,
     reviewNote: null,
-    faction: canonicalFaction(list.faction) || null,
-    detachments: JSON.stringify(list.detachments),
-    disposition: list.disposition || null,
+    ...armyChange(registration, list),
   };
 }
 

@@ -187,7 +187,7 @@ test("during play a list is changed from its sheet, and a late one is refused th
   const { ada, list, tournament } = event;
   await ada.call(api.createList, { body: listBody({ name: "Plan B" }) });
   await publishNextRound(event);
-  const page = await open(ada, screenPaths.event(tournament.id));
+  const page = await open(ada, `${screenPaths.event(tournament.id)}?tab=players`);
 
   await listRow(page, list.name).click();
   await button(page, "Change list").click();

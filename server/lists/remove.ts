@@ -1,11 +1,11 @@
 import { Refusal } from "../../core/contracts/errors";
+import { lockAccount } from "../accounts/users";
 import { listEdited } from "../submissions/changed";
 import type { Work } from "../work";
-import { lockListsOf } from "./lock";
 import { findOwnList } from "./queries";
 
 export async function deleteList(work: Work, ownerId: string, id: string, baseHash?: string) {
-  await lockListsOf(work, ownerId);
+  await lockAccount(work, ownerId);
   const list = await findOwnList(work.db, ownerId, id);
   if (baseHash && baseHash !== list.contentHash) {
     throw new Refusal("stale", `“${list.name}” was edited on another device, so it was kept.`);
@@ -17,7 +17,7 @@ export async function deleteList(work: Work, ownerId: string, id: string, baseHa
 /** For account deletion: the lists, their snapshots and the notes on them. Factions stay. */
 export async function eraseListsOf(work: Work, userId: string) {
   const { db } = work;
-  await lockListsOf(work, userId);
+  await lockAccount(work, userId);
   await db.deleteFrom("lists").where("ownerId", "=", userId).execute();
   await db
     .deleteFrom("submissions")

@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 import { Refusal } from "../../core/contracts/errors";
 import { type ArmyList, type ListInput, listLimits } from "../../core/contracts/lists";
 import { hashList } from "../../core/lists";
+import { lockAccount } from "../accounts/users";
 import { listEdited } from "../submissions/changed";
 import type { Work } from "../work";
-import { lockListsOf } from "./lock";
 import { listsOf, lookUpList, noSuchList, toArmyList, toContentColumns } from "./queries";
 
 type Version = Omit<ArmyList, "id" | "ownerId" | "copyOf" | "updatedAt">;
@@ -59,7 +59,7 @@ export async function createList(
   ownerId: string,
   { id = randomUUID(), ...input }: ListInput & { id?: string },
 ) {
-  await lockListsOf(work, ownerId);
+  await lockAccount(work, ownerId);
   const created = await lookUpList(work.db, ownerId, id);
   if (created) return created;
   await assertRoomForList(work, ownerId);
@@ -87,7 +87,7 @@ export async function updateList(
   id: string,
   { baseHash, ...input }: ListInput & { baseHash?: string },
 ) {
-  await lockListsOf(work, ownerId);
+  await lockAccount(work, ownerId);
   const list = await lookUpList(work.db, ownerId, id);
   if (!list) {
     if (!baseHash) throw noSuchList();

@@ -1,9 +1,9 @@
 import type { User } from "../../core/contracts/accounts";
 import { Refusal } from "../../core/contracts/errors";
 import type { Registration } from "../../core/contracts/registrations";
+import { lockAccount } from "../accounts/users";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
-import { lockListsOf } from "../lists/lock";
 import { findRegistration, isInField } from "../registrations/queries";
 import { type TournamentRecord, assertVisible, lockTournament } from "../tournaments/access";
 import { type Work, transact } from "../work";
@@ -25,7 +25,7 @@ export const changeOwnRegistration = (
     const { userId, tournamentId } = await findRegistration(work.db, id);
     if (userId !== user.id)
       throw new Refusal("forbidden", "This is another player's registration.");
-    await lockListsOf(work, user.id);
+    await lockAccount(work, user.id);
     const tournament = await lockTournament(work, tournamentId);
     return job(work, tournament, await findRegistration(work.db, id));
   });

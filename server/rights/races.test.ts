@@ -6,6 +6,7 @@ import { seededDraw, shuffled } from "../../core/pairing/testing/random";
 import type { Db } from "../db/database";
 import { dumpOf } from "../testing/dump";
 import { byId, tournamentBody } from "../testing/events";
+import { listBody } from "../testing/lists";
 import { Scene, useScenes } from "./scene";
 import { type CallName, callOf, calls, make } from "./table";
 
@@ -64,6 +65,7 @@ test("a call that was under way when its account was deleted leaves nothing behi
     const { outsider } = scene.cast;
     const [deleted] = await Promise.all([
       outsider.send(api.deleteMe),
+      outsider.send(api.createList, { body: listBody() }),
       outsider.send(api.join, byId(scene.tournament.id)),
       outsider.send(api.createTournament, { body: tournamentBody() }),
     ]);

@@ -96,6 +96,7 @@ test("a private event's standings and pairings print and export, with names as t
   const rows = parse(await readFile(await download.path()), { bom: true });
   expect(rows.map((row) => row[1])).toEqual(["Player", `'${formula}`, markup]);
 
+  await publishSeating(event, [[formula, markup]]);
   await page.goto(`${pathOf(event)}/control`);
   // A headless browser has no print dialog, but tells the frame when it would print.
   await page.evaluate(`document.addEventListener("load", ({ target }) => {

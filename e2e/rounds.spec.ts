@@ -126,6 +126,21 @@ test("a swap is costed, undone, made again, and published as shown", async ({ se
   expect(tablesOf(await latestRound(event))).toEqual(["F–E", "C–A", "D–B"]);
 });
 
+test("scenario 11: a double tap on Generate or Publish takes one step", async ({
+  server,
+  open,
+}) => {
+  const event = await eventWithPlayers(server, 8);
+  const page = await open(event.organizer, control(event));
+  await button(page, "Generate pairings").dblclick();
+  await button(page, "Publish round 1").waitFor();
+  await page.reload();
+  await button(page, "Publish round 1").dblclick();
+  await expect(button(page, "Close round 1")).toBeVisible();
+  const log = await event.organizer.call(api.listLog, { ...byId(event.tournament.id), query: {} });
+  expect(log.items.map(({ action }) => action)).toEqual(["roundPublished", "pairingsGenerated"]);
+});
+
 test("offline, pairing says so and changes nothing", async ({ server, open }) => {
   const event = await eventWithPlayers(server, 4);
   const page = await open(event.organizer, control(event));

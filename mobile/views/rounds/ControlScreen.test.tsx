@@ -52,7 +52,11 @@ test("swaps show before they are saved, and Publish waits for the last one", asy
     await released;
     return aPreview({ swaps, version: version + 1 });
   });
-  const publish = answer(api.publishRound, () => ({ ...draft, state: "published", version: 4 }));
+  const publish = answer(api.publishRound, () => ({
+    ...draft,
+    state: "published" as const,
+    version: 4,
+  }));
   await openDraft();
 
   press("Finn", "Dev");

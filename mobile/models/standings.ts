@@ -10,9 +10,11 @@ import { type LiveHandlers, invalidateSoon } from "./query";
 
 const ledgers = liveResource(api.getLedger);
 
+export const useLedger = ledgers.useReply;
+
 /** Worked out on the device, so they move as soon as a followed tournament reports a result. */
 export function useStandings(tournamentId: string | null | undefined) {
-  const { data: ledger, error, refetch, dataUpdatedAt } = ledgers.useReply(tournamentId);
+  const { data: ledger, error, refetch, dataUpdatedAt } = useLedger(tournamentId);
   const data = useMemo(() => ledger && { ...standingsOf(ledger), ledger }, [ledger]);
   return { data, error, refetch, dataUpdatedAt };
 }

@@ -1,14 +1,15 @@
 import type { Career, Placing } from "../../core/contracts/stats";
 import { NO_FACTION, noCounts, sumBy, withRates } from "../../core/stats/counts";
-import type { Context } from "../context";
+import type { Db } from "../db/database";
 import { isInField } from "../registrations/queries";
-import { readStandings } from "../standings/queries";
+import { loadStandings } from "../standings/queries";
 import { toTournamentRecord } from "../tournaments/access";
+import { inTurn } from "./inTurn";
 
 const SHOWN = 5;
 
-async function loadPlacings(context: Context, userId: string) {
-  const rows = await context.db
+async function loadPlacings(db: Db, userId: string) {
+  const rows = await db
     .selectFrom("registrations")
     .innerJoin("tournaments", "tournaments.id", "tournamentId")
     .selectAll("tournaments")
@@ -22,7 +23,7 @@ async function loadPlacings(context: Context, userId: string) {
   const placings: Placing[] = [];
   for (const tournament of rows.map(toTournamentRecord)) {
     const { id: tournamentId, name, startAt, timeZone, format, state } = tournament;
-    const { items: standings } = await readStandings(context, tournament);
+    const standings = await inTurn(() => loadStandings(db, tournament));
     const own = standings.find(({ playerId }) => playerId === userId);
     const event = { tournamentId, name, startAt, timeZone, format, final: state === "completed" };
     if (own) placings.push({ ...own, ...event, playerCount: standings.length });
@@ -30,8 +31,8 @@ async function loadPlacings(context: Context, userId: string) {
   return placings;
 }
 
-export async function loadCareer(context: Context, userId: string): Promise<Career> {
-  const tallies = await context.db
+export async function loadCareer(db: Db, userId: string): Promise<Career> {
+  const tallies = await db
     .selectFrom("eventTallies")
     .selectAll()
     .where("playerId", "=", userId)
@@ -43,6 +44,6 @@ export async function loadCareer(context: Context, userId: string): Promise<Care
   return {
     overall: withRates(overall),
     factions: factions.slice(0, SHOWN).map(withRates),
-    tournaments: await loadPlacings(context, userId),
+    tournaments: await loadPlacings(db, userId),
   };
 }

@@ -24,5 +24,5 @@ export const statsRoutes = [
       return loadLeaderboard(db, season.id, query);
     }),
   ),
-  handle(api.getCareer, ({ context, user }) => inTurn(() => loadCareer(context, user.id))),
+  handle(api.getCareer, ({ context: { db }, user }) => loadCareer(db, user.id)),
 ];

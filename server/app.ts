@@ -40,6 +40,7 @@ export async function buildApp(options: AppOptions) {
     logger,
     trustProxy,
     bodyLimit: limits.bodyBytes,
+    requestTimeout: limits.uploadMs,
     frameworkErrors: answerWithRefusal,
   });
   const context: Context = {

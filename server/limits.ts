@@ -1,6 +1,7 @@
 /** Limits on traffic. A whole hall shares one address, so the limits per address are generous. */
 export const limits = {
   bodyBytes: 128 * 1024,
+  uploadMs: 120_000,
   /** Above every contract's own limit. */
   arrayItems: 1000,
   /** For requests without a valid token. The others count for their account alone. */

@@ -8,6 +8,7 @@ import type { Registration } from "../../core/contracts/registrations";
 import { MAX_SUBMISSIONS } from "../../core/contracts/submissions";
 import { canonicalFaction, totalPoints } from "../../core/lists";
 import { assertMaySubmit } from "../../core/submissions/rules";
+import { type Allowance, DAY_MS, spendAllowance } from "../accounts/allowances";
 import type { Context } from "../context";
 import { findOwnList, toContentColumns } from "../lists/queries";
 import { updateRegistration } from "../registrations/changes";
@@ -17,6 +18,13 @@ import { announceListChanged } from "./changed";
 import { factionChanged } from "./faction";
 
 type SubmitBody = ParsedRequestOf<typeof api.submitList>["body"];
+
+const snapshotsPerAccount: Allowance = {
+  name: "snapshots",
+  limit: 500,
+  periodMs: DAY_MS,
+  refusal: "You have submitted too many lists today. Try again tomorrow.",
+};
 
 /** Empty for the same army, since a change to it has every follower fetch the players again. */
 function armyChange(registration: Registration, list: ArmyList) {
@@ -35,6 +43,7 @@ function armyChange(registration: Registration, list: ArmyList) {
 
 /** Stores a snapshot, and returns what it changes on the registration. */
 async function takeSnapshot(work: Work, registration: Registration, list: ArmyList, id: string) {
+  await spendAllowance(work, snapshotsPerAccount, registration.userId);
   const stored = await work.db
     .insertInto("submissions")
     .values({

@@ -15,7 +15,6 @@ export const nationality = z
 export const themeSchema = z.enum(["system", "light", "dark"]);
 
 export const profileSchema = z.object({ displayName, nationality });
-export type Profile = z.output<typeof profileSchema>;
 
 export const userSchema = z.object({
   id: z.string(),

@@ -29,7 +29,6 @@ const quoteSchema = z.object({
   couponCode: z.string().nullable(),
   percentOff: z.number(),
 });
-export type Quote = z.output<typeof quoteSchema>;
 
 export const paymentOutcomeSchema = z.enum(["succeed", "fail", "pending"]);
 export type PaymentOutcome = z.output<typeof paymentOutcomeSchema>;

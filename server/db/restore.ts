@@ -33,7 +33,7 @@ async function versionAfterRestore(target: Db, source: Db) {
 }
 
 /** Replaces all of a store's data with a SQLite database's, in one transaction. */
-export async function replaceData({ db, bus }: Store, sqlite: Db) {
+export async function replaceData({ db, bus }: Pick<Store, "db" | "bus">, sqlite: Db) {
   const tables = await tablesOf(sqlite);
   const release = await db.transaction().execute(async (target) => {
     if (!isSqlite(db)) {

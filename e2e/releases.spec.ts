@@ -1,0 +1,63 @@
+import { readFileSync, readdirSync, writeFileSync } from "node:fs";
+import { gunzipSync } from "node:zlib";
+import type { Session } from "../core/contracts/accounts";
+import { api } from "../core/contracts/api";
+import { screenPaths } from "../core/screenPaths";
+import { untyped } from "../server/db/copy";
+import { replaceData, withBackup } from "../server/db/restore";
+import { openSqlite } from "../server/db/sqlite";
+import { Person } from "../server/testing/client";
+import { byId } from "../server/testing/events";
+import { expect, test } from "./support";
+import { listRow } from "./support/lists";
+
+interface Recorded {
+  madeAt: string;
+  matchId: string;
+  replies: { id: string; standings: Record<string, unknown> }[];
+  storage: Record<string, string> & { session: string };
+}
+
+const fixtures = new URL("fixtures/", import.meta.url);
+const unpack = (path: string) => gunzipSync(readFileSync(new URL(path, fixtures)));
+
+for (const release of readdirSync(fixtures)) {
+  test(`what release ${release} stored opens whole, on the server and on a device`, async ({
+    server,
+    open,
+  }, info) => {
+    const recorded = JSON.parse(String(unpack(`${release}/device.json.gz`))) as Recorded;
+    const file = info.outputPath("database.sqlite");
+    writeFileSync(file, unpack(`${release}/database.sqlite.gz`));
+    const { db, bus } = server.context;
+    await withBackup(file, (backup) => replaceData({ db, bus }, backup));
+    server.advanceClock(Date.parse(recorded.madeAt) - Date.now());
+
+    const original = openSqlite(file);
+    for (const { name } of await original.introspection.getTables()) {
+      const rows = await untyped(original).selectFrom(name).selectAll().execute();
+      expect(await untyped(db).selectFrom(name).selectAll().execute(), name).toMatchObject(
+        rows.map(({ version, ...row }) => row),
+      );
+    }
+    await original.destroy();
+    for (const { id, standings } of recorded.replies) {
+      expect(await server.visitor.call(api.getStandings, byId(id))).toMatchObject(standings);
+    }
+
+    const storage = Object.entries(recorded.storage).map(([name, value]) => ({ name, value }));
+    const storageState = { cookies: [], origins: [{ origin: server.url, localStorage: storage }] };
+    const page = await open(null, screenPaths.lists, { storageState });
+    await expect(listRow(page, "Half-written")).toBeVisible();
+    await expect(listRow(page, "Spring Offensive")).toBeVisible();
+
+    const player = new Person(server.url, JSON.parse(recorded.storage.session).state as Session);
+    await expect
+      .poll(() => player.call(api.getMatch, byId(recorded.matchId)))
+      .toMatchObject({ state: "reported", vpA: 72, vpB: 60 });
+    await expect
+      .poll(async () => JSON.stringify(await player.call(api.listLists)))
+      .toContain("Unsent Unit");
+    expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain("unreadable");
+  });
+}

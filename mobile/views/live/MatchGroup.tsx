@@ -1,7 +1,6 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useIsFocused } from "expo-router";
 import { useRef, useState } from "react";
-import type { Match } from "../../../core/contracts/matches";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { type TableFilter, findOwnMatch } from "../../../core/live/tables";
 import { useAnnounce } from "../../components";
@@ -12,6 +11,7 @@ import { FilterChips } from "./FilterChips";
 import { OwnPlace } from "./OwnPlace";
 import { RoundStatus } from "./RoundStatus";
 import { RoundStrip } from "./RoundStrip";
+import type { RowPlace } from "./SteadyList";
 import { TableList } from "./TableList";
 import { useRoundArrival } from "./useRoundArrival";
 import type { ShownRound } from "./useShownRound";
@@ -28,7 +28,7 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
   const { user } = useSession();
   const announce = useAnnounce();
   const focused = useIsFocused();
-  const list = useRef<FlashListRef<Match>>(null);
+  const list = useRef<FlashListRef<RowPlace>>(null);
   const [filter, setFilter] = useState<TableFilter>("all");
   const organizing = tournament.organizerId === user?.id;
   const { round, latest } = shown;

@@ -9,13 +9,14 @@ import {
   involvesAny,
 } from "../../../core/live/tables";
 import { sideOf } from "../../../core/matches/sides";
-import { Column, GroupedList } from "../../components";
+import { Column, type RowPosition } from "../../components";
 import { TableRow } from "../../components/TableRow";
 import { t } from "../../i18n";
 import { useFollowedIds } from "../../models/followedPlayers";
 import { useSession } from "../../utils/session";
 import { SettleSheet } from "../match/SettleSheet";
 import { NoTables } from "./NoTables";
+import { type RowPlace, SteadyList } from "./SteadyList";
 import { TableSheet } from "./TableSheet";
 import type { ShownRound } from "./useShownRound";
 import { useSteadyOrder } from "./useSteadyOrder";
@@ -28,7 +29,7 @@ interface Props {
   onShowAll?(): void;
   header: ReactNode;
   footer?: ReactNode;
-  ref?: Ref<FlashListRef<Match>>;
+  ref?: Ref<FlashListRef<RowPlace>>;
 }
 
 const holdsRoundUp = (match: Match) => match.mismatch || match.state === "waiting";
@@ -55,18 +56,36 @@ export function TableList(props: Props) {
 
   const isOnlooker = (match: Match) => !organizing && !sideOf(match, user?.id);
   const detailed = matchIn("details");
-  const isFollowed = (match: Match | undefined) => !!match && involvesAny(match, followedIds);
+  const anyFollowed = !!items[0] && involvesAny(items[0], followedIds);
   const sectionOf = (match: Match) =>
-    t(isFollowed(match) ? "live.sections.followed" : "live.sections.others");
+    t(involvesAny(match, followedIds) ? "live.sections.followed" : "live.sections.others");
+
+  function renderRow(id: string, position: RowPosition) {
+    const match = items.find((item) => item.id === id);
+    return (
+      match && (
+        <TableRow
+          {...position}
+          match={match}
+          mine={sideOf(match, user?.id) !== null}
+          onlooker={isOnlooker(match)}
+          followedIds={followedIds}
+          onPress={open}
+          onSettle={organizing && holdsRoundUp(match) ? settle : undefined}
+        />
+      )
+    );
+  }
 
   return (
     <>
       <Column flex {...touchHandlers}>
-        <GroupedList
+        <SteadyList
           {...list}
-          items={items}
-          keyOf={(match) => match.id}
-          sectionOf={isFollowed(items[0]) ? sectionOf : undefined}
+          places={items.map((match) => ({
+            id: match.id,
+            section: anyFollowed ? sectionOf(match) : "",
+          }))}
           onRefresh={shown.refresh}
           empty={
             <NoTables
@@ -77,17 +96,7 @@ export function TableList(props: Props) {
               onShowAll={onShowAll}
             />
           }
-          renderItem={(match, position) => (
-            <TableRow
-              {...position}
-              match={match}
-              mine={sideOf(match, user?.id) !== null}
-              onlooker={isOnlooker(match)}
-              followedIds={followedIds}
-              onPress={open}
-              onSettle={organizing && holdsRoundUp(match) ? settle : undefined}
-            />
-          )}
+          renderRow={renderRow}
         />
       </Column>
       <TableSheet

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from "react";
+import { catchUp } from "../../models/catchUp";
 import { useFollowTournament } from "../../models/live";
 import { useRound, useRounds } from "../../models/rounds";
 import { usableData } from "../shared/Loaded";
@@ -28,6 +29,6 @@ export function useShownRound(tournamentId: string) {
     /** Whichever query stands between the reader and the round. */
     query: shownId ? shownQuery : roundsQuery,
     show: useCallback((id: string) => setPick({ id, latestId }), [latestId]),
-    refresh: () => Promise.all([roundsQuery.refetch(), shownId && shownQuery.refetch()]),
+    refresh: useCallback(() => catchUp(tournamentId), [tournamentId]),
   };
 }

@@ -1,0 +1,69 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, type Ref, createContext, memo, useContext } from "react";
+import { GroupedList, type RowPosition } from "../../components";
+
+export interface RowPlace {
+  id: string;
+  section: string;
+}
+
+interface Contents {
+  renderRow(id: string, position: RowPosition): ReactNode;
+  header: ReactNode;
+  empty: ReactNode;
+  footer?: ReactNode;
+}
+
+interface FrameProps {
+  places: RowPlace[];
+  hasHeader: boolean;
+  /** Keep it stable: a new one redraws the whole list. */
+  onRefresh(): unknown;
+  ref?: Ref<FlashListRef<RowPlace>>;
+}
+
+const LatestContents = createContext<Contents | null>(null);
+
+const Slot = ({ name }: { name: "header" | "empty" | "footer" }) =>
+  useContext(LatestContents)?.[name];
+
+const RowSlot = ({ id, ...position }: RowPosition & { id: string }) =>
+  useContext(LatestContents)?.renderRow(id, position);
+
+const isSameFrame = (before: FrameProps, after: FrameProps) =>
+  before.hasHeader === after.hasHeader &&
+  before.onRefresh === after.onRefresh &&
+  before.places.length === after.places.length &&
+  before.places.every(
+    ({ id, section }, index) =>
+      id === after.places[index]?.id && section === after.places[index].section,
+  );
+
+const Frame = memo(function Frame({ places, hasHeader, ...list }: FrameProps) {
+  return (
+    <GroupedList
+      {...list}
+      items={places}
+      keyOf={({ id }) => id}
+      sectionOf={({ section }) => section}
+      header={hasHeader && <Slot name="header" />}
+      empty={<Slot name="empty" />}
+      footer={<Slot name="footer" />}
+      renderItem={({ id }, position) => <RowSlot id={id} {...position} />}
+    />
+  );
+}, isSameFrame);
+
+type Props = Contents & Omit<FrameProps, "hasHeader">;
+
+/**
+ * A grouped list that is laid out and measured again only when its rows change places. New
+ * contents reach the rows and the header past it, which is most of what a live update would cost.
+ */
+export function SteadyList({ places, onRefresh, ref, ...contents }: Props) {
+  return (
+    <LatestContents value={contents}>
+      <Frame ref={ref} places={places} hasHeader={!!contents.header} onRefresh={onRefresh} />
+    </LatestContents>
+  );
+}

@@ -1,16 +1,14 @@
 import { Refusal } from "../contracts/errors";
 import type { Registration } from "../contracts/registrations";
 import type { Tournament } from "../contracts/tournaments";
+import { isOver } from "../events/entry";
 
 type Event = Pick<Tournament, "state" | "listDeadline">;
 type Seat = Pick<Registration, "status" | "dropped" | "submittedHash" | "listReopened">;
 
-export const isEventOver = ({ state }: Pick<Event, "state">) =>
-  state === "completed" || state === "cancelled";
-
 /** Whether the player still has games to bring a list to. */
 export const needsList = (event: Event, seat: Seat) =>
-  !isEventOver(event) && seat.status === "registered" && !seat.dropped;
+  !isOver(event) && seat.status === "registered" && !seat.dropped;
 
 /** `currentHash` is that of the list which was submitted, or null once it is deleted. */
 export const hasListChanged = (event: Event, seat: Seat, currentHash: string | null) =>
@@ -30,7 +28,7 @@ export function assertNeedsList(event: Event, seat: Seat) {
   if (needsList(event, seat)) return;
   throw new Refusal(
     "conflict",
-    isEventOver(event)
+    isOver(event)
       ? "This tournament is over, so its lists stay as they are."
       : "Lists are only for players who are registered and haven't dropped.",
   );

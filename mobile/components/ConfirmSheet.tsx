@@ -5,7 +5,7 @@ import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 import type { Glyph } from "./Icon";
 import { Notice } from "./Notice";
-import { SheetPanel } from "./SheetPanel";
+import { ScreenSheetPanel } from "./ScreenSheetPanel";
 import { Column } from "./Stack";
 import { space } from "./theme";
 
@@ -41,7 +41,7 @@ export function ConfirmSheet({
   children,
 }: Props) {
   return (
-    <SheetPanel visible={visible} onClose={onClose} label={title} header={null}>
+    <ScreenSheetPanel visible={visible} onClose={onClose} label={title} header={null}>
       <EmptyState
         icon={icon}
         tone={danger ? "bad" : "accent"}
@@ -61,7 +61,7 @@ export function ConfirmSheet({
         />
         <Button title={cancelTitle} variant="plain" tone="neutral" onPress={onClose} />
       </Column>
-    </SheetPanel>
+    </ScreenSheetPanel>
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { t } from "../i18n";
 import { Group } from "./Group";
 import { Icon } from "./Icon";
+import { NoMatches } from "./NoMatches";
 import { RowFrame } from "./RowFrame";
 import { SearchField } from "./SearchField";
 import { Text } from "./Text";
@@ -66,11 +67,7 @@ export function OptionSearch({ options, value, onChange, allowTyped }: OptionSea
           );
         })}
       </Group>
-      {shown.length === 0 && (
-        <Text quiet center>
-          {t("common.noMatches")}
-        </Text>
-      )}
+      {shown.length === 0 && <NoMatches />}
       {matches.length > MOST_SHOWN && (
         <Text quiet center>
           {t("common.moreMatches", { count: matches.length - MOST_SHOWN })}

@@ -2,7 +2,7 @@ import X from "lucide-react-native/icons/x";
 import { StyleSheet } from "react-native";
 import { t } from "../i18n";
 import { IconButton } from "./IconButton";
-import { SheetPanel } from "./SheetPanel";
+import { ScreenSheetPanel } from "./ScreenSheetPanel";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 import type { SheetPanelProps } from "./sheetLayout";
@@ -26,7 +26,7 @@ export function Sheet({ title, subtitle, ...panel }: SheetProps) {
       <IconButton icon={X} tone="neutral" label={t("common.close")} onPress={panel.onClose} />
     </Row>
   );
-  return <SheetPanel {...panel} label={title} header={header} />;
+  return <ScreenSheetPanel {...panel} label={title} header={header} />;
 }
 
 const styles = StyleSheet.create({

@@ -77,8 +77,6 @@ export const events = {
     byeVp: "%{count} VP",
     bye: "Bye",
     avoids: "Pairings avoid",
-    nothing: "Nothing",
-    rule: { repeat: "Repeats", faction: "Same faction", nationality: "Same nationality" },
     ticket: "Ticket",
   },
   entry: {

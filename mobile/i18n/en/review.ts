@@ -49,7 +49,6 @@ export const review = {
     title: "Some lists aren't ready",
     message: "Everyone is paired, with or without a list.",
     names: "%{state} (%{count}): %{names}",
-    more: "%{names} and %{count} more",
     open: "Review lists",
   },
 };

@@ -1,5 +1,6 @@
 import { useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
+import { askBeforeUnload } from "./askBeforeUnload";
 
 /** Holds a screen back from closing while it has unsaved changes, until the user has answered. */
 export function useLeaveGuard(unsaved: boolean) {
@@ -17,6 +18,8 @@ export function useLeaveGuard(unsaved: boolean) {
       setHeldBack(() => () => navigation.dispatch(event.data.action));
     });
   }, [navigation, unsaved]);
+
+  useEffect(() => (unsaved ? askBeforeUnload() : undefined), [unsaved]);
 
   function leave(go = heldBack) {
     released.current = true;

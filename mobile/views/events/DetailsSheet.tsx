@@ -2,6 +2,7 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import { formatEventTime } from "../../../core/events/eventTime";
 import { Column, FactRow, Sheet, Text } from "../../components";
 import { t } from "../../i18n";
+import { describeRules } from "../rounds/wording";
 import { placeOf, priceOf } from "./labels";
 
 interface Props {
@@ -12,9 +13,6 @@ interface Props {
 
 export function DetailsSheet({ tournament, ...sheet }: Props) {
   const { description, scoring, pairingRules } = tournament;
-  const avoided = pairingRules
-    .filter(({ enabled }) => enabled)
-    .map(({ rule }) => t(`events.facts.rule.${rule}`));
   return (
     <Sheet {...sheet} title={t("events.detail.about")} subtitle={tournament.name}>
       {description.trim() !== "" && <Text selectable>{description.trim()}</Text>}
@@ -41,10 +39,7 @@ export function DetailsSheet({ tournament, ...sheet }: Props) {
           label={t("events.facts.bye")}
           value={t("events.facts.byeVp", { count: scoring.byeVp })}
         />
-        <FactRow
-          label={t("events.facts.avoids")}
-          value={avoided.join(", ") || t("events.facts.nothing")}
-        />
+        <FactRow label={t("events.facts.avoids")} value={describeRules(pairingRules)} />
       </Column>
     </Sheet>
   );

@@ -45,7 +45,7 @@ export function EventActions({ tournament, main, step }: Actions & { tournament:
     <Button
       icon={links[main].icon}
       title={t(`events.detail.${main}`)}
-      onPress={() => router.push(screenPaths.eventPage(tournament.id, links[main].page))}
+      onPress={() => router.navigate(screenPaths.eventPage(tournament.id, links[main].page))}
       style={{ flexGrow: 1 }}
     />
   );

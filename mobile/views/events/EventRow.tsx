@@ -5,12 +5,21 @@ import { entryStatus, isOver, isUnstarted } from "../../../core/events/entry";
 import { formatEventDay, formatInEventZone, weekdayAndTime } from "../../../core/events/eventTime";
 import { screenPaths } from "../../../core/screenPaths";
 import { ticketPrice } from "../../../core/tickets/price";
-import { Badge, Column, ListRow, Row, type RowPosition, Text, space } from "../../components";
+import {
+  Badge,
+  Column,
+  ListRow,
+  Row,
+  type RowPosition,
+  Text,
+  dotted,
+  space,
+} from "../../components";
 import { t } from "../../i18n";
 import { rememberTournament } from "../../models/tournaments";
 import { EventBadges } from "./EventBadges";
 import { EventDate } from "./EventDate";
-import { dotted, entryTones, placeOf, priceOf } from "./labels";
+import { entryTones, placeOf, priceOf } from "./labels";
 
 /** Further away than this, a month and a day no longer say which year is meant. */
 const NEAR_MS = 180 * 24 * 60 * 60 * 1000;
@@ -63,7 +72,7 @@ export function EventRow({ tournament, now, listChanged, ...position }: Props) {
       }
       onPress={() => {
         rememberTournament(tournament);
-        router.push(screenPaths.event(id));
+        router.navigate(screenPaths.event(id));
       }}
     />
   );

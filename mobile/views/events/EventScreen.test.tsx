@@ -50,5 +50,5 @@ test("publishing a draft brings the organizer's other tools", async () => {
   await press("Publish");
   await screen.findByText("Published. Players can join now.");
   await press("Round control");
-  expect(router.push).toHaveBeenCalledWith("/events/open/control");
+  expect(router.navigate).toHaveBeenCalledWith("/events/open/control");
 });

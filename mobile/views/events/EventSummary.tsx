@@ -5,11 +5,21 @@ import { StyleSheet } from "react-native";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { isRegistrationOpen } from "../../../core/events/entry";
 import { formatEventTime } from "../../../core/events/eventTime";
-import { Column, Group, Icon, ProgressBar, Row, Text, Touchable, space } from "../../components";
+import {
+  Column,
+  Group,
+  Icon,
+  ProgressBar,
+  Row,
+  Text,
+  Touchable,
+  dotted,
+  space,
+} from "../../components";
 import { t } from "../../i18n";
 import { EventBadges } from "./EventBadges";
 import { EventDate } from "./EventDate";
-import { dotted, placeOf, priceOf, stateTones } from "./labels";
+import { placeOf, priceOf, stateTones } from "./labels";
 
 interface Props {
   tournament: Tournament;

@@ -18,7 +18,7 @@ test("an empty list offers Create", async () => {
   renderScreen(<EventsScreen />);
   await screen.findByText("No tournaments yet");
   fireEvent.press(screen.getByRole("button", { name: "Create" }));
-  expect(router.push).toHaveBeenCalledWith("/events/new");
+  expect(router.navigate).toHaveBeenCalledWith("/events/new");
 });
 
 test("a filter asks the server, and a row opens its event", async () => {
@@ -30,7 +30,7 @@ test("a filter asks the server, and a row opens its event", async () => {
   await screen.findByText("Winter Open");
   fireEvent.press(screen.getByRole("button", { name: "Online" }));
   fireEvent.press(await screen.findByText("Web League"));
-  expect(router.push).toHaveBeenCalledWith("/events/league");
+  expect(router.navigate).toHaveBeenCalledWith("/events/league");
 });
 
 test("Mine shows where the player stands", async () => {

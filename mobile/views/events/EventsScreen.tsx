@@ -36,7 +36,7 @@ export function EventsScreen() {
   const tournaments = allowed ? usableData(listing) : [];
   useFocusEffect(refreshListings);
 
-  const create = () => router.push("/events/new");
+  const create = () => router.navigate("/events/new");
   const renderEmpty = () => {
     if (!allowed) return <SignInPrompt message={t(`events.empty.${scope}`)} />;
     if (!tournaments) return <Pending query={listing} />;

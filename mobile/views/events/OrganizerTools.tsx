@@ -81,7 +81,7 @@ export function OrganizerTools({ tournament: { id, state, access } }: { tourname
             icon={icons[tool]}
             title={t(`events.tools.${tool}`)}
             count={isOver({ state }) ? undefined : waiting[tool]}
-            onPress={() => router.push(screenPaths.eventPage(id, tool))}
+            onPress={() => router.navigate(screenPaths.eventPage(id, tool))}
           />
         ))}
     </PillBar>

@@ -7,14 +7,22 @@ import { countryName } from "../../../core/countries";
 import { isUnstarted } from "../../../core/events/entry";
 import { searchFor } from "../../../core/search";
 import { hasSeat } from "../../../core/tickets/price";
-import { Badge, EmptyState, GroupedList, ListRow, SearchField, Text } from "../../components";
+import {
+  Badge,
+  EmptyState,
+  GroupedList,
+  ListRow,
+  NoMatches,
+  SearchField,
+  Text,
+  dotted,
+} from "../../components";
 import { t } from "../../i18n";
 import { invalidate } from "../../models/query";
 import { usePlayers } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
 import { SubmittedListSheet } from "../review/SubmittedListSheet";
 import { Pending, usableData } from "../shared/Loaded";
-import { dotted } from "./labels";
 
 const SEARCHABLE_FROM = 12;
 
@@ -34,12 +42,7 @@ export function PlayersPane({ tournament, header }: { tournament: Tournament; he
 
   const renderEmpty = () => {
     if (!players) return <Pending query={query} />;
-    if (players.length > 0)
-      return (
-        <Text quiet center>
-          {t("common.noMatches")}
-        </Text>
-      );
+    if (players.length > 0) return <NoMatches />;
     return (
       <EmptyState
         icon={Users}

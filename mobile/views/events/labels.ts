@@ -29,6 +29,3 @@ export function priceOf(tournament: Tournament) {
   const price = ticketPrice(tournament);
   return price ? formatMoney(price) : t("events.free");
 }
-
-export const dotted = (...parts: (string | null | undefined | false)[]) =>
-  parts.filter(Boolean).join(" · ");

@@ -5,9 +5,9 @@ import { useState } from "react";
 import type { ReviewItem } from "../../../core/contracts/review";
 import type { SubmittedList } from "../../../core/contracts/submissions";
 import type { Tournament } from "../../../core/contracts/tournaments";
+import { isOver } from "../../../core/events/entry";
 import { listAsText } from "../../../core/lists";
 import { filterQueue, nextToReview } from "../../../core/submissions/review";
-import { isEventOver } from "../../../core/submissions/rules";
 import {
   EmptyState,
   IconButton,
@@ -85,7 +85,7 @@ export function ListUnderReview({ tournament, queue, item }: Props) {
 
   const parent = queuePath(tournament.id);
   const moveOn = () => (next ? router.setParams({ registrationId: next }) : goBack(parent));
-  const over = isEventOver(tournament);
+  const over = isOver(tournament);
   return (
     <Screen
       scroll

@@ -3,9 +3,9 @@ import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import { useState } from "react";
 import type { ReviewItem } from "../../../core/contracts/review";
 import type { Tournament } from "../../../core/contracts/tournaments";
-import { nameKey } from "../../../core/lists";
+import { isOver } from "../../../core/events/entry";
+import { searchFor } from "../../../core/search";
 import { REVIEW_FILTERS, type ReviewFilter, filterQueue } from "../../../core/submissions/review";
-import { isEventOver } from "../../../core/submissions/rules";
 import {
   Button,
   Chip,
@@ -41,7 +41,7 @@ const filterTones: Record<ReviewFilter, Tone> = {
   rejected: "bad",
 };
 
-const openList = ({ registration }: ReviewItem) => router.push(reviewPath(registration));
+const openList = ({ registration }: ReviewItem) => router.navigate(reviewPath(registration));
 
 function Progress({ queue }: { queue: ReviewItem[] }) {
   const count = (filter: ReviewFilter) => filterQueue(queue, filter).length;
@@ -66,9 +66,9 @@ function Queue({ queue, onRefresh }: { queue: ReviewItem[]; onRefresh: () => unk
     return <EmptyState icon={ClipboardCheck} {...words} />;
   }
 
-  const sought = nameKey(search);
+  const matches = searchFor(search);
   const items = (filter ? filterQueue(queue, filter) : queue).filter(
-    ({ displayName }) => sought === "" || nameKey(displayName).includes(sought),
+    ({ displayName, registration }) => matches(displayName, registration.faction),
   );
   const filters = REVIEW_FILTERS.map((each) => ({ each, count: filterQueue(queue, each).length }))
     // Requests are rare, so their chip comes only with the first.
@@ -132,7 +132,7 @@ function Queue({ queue, onRefresh }: { queue: ReviewItem[]; onRefresh: () => unk
 
 function QueuePage({ tournament }: { tournament: Tournament }) {
   const query = useReviewQueue(tournament.id);
-  const waiting = isEventOver(tournament) ? [] : filterQueue(query.data ?? [], "toReview");
+  const waiting = isOver(tournament) ? [] : filterQueue(query.data ?? [], "toReview");
   const [first] = waiting;
   const title = t("review.start", { count: waiting.length });
   return (

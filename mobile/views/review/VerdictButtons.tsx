@@ -1,16 +1,14 @@
 import Check from "lucide-react-native/icons/check";
 import X from "lucide-react-native/icons/x";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import type { ReviewItem, Verdict } from "../../../core/contracts/review";
 import { Button, Row, useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useReviewList } from "../../models/review";
 import { ActionError } from "../shared/ActionError";
+import { useJustShown } from "../shared/useJustShown";
 import { RejectSheet } from "./RejectSheet";
-
-/** A double tap on one list's Approve must not approve the next, unread. */
-const READING_MS = 600;
 
 interface Props {
   item: ReviewItem;
@@ -25,11 +23,8 @@ export function VerdictButtons({ item, submissionId, closed, disabled, onJudged 
   const announce = useAnnounce();
   const review = useReviewList();
   const [rejecting, setRejecting] = useState(false);
-  const [justShown, setJustShown] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setJustShown(false), READING_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  // A double tap on one list's Approve must not approve the next, unread.
+  const justShown = useJustShown();
   const name = item.displayName;
 
   const judge = (body: Pick<Verdict, "submissionId" | "verdict">) =>

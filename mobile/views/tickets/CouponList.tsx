@@ -14,34 +14,36 @@ import {
   IconButton,
   ListRow,
   Sheet,
+  dotted,
 } from "../../components";
 import { t } from "../../i18n";
 import { useCoupons, useRemoveCoupon } from "../../models/tickets";
-import { dotted } from "../events/labels";
 import { Loaded } from "../shared/Loaded";
 import { CouponForm } from "./CouponForm";
 
 export function CouponList({ tournament }: { tournament: Tournament }) {
   const query = useCoupons(tournament.id);
   const remove = useRemoveCoupon();
-  const [sheet, setSheet] = useState<"add" | "remove">();
+  const [adding, setAdding] = useState(false);
   const [chosen, setChosen] = useState<Coupon>();
-  const close = () => setSheet(undefined);
+  const close = () => {
+    setAdding(false);
+    setChosen(undefined);
+  };
 
   function askToRemove(coupon: Coupon) {
     remove.reset();
     setChosen(coupon);
-    setSheet("remove");
   }
 
   return (
     <>
-      <Sheet visible={sheet === "add"} onClose={close} title={t("tickets.coupon.add")}>
+      <Sheet visible={adding} onClose={close} title={t("tickets.coupon.add")}>
         <CouponForm tournamentId={tournament.id} onSaved={close} />
       </Sheet>
       <ConfirmSheet
         danger
-        visible={sheet === "remove"}
+        visible={!!chosen}
         icon={Trash}
         title={t("tickets.coupon.removeTitle", { code: chosen?.code ?? "" })}
         message={t("tickets.coupon.removeMessage")}
@@ -63,7 +65,7 @@ export function CouponList({ tournament }: { tournament: Tournament }) {
                 variant="tinted"
                 icon={Plus}
                 title={t("tickets.coupon.add")}
-                onPress={() => setSheet("add")}
+                onPress={() => setAdding(true)}
               />
             }
             empty={

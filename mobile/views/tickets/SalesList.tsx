@@ -3,37 +3,25 @@ import { useState } from "react";
 import type { Ticket } from "../../../core/contracts/tickets";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { isUnstarted } from "../../../core/events/entry";
+import { searchFor } from "../../../core/search";
 import { formatMoney } from "../../../core/tickets/money";
 import { ticketPrice } from "../../../core/tickets/price";
 import {
-  Badge,
-  Button,
   Column,
   ConfirmSheet,
   EmptyState,
   FactRow,
   Group,
   GroupedList,
-  ListRow,
+  NoMatches,
+  SearchField,
 } from "../../components";
 import { t } from "../../i18n";
 import { useMarkTicketPaid, useRefundTicket, useTickets } from "../../models/tickets";
-import { dotted } from "../events/labels";
 import { Loaded } from "../shared/Loaded";
-
-const statusTones = {
-  none: "neutral",
-  pending: "attention",
-  paid: "good",
-  refunded: "neutral",
-} as const;
+import { type DoorAction, TicketRow } from "./TicketRow";
 
 const isPaid = ({ registration }: Ticket) => registration.paymentStatus === "paid";
-
-function describePayment({ payment }: Ticket) {
-  if (payment?.status !== "succeeded") return "";
-  return dotted(formatMoney(payment), t(`tickets.method.${payment.method}`), payment.couponCode);
-}
 
 function Takings({ tickets, currency }: { tickets: Ticket[]; currency: string }) {
   const paid = tickets.filter(isPaid);
@@ -52,8 +40,8 @@ function Takings({ tickets, currency }: { tickets: Ticket[]; currency: string })
 export function SalesList({ tournament }: { tournament: Tournament }) {
   const query = useTickets(tournament.id);
   const actions = { markPaid: useMarkTicketPaid(), refund: useRefundTicket() };
-  const [chosen, setChosen] = useState<Ticket>();
-  const [asking, setAsking] = useState(false);
+  const [asking, setAsking] = useState<{ ticket: Ticket; action: DoorAction }>();
+  const [search, setSearch] = useState("");
   const price = ticketPrice(tournament);
 
   function actionFor(ticket: Ticket) {
@@ -63,79 +51,79 @@ export function SalesList({ tournament }: { tournament: Tournament }) {
     return canPay ? "markPaid" : null;
   }
 
-  function renderAction(ticket: Ticket) {
-    const name = actionFor(ticket);
-    if (!name) return null;
-    const title = t(`tickets.${name}`);
-    const ask = () => {
-      actions[name].reset();
-      setChosen(ticket);
-      setAsking(true);
-    };
-    const label = t("common.labelled", { label: title, value: ticket.displayName });
-    return (
-      <Button
-        compact
-        variant={name === "refund" ? "plain" : "tinted"}
-        title={title}
-        label={label}
-        onPress={ask}
-      />
-    );
+  function ask(ticket: Ticket, action: DoorAction) {
+    actions[action].reset();
+    setAsking({ ticket, action });
   }
 
-  const question = chosen && isPaid(chosen) ? "refund" : "markPaid";
+  const matches = searchFor(search);
+  const isShown = ({ displayName, payment }: Ticket) => (price || payment) && matches(displayName);
+  const question = asking?.action ?? "markPaid";
   const consequence = isUnstarted(tournament)
     ? "tickets.refundFreesSeat"
     : "tickets.refundKeepsSeat";
-  const close = () => setAsking(false);
+  const close = () => setAsking(undefined);
   return (
     <>
       <ConfirmSheet
-        visible={asking}
+        visible={!!asking}
         danger={question === "refund"}
         icon={TicketIcon}
-        title={t(`tickets.${question}Title`, { name: chosen?.displayName ?? "" })}
+        title={t(`tickets.${question}Title`, { name: asking?.ticket.displayName ?? "" })}
         message={t(question === "refund" ? consequence : "tickets.markPaidMessage")}
         confirmTitle={t(`tickets.${question}`)}
         loading={actions[question].isPending}
         error={actions[question].error?.message}
         onConfirm={() =>
-          chosen &&
-          actions[question].mutate({ params: { id: chosen.registration.id } }, { onSuccess: close })
+          asking &&
+          actions[question].mutate(
+            { params: { id: asking.ticket.registration.id } },
+            { onSuccess: close },
+          )
         }
         onClose={close}
       />
       <Loaded query={query}>
         {({ items }) => (
           <GroupedList
-            items={price ? items : items.filter(({ payment }) => payment)}
+            items={items.filter(isShown)}
             keyOf={({ registration }) => registration.id}
-            header={price && <Takings tickets={items} currency={price.currency} />}
-            empty={
+            header={
               price && (
-                <EmptyState
-                  icon={TicketIcon}
-                  title={t("tickets.noTickets")}
-                  message={t("tickets.noTicketsMessage")}
-                />
+                <>
+                  <Takings tickets={items} currency={price.currency} />
+                  {items.length > 0 && (
+                    <SearchField
+                      label={t("events.detail.findPlayer")}
+                      value={search}
+                      onChange={setSearch}
+                    />
+                  )}
+                </>
+              )
+            }
+            empty={
+              search ? (
+                <NoMatches />
+              ) : (
+                price && (
+                  <EmptyState
+                    icon={TicketIcon}
+                    title={t("tickets.noTickets")}
+                    message={t("tickets.noTicketsMessage")}
+                  />
+                )
               )
             }
             onRefresh={query.refetch}
-            renderItem={(ticket, position) => {
-              const status = ticket.registration.paymentStatus;
-              return (
-                <ListRow
-                  {...position}
-                  title={ticket.displayName}
-                  badges={
-                    <Badge tone={statusTones[status]} title={t(`tickets.status.${status}`)} />
-                  }
-                  subtitle={describePayment(ticket)}
-                  actions={renderAction(ticket)}
-                />
-              );
-            }}
+            renderItem={(ticket, position) => (
+              <TicketRow
+                {...position}
+                ticket={ticket}
+                action={actionFor(ticket)}
+                onAction={(action) => ask(ticket, action)}
+              />
+            )}
           />
         )}
       </Loaded>

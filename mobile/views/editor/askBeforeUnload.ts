@@ -1,0 +1,2 @@
+/** Only a browser has a page to reload or close. */
+export const askBeforeUnload = () => () => {};

@@ -11,7 +11,7 @@ test("shots", async ({ server, open }) => {
   let i=0; for (const p of event.players) await server.context.db.updateTable("registrations").set({faction:FA[i++%7]}).where("userId","=",p.id).execute();
   await playRound(event);
   const round = await publishNextRound(event);
-  const shot = async (p:any,n:string)=>{await p.waitForTimeout(900); await p.screenshot({path:`/tmp/live-s/${n}.png`});};
+  const shot = async (p:any,n:string)=>{await p.waitForTimeout(1800); await p.screenshot({path:`/tmp/live-s/${n}.png`});};
   const path=`/events/${event.tournament.id}`;
   const board = await open(null, path+"/board", {viewport:{width:1920,height:1080}, colorScheme:"dark"});
   await shot(board,"b1");

@@ -5,7 +5,7 @@ import { gamesOf } from "../../../core/standings";
 import { CardStrip } from "../../components";
 import { RoundCard } from "../../components/RoundCard";
 import { t } from "../../i18n";
-import { useStandings } from "../../models/standings";
+import { useLedger } from "../../models/standings";
 import type { ShownRound } from "./useShownRound";
 
 /** "Win against Bo", by the round's number. */
@@ -27,7 +27,7 @@ interface Props extends Pick<ShownRound, "rounds" | "shownId" | "show"> {
 export const RoundStrip = memo(function RoundStrip(props: Props) {
   const { tournament, rounds = [], shownId, show } = props;
   const playerId = tournament.myRegistration?.userId;
-  const ledger = useStandings(playerId && rounds.length > 1 ? tournament.id : null).data?.ledger;
+  const ledger = useLedger(playerId && rounds.length > 1 ? tournament.id : null).data;
   if (rounds.length < 2) return null;
   const results = ledger && playerId ? describeGames(ledger, playerId) : undefined;
   return (

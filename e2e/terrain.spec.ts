@@ -51,6 +51,7 @@ test("the organizer adds a piece to one table, and a near miss still opens it", 
   if (!box) throw new Error("The wall isn't drawn.");
   await phone.mouse.click(box.x + box.width / 2, box.y - 15);
   await expect(phone.getByRole("dialog")).toContainText("Depth0.5″");
+  await phone.keyboard.press("Escape");
 
   await button(desk, "All tables").click();
   await expect(button(desk, wall)).toBeHidden();
@@ -58,5 +59,9 @@ test("the organizer adds a piece to one table, and a near miss still opens it", 
   await button(desk, wall).click();
   await button(desk, "Edit piece").click();
   await button(desk, "Remove").click();
+  await expect(text(desk, "Remove this piece?")).toBeVisible();
+  await expect(button(phone, wall)).toBeVisible();
+  await button(desk, "Remove piece").click();
   await expect(button(phone, wall)).toBeHidden();
+  await expect(desk.getByRole("dialog")).toHaveCount(0);
 });

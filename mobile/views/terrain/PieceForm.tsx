@@ -15,6 +15,7 @@ import { BoardMap } from "../../components/BoardMap";
 import { t } from "../../i18n";
 import { useTerrain, useTerrainActions } from "../../models/terrain";
 import { ActionError } from "../shared/ActionError";
+import { RemovePieceButton } from "./RemovePieceButton";
 
 /** A new piece has no id. */
 export type PieceDraft = TerrainInput & { id?: string };
@@ -29,7 +30,7 @@ interface Props {
 type NumberName = Exclude<keyof TerrainInput, "shape">;
 
 export function PieceForm({ tournamentId: id, piece, onEdited, onDone }: Props) {
-  const { add, update, remove } = useTerrainActions(id);
+  const { add, update } = useTerrainActions(id);
   const others = useTerrain(id).data?.filter((other) => other.id !== piece.id) ?? [];
   const { control, handleSubmit, formState } = useForm<
     z.input<typeof terrainFieldsSchema>,
@@ -101,17 +102,10 @@ export function PieceForm({ tournamentId: id, piece, onEdited, onDone }: Props) 
         {numberField("table", t("terrain.form.table"), t("terrain.form.tableHint"))}
       </Row>
       {!!overhang && <Notice tone="bad" message={overhang} />}
-      <ActionError error={add.error ?? update.error ?? remove.error} />
+      <ActionError error={add.error ?? update.error} />
       <Row gap="small">
         {params && (
-          <Button
-            variant="tinted"
-            tone="bad"
-            title={t("common.remove")}
-            loading={remove.isPending}
-            onPress={() => remove.mutate({ params }, { onSuccess: () => onDone() })}
-            style={styles.half}
-          />
+          <RemovePieceButton params={params} onRemoved={() => onDone()} style={styles.half} />
         )}
         <Button
           title={t("common.save")}

@@ -60,3 +60,19 @@ test("a notification shows as a banner and in the log, and both open its subject
   await button(page, /game started.*\d\d:\d\d/).click();
   await expect(page).toHaveURL(screenPaths.match(match.id));
 });
+
+test("a browser that blocks notifications says so above the switches", async ({ server, open }) => {
+  const page = await open(await server.signUp(), "/settings");
+  const openWith = async (permission: NotificationPermission) => {
+    await page.addInitScript(
+      (value) => Object.defineProperty(Notification, "permission", { value, configurable: true }),
+      permission,
+    );
+    await page.reload();
+    await expect(page.getByRole("switch")).toHaveCount(9);
+  };
+  await openWith("default");
+  await expect(text(page, "This browser blocks")).toBeHidden();
+  await openWith("denied");
+  await expect(text(page, "This browser blocks")).toBeVisible();
+});

@@ -7,7 +7,8 @@ import { t } from "../i18n";
 
 const CHANNEL = "tournaments";
 
-export type NotificationPermission = "granted" | "askable" | "denied" | "unsupported";
+export type NotificationPermission =
+  "granted" | "askable" | "denied" | "blockedByBrowser" | "unsupported";
 
 export async function readPermission(): Promise<NotificationPermission> {
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();

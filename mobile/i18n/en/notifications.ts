@@ -12,6 +12,9 @@ export const notifications = {
     deniedTitle: "Notifications are off for this app",
     askableTitle: "Notifications are not allowed yet",
     message: "You'll see them only while the app is open.",
+    blockedByBrowserTitle: "This browser blocks the site's notifications",
+    inBrowser:
+      "They still show as banners on this page. You can allow them in the site settings, beside the address bar.",
     openSettings: "Open system settings",
     allow: "Allow notifications",
   },

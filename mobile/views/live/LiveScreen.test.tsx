@@ -8,6 +8,7 @@ import { aMatch } from "../../../core/testing/aMatch";
 import { FadingTint } from "../../components/FadingTint";
 import { dispatch, useConnection } from "../../models/live";
 import { removeRound, roundHandlers } from "../../models/rounds";
+import { queueScore } from "../../models/scores";
 import { aRound } from "../../testing/aRound";
 import { answer, goOffline, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
@@ -174,4 +175,22 @@ test("only the organizer can settle, and only tables that hold the round up", as
   await act(() => signInAs({ id: "Ana" }));
   expect(screen.queryByLabelText(/^Settle/)).toBeNull();
   expect(screen.queryByText("Mismatch")).toBeNull();
+});
+
+test("a result that the organizer entered offline shows on its row until it is delivered", async () => {
+  await openAs("olivia");
+  await act(() => queueScore(two, { vpA: 72, vpB: 60 }));
+  expect(screen.getByText("Waiting to be sent: Cy 72, Di 60")).toBeTruthy();
+
+  answer(api.scoreMatch, () => ({
+    ...two,
+    state: "confirmed" as const,
+    vpA: 72,
+    vpB: 60,
+    version: 9,
+  }));
+  await wait(5000);
+  await wait();
+  expect(screen.queryByText(/^Waiting to be sent/)).toBeNull();
+  expect(button(/^Table 2, Cy 72 against Di 60/)).toBeTruthy();
 });

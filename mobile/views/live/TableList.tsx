@@ -10,11 +10,11 @@ import {
 } from "../../../core/live/tables";
 import { sideOf } from "../../../core/matches/sides";
 import { Column, type RowPosition } from "../../components";
-import { TableRow } from "../../components/TableRow";
 import { t } from "../../i18n";
 import { useFollowedIds } from "../../models/followedPlayers";
 import { useSession } from "../../utils/session";
 import { SettleSheet } from "../match/SettleSheet";
+import { LiveTableRow } from "./LiveTableRow";
 import { NoTables } from "./NoTables";
 import { type RowPlace, SteadyList } from "./SteadyList";
 import { TableSheet } from "./TableSheet";
@@ -64,7 +64,7 @@ export function TableList(props: Props) {
     const match = items.find((item) => item.id === id);
     return (
       match && (
-        <TableRow
+        <LiveTableRow
           {...position}
           match={match}
           mine={sideOf(match, user?.id) !== null}

@@ -16,6 +16,7 @@ const untranspiled = [
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  clearMocks: true,
   testMatch: ["<rootDir>/**/*.test.{ts,tsx}"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/testing/setup.ts"],

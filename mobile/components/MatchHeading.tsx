@@ -33,9 +33,7 @@ export function MatchHeading({ match, clock }: Props) {
           )}
         </Row>
       </Column>
-      {clock && match.state !== "confirmed" && (
-        <ClockFace clock={clock} style={{ alignItems: "flex-end" }} />
-      )}
+      {clock && match.state !== "confirmed" && <ClockFace clock={clock} />}
     </Row>
   );
 }

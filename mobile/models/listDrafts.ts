@@ -1,8 +1,6 @@
-import { useMemo } from "react";
 import { z } from "zod";
 import { armyListSchema } from "../../core/contracts/lists";
-import { session } from "../utils/session";
-import { createStoredState } from "../utils/storage";
+import { createUnsent } from "../utils/unsent";
 
 /** A number field may be empty, or hold something else, which is stored as empty. */
 const typedNumber = z.number().nullable();
@@ -26,44 +24,29 @@ const draftSchema = z.object({
 });
 export type ListDraft = z.output<typeof draftSchema>;
 
-const drafts = createStoredState({
-  key: "unsent/listDrafts",
-  schema: z.array(draftSchema),
-  initial: [],
-});
+const drafts = createUnsent("listDrafts", draftSchema);
 
-const pastedTexts = createStoredState({
-  key: "unsent/pastedTexts",
-  schema: z.record(z.string(), z.string()),
-  initial: {},
-});
+const isOf = (listId: string) => (draft: ListDraft) => draft.listId === listId;
 
-const currentUserId = () => session.get().user?.id ?? "";
-const isDraftOf = (listId: string) => (draft: ListDraft) =>
-  draft.listId === listId && draft.userId === currentUserId();
-const without = (all: ListDraft[], listId: string) =>
-  all.filter((draft) => !isDraftOf(listId)(draft));
-
-export const findDraft = (listId: string) => drafts.get().find(isDraftOf(listId));
-
+export const findDraft = (listId: string) => drafts.own().find(isOf(listId));
 export const keepDraft = (draft: Omit<ListDraft, "userId">) =>
-  drafts.update((all) => [{ ...draft, userId: currentUserId() }, ...without(all, draft.listId)]);
+  drafts.add(draft, isOf(draft.listId));
+export const discardDraft = (listId: string) => drafts.removeOwn(isOf(listId));
+export const useHasDraft = (listId: string) => drafts.use(() => findDraft(listId) !== undefined);
+export const useDrafts = drafts.useOwn;
 
-export const discardDraft = (listId: string) => drafts.update((all) => without(all, listId));
+const pastedTexts = createUnsent(
+  "pastedTexts",
+  z.object({ userId: z.string(), place: z.string(), text: z.string() }),
+);
 
-export const useHasDraft = (listId: string) => drafts.use((all) => all.some(isDraftOf(listId)));
-
-export function useDrafts() {
-  const all = drafts.use();
-  const userId = session.use(({ user }) => user?.id);
-  return useMemo(() => all.filter((draft) => draft.userId === userId), [all, userId]);
-}
+const isAt = (place: string) => (pasted: { place: string }) => pasted.place === place;
 
 /** The text of a paste field, by the list that it is for. */
 export const pastedText = {
-  get: (place: string) => pastedTexts.get()[`${currentUserId()}/${place}`] ?? "",
+  get: (place: string) => pastedTexts.own().find(isAt(place))?.text ?? "",
   keep: (place: string, text: string) =>
-    pastedTexts.update(({ [`${currentUserId()}/${place}`]: _, ...others }) =>
-      text === "" ? others : { ...others, [`${currentUserId()}/${place}`]: text },
-    ),
+    text === ""
+      ? pastedTexts.removeOwn(isAt(place))
+      : pastedTexts.add({ place, text }, isAt(place)),
 };

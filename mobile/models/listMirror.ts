@@ -12,6 +12,19 @@ import { invalidate, keyOf, queryClient } from "./query";
 /** Live messages keep a mirror fresh, so a screen that opens needn't ask again. */
 const FRESH_MS = 60_000;
 
+/** The disk holds this much of a mirror, the latest first. The rest needs a connection. */
+const MAX_CHARACTERS = 400_000;
+
+function thoseThatFit<Item>(items: Item[]) {
+  let room = MAX_CHARACTERS;
+  return items.filter((item) => {
+    const { length } = JSON.stringify(item);
+    if (length > room) return false;
+    room -= length;
+    return true;
+  });
+}
+
 interface MirrorOptions<Item> {
   key: string;
   schema: z.ZodType<Item>;
@@ -19,12 +32,13 @@ interface MirrorOptions<Item> {
   fetchItems(signal: AbortSignal): Promise<{ items: Item[] }>;
 }
 
-/** The server's last word on a collection. Unlike the query cache, it never makes room for others. */
+/** The server's last word on a collection. It has room of its own, so other replies never push it out. */
 function createMirror<Item>({ key, schema, endpoint, fetchItems }: MirrorOptions<Item>) {
   const stored = createStoredState({
     key,
     schema: z.object({ userId: z.string(), items: z.array(schema) }).nullable(),
     initial: null,
+    trimCopy: (state) => state && { ...state, items: thoseThatFit(state.items) },
   });
   const queryKey = keyOf(endpoint);
   const itemsOf = (state: ReturnType<typeof stored.get>, userId?: string) =>
@@ -33,8 +47,7 @@ function createMirror<Item>({ key, schema, endpoint, fetchItems }: MirrorOptions
 
   async function write(userId: string | undefined, items: Item[]) {
     if (!userId || userId !== session.get().user?.id) return;
-    // With a full disk the items still show, and the server has them.
-    await stored.update(() => ({ userId, items })).catch(() => {});
+    await stored.update(() => ({ userId, items }));
   }
 
   async function refresh({ signal }: { signal: AbortSignal }) {

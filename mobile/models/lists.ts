@@ -3,7 +3,7 @@ import { api } from "../../core/contracts/api";
 import { type ArmyList, type ListInput, listInputSchema } from "../../core/contracts/lists";
 import { hashOnDevice } from "../utils/listHash";
 import { session } from "../utils/session";
-import { discardDraft } from "./listDrafts";
+import { discardDraft, pastedText } from "./listDrafts";
 import { eventEntries, syncedLists } from "./listMirror";
 import { type ListChange, type ListVersion, listOutbox, ofKind } from "./listOutbox";
 import { type LiveHandlers, invalidate } from "./query";
@@ -73,7 +73,7 @@ export async function deleteList({ id, contentHash }: ListVersion) {
     { kind: "delete", listId: id, baseHash: refused.baseHash ?? contentHash },
     refused.includes,
   );
-  await discardDraft(id);
+  await Promise.all([discardDraft(id), pastedText.keep(id, "")]);
 }
 
 function isOwnEcho(listId: string, contentHash: string | null) {

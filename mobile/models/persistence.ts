@@ -5,6 +5,7 @@ import { z } from "zod";
 import { api } from "../../core/contracts/api";
 import type { Endpoint } from "../../core/contracts/endpoint";
 import { session } from "../utils/session";
+import { QUERY_CACHE_KEY } from "../utils/storage";
 
 /** Browsers and Android allow a few megabytes in all, and unsent work must always find room. */
 const MAX_CHARACTERS = 1_000_000;
@@ -57,7 +58,7 @@ function deserialize(text: string): PersistedClient {
 export const persistOptions = {
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
-    key: "cache",
+    key: QUERY_CACHE_KEY,
     serialize,
     deserialize,
   }),

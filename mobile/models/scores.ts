@@ -47,5 +47,3 @@ export function onScoreDelivered(listener: (entry: QueuedScore) => void) {
   deliveryListeners.add(listener);
   return () => void deliveryListeners.delete(listener);
 }
-
-export const scoreHandlers = {};

@@ -1,18 +1,16 @@
 import { api } from "../../core/contracts/api";
 import { call } from "../utils/api";
-import { countUnsent } from "../utils/outbox";
 import { session } from "../utils/session";
 import { clearStoredState } from "../utils/storage";
 import { dismissSystemNotifications } from "../utils/systemNotifications";
-import { useDrafts } from "./listDrafts";
+import { forgetUnsent } from "../utils/unsent";
 import { queryClient, useAction } from "./query";
 
-/** How many scores, list changes and drafts exist on this device alone. */
-export const useUnsentCount = () => useDrafts().length + countUnsent();
-
+/** What an earlier account left unsent when its sign-in ended stays, for its return. */
 async function forgetAccount() {
+  const { user } = session.get();
   // The cache resets itself when the stored user changes.
-  await clearStoredState();
+  await Promise.all([clearStoredState(), forgetUnsent(({ userId }) => userId === user?.id)]);
   queryClient.removeQueries({ type: "inactive" });
   queryClient.getMutationCache().clear();
   await dismissSystemNotifications();

@@ -7,6 +7,7 @@ import { queryClient } from "../models/query";
 import { chooseServer } from "../utils/serverAddress";
 import { session } from "../utils/session";
 import { clearStoredState } from "../utils/storage";
+import { forgetUnsent } from "../utils/unsent";
 
 // Screen tests script the server's replies. The browser tests run against the real server.
 
@@ -77,4 +78,5 @@ afterEach(async () => {
   goOffline();
   queryClient.clear();
   await clearStoredState();
+  await forgetUnsent(() => true);
 });

@@ -1,10 +1,9 @@
-import { useMemo } from "react";
 import { z } from "zod";
 import { type Refusal, errorDetailSchema } from "../../core/contracts/errors";
 import { call, isTemporary } from "./api";
 import { randomId } from "./randomId";
 import { session } from "./session";
-import { createStoredState } from "./storage";
+import { createUnsent } from "./unsent";
 
 const RETRY_MS = 5000;
 
@@ -25,7 +24,7 @@ interface OutboxOptions<Item> {
   send(entry: OutboxEntry<Item>, callAsOwner: typeof call): Promise<unknown>;
 }
 
-const outboxes: { flush(): Promise<void>; entries(): unknown[] }[] = [];
+const flushes: (() => Promise<void>)[] = [];
 
 /** A durable queue. Entries go in order, only under their own account, and at least once. */
 export function createOutbox<Item>({ name, schema, send }: OutboxOptions<Item>) {
@@ -36,16 +35,11 @@ export function createOutbox<Item>({ name, schema, send }: OutboxOptions<Item>) 
     item: schema,
     refusal: errorDetailSchema.nullable(),
   }) as z.ZodType<OutboxEntry<Item>>;
-  const stored = createStoredState({
-    key: `unsent/${name}`,
-    schema: z.array(entrySchema),
-    initial: [],
-  });
+  const stored = createUnsent(name, entrySchema);
   let flushing: Promise<void> | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
-  const entries = () => stored.get().filter(({ userId }) => userId === session.get().user?.id);
-  const remove = (id: string) => stored.update((all) => all.filter((entry) => entry.id !== id));
+  const remove = (id: string) => stored.remove((entry) => entry.id === id);
   const markRefused = (id: string, refusal: Refusal) =>
     stored.update((all) =>
       all.map((entry) => (entry.id === id ? { ...entry, refusal: refusal.toJSON() } : entry)),
@@ -56,7 +50,7 @@ export function createOutbox<Item>({ name, schema, send }: OutboxOptions<Item>) 
     clearTimeout(retry);
     for (;;) {
       const { token } = session.get();
-      const entry = entries().find(({ refusal }) => !refusal);
+      const entry = stored.own().find(({ refusal }) => !refusal);
       if (!token || !entry) return;
       try {
         await send(entry, (endpoint, request, options) =>
@@ -65,7 +59,8 @@ export function createOutbox<Item>({ name, schema, send }: OutboxOptions<Item>) 
         await remove(entry.id);
       } catch (error) {
         if (isTemporary(error)) return void (retry = setTimeout(flush, RETRY_MS));
-        await markRefused(entry.id, error as Refusal);
+        // If the mark can't be stored, the next start sends the entry and hears the refusal again.
+        await markRefused(entry.id, error as Refusal).catch(() => {});
       }
     }
   }
@@ -74,42 +69,21 @@ export function createOutbox<Item>({ name, schema, send }: OutboxOptions<Item>) 
     return (flushing ??= sendAll().finally(() => (flushing = undefined)));
   }
 
-  const outbox = {
-    entries,
+  flushes.push(flush);
+
+  return {
+    /** The current account's entries, pending and refused. */
+    entries: stored.own,
+    useEntries: stored.useOwn,
     remove,
     flush,
     /** Resolves once the entry is on disk; it then leaves by itself. It takes the place of the entries that `replaces` picks. */
     async add(item: Item, replaces: (earlier: Item) => boolean = () => false) {
-      const userId = session.get().user?.id;
-      if (!userId) throw new Error("Only a known account can queue.");
-      const entry = {
-        id: randomId(),
-        userId,
-        queuedAt: new Date().toISOString(),
-        item,
-        refusal: null,
-      };
-      try {
-        await stored.update((all) => [
-          ...all.filter((earlier) => earlier.userId !== userId || !replaces(earlier.item)),
-          entry,
-        ]);
-      } finally {
-        void flush();
-      }
+      const entry = { id: randomId(), queuedAt: new Date().toISOString(), item, refusal: null };
+      await stored.add(entry, (earlier) => replaces(earlier.item)).finally(() => void flush());
       return entry.id;
     },
-    /** The current account's entries, pending and refused. */
-    useEntries() {
-      const all = stored.use();
-      const userId = session.use(({ user }) => user?.id);
-      return useMemo(() => all.filter((entry) => entry.userId === userId), [all, userId]);
-    },
   };
-  outboxes.push(outbox);
-  return outbox;
 }
 
-export const flushOutboxes = () => Promise.all(outboxes.map((outbox) => outbox.flush()));
-
-export const countUnsent = () => outboxes.flatMap((outbox) => outbox.entries()).length;
+export const flushOutboxes = () => Promise.all(flushes.map((flush) => flush()));

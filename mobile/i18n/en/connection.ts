@@ -2,6 +2,7 @@ export const connection = {
   offline: "You're offline.",
   tooSlow: "The server is taking too long. Try again.",
   unreadable: "The server's reply can't be read. This app may need an update.",
+  notStored: "This device couldn't store the change. Free some space, then try again.",
   signIn: "Sign in",
   signInTitle: "Sign in to continue",
   signInMessage: "It takes an e-mail address and a minute.",

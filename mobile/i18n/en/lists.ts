@@ -7,7 +7,6 @@ export const lists = {
   noFaction: "No faction",
   copySuffix: " (copy)",
   notSet: "Not set",
-  notSaved: "This device couldn't store the list. Free some space, then try again.",
   offline: "You're offline. Edits will sync later.",
   dismiss: "Dismiss",
   expired: "Your sign-in has expired. Edits stay on this device until you sign in again.",

@@ -2,8 +2,9 @@ import FileDiff from "lucide-react-native/icons/file-diff";
 import History from "lucide-react-native/icons/history";
 import Send from "lucide-react-native/icons/send";
 import { useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
 import { compareLists, pointsOver } from "../../../core/lists";
-import { Button, Column, Notice, Sheet, Text } from "../../components";
+import { Button, Column, Notice, Row, Sheet, Text } from "../../components";
 import { t } from "../../i18n";
 import { useHasDraft } from "../../models/listDrafts";
 import type { ListAlert } from "../../models/submissions";
@@ -56,7 +57,6 @@ export function ChangedListAlert({ alert, sending, disabled, onResubmit, onResto
         icon={FileDiff}
         title={t("lists.alert.title", { event: tournament.name })}
         message={t("lists.alert.change", { list: list.name, change })}
-        actions={[...mainActions, compare, { ...restore, title: t("lists.alert.restoreShort") }]}
       >
         <Column>
           {over > 0 && (
@@ -66,6 +66,24 @@ export function ChangedListAlert({ alert, sending, disabled, onResubmit, onResto
           )}
           <Text tone="attention">{standing}</Text>
         </Column>
+        {/* On a narrow phone the main button takes a line, and the other two share the next. */}
+        <Row wrap gap="tiny">
+          {mainActions.map((action) => (
+            <Button key={action.title} compact tone="attention" {...action} style={styles.grow} />
+          ))}
+          <Row wrap style={styles.grow}>
+            {[compare, { ...restore, title: t("lists.alert.restoreShort") }].map((action) => (
+              <Button
+                key={action.title}
+                compact
+                variant="plain"
+                tone="attention"
+                {...action}
+                style={styles.grow}
+              />
+            ))}
+          </Row>
+        </Row>
       </Notice>
       <Sheet
         visible={comparing}
@@ -84,3 +102,5 @@ export function ChangedListAlert({ alert, sending, disabled, onResubmit, onResto
     </>
   );
 }
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1, flexShrink: 1 } });

@@ -7,6 +7,7 @@ import { Button, ConfirmSheet, Row, Screen, goBack, useAnnounce } from "../../co
 import { t } from "../../i18n";
 import { useHasDraft } from "../../models/listDrafts";
 import type { DeviceList } from "../../models/lists";
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 import { ChangedListAlerts } from "./ChangedListAlerts";
 import { HeaderFields } from "./HeaderFields";
 import { ListTools } from "./ListTools";
@@ -14,11 +15,10 @@ import { PastedText } from "./PastedText";
 import { RunningTotal } from "./RunningTotal";
 import { UnitFields } from "./UnitFields";
 import { useListForm } from "./useListForm";
-import { useListWriter } from "./useListWriter";
 
 export function ListBuilder({ listId, list }: { listId: string; list?: DeviceList }) {
   const announce = useAnnounce();
-  const write = useListWriter();
+  const write = useDeviceWriter();
   const { form, save, discard } = useListForm(listId, list);
   const unsaved = useHasDraft(listId);
   const [discarding, setDiscarding] = useState(false);

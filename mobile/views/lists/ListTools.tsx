@@ -11,14 +11,14 @@ import { t } from "../../i18n";
 import { keepDraft } from "../../models/listDrafts";
 import { type DeviceList, deleteList } from "../../models/lists";
 import { randomId } from "../../utils/randomId";
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 import { listPaths } from "./listPaths";
-import { useListWriter } from "./useListWriter";
 import { copyName } from "./wording";
 
 /** The header's buttons for a saved list. */
 export function ListTools({ list }: { list: DeviceList }) {
   const announce = useAnnounce();
-  const write = useListWriter();
+  const write = useDeviceWriter();
   const [deleting, setDeleting] = useState(false);
 
   async function copyText() {

@@ -18,7 +18,7 @@ import { ChangedListAlerts } from "./ChangedListAlerts";
 import { SyncNotices, originalOf } from "./SyncNotices";
 import { WaysToCreate } from "./WaysToCreate";
 
-/** Drafts that were never saved come first, then the lists. */
+/** Drafts that were never saved come first, the latest on top, then the lists. */
 function useArmies(lists: DeviceList[]): Army[] {
   const drafts = useDrafts();
   const alerts = useListAlerts();
@@ -30,7 +30,8 @@ function useArmies(lists: DeviceList[]): Army[] {
       list: values,
       marks: { draft: true },
       entries: [],
-    }));
+    }))
+    .reverse();
   const saved = lists.map((list) => {
     const own = alerts.filter((alert) => alert.list.id === list.id);
     const waiting = own.filter(({ attempt }) => attempt && !attempt.refusal);

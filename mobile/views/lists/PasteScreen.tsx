@@ -9,14 +9,14 @@ import { saveList } from "../../models/lists";
 import { randomId } from "../../utils/randomId";
 import { useSession } from "../../utils/session";
 import { SignInPrompt } from "../shared/SignInPrompt";
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 import { PasteFields } from "./PasteFields";
 import { listPaths } from "./listPaths";
-import { useListWriter } from "./useListWriter";
 import { usePastedList } from "./usePastedList";
 
 function PasteForm() {
   const announce = useAnnounce();
-  const write = useListWriter();
+  const write = useDeviceWriter();
   const pasted = usePastedList("new");
   // Made once, so that a second tap saves the same list.
   const [listId] = useState(randomId);

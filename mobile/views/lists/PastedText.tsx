@@ -4,14 +4,14 @@ import { useWatch } from "react-hook-form";
 import { type ListContent, listAsText } from "../../../core/lists";
 import { Button, Group, Notice, Section, Sheet, Text } from "../../components";
 import { t } from "../../i18n";
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 import { PasteFields } from "./PasteFields";
 import { useListFields } from "./useListForm";
-import { useListWriter } from "./useListWriter";
 import { usePastedList } from "./usePastedList";
 
 function PasteOver({ listId, onDone }: { listId: string; onDone: () => void }) {
   const { getValues, reset } = useListFields();
-  const write = useListWriter();
+  const write = useDeviceWriter();
   const pasted = usePastedList(listId, getValues("rawText"));
 
   function replaceList() {

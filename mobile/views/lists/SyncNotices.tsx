@@ -4,12 +4,12 @@ import { Notice, Sheet } from "../../components";
 import { t } from "../../i18n";
 import { listOutbox, ofKind } from "../../models/listOutbox";
 import { type DeviceList, saveList } from "../../models/lists";
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 import { ListDifferences } from "./ListDifferences";
-import { useListWriter } from "./useListWriter";
 import { copyName } from "./wording";
 
 function CopyNotice({ copy, original }: { copy: DeviceList; original: DeviceList }) {
-  const write = useListWriter();
+  const write = useDeviceWriter();
   const [comparing, setComparing] = useState(false);
   // Saving a copy by its own id makes it a list like any other.
   const keep = () => saveList(copy.id, { ...copy, name: copyName(copy) }, copy.contentHash);
@@ -41,7 +41,7 @@ export const originalOf = (list: DeviceList, lists: DeviceList[]) =>
 
 /** What syncing has to tell: edits that clashed, and changes that the server turned down. */
 export function SyncNotices({ lists }: { lists: DeviceList[] }) {
-  const write = useListWriter();
+  const write = useDeviceWriter();
   const refusedDeletions = ofKind(listOutbox.useEntries(), "delete").filter(
     ({ refusal }) => refusal,
   );

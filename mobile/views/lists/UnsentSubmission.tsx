@@ -4,9 +4,9 @@ import type { EventEntry } from "../../../core/contracts/submissions";
 import { type Action, Button, Notice, space } from "../../components";
 import { t } from "../../i18n";
 import { type ListChange, listOutbox } from "../../models/listOutbox";
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 import { useAskToReopen } from "./useAskToReopen";
 import { useListDeadline } from "./useListDeadline";
-import { useListWriter } from "./useListWriter";
 import { ago, sentences } from "./wording";
 
 interface Props {
@@ -23,7 +23,7 @@ interface NoticeProps {
 }
 
 function AttemptNotice({ attempt: { id, item, refusal }, late, more, actions = [] }: NoticeProps) {
-  const write = useListWriter();
+  const write = useDeviceWriter();
   const forget = () => write(() => listOutbox.remove(id));
   const names = { event: item.eventName, list: item.list.name };
 

@@ -3,11 +3,11 @@ import { useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { saveList } from "../../models/lists";
 import { type ListAlert, submitList } from "../../models/submissions";
-import { useListWriter } from "./useListWriter";
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 
 export function useAlertActions() {
   const announce = useAnnounce();
-  const write = useListWriter();
+  const write = useDeviceWriter();
   const [sending, setSending] = useState<ListAlert[]>([]);
 
   async function resubmit(alerts: ListAlert[]) {

@@ -5,7 +5,7 @@ import { type ListInput, listInputSchema } from "../../../core/contracts/lists";
 import { USUAL_POINTS_LIMIT } from "../../../core/lists";
 import { type ListValues, discardDraft, findDraft, keepDraft } from "../../models/listDrafts";
 import { type DeviceList, saveList } from "../../models/lists";
-import { useListWriter } from "./useListWriter";
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 
 const blankList: ListValues = {
   name: "",
@@ -39,7 +39,7 @@ const resolver = zodResolver(listInputSchema) as Resolver<ListValues, unknown, L
 
 /** The builder's form. Whatever differs from the saved list is kept as a draft while it is typed. */
 export function useListForm(listId: string, list: DeviceList | undefined) {
-  const write = useListWriter();
+  const write = useDeviceWriter();
   const savedHash = list?.contentHash ?? null;
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the hash stands for the content
   const saved = useMemo(() => (list ? filledIn(list) : blankList), [savedHash]);

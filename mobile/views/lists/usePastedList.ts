@@ -3,13 +3,13 @@ import { listText } from "../../../core/contracts/lists";
 import { listFromText, parseArmyList } from "../../../core/lists";
 import { t } from "../../i18n";
 import { pastedText } from "../../models/listDrafts";
-import { useListWriter } from "./useListWriter";
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 
 export type PastedList = ReturnType<typeof usePastedList>;
 
 /** A paste field's text and what it reads as. The text is kept under `place` until `forget`. */
 export function usePastedList(place: string, startingText = "") {
-  const write = useListWriter();
+  const write = useDeviceWriter();
   const [text, setText] = useState(() => pastedText.get(place) || startingText);
   const [disposition, setDisposition] = useState<string>();
 

@@ -9,8 +9,10 @@ import { TimeInPlay } from "../../components/TimeInPlay";
 import { scoreCaveat, seatLook, tableBadge } from "../../components/tableLook";
 import { t } from "../../i18n";
 import { toggleFollowed, useFollowedIds } from "../../models/followedPlayers";
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 
 function PlayerRow({ match, side }: { match: Match; side: Side }) {
+  const write = useDeviceWriter();
   const followedIds = useFollowedIds();
   const { playerId, name, faction, vp, vpTone, lost } = seatLook(match, side);
   if (!playerId) return null;
@@ -30,7 +32,7 @@ function PlayerRow({ match, side }: { match: Match; side: Side }) {
           icon={followed ? StarOff : Star}
           tone={followed ? "neutral" : "accent"}
           label={t(followed ? "live.sheet.unfollow" : "live.sheet.follow", { name })}
-          onPress={() => void toggleFollowed(playerId)}
+          onPress={() => write(() => toggleFollowed(playerId))}
         />
       }
     />

@@ -5,11 +5,13 @@ import { t } from "../../i18n";
 import { useMatch } from "../../models/matches";
 import { type QueuedScore, discardScore } from "../../models/scores";
 import { usableData } from "../shared/Loaded";
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 import { describeResult } from "./wording";
 
 /** Why a score was refused, what was entered, and what stands instead. */
 export function RefusedScore({ entry }: { entry: QueuedScore }) {
   const { item, refusal } = entry;
+  const write = useDeviceWriter();
   const match = usableData(useMatch(item.matchId))?.match;
   const standing = match?.state === "confirmed" && scoreOf(match);
   return (
@@ -21,7 +23,7 @@ export function RefusedScore({ entry }: { entry: QueuedScore }) {
           <Text bold>{describeResult(match, null)}</Text>
         </ScoreCard>
       )}
-      <Button title={t("match.refused.dismiss")} onPress={() => void discardScore(entry)} />
+      <Button title={t("match.refused.dismiss")} onPress={() => write(() => discardScore(entry))} />
     </>
   );
 }

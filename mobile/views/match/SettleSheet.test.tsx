@@ -5,7 +5,7 @@ import { defaultScoring } from "../../../core/contracts/tournaments";
 import { aMatch } from "../../../core/testing/aMatch";
 import { answer, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
-import { countUnsent } from "../../utils/outbox";
+import { countUnsent } from "../../utils/unsent";
 import { SettleSheet } from "./SettleSheet";
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,12 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { type NotificationPermissionsStatus, getPermissionsAsync } from "expo-notifications";
 import { api } from "../../../core/contracts/api";
 import { notificationTypeSchema } from "../../../core/contracts/notifications";
 import { aMatch } from "../../../core/testing/aMatch";
+import { pastedText } from "../../models/listDrafts";
 import { queueScore } from "../../models/scores";
 import { answer, goOffline, signInAs } from "../../testing/calls";
+import { fillDisk } from "../../testing/disk";
 import { renderScreen } from "../../testing/renderScreen";
 import { serverAddress } from "../../utils/serverAddress";
 import { session } from "../../utils/session";
@@ -81,6 +83,31 @@ test("signing out offline warns of unsent work, then leaves nothing of the accou
   await screen.findByText("Signed out");
   const keys = await AsyncStorage.getAllKeys();
   expect(keys.filter((key) => !key.startsWith("device/"))).toEqual([]);
+});
+
+test("signing out counts pasted text, and keeps what an earlier account left unsent", async () => {
+  await signInAs({ id: "bob" });
+  await queueScore(aMatch(), { vpA: 72, vpB: 60 });
+  await pastedText.keep("new", "Bob's army");
+  await openSignedIn();
+  await act(() => pastedText.keep("new", "Ada's army"));
+  await press("Sign out");
+  await screen.findByText(/1 score, list or draft is only on this device/);
+  await press("Sign out and lose unsent work");
+  await screen.findByText("Signed out");
+
+  expect(await AsyncStorage.getItem("unsent/scores")).toContain('"vpA":72');
+  const pasted = await AsyncStorage.getItem("unsent/pastedTexts");
+  expect(pasted).toContain("Bob's army");
+  expect(pasted).not.toContain("Ada's army");
+});
+
+test("a choice that the device can't store says so", async () => {
+  await AsyncStorage.clear();
+  await fillDisk();
+  renderScreen(<SettingsScreen />);
+  await press("Light");
+  expect(await screen.findByText(/couldn't store the change/)).toBeOnTheScreen();
 });
 
 test("an account stays when its deletion doesn't reach the server", async () => {

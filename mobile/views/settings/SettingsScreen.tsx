@@ -6,6 +6,7 @@ import { canChooseServer } from "../../utils/serverAddress";
 import { useSession } from "../../utils/session";
 import { ListAccountSection } from "../imports/ListAccountSection";
 import { NotificationSwitches } from "../notifications/NotificationSwitches";
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 import { AccountSection } from "./AccountSection";
 import { DeleteAccountButton } from "./DeleteAccountButton";
 import { ServerSection } from "./ServerSection";
@@ -18,6 +19,7 @@ const themes = themeSchema.options.map((value) => ({
 
 export function SettingsScreen() {
   const { user, signedIn } = useSession();
+  const write = useDeviceWriter();
   const theme = useThemePreference();
   return (
     <Screen scroll title={t("account.settings.title")} parent="/profile">
@@ -27,7 +29,7 @@ export function SettingsScreen() {
           label={t("account.settings.theme")}
           options={themes}
           value={theme}
-          onChange={chooseTheme}
+          onChange={(chosen) => write(() => chooseTheme(chosen))}
         />
       </Section>
       {signedIn && <NotificationSwitches />}

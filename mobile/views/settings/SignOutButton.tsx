@@ -2,7 +2,8 @@ import LogOut from "lucide-react-native/icons/log-out";
 import { useState } from "react";
 import { Button, ConfirmSheet } from "../../components";
 import { t } from "../../i18n";
-import { signOut, useUnsentCount } from "../../models/signOut";
+import { signOut } from "../../models/signOut";
+import { useUnsentCount } from "../../utils/unsent";
 import { UnsentWarning } from "./UnsentWarning";
 import { useLeaveAccount } from "./useLeaveAccount";
 

@@ -1,6 +1,6 @@
 import { Notice } from "../../components";
 import { t } from "../../i18n";
-import { useUnsentCount } from "../../models/signOut";
+import { useUnsentCount } from "../../utils/unsent";
 
 export function UnsentWarning() {
   const count = useUnsentCount();

@@ -4,10 +4,11 @@ import Copy from "lucide-react-native/icons/copy";
 import { useEffect, useState } from "react";
 import { Button, Group, Notice, Screen, Text } from "../../components";
 import { t } from "../../i18n";
+import { UNSENT_PREFIX } from "../../utils/storage";
 
 /** Reads storage directly, because the code that normally does may be what crashed. */
 async function readUnsent() {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("unsent/"));
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(UNSENT_PREFIX));
   const entries = await AsyncStorage.multiGet(keys);
   return entries.map(([key, value]) => `${key}\n${value}`).join("\n\n");
 }

@@ -1,0 +1,61 @@
+import { useMemo, useSyncExternalStore } from "react";
+import { z } from "zod";
+import { session } from "./session";
+import { UNSENT_PREFIX, createStoredState } from "./storage";
+
+interface Owned {
+  userId: string;
+}
+
+const kinds: {
+  own(): unknown[];
+  subscribe(listener: () => void): () => void;
+  remove(picks: (item: Owned) => boolean): Promise<void>;
+}[] = [];
+
+/** Work that exists on this device alone. Several accounts' may wait here; each sees its own. */
+export function createUnsent<Item extends Owned>(name: string, schema: z.ZodType<Item>) {
+  const stored = createStoredState({
+    key: UNSENT_PREFIX + name,
+    schema: z.array(schema),
+    initial: [],
+  });
+  const isOwn = ({ userId }: Item) => userId === session.get().user?.id;
+
+  const unsent = {
+    ...stored,
+    own: () => stored.get().filter(isOwn),
+    useOwn() {
+      const all = stored.use();
+      const userId = session.use(({ user }) => user?.id);
+      return useMemo(() => all.filter((item) => item.userId === userId), [all, userId]);
+    },
+    /** Adds to the current account's items, in place of those that `replaces` picks. */
+    async add(fields: Omit<Item, "userId">, replaces: (earlier: Item) => boolean) {
+      const userId = session.get().user?.id;
+      if (!userId) throw new Error("Only a known account can have unsent work.");
+      await stored.update((all) => [
+        ...all.filter((earlier) => earlier.userId !== userId || !replaces(earlier)),
+        { ...fields, userId } as Item,
+      ]);
+    },
+    remove: (picks: (item: Item) => boolean) =>
+      stored.update((all) => all.filter((item) => !picks(item))),
+    removeOwn: (picks: (item: Item) => boolean): Promise<void> =>
+      unsent.remove((item) => isOwn(item) && picks(item)),
+  };
+  kinds.push(unsent);
+  return unsent;
+}
+
+function subscribeToAll(listener: () => void) {
+  const stops = [session, ...kinds].map((each) => each.subscribe(listener));
+  return () => stops.forEach((stop) => stop());
+}
+
+/** How many scores, list changes, drafts and pasted texts the current account has waiting. */
+export const countUnsent = () => kinds.flatMap((kind) => kind.own()).length;
+export const useUnsentCount = () => useSyncExternalStore(subscribeToAll, countUnsent);
+
+export const forgetUnsent = (picks: (item: Owned) => boolean) =>
+  Promise.all(kinds.map((kind) => kind.remove(picks)));

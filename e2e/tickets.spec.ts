@@ -44,7 +44,7 @@ test.describe("where the payer picks the outcome", () => {
   }) => {
     const { organizer, tournament, player } = await eventWithPlayers(
       server,
-      ["Ann"],
+      ["Ann", "Bo"],
       twentyDollars,
     );
     const page = await open(player("Ann"), `/events/${tournament.id}`);
@@ -64,6 +64,9 @@ test.describe("where the payer picks the outcome", () => {
     await expect(text(page, "Payment pending")).toBeVisible();
 
     const door = await open(organizer, `/events/${tournament.id}/tickets`);
+    await expect(button(door, "Mark paid, Bo")).toBeVisible();
+    await door.getByRole("searchbox").fill("ann");
+    await expect(button(door, "Mark paid, Bo")).toBeHidden();
     await button(door, "Mark paid, Ann").click();
     await button(door, "Mark paid").click();
     await expect(text(page, "You're in")).toBeVisible();

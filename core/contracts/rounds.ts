@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { draftEndpoints, roundVersion } from "./drafts";
+import { draftEndpoints, previewSchema, roundVersion } from "./drafts";
 import { defineEndpoints } from "./endpoint";
 import { id, idParams, itemsOf } from "./fields";
 import { logEndpoints } from "./log";
@@ -19,6 +19,10 @@ export type RoundSummary = z.output<typeof roundSummarySchema>;
 
 export const roundSchema = roundSummarySchema.extend({ matches: z.array(matchSchema) });
 export type Round = z.output<typeof roundSchema>;
+
+const generationSchema = z.object({
+  replaces: roundVersion.optional().describe("The version to throw away, swaps included"),
+});
 
 const organizerCall = { method: "POST", auth: "required", params: idParams } as const;
 
@@ -51,10 +55,15 @@ export const roundEndpoints = defineEndpoints({
     ...organizerCall,
     path: "/rounds/:id/generate",
     summary: "Pair a draft round. One that is paired and up to date stays, unless named to replace",
-    body: z.object({
-      replaces: roundVersion.optional().describe("The version to throw away, swaps included"),
-    }),
+    body: generationSchema,
     reply: roundSchema,
+  },
+  pairNextRound: {
+    ...organizerCall,
+    path: "/tournaments/:id/pairings",
+    summary: "Create the next round's draft if need be, pair it and preview it, in one call",
+    body: generationSchema,
+    reply: z.object({ round: roundSummarySchema, preview: previewSchema.nullable() }),
   },
   publishRound: {
     ...organizerCall,

@@ -3,6 +3,7 @@ import type { Seat } from "../../core/rounds/review";
 import { t } from "../i18n";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { dotted } from "./dotted";
 import { radius, space, useTheme } from "./theme";
 
 interface Props {
@@ -15,7 +16,7 @@ export function DraftSeat({ seat, picked, onPress }: Props) {
   const { colors, tones } = useTheme();
   const color = picked ? colors.onFill : undefined;
   const points = seat.games.length > 0 && t("rounds.draft.points", { count: seat.points });
-  const facts = [points, seat.nationality, seat.faction].filter(Boolean).join(" · ");
+  const facts = dotted(points, seat.nationality, seat.faction);
   return (
     <Touchable
       label={seat.name}
@@ -24,7 +25,7 @@ export function DraftSeat({ seat, picked, onPress }: Props) {
       onPress={onPress}
       style={[styles.seat, picked && { backgroundColor: tones.accent.text }]}
     >
-      <Text bold color={color} numberOfLines={2}>
+      <Text bold color={color} numberOfLines={3}>
         {seat.name}
       </Text>
       {facts !== "" && (

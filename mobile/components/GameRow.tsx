@@ -6,6 +6,7 @@ import { ListRow } from "./ListRow";
 import { OutcomeMark } from "./OutcomeMark";
 import { Column } from "./Stack";
 import { Text } from "./Text";
+import { dotted } from "./dotted";
 
 interface Props {
   game: Game;
@@ -34,7 +35,7 @@ export function GameRow({ game, opponent, onPress }: Props) {
             </Text>
           )}
           <Text variant="caption" quiet>
-            {details.filter(Boolean).join(" · ")}
+            {dotted(...details)}
           </Text>
         </Column>
       }

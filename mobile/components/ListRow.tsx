@@ -24,6 +24,9 @@ export interface ListRowProps extends RowFrameProps {
   onPress?: () => void;
 }
 
+/** Room for any name in full on a small phone. Only pasted text is cut short. */
+const TITLE_LINES = 8;
+
 export function ListRow({
   title,
   tone,
@@ -44,7 +47,7 @@ export function ListRow({
       {leading}
       <Column flex style={styles.lines}>
         <Row wrap style={styles.titleLine}>
-          <Text variant="heading" tone={tone} numberOfLines={2}>
+          <Text variant="heading" tone={tone} numberOfLines={TITLE_LINES}>
             {title}
           </Text>
           {badges}

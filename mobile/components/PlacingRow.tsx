@@ -6,6 +6,7 @@ import { Badge } from "./Badge";
 import { ListRow } from "./ListRow";
 import { Column } from "./Stack";
 import { Text } from "./Text";
+import { dotted } from "./dotted";
 
 export function PlacingRow({ placing, onPress }: { placing: Placing; onPress(): void }) {
   const { name, rank, playerCount: count, final, dropped } = placing;
@@ -30,7 +31,7 @@ export function PlacingRow({ placing, onPress }: { placing: Placing; onPress(): 
       }
       subtitle={
         <Text variant="caption" quiet>
-          {details.filter(Boolean).join(" · ")}
+          {dotted(...details)}
         </Text>
       }
       trailing={

@@ -31,7 +31,7 @@ export function PodiumStep({ standing }: { standing: Standing }) {
     >
       {won && <Icon icon={Trophy} size={28} tone="attention" style={styles.trophy} />}
       <Column>
-        <Text variant="heading" center numberOfLines={2}>
+        <Text variant={won ? "heading" : "body"} bold center numberOfLines={3}>
           {name}
         </Text>
         {!!faction && (

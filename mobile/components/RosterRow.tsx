@@ -5,12 +5,13 @@ import { t } from "../i18n";
 import { Badge } from "./Badge";
 import { ListRow } from "./ListRow";
 import type { RowFrameProps } from "./RowFrame";
+import { dotted } from "./dotted";
 
 export const describeEntrant = ({
   faction,
   nationality,
 }: Pick<RosterPlayer, "faction" | "nationality">) =>
-  [faction, nationality && countryName(nationality)].filter(Boolean).join(" · ");
+  dotted(faction, nationality && countryName(nationality));
 
 interface Props extends RowFrameProps {
   player: RosterPlayer;

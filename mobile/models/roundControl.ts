@@ -18,14 +18,8 @@ function refreshEvent(tournamentId: string) {
 /** Creates the next round if need be, and pairs it. `replaces` is the version of a draft to redo. */
 export const useGenerate = (tournamentId: string) =>
   useMutation({
-    async mutationFn({ replaces }: { replaces?: number }) {
-      const { id } = await call(api.createRound, byId(tournamentId));
-      // Swaps would leave a cached copy of the matches behind, so only the preview holds a draft.
-      const { matches, ...round } = await call(api.generateRound, {
-        ...byId(id),
-        body: { replaces },
-      });
-      const { preview } = await call(api.getPreview, byId(id));
+    async mutationFn(body: { replaces?: number }) {
+      const { round, preview } = await call(api.pairNextRound, { ...byId(tournamentId), body });
       if (preview) storePreview(preview);
       applyRound(round);
     },

@@ -168,3 +168,16 @@ test("fixing a table renumbers a draft and keeps its swaps", async (t) => {
   const round = await event.organizer.call(api.publishRound, bare(draft.id));
   assert.deepEqual(tablesOf(round), ["D–F", "A–E", "C–B"]);
 });
+
+test("one call pairs the next round, and a second tap leaves it as it is", async (t) => {
+  const event = await eventWithPlayers(await useServer(t), [..."ABCDE"]);
+  const pair = (replaces?: number) =>
+    event.organizer.call(api.pairNextRound, { ...byId(event.tournament.id), body: { replaces } });
+
+  const [first, second] = await Promise.all([pair(), pair()]);
+  assert.deepEqual(second, first);
+  assert.deepEqual(first.preview, await previewOf(event, first.round.id));
+  const again = await pair(first.round.version);
+  assert.equal(again.round.id, first.round.id);
+  assert.ok(again.round.version > first.round.version);
+});

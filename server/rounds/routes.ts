@@ -5,6 +5,7 @@ import { findOwnTournament, findVisibleTournament, isOrganizer } from "../tourna
 import { closeRound } from "./close";
 import { endEarly, resumeTournament, setPairingRules } from "./course";
 import { createRound, generateRound } from "./generate";
+import { pairNextRound } from "./nextRound";
 import { getPreview, setSwaps } from "./preview";
 import { publishRound } from "./publish";
 import { findRound, findVisibleRound, loadRounds, withMatches } from "./queries";
@@ -27,6 +28,9 @@ export const roundRoutes = [
   handle(api.createRound, ({ context, user, params }) => createRound(context, user, params.id)),
   handle(api.generateRound, ({ context, user, params, body }) =>
     generateRound(context, user, params.id, body.replaces),
+  ),
+  handle(api.pairNextRound, ({ context, user, params, body }) =>
+    pairNextRound(context, user, params.id, body.replaces),
   ),
   handle(api.getPreview, async ({ context, user, params }) => ({
     preview: await getPreview(context.db, user, params.id),

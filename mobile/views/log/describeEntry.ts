@@ -7,6 +7,7 @@ import type {
 } from "../../../core/contracts/log";
 import { countryName } from "../../../core/countries";
 import { scoreOf } from "../../../core/matches/sides";
+import { dotted } from "../../components";
 import { t } from "../../i18n";
 import { describeScore } from "../match/wording";
 import { describeRules } from "../rounds/wording";
@@ -28,7 +29,7 @@ function describeMatch(match: LoggedMatch, names: Names) {
   const parts = score
     ? [describeScore(players, score), forfeit && t("log.forfeit")]
     : [t("log.against", players), ...reports];
-  return t("log.atTable", { table, game: parts.filter(Boolean).join(" · ") });
+  return t("log.atTable", { table, game: dotted(...parts) });
 }
 
 const registrationFacts = (player: LoggedRegistration) => [
@@ -66,7 +67,7 @@ export function describeSide(side: Snapshot, other: Snapshot, names: Names) {
     const facts = counterpart
       ? differing(registrationFacts(player), registrationFacts(counterpart))
       : differing([player.faction], []);
-    return [names[player.userId], ...facts].join(" · ");
+    return dotted(names[player.userId], ...facts);
   });
   const settings = side.tournament
     ? differing(

@@ -1,10 +1,7 @@
 import { router } from "expo-router";
 import type { Career } from "../../../core/contracts/stats";
 import { screenPaths } from "../../../core/screenPaths";
-import { Group, Section } from "../../components";
-import { FactionRow } from "../../components/FactionRow";
-import { PerformanceCard } from "../../components/PerformanceCard";
-import { PlacingRow } from "../../components/PlacingRow";
+import { FactionRow, Group, PerformanceCard, PlacingRow, Section } from "../../components";
 import { t } from "../../i18n";
 import { NoGames } from "../stats/NoGames";
 

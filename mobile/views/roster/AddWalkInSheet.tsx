@@ -13,18 +13,19 @@ interface Props {
 /** After each player the form starts afresh, for the next one in the queue. */
 function AddOneByOne({ tournamentId }: Pick<Props, "tournamentId">) {
   const add = useAddWalkIns();
-  const [added, setAdded] = useState<string>();
+  const [added, setAdded] = useState<string[]>([]);
+  const latest = added.at(-1);
   return (
     <>
-      {!!added && <Notice tone="good" message={t("roster.walkIn.added", { name: added })} />}
+      {!!latest && <Notice tone="good" message={t("roster.walkIn.added", { name: latest })} />}
       <WalkInForm
-        key={added}
+        key={added.length}
         submitTitle={t("roster.walkIn.add")}
         saving={add}
         onSubmit={(walkIn) =>
           add.mutate(
             { params: { id: tournamentId }, body: { walkIns: [walkIn] } },
-            { onSuccess: () => setAdded(walkIn.displayName) },
+            { onSuccess: () => setAdded([...added, walkIn.displayName]) },
           )
         }
       />

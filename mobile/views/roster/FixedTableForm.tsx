@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { api } from "../../../core/contracts/api";
 import type { RosterPlayer } from "../../../core/contracts/roster";
 import { Button, NumberField } from "../../components";
 import { t } from "../../i18n";
 import { useFixTable } from "../../models/roster";
 import { ActionError } from "../shared/ActionError";
+import { FormField } from "../shared/FormField";
 
 export function FixedTableForm({ player, onDone }: { player: RosterPlayer; onDone: () => void }) {
   const fix = useFixTable();
@@ -18,20 +19,17 @@ export function FixedTableForm({ player, onDone }: { player: RosterPlayer; onDon
   );
   return (
     <>
-      <Controller
-        control={control}
-        name="table"
-        render={({ field, fieldState }) => (
+      <FormField control={control} name="table">
+        {(field) => (
           <NumberField
             {...field}
             label={t("roster.player.fixedTable")}
             hint={t("roster.player.fixedHint")}
             placeholder={t("roster.player.anyTable")}
-            error={fieldState.error?.message}
             onSubmitEditing={() => save()}
           />
         )}
-      />
+      </FormField>
       <ActionError error={fix.error} />
       {formState.isDirty && (
         <Button title={t("roster.player.saveTable")} loading={fix.isPending} onPress={save} />

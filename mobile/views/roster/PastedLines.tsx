@@ -1,6 +1,5 @@
 import type { PastedLine } from "../../../core/roster/parseWalkIns";
-import { Badge, Group, ListRow, Section, Text } from "../../components";
-import { describeEntrant } from "../../components/RosterRow";
+import { Badge, Group, ListRow, Section, Text, describeEntrant } from "../../components";
 import { t } from "../../i18n";
 
 /** Enough to see that the columns were understood. Lines that need a look come first. */

@@ -1,8 +1,7 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
 import type { RosterPlayer } from "../../../core/contracts/roster";
-import { Button, Notice, Sheet } from "../../components";
-import { describeEntrant } from "../../components/RosterRow";
+import { Button, Notice, Sheet, describeEntrant } from "../../components";
 import { t } from "../../i18n";
 import { useEditWalkIn } from "../../models/roster";
 import { DropButton } from "./DropButton";

@@ -4,17 +4,17 @@ import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { isOver } from "../../../core/events/entry";
-import { nameKey } from "../../../core/lists/names";
+import { searchFor } from "../../../core/search";
 import {
   EmptyState,
   GroupedList,
+  NoMatches,
   PillBar,
   PillButton,
+  RosterRow,
   Screen,
   SearchField,
-  Text,
 } from "../../components";
-import { RosterRow } from "../../components/RosterRow";
 import { t } from "../../i18n";
 import { useRoster } from "../../models/roster";
 import { EventFrame, pageHeader } from "../events/EventFrame";
@@ -30,7 +30,8 @@ function Roster({ tournament }: { tournament: Tournament }) {
   const [adding, setAdding] = useState<"one" | "many">();
   const [openId, setOpenId] = useState<string>();
   const players = query.data?.players ?? [];
-  const found = players.filter(({ displayName }) => nameKey(displayName).includes(nameKey(search)));
+  const matches = searchFor(search);
+  const found = players.filter(({ displayName, faction }) => matches(displayName, faction));
   const active = players.filter(({ dropped }) => !dropped).length;
 
   const tools = (
@@ -49,9 +50,7 @@ function Roster({ tournament }: { tournament: Tournament }) {
   );
   const empty =
     players.length > 0 ? (
-      <Text quiet center>
-        {t("common.noMatches")}
-      </Text>
+      <NoMatches />
     ) : (
       <EmptyState icon={Users} title={t("roster.emptyTitle")} message={t("roster.empty")} />
     );

@@ -1,11 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { type WalkIn, walkInSchema } from "../../../core/contracts/roster";
 import { FACTIONS } from "../../../core/lists";
-import { Button, SearchSelectField, TextField } from "../../components";
-import { CountryField } from "../../components/CountryField";
+import { Button, CountryField, SearchSelectField, TextField } from "../../components";
 import { t } from "../../i18n";
 import { ActionError } from "../shared/ActionError";
+import { FormField } from "../shared/FormField";
 
 interface Props {
   initial?: WalkIn;
@@ -28,48 +28,40 @@ export function WalkInForm({ initial, submitTitle, saving, onSubmit }: Props) {
   const submit = handleSubmit((walkIn) => onSubmit(walkIn));
   return (
     <>
-      <Controller
-        control={control}
-        name="displayName"
-        render={({ field, fieldState }) => (
+      <FormField control={control} name="displayName">
+        {(field) => (
           <TextField
             {...field}
             label={t("roster.walkIn.name")}
-            error={fieldState.error?.message}
             autoFocus={!initial}
             autoCapitalize="words"
             autoCorrect={false}
             onSubmitEditing={() => submit()}
           />
         )}
-      />
-      <Controller
-        control={control}
-        name="faction"
-        render={({ field: { value, onChange }, fieldState }) => (
+      </FormField>
+      <FormField control={control} name="faction">
+        {(field) => (
           <SearchSelectField
             allowTyped
             label={t("roster.walkIn.faction")}
             placeholder={t("roster.walkIn.unknown")}
             options={factions}
-            value={value ?? null}
-            onChange={onChange}
-            error={fieldState.error?.message}
+            {...field}
+            value={field.value ?? null}
           />
         )}
-      />
-      <Controller
-        control={control}
-        name="nationality"
-        render={({ field: { value, onChange } }) => (
+      </FormField>
+      <FormField control={control} name="nationality">
+        {(field) => (
           <CountryField
             label={t("roster.walkIn.nationality")}
             placeholder={t("roster.walkIn.unknown")}
-            value={value ?? null}
-            onChange={onChange}
+            {...field}
+            value={field.value ?? null}
           />
         )}
-      />
+      </FormField>
       <ActionError error={saving.error} />
       <Button title={submitTitle} loading={saving.isPending} onPress={submit} />
     </>

@@ -44,7 +44,9 @@ export function ControlHeader({ onOpen, ...props }: Props) {
           />
         )}
         {latest && <PillButton icon={Radio} title={t("rounds.liveTables")} onPress={go("live")} />}
-        {shown && shown.state !== "draft" && <ExportTools tournament={tournament} round={shown} />}
+        {latest && shown?.state !== "draft" && (
+          <ExportTools tournament={tournament} round={shown} />
+        )}
         <PillButton icon={ScrollText} title={t("log.title")} onPress={go("log")} />
         {latest && state !== "cancelled" && (
           <PillButton

@@ -76,12 +76,9 @@ test("swaps show before they are saved, and Publish waits for the last one", asy
   expect(publish.mock.calls[0]?.[0].body).toEqual({ version: 3 });
 });
 
-test("a draft's matches are not cached, where they would outlive a swap", async () => {
-  const generated = { ...draft, matches: [aMatch()] };
+test("one call shows a draft, whose matches are not cached to outlive a swap", async () => {
   await open([]);
-  answer(api.createRound, () => draft);
-  answer(api.generateRound, () => generated);
-  answer(api.getPreview, () => ({ preview: aPreview() }));
+  answer(api.pairNextRound, () => ({ round: draft, preview: aPreview() }));
   fireEvent.press(await screen.findByRole("button", { name: "Generate pairings" }));
   await screen.findByText("No rule broken");
   expect(getCached(api.getRound, { params: { id: draft.id } })).toBeUndefined();

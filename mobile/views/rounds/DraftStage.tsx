@@ -3,8 +3,7 @@ import type { Preview } from "../../../core/contracts/drafts";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import { searchFor } from "../../../core/live/tables";
 import { type ReviewedTable, reviewDraft } from "../../../core/rounds/review";
-import { GroupedList, Text } from "../../components";
-import { DraftRow } from "../../components/DraftRow";
+import { DraftRow, GroupedList, NoMatches } from "../../components";
 import { t } from "../../i18n";
 import { type DraftEditor, useDraft } from "../../models/drafts";
 import { Pending, usableData } from "../shared/Loaded";
@@ -88,11 +87,7 @@ function DraftTables(props: Props & { editor: DraftEditor; preview: Preview }) {
             </>
           )
         }
-        empty={
-          <Text quiet center>
-            {t(search ? "common.noMatches" : "rounds.draft.noFlags")}
-          </Text>
-        }
+        empty={<NoMatches message={search ? undefined : t("rounds.draft.noFlags")} />}
         renderItem={(table, position) => (
           <DraftRow
             {...position}

@@ -1,8 +1,7 @@
 import type { Preview } from "../../../core/contracts/drafts";
 import { explainTable } from "../../../core/rounds/explain";
 import type { DraftReview, ReviewedTable, Seat } from "../../../core/rounds/review";
-import { Column, Group, ListRow, Notice, Sheet, Text } from "../../components";
-import { describeEntrant } from "../../components/RosterRow";
+import { Column, Group, ListRow, Notice, Sheet, Text, describeEntrant } from "../../components";
 import { t } from "../../i18n";
 import { describeReason, toneOfReason } from "./wording";
 

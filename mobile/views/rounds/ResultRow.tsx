@@ -1,7 +1,6 @@
 import type { ComponentProps } from "react";
 import { SIDES, seatOf } from "../../../core/matches/sides";
-import { Column, Text } from "../../components";
-import { TableRow } from "../../components/TableRow";
+import { Column, TableRow, Text } from "../../components";
 import { t } from "../../i18n";
 import { usePendingScore } from "../../models/scores";
 import { describeScore } from "../match/wording";

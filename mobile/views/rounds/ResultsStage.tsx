@@ -4,7 +4,7 @@ import type { RoundSummary } from "../../../core/contracts/rounds";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { searchFor } from "../../../core/live/tables";
 import { sideOf } from "../../../core/matches/sides";
-import { GroupedList, Text } from "../../components";
+import { GroupedList, NoMatches } from "../../components";
 import { t } from "../../i18n";
 import { useRound } from "../../models/rounds";
 import { SettleSheet } from "../match/SettleSheet";
@@ -60,15 +60,7 @@ export function ResultsStage({ tournament, round, header }: Props) {
             </>
           )
         }
-        empty={
-          loaded ? (
-            <Text quiet center>
-              {t("common.noMatches")}
-            </Text>
-          ) : (
-            <Pending query={query} />
-          )
-        }
+        empty={loaded ? <NoMatches /> : <Pending query={query} />}
         renderItem={(match, position) => (
           <ResultRow
             {...position}

@@ -2,8 +2,7 @@ import { useWindowDimensions } from "react-native";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { isOver } from "../../../core/events/entry";
-import { Card, CardStrip, Chip, ChipBar, size } from "../../components";
-import { RoundCard } from "../../components/RoundCard";
+import { Card, CardStrip, Chip, ChipBar, RoundCard, size } from "../../components";
 import { t } from "../../i18n";
 
 export interface RoundPickerProps {

@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import type { PairingRules } from "../../../core/contracts/tournaments";
-import { Column, Text, size } from "../../components";
-import { RuleRow } from "../../components/RuleRow";
+import { Column, RuleRow, Text, size } from "../../components";
 import { t } from "../../i18n";
 
 interface Props {

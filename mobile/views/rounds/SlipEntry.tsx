@@ -3,8 +3,17 @@ import { Controller } from "react-hook-form";
 import { StyleSheet, type TextInput } from "react-native";
 import type { Match } from "../../../core/contracts/matches";
 import { SIDES, seatOf } from "../../../core/matches/sides";
-import { Button, Column, Group, Row, Section, Text, TextField, typeScale } from "../../components";
-import { VpField } from "../../components/VpField";
+import {
+  Button,
+  Column,
+  Group,
+  Row,
+  Section,
+  Text,
+  TextField,
+  VpField,
+  typeScale,
+} from "../../components";
 import { t } from "../../i18n";
 import { SetAsideNotice } from "./SetAsideNotice";
 import { matchAt, useSlipForm } from "./useSlipForm";

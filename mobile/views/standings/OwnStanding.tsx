@@ -3,9 +3,7 @@ import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { type StoreApi, useStore } from "zustand";
 import type { Standing } from "../../../core/contracts/standings";
-import { IconButton, space } from "../../components";
-import { RankRow } from "../../components/RankRow";
-import { ScreenMargins } from "../../components/screenMargins";
+import { IconButton, RankRow, ScreenMargins, space } from "../../components";
 import { t } from "../../i18n";
 
 interface Props {

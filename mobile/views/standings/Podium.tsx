@@ -1,6 +1,5 @@
 import type { Tournament } from "../../../core/contracts/tournaments";
-import { Column, Row, Text } from "../../components";
-import { PodiumStep } from "../../components/PodiumStep";
+import { Column, PodiumStep, Row, Text } from "../../components";
 import { t } from "../../i18n";
 import { useStandings } from "../../models/standings";
 import { usableData } from "../shared/Loaded";

@@ -1,32 +1,39 @@
 import type { Standing } from "../../../core/contracts/standings";
 import { gamesOf, measures } from "../../../core/standings";
 import { formatMeasure, formatRecord } from "../../../core/standings/figures";
-import { Column, FactRow, Group, Row, Section, Sheet, Text } from "../../components";
-import { GameRow } from "../../components/GameRow";
-import { Movement } from "../../components/Movement";
+import {
+  Column,
+  FactRow,
+  GameRow,
+  Group,
+  Movement,
+  Row,
+  Section,
+  Sheet,
+  Text,
+  dotted,
+} from "../../components";
 import { t } from "../../i18n";
 import type { LiveStandings } from "../../models/standings";
 import { RankReason } from "./RankReason";
 
 interface Props {
   standings: LiveStandings;
-  /** Keep it while the sheet closes, so that the content slides out with it. */
+  /** Null while the sheet is closed. */
   playerId: string | null;
-  visible: boolean;
   onChoose(playerId: string): void;
   onClose(): void;
 }
 
 /** A player's figures and games, and why they rank where they do. It follows the standings live. */
-export function StandingSheet({ standings, playerId, visible, onChoose, onClose }: Props) {
+export function StandingSheet({ standings, playerId, onChoose, onClose }: Props) {
   const standing = standings.items.find((each) => each.playerId === playerId);
-  const notes = [standing?.faction, standing?.dropped && t("standings.dropped")];
   return (
     <Sheet
-      visible={visible && !!standing}
+      visible={!!standing}
       onClose={onClose}
       title={standing?.displayName ?? ""}
-      subtitle={notes.filter(Boolean).join(" · ")}
+      subtitle={dotted(standing?.faction, standing?.dropped && t("standings.dropped"))}
     >
       {standing && (
         <>

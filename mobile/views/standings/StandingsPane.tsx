@@ -5,8 +5,16 @@ import { createStore } from "zustand";
 import type { Standing } from "../../../core/contracts/standings";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { searchFor } from "../../../core/search";
-import { Column, EmptyState, GroupedList, PillBar, SearchField, Text } from "../../components";
-import { StandingRow } from "../../components/StandingRow";
+import {
+  Column,
+  EmptyState,
+  GroupedList,
+  NoMatches,
+  PillBar,
+  SearchField,
+  StandingRow,
+  Text,
+} from "../../components";
 import { t } from "../../i18n";
 import { useFollowTournament } from "../../models/live";
 import { useStandings } from "../../models/standings";
@@ -36,7 +44,7 @@ export function StandingsPane({ tournament, header }: Props) {
   // Kept outside React's state, so that scrolling doesn't draw the list again.
   const [rowsInView] = useState(() => createStore<number[]>(() => []));
   const [search, setSearch] = useState("");
-  const [sheet, setSheet] = useState({ playerId: null as string | null, visible: false });
+  const [chosenId, choose] = useState<string | null>(null);
 
   const standings = usableData(query);
   const shown = useMemo(() => {
@@ -48,7 +56,6 @@ export function StandingsPane({ tournament, header }: Props) {
   const ownIndex = shown.findIndex(({ playerId }) => playerId === userId);
   const own = shown[ownIndex];
   const completed = tournament.state === "completed";
-  const choose = (playerId: string) => setSheet({ playerId, visible: true });
 
   return (
     <Column flex>
@@ -109,10 +116,10 @@ export function StandingsPane({ tournament, header }: Props) {
       )}
       {standings && (
         <StandingSheet
-          {...sheet}
+          playerId={chosenId}
           standings={standings}
           onChoose={choose}
-          onClose={() => setSheet({ ...sheet, visible: false })}
+          onClose={() => choose(null)}
         />
       )}
     </Column>
@@ -121,9 +128,7 @@ export function StandingsPane({ tournament, header }: Props) {
 
 function NoRows({ started }: { started: boolean }) {
   return started ? (
-    <Text quiet center>
-      {t("common.noMatches")}
-    </Text>
+    <NoMatches />
   ) : (
     <EmptyState
       icon={ListOrdered}

@@ -1,7 +1,6 @@
 import Shield from "lucide-react-native/icons/shield";
 import type { Stats } from "../../../core/contracts/stats";
-import { EmptyState, GroupedList, Text } from "../../components";
-import { FactionRow } from "../../components/FactionRow";
+import { EmptyState, FactionRow, GroupedList, Text } from "../../components";
 import { t } from "../../i18n";
 import { refreshStats } from "../../models/stats";
 

@@ -1,9 +1,7 @@
 import Trophy from "lucide-react-native/icons/trophy";
 import { useState } from "react";
 import { LEADERBOARD_MIN_GAMES, type Leader, type Stats } from "../../../core/contracts/stats";
-import { EmptyState, GroupedList, Sheet, Text } from "../../components";
-import { RankRow } from "../../components/RankRow";
-import { formatPercent } from "../../components/formatPercent";
+import { EmptyState, GroupedList, RankRow, Sheet, Text, formatPercent } from "../../components";
 import { t } from "../../i18n";
 import { refreshStats, useLeaderboard } from "../../models/stats";
 import { useSession } from "../../utils/session";
@@ -21,7 +19,7 @@ const summaryOf = ({ games, winRate }: Leader) =>
 export function LeaderboardView({ stats: { season } }: { stats: Stats }) {
   const query = useLeaderboard(season.id);
   const userId = useSession().user?.id;
-  const [sheet, setSheet] = useState<{ leader: Leader; visible: boolean }>();
+  const [chosen, choose] = useState<Leader>();
   const leaders = usableData(query);
 
   return (
@@ -57,17 +55,17 @@ export function LeaderboardView({ stats: { season } }: { stats: Stats }) {
             entry={leader}
             subtitle={summaryOf(leader)}
             mine={leader.playerId === userId}
-            onPress={() => setSheet({ leader, visible: true })}
+            onPress={() => choose(leader)}
           />
         )}
       />
       <Sheet
-        visible={!!sheet?.visible}
-        onClose={() => setSheet(sheet && { ...sheet, visible: false })}
-        title={sheet?.leader.displayName ?? ""}
+        visible={!!chosen}
+        onClose={() => choose(undefined)}
+        title={chosen?.displayName ?? ""}
         subtitle={season.name}
       >
-        {sheet && <SeasonFigures player={sheet.leader} />}
+        {chosen && <SeasonFigures player={chosen} />}
       </Sheet>
     </>
   );

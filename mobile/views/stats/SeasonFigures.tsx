@@ -1,6 +1,5 @@
 import { LEADERBOARD_MIN_GAMES, type Stats } from "../../../core/contracts/stats";
-import { Column, FactRow } from "../../components";
-import { PerformanceCard } from "../../components/PerformanceCard";
+import { Column, FactRow, PerformanceCard } from "../../components";
 import { t } from "../../i18n";
 
 export function SeasonFigures({ player }: { player: NonNullable<Stats["player"]> }) {

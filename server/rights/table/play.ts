@@ -34,6 +34,7 @@ export const playRows = {
     request: async ({ organizer, tournament }) =>
       bare((await organizer.call(api.createRound, byId(tournament.id))).id),
   },
+  pairNextRound: onEvent(organizer, "joined", { body: {} }),
   getPreview: onRound(organizer, "paired"),
   setSwaps: {
     may: organizer,

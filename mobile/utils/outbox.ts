@@ -2,6 +2,7 @@ import { z } from "zod";
 import { type Refusal, errorDetailSchema } from "../../core/contracts/errors";
 import { call, isTemporary } from "./api";
 import { randomId } from "./randomId";
+import { endTurn, takeTurn } from "./sendingTurn";
 import { session } from "./session";
 import { createUnsent } from "./unsent";
 
@@ -45,20 +46,23 @@ export function createOutbox<Item>({ name, schema, send }: OutboxOptions<Item>) 
       all.map((entry) => (entry.id === id ? { ...entry, refusal: refusal.toJSON() } : entry)),
     );
 
+  const retryLater = () => void (retry = setTimeout(flush, RETRY_MS));
+
   async function sendAll() {
     await stored.loaded;
     clearTimeout(retry);
     for (;;) {
       const { token } = session.get();
       const entry = stored.own().find(({ refusal }) => !refusal);
-      if (!token || !entry) return;
+      if (!token || !entry) return endTurn(name);
+      if (!takeTurn(name)) return retryLater();
       try {
         await send(entry, (endpoint, request, options) =>
           call(endpoint, request, { ...options, token }),
         );
         await remove(entry.id);
       } catch (error) {
-        if (isTemporary(error)) return void (retry = setTimeout(flush, RETRY_MS));
+        if (isTemporary(error)) return retryLater();
         // If the mark can't be stored, the next start sends the entry and hears the refusal again.
         await markRefused(entry.id, error as Refusal).catch(() => {});
       }

@@ -197,3 +197,40 @@ test("during play a list is changed from its sheet, and a late one is refused th
   await expect(page.getByRole("dialog")).toContainText("The list deadline has passed.");
   expect((await registrationOf(ada)).listId).toBe(list.id);
 });
+
+test("edits queued while two tabs are open arrive once, and make no copy", async ({
+  server,
+  open,
+}) => {
+  const { ada } = await eventWithSubmittedList(server);
+  const first = await open(ada, "/lists");
+  const second = await first.context().newPage();
+  await second.goto("/lists");
+  await expect(listRow(first, "Silent Legion")).toBeVisible();
+  await expect(listRow(second, "Silent Legion")).toBeVisible();
+
+  await first.context().setOffline(true);
+  for (const unit of ["One", "Two", "Three"]) await addUnitTo(first, "Silent Legion", unit);
+  await button(second, "Resubmit").click();
+  await expect(text(second, /^Submission pending/)).toBeVisible();
+  const saves: unknown[] = [];
+  first
+    .context()
+    .on("response", (reply) => reply.request().method() === "PUT" && saves.push(reply));
+  await first.context().setOffline(false);
+
+  await expect(text(second, /^Submission pending/)).toBeHidden();
+  expect(saves).toHaveLength(3);
+  expect((await ada.call(api.listLists, { query: {} })).items).toHaveLength(1);
+  expect(await registrationOf(ada)).toMatchObject({ listChanged: false });
+});
+
+test("a double tap on Save ends on the alert, not on the tab beneath", async ({ server, open }) => {
+  const { ada } = await eventWithSubmittedList(server);
+  const page = await open(ada, "/lists");
+  await listRow(page, "Silent Legion").click();
+  await addUnit(page, "Lokhust Destroyers", 3, 35);
+  await button(page, "Save").dblclick();
+  await expect(button(page, "Resubmit")).toBeVisible();
+  await expect(page).toHaveURL("/lists");
+});

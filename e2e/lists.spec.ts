@@ -136,7 +136,7 @@ test("a list from the clipboard is read, corrected and saved with its original",
   await expect(text(page, "Iron Stampede, Night Looters")).toBeVisible();
   await expect(text(page, "995 / 1,000 points")).toBeVisible();
 
-  await button(page, "Correct").click();
+  await button(page, "Edit first").click();
   await button(page, "Remove Gun Wagon").click();
   await expect(text(page, /no longer match the pasted text/)).toBeVisible();
   await saveList(page);

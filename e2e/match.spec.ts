@@ -183,3 +183,17 @@ test("the organizer sees both sides of a mismatch, settles it and corrects it", 
   }
   await expect(text(bosPhone, "You win by 40 VP")).toBeVisible();
 });
+
+test("a Start that found no connection stops saying so once it is back", async ({
+  server,
+  open,
+}) => {
+  const { match, ana } = await matchAtTableOne(server);
+  const page = await open(ana, screenPaths.match(match.id));
+  await expect(page.getByLabel("Connection: Live")).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, "Start game").click();
+  await expect(text(page, "You're offline.").first()).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(text(page, "You're offline.")).toHaveCount(0);
+});

@@ -6,6 +6,7 @@ export const account = {
       "You sign in with a one-time code and no password. A new address gets an account.",
     expiredTitle: "Your sign-in has ended",
     expiredMessage: "Sign in again as %{email}. Anything unsent is kept, and goes out then.",
+    expiredNotice: "Sign in again to see your events. Anything unsent is kept until then.",
     email: "E-mail address",
     sendCode: "Send code",
     mailed: {

@@ -1,8 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Controller, useForm } from "react-hook-form";
 import { profileSchema } from "../../../core/contracts/accounts";
-import { Button, TextField } from "../../components";
-import { CountryField } from "../../components/CountryField";
+import { Button, CountryField, TextField } from "../../components";
 import { t } from "../../i18n";
 import { useUpdateProfile } from "../../models/account";
 import { useSession } from "../../utils/session";

@@ -10,9 +10,9 @@ import { type DeviceList, useLists } from "../../models/lists";
 import { useConnection } from "../../models/live";
 import { useListAlerts } from "../../models/submissions";
 import { useSession } from "../../utils/session";
+import { ExpiredSignIn } from "../account/ExpiredSignIn";
 import { Pending } from "../shared/Loaded";
 import { SignInPrompt } from "../shared/SignInPrompt";
-import { useSignInGate } from "../shared/useSignInGate";
 import { type Army, ArmyRow } from "./ArmyRow";
 import { ChangedListAlerts } from "./ChangedListAlerts";
 import { SyncNotices, originalOf } from "./SyncNotices";
@@ -51,21 +51,11 @@ function useArmies(lists: DeviceList[]): Army[] {
   return [...neverSaved, ...saved];
 }
 
-function SyncState() {
-  const { expired } = useSession();
-  const { signIn } = useSignInGate();
-  const offline = useConnection() === "offline";
-  if (expired) {
-    const actions = [{ title: t("connection.signIn"), onPress: signIn }];
-    return <Notice message={t("lists.expired")} actions={actions} />;
-  }
-  return offline && <Notice tone="neutral" icon={WifiOff} message={t("lists.offline")} />;
-}
-
 function Armies() {
   const query = useLists();
   const lists = query.data ?? [];
   const armies = useArmies(lists);
+  const offline = useConnection() === "offline";
   return (
     <GroupedList
       items={armies}
@@ -74,7 +64,8 @@ function Armies() {
       onRefresh={() => listOutbox.flush().then(refreshLists)}
       header={
         <>
-          <SyncState />
+          <ExpiredSignIn />
+          {offline && <Notice tone="neutral" icon={WifiOff} message={t("lists.offline")} />}
           <ChangedListAlerts />
           <SyncNotices lists={lists} />
         </>

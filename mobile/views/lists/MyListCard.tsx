@@ -4,7 +4,7 @@ import type { Registration } from "../../../core/contracts/registrations";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { isListWanting } from "../../../core/submissions/review";
 import { needsList } from "../../../core/submissions/rules";
-import { Emblem, ListRow, Notice } from "../../components";
+import { Emblem, ListRow, Notice, dotted } from "../../components";
 import { t } from "../../i18n";
 import { eventEntries } from "../../models/listMirror";
 import { useListAlerts } from "../../models/submissions";
@@ -52,11 +52,7 @@ function RegisteredList({ tournament, registration }: Props) {
         leading={<Emblem icon={ScrollText} tone={listStatusTones[listStatus]} size={40} />}
         title={entry?.submission?.name ?? t("lists.mine.title")}
         badges={!missing && <ListStatusBadge status={listStatus} />}
-        subtitle={
-          missing
-            ? t("lists.mine.none")
-            : [describeArmy(registration), disposition].filter(Boolean).join(" · ")
-        }
+        subtitle={missing ? t("lists.mine.none") : dotted(describeArmy(registration), disposition)}
         chevron={!missing}
         onPress={missing ? undefined : () => setSheet("read")}
       >

@@ -4,6 +4,7 @@ import type { EventEntry } from "../../../core/contracts/submissions";
 import { type Action, Button, Notice, space } from "../../components";
 import { t } from "../../i18n";
 import { type ListChange, listOutbox } from "../../models/listOutbox";
+import { useSession } from "../../utils/session";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
 import { useAskToReopen } from "./useAskToReopen";
 import { useListDeadline } from "./useListDeadline";
@@ -24,6 +25,7 @@ interface NoticeProps {
 
 function AttemptNotice({ attempt: { id, item, refusal }, late, more, actions = [] }: NoticeProps) {
   const write = useDeviceWriter();
+  const { signedIn } = useSession();
   const forget = () => write(() => listOutbox.remove(id));
   const names = { event: item.eventName, list: item.list.name };
 
@@ -32,7 +34,10 @@ function AttemptNotice({ attempt: { id, item, refusal }, late, more, actions = [
       <Notice
         icon={CloudUpload}
         title={t("lists.attempt.pending", names)}
-        message={sentences(t("lists.attempt.pendingMessage", names), more)}
+        message={sentences(
+          t(`lists.attempt.${signedIn ? "pendingMessage" : "pendingSignIn"}`, names),
+          more,
+        )}
       >
         <Button
           compact

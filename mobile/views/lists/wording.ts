@@ -2,6 +2,7 @@ import dayjs from "dayjs";
 import relativeTime from "dayjs/plugin/relativeTime";
 import { listLimits } from "../../../core/contracts/lists";
 import type { ListComparison, ListContent, ListUnit } from "../../../core/lists";
+import { dotted } from "../../components";
 import { t } from "../../i18n";
 import { serverNow } from "../../utils/serverClock";
 
@@ -22,7 +23,7 @@ export const describeArmy = ({
   faction,
   detachments,
 }: Pick<ListContent, "detachments"> & { faction: string | null }) =>
-  [faction || t("lists.noFaction"), ...detachments.filter(Boolean)].join(" · ");
+  dotted(faction || t("lists.noFaction"), ...detachments);
 
 export function copyName({ name }: Pick<ListContent, "name">) {
   const suffix = t("lists.copySuffix");

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { sideOf } from "../../../core/matches/sides";
 import { screenPaths } from "../../../core/screenPaths";
-import { Notice, Row, Screen, Section, space } from "../../components";
-import { MatchHeading } from "../../components/MatchHeading";
+import { MatchHeading, Notice, Row, Screen, Section, space } from "../../components";
 import { t } from "../../i18n";
 import { useFollowTournament } from "../../models/live";
 import { useMatch } from "../../models/matches";

@@ -1,6 +1,5 @@
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
-import { Notice } from "../../components";
-import { ScoreLines } from "../../components/ScoreLines";
+import { Notice, ScoreLines } from "../../components";
 import { t } from "../../i18n";
 import type { QueuedScore } from "../../models/scores";
 import { useSignInGate } from "../shared/useSignInGate";

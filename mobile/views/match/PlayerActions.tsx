@@ -12,6 +12,7 @@ import { useSignInGate } from "../shared/useSignInGate";
 import { ScoreSheet } from "./ScoreSheet";
 import { useHasBeenSeen } from "./useHasBeenSeen";
 import { useSendScore } from "./useSendScore";
+import { useUntilReconnected } from "./useUntilReconnected";
 import { describeScore } from "./wording";
 
 interface Props {
@@ -60,7 +61,9 @@ export function PlayerActions({ match, side, withNumbers }: Props) {
     done: {},
   };
   const { main, other } = buttons[pending ? "await" : step];
-  const failure = (step === "start" && start.error) || (step === "play" && finish.error) || null;
+  const failure = useUntilReconnected(
+    (step === "start" && start.error) || (step === "play" && finish.error) || null,
+  );
 
   return (
     <Column gap="small">

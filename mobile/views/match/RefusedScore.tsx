@@ -1,6 +1,5 @@
 import { scoreOf } from "../../../core/matches/sides";
-import { Button, Notice, Text } from "../../components";
-import { ScoreCard } from "../../components/ScoreCard";
+import { Button, Notice, ScoreCard, Text } from "../../components";
 import { t } from "../../i18n";
 import { useMatch } from "../../models/matches";
 import { type QueuedScore, discardScore } from "../../models/scores";

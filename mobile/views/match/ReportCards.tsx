@@ -1,7 +1,6 @@
 import type { Match, Score } from "../../../core/contracts/matches";
 import { SIDES, seatOf } from "../../../core/matches/sides";
-import { Button, Row } from "../../components";
-import { ScoreCard } from "../../components/ScoreCard";
+import { Button, Row, ScoreCard } from "../../components";
 import { t } from "../../i18n";
 
 interface Props {

@@ -1,8 +1,7 @@
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { Match } from "../../../core/contracts/matches";
 import { type Side, isSameScore, otherSide, scoreOf, seatOf } from "../../../core/matches/sides";
-import { Column, Notice, Text } from "../../components";
-import { ScoreLines } from "../../components/ScoreLines";
+import { Column, Notice, ScoreLines, Text } from "../../components";
 import { t } from "../../i18n";
 import { usePendingScore } from "../../models/scores";
 import { PendingScore } from "./PendingScore";

@@ -1,6 +1,5 @@
 import { EDGES, type Placement, edgeDistances } from "../../../core/terrain/geometry";
-import { Column, FactRow } from "../../components";
-import { formatInches } from "../../components/inches";
+import { Column, FactRow, formatInches } from "../../components";
 import { t } from "../../i18n";
 
 export function PieceFacts({ piece }: { piece: Placement }) {

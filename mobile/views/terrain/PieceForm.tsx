@@ -10,8 +10,7 @@ import {
 } from "../../../core/contracts/terrain";
 import { describeOverhang } from "../../../core/terrain/geometry";
 import { piecesOnTable } from "../../../core/terrain/layout";
-import { Button, Notice, NumberField, Row, Segments } from "../../components";
-import { BoardMap } from "../../components/BoardMap";
+import { BoardMap, Button, Notice, NumberField, Row, Segments } from "../../components";
 import { t } from "../../i18n";
 import { useTerrain, useTerrainActions } from "../../models/terrain";
 import { ActionError } from "../shared/ActionError";

@@ -190,7 +190,7 @@ test("during play a list is changed from its sheet, and a late one is refused th
   const page = await open(ada, `${screenPaths.event(tournament.id)}?tab=players`);
 
   await listRow(page, list.name).click();
-  await button(page, "Change list").click();
+  await button(page, "Switch list").click();
   await listRow(page, "Plan B").click();
   passListDeadline(server);
   await button(page, "Submit").click();

@@ -161,3 +161,12 @@ test("on plain http any text is saved, up to 200 KB", async ({ server, open }) =
   await saveList(page);
   await expect.poll(() => listsOf(ada)).toMatchObject([{ rawText: "whatever fits in the case" }]);
 });
+
+test("a double tap on a unit's bin removes that unit alone", async ({ server, open }) => {
+  const ada = await server.signUp("Ada");
+  const list = await ada.call(api.createList, { body: listBody() });
+  const page = await open(ada, `/lists/${list.id}`);
+  await button(page, "Remove Overlord").dblclick();
+  await expect(text(page, "Removed Overlord.")).toBeVisible();
+  await expect(button(page, /^Remove /)).toHaveCount(list.units.length - 1);
+});

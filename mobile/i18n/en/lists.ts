@@ -180,7 +180,7 @@ export const lists = {
   submit: {
     title: "Submit a list",
     open: "Submit list",
-    another: "Change list",
+    another: "Switch list",
     confirm: "Submit",
     chooseAnother: "Choose another list",
     fillsIn: "Fills in on your registration",

@@ -53,8 +53,8 @@ function LoadedMatch({
     >
       {closure && <Notice tone="attention" message={closure} />}
       <MatchHeading match={match} clock={round.clock} />
-      <Scoreboard match={match} organizerId={tournament?.organizerId} />
       {side && !closure && <ScoreStatus match={match} side={side} />}
+      <Scoreboard match={match} organizerId={tournament?.organizerId} />
       {!side && match.mismatch && <ReportCards match={match} />}
       {tournament && <MatchTools match={match} tournament={tournament} isOpen={!closure} />}
       {match.playerBId !== null && (

@@ -1,3 +1,4 @@
+import { useEffect, useLayoutEffect, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { ToastBannerPresenter } from "react-native-toast-banner";
 import { Overlay } from "./Overlay";
@@ -10,10 +11,18 @@ export function SheetPanel({ visible, ...props }: SheetPanelProps) {
   return visible && <OpenPanel {...props} />;
 }
 
+/** The modal's own way would scroll a list to wherever the tapped row has moved meanwhile. */
+function useFocusReturn() {
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  useLayoutEffect(() => opener?.blur(), [opener]);
+  useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
+}
+
 function OpenPanel({ onClose, label, tall, header, children }: Omit<SheetPanelProps, "visible">) {
   const { scheme, colors } = useTheme();
   const { floats, side, maxHeight, content } = useSheetLayout();
   const onTop = useIsTopLayer();
+  useFocusReturn();
   return (
     <Overlay label={label} covered={!onTop} onRequestClose={onClose}>
       <View style={[styles.stage, floats && styles.centred]}>

@@ -1,8 +1,10 @@
+import { z } from "zod";
 import { api } from "../../core/contracts/api";
 import type { Endpoint, RequestOf } from "../../core/contracts/endpoint";
 import type { Registration } from "../../core/contracts/registrations";
 import type { Tournament, tournamentSchema } from "../../core/contracts/tournaments";
 import { session } from "../utils/session";
+import { createStoredState } from "../utils/storage";
 import {
   type LiveHandlers,
   getCached,
@@ -53,6 +55,13 @@ export const useTournamentAction = <E extends Endpoint & { reply: typeof tournam
       void invalidate(api.listTournaments);
     },
   });
+
+/** What was changed in an editor and not saved, by tournament. It outlives a reload. */
+export const unsavedSettings = createStoredState({
+  key: "unsavedSettings",
+  schema: z.record(z.string(), z.record(z.string(), z.unknown()).optional()),
+  initial: {},
+});
 
 export const useDeleteDraft = () =>
   useAction(api.deleteDraftTournament, { onSuccess: () => void invalidate(api.listTournaments) });

@@ -162,6 +162,7 @@ export const events = {
     badPrice: "Enter an amount that can be paid in this currency.",
     currency: "Currency",
     check: "Not saved. Check: %{fields}.",
+    restored: "Your unsaved changes are still here.",
     discardTitle: "Discard your changes?",
     discard: "Discard",
     keepEditing: "Keep editing",

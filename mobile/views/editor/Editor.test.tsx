@@ -41,3 +41,21 @@ test("an edit sends only what changed, and keeps it while offline", async () => 
   await waitFor(() => expect(router.back).toHaveBeenCalled());
   expect(edit.mock.calls[0]?.[0].body).toEqual({ roundCount: 5 });
 });
+
+test("changes outlive the screen until they are saved", async () => {
+  const edit = answer(api.editTournament, () => tournamentWith({ roundCount: 5 }));
+  const openEditor = () => renderScreen(<Editor tournament={tournamentWith()} />);
+  openEditor();
+  type("Rounds", "5");
+  screen.unmount();
+
+  openEditor();
+  expect(screen.getByText("Your unsaved changes are still here.")).toBeOnTheScreen();
+  save();
+  await waitFor(() => expect(router.back).toHaveBeenCalled());
+  expect(edit.mock.calls[0]?.[0].body).toEqual({ roundCount: 5 });
+  screen.unmount();
+
+  openEditor();
+  expect(screen.queryByText("Your unsaved changes are still here.")).toBeNull();
+});

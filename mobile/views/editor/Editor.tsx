@@ -16,20 +16,18 @@ import { CallOff } from "./CallOff";
 import { PlayFields } from "./PlayFields";
 import { PriceFields } from "./PriceFields";
 import { ScheduleFields } from "./ScheduleFields";
-import { useSettingsForm } from "./settingsForm";
+import { type Setting, useSettingsForm } from "./settingsForm";
 import { useLeaveGuard } from "./useLeaveGuard";
-
-type Setting = keyof TournamentInput;
 
 const labelOf = (name: Setting) => t(`events.editor.${name}`);
 
 /** The form for a new tournament, or for this one. */
 export function Editor({ tournament }: { tournament?: Tournament }) {
-  const form = useSettingsForm(tournament);
-  const { isDirty, dirtyFields, errors } = form.formState;
+  const { form, changes, wasRestored, forget } = useSettingsForm(tournament);
+  const { errors } = form.formState;
   const create = useTournamentAction(api.createTournament);
   const edit = useTournamentAction(api.editTournament);
-  const guard = useLeaveGuard(isDirty);
+  const guard = useLeaveGuard(!!changes, forget);
   const scroller = useRef<ScrollView>(null);
 
   function onError(error: Error) {
@@ -46,7 +44,7 @@ export function Editor({ tournament }: { tournament?: Tournament }) {
     }
     // Only what was changed here, so that a change made meanwhile on another device stays.
     const body = Object.fromEntries(
-      Object.entries(settings).filter(([name]) => name in dirtyFields),
+      Object.entries(settings).filter(([name]) => changes && name in changes),
     );
     const onSuccess = () => guard.leave(() => goBack(screenPaths.event(tournament.id)));
     edit.mutate({ params: { id: tournament.id }, body }, { onSuccess, onError });
@@ -81,6 +79,7 @@ export function Editor({ tournament }: { tournament?: Tournament }) {
         </>
       }
     >
+      {wasRestored && <Notice message={t("events.editor.restored")} />}
       <BasicFields form={form} />
       <ScheduleFields form={form} />
       <PlayFields form={form} />

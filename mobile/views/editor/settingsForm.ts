@@ -1,7 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import dayjs from "dayjs";
 import { getLocales } from "expo-localization";
-import { type Resolver, useForm } from "react-hook-form";
+import { useEffect, useState } from "react";
+import { type Resolver, type UseFormReturn, useForm } from "react-hook-form";
 import {
   type Tournament,
   type TournamentInput,
@@ -11,6 +12,11 @@ import {
 } from "../../../core/contracts/tournaments";
 import { thisDevice } from "../../../core/events/eventTime";
 import { isCurrencyCode } from "../../../core/tickets/currencies";
+import { unsavedSettings } from "../../models/tournaments";
+
+export type Setting = keyof TournamentInput;
+
+export type SettingsForm = UseFormReturn<TournamentInput>;
 
 const SATURDAY = 6;
 
@@ -41,11 +47,37 @@ function startingSettings(): TournamentInput {
   };
 }
 
-export const useSettingsForm = (tournament?: Tournament) =>
-  useForm<TournamentInput>({
+const changesIn = (values: TournamentInput, saved: TournamentInput) =>
+  Object.entries(values).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(saved[name as Setting]),
+  );
+
+function keep(key: string, changes: [string, unknown][]) {
+  const kept = changes.length > 0 ? Object.fromEntries(changes) : undefined;
+  // The form still holds the changes, so a full disk needs no message here.
+  unsavedSettings.update((all) => ({ ...all, [key]: kept })).catch(() => {});
+}
+
+/** The editor's form. Its changes stay on the device until `forget` is called. */
+export function useSettingsForm(tournament?: Tournament) {
+  const key = tournament?.id ?? "new";
+  const [saved] = useState<TournamentInput>(() => tournament ?? startingSettings());
+  const [restored] = useState(() => unsavedSettings.get()[key]);
+  const changes = unsavedSettings.use((all) => all[key]);
+  const form = useForm<TournamentInput>({
     // Every field has a value here, so the schema's defaults never apply.
     resolver: zodResolver(tournamentInputSchema) as Resolver<TournamentInput>,
-    defaultValues: tournament ?? startingSettings(),
+    defaultValues: { ...saved, ...restored },
   });
 
-export type SettingsForm = ReturnType<typeof useSettingsForm>;
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => keep(key, changesIn(values, saved)),
+      }),
+    [form, key, saved],
+  );
+
+  return { form, changes, wasRestored: !!restored, forget: () => keep(key, []) };
+}

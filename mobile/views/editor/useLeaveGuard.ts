@@ -1,9 +1,8 @@
 import { useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
-import { askBeforeUnload } from "./askBeforeUnload";
 
 /** Holds a screen back from closing while it has unsaved changes, until the user has answered. */
-export function useLeaveGuard(unsaved: boolean) {
+export function useLeaveGuard(unsaved: boolean, onLeave: () => void) {
   const navigation = useNavigation();
   const released = useRef(false);
   const [heldBack, setHeldBack] = useState<() => void>();
@@ -19,11 +18,10 @@ export function useLeaveGuard(unsaved: boolean) {
     });
   }, [navigation, unsaved]);
 
-  useEffect(() => (unsaved ? askBeforeUnload() : undefined), [unsaved]);
-
   function leave(go = heldBack) {
     released.current = true;
     setHeldBack(undefined);
+    onLeave();
     go?.();
   }
 

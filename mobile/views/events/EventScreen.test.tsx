@@ -47,7 +47,9 @@ test("publishing a draft brings the organizer's other tools", async () => {
   await signInAs({ id: "olivia" });
   answer(api.publishTournament, () => tournamentWith());
   await show({ state: "draft" });
-  await press("Publish");
+  const publish = await screen.findByRole("button", { name: "Publish" });
+  await waitFor(() => expect(publish).toBeEnabled());
+  fireEvent.press(publish);
   await screen.findByText("Published. Players can join now.");
   await press("Round control");
   expect(router.navigate).toHaveBeenCalledWith("/events/open/control");

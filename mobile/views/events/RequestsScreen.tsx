@@ -1,9 +1,18 @@
 import UserCheck from "lucide-react-native/icons/user-check";
+import X from "lucide-react-native/icons/x";
 import { api } from "../../../core/contracts/api";
 import type { JoinRequest } from "../../../core/contracts/registrations";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { countryName } from "../../../core/countries";
-import { Button, EmptyState, GroupedList, ListRow, Screen, Text } from "../../components";
+import {
+  Button,
+  EmptyState,
+  GroupedList,
+  IconButton,
+  ListRow,
+  Screen,
+  Text,
+} from "../../components";
 import { t } from "../../i18n";
 import { useJoinRequests, useRegistrationAction } from "../../models/registrations";
 import { ActionError } from "../shared/ActionError";
@@ -33,19 +42,18 @@ function Requests({ tournament }: { tournament: Tournament }) {
   ) {
     const action = answers[answer];
     const title = t(`events.requests.${answer}`);
-    return (
-      <Button
-        compact
-        variant={answer === "approve" ? "tinted" : "plain"}
-        tone={answer === "approve" ? "good" : "neutral"}
-        title={title}
-        label={t("common.labelled", { label: title, value: displayName })}
-        loading={action.isPending && action.variables.params.id === id}
-        onPress={() => {
-          Object.values(answers).forEach(({ reset }) => reset());
-          action.mutate({ params: { id } });
-        }}
-      />
+    const button = {
+      label: t("common.labelled", { label: title, value: displayName }),
+      loading: action.isPending && action.variables.params.id === id,
+      onPress() {
+        Object.values(answers).forEach(({ reset }) => reset());
+        action.mutate({ params: { id } });
+      },
+    };
+    return answer === "approve" ? (
+      <Button {...button} compact variant="tinted" tone="good" title={title} />
+    ) : (
+      <IconButton {...button} icon={X} tone="bad" />
     );
   }
 

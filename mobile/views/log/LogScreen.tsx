@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import ScrollText from "lucide-react-native/icons/scroll-text";
+import Logs from "lucide-react-native/icons/logs";
 import { useState } from "react";
 import type { LogAction, LogEntry } from "../../../core/contracts/log";
 import type { Tournament } from "../../../core/contracts/tournaments";
@@ -46,9 +46,7 @@ function Log({ tournament }: { tournament: Tournament }) {
             onRefresh={query.refetch}
             onEndReached={query.loadMore}
             footer={query.hasNextPage && query.isFetching && <Loading />}
-            empty={
-              <EmptyState icon={ScrollText} title={t("log.emptyTitle")} message={t("log.empty")} />
-            }
+            empty={<EmptyState icon={Logs} title={t("log.emptyTitle")} message={t("log.empty")} />}
             renderItem={(entry, position) => (
               <ListRow
                 {...position}

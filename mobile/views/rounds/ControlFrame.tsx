@@ -2,7 +2,7 @@ import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import type { Tournament } from "../../../core/contracts/tournaments";
-import { IconButton, Screen, SearchField } from "../../components";
+import { IconButton, Screen, SearchField, space } from "../../components";
 import { t } from "../../i18n";
 import { pageHeader } from "../events/EventFrame";
 import { ConnectionBadge } from "../live/ConnectionBadge";
@@ -25,7 +25,7 @@ export function ControlFrame({ tournament, search = null, onSearch, ...screen }:
       {...pageHeader(tournament, t("rounds.title"))}
       actions={
         <>
-          <ConnectionBadge />
+          <ConnectionBadge style={!onSearch && { marginRight: space.small }} />
           {onSearch && (
             <IconButton
               icon={searching ? X : Search}

@@ -1,11 +1,10 @@
 import { router } from "expo-router";
 import Flag from "lucide-react-native/icons/flag";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
+import Logs from "lucide-react-native/icons/logs";
 import Radio from "lucide-react-native/icons/radio";
-import ScrollText from "lucide-react-native/icons/scroll-text";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import Users from "lucide-react-native/icons/users";
-import type { RoundSummary } from "../../../core/contracts/rounds";
 import { isOver } from "../../../core/events/entry";
 import { type EventPage, screenPaths } from "../../../core/screenPaths";
 import { PillBar, PillButton } from "../../components";
@@ -17,7 +16,7 @@ import { RoundPicker, type RoundPickerProps } from "./RoundPicker";
 export type ControlSheet =
   | { kind: "rules" | "endEarly" }
   // The round is fixed when the sheet opens, so that another device can't change what goes.
-  | { kind: "takeBack"; round: RoundSummary };
+  | { kind: "takeBack"; roundId: string };
 
 interface Props extends RoundPickerProps {
   onOpen: (sheet: ControlSheet) => void;
@@ -47,13 +46,13 @@ export function ControlHeader({ onOpen, ...props }: Props) {
         {latest && shown?.state !== "draft" && (
           <ExportTools tournament={tournament} round={shown} />
         )}
-        <PillButton icon={ScrollText} title={t("log.title")} onPress={go("log")} />
+        <PillButton icon={Logs} title={t("log.title")} onPress={go("log")} />
         {latest && state !== "cancelled" && (
           <PillButton
             icon={Undo2}
             tone="bad"
             title={t("rounds.takeBack.open")}
-            onPress={() => onOpen({ kind: "takeBack", round: latest })}
+            onPress={() => onOpen({ kind: "takeBack", roundId: latest.id })}
           />
         )}
         {state === "running" && latest?.state === "closed" && (

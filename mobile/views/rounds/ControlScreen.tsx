@@ -1,3 +1,4 @@
+import { useFocusEffect } from "expo-router";
 import { useState } from "react";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { t } from "../../i18n";
@@ -18,6 +19,8 @@ function Control({ tournament }: { tournament: Tournament }) {
   const query = useRounds(tournament.id);
   const rounds = usableData(query)?.items;
   const generate = useGenerate(tournament.id);
+  // A refusal such as "Add players first" may no longer hold after a visit to the roster.
+  useFocusEffect(generate.reset);
   const [sheet, setSheet] = useState<ControlSheet | null>(null);
   const [earlierId, setEarlierId] = useState<string>();
   if (!rounds) {
@@ -57,7 +60,7 @@ function Control({ tournament }: { tournament: Tournament }) {
         onClose={close}
       />
       <TakeBackSheet
-        round={sheet?.kind === "takeBack" ? sheet.round : null}
+        round={rounds.find(({ id }) => sheet?.kind === "takeBack" && id === sheet.roundId)}
         rounds={rounds}
         onClose={close}
       />

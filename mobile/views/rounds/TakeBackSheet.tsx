@@ -6,8 +6,8 @@ import { useTakeBack } from "../../models/roundControl";
 import { useRound } from "../../models/rounds";
 
 interface Props {
-  /** Null while the sheet is closed. */
-  round: RoundSummary | null;
+  /** Undefined while the sheet is closed, and once any device has taken the round back. */
+  round: RoundSummary | undefined;
   rounds: RoundSummary[];
   onClose: () => void;
 }
@@ -44,7 +44,7 @@ export function TakeBackSheet({ round, rounds, onClose }: Props) {
   return (
     <ConfirmSheet
       danger
-      visible={round !== null}
+      visible={!!round}
       onClose={close}
       icon={Undo2}
       title={t("rounds.takeBack.question", { number })}

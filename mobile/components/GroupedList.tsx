@@ -22,6 +22,7 @@ interface Props<Item> {
   footer?: ReactNode;
   onRefresh?: () => unknown;
   onEndReached?: () => void;
+  onScroll?: (offset: number) => void;
   onRowsInView?: (indexes: number[]) => void;
   ref?: Ref<FlashListRef<Item>>;
   style?: StyleProp<ViewStyle>;
@@ -41,6 +42,7 @@ export function GroupedList<Item>({
   footer,
   onRefresh,
   onEndReached,
+  onScroll,
   onRowsInView,
   ref,
   style,
@@ -91,6 +93,7 @@ export function GroupedList<Item>({
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         onEndReached={onEndReached}
+        onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
         viewabilityConfig={mostlyInView}
         onViewableItemsChanged={
           onRowsInView &&

@@ -197,3 +197,31 @@ test("a Start that found no connection stops saying so once it is back", async (
   await page.context().setOffline(false);
   await expect(text(page, "You're offline.")).toHaveCount(0);
 });
+
+test("with the browser's storage full, an offline score is still kept", async ({
+  server,
+  open,
+}) => {
+  const { match, ana, reload } = await matchAtTableOne(server);
+  const page = await open(ana, screenPaths.match(match.id));
+  await expect.poll(() => page.evaluate(() => localStorage.getItem("cache"))).toContain(match.id);
+  await page.route("**/score", (route) => route.abort());
+  await page.evaluate(() => {
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem(`filler-${size}`, "x".repeat(size));
+      } catch {
+        // Too large for what is left; half of it may fit.
+      }
+    }
+  });
+  await button(page, "Report score").click();
+  await page.getByLabel("VP for Ana").fill("72");
+  await page.getByLabel("VP for Bo").fill("60");
+  await button(page, "Send score").click();
+  await expect(text(page, "Score pending")).toBeVisible();
+
+  await page.reload();
+  await page.unrouteAll();
+  await expect.poll(async () => (await reload()).reportA).toEqual({ vpA: 72, vpB: 60 });
+});

@@ -187,3 +187,56 @@ test("the organizer finds a mismatch and settles it from its row", async ({ serv
   await expect(text(page, "No tables here")).toBeVisible();
   await expect(row(visitor, 2)).toContainText("Final");
 });
+
+test("your table stays pinned as you scroll, and a report on it moves no row", async ({
+  server,
+  open,
+}) => {
+  const { event, table, path } = await openRound(server, 40);
+  const own = table(1);
+  const page = await open(event.player(own.playerAId), path);
+  const pinned = button(page, /^Open your match/);
+  await expectConnection(page, /Live/);
+  await expect(pinned).toBeHidden();
+  await row(page, 1).hover();
+  await page.mouse.wheel(0, 700);
+  await expect(pinned).toContainText("Waiting");
+  await row(page, 8).hover();
+  const before = await row(page, 8).boundingBox();
+
+  await report(event, own, own.playerBId);
+  await expect(pinned).toContainText("Confirm score");
+  await row(page, 8).hover();
+  expect(await row(page, 8).boundingBox()).toEqual(before);
+
+  await page.mouse.wheel(0, -2000);
+  await expect(pinned).toBeHidden();
+  await expect(button(page, "Confirm score")).toBeInViewport();
+  await page.mouse.wheel(0, 900);
+  await pinned.click();
+  await expect(page).toHaveURL(screenPaths.match(own.id));
+});
+
+for (const [reducedMotion, easing] of [
+  ["no-preference", "linear"],
+  ["reduce", "steps(1)"],
+] as const) {
+  test(`with motion at ${reducedMotion}, a row's highlight ends in ${easing}`, async ({
+    server,
+    open,
+  }) => {
+    const { event, table, path } = await openRound(server, 4);
+    const page = await open(null, path, { reducedMotion });
+    await expectConnection(page, /Live/);
+    await expect(row(page, 1)).toContainText("Waiting");
+    const highlight = page.waitForFunction(
+      () =>
+        document
+          .getAnimations()
+          .find((animation) => animation.constructor === Animation)
+          ?.effect?.getTiming().easing,
+    );
+    await start(event, table(1));
+    expect(await (await highlight).jsonValue()).toBe(easing);
+  });
+}

@@ -15,7 +15,8 @@ interface Props {
 
 /** A player's name, faction and score on one line. The faction gives way first. */
 export function SeatLine({ match, side, followedIds }: Props) {
-  const roomy = useWindowDimensions().width >= 375;
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= 375;
   const { mark } = useTheme().tones.attention;
   const { playerId, name, faction, vp, vpTone, lost } = seatLook(match, side);
   return (

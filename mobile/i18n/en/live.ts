@@ -41,6 +41,8 @@ export const live = {
     title: "Your table",
     against: "against",
     open: "Your table: %{table}, against %{name}",
+    pinnedCaption: "You play",
+    pinned: "Open your match: table %{table}, against %{name}, %{state}",
     result: "%{result} against %{name}",
     isNew: "New: round %{round}",
     byeTitle: "You have a bye in round %{round}",

@@ -4,9 +4,15 @@ import type { Standing } from "../../../core/contracts/standings";
 import type { Seat } from "../../../core/live/board";
 import type { Side } from "../../../core/matches/sides";
 import { formatRecord } from "../../../core/standings/figures";
-import { Column, Row, type Tone } from "../../components";
-import { ChangeHighlight } from "../../components/ChangeHighlight";
-import { scoreCaveat, seatLook, tableBadge } from "../../components/tableLook";
+import {
+  ChangeHighlight,
+  Column,
+  Row,
+  type Tone,
+  scoreCaveat,
+  seatLook,
+  tableBadge,
+} from "../../components";
 import { t } from "../../i18n";
 import { BoardText } from "./BoardText";
 import { useBoardScale } from "./boardScale";

@@ -1,5 +1,4 @@
-import { Text, type TextProps } from "../../components";
-import { scaledType } from "../../components/scaledType";
+import { Text, type TextProps, scaledType } from "../../components";
 import { useBoardScale } from "./boardScale";
 
 export function BoardText({ variant = "body", style, ...text }: TextProps) {

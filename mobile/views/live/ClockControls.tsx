@@ -1,6 +1,5 @@
 import type { RoundSummary } from "../../../core/contracts/rounds";
-import { Row } from "../../components";
-import { ClockFace } from "../../components/ClockFace";
+import { ClockFace, Row } from "../../components";
 import { ClockButtons } from "./ClockButtons";
 
 /** The clock with the organizer's buttons. It has no surface of its own: put it in a `Group`. */

@@ -1,8 +1,7 @@
 import { memo } from "react";
 import type { Match } from "../../../core/contracts/matches";
 import { type TableFilter, countTables } from "../../../core/live/tables";
-import { Chip, ChipBar, type Tone } from "../../components";
-import { tableTones } from "../../components/tableLook";
+import { Chip, ChipBar, type Tone, tableTones } from "../../components";
 import { t } from "../../i18n";
 
 const dots: Partial<Record<TableFilter, Tone>> = { ...tableTones, finished: tableTones.confirmed };

@@ -5,7 +5,7 @@ import type { Match } from "../../../core/contracts/matches";
 import type { Round } from "../../../core/contracts/rounds";
 import { tournamentWith } from "../../../core/events/testing";
 import { aMatch } from "../../../core/testing/aMatch";
-import { FadingTint } from "../../components/FadingTint";
+import { FadingTint } from "../../components";
 import { dispatch, useConnection } from "../../models/live";
 import { removeRound, roundHandlers } from "../../models/rounds";
 import { queueScore } from "../../models/scores";

@@ -15,11 +15,11 @@ import { openStandings } from "./openStandings";
 import { useDataAge } from "./useDataAge";
 import { useShownRound } from "./useShownRound";
 
-/** Narrower phones find the standings under the tables. */
+/** Narrower phones, and those with large text, find the standings under the tables. */
 const ROOM_FOR_STANDINGS = 360;
 
 export function LiveScreen() {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useTournament(id);
   const tournament = usableData(query);
@@ -42,7 +42,7 @@ export function LiveScreen() {
       actions={
         <>
           <ConnectionBadge />
-          {width >= ROOM_FOR_STANDINGS && (
+          {width / fontScale >= ROOM_FOR_STANDINGS && (
             <IconButton
               icon={Trophy}
               label={t("live.links.standings")}

@@ -1,6 +1,5 @@
 import type { ComponentProps } from "react";
-import { Text } from "../../components";
-import { TableRow } from "../../components/TableRow";
+import { TableRow, Text } from "../../components";
 import { t } from "../../i18n";
 import { usePendingScore } from "../../models/scores";
 import { describeScore } from "../match/wording";

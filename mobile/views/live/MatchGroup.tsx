@@ -3,16 +3,19 @@ import { useIsFocused } from "expo-router";
 import { useRef, useState } from "react";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { type TableFilter, findOwnMatch } from "../../../core/live/tables";
-import { useAnnounce } from "../../components";
+import { sideOf } from "../../../core/matches/sides";
+import { Column, useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useSession } from "../../utils/session";
 import { EventLinks } from "./EventLinks";
 import { FilterChips } from "./FilterChips";
 import { OwnPlace } from "./OwnPlace";
+import { PinnedTable } from "./PinnedTable";
 import { RoundStatus } from "./RoundStatus";
 import { RoundStrip } from "./RoundStrip";
 import type { RowPlace } from "./SteadyList";
 import { TableList } from "./TableList";
+import { useCardOutOfSight } from "./useCardOutOfSight";
 import { useRoundArrival } from "./useRoundArrival";
 import type { ShownRound } from "./useShownRound";
 
@@ -33,6 +36,10 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
   const organizing = tournament.organizerId === user?.id;
   const { round, latest } = shown;
   const beingPlayed = round?.state === "published" && tournament.state === "running";
+  const card = useCardOutOfSight();
+  const own = latest && findOwnMatch(latest.matches, user?.id);
+  const ownSide = own?.playerBId && sideOf(own, user?.id);
+  const pinned = card.outOfSight && search === null && tournament.state === "running";
 
   function showAll() {
     setFilter("all");
@@ -51,7 +58,12 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
   const header = search === null && (
     <>
       {latest && (
-        <OwnPlace tournament={tournament} round={latest} justPaired={latest.id === arrivedId} />
+        <OwnPlace
+          tournament={tournament}
+          round={latest}
+          justPaired={latest.id === arrivedId}
+          slot={card.slot}
+        />
       )}
       {organizing && <EventLinks tournamentId={tournament.id} organizing />}
       <RoundStrip
@@ -75,17 +87,21 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
   );
 
   return (
-    <TableList
-      ref={list}
-      tournament={tournament}
-      shown={shown}
-      filter={beingPlayed && search === null ? filter : "all"}
-      search={search ?? ""}
-      onShowAll={showAll}
-      header={header}
-      footer={
-        round && !organizing && <EventLinks tournamentId={tournament.id} organizing={false} />
-      }
-    />
+    <Column flex>
+      <TableList
+        onScroll={card.onScroll}
+        ref={list}
+        tournament={tournament}
+        shown={shown}
+        filter={beingPlayed && search === null ? filter : "all"}
+        search={search ?? ""}
+        onShowAll={showAll}
+        header={header}
+        footer={
+          round && !organizing && <EventLinks tournamentId={tournament.id} organizing={false} />
+        }
+      />
+      {pinned && ownSide && <PinnedTable match={own} side={ownSide} />}
+    </Column>
   );
 }

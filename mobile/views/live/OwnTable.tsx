@@ -7,20 +7,20 @@ import { type Side, otherSide, seatOf } from "../../../core/matches/sides";
 import { screenPaths } from "../../../core/screenPaths";
 import {
   Badge,
+  ChangeHighlight,
   Column,
+  FadingTint,
   Icon,
   Row,
   RowFrame,
+  TableNumber,
   Text,
+  TimeInPlay,
   Touchable,
   space,
+  tableBadge,
   useTheme,
 } from "../../components";
-import { ChangeHighlight } from "../../components/ChangeHighlight";
-import { FadingTint } from "../../components/FadingTint";
-import { TableNumber } from "../../components/TableNumber";
-import { TimeInPlay } from "../../components/TimeInPlay";
-import { tableBadge } from "../../components/tableLook";
 import { t } from "../../i18n";
 import { NextAction } from "../match/NextAction";
 
@@ -47,7 +47,7 @@ export const OwnTable = memo(function OwnTable({ match, side, justPaired }: Prop
       >
         <TableNumber caption={t("live.mine.title")} table={match.table} />
         <Column flex gap="tiny">
-          <Text variant="title" numberOfLines={2}>
+          <Text variant="title">
             <Text quiet style={styles.against}>
               {t("live.mine.against")}{" "}
             </Text>

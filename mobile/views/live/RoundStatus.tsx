@@ -1,9 +1,7 @@
 import { StyleSheet } from "react-native";
 import type { Round } from "../../../core/contracts/rounds";
 import { asOnlookersSee } from "../../../core/live/tables";
-import { Group, Row } from "../../components";
-import { ClockFace } from "../../components/ClockFace";
-import { RoundProgress } from "../../components/RoundProgress";
+import { ClockFace, Group, RoundProgress, Row } from "../../components";
 import { ClockControls } from "./ClockControls";
 import { Feed } from "./Feed";
 

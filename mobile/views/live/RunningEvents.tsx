@@ -3,9 +3,15 @@ import type { RunningEvent } from "../../../core/contracts/running";
 import { findOwnMatch } from "../../../core/live/tables";
 import { otherSide, seatOf, sideOf } from "../../../core/matches/sides";
 import { screenPaths } from "../../../core/screenPaths";
-import { Badge, Card, CardStrip, ListRow, Section } from "../../components";
-import { TableNumber } from "../../components/TableNumber";
-import { tableBadge } from "../../components/tableLook";
+import {
+  Badge,
+  Card,
+  CardStrip,
+  ListRow,
+  Section,
+  TableNumber,
+  tableBadge,
+} from "../../components";
 import { t } from "../../i18n";
 import { useRunningEvents } from "../../models/rounds";
 import { useTournament } from "../../models/tournaments";

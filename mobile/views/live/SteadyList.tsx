@@ -17,8 +17,9 @@ interface Contents {
 interface FrameProps {
   places: RowPlace[];
   hasHeader: boolean;
-  /** Keep it stable: a new one redraws the whole list. */
+  /** Keep these two stable: a new one redraws the whole list. */
   onRefresh(): unknown;
+  onScroll?(offset: number): void;
   ref?: Ref<FlashListRef<RowPlace>>;
 }
 
@@ -33,6 +34,7 @@ const RowSlot = ({ id, ...position }: RowPosition & { id: string }) =>
 const isSameFrame = (before: FrameProps, after: FrameProps) =>
   before.hasHeader === after.hasHeader &&
   before.onRefresh === after.onRefresh &&
+  before.onScroll === after.onScroll &&
   before.places.length === after.places.length &&
   before.places.every(
     ({ id, section }, index) =>
@@ -60,10 +62,16 @@ type Props = Contents & Omit<FrameProps, "hasHeader">;
  * A grouped list that is laid out and measured again only when its rows change places. New
  * contents reach the rows and the header past it, which is most of what a live update would cost.
  */
-export function SteadyList({ places, onRefresh, ref, ...contents }: Props) {
+export function SteadyList({ places, onRefresh, onScroll, ref, ...contents }: Props) {
   return (
     <LatestContents value={contents}>
-      <Frame ref={ref} places={places} hasHeader={!!contents.header} onRefresh={onRefresh} />
+      <Frame
+        ref={ref}
+        places={places}
+        hasHeader={!!contents.header}
+        onRefresh={onRefresh}
+        onScroll={onScroll}
+      />
     </LatestContents>
   );
 }

@@ -27,6 +27,7 @@ interface Props {
   filter?: TableFilter;
   search?: string;
   onShowAll?(): void;
+  onScroll?(offset: number): void;
   header: ReactNode;
   footer?: ReactNode;
   ref?: Ref<FlashListRef<RowPlace>>;

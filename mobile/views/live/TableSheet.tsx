@@ -4,9 +4,20 @@ import StarOff from "lucide-react-native/icons/star-off";
 import type { Match } from "../../../core/contracts/matches";
 import { SIDES, type Side } from "../../../core/matches/sides";
 import { screenPaths } from "../../../core/screenPaths";
-import { Badge, Button, Group, IconButton, ListRow, Row, Sheet, Text } from "../../components";
-import { TimeInPlay } from "../../components/TimeInPlay";
-import { scoreCaveat, seatLook, tableBadge } from "../../components/tableLook";
+import {
+  Badge,
+  Button,
+  Group,
+  IconButton,
+  ListRow,
+  Row,
+  Sheet,
+  Text,
+  TimeInPlay,
+  scoreCaveat,
+  seatLook,
+  tableBadge,
+} from "../../components";
 import { t } from "../../i18n";
 import { toggleFollowed, useFollowedIds } from "../../models/followedPlayers";
 import { useDeviceWriter } from "../shared/useDeviceWriter";

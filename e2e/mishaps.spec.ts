@@ -1,5 +1,5 @@
 import { api } from "../core/contracts/api";
-import { byId, eventWithPlayers } from "../server/testing/events";
+import { byId, eventWithPlayers, publishEvent } from "../server/testing/events";
 import { button, expect, test, text } from "./support";
 
 test("a double tap on Save neither makes two tournaments nor publishes one", async ({
@@ -71,4 +71,15 @@ test("the list stays where it is when a sheet has moved the tapped row", async (
   await expect(page.getByLabel("Name", { exact: true })).toBeFocused();
   await page.keyboard.press("Escape");
   await expect(button(page, "Add a walk-in")).toBeFocused();
+});
+
+test("a double tap on Approve admits one player", async ({ server, open }) => {
+  const olivia = await server.signUp("Olivia");
+  const { id } = await publishEvent(olivia, { access: "request" });
+  for (const name of ["Ann", "Bob"]) await (await server.signUp(name)).call(api.join, byId(id));
+  const page = await open(olivia, `/events/${id}/requests`);
+  const approve = button(page, /^Approve/);
+  await approve.first().dblclick({ delay: 80 });
+  await expect(text(page, "1 of 256 players")).toBeVisible();
+  await expect(approve).toBeEnabled();
 });

@@ -1,4 +1,5 @@
 import Calendar from "lucide-react-native/icons/calendar";
+import { formatEventTime } from "../../core/events/eventTime";
 import type { DateTimeInputProps } from "./DateTimeField";
 import { FieldButton } from "./FieldButton";
 
@@ -8,13 +9,7 @@ type Props = Omit<DateTimeInputProps, "onChange"> & { onPress: (start: Date) => 
 
 /** Shows an instant on a zone's clock. A press passes on the instant, or the next whole hour. */
 export function DateTimeButton({ value, timeZone, onPress, ...button }: Props) {
-  const text =
-    value &&
-    new Date(value).toLocaleString(undefined, {
-      dateStyle: "medium",
-      timeStyle: "short",
-      timeZone,
-    });
+  const text = value && formatEventTime(value, { format: "inPerson", timeZone });
   return (
     <FieldButton
       {...button}

@@ -50,7 +50,12 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: size.touch, minHeight: size.touch, justifyContent: "center" },
+  target: {
+    minWidth: size.touch,
+    minHeight: size.touch,
+    justifyContent: "center",
+    userSelect: "none",
+  },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

@@ -64,6 +64,7 @@ export const events = {
     cancelled: "The organizer cancelled this tournament. Paid tickets are refunded.",
     published: "Published. Players can join now.",
     publish: "Publish",
+    addPlayers: "Add players",
     pairFirstRound: "Pair round 1",
     follow: "Follow live",
     scan: "Players scan this code or open the link.",

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import Radio from "lucide-react-native/icons/radio";
 import Swords from "lucide-react-native/icons/swords";
+import UserPlus from "lucide-react-native/icons/user-plus";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { type EntryStep, nextEntryStep } from "../../../core/events/entry";
 import { screenPaths } from "../../../core/screenPaths";
@@ -11,6 +12,7 @@ import { PublishButton } from "./PublishButton";
 
 const links = {
   follow: { icon: Radio, page: "live" },
+  addPlayers: { icon: UserPlus, page: "roster" },
   pairFirstRound: { icon: Swords, page: "control" },
 } as const;
 
@@ -23,7 +25,8 @@ function findMain({ state, playerCount }: Tournament, organizing: boolean): Acti
   if (state === "running") return "follow";
   if (!organizing) return null;
   if (state === "draft") return "publish";
-  return state === "published" && playerCount >= 2 ? "pairFirstRound" : null;
+  if (state !== "published") return null;
+  return playerCount >= 2 ? "pairFirstRound" : "addPlayers";
 }
 
 export function findActions(

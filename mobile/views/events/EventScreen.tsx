@@ -7,6 +7,7 @@ import { hasSeat } from "../../../core/tickets/price";
 import { IconButton, Notice, Screen, Segments } from "../../components";
 import { t } from "../../i18n";
 import { useSession } from "../../utils/session";
+import { ExpiredSignIn } from "../account/ExpiredSignIn";
 import { ChangedListAlerts } from "../lists/ChangedListAlerts";
 import { MyListCard } from "../lists/MyListCard";
 import { RoundsPane } from "../live/RoundsPane";
@@ -67,6 +68,7 @@ function Detail({ tournament }: { tournament: Tournament }) {
   const list = <MyListCard tournament={tournament} />;
   const header = (
     <>
+      <ExpiredSignIn />
       {state === "cancelled" && <Notice tone="bad" message={t("events.detail.cancelled")} />}
       <ChangedListAlerts tournamentId={id} />
       <EventSummary tournament={tournament} now={now} onOpenDetails={() => setSheet("details")} />

@@ -7,6 +7,7 @@ import { CreateButton, EmptyState, GroupedList, Loading, Screen, Segments } from
 import { t } from "../../i18n";
 import { useListAlerts } from "../../models/submissions";
 import { refreshListings, useTournaments } from "../../models/tournaments";
+import { ExpiredSignIn } from "../account/ExpiredSignIn";
 import { ChangedListAlerts } from "../lists/ChangedListAlerts";
 import { RunningEvents } from "../live/RunningEvents";
 import { Pending, usableData } from "../shared/Loaded";
@@ -79,6 +80,7 @@ export function EventsScreen() {
         )}
         header={
           <>
+            <ExpiredSignIn />
             <RunningEvents />
             <ChangedListAlerts />
             <Segments

@@ -17,6 +17,7 @@ import { t } from "../../i18n";
 import { useJoinRequests, useRegistrationAction } from "../../models/registrations";
 import { ActionError } from "../shared/ActionError";
 import { Loaded } from "../shared/Loaded";
+import { useTapPause } from "../shared/useTapPause";
 import { EventFrame, pageHeader } from "./EventFrame";
 
 export function RequestsScreen() {
@@ -29,6 +30,7 @@ export function RequestsScreen() {
 
 function Requests({ tournament }: { tournament: Tournament }) {
   const query = useJoinRequests(tournament.id);
+  const { paused, pause } = useTapPause();
   const answers = {
     reject: useRegistrationAction(api.rejectJoinRequest),
     approve: useRegistrationAction(
@@ -45,7 +47,9 @@ function Requests({ tournament }: { tournament: Tournament }) {
     const button = {
       label: t("common.labelled", { label: title, value: displayName }),
       loading: action.isPending && action.variables.params.id === id,
+      disabled: paused,
       onPress() {
+        pause();
         Object.values(answers).forEach(({ reset }) => reset());
         action.mutate({ params: { id } });
       },

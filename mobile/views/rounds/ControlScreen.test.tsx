@@ -73,6 +73,7 @@ test("swaps show before they are saved, and Publish waits for the last one", asy
   ]);
   press("Publish round 3");
   await screen.findByText("Round 3 is published.");
+  await screen.findByRole("button", { name: "Close round 3 and finish" });
   expect(publish.mock.calls[0]?.[0].body).toEqual({ version: 3 });
 });
 

@@ -19,8 +19,9 @@ export async function tablesOf(sqlite: Db) {
   return rows.map(({ name }) => name);
 }
 
-/** Both must be at the same migration. */
+/** Replaces the target's rows, those that a migration put there too. Both are at one migration. */
 export async function copyTables(source: Db, target: Db, tables: string[]) {
+  for (const table of tables.toReversed()) await untyped(target).deleteFrom(table).execute();
   for (const table of tables) {
     const rows = await untyped(source).selectFrom(table).selectAll().execute();
     for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {

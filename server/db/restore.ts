@@ -40,7 +40,6 @@ export async function replaceData({ db, bus }: Pick<Store, "db" | "bus">, sqlite
       await sql`lock table ${sql.join(tables.map(sql.table))} in exclusive mode`.execute(target);
     }
     const version = await versionAfterRestore(target, sqlite);
-    for (const table of tables.toReversed()) await untyped(target).deleteFrom(table).execute();
     await copyTables(sqlite, target, tables);
     for (const table of versionedTables) await target.updateTable(table).set({ version }).execute();
     return bus.stage(target, [{ kind: "resync" }]);

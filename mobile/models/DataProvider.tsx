@@ -1,6 +1,11 @@
-import { focusManager, onlineManager } from "@tanstack/react-query";
+import {
+  IsRestoringProvider,
+  focusManager,
+  onlineManager,
+  useIsRestoring,
+} from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useDeferredValue, useEffect, useState } from "react";
 import { onForegroundChange, onNetworkChange } from "../utils/network";
 import { flushOutboxes } from "../utils/outbox";
 import { useServerAddress } from "../utils/serverAddress";
@@ -22,6 +27,16 @@ const followAccountChanges = () =>
     if (current.token !== previous.token) void flushOutboxes();
   });
 
+/**
+ * Draws the first screen once, from the saved replies. Queries don't fetch while they count as
+ * restoring, so they are left so a moment longer, and their calls don't hold up the first paint.
+ */
+function SavedRepliesFirst({ children }: { children: ReactNode }) {
+  const restoring = useIsRestoring();
+  const holdCalls = useDeferredValue(restoring);
+  return !restoring && <IsRestoringProvider value={holdCalls}>{children}</IsRestoringProvider>;
+}
+
 /** Reads the device's storage, then shows the app and keeps its data fresh. */
 export function DataProvider({ children }: { children: ReactNode }) {
   const [loaded, setLoaded] = useState(false);
@@ -39,7 +54,7 @@ export function DataProvider({ children }: { children: ReactNode }) {
   if (!loaded) return null;
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-      {children}
+      <SavedRepliesFirst>{children}</SavedRepliesFirst>
     </PersistQueryClientProvider>
   );
 }

@@ -55,6 +55,8 @@ export async function call<E extends Endpoint>(
       headers: token && endpoint.auth !== "none" ? { Authorization: `Bearer ${token}` } : {},
       timeout: TIMEOUT_MS,
       validateStatus: null,
+      // Spares each call a slow read of the cookies, which this app doesn't use.
+      withXSRFToken: false,
       signal,
     })
     .catch((error: AxiosError) => {

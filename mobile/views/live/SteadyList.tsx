@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, type Ref, createContext, memo, useContext } from "react";
+import { type ReactNode, type Ref, createContext, memo, useContext, useDeferredValue } from "react";
 import { GroupedList, type RowPosition } from "../../components";
 
 export interface RowPlace {
@@ -63,11 +63,13 @@ type Props = Contents & Omit<FrameProps, "hasHeader">;
  * contents reach the rows and the header past it, which is most of what a live update would cost.
  */
 export function SteadyList({ places, onRefresh, onScroll, ref, ...contents }: Props) {
+  // The header holds the reader's own table, so it is painted before the rows are worked out.
+  const rowsDue = useDeferredValue(true, false) || places.length === 0;
   return (
-    <LatestContents value={contents}>
+    <LatestContents value={rowsDue ? contents : { ...contents, empty: null, footer: null }}>
       <Frame
         ref={ref}
-        places={places}
+        places={rowsDue ? places : []}
         hasHeader={!!contents.header}
         onRefresh={onRefresh}
         onScroll={onScroll}

@@ -2,7 +2,7 @@ import type { Browser, BrowserContextOptions } from "@playwright/test";
 import { fileURLToPath } from "node:url";
 import type { Session } from "../../core/contracts/accounts";
 
-export const webFolder = fileURLToPath(new URL("../../mobile/dist", import.meta.url));
+export const webFolder = fileURLToPath(new URL("../../dist/web", import.meta.url));
 
 /** A browser context of its own, already signed in if given a session. */
 export function openDevice(

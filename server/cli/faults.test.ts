@@ -8,6 +8,7 @@ import { Person, assertRefused } from "../testing/client";
 import { tournamentBody } from "../testing/events";
 import { runKillDrill } from "../testing/killDrill";
 import { listBody } from "../testing/lists";
+import { sourceCommand } from "../testing/serverProcess";
 import { useFolder, useProcess, useStorage } from "../testing/useProcess";
 import { useServer } from "../testing/useServer";
 
@@ -47,6 +48,13 @@ test("SIGTERM lets a call in flight finish, and keeps what it wrote", async (t) 
     items.map(({ name }) => name),
     ["Last Stand"],
   );
+});
+
+test("stopping npm stops the server, though the shell between them passes no signal on", async (t) => {
+  const env = { DATA_DIR: useFolder(t), npm_lifecycle_event: "start" };
+  const server = await useProcess(t, env, ["sh", "-c", '"$@"; true', "sh", ...sourceCommand]);
+  await server.stop("SIGTERM");
+  await assert.rejects(fetch(server.url));
 });
 
 test("a full disk is named, saves nothing by halves, and heals once there is room", async (t) => {

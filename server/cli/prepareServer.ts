@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url";
 import { type AppOptions, buildApp } from "../app";
 import { OperatorError } from "../operatorError";
 import type { Settings } from "./settings";
+import { onStopRequest } from "./stopRequests";
 import { addressForOthers, printWelcome } from "./welcome";
 
 /** How long calls in flight get after a signal to stop. */
@@ -55,9 +56,7 @@ export async function prepareServer(
         });
       const { port } = app.server.address() as AddressInfo;
       publicUrl = settings.PUBLIC_URL ?? addressForOthers(host, port);
-      // A terminal and npm each pass Ctrl-C on, so the signal may come twice.
-      let stopping: Promise<void> | undefined;
-      for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (stopping ??= stop()));
+      onStopRequest(stop);
       await printWelcome(host, port, publicUrl, notes);
     },
   };

@@ -121,7 +121,8 @@ test("a swap is costed, undone, made again, and published as shown", async ({ se
   await swap("A", "F");
   await expect(button(page, "Publish round 3")).toBeEnabled();
   await page.reload();
-  await expect(button(page, "Undo")).toBeVisible();
+  // The saved copy shows first, and may be from before this swap.
+  await expect(text(page, "Penalty 20,000; the best is 0")).toBeVisible();
   await publish(page, 3);
   expect(tablesOf(await latestRound(event))).toEqual(["F–E", "C–A", "D–B"]);
 });

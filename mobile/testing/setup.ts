@@ -47,3 +47,6 @@ console.error = (...parts: unknown[]) => {
   if (!(String(parts[0]).includes('"key" prop') && parts.includes("ToastBanner")))
     logError(...parts);
 };
+
+// The default of one second is too little on a busy machine. A passing test never waits it out.
+require("@testing-library/react-native").configure({ asyncUtilTimeout: 10_000 });

@@ -83,3 +83,4 @@ export * from "./scaledType";
 export * from "./screenMargins";
 export * from "./tableLook";
 export * from "./theme";
+export * from "./selectOnFocus";

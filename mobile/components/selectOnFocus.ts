@@ -1,4 +1,6 @@
 import type { TextInputProps } from "react-native";
 
 /** Typing in the field replaces what it held. */
-export const selectOnFocus: TextInputProps = { selectTextOnFocus: true };
+export const selectOnFocus: Pick<TextInputProps, "onFocus" | "selectTextOnFocus"> = {
+  selectTextOnFocus: true,
+};

@@ -9,6 +9,7 @@ import {
   Row,
   Text,
   TextField,
+  selectOnFocus,
   space,
   useTheme,
 } from "../../components";
@@ -71,7 +72,11 @@ function UnitInputs({
               <NumberField
                 {...field}
                 {...shared}
-                selectTextOnFocus
+                {...selectOnFocus}
+                onFocus={(event) => {
+                  selectOnFocus.onFocus?.(event);
+                  shared.onFocus();
+                }}
                 label={t(`lists.builder.${label}`)}
                 error={fieldState.error?.message}
                 onSubmitEditing={next}

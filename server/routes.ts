@@ -1,22 +1,22 @@
-import { accountRoutes } from "./accounts/routes";
+import { accountRoutes } from "./features/accounts/routes";
 import { healthRoute } from "./http/health";
-import { importRoutes } from "./imports/routes";
-import { invitationRoutes } from "./invitations/routes";
-import { listRoutes } from "./lists/routes";
-import { matchRoutes } from "./matches/routes";
-import { notificationRoutes } from "./notifications/routes";
-import { registrationRoutes } from "./registrations/routes";
-import { reviewRoutes } from "./review/routes";
-import { rosterRoutes } from "./roster/routes";
-import { roundClockRoutes } from "./roundClock/routes";
-import { roundRoutes } from "./rounds/routes";
-import { runningRoutes } from "./running/routes";
-import { standingsRoutes } from "./standings/routes";
-import { statsRoutes } from "./stats/routes";
-import { submissionRoutes } from "./submissions/routes";
-import { terrainRoutes } from "./terrain/routes";
-import { ticketRoutes } from "./tickets/routes";
-import { tournamentRoutes } from "./tournaments/routes";
+import { importRoutes } from "./features/imports/routes";
+import { invitationRoutes } from "./features/invitations/routes";
+import { listRoutes } from "./features/lists/routes";
+import { matchRoutes } from "./features/matches/routes";
+import { notificationRoutes } from "./features/notifications/routes";
+import { registrationRoutes } from "./features/registrations/routes";
+import { reviewRoutes } from "./features/review/routes";
+import { rosterRoutes } from "./features/roster/routes";
+import { roundClockRoutes } from "./features/roundClock/routes";
+import { roundRoutes } from "./features/rounds/routes";
+import { runningRoutes } from "./features/running/routes";
+import { standingsRoutes } from "./features/standings/routes";
+import { statsRoutes } from "./features/stats/routes";
+import { submissionRoutes } from "./features/submissions/routes";
+import { terrainRoutes } from "./features/terrain/routes";
+import { ticketRoutes } from "./features/tickets/routes";
+import { tournamentRoutes } from "./features/tournaments/routes";
 
 export const routes = [
   healthRoute,

@@ -1,7 +1,7 @@
 import { Command } from "commander";
 import type { Db } from "../db/database";
-import { defineSeason, removeSeason } from "../stats/defineSeason";
-import { listSeasons } from "../stats/seasons";
+import { defineSeason, removeSeason } from "../features/stats/defineSeason";
+import { listSeasons } from "../features/stats/seasons";
 import { withStore } from "./data";
 import { locationOf, readSettings } from "./settings";
 

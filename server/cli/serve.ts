@@ -1,10 +1,10 @@
-import { HOUR_MS, MINUTE_MS } from "../accounts/allowances";
-import { removeExpiredSecrets } from "../accounts/housekeeping";
+import { HOUR_MS, MINUTE_MS } from "../features/accounts/allowances";
+import { removeExpiredSecrets } from "../features/accounts/housekeeping";
 import type { Context } from "../context";
 import { createSmtpMailer, terminalMailer } from "../gateways/mail";
 import { createLocalPayments } from "../gateways/payment";
-import { trimNotifications } from "../notifications/log";
-import { reconcilePayments } from "../tickets/payments";
+import { trimNotifications } from "../features/notifications/log";
+import { reconcilePayments } from "../features/tickets/payments";
 import { followUp } from "../work";
 import { openConfigured } from "./openConfigured";
 import { prepareServer } from "./prepareServer";

@@ -1,5 +1,5 @@
 import type { Endpoint, ParsedRequestOf, ReplyOf } from "../../core/contracts/endpoint";
-import type { Caller } from "../accounts/sessions";
+import type { Caller } from "../features/accounts/sessions";
 import type { Context } from "../context";
 
 type CallerOf<E extends Endpoint> = {

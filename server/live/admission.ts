@@ -1,9 +1,9 @@
 import { Refusal } from "../../core/contracts/errors";
 import type { Topic } from "../../core/contracts/live";
-import { authenticate, signInRequired } from "../accounts/sessions";
+import { authenticate, signInRequired } from "../features/accounts/sessions";
 import type { Context } from "../context";
-import { findVisibleRound } from "../rounds/queries";
-import { findVisibleTournament } from "../tournaments/access";
+import { findVisibleRound } from "../features/rounds/queries";
+import { findVisibleTournament } from "../features/tournaments/access";
 
 export interface Admission {
   userId?: string;

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { type TestContext, test } from "node:test";
 import WebSocket from "ws";
-import { DAY_MS } from "../accounts/allowances";
+import { DAY_MS } from "../features/accounts/allowances";
 import { limits } from "../limits";
 import { publishEvent } from "../testing/events";
 import { useServer } from "../testing/useServer";

@@ -1,0 +1,63 @@
+import { createHash, randomBytes } from "node:crypto";
+import type { Session, User } from "../../../core/contracts/accounts";
+import { Refusal } from "../../../core/contracts/errors";
+import { type Context, instantAfter } from "../../context";
+import { type Work, transact } from "../../work";
+import { DAY_MS } from "./allowances";
+import { findOrCreateAccount, toUser } from "./users";
+
+const SESSION_MS = 90 * DAY_MS;
+/** A token in use is extended, so that it never runs out in the middle of an event. */
+const RENEW_BELOW_MS = 60 * DAY_MS;
+
+export interface Caller extends User {
+  tokenHash: string;
+}
+
+export const sha256 = (text: string) => createHash("sha256").update(text).digest("hex");
+
+export const signInRequired = () => new Refusal("unauthorized", "Sign in to continue.");
+
+/** The caller has proved that the address is theirs. */
+export async function openSession(work: Work, email: string): Promise<Session> {
+  const user = await findOrCreateAccount(work, email);
+  const token = randomBytes(32).toString("base64url");
+  await work.db
+    .insertInto("sessions")
+    .values({
+      tokenHash: sha256(token),
+      userId: user.id,
+      expiresAt: instantAfter(work.now, SESSION_MS),
+    })
+    .execute();
+  return { token, user };
+}
+
+export async function authenticate({ db, clock }: Context, token: string): Promise<Caller> {
+  const now = clock.now().toISOString();
+  const tokenHash = sha256(token);
+  const found = await db
+    .selectFrom("sessions")
+    .innerJoin("users", "users.id", "sessions.userId")
+    .selectAll("users")
+    .select("expiresAt")
+    .where("tokenHash", "=", tokenHash)
+    .executeTakeFirst();
+  if (!found || found.expiresAt <= now) {
+    throw new Refusal("unauthorized", "Your sign-in has ended. Sign in again.");
+  }
+  if (found.expiresAt < instantAfter(now, RENEW_BELOW_MS)) {
+    await db
+      .updateTable("sessions")
+      .set({ expiresAt: instantAfter(now, SESSION_MS) })
+      .where("tokenHash", "=", tokenHash)
+      .execute();
+  }
+  return { ...toUser(found), tokenHash };
+}
+
+export const closeSession = (context: Context, caller: Caller) =>
+  transact(context, async (work) => {
+    await work.db.deleteFrom("sessions").where("tokenHash", "=", caller.tokenHash).execute();
+    work.recheckFollowers({ userId: caller.id });
+  });

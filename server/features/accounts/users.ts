@@ -1,0 +1,61 @@
+import { randomInt, randomUUID } from "node:crypto";
+import type { User } from "../../../core/contracts/accounts";
+import { Refusal } from "../../../core/contracts/errors";
+import type { Db, Row } from "../../db/database";
+import type { Work } from "../../work";
+
+export const toUser = (row: Row<"users">): User => ({
+  ...row,
+  email: row.email ?? "",
+  named: row.named === 1,
+});
+
+export async function findOrCreateAccount({ db, now }: Work, email: string) {
+  await db
+    .insertInto("users")
+    .values({
+      id: randomUUID(),
+      kind: "account",
+      email,
+      // Others see this name, so it must not hint at the address.
+      displayName: `Player ${randomInt(1000, 10_000)}`,
+      named: 0,
+      theme: "system",
+      createdAt: now,
+    })
+    .onConflict((conflict) => conflict.column("email").doNothing())
+    .execute();
+  return toUser(
+    await db.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirstOrThrow(),
+  );
+}
+
+const accountDeleted = () => new Refusal("unauthorized", "This account was deleted.");
+
+/**
+ * Makes every other writer of what this account owns wait for the transaction, its deletion
+ * included. Take it before any tournament's lock.
+ */
+export async function lockAccount({ db }: Work, userId: string) {
+  await db
+    .updateTable("users")
+    .set({ kind: "account" })
+    .where("id", "=", userId)
+    .where("kind", "=", "account")
+    .returning("id")
+    .executeTakeFirstOrThrow(accountDeleted);
+}
+
+export type ProfileChange = Partial<Pick<User, "displayName" | "nationality" | "theme">>;
+
+export async function updateProfile(db: Db, user: User, change: ProfileChange) {
+  if (Object.keys(change).length === 0) return user;
+  const row = await db
+    .updateTable("users")
+    .set({ ...change, ...(change.displayName && { named: 1 as const }) })
+    .where("id", "=", user.id)
+    .where("kind", "=", "account")
+    .returningAll()
+    .executeTakeFirstOrThrow(accountDeleted);
+  return toUser(row);
+}

@@ -1,0 +1,62 @@
+import { DAY_MS } from "../accounts/allowances";
+import { type Context, instantAfter } from "../../context";
+import type { Db } from "../../db/database";
+import { readCursor, toPage } from "../../db/paging";
+
+export const logLimits = { entriesPerUser: 300, ageMs: 90 * DAY_MS };
+
+export async function pageOfNotifications(
+  db: Db,
+  userId: string,
+  { cursor, limit }: { cursor?: string; limit: number },
+) {
+  const after = readCursor(cursor);
+  let query = db.selectFrom("notifications").selectAll().where("userId", "=", userId);
+  if (after) {
+    query = query.where((eb) =>
+      eb(eb.refTuple("createdAt", "id"), "<", eb.tuple(after.key, after.id)),
+    );
+  }
+  const rows = await query
+    .orderBy("createdAt", "desc")
+    .orderBy("id", "desc")
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, ({ createdAt }) => createdAt);
+}
+
+export async function trimNotifications({ db, clock }: Context) {
+  const oldest = instantAfter(clock.now().toISOString(), -logLimits.ageMs);
+  await db.deleteFrom("notifications").where("createdAt", "<", oldest).execute();
+
+  const overfull = await db
+    .selectFrom("notifications")
+    .select("userId")
+    .groupBy("userId")
+    .having((eb) => eb.fn.countAll(), ">", logLimits.entriesPerUser)
+    .execute();
+  for (const { userId } of overfull) {
+    const latest = db
+      .selectFrom("notifications")
+      .select("id")
+      .where("userId", "=", userId)
+      .orderBy("createdAt", "desc")
+      .limit(logLimits.entriesPerUser);
+    await db
+      .deleteFrom("notifications")
+      .where("userId", "=", userId)
+      .where("id", "not in", latest)
+      .execute();
+  }
+}
+
+/** For account deletion: the user's own entries and switches, and others' entries that name them. */
+export async function eraseNotificationsOf(db: Db, userId: string) {
+  const naming = db
+    .selectFrom("notificationMentions")
+    .select("notificationId")
+    .where("userId", "=", userId);
+  await db.deleteFrom("notifications").where("id", "in", naming).execute();
+  await db.deleteFrom("notifications").where("userId", "=", userId).execute();
+  await db.deleteFrom("notificationPrefs").where("userId", "=", userId).execute();
+}

@@ -1,0 +1,22 @@
+import type { User } from "../../../core/contracts/accounts";
+import type { LogAction } from "../../../core/contracts/log";
+import type { Registration } from "../../../core/contracts/registrations";
+import { recordAction } from "../log/recordAction";
+import type { Work } from "../../work";
+import { findRegistration } from "./queries";
+
+/** Logs what the organizer did to a registration, and returns it as it is now. */
+export async function logChange(
+  work: Work,
+  organizer: User,
+  action: LogAction,
+  before: Registration,
+) {
+  const after = await findRegistration(work.db, before.id);
+  await recordAction(work, { id: before.tournamentId }, organizer, {
+    action,
+    before: { registrations: [before] },
+    after: { registrations: [after] },
+  });
+  return after;
+}

@@ -1,0 +1,76 @@
+import { type SqlBool, sql } from "kysely";
+import type { Player, Registration } from "../../../core/contracts/registrations";
+import type { Db, Row } from "../../db/database";
+import { noSuchPart } from "../tournaments/access";
+
+/** In the field: admitted, with nothing left to pay. Dropped players stay in it. */
+export const isInField = sql<SqlBool>`(registrations.status = 'registered' and registrations."paymentStatus" <> 'pending')`;
+
+/** To be paired in the next round. */
+export const isActive = sql<SqlBool>`(${isInField} and registrations.dropped = 0)`;
+
+export const toRegistration = (row: Row<"registrations">): Registration => ({
+  ...row,
+  dropped: row.dropped === 1,
+  listChanged: row.listChanged === 1,
+  listReopened: row.listReopened === 1,
+  reopenRequested: row.reopenRequested === 1,
+  detachments: JSON.parse(row.detachments) as string[],
+});
+
+/** Checks no right. */
+export async function findRegistration(db: Db, id: string) {
+  const row = await db
+    .selectFrom("registrations")
+    .selectAll()
+    .where("id", "=", id)
+    .executeTakeFirst();
+  if (!row) throw noSuchPart("registrations");
+  return toRegistration(row);
+}
+
+export async function findRegistrationOf(db: Db, tournamentId: string, userId: string) {
+  const row = await db
+    .selectFrom("registrations")
+    .selectAll()
+    .where("tournamentId", "=", tournamentId)
+    .where("userId", "=", userId)
+    .executeTakeFirst();
+  return row && toRegistration(row);
+}
+
+export interface Entrant extends Player {
+  lot: number;
+  fixedTable: number | null;
+}
+
+/** The field, in the order of the lots. */
+export async function loadField(db: Db, tournamentId: string): Promise<Entrant[]> {
+  const rows = await db
+    .selectFrom("registrations")
+    .innerJoin("users", "users.id", "registrations.userId")
+    .select([
+      "users.id as playerId",
+      "registrations.id as registrationId",
+      "displayName",
+      "nationality",
+      "kind",
+      "faction",
+      "detachments",
+      "disposition",
+      "dropped",
+      "fixedTable",
+      "lot",
+    ])
+    .where("tournamentId", "=", tournamentId)
+    .where(isInField)
+    .orderBy("lot")
+    .orderBy("registrations.id")
+    .execute();
+  return rows.map(({ kind, ...row }) => ({
+    ...row,
+    detachments: JSON.parse(row.detachments) as string[],
+    dropped: row.dropped === 1,
+    walkIn: kind === "walkIn",
+  }));
+}

@@ -1,0 +1,54 @@
+import { api } from "../../../core/contracts/api";
+import type { RunningEvent } from "../../../core/contracts/running";
+import type { Db } from "../../db/database";
+import { handle } from "../../http/route";
+import { findMatch } from "../matches/queries";
+import { toRoundSummary } from "../rounds/queries";
+
+/** The app follows each of them, and events that nobody finished would otherwise pile up. */
+const MOST_EVENTS = 10;
+
+async function loadRunningEvents(db: Db, userId: string): Promise<RunningEvent[]> {
+  const playedIn = db
+    .selectFrom("registrations")
+    .select("tournamentId")
+    .where("userId", "=", userId)
+    .where("status", "=", "registered");
+  const rows = await db
+    .selectFrom("tournaments")
+    .innerJoin("rounds", "rounds.tournamentId", "tournaments.id")
+    .leftJoin("matches", (join) =>
+      join
+        .onRef("matches.roundId", "=", "rounds.id")
+        .on((eb) => eb("playerAId", "=", userId).or("playerBId", "=", userId)),
+    )
+    .selectAll("rounds")
+    .select(["tournaments.name", "matches.id as matchId"])
+    .where("tournaments.state", "=", "running")
+    .where((eb) => eb("organizerId", "=", userId).or("tournaments.id", "in", playedIn))
+    .where("rounds.number", "=", (eb) =>
+      eb
+        .selectFrom("rounds as shown")
+        .select((latest) => latest.fn.max("shown.number").as("number"))
+        .whereRef("shown.tournamentId", "=", "tournaments.id")
+        .where("shown.state", "!=", "draft"),
+    )
+    .orderBy("tournaments.startAt", "desc")
+    .orderBy("tournaments.id")
+    .limit(MOST_EVENTS)
+    .execute();
+  return Promise.all(
+    rows.map(async ({ name, matchId, ...round }) => ({
+      id: round.tournamentId,
+      name,
+      round: toRoundSummary(round),
+      match: matchId ? await findMatch(db, matchId) : null,
+    })),
+  );
+}
+
+export const runningRoutes = [
+  handle(api.listRunningEvents, async ({ context, user }) => ({
+    items: await loadRunningEvents(context.db, user.id),
+  })),
+];

@@ -1,0 +1,181 @@
+import type { TestContext } from "node:test";
+import { api } from "../../core/contracts/api";
+import type { ArmyList } from "../../core/contracts/lists";
+import type { TournamentChange } from "../../core/contracts/tournaments";
+import { openSession } from "../features/accounts/sessions";
+import { updateProfile } from "../features/accounts/users";
+import { type Client, Person } from "../testing/client";
+import { byId, tournamentBody } from "../testing/events";
+import { listBody } from "../testing/lists";
+import { finishRound, generateNextRound, publishSeating } from "../testing/rounds";
+import type { TestServer } from "../testing/testServer";
+import { useServer } from "../testing/useServer";
+import { transact } from "../work";
+import type { Access, Role } from "./roles";
+
+/** An event's life, in order. */
+export const stages = [
+  "none",
+  "draft",
+  "published",
+  "joined",
+  "paired",
+  "playing",
+  "between",
+] as const;
+export type Stage = (typeof stages)[number];
+
+/** Words that occur nowhere else, so that a leak can be searched for. */
+export const marks = {
+  eventName: "Quillon Cup",
+  unit: "Veiled Reaver",
+  listText: "Tricks for turn one",
+  coupon: "HUSH50",
+  reviewNote: "Check the warlord",
+};
+
+export const secretList = listBody({
+  units: [{ name: marks.unit, count: 5, points: 100 }],
+  rawText: marks.listText,
+});
+
+const names = [
+  "outsider",
+  "invitee",
+  "otherPlayer",
+  "fourth",
+  "opponent",
+  "owner",
+  "organizer",
+] as const;
+type Cast = Record<(typeof names)[number], Person>;
+
+/** One event and a person for each role. An id is empty until a stage or a test makes its subject. */
+export class Scene {
+  stage: Stage = "none";
+  tournament = { id: "" };
+  registrationId = "";
+  list = { id: "" } as ArmyList;
+  submissionId = "";
+  couponId = "";
+  roundId = "";
+  matchId = "";
+  /** The ids of the round that is a draft now, and of its matches. */
+  draftIds: string[] = [];
+
+  constructor(
+    readonly server: TestServer,
+    readonly access: Access,
+    readonly cast: Cast,
+  ) {}
+
+  get organizer() {
+    return this.cast.organizer;
+  }
+
+  as(role: Role): Client {
+    return role === "visitor" ? this.server.visitor : this.cast[role];
+  }
+
+  has(stage: Stage) {
+    return stages.indexOf(this.stage) >= stages.indexOf(stage);
+  }
+
+  async advanceTo(stage: Stage) {
+    for (const next of stages.slice(stages.indexOf(this.stage) + 1, stages.indexOf(stage) + 1)) {
+      await steps[next](this);
+      this.stage = next;
+    }
+    await this.settled();
+    return this;
+  }
+
+  edit(body: TournamentChange) {
+    return this.organizer.call(api.editTournament, { ...byId(this.tournament.id), body });
+  }
+
+  /** Waits for what the server does after answering, such as mail. */
+  async settled() {
+    const { followUps } = this.server.context;
+    while (followUps.size > 0) await Promise.all(followUps);
+  }
+}
+
+async function pairNextRound(scene: Scene) {
+  const { id, matches } = await generateNextRound(scene);
+  scene.draftIds = [id, ...matches.map((match) => match.id)];
+  return id;
+}
+
+const steps: Record<Stage, (scene: Scene) => Promise<unknown>> = {
+  async none() {},
+
+  async draft(scene) {
+    const body = tournamentBody({ name: marks.eventName, access: scene.access });
+    scene.tournament = await scene.organizer.call(api.createTournament, { body });
+  },
+
+  async published(scene) {
+    const { organizer, outsider, ...guests } = scene.cast;
+    const event = byId(scene.tournament.id);
+    const addresses = Object.values(guests)
+      .map(({ email }) => email)
+      .join("\n");
+    const coupon = { code: marks.coupon, percentOff: 50, maxUses: 5 };
+    await organizer.call(api.publishTournament, event);
+    await organizer.call(api.invite, { ...event, body: { addresses } });
+    scene.couponId = (await organizer.call(api.createCoupon, { ...event, body: coupon })).id;
+  },
+
+  async joined(scene) {
+    const { owner, opponent, otherPlayer, fourth } = scene.cast;
+    const event = byId(scene.tournament.id);
+    for (const player of [opponent, otherPlayer, fourth]) await player.call(api.join, event);
+    scene.registrationId = (await owner.call(api.join, event)).id;
+    scene.list = await owner.call(api.createList, { body: secretList });
+    const submission = { ...byId(scene.registrationId), body: { listId: scene.list.id } };
+    scene.submissionId = (await owner.call(api.submitList, submission)).submissionId ?? "";
+  },
+
+  async paired(scene) {
+    scene.roundId = await pairNextRound(scene);
+    scene.matchId = scene.draftIds[1] ?? "";
+  },
+
+  async playing(scene) {
+    const { matches } = await publishSeating(scene, [["owner", "opponent"]]);
+    scene.matchId = matches.find(({ nameA }) => nameA === "owner")?.id ?? "";
+    scene.draftIds = [];
+  },
+
+  async between(scene) {
+    await finishRound(scene, await scene.organizer.call(api.getRound, byId(scene.roundId)));
+    await pairNextRound(scene);
+  },
+};
+
+/** Signs in without the mailed code, which would be most of a scene's cost. */
+const signUpCast = ({ context, url }: TestServer) =>
+  transact(context, async (work) => {
+    const cast: Partial<Cast> = {};
+    for (const displayName of names) {
+      const { token, user } = await openSession(work, `${displayName.toLowerCase()}@example.com`);
+      const named = await updateProfile(work.db, user, { displayName });
+      cast[displayName] = new Person(url, { token, user: named });
+    }
+    return cast as Cast;
+  });
+
+/** Gives a function that sets a scene on one server, in place of the scene before it. */
+export async function useScenes(test: TestContext, access: Access) {
+  const server = await useServer(test);
+  let scene: Scene | undefined;
+  return async (stage: Stage) => {
+    await scene?.settled();
+    for (const table of ["tournaments", "users", "allowances"] as const) {
+      await server.context.db.deleteFrom(table).execute();
+    }
+    scene = new Scene(server, access, await signUpCast(server));
+    return scene.advanceTo(stage);
+  };
+}

@@ -1,5 +1,4 @@
 import { accountRoutes } from "./features/accounts/routes";
-import { healthRoute } from "./http/health";
 import { importRoutes } from "./features/imports/routes";
 import { invitationRoutes } from "./features/invitations/routes";
 import { listRoutes } from "./features/lists/routes";
@@ -17,6 +16,7 @@ import { submissionRoutes } from "./features/submissions/routes";
 import { terrainRoutes } from "./features/terrain/routes";
 import { ticketRoutes } from "./features/tickets/routes";
 import { tournamentRoutes } from "./features/tournaments/routes";
+import { healthRoute } from "./http/health";
 
 export const routes = [
   healthRoute,

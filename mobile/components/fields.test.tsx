@@ -2,9 +2,10 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { Platform } from "react-native";
-import { DateTimeField, NumberField, SearchSelectField, Segments, SelectField, SwitchRow } from ".";
+import { NumberField, SearchSelectField, Segments, SelectField, SwitchRow } from ".";
 import { chooseOption } from "../testing/chooseOption";
 import { renderScreen } from "../testing/renderScreen";
+import { DateTimeField } from "../views/editor/DateTimeField";
 
 const press = (name: string | RegExp) => fireEvent.press(screen.getByRole("button", { name }));
 

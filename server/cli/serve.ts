@@ -1,10 +1,10 @@
+import type { Context } from "../context";
 import { HOUR_MS, MINUTE_MS } from "../features/accounts/allowances";
 import { removeExpiredSecrets } from "../features/accounts/housekeeping";
-import type { Context } from "../context";
-import { createSmtpMailer, terminalMailer } from "../gateways/mail";
-import { createLocalPayments } from "../gateways/payment";
 import { trimNotifications } from "../features/notifications/log";
 import { reconcilePayments } from "../features/tickets/payments";
+import { createSmtpMailer, terminalMailer } from "../gateways/mail";
+import { createLocalPayments } from "../gateways/payment";
 import { followUp } from "../work";
 import { openConfigured } from "./openConfigured";
 import { prepareServer } from "./prepareServer";

@@ -1,8 +1,8 @@
 import rateLimit from "@fastify/rate-limit";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { Endpoint } from "../../core/contracts/endpoint";
-import { type Caller, authenticate, signInRequired } from "../features/accounts/sessions";
 import type { Context } from "../context";
+import { type Caller, authenticate, signInRequired } from "../features/accounts/sessions";
 import { limits } from "../limits";
 import { RateRefusal } from "./errors";
 

@@ -1,6 +1,6 @@
 import type { Endpoint, ParsedRequestOf, ReplyOf } from "../../core/contracts/endpoint";
-import type { Caller } from "../features/accounts/sessions";
 import type { Context } from "../context";
+import type { Caller } from "../features/accounts/sessions";
 
 type CallerOf<E extends Endpoint> = {
   required: Caller;

@@ -1,7 +1,7 @@
 import { Refusal } from "../../core/contracts/errors";
 import type { Topic } from "../../core/contracts/live";
-import { authenticate, signInRequired } from "../features/accounts/sessions";
 import type { Context } from "../context";
+import { authenticate, signInRequired } from "../features/accounts/sessions";
 import { findVisibleRound } from "../features/rounds/queries";
 import { findVisibleTournament } from "../features/tournaments/access";
 

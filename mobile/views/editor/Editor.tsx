@@ -10,7 +10,7 @@ import { screenPaths } from "../../../core/screenPaths";
 import { Button, ConfirmSheet, Notice, Screen, goBack } from "../../components";
 import { t } from "../../i18n";
 import { useTournamentAction } from "../../models/tournaments";
-import { pageHeader } from "../events/EventFrame";
+import { pageHeader } from "../shared/EventFrame";
 import { BasicFields } from "./BasicFields";
 import { CallOff } from "./CallOff";
 import { PlayFields } from "./PlayFields";

@@ -1,7 +1,7 @@
 import { Screen } from "../../components";
 import { t } from "../../i18n";
 import { useSession } from "../../utils/session";
-import { EventFrame } from "../events/EventFrame";
+import { EventFrame } from "../shared/EventFrame";
 import { SignInPrompt } from "../shared/SignInPrompt";
 import { Editor } from "./Editor";
 

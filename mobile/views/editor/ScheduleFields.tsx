@@ -1,10 +1,11 @@
 import zoneNames from "@vvo/tzdb/time-zones-names.json";
 import { useWatch } from "react-hook-form";
 import { isTimeZone, keepClockTime } from "../../../core/events/timeZones";
-import { DateTimeField, SearchSelectField, Section } from "../../components";
+import { SearchSelectField, Section } from "../../components";
 import { t } from "../../i18n";
-import { useNow } from "../events/useNow";
 import { FormField } from "../shared/FormField";
+import { useNow } from "../shared/useNow";
+import { DateTimeField } from "./DateTimeField";
 import type { SettingsForm } from "./settingsForm";
 
 const zoneOptions = [...new Set(["UTC", ...zoneNames])].map((value) => ({

@@ -1,6 +1,6 @@
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { formatInEventZone } from "../../../core/events/eventTime";
-import { DateTile } from "../../components";
+import { DateTile } from "./DateTile";
 import { stateTones } from "./labels";
 
 export function EventDate({ tournament, large }: { tournament: Tournament; large?: boolean }) {

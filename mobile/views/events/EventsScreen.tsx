@@ -8,14 +8,14 @@ import { t } from "../../i18n";
 import { useListAlerts } from "../../models/submissions";
 import { refreshListings, useTournaments } from "../../models/tournaments";
 import { ExpiredSignIn } from "../account/ExpiredSignIn";
-import { ChangedListAlerts } from "../lists/ChangedListAlerts";
 import { RunningEvents } from "../live/RunningEvents";
 import { Pending, usableData } from "../shared/Loaded";
 import { SignInPrompt } from "../shared/SignInPrompt";
+import { useNow } from "../shared/useNow";
 import { useSignInGate } from "../shared/useSignInGate";
+import { ChangedListAlerts } from "../submissions/ChangedListAlerts";
 import { DiscoverFilters, isFiltered, noFilters, toListingFilters } from "./DiscoverFilters";
 import { EventRow } from "./EventRow";
-import { useNow } from "./useNow";
 import { useSettled } from "./useSettled";
 
 const scopes = ["discover", "mine", "organizing"] as const;

@@ -15,8 +15,8 @@ import {
 import { t } from "../../i18n";
 import { useInvitations, useInvite, useRevokeInvitation } from "../../models/invitations";
 import { ActionError } from "../shared/ActionError";
+import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Pending, usableData } from "../shared/Loaded";
-import { EventFrame, pageHeader } from "./EventFrame";
 import { InviteForm } from "./InviteForm";
 
 const statusTones = { sent: "accent", accepted: "good", expired: "neutral" } as const;

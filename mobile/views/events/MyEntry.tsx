@@ -8,8 +8,8 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import { type EntryStatus, entryStatus, isOver } from "../../../core/events/entry";
 import { Button, Emblem, type Glyph, Group, ListRow } from "../../components";
 import { t } from "../../i18n";
+import { holdMessage } from "../tickets/holdMessage";
 import { wayOut } from "./LeaveSheet";
-import { holdMessage } from "./holdMessage";
 import { entryTones } from "./labels";
 
 const icons: Record<EntryStatus, Glyph> = {

@@ -21,7 +21,7 @@ import { t } from "../../i18n";
 import { invalidate } from "../../models/query";
 import { usePlayers } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
-import { SubmittedListSheet } from "../review/SubmittedListSheet";
+import { SubmittedListSheet } from "../armies/SubmittedListSheet";
 import { Pending, usableData } from "../shared/Loaded";
 
 const SEARCHABLE_FROM = 12;

@@ -16,9 +16,9 @@ import {
 import { t } from "../../i18n";
 import { useJoinRequests, useRegistrationAction } from "../../models/registrations";
 import { ActionError } from "../shared/ActionError";
+import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
 import { useTapPause } from "../shared/useTapPause";
-import { EventFrame, pageHeader } from "./EventFrame";
 
 export function RequestsScreen() {
   return (

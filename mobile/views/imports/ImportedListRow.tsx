@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ImportedList } from "../../../core/contracts/imports";
 import { Badge, Button, ListRow, type Tone } from "../../components";
 import { t } from "../../i18n";
-import { describeArmy } from "../lists/wording";
+import { describeArmy } from "../armies/wording";
 
 const tones: Record<ImportedList["outcome"], Tone> = {
   created: "good",

@@ -3,11 +3,11 @@ import type { EventEntry } from "../../../core/contracts/submissions";
 import { Badge, Column, Dot, ListRow, Row, Text, type Tone } from "../../components";
 import { t } from "../../i18n";
 import type { ListValues } from "../../models/listDrafts";
-import { listStatusTones } from "./ListStatusBadge";
-import { PointsFigure } from "./PointsFigure";
+import { listStatusTones } from "../armies/ListStatusBadge";
+import { PointsFigure } from "../armies/PointsFigure";
+import { listPaths } from "../armies/listPaths";
+import { describeArmy } from "../armies/wording";
 import { typedTotal } from "./RunningTotal";
-import { listPaths } from "./listPaths";
-import { describeArmy } from "./wording";
 
 const markTones = {
   changed: "attention",

@@ -2,9 +2,9 @@ import { Controller } from "react-hook-form";
 import { BATTLE_SIZES, DISPOSITIONS, FACTIONS } from "../../../core/lists";
 import { Chip, ChipBar, Column, NumberField, SearchSelectField, TextField } from "../../components";
 import { t } from "../../i18n";
+import { figure } from "../armies/wording";
 import { DetachmentFields } from "./DetachmentFields";
 import { useListFields } from "./useListForm";
-import { figure } from "./wording";
 
 const optionsOf = (known: typeof DISPOSITIONS) =>
   known.map(({ name, otherNames }) => ({

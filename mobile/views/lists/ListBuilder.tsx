@@ -8,7 +8,7 @@ import { t } from "../../i18n";
 import { useHasDraft } from "../../models/listDrafts";
 import type { DeviceList } from "../../models/lists";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
-import { ChangedListAlerts } from "./ChangedListAlerts";
+import { ChangedListAlerts } from "../submissions/ChangedListAlerts";
 import { HeaderFields } from "./HeaderFields";
 import { ListTools } from "./ListTools";
 import { PastedText } from "./PastedText";

@@ -11,9 +11,9 @@ import { t } from "../../i18n";
 import { keepDraft } from "../../models/listDrafts";
 import { type DeviceList, deleteList } from "../../models/lists";
 import { randomId } from "../../utils/randomId";
+import { listPaths } from "../armies/listPaths";
+import { copyName } from "../armies/wording";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
-import { listPaths } from "./listPaths";
-import { copyName } from "./wording";
 
 /** The header's buttons for a saved list. */
 export function ListTools({ list }: { list: DeviceList }) {

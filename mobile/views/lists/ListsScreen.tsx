@@ -11,12 +11,12 @@ import { useConnection } from "../../models/live";
 import { useListAlerts } from "../../models/submissions";
 import { useSession } from "../../utils/session";
 import { ExpiredSignIn } from "../account/ExpiredSignIn";
+import { WaysToCreate } from "../armies/WaysToCreate";
 import { Pending } from "../shared/Loaded";
 import { SignInPrompt } from "../shared/SignInPrompt";
+import { ChangedListAlerts } from "../submissions/ChangedListAlerts";
 import { type Army, ArmyRow } from "./ArmyRow";
-import { ChangedListAlerts } from "./ChangedListAlerts";
 import { SyncNotices, originalOf } from "./SyncNotices";
-import { WaysToCreate } from "./WaysToCreate";
 
 /** Drafts that were never saved come first, the latest on top, then the lists. */
 function useArmies(lists: DeviceList[]): Army[] {

@@ -18,9 +18,9 @@ import {
   space,
 } from "../../components";
 import { t } from "../../i18n";
-import { ListFacts } from "./ListFacts";
+import { ListFacts } from "../armies/ListFacts";
+import { figure } from "../armies/wording";
 import type { PastedList } from "./usePastedList";
-import { figure } from "./wording";
 
 function wordsFor(warning: ListWarning) {
   switch (warning.code) {

@@ -8,10 +8,10 @@ import { keepDraft } from "../../models/listDrafts";
 import { saveList } from "../../models/lists";
 import { randomId } from "../../utils/randomId";
 import { useSession } from "../../utils/session";
+import { listPaths } from "../armies/listPaths";
 import { SignInPrompt } from "../shared/SignInPrompt";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
 import { PasteFields } from "./PasteFields";
-import { listPaths } from "./listPaths";
 import { usePastedList } from "./usePastedList";
 
 function PasteForm() {

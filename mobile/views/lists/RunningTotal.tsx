@@ -2,8 +2,8 @@ import { useWatch } from "react-hook-form";
 import { totalPoints } from "../../../core/lists";
 import { Column, ProgressBar, Row, Text } from "../../components";
 import { t } from "../../i18n";
+import { figure } from "../armies/wording";
 import { useListFields } from "./useListForm";
-import { figure } from "./wording";
 
 /** Sums what has been typed so far: an empty field counts as nothing. */
 export const typedTotal = (units: { points: number | null }[]) =>

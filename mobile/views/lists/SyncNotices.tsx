@@ -4,9 +4,9 @@ import { Notice, Sheet } from "../../components";
 import { t } from "../../i18n";
 import { listOutbox, ofKind } from "../../models/listOutbox";
 import { type DeviceList, saveList } from "../../models/lists";
+import { ListDifferences } from "../armies/ListDifferences";
+import { copyName } from "../armies/wording";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
-import { ListDifferences } from "./ListDifferences";
-import { copyName } from "./wording";
 
 function CopyNotice({ copy, original }: { copy: DeviceList; original: DeviceList }) {
   const write = useDeviceWriter();

@@ -14,8 +14,8 @@ import {
   useTheme,
 } from "../../components";
 import { t } from "../../i18n";
+import { figure } from "../armies/wording";
 import { useListFields } from "./useListForm";
-import { figure } from "./wording";
 
 interface Props {
   index: number;

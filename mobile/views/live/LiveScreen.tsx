@@ -8,11 +8,11 @@ import { screenPaths } from "../../../core/screenPaths";
 import { IconButton, Screen, SearchField } from "../../components";
 import { t } from "../../i18n";
 import { useTournament } from "../../models/tournaments";
+import { ConnectionBadge } from "../shared/ConnectionBadge";
 import { Loaded, usableData } from "../shared/Loaded";
-import { ConnectionBadge } from "./ConnectionBadge";
+import { useDataAge } from "../shared/useDataAge";
 import { MatchGroup } from "./MatchGroup";
 import { openStandings } from "./openStandings";
-import { useDataAge } from "./useDataAge";
 import { useShownRound } from "./useShownRound";
 
 /** Narrower phones, and those with large text, find the standings under the tables. */

@@ -1,8 +1,9 @@
 import type { ComponentProps } from "react";
-import { TableRow, Text } from "../../components";
+import { Text } from "../../components";
 import { t } from "../../i18n";
 import { usePendingScore } from "../../models/scores";
 import { describeScore } from "../match/wording";
+import { TableRow } from "./TableRow";
 
 /** A table, with the score that this device has yet to deliver for it. */
 export function LiveTableRow(props: ComponentProps<typeof TableRow>) {

@@ -13,7 +13,6 @@ import {
   Icon,
   Row,
   RowFrame,
-  TableNumber,
   Text,
   TimeInPlay,
   Touchable,
@@ -23,6 +22,7 @@ import {
 } from "../../components";
 import { t } from "../../i18n";
 import { NextAction } from "../match/NextAction";
+import { TableNumber } from "./TableNumber";
 
 interface Props {
   match: Match;

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { SectionTitle, Text } from "../../components";
 import { t } from "../../i18n";
+import { useDataAge } from "../shared/useDataAge";
 import { RoundStrip } from "./RoundStrip";
 import { TableList } from "./TableList";
-import { useDataAge } from "./useDataAge";
 import { useShownRound } from "./useShownRound";
 
 /** The Rounds tab of a tournament. */

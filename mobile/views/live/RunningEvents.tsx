@@ -3,19 +3,12 @@ import type { RunningEvent } from "../../../core/contracts/running";
 import { findOwnMatch } from "../../../core/live/tables";
 import { otherSide, seatOf, sideOf } from "../../../core/matches/sides";
 import { screenPaths } from "../../../core/screenPaths";
-import {
-  Badge,
-  Card,
-  CardStrip,
-  ListRow,
-  Section,
-  TableNumber,
-  tableBadge,
-} from "../../components";
+import { Badge, Card, CardStrip, ListRow, Section, tableBadge } from "../../components";
 import { t } from "../../i18n";
 import { useRunningEvents } from "../../models/rounds";
 import { useTournament } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
+import { TableNumber } from "./TableNumber";
 import { useShownRound } from "./useShownRound";
 
 interface Props {

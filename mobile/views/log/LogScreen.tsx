@@ -14,7 +14,7 @@ import {
 } from "../../components";
 import { t } from "../../i18n";
 import { useLog } from "../../models/roster";
-import { EventFrame, pageHeader } from "../events/EventFrame";
+import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
 import { EntrySheet } from "./EntrySheet";
 import { summaryOf, titleOf } from "./describeEntry";

@@ -1,8 +1,9 @@
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
-import { Notice, ScoreLines } from "../../components";
+import { Notice } from "../../components";
 import { t } from "../../i18n";
 import type { QueuedScore } from "../../models/scores";
 import { useSignInGate } from "../shared/useSignInGate";
+import { ScoreLines } from "./ScoreLines";
 
 export function PendingScore({ entry: { item } }: { entry: QueuedScore }) {
   const { signedIn, signIn } = useSignInGate();

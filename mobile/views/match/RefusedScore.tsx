@@ -1,10 +1,11 @@
 import { scoreOf } from "../../../core/matches/sides";
-import { Button, Notice, ScoreCard, Text } from "../../components";
+import { Button, Notice, Text } from "../../components";
 import { t } from "../../i18n";
 import { useMatch } from "../../models/matches";
 import { type QueuedScore, discardScore } from "../../models/scores";
 import { usableData } from "../shared/Loaded";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
+import { ScoreCard } from "./ScoreCard";
 import { describeResult } from "./wording";
 
 /** Why a score was refused, what was entered, and what stands instead. */

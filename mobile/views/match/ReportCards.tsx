@@ -1,7 +1,8 @@
 import type { Match, Score } from "../../../core/contracts/matches";
 import { SIDES, seatOf } from "../../../core/matches/sides";
-import { Button, Row, ScoreCard } from "../../components";
+import { Button, Row } from "../../components";
 import { t } from "../../i18n";
+import { ScoreCard } from "./ScoreCard";
 
 interface Props {
   match: Match;

@@ -1,10 +1,11 @@
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { Match } from "../../../core/contracts/matches";
 import { type Side, isSameScore, otherSide, scoreOf, seatOf } from "../../../core/matches/sides";
-import { Column, Notice, ScoreLines, Text } from "../../components";
+import { Column, Notice, Text } from "../../components";
 import { t } from "../../i18n";
 import { usePendingScore } from "../../models/scores";
 import { PendingScore } from "./PendingScore";
+import { ScoreLines } from "./ScoreLines";
 import { describeOutcome, describeResult, describeScore } from "./wording";
 
 interface Props {

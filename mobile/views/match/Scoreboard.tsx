@@ -2,11 +2,12 @@ import { useState } from "react";
 import type { Match } from "../../../core/contracts/matches";
 import { SIDES, type Side, seatOf, vpOf } from "../../../core/matches/sides";
 import { outcomeOf } from "../../../core/standings";
-import { Group, SeatRow } from "../../components";
+import { Group } from "../../components";
 import { hasList } from "../../models/matches";
 import { usePlayers } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
-import { SubmittedListSheet } from "../review/SubmittedListSheet";
+import { SubmittedListSheet } from "../armies/SubmittedListSheet";
+import { SeatRow } from "./SeatRow";
 
 export function Scoreboard({ match, organizerId }: { match: Match; organizerId?: string }) {
   const { user, signedIn } = useSession();

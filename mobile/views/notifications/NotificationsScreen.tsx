@@ -3,13 +3,14 @@ import { router } from "expo-router";
 import Bell from "lucide-react-native/icons/bell";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import type { Notification } from "../../../core/contracts/notifications";
-import { EmptyState, GroupedList, IconButton, NotificationRow, Screen } from "../../components";
+import { EmptyState, GroupedList, IconButton, Screen } from "../../components";
 import { t } from "../../i18n";
 import { useNotificationLog } from "../../models/notifications";
 import { useSession } from "../../utils/session";
 import { ActionError } from "../shared/ActionError";
 import { Loaded } from "../shared/Loaded";
 import { SignInPrompt } from "../shared/SignInPrompt";
+import { NotificationRow } from "./NotificationRow";
 import { openSubject } from "./openSubject";
 
 function dayOf({ createdAt }: Notification) {

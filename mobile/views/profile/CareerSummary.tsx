@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import type { Career } from "../../../core/contracts/stats";
 import { screenPaths } from "../../../core/screenPaths";
-import { FactionRow, Group, PerformanceCard, PlacingRow, Section } from "../../components";
+import { FactionRow, Group, PerformanceCard, Section } from "../../components";
 import { t } from "../../i18n";
 import { NoGames } from "../stats/NoGames";
+import { PlacingRow } from "./PlacingRow";
 
 export function CareerSummary({ career: { overall, factions, tournaments } }: { career: Career }) {
   if (overall.games === 0 && tournaments.length === 0) {

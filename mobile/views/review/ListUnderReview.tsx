@@ -20,13 +20,13 @@ import {
 } from "../../components";
 import { t } from "../../i18n";
 import { usePrefetchSubmittedList, useSubmittedList } from "../../models/review";
-import { ListDifferences } from "../lists/ListDifferences";
-import { useListDeadline } from "../lists/useListDeadline";
+import { ListDifferences } from "../armies/ListDifferences";
+import { SnapshotFacts } from "../armies/SnapshotFacts";
+import { SnapshotText } from "../armies/SnapshotText";
+import { useListDeadline } from "../armies/useListDeadline";
 import { Pending } from "../shared/Loaded";
 import { ReopenControl } from "./ReopenControl";
 import { ReviewBadges } from "./ReviewBadges";
-import { SnapshotFacts } from "./SnapshotFacts";
-import { SnapshotText } from "./SnapshotText";
 import { VerdictButtons } from "./VerdictButtons";
 import { queuePath } from "./reviewPaths";
 

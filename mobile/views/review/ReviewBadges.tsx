@@ -1,7 +1,7 @@
 import type { Registration } from "../../../core/contracts/registrations";
 import { Badge } from "../../components";
 import { t } from "../../i18n";
-import { ListStatusBadge } from "../lists/ListStatusBadge";
+import { ListStatusBadge } from "../armies/ListStatusBadge";
 
 export function ReviewBadges({ registration }: { registration: Registration }) {
   return (

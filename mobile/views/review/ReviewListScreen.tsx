@@ -4,7 +4,7 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import { EmptyState, Screen } from "../../components";
 import { t } from "../../i18n";
 import { useReviewQueue } from "../../models/review";
-import { EventFrame } from "../events/EventFrame";
+import { EventFrame } from "../shared/EventFrame";
 import { Loaded, usableData } from "../shared/Loaded";
 import { ListUnderReview } from "./ListUnderReview";
 import { queuePath } from "./reviewPaths";

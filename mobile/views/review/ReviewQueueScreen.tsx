@@ -22,9 +22,9 @@ import {
 } from "../../components";
 import { t } from "../../i18n";
 import { useReviewQueue } from "../../models/review";
-import { EventFrame, pageHeader } from "../events/EventFrame";
-import { PointsFigure } from "../lists/PointsFigure";
-import { describeArmy } from "../lists/wording";
+import { PointsFigure } from "../armies/PointsFigure";
+import { describeArmy } from "../armies/wording";
+import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
 import { ReviewBadges } from "./ReviewBadges";
 import { reviewPath } from "./reviewPaths";

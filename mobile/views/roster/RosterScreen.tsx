@@ -17,7 +17,7 @@ import {
 } from "../../components";
 import { t } from "../../i18n";
 import { useRoster } from "../../models/roster";
-import { EventFrame, pageHeader } from "../events/EventFrame";
+import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
 import { AddWalkInSheet } from "./AddWalkInSheet";
 import { Applicants } from "./Applicants";

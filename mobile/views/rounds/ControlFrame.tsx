@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { IconButton, Screen, SearchField, space } from "../../components";
 import { t } from "../../i18n";
-import { pageHeader } from "../events/EventFrame";
-import { ConnectionBadge } from "../live/ConnectionBadge";
+import { ConnectionBadge } from "../shared/ConnectionBadge";
+import { pageHeader } from "../shared/EventFrame";
 
 interface Props {
   tournament: Tournament;

@@ -4,7 +4,7 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import { t } from "../../i18n";
 import { useGenerate } from "../../models/roundControl";
 import { useRounds } from "../../models/rounds";
-import { EventFrame } from "../events/EventFrame";
+import { EventFrame } from "../shared/EventFrame";
 import { Pending, usableData } from "../shared/Loaded";
 import { BetweenRounds } from "./BetweenRounds";
 import { ControlFrame } from "./ControlFrame";

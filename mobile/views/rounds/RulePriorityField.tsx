@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { View } from "react-native";
 import type { PairingRules } from "../../../core/contracts/tournaments";
-import { Column, RuleRow, Text, size } from "../../components";
+import { Column, Text, size } from "../../components";
 import { t } from "../../i18n";
+import { RuleRow } from "./RuleRow";
 
 interface Props {
   value: PairingRules;

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { FailedState, Loading } from "../../components";
+import { Loading } from "../../components";
 import { Unreachable, isTemporary } from "../../utils/api";
+import { FailedState } from "./FailedState";
 
 export interface Loadable<Data> {
   data: Data | undefined;

@@ -4,9 +4,10 @@ import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import Swords from "lucide-react-native/icons/swords";
 import { StyleSheet, View } from "react-native";
-import { TabButton, TabRail } from "../../components";
 import { t } from "../../i18n";
 import { useListAlerts } from "../../models/submissions";
+import { TabButton } from "./TabButton";
+import { TabRail } from "./TabRail";
 import { useJustReturned } from "./useJustReturned";
 
 const tabs = [

@@ -1,8 +1,9 @@
 import type { Tournament } from "../../../core/contracts/tournaments";
-import { Column, PodiumStep, Row, Text } from "../../components";
+import { Column, Row, Text } from "../../components";
 import { t } from "../../i18n";
 import { useStandings } from "../../models/standings";
 import { usableData } from "../shared/Loaded";
+import { PodiumStep } from "./PodiumStep";
 
 /** The top three. Draws nothing while a round is open, or until the standings have loaded. */
 export function Podium({ tournament }: { tournament: Pick<Tournament, "id"> }) {

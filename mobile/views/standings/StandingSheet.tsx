@@ -4,7 +4,6 @@ import { formatMeasure, formatRecord } from "../../../core/standings/figures";
 import {
   Column,
   FactRow,
-  GameRow,
   Group,
   Movement,
   Row,
@@ -15,6 +14,7 @@ import {
 } from "../../components";
 import { t } from "../../i18n";
 import type { LiveStandings } from "../../models/standings";
+import { GameRow } from "./GameRow";
 import { RankReason } from "./RankReason";
 
 interface Props {

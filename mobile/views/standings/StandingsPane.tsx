@@ -12,18 +12,18 @@ import {
   NoMatches,
   PillBar,
   SearchField,
-  StandingRow,
   Text,
 } from "../../components";
 import { t } from "../../i18n";
 import { useFollowTournament } from "../../models/live";
 import { useStandings } from "../../models/standings";
 import { useSession } from "../../utils/session";
-import { useDataAge } from "../live/useDataAge";
 import { Pending, usableData } from "../shared/Loaded";
+import { useDataAge } from "../shared/useDataAge";
 import { ExportTools } from "./ExportTools";
 import { OwnStanding } from "./OwnStanding";
 import { Podium } from "./Podium";
+import { StandingRow } from "./StandingRow";
 import { StandingSheet } from "./StandingSheet";
 import { StandingsStatus } from "./StandingsStatus";
 

@@ -3,11 +3,13 @@ import { useState } from "react";
 import type { TerrainPiece } from "../../../core/contracts/terrain";
 import { BOARD } from "../../../core/terrain/geometry";
 import { piecesOnTable } from "../../../core/terrain/layout";
-import { BoardMap, Button, Column, Row, Sheet, Text, formatInches } from "../../components";
+import { Button, Column, Row, Sheet, Text } from "../../components";
 import { t } from "../../i18n";
 import { useTerrain } from "../../models/terrain";
 import { Loaded } from "../shared/Loaded";
+import { BoardMap } from "./BoardMap";
 import { PieceFacts } from "./PieceFacts";
+import { formatInches } from "./inches";
 
 interface Props {
   tournamentId: string;

@@ -1,6 +1,7 @@
 import { EDGES, type Placement, edgeDistances } from "../../../core/terrain/geometry";
-import { Column, FactRow, formatInches } from "../../components";
+import { Column, FactRow } from "../../components";
 import { t } from "../../i18n";
+import { formatInches } from "./inches";
 
 export function PieceFacts({ piece }: { piece: Placement }) {
   const distances = edgeDistances(piece);

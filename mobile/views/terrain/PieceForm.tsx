@@ -10,10 +10,11 @@ import {
 } from "../../../core/contracts/terrain";
 import { describeOverhang } from "../../../core/terrain/geometry";
 import { piecesOnTable } from "../../../core/terrain/layout";
-import { BoardMap, Button, Notice, NumberField, Row, Segments } from "../../components";
+import { Button, Notice, NumberField, Row, Segments } from "../../components";
 import { t } from "../../i18n";
 import { useTerrain, useTerrainActions } from "../../models/terrain";
 import { ActionError } from "../shared/ActionError";
+import { BoardMap } from "./BoardMap";
 import { RemovePieceButton } from "./RemovePieceButton";
 
 /** A new piece has no id. */

@@ -5,7 +5,7 @@ import { awaitsPayment, ticketPrice } from "../../../core/tickets/price";
 import { Screen } from "../../components";
 import { t } from "../../i18n";
 import { usePayTicket, useTicket } from "../../models/tickets";
-import { EventFrame, pageHeader } from "../events/EventFrame";
+import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
 import { OrderForm } from "./OrderForm";
 import { PaymentResult } from "./PaymentResult";

@@ -24,9 +24,9 @@ import {
 import { t } from "../../i18n";
 import { useServerInfo } from "../../models/server";
 import { usePayTicket, useQuote } from "../../models/tickets";
-import { holdMessage } from "../events/holdMessage";
-import { useNow } from "../events/useNow";
 import { ActionError } from "../shared/ActionError";
+import { useNow } from "../shared/useNow";
+import { holdMessage } from "./holdMessage";
 
 interface Props {
   registration: Registration;

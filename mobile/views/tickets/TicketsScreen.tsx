@@ -7,7 +7,7 @@ import { screenPaths } from "../../../core/screenPaths";
 import { ticketPrice } from "../../../core/tickets/price";
 import { Notice, Screen, Segments } from "../../components";
 import { t } from "../../i18n";
-import { EventFrame, pageHeader } from "../events/EventFrame";
+import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { CouponList } from "./CouponList";
 import { SalesList } from "./SalesList";
 

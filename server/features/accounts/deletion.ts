@@ -2,11 +2,11 @@ import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
+import { transact } from "../../work";
 import { disconnect } from "../imports/connection";
 import { eraseListsOf } from "../lists/remove";
 import { eraseNotificationsOf } from "../notifications/log";
 import { releaseSeatsOf } from "../registrations/withdraw";
-import { transact } from "../../work";
 import { touchTournamentsOf } from "./profile";
 import { lockAccount } from "./users";
 

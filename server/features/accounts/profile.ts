@@ -1,7 +1,7 @@
 import type { User } from "../../../core/contracts/accounts";
 import type { Context } from "../../context";
-import { lockTournament } from "../tournaments/access";
 import { type Work, transact } from "../../work";
+import { lockTournament } from "../tournaments/access";
 import { type ProfileChange, lockAccount, updateProfile } from "./users";
 
 /**

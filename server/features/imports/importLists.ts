@@ -2,12 +2,12 @@ import { Refusal } from "../../../core/contracts/errors";
 import type { ImportChoices, ImportedList } from "../../../core/contracts/imports";
 import { type ArmyList, listInputSchema } from "../../../core/contracts/lists";
 import { canonicalFaction, hashList } from "../../../core/lists";
-import { lockAccount } from "../accounts/users";
 import type { Context } from "../../context";
 import type { ExternalList } from "../../gateways/listImport";
+import { type Work, transact } from "../../work";
+import { lockAccount } from "../accounts/users";
 import { findOwnList } from "../lists/queries";
 import { createList, updateList } from "../lists/save";
-import { type Work, transact } from "../../work";
 import { askSource, findAccount } from "./connection";
 
 function readExternalList({ id, faction, rawText = "", ...rest }: ExternalList) {

@@ -1,11 +1,11 @@
 import assert from "node:assert/strict";
 import { type TestContext, test } from "node:test";
 import { api } from "../../../core/contracts/api";
-import { MINUTE_MS } from "../accounts/allowances";
 import { byId, eventWithPlayers } from "../../testing/events";
 import { createTestListSource } from "../../testing/listSource";
 import { publishSeating } from "../../testing/rounds";
 import { useServer } from "../../testing/useServer";
+import { MINUTE_MS } from "../accounts/allowances";
 
 /** Bo, the second-listed player, has a connected account. */
 async function connectedMatch(t: TestContext) {

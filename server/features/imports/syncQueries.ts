@@ -1,7 +1,7 @@
 import { expressionBuilder } from "kysely";
-import { MINUTE_MS } from "../accounts/allowances";
 import { type Context, instantAfter } from "../../context";
 import type { Tables } from "../../db/database";
+import { MINUTE_MS } from "../accounts/allowances";
 
 const RESULTS_SHOWN = 10;
 

@@ -1,8 +1,8 @@
 import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Context } from "../../context";
-import { type TournamentRecord, changePartAsOrganizer } from "../tournaments/access";
 import type { Work } from "../../work";
+import { type TournamentRecord, changePartAsOrganizer } from "../tournaments/access";
 
 export const announceInvitations = (work: Work, tournament: TournamentRecord) =>
   work.sendTo([tournament.organizerId], { type: "invitationsChanged" }, tournament.id);

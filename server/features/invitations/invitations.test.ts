@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { type TestContext, test } from "node:test";
 import { api } from "../../../core/contracts/api";
-import { DAY_MS } from "../accounts/allowances";
 import { assertRefused } from "../../testing/client";
 import { byId, publishEvent } from "../../testing/events";
 import { useServer } from "../../testing/useServer";
+import { DAY_MS } from "../accounts/allowances";
 
 async function invitational(t: TestContext, access: "invite" | "request" = "invite") {
   const server = await useServer(t);

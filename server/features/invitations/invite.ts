@@ -5,12 +5,12 @@ import type { InvitationOutcome } from "../../../core/contracts/invitations";
 import { readAddresses } from "../../../core/events/addresses";
 import { isOver } from "../../../core/events/entry";
 import { screenPaths } from "../../../core/screenPaths";
-import { type Allowance, DAY_MS, spendAllowance } from "../accounts/allowances";
 import type { Context } from "../../context";
+import { type Work, transact } from "../../work";
+import { type Allowance, DAY_MS, spendAllowance } from "../accounts/allowances";
 import { notify } from "../notifications/notify";
 import { type TournamentRecord, changeAsOrganizer } from "../tournaments/access";
 import { invitationMail, mailEach } from "../tournaments/mails";
-import { type Work, transact } from "../../work";
 import { announceInvitations } from "./changes";
 import { loadInvitations } from "./queries";
 

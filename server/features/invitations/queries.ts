@@ -1,9 +1,9 @@
 import type { User } from "../../../core/contracts/accounts";
 import type { Invitation } from "../../../core/contracts/invitations";
 import { isOver } from "../../../core/events/entry";
-import { MINUTE_MS } from "../accounts/allowances";
 import { instantAfter } from "../../context";
 import type { Db } from "../../db/database";
+import { MINUTE_MS } from "../accounts/allowances";
 import type { TournamentRecord } from "../tournaments/access";
 
 /** Selects the tournaments to which the user's address has an invitation that wasn't revoked. */

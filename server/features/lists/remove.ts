@@ -1,7 +1,7 @@
 import { Refusal } from "../../../core/contracts/errors";
+import type { Work } from "../../work";
 import { lockAccount } from "../accounts/users";
 import { listEdited } from "../submissions/changed";
-import type { Work } from "../../work";
 import { findOwnList } from "./queries";
 
 export async function deleteList(work: Work, ownerId: string, id: string, baseHash?: string) {

@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 import { Refusal } from "../../../core/contracts/errors";
 import { type ArmyList, type ListInput, listLimits } from "../../../core/contracts/lists";
 import { hashList } from "../../../core/lists";
+import type { Work } from "../../work";
 import { lockAccount } from "../accounts/users";
 import { listEdited } from "../submissions/changed";
-import type { Work } from "../../work";
 import { listsOf, lookUpList, noSuchList, toArmyList, toContentColumns } from "./queries";
 
 type Version = Omit<ArmyList, "id" | "ownerId" | "copyOf" | "updatedAt">;

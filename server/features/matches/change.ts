@@ -3,6 +3,7 @@ import { Refusal } from "../../../core/contracts/errors";
 import type { Match, Score } from "../../../core/contracts/matches";
 import { type Side, sideOf } from "../../../core/matches/sides";
 import type { Context } from "../../context";
+import type { Work } from "../../work";
 import { syncResult } from "../imports/resultSync";
 import { resultsChanged } from "../standings/resultsChanged";
 import {
@@ -13,7 +14,6 @@ import {
   noSuchPart,
   tournamentIdOf,
 } from "../tournaments/access";
-import type { Work } from "../../work";
 import { notifyOfChange } from "./notices";
 import { findMatchInRound } from "./queries";
 

@@ -1,13 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { api } from "../../../core/contracts/api";
-import { loadStandings } from "../standings/queries";
 import { assertRefused } from "../../testing/client";
 import { byId, eventWithPlayers } from "../../testing/events";
 import { matchAtTableOne } from "../../testing/matches";
 import { generateNextRound, takeBack } from "../../testing/rounds";
 import type { TestServer } from "../../testing/testServer";
 import { useServer } from "../../testing/useServer";
+import { loadStandings } from "../standings/queries";
 import { findTournament } from "../tournaments/access";
 
 async function leaderOf({ context: { db } }: TestServer, tournamentId: string) {

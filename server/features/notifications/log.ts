@@ -1,7 +1,7 @@
-import { DAY_MS } from "../accounts/allowances";
 import { type Context, instantAfter } from "../../context";
 import type { Db } from "../../db/database";
 import { readCursor, toPage } from "../../db/paging";
+import { DAY_MS } from "../accounts/allowances";
 
 export const logLimits = { entriesPerUser: 300, ageMs: 90 * DAY_MS };
 

@@ -1,7 +1,10 @@
 import assert from "node:assert/strict";
 import { type TestContext, test } from "node:test";
 import { api } from "../../../core/contracts/api";
-import { type NotificationType, notificationTypeSchema } from "../../../core/contracts/notifications";
+import {
+  type NotificationType,
+  notificationTypeSchema,
+} from "../../../core/contracts/notifications";
 import { type Person, assertRefused } from "../../testing/client";
 import { causeEveryNotification, logOf, signUpThree } from "../../testing/notifications";
 import type { TestServer } from "../../testing/testServer";

@@ -1,4 +1,7 @@
-import { type NotificationPref, notificationTypeSchema } from "../../../core/contracts/notifications";
+import {
+  type NotificationPref,
+  notificationTypeSchema,
+} from "../../../core/contracts/notifications";
 import type { Db } from "../../db/database";
 
 /** Every type is on until its user switches it off. */

@@ -3,13 +3,13 @@ import { Refusal } from "../../../core/contracts/errors";
 import type { Registration } from "../../../core/contracts/registrations";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
+import type { Work } from "../../work";
 import {
   type TournamentRecord,
   changePartAsOrganizer,
   changeTournament,
   findOwnTournament,
 } from "../tournaments/access";
-import type { Work } from "../../work";
 import { findRegistration } from "./queries";
 
 type RegistrationJob<Result> = (

@@ -3,8 +3,8 @@ import { randomInt, randomUUID } from "node:crypto";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Registration } from "../../../core/contracts/registrations";
 import type { Row, Tables } from "../../db/database";
-import type { TournamentRecord } from "../tournaments/access";
 import type { Work } from "../../work";
+import type { TournamentRecord } from "../tournaments/access";
 import { isActive, toRegistration } from "./queries";
 
 type Change = Updateable<Tables["registrations"]>;

@@ -3,8 +3,9 @@ import { Refusal } from "../../../core/contracts/errors";
 import { isRegistrationOpen } from "../../../core/events/entry";
 import { screenPaths } from "../../../core/screenPaths";
 import { awaitsPayment, hasSeat, holdsSeat } from "../../../core/tickets/price";
-import { lockAccount } from "../accounts/users";
 import type { Context } from "../../context";
+import { type Work, transact } from "../../work";
+import { lockAccount } from "../accounts/users";
 import { acceptInvitation } from "../invitations/changes";
 import { validInvitationsOf } from "../invitations/queries";
 import { notify } from "../notifications/notify";
@@ -14,7 +15,6 @@ import {
   isOrganizer,
   lockTournament,
 } from "../tournaments/access";
-import { type Work, transact } from "../../work";
 import { assertSeatFor, putRegistration } from "./changes";
 import { findRegistrationOf } from "./queries";
 import { giveSeat } from "./seats";

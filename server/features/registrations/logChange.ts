@@ -1,8 +1,8 @@
 import type { User } from "../../../core/contracts/accounts";
 import type { LogAction } from "../../../core/contracts/log";
 import type { Registration } from "../../../core/contracts/registrations";
-import { recordAction } from "../log/recordAction";
 import type { Work } from "../../work";
+import { recordAction } from "../log/recordAction";
 import { findRegistration } from "./queries";
 
 /** Logs what the organizer did to a registration, and returns it as it is now. */

@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { api } from "../../../core/contracts/api";
-import { DAY_MS } from "../accounts/allowances";
 import { assertRefused } from "../../testing/client";
 import { byId, eventWithPlayers } from "../../testing/events";
 import { eventually } from "../../testing/eventually";
@@ -10,6 +9,7 @@ import { publishNextRound } from "../../testing/rounds";
 import { pay } from "../../testing/tickets";
 import { useServer } from "../../testing/useServer";
 import { transact } from "../../work";
+import { DAY_MS } from "../accounts/allowances";
 import { releaseSeatsOf } from "./withdraw";
 
 test("scenario 18: of twenty who join at once for the last seat, one gets it", async (t) => {

@@ -1,11 +1,11 @@
 import type { Registration } from "../../../core/contracts/registrations";
 import { HOLD_MINUTES, holdsSeat, ticketPrice } from "../../../core/tickets/price";
-import { MINUTE_MS } from "../accounts/allowances";
 import { instantAfter } from "../../context";
+import type { Work } from "../../work";
+import { MINUTE_MS } from "../accounts/allowances";
 import { refreshListChanged } from "../submissions/changed";
 import { returnPayments } from "../tickets/refunds";
 import type { TournamentRecord } from "../tournaments/access";
-import type { Work } from "../../work";
 import { assertSeatFor, putRegistration, updateRegistration } from "./changes";
 import { findRegistration, toRegistration } from "./queries";
 

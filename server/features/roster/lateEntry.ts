@@ -2,14 +2,14 @@ import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
 import { screenPaths } from "../../../core/screenPaths";
 import { hasSeat } from "../../../core/tickets/price";
-import { lockAccount } from "../accounts/users";
 import type { Context } from "../../context";
+import { transact } from "../../work";
+import { lockAccount } from "../accounts/users";
 import { notify } from "../notifications/notify";
 import { assertSeatFor, putRegistration } from "../registrations/changes";
 import { findRegistrationOf } from "../registrations/queries";
 import { assertNotOver } from "../rounds/change";
 import { assertVisible, lockTournament } from "../tournaments/access";
-import { transact } from "../../work";
 import { changePlayer, savePlayer } from "./change";
 
 // The player asks and the organizer admits. So nobody is entered against their will, and the

@@ -7,6 +7,7 @@ import type { WalkIn } from "../../../core/contracts/roster";
 import { canonicalFaction } from "../../../core/lists";
 import { personKey } from "../../../core/roster/names";
 import type { Context } from "../../context";
+import type { Work } from "../../work";
 import { recordAction } from "../log/recordAction";
 import {
   countSeatsTaken,
@@ -17,7 +18,6 @@ import {
 import { loadField } from "../registrations/queries";
 import { type OrganizerChange, assertNotOver, changeEvent } from "../rounds/change";
 import { resultsChanged } from "../standings/resultsChanged";
-import type { Work } from "../../work";
 import { type PlayerChange, assertInField, changePlayer } from "./change";
 import { findPerson } from "./players";
 

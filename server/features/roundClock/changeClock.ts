@@ -4,11 +4,11 @@ import type { RoundClock } from "../../../core/contracts/roundClock";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import { screenPaths } from "../../../core/screenPaths";
 import type { Context } from "../../context";
+import type { Work } from "../../work";
 import { loadRoundMatches } from "../matches/queries";
 import { notify } from "../notifications/notify";
 import { findRound, toRoundSummary } from "../rounds/queries";
 import { type TournamentRecord, changeAsOrganizer, tournamentIdOf } from "../tournaments/access";
-import type { Work } from "../../work";
 
 async function callPlayersToTables(work: Work, tournament: TournamentRecord, round: RoundSummary) {
   const matches = await loadRoundMatches(work.db, round.id);

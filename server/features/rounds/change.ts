@@ -6,6 +6,7 @@ import type { RoundSummary } from "../../../core/contracts/rounds";
 import { playersAt } from "../../../core/rounds/seating";
 import type { Context } from "../../context";
 import type { Tables } from "../../db/database";
+import type { Work } from "../../work";
 import { resultsChanged } from "../standings/resultsChanged";
 import { refreshListChanged } from "../submissions/changed";
 import {
@@ -16,7 +17,6 @@ import {
   tournamentIdOf,
 } from "../tournaments/access";
 import { assertNotCancelled, setTournamentState } from "../tournaments/lifecycle";
-import type { Work } from "../../work";
 import { findVisibleRound, toRoundSummary } from "./queries";
 
 /** One organizer's action, under the tournament's lock. */

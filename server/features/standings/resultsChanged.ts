@@ -1,6 +1,6 @@
+import type { Work } from "../../work";
 import { updateTallies } from "../stats/tallies";
 import type { TournamentRecord } from "../tournaments/access";
-import type { Work } from "../../work";
 
 /**
  * Call after any write that can move the standings: a result, a round published, closed or taken

@@ -1,12 +1,12 @@
 import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Registration } from "../../../core/contracts/registrations";
-import { lockAccount } from "../accounts/users";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
+import { type Work, transact } from "../../work";
+import { lockAccount } from "../accounts/users";
 import { findRegistration, isInField } from "../registrations/queries";
 import { type TournamentRecord, assertVisible, lockTournament } from "../tournaments/access";
-import { type Work, transact } from "../../work";
 
 export type RegistrationJob = (
   work: Work,

@@ -2,11 +2,11 @@ import type { Registration } from "../../../core/contracts/registrations";
 import { screenPaths } from "../../../core/screenPaths";
 import { hasListChanged } from "../../../core/submissions/rules";
 import { flag } from "../../db/tables/columns";
+import type { Work } from "../../work";
 import { notify } from "../notifications/notify";
 import { updateRegistration } from "../registrations/changes";
 import { toRegistration } from "../registrations/queries";
 import { type TournamentRecord, findTournament, lockTournament } from "../tournaments/access";
-import type { Work } from "../../work";
 
 export function announceListChanged(
   work: Work,

@@ -1,8 +1,8 @@
 import type { Registration } from "../../../core/contracts/registrations";
+import type { Work } from "../../work";
 import { findMatch } from "../matches/queries";
 import { resultsChanged } from "../standings/resultsChanged";
 import type { TournamentRecord } from "../tournaments/access";
-import type { Work } from "../../work";
 
 /** A published game that has yet to start takes the new faction. A played one keeps its own. */
 export async function factionChanged(

@@ -2,8 +2,8 @@ import type { User } from "../../../core/contracts/accounts";
 import { api } from "../../../core/contracts/api";
 import type { Context } from "../../context";
 import { handle } from "../../http/route";
-import { changeAsOrganizer, findVisibleTournament } from "../tournaments/access";
 import type { Work } from "../../work";
+import { changeAsOrganizer, findVisibleTournament } from "../tournaments/access";
 import { addPiece, loadTerrain, removePiece, updatePiece } from "./pieces";
 
 const changeTerrain = <Result>(

@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { api } from "../../../core/contracts/api";
-import { MINUTE_MS } from "../accounts/allowances";
 import { createLocalPayments } from "../../gateways/payment";
 import { assertRefused } from "../../testing/client";
 import { byId, eventWithPlayers } from "../../testing/events";
@@ -10,6 +9,7 @@ import { tally } from "../../testing/race";
 import { publishNextRound } from "../../testing/rounds";
 import { paidEvent, pay } from "../../testing/tickets";
 import { useServer } from "../../testing/useServer";
+import { MINUTE_MS } from "../accounts/allowances";
 import { reconcilePayments } from "./payments";
 
 test("a seat counts once it is paid, at the server's total", async (t) => {

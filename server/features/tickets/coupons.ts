@@ -3,8 +3,8 @@ import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Coupon, CouponInput } from "../../../core/contracts/tickets";
 import type { Context } from "../../context";
-import { changeAsOrganizer, changePartAsOrganizer } from "../tournaments/access";
 import type { Work } from "../../work";
+import { changeAsOrganizer, changePartAsOrganizer } from "../tournaments/access";
 
 const MAX_COUPONS = 500;
 

@@ -1,11 +1,11 @@
 import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
 import { discountedTotal, isExhausted, ticketPrice } from "../../../core/tickets/price";
-import { type Allowance, HOUR_MS, spendAllowance } from "../accounts/allowances";
 import type { Context } from "../../context";
+import { type Work, transact } from "../../work";
+import { type Allowance, HOUR_MS, spendAllowance } from "../accounts/allowances";
 import { changeOwnRegistration } from "../registrations/access";
 import type { TournamentRecord } from "../tournaments/access";
-import { type Work, transact } from "../../work";
 import { selectCoupons } from "./coupons";
 
 const couponTries: Allowance = {

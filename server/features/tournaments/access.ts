@@ -3,8 +3,8 @@ import { Refusal } from "../../../core/contracts/errors";
 import type { PairingRules, Scoring } from "../../../core/contracts/tournaments";
 import type { Context } from "../../context";
 import type { Db, Row } from "../../db/database";
-import { validInvitationsOf } from "../invitations/queries";
 import { type Work, transact } from "../../work";
+import { validInvitationsOf } from "../invitations/queries";
 
 export interface TournamentRecord extends Omit<Row<"tournaments">, "scoring" | "pairingRules"> {
   scoring: Scoring;

@@ -1,12 +1,12 @@
 import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Context } from "../../context";
+import type { Work } from "../../work";
 import { recordAction } from "../log/recordAction";
 import { updateRegistration } from "../registrations/changes";
 import { resultsChanged } from "../standings/resultsChanged";
 import { refreshListChanged } from "../submissions/changed";
 import { returnPayments } from "../tickets/refunds";
-import type { Work } from "../../work";
 import { type TournamentRecord, changeAsOrganizer } from "./access";
 import { setTournamentState } from "./lifecycle";
 import { cancellationMail, mailEach } from "./mails";

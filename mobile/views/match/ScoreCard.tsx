@@ -1,0 +1,20 @@
+import type { ComponentProps } from "react";
+import { Group, Text } from "../../components";
+import { ScoreLines } from "./ScoreLines";
+
+interface Props extends ComponentProps<typeof ScoreLines> {
+  /** Whose numbers these are. */
+  title: string;
+}
+
+export function ScoreCard({ title, names, score, style, children }: Props) {
+  return (
+    <Group padded role="group" aria-label={title} style={style}>
+      <Text variant="caption" bold quiet numberOfLines={1}>
+        {title}
+      </Text>
+      <ScoreLines names={names} score={score} />
+      {children}
+    </Group>
+  );
+}

@@ -1,0 +1,46 @@
+import dayjs from "dayjs";
+import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
+import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import Dices from "lucide-react-native/icons/dices";
+import FilePen from "lucide-react-native/icons/file-pen";
+import Flag from "lucide-react-native/icons/flag";
+import Mail from "lucide-react-native/icons/mail";
+import Swords from "lucide-react-native/icons/swords";
+import Timer from "lucide-react-native/icons/timer";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import type { Notification, NotificationType } from "../../../core/contracts/notifications";
+import { Emblem, type Glyph, ListRow, type ListRowProps, Text, type Tone } from "../../components";
+
+/** Attention marks the types that wait for an answer. */
+const marks: Record<NotificationType, { icon: Glyph; tone: Tone }> = {
+  pairingsPublished: { icon: Swords, tone: "accent" },
+  roundStarting: { icon: Timer, tone: "accent" },
+  matchStarted: { icon: Dices, tone: "accent" },
+  matchFinished: { icon: Flag, tone: "good" },
+  resultConfirmNeeded: { icon: CircleCheckBig, tone: "attention" },
+  listReviewed: { icon: ClipboardCheck, tone: "accent" },
+  listChangedAfterSubmit: { icon: FilePen, tone: "attention" },
+  inviteReceived: { icon: Mail, tone: "attention" },
+  joinRequest: { icon: UserPlus, tone: "attention" },
+};
+
+interface Props extends Pick<ListRowProps, "first" | "last" | "style" | "onPress"> {
+  notification: Notification;
+}
+
+export function NotificationRow({ notification, ...row }: Props) {
+  const { type, title, body, createdAt } = notification;
+  return (
+    <ListRow
+      {...row}
+      title={title}
+      subtitle={body}
+      leading={<Emblem {...marks[type]} size={40} />}
+      trailing={
+        <Text variant="caption" quiet tabular>
+          {dayjs(createdAt).format("HH:mm")}
+        </Text>
+      }
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { router, useLocalSearchParams } from "expo-router";
+import Lock from "lucide-react-native/icons/lock";
+import type { ReactNode } from "react";
+import { Refusal } from "../../../core/contracts/errors";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { screenPaths } from "../../../core/screenPaths";
+import { EmptyState, Screen } from "../../components";
+import { t } from "../../i18n";
+import { useFollowTournament } from "../../models/live";
+import { useTournament } from "../../models/tournaments";
+import { useSession } from "../../utils/session";
+import { Pending, usableData } from "./Loaded";
+import { SignInPrompt } from "./SignInPrompt";
+import { useSignInGate } from "./useSignInGate";
+
+interface Props {
+  /** Stands in until the tournament has loaded. */
+  title: string;
+  audience?: "anyone" | "signedIn" | "organizer";
+  /** Draws the whole screen. */
+  children(tournament: Tournament): ReactNode;
+}
+
+/** Loads and follows the route's tournament, and explains itself to those who can't see the page. */
+export function EventFrame({ title, audience = "anyone", children }: Props) {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { user, signedIn } = useSession();
+  const query = useTournament(id);
+  const tournament = usableData(query);
+  const isHidden = query.error instanceof Refusal && query.error.code === "notFound";
+  useFollowTournament(isHidden ? null : id);
+
+  const findObstacle = () => {
+    if (audience !== "anyone" && !signedIn) return <SignInPrompt />;
+    if (isHidden) return <Hidden />;
+    if (!tournament) return <Pending query={query} />;
+    if (audience !== "organizer" || tournament.organizerId === user?.id) return null;
+    return (
+      <EmptyState
+        icon={Lock}
+        title={t("events.detail.organizerOnly")}
+        action={{
+          title: t("events.detail.toEvent"),
+          onPress: () => router.replace(screenPaths.event(id)),
+        }}
+      />
+    );
+  };
+  const obstacle = findObstacle();
+  if (tournament && !obstacle) return children(tournament);
+  return (
+    <Screen scroll title={title}>
+      {obstacle}
+    </Screen>
+  );
+}
+
+function Hidden() {
+  const { user } = useSession();
+  const { signedIn, signIn } = useSignInGate();
+  return (
+    <EmptyState
+      icon={Lock}
+      title={t("events.detail.hiddenTitle")}
+      message={
+        signedIn
+          ? t("events.detail.hidden", { email: user?.email ?? "" })
+          : t("events.detail.hiddenVisitor")
+      }
+      action={signedIn ? undefined : { title: t("connection.signIn"), onPress: signIn }}
+    />
+  );
+}
+
+/** The header of one of a tournament's pages. */
+export const pageHeader = ({ id, name }: Tournament, title: string) => ({
+  title,
+  subtitle: name,
+  parent: screenPaths.event(id),
+});

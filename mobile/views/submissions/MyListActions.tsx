@@ -1,0 +1,61 @@
+import { router } from "expo-router";
+import Pencil from "lucide-react-native/icons/pencil";
+import Repeat from "lucide-react-native/icons/repeat";
+import Send from "lucide-react-native/icons/send";
+import { StyleSheet } from "react-native";
+import type { Registration } from "../../../core/contracts/registrations";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { isListWanting } from "../../../core/submissions/review";
+import { type Action, Button, Column, Row, Text } from "../../components";
+import { t } from "../../i18n";
+import { useLists } from "../../models/lists";
+import { listPaths } from "../armies/listPaths";
+import { useListDeadline } from "../armies/useListDeadline";
+import { useAskToReopen } from "./useAskToReopen";
+
+interface Props {
+  tournament: Tournament;
+  registration: Registration;
+  onSubmit: () => void;
+  onLeave: () => void;
+}
+
+/** What the player can still do about their list, and until when. */
+export function MyListActions({ tournament, registration, onSubmit, onLeave }: Props) {
+  const { listId, listStatus, reopenRequested } = registration;
+  const deadline = useListDeadline(tournament, registration);
+  const askToReopen = useAskToReopen(registration);
+  const list = useLists().data?.find(({ id }) => id === listId);
+
+  const whileOpen: Action[] =
+    listStatus === "none"
+      ? [{ title: t("lists.submit.open"), icon: Send, onPress: onSubmit }]
+      : [{ title: t("lists.submit.another"), icon: Repeat, onPress: onSubmit }];
+  if (list) {
+    const onPress = () => {
+      onLeave();
+      router.push(listPaths.edit(list.id));
+    };
+    whileOpen.unshift({ title: t("lists.mine.edit"), icon: Pencil, onPress });
+  }
+  return (
+    <Column gap="small">
+      <Text variant="caption" quiet>
+        {deadline.sentence} {reopenRequested && t("lists.alert.asked")}
+      </Text>
+      <Row wrap gap="small">
+        {(deadline.closed ? askToReopen : whileOpen).map((action, index) => (
+          <Button
+            key={action.title}
+            compact
+            variant={isListWanting(registration) && index === 0 ? "filled" : "tinted"}
+            style={styles.action}
+            {...action}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,96 @@
+import { useState } from "react";
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { BOARD, type Placement, centreOf, edgeDistances } from "../../../core/terrain/geometry";
+import { radius, size, useTheme } from "../../components";
+import { t } from "../../i18n";
+import { BoardDrawing } from "./BoardDrawing";
+
+interface Props<Piece> {
+  pieces: Piece[];
+  measured?: Placement | null;
+  onPress?: (piece: Piece) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+const share = (inches: number, of: number) => `${(inches / of) * 100}%` as const;
+
+/** The piece's footprint on screen, grown to at least `minInches` each way. */
+function areaOf(piece: Placement, minInches = 0): ViewStyle {
+  const { x, y } = centreOf(piece);
+  const width = Math.max(piece.width, minInches);
+  const depth = Math.max(piece.depth, minInches);
+  return {
+    position: "absolute",
+    left: share(x - width / 2, BOARD.width),
+    top: share(y - depth / 2, BOARD.depth),
+    width: share(width, BOARD.width),
+    height: share(depth, BOARD.depth),
+    transform: [{ rotate: `${piece.rotationDeg}deg` }],
+  };
+}
+
+function describe(piece: Placement) {
+  const { shape, width, depth } = piece;
+  return t("terrain.piece", {
+    shape: t(`terrain.shape.${shape}`),
+    width,
+    depth,
+    ...edgeDistances(piece),
+  });
+}
+
+export function BoardMap<Piece extends Placement & { id: string }>({
+  pieces,
+  measured,
+  onPress,
+  style,
+}: Props<Piece>) {
+  const pressedColor = useTheme().tones.accent.mark;
+  const [boardWidth, setBoardWidth] = useState(0);
+  const thumbInches = boardWidth && (size.touch / boardWidth) * BOARD.width;
+  const smallestOnTop = [...pieces].sort((a, b) => b.width * b.depth - a.width * a.depth);
+  return (
+    <View
+      style={[styles.board, style]}
+      onLayout={({ nativeEvent }) => setBoardWidth(nativeEvent.layout.width)}
+    >
+      <BoardDrawing pieces={pieces} measured={measured} />
+      {onPress && (
+        <>
+          {/* Thumb-sized margins lie under every footprint, so they never take a neighbour's tap. */}
+          {smallestOnTop.map((piece) => (
+            <Pressable
+              key={piece.id}
+              aria-hidden
+              accessible={false}
+              tabIndex={-1}
+              style={areaOf(piece, thumbInches)}
+              onPress={() => onPress(piece)}
+            />
+          ))}
+          {smallestOnTop.map((piece) => (
+            <Pressable
+              key={piece.id}
+              role="button"
+              aria-label={describe(piece)}
+              style={({ pressed }) => [
+                areaOf(piece),
+                pressed && { backgroundColor: pressedColor, opacity: 0.4 },
+              ]}
+              onPress={() => onPress(piece)}
+            />
+          ))}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: {
+    width: "100%",
+    aspectRatio: BOARD.width / BOARD.depth,
+    overflow: "hidden",
+    borderRadius: radius.medium,
+  },
+});

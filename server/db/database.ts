@@ -1,9 +1,13 @@
 import type { Kysely, Selectable } from "kysely";
 import type { AccountTables } from "./tables/accounts";
 import type { ImportTables } from "./tables/imports";
+import type { InstallationTables } from "./tables/installation";
+import type { JobTables } from "./tables/jobs";
 import type { ListTables } from "./tables/lists";
+import type { RepeatTables } from "./tables/repeats";
 import type { RoundTables } from "./tables/rounds";
 import type { ScoreTables } from "./tables/scores";
+import type { StaffTables } from "./tables/staff";
 import type { StatsTables } from "./tables/stats";
 import type { TerrainTables } from "./tables/terrain";
 import type { TicketTables } from "./tables/tickets";
@@ -19,7 +23,11 @@ export interface Tables
     TicketTables,
     TerrainTables,
     StatsTables,
-    ImportTables {}
+    ImportTables,
+    InstallationTables,
+    JobTables,
+    RepeatTables,
+    StaffTables {}
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;

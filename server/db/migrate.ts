@@ -2,11 +2,12 @@ import { type Migration, Migrator } from "kysely";
 import { OperatorError } from "../operatorError";
 import type { Db } from "./database";
 import { firstTables } from "./migrations/001";
+import { staffAndJobs } from "./migrations/002";
 
 export type Migrations = Record<string, Migration>;
 
 /** In order. A released migration never changes: add another. */
-export const migrations: Migrations = { "001": firstTables };
+export const migrations: Migrations = { "001": firstTables, "002": staffAndJobs };
 
 const migratorFor = (db: Db, known: Migrations) =>
   new Migrator({ db, provider: { getMigrations: async () => known } });

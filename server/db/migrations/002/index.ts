@@ -1,0 +1,16 @@
+import type { Migration } from "kysely";
+import { createInstallationTable } from "./installation";
+import { createJobTables } from "./jobs";
+import { createRepeatTables } from "./repeats";
+import { extendSignIn } from "./signIn";
+import { createStaffTables } from "./staff";
+
+export const staffAndJobs: Migration = {
+  async up(db) {
+    await createInstallationTable(db);
+    await createRepeatTables(db);
+    await createJobTables(db);
+    await extendSignIn(db);
+    await createStaffTables(db);
+  },
+};

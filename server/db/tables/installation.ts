@@ -1,0 +1,1 @@
+export type InstallationTables = Record<never, never>;

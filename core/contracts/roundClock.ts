@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { DEFAULT_ROUND_MINUTES, MAX_ROUND_MINUTES } from "../roundClock/clock";
+import { DEFAULT_ROUND_MINUTES, MAX_ROUND_MINUTES } from "../rounds/clock";
 import { wholeNumber } from "./fields";
 
 export const roundClockSchema = z.object({

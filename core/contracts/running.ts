@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { MAX_ROUND_MINUTES } from "../roundClock/clock";
+import { MAX_ROUND_MINUTES } from "../rounds/clock";
 import { defineEndpoints } from "./endpoint";
 import { idParams, itemsOf, wholeNumber } from "./fields";
 import { matchSchema } from "./matches";

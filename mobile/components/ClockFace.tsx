@@ -1,7 +1,7 @@
 import { memo } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import type { RoundClock } from "../../core/contracts/roundClock";
-import { MINUTE_MS } from "../../core/roundClock/clock";
+import { MINUTE_MS } from "../../core/rounds/clock";
 import { t } from "../i18n";
 import { formatCountdown } from "../utils/durations";
 import { useTimeLeft } from "../utils/useTimeLeft";

@@ -1,6 +1,6 @@
 import type { Match } from "../../core/contracts/matches";
 import { timeInPlayMs } from "../../core/live/tables";
-import { MINUTE_MS } from "../../core/roundClock/clock";
+import { MINUTE_MS } from "../../core/rounds/clock";
 import { formatDuration } from "../utils/durations";
 import { useServerTime } from "../utils/serverClock";
 import { Text, type TextProps } from "./Text";

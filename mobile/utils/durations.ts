@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "../../core/roundClock/clock";
+import { MINUTE_MS } from "../../core/rounds/clock";
 import { t } from "../i18n";
 
 /** "47 min", "2 h" or "2 h 5 min". */

@@ -1,5 +1,5 @@
 import type { RoundClock } from "../../core/contracts/roundClock";
-import { MINUTE_MS, timeLeftMs } from "../../core/roundClock/clock";
+import { MINUTE_MS, timeLeftMs } from "../../core/rounds/clock";
 import { useServerTime } from "./serverClock";
 
 /** Redraws on the clock's own seconds, so that every device in the hall ticks together. */

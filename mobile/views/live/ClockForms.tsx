@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { Controller, useForm } from "react-hook-form";
 import { clockStartSchema } from "../../../core/contracts/roundClock";
 import type { RoundSummary } from "../../../core/contracts/rounds";
-import { DEFAULT_ROUND_MINUTES, MINUTE_MS } from "../../../core/roundClock/clock";
+import { DEFAULT_ROUND_MINUTES, MINUTE_MS } from "../../../core/rounds/clock";
 import { Button, Chip, ChipBar, NumberField } from "../../components";
 import { t } from "../../i18n";
 import { useExtendClock, useStartClock } from "../../models/roundClock";

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import type { Match } from "../../../core/contracts/matches";
 import { latestHappenings } from "../../../core/live/tables";
-import { MINUTE_MS } from "../../../core/roundClock/clock";
+import { MINUTE_MS } from "../../../core/rounds/clock";
 import { Column, Dot, Row, Text, space, tableBadge, useTheme } from "../../components";
 import { t } from "../../i18n";
 import { formatDuration } from "../../utils/durations";

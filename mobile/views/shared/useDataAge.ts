@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import relativeTime from "dayjs/plugin/relativeTime";
-import { MINUTE_MS } from "../../../core/roundClock/clock";
+import { MINUTE_MS } from "../../../core/rounds/clock";
 import { t } from "../../i18n";
 import { useConnection } from "../../models/live";
 import { useServerTime } from "../../utils/serverClock";

@@ -3,12 +3,12 @@ import { handle } from "../../http/route";
 import { loadLogPage } from "../log/queries";
 import { findOwnTournament, findVisibleTournament, isOrganizer } from "../tournaments/access";
 import { closeRound } from "./close";
-import { endEarly, resumeTournament, setPairingRules } from "./course";
 import { createRound, generateRound } from "./generate";
 import { pairNextRound } from "./nextRound";
 import { getPreview, setSwaps } from "./preview";
 import { publishRound } from "./publish";
 import { findRound, findVisibleRound, loadRounds, withMatches } from "./queries";
+import { endEarly, resumeTournament, setPairingRules } from "./remainingRounds";
 import { takeBackRound } from "./takeBack";
 
 export const roundRoutes = [

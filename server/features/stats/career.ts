@@ -4,7 +4,7 @@ import type { Db } from "../../db/database";
 import { isInField } from "../registrations/queries";
 import { loadStandings } from "../standings/queries";
 import { toTournamentRecord } from "../tournaments/access";
-import { inTurn } from "./inTurn";
+import { oneReadAtATime } from "./oneReadAtATime";
 
 const SHOWN = 5;
 
@@ -23,7 +23,7 @@ async function loadPlacings(db: Db, userId: string) {
   const placings: Placing[] = [];
   for (const tournament of rows.map(toTournamentRecord)) {
     const { id: tournamentId, name, startAt, timeZone, format, state } = tournament;
-    const standings = await inTurn(() => loadStandings(db, tournament));
+    const standings = await oneReadAtATime(() => loadStandings(db, tournament));
     const own = standings.find(({ playerId }) => playerId === userId);
     const event = { tournamentId, name, startAt, timeZone, format, final: state === "completed" };
     if (own) placings.push({ ...own, ...event, playerCount: standings.length });

@@ -2,13 +2,13 @@ import { api } from "../../../core/contracts/api";
 import { handle } from "../../http/route";
 import { loadCareer } from "./career";
 import { loadFactions } from "./factions";
-import { inTurn } from "./inTurn";
 import { loadLeaderboard, loadPlayerSeason } from "./leaderboard";
+import { oneReadAtATime } from "./oneReadAtATime";
 import { chooseSeason } from "./seasons";
 
 export const statsRoutes = [
   handle(api.getStats, ({ context: { db, clock }, user, query }) =>
-    inTurn(async () => {
+    oneReadAtATime(async () => {
       const { season, seasons } = await chooseSeason(db, clock.now(), query.seasonId);
       return {
         season,
@@ -19,7 +19,7 @@ export const statsRoutes = [
     }),
   ),
   handle(api.getLeaderboard, ({ context: { db, clock }, query }) =>
-    inTurn(async () => {
+    oneReadAtATime(async () => {
       const { season } = await chooseSeason(db, clock.now(), query.seasonId);
       return loadLeaderboard(db, season.id, query);
     }),

@@ -3,7 +3,7 @@ import { handle } from "../../http/route";
 import { findOwnTournament } from "../tournaments/access";
 import { admitLateEntry, requestLateEntry } from "./lateEntry";
 import { dropPlayer, fixTable, reinstatePlayer, removePlayer } from "./players";
-import { loadRoster } from "./queries";
+import { loadRoster } from "./roster";
 import { addWalkIns, editWalkIn } from "./walkIns";
 
 export const rosterRoutes = [

@@ -3,14 +3,14 @@ import { Refusal } from "../../../core/contracts/errors";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
 import { recordAction } from "../log/recordAction";
-import { assertSeatFor } from "../registrations/changes";
-import { freeSeat } from "../registrations/seats";
 import { loadGames } from "../rounds/basis";
 import { assertNotOver } from "../rounds/change";
 import { findDraft, saveDraft } from "../rounds/drafts";
 import { loadRounds } from "../rounds/queries";
 import { resultsChanged } from "../standings/resultsChanged";
-import { type PlayerChange, assertInField, changePlayer, savePlayer } from "./change";
+import { assertSeatFor } from "./changes";
+import { type PlayerChange, assertInField, changePlayer, savePlayer } from "./rosterChange";
+import { freeSeat } from "./seats";
 
 export const findPerson = (db: Db, userId: string) =>
   db

@@ -9,17 +9,12 @@ import { personKey } from "../../../core/roster/names";
 import type { Context } from "../../context";
 import type { Work } from "../../work";
 import { recordAction } from "../log/recordAction";
-import {
-  countSeatsTaken,
-  putRegistration,
-  tournamentFull,
-  updateRegistration,
-} from "../registrations/changes";
-import { loadField } from "../registrations/queries";
 import { type OrganizerChange, assertNotOver, changeEvent } from "../rounds/change";
 import { resultsChanged } from "../standings/resultsChanged";
-import { type PlayerChange, assertInField, changePlayer } from "./change";
+import { countSeatsTaken, putRegistration, tournamentFull, updateRegistration } from "./changes";
 import { findPerson } from "./players";
+import { loadField } from "./queries";
+import { type PlayerChange, assertInField, changePlayer } from "./rosterChange";
 
 const factionOf = ({ faction }: WalkIn) => (faction ? canonicalFaction(faction) : null);
 

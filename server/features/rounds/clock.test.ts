@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { type TestContext, test } from "node:test";
 import { api } from "../../../core/contracts/api";
-import { MINUTE_MS, timeLeftMs } from "../../../core/roundClock/clock";
+import { MINUTE_MS, timeLeftMs } from "../../../core/rounds/clock";
 import { assertRefused } from "../../testing/client";
 import { byId, eventWithPlayers } from "../../testing/events";
 import { bare, finishRound, generateNextRound, publishNextRound } from "../../testing/rounds";

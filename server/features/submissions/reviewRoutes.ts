@@ -1,7 +1,7 @@
 import { api } from "../../../core/contracts/api";
 import { handle } from "../../http/route";
 import { findOwnTournament } from "../tournaments/access";
-import { loadReviewQueue } from "./queue";
+import { loadReviewQueue } from "./reviewQueue";
 import { reopenList, reviewList } from "./verdicts";
 
 export const reviewRoutes = [

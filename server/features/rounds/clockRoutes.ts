@@ -1,9 +1,9 @@
 import { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import type { RoundSummary } from "../../../core/contracts/rounds";
-import { extendClock, pauseClock, startClock } from "../../../core/roundClock/clock";
+import { extendClock, pauseClock, startClock } from "../../../core/rounds/clock";
 import { handle } from "../../http/route";
-import { changeClock } from "./changeClock";
+import { changeClock } from "./clock";
 
 function startedClock({ clock }: RoundSummary) {
   if (!clock) throw new Refusal("conflict", "Start the clock first.");

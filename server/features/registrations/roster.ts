@@ -1,6 +1,6 @@
 import type { Db } from "../../db/database";
-import { loadField } from "../registrations/queries";
 import { loadGames } from "../rounds/basis";
+import { loadField } from "./queries";
 
 export async function loadRoster(db: Db, tournamentId: string) {
   const field = await loadField(db, tournamentId);

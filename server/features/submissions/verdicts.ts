@@ -9,8 +9,8 @@ import { recordAction } from "../log/recordAction";
 import { notify } from "../notifications/notify";
 import { updateRegistration } from "../registrations/changes";
 import { findRegistration } from "../registrations/queries";
-import type { RegistrationJob } from "../submissions/access";
 import { changeAsOrganizer, tournamentIdOf } from "../tournaments/access";
+import type { RegistrationJob } from "./access";
 
 /** A job that changes nothing returns the registration that it was given, and is not logged. */
 async function changeAsReviewer(

@@ -6,11 +6,11 @@ import type { Context } from "../../context";
 import { transact } from "../../work";
 import { lockAccount } from "../accounts/users";
 import { notify } from "../notifications/notify";
-import { assertSeatFor, putRegistration } from "../registrations/changes";
-import { findRegistrationOf } from "../registrations/queries";
 import { assertNotOver } from "../rounds/change";
 import { assertVisible, lockTournament } from "../tournaments/access";
-import { changePlayer, savePlayer } from "./change";
+import { assertSeatFor, putRegistration } from "./changes";
+import { findRegistrationOf } from "./queries";
+import { changePlayer, savePlayer } from "./rosterChange";
 
 // The player asks and the organizer admits. So nobody is entered against their will, and the
 // organizer learns nothing about who has an account.

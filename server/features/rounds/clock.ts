@@ -7,8 +7,8 @@ import type { Context } from "../../context";
 import type { Work } from "../../work";
 import { loadRoundMatches } from "../matches/queries";
 import { notify } from "../notifications/notify";
-import { findRound, toRoundSummary } from "../rounds/queries";
 import { type TournamentRecord, changeAsOrganizer, tournamentIdOf } from "../tournaments/access";
+import { findRound, toRoundSummary } from "./queries";
 
 async function callPlayersToTables(work: Work, tournament: TournamentRecord, round: RoundSummary) {
   const matches = await loadRoundMatches(work.db, round.id);

@@ -5,13 +5,13 @@ import type { Registration } from "../../../core/contracts/registrations";
 import { hasSeat } from "../../../core/tickets/price";
 import type { Context } from "../../context";
 import { recordAction } from "../log/recordAction";
-import { updateRegistration } from "../registrations/changes";
-import { findRegistration } from "../registrations/queries";
 import type { OrganizerChange } from "../rounds/change";
 import { resultsChanged } from "../standings/resultsChanged";
 import { refreshListChanged } from "../submissions/changed";
 import { assertOrganizer, changeTournament, tournamentIdOf } from "../tournaments/access";
 import { assertNotCancelled } from "../tournaments/lifecycle";
+import { updateRegistration } from "./changes";
+import { findRegistration } from "./queries";
 
 export interface PlayerChange extends OrganizerChange {
   registration: Registration;

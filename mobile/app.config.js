@@ -28,8 +28,10 @@ module.exports = {
   web: { output: "single", favicon: "./assets/favicon.png", lang: "en" },
   plugins: [
     "expo-router",
-    "expo-localization",
+    // The app speaks English only, and its terrain map must not be mirrored.
+    ["expo-localization", { supportsRTL: false }],
     "@react-native-community/datetimepicker",
+    "./plugins/withoutPush",
     ["expo-notifications", { color: "#6b84f5" }],
     [
       "expo-splash-screen",
@@ -40,6 +42,14 @@ module.exports = {
         dark: { backgroundColor: "#18181b" },
       },
     ],
-    "./plugins/withCleartextTraffic",
+    [
+      "expo-build-properties",
+      {
+        // Built with Xcode 27, an app that has no scenes dies at launch.
+        ios: { enableSceneSupport: true },
+        // A laptop at a venue serves plain http.
+        android: { usesCleartextTraffic: true },
+      },
+    ],
   ],
 };

@@ -2,6 +2,7 @@ import { Pressable, StyleSheet, Switch } from "react-native";
 import { RowFrame, type RowFrameProps } from "./RowFrame";
 import { Row } from "./Stack";
 import { Text } from "./Text";
+import { oncePerDoubleTap } from "./doubleTap";
 import { palettes, space, useTheme } from "./theme";
 
 interface Props extends Pick<RowFrameProps, "first" | "last" | "style"> {
@@ -26,7 +27,7 @@ export function SwitchRow({ title, subtitle, value, disabled, onChange, ...frame
           accessible={false}
           tabIndex={-1}
           disabled={disabled}
-          onPress={() => onChange(!value)}
+          onPress={oncePerDoubleTap(() => onChange(!value))}
           style={styles.text}
         >
           <Text variant="heading">{title}</Text>

@@ -58,6 +58,7 @@ export * from "./VpField";
 export type { Action } from "./action";
 export type { Option } from "./choice";
 export * from "./dotted";
+export { oncePerDoubleTap } from "./doubleTap";
 export * from "./formatPercent";
 export * from "./goBack";
 export * from "./scaledType";

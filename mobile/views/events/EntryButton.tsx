@@ -9,9 +9,7 @@ import { awaitsPayment } from "../../../core/tickets/price";
 import { Button, Row } from "../../components";
 import { t } from "../../i18n";
 import { useRegistrationAction } from "../../models/registrations";
-import { useSession } from "../../utils/session";
 import { ActionError } from "../shared/ActionError";
-import { useJustShown } from "../shared/useJustShown";
 import { useSignInGate } from "../shared/useSignInGate";
 
 interface Props {
@@ -22,11 +20,8 @@ interface Props {
 }
 
 /** Join, Request, Pay or Ask for late entry, under the reason if it was refused. */
-export function EntryButton({ tournament: { id, organizerId }, step, beside }: Props) {
+export function EntryButton({ tournament: { id }, step, beside }: Props) {
   const { gated } = useSignInGate();
-  const { user } = useSession();
-  // The organizer's Publish stood here a moment ago.
-  const tooSoon = useJustShown() && user?.id === organizerId;
   const enter = useRegistrationAction(step === "lateEntry" ? api.requestLateEntry : api.join);
   const checkOut = () => router.push(screenPaths.eventPage(id, "checkout"));
   const onSuccess = (registration: Registration) => awaitsPayment(registration) && checkOut();
@@ -38,7 +33,6 @@ export function EntryButton({ tournament: { id, organizerId }, step, beside }: P
           style={{ flexGrow: 1 }}
           title={t(`events.entry.${step}`)}
           variant={beside ? "tinted" : "filled"}
-          disabled={tooSoon}
           loading={enter.isPending}
           onPress={gated(
             step === "pay" ? checkOut : () => enter.mutate({ params: { id } }, { onSuccess }),

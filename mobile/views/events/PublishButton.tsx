@@ -4,13 +4,10 @@ import { Button, Text, useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useTournamentAction } from "../../models/tournaments";
 import { ActionError } from "../shared/ActionError";
-import { useJustShown } from "../shared/useJustShown";
 
 export function PublishButton({ tournamentId }: { tournamentId: string }) {
   const publish = useTournamentAction(api.publishTournament);
   const announce = useAnnounce();
-  // The editor's Save stood here a moment ago.
-  const justShown = useJustShown();
   // Success takes this button away, and with it any callback given to `mutate`.
   const onPress = () =>
     publish.mutateAsync({ params: { id: tournamentId } }).then(
@@ -26,7 +23,6 @@ export function PublishButton({ tournamentId }: { tournamentId: string }) {
       <Button
         icon={Megaphone}
         title={t("events.detail.publish")}
-        disabled={justShown}
         loading={publish.isPending}
         onPress={onPress}
       />

@@ -18,7 +18,6 @@ import { useJoinRequests, useRegistrationAction } from "../../models/registratio
 import { ActionError } from "../shared/ActionError";
 import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
-import { useTapPause } from "../shared/useTapPause";
 
 export function RequestsScreen() {
   return (
@@ -30,7 +29,6 @@ export function RequestsScreen() {
 
 function Requests({ tournament }: { tournament: Tournament }) {
   const query = useJoinRequests(tournament.id);
-  const { paused, pause } = useTapPause();
   const answers = {
     reject: useRegistrationAction(api.rejectJoinRequest),
     approve: useRegistrationAction(
@@ -47,9 +45,7 @@ function Requests({ tournament }: { tournament: Tournament }) {
     const button = {
       label: t("common.labelled", { label: title, value: displayName }),
       loading: action.isPending && action.variables.params.id === id,
-      disabled: paused,
       onPress() {
-        pause();
         Object.values(answers).forEach(({ reset }) => reset());
         action.mutate({ params: { id } });
       },

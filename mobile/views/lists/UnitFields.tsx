@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useFieldArray } from "react-hook-form";
 import { listLimits } from "../../../core/contracts/lists";
 import { Button, Group, Section, Text, useAnnounce } from "../../components";
@@ -7,14 +7,11 @@ import { t } from "../../i18n";
 import { UnitEditor } from "./UnitEditor";
 import { isBlankUnit, useListFields } from "./useListForm";
 
-const DOUBLE_TAP_MS = 300;
-
 export function UnitFields() {
   const announce = useAnnounce();
   const { control, getValues } = useListFields();
   const { fields, append, insert, remove } = useFieldArray({ control, name: "units" });
   const [openIndex, setOpenIndex] = useState<number>();
-  const removedAt = useRef(0);
   const hasRoom = fields.length < listLimits.units;
   const unitAt = (index: number) => ({ ...getValues(`units.${index}`) });
 
@@ -31,9 +28,6 @@ export function UnitFields() {
   }
 
   function removeWithUndo(index: number) {
-    // The next unit's button slides under the finger, and only one removal can be undone.
-    if (Date.now() - removedAt.current < DOUBLE_TAP_MS) return;
-    removedAt.current = Date.now();
     const unit = unitAt(index);
     remove(index);
     setOpenIndex(undefined);

@@ -10,7 +10,6 @@ import { usePendingScore } from "../../models/scores";
 import { ActionError } from "../shared/ActionError";
 import { useSignInGate } from "../shared/useSignInGate";
 import { ScoreSheet } from "./ScoreSheet";
-import { useHasBeenSeen } from "./useHasBeenSeen";
 import { useSendScore } from "./useSendScore";
 import { useUntilReconnected } from "./useUntilReconnected";
 import { describeScore } from "./wording";
@@ -34,7 +33,6 @@ export function PlayerActions({ match, side, withNumbers }: Props) {
   const [reporting, setReporting] = useState(false);
 
   const step = nextStep(match, side);
-  const theirsWasSeen = useHasBeenSeen(JSON.stringify(theirs));
   const advance = (title: TextKey, action: typeof start | typeof finish): ButtonProps => ({
     title: t(title),
     loading: action.isPending,
@@ -47,7 +45,7 @@ export function PlayerActions({ match, side, withNumbers }: Props) {
   // It sends the numbers on screen, so a report changed in the meantime is not confirmed unseen.
   const agree = (title: TextKey): ButtonProps => ({
     title: t(title),
-    disabled: !theirsWasSeen,
+    agreesTo: JSON.stringify(theirs),
     onPress: () => theirs && sendScore(theirs),
   });
 
@@ -73,8 +71,7 @@ export function PlayerActions({ match, side, withNumbers }: Props) {
         </Text>
       )}
       {!pending && <ActionError error={failure} />}
-      {/* New buttons for each step, so that a press begun on one never ends on another. */}
-      <Row key={step} wrap gap="small">
+      <Row wrap gap="small">
         {main && <Button {...main} style={styles.button} />}
         {other && <Button variant="tinted" {...other} style={styles.button} />}
       </Row>

@@ -7,7 +7,6 @@ import { Button, Row, useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useReviewList } from "../../models/review";
 import { ActionError } from "../shared/ActionError";
-import { useJustShown } from "../shared/useJustShown";
 import { RejectSheet } from "./RejectSheet";
 
 interface Props {
@@ -23,8 +22,6 @@ export function VerdictButtons({ item, submissionId, closed, disabled, onJudged 
   const announce = useAnnounce();
   const review = useReviewList();
   const [rejecting, setRejecting] = useState(false);
-  // A double tap on one list's Approve must not approve the next, unread.
-  const justShown = useJustShown();
   const name = item.displayName;
 
   const judge = (body: Pick<Verdict, "submissionId" | "verdict">) =>
@@ -55,7 +52,7 @@ export function VerdictButtons({ item, submissionId, closed, disabled, onJudged 
         <Button
           icon={Check}
           title={t("review.approve")}
-          disabled={disabled || justShown || item.registration.listStatus === "approved"}
+          disabled={disabled || item.registration.listStatus === "approved"}
           loading={review.isPending && !rejecting}
           onPress={() => judge({ submissionId, verdict: "approved" })}
           style={styles.half}

@@ -4,12 +4,10 @@ import { Button, Group, ListRow, Section } from "../../components";
 import { t } from "../../i18n";
 import { useAdmitLateEntry } from "../../models/roster";
 import { ActionError } from "../shared/ActionError";
-import { useTapPause } from "../shared/useTapPause";
 
 /** Players with an account who have asked for a seat. */
 export function Applicants({ applicants }: { applicants: Applicant[] }) {
   const admit = useAdmitLateEntry();
-  const { paused, pause } = useTapPause();
   if (applicants.length === 0) return null;
   return (
     <Section title={t("roster.asking")}>
@@ -26,11 +24,7 @@ export function Applicants({ applicants }: { applicants: Applicant[] }) {
                 title={t("roster.admit")}
                 label={t("roster.admitLabel", { name })}
                 loading={admit.isPending && admit.variables.params.id === id}
-                disabled={paused}
-                onPress={() => {
-                  pause();
-                  admit.mutate({ params: { id } });
-                }}
+                onPress={() => admit.mutate({ params: { id } })}
               />
             }
           />

@@ -3,12 +3,10 @@ import ChartColumn from "lucide-react-native/icons/chart-column";
 import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import Swords from "lucide-react-native/icons/swords";
-import { StyleSheet, View } from "react-native";
 import { t } from "../../i18n";
 import { useListAlerts } from "../../models/submissions";
 import { TabButton } from "./TabButton";
 import { TabRail } from "./TabRail";
-import { useJustReturned } from "./useJustReturned";
 
 const tabs = [
   { route: "index", name: "events", icon: Swords },
@@ -19,27 +17,23 @@ const tabs = [
 
 export function TabBar() {
   const changedLists = useListAlerts().length;
-  // The tabs lie where a closing screen's Save was, and would catch the second half of a double tap.
-  const justReturned = useJustReturned();
   return (
     <Tabs
       detachInactiveScreens
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) => (
-        <View style={justReturned && styles.deaf}>
-          <TabRail>
-            {tabs.map(({ route, name, icon }) => (
-              <TabButton
-                key={route}
-                title={t(`common.tabs.${name}`)}
-                icon={icon}
-                count={name === "lists" ? changedLists : undefined}
-                selected={state.routes[state.index]?.name === route}
-                onPress={() => navigation.navigate(route)}
-              />
-            ))}
-          </TabRail>
-        </View>
+        <TabRail>
+          {tabs.map(({ route, name, icon }) => (
+            <TabButton
+              key={route}
+              title={t(`common.tabs.${name}`)}
+              icon={icon}
+              count={name === "lists" ? changedLists : undefined}
+              selected={state.routes[state.index]?.name === route}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </TabRail>
       )}
     >
       {tabs.map(({ route }) => (
@@ -48,5 +42,3 @@ export function TabBar() {
     </Tabs>
   );
 }
-
-const styles = StyleSheet.create({ deaf: { pointerEvents: "none" } });

@@ -2,7 +2,7 @@ import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import Fastify, { type FastifyServerOptions } from "fastify";
-import { type Clock, type Context, systemClock } from "./context";
+import { type Clock, systemClock } from "./context";
 import type { Store } from "./db/store";
 import { type ListImportSource, createLocalListImport } from "./gateways/listImport";
 import type { Mailer } from "./gateways/mail";
@@ -14,6 +14,7 @@ import { serveOpenApi } from "./http/openapi";
 import type { Route } from "./http/route";
 import { SharedReplies } from "./http/sharedReplies";
 import { serveWebApp } from "./http/webApp";
+import { JobRunner } from "./jobs/runner";
 import { limits } from "./limits";
 import { serveLiveUpdates } from "./live/routes";
 import { routes } from "./routes";
@@ -43,7 +44,7 @@ export async function buildApp(options: AppOptions) {
     requestTimeout: limits.uploadMs,
     frameworkErrors: answerWithRefusal,
   });
-  const context: Context = {
+  const jobs = new JobRunner({
     db: store.db,
     bus: store.bus,
     log: app.log,
@@ -56,8 +57,13 @@ export async function buildApp(options: AppOptions) {
     demo: demoRoutes !== undefined,
     shared: new SharedReplies(),
     followUps: new Set(),
-  };
-  app.addHook("onClose", async () => void (await Promise.all(context.followUps)));
+  });
+  const { context } = jobs;
+  app.addHook("onListen", async () => jobs.start());
+  app.addHook("onClose", async () => {
+    await jobs.stop();
+    await Promise.all(context.followUps);
+  });
 
   app.setErrorHandler(answerWithRefusal);
   await app.register(helmet, {

@@ -13,12 +13,27 @@ export interface Clock {
 
 export const systemClock: Clock = { now: () => new Date() };
 
+export type Chore = (context: Context) => Promise<unknown>;
+
+export interface Jobs {
+  /** Looks at the jobs table now, not within the next second. */
+  wake(): void;
+  /**
+   * Runs a chore now, since a laptop's server may never live a whole period, and then once a period
+   * unless it is still running. Every process does so.
+   */
+  keepDoing(periodMs: number, chore: Chore): void;
+  /** Resolves once this process has run all that is due by its clock. */
+  runDue(): Promise<void>;
+}
+
 /** Everything that a service may touch outside itself. */
 export interface Context {
   db: Db;
   bus: LiveBus;
   clock: Clock;
   log: FastifyBaseLogger;
+  jobs: Jobs;
   mailer: Mailer;
   push: PushGateway;
   payments: PaymentGateway;

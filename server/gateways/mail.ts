@@ -1,4 +1,5 @@
 import { createTransport } from "nodemailer";
+import { PermanentFailure } from "./permanentFailure";
 
 export interface Mail {
   to: string;
@@ -13,6 +14,7 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+export const MAIL_CONNECTIONS = 5;
 const SMTP_TIMEOUT_MS = 10_000;
 
 export function createSmtpMailer(url: string, from: string): Mailer {
@@ -24,7 +26,10 @@ export function createSmtpMailer(url: string, from: string): Mailer {
   });
   return {
     async send({ to, subject, text }) {
-      await transport.sendMail({ from, to, subject, text });
+      await transport.sendMail({ from, to, subject, text }).catch((error: Error) => {
+        const { responseCode = 0 } = error as { responseCode?: number };
+        throw responseCode >= 500 ? new PermanentFailure(error.message) : error;
+      });
     },
   };
 }

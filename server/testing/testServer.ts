@@ -59,6 +59,14 @@ export async function startTestServer({
       return running.context;
     },
     advanceClock: (ms: number) => void (clockOffsetMs += ms),
+    /** Runs every job that is due, and waits for whatever else goes on after a reply. */
+    async settle() {
+      const { followUps, jobs } = running.context;
+      do {
+        await Promise.all(followUps);
+        await jobs.runDue();
+      } while (followUps.size > 0);
+    },
     /** A new account, signed in through the mailed code. */
     signUp: (displayName = `Player ${people + 1}`, nationality = "GB") =>
       signUpThrough(visitor, `person${++people}@example.com`, codeFor, {

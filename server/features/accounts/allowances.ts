@@ -9,9 +9,7 @@ export interface Allowance {
   refusal: string;
 }
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+export { DAY_MS, HOUR_MS, MINUTE_MS } from "../../time";
 
 /** Counts in the database, so that a limit holds across processes and restarts. */
 export async function spendAllowance(work: Work, allowance: Allowance, holder: string, amount = 1) {

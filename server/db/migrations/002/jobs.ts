@@ -1,3 +1,20 @@
 import type { Kysely } from "kysely";
+import { primary, required } from "../columns";
 
-export async function createJobTables(_db: Kysely<unknown>) {}
+export async function createJobTables({ schema }: Kysely<unknown>) {
+  await schema
+    .createTable("jobs")
+    .addColumn("id", "text", primary)
+    .addColumn("kind", "text", required)
+    .addColumn("payload", "text", required)
+    .addColumn("about", "text")
+    .addColumn("revision", "text", required)
+    .addColumn("attempts", "integer", required)
+    .addColumn("dueAt", "text", required)
+    .addColumn("runAt", "text", required)
+    .addColumn("heldBy", "text")
+    .addColumn("heldUntil", "text")
+    .execute();
+  await schema.createIndex("jobsByTurn").on("jobs").columns(["kind", "runAt"]).execute();
+  await schema.createIndex("jobsBySubject").on("jobs").column("about").execute();
+}

@@ -8,11 +8,16 @@ import {
 import type { Person } from "../../server/testing/client";
 import { type TestServer, startTestServer } from "../../server/testing/testServer";
 import { openDevice, webFolder } from "./device";
+import { type DeviceOptions, Devices } from "./devices";
+import { goTo, signIn } from "./taps";
 
 interface Fixtures {
   serverOptions: Parameters<typeof startTestServer>[0];
   /** A server of the test's own, with the web build. */
   server: TestServer;
+  devices: Devices;
+  /** A new device opens the app, signs in unless it is a visitor's, and taps its way to `path`. */
+  device(person: Person | null, path?: string, options?: DeviceOptions): Promise<Page>;
   /** Opens a screen on a new device, as this person or as a visitor. */
   open(person: Person | null, path: string, options?: BrowserContextOptions): Promise<Page>;
 }
@@ -24,6 +29,23 @@ export const test = base.extend<Fixtures>({
     const server = await startTestServer({ webFolder, ...serverOptions });
     await use(server);
     await server.close();
+  },
+
+  async devices({ browser, server }, use) {
+    const devices = new Devices(browser, server);
+    await use(devices);
+    await devices.close();
+    expect(devices.crashes, "uncaught errors in the app").toEqual([]);
+  },
+
+  async device({ devices }, use) {
+    await use(async (person, path = "/", options) => {
+      const page = await devices.add(options);
+      await page.goto("/");
+      if (person) await signIn(page, person);
+      await goTo(page, path);
+      return page;
+    });
   },
 
   async open({ browser, server }, use) {
@@ -48,10 +70,7 @@ export const test = base.extend<Fixtures>({
 });
 
 export { expect };
-
-/** Screens further down the stack stay in the page, hidden. These find only what shows. */
-export const text = (page: Page, wanted: string | RegExp) =>
-  page.getByText(wanted).filter({ visible: true });
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
+export { wifi } from "./devices";
+export { button, field, tab, text, titled } from "./locators";
+export { closeSheets, goTo, signIn, signOut } from "./taps";
+export { READS, SOCKET, WRITES } from "./wifi";

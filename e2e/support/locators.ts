@@ -1,0 +1,19 @@
+import type { Page } from "@playwright/test";
+
+/** Screens further down the stack stay in the page, hidden. These find only what shows. */
+export const text = (page: Page, wanted: string | RegExp) =>
+  page.getByText(wanted).filter({ visible: true });
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
+
+export const field = (page: Page, label: string | RegExp) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
+
+/** A tab of the bar at the foot, or a segment. */
+export const tab = (page: Page, name: string) =>
+  page.getByRole("tab", { name: new RegExp(`^${name}(,|$)`) });
+
+/** A row or a card, by its title. */
+export const titled = (page: Page, title: string) =>
+  page.getByRole("button").filter({ has: page.getByText(title, { exact: true }) });

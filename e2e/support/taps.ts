@@ -1,0 +1,172 @@
+import { type Locator, type Page, expect } from "@playwright/test";
+import { api } from "../../core/contracts/api";
+import { sideOf } from "../../core/matches/sides";
+import { screenPaths } from "../../core/screenPaths";
+import type { Person } from "../../server/testing/client";
+import { byId } from "../../server/testing/events";
+import { clientOf, deviceOf } from "./devices";
+import { button, field, tab, titled } from "./locators";
+
+const TABS: Record<string, string> = {
+  "/": "Events",
+  "/lists": "Lists",
+  "/stats": "Stats",
+  "/profile": "Profile",
+};
+
+const EVENT_BUTTONS: Record<string, RegExp> = {
+  staff: /^Staff/,
+  board: /^Venue board/,
+  checkout: /^(Pay|Join)$/,
+  control: /^Round control/,
+  edit: /^Edit$/,
+  invite: /^Invite$/,
+  live: /^Follow live/,
+  log: /^Log$/,
+  requests: /^Requests/,
+  review: /^List review/,
+  roster: /^Roster/,
+  terrain: /^Battlefield/,
+  tickets: /^Tickets and coupons/,
+};
+
+export const pathOf = (page: Page) => new URL(page.url()).pathname;
+
+/** Taps something that leads to another screen. */
+async function follow(page: Page, link: Locator) {
+  const from = pathOf(page);
+  await link.click();
+  await page.waitForURL(({ pathname }) => pathname !== from, { timeout: 20_000 });
+}
+
+export async function closeSheets(page: Page) {
+  const sheets = page.getByRole("dialog");
+  while ((await sheets.count()) > 0) {
+    const sheet = await sheets.last().elementHandle();
+    await sheets.last().getByRole("button", { name: "Close", exact: true }).first().click();
+    await sheet?.waitForElementState("hidden");
+  }
+}
+
+async function backTo(page: Page, isThere: (path: string) => boolean) {
+  await closeSheets(page);
+  while (!isThere(pathOf(page)) && !(pathOf(page) in TABS)) {
+    await follow(page, button(page, "Back"));
+  }
+}
+
+async function openTab(page: Page, path: string) {
+  await backTo(page, () => false);
+  if (pathOf(page) !== path) await follow(page, tab(page, TABS[path]!));
+}
+
+async function openEvent(page: Page, id: string) {
+  const isThere = (path: string) => path === screenPaths.event(id);
+  await backTo(page, isThere);
+  if (isThere(pathOf(page))) return;
+
+  const event = await clientOf(page).call(api.getTournament, byId(id));
+  const organizing = event.organizerId === deviceOf(page).user?.id;
+  const own = event.myRegistration !== null || event.access === "invite";
+  const scope = organizing ? "Organizing" : own ? "Mine" : "Discover";
+  await openTab(page, "/");
+  if ((await tab(page, scope).getAttribute("aria-selected")) !== "true") {
+    await tab(page, scope).click();
+  }
+  if (scope === "Discover" && event.state === "completed") {
+    const finished = button(page, "Finished");
+    if ((await finished.getAttribute("aria-pressed")) !== "true") await finished.click();
+  }
+  await follow(page, titled(page, event.name).filter({ hasText: /of \d+$/ }));
+}
+
+async function openMatch(page: Page, id: string) {
+  const match = await clientOf(page).call(api.getMatch, byId(id));
+  await goTo(page, screenPaths.eventPage(match.tournamentId, "live"));
+  const { items } = await clientOf(page).call(api.listRounds, byId(match.tournamentId));
+  const isLatest = items.findLast(({ state }) => state !== "draft")?.id === match.roundId;
+  if (isLatest && sideOf(match, deviceOf(page).user?.id)) {
+    return follow(page, button(page, /^Your table: /));
+  }
+  if (!isLatest) await button(page, new RegExp(`^Round ${match.roundNumber}\\b`)).click();
+  await button(page, new RegExp(`^Table ${match.table},`)).click();
+  await follow(page, button(page, "Open match"));
+}
+
+async function openReview(page: Page, id: string, registrationId: string) {
+  const { items } = await clientOf(page).call(api.listPlayers, byId(id));
+  const { displayName = "" } = items.find((one) => one.registrationId === registrationId) ?? {};
+  await goTo(page, screenPaths.eventPage(id, "review"));
+  await button(page, /^All/).click();
+  await follow(page, titled(page, displayName));
+}
+
+async function openList(page: Page, id: string) {
+  await openTab(page, "/lists");
+  if (id !== "paste" && id !== "import") {
+    const { name } = await clientOf(page).call(api.getList, byId(id));
+    return follow(page, titled(page, name));
+  }
+  await button(page, "Create a list").click();
+  const way = id === "paste" ? "Paste a list" : "Import lists";
+  await follow(page, page.getByRole("dialog").getByRole("button", { name: way }));
+}
+
+const fromTab = (path: string, name: string) => async (page: Page) => {
+  await openTab(page, path);
+  await follow(page, button(page, name).first());
+};
+
+const ways: [RegExp, (page: Page, ...parts: string[]) => Promise<void>][] = [
+  [/^(\/|\/lists|\/stats|\/profile)$/, openTab],
+  [/^\/settings$/, fromTab("/profile", "Settings")],
+  [/^\/notifications$/, fromTab("/profile", "Notifications")],
+  [/^\/sign-in$/, fromTab("/profile", "Sign in")],
+  [/^\/events\/new$/, fromTab("/", "Create")],
+  [/^\/events\/([^/]+)$/, openEvent],
+  [/^\/events\/([^/]+)\/review\/([^/]+)$/, openReview],
+  [
+    /^\/events\/([^/]+)\/([^/]+)$/,
+    async (page, id, name) => {
+      await openEvent(page, id);
+      await follow(page, button(page, EVENT_BUTTONS[name]!).first());
+    },
+  ],
+  [/^\/matches\/([^/]+)$/, openMatch],
+  [/^\/lists\/([^/]+)$/, openList],
+];
+
+/** Reaches the screen with this address by taps alone, from wherever the device is. */
+export async function goTo(page: Page, address: string) {
+  const { pathname, searchParams } = new URL(address, page.url());
+  const [pattern, walk] = ways.find(([candidate]) => candidate.test(pathname)) ?? [];
+  if (!pattern || !walk) throw new Error(`No way by taps to ${address} is known.`);
+  if (pathOf(page) !== pathname) await walk(page, ...pattern.exec(pathname)!.slice(1));
+  expect(pathOf(page)).toBe(pathname);
+  const pane = searchParams.get("tab");
+  if (pane) await page.getByRole("tab", { name: new RegExp(`^${pane}$`, "i") }).click();
+}
+
+/** On the sign-in screen: asks for a code and types it. */
+export async function enterAddressAndCode(page: Page, email: string) {
+  await field(page, "E-mail address").fill(email);
+  await button(page, "Send code").click();
+  await field(page, "Code").waitFor();
+  await field(page, "Code").fill(await deviceOf(page).site.codeFor(email));
+}
+
+/** Ends on the Profile tab. */
+export async function signIn(page: Page, person: Person) {
+  await goTo(page, "/sign-in");
+  await enterAddressAndCode(page, person.email);
+  await page.waitForURL("/profile", { timeout: 20_000 });
+  deviceOf(page).user = person;
+}
+
+export async function signOut(page: Page) {
+  await goTo(page, "/settings");
+  await button(page, "Sign out").click();
+  await button(page, /^Sign out (of this device|and lose unsent work)$/).click();
+  await expect(button(page, "Sign out")).toBeHidden();
+  deviceOf(page).user = null;
+}

@@ -42,6 +42,8 @@ export interface Context {
   publicUrl(): string;
   demo: boolean;
   shared: SharedReplies;
+  /** Runs last in each transaction of one call, with its result. */
+  beforeCommit?(db: Db, result: unknown): Promise<void>;
   /** Tasks that go on after their call was answered. The server waits for them when it stops. */
   followUps: Set<Promise<unknown>>;
 }

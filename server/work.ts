@@ -57,6 +57,7 @@ export async function transact<Result>(context: Context, job: (work: Work) => Pr
       recheckFollowers: (of) => envelopes.push({ kind: "recheck", ...of }),
       afterCommit: (task) => tasks.push(task),
     });
+    await context.beforeCommit?.(db, result);
     await numberBroadcasts(db, envelopes);
     return { result, release: await context.bus.stage(db, envelopes) };
   });

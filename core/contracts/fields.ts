@@ -50,6 +50,13 @@ export const instant = z
   .overwrite((value) => new Date(value).toISOString())
   .refine((value) => value >= "1970" && value < "3000", "Enter a year from 1970 to 2999.");
 
+/** Makes an edit conditional. A value that is neither this nor the new one is refused as `stale`. */
+export const was = z
+  .record(z.string(), z.unknown())
+  .optional()
+  .describe("The values that the caller saw, by field, so that no unseen change is overwritten");
+export type Was = z.output<typeof was>;
+
 export const pageQuery = z.object({
   cursor: optionalLine(200).optional(),
   limit: z.coerce.number().pipe(wholeNumber(1, 200)).default(50),

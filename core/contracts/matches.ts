@@ -9,7 +9,23 @@ export type Score = z.output<typeof scoreSchema>;
 export const forfeitSchema = z.enum(["a", "b", "both"]).describe("Who forfeited");
 export type Forfeit = z.output<typeof forfeitSchema>;
 
+export const resultSchema = z.union([scoreSchema, z.object({ forfeit: forfeitSchema })]);
+export type Result = z.output<typeof resultSchema>;
+
+export const MAX_SEEN = 20;
+
+export const seenSchema = z
+  .object({
+    reports: z.array(scoreSchema).max(MAX_SEEN),
+    results: z.array(resultSchema).max(MAX_SEEN),
+  })
+  .describe("The scores that the caller knew of. The call is refused if it would replace another");
+export type Seen = z.output<typeof seenSchema>;
+
+const seen = seenSchema.optional();
+
 export const scoreReportSchema = scoreSchema.extend({
+  seen,
   reportId: id
     .optional()
     .describe("Made by the device. Applied at most once, and never over a confirmed result"),
@@ -63,13 +79,13 @@ export const matchEndpoints = defineEndpoints({
     ...onMatch,
     path: "/matches/:id/override",
     summary: "Set or correct a result as the organizer, in their own match too",
-    body: scoreSchema,
+    body: scoreSchema.extend({ seen }),
   },
   forfeitMatch: {
     ...onMatch,
     path: "/matches/:id/forfeit",
     summary: "Record a forfeit as the organizer",
-    body: z.object({ forfeit: forfeitSchema }),
+    body: z.object({ forfeit: forfeitSchema, seen }),
   },
 });
 

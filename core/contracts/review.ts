@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineEndpoints } from "./endpoint";
-import { id, idParams, itemsOf, text } from "./fields";
+import { id, idParams, itemsOf, text, was } from "./fields";
 import { registrationSchema } from "./registrations";
 
 export const reviewItemSchema = z.object({
@@ -16,6 +16,7 @@ export const verdictSchema = z
     verdict: z.enum(["approved", "rejected"]),
     note: text(1000).trim().default(""),
     reopen: z.boolean().default(false).describe("Also accept one list after the deadline"),
+    was,
   })
   .refine(({ verdict, note }) => verdict === "approved" || note !== "", {
     path: ["note"],

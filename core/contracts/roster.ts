@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { displayName, nationality } from "./accounts";
 import { defineEndpoints } from "./endpoint";
-import { idParams, itemsOf, optionalLine, wholeNumber } from "./fields";
+import { idParams, itemsOf, optionalLine, was, wholeNumber } from "./fields";
 import { playerSchema, registrationSchema } from "./registrations";
 import { MAX_PLAYERS } from "./tournaments";
 
@@ -58,7 +58,7 @@ export const rosterEndpoints = defineEndpoints({
     method: "PUT",
     path: "/registrations/:id/fixed-table",
     summary: "Keep a player at one table number, or release them with null",
-    body: z.object({ table: tableNumber.nullable() }),
+    body: z.object({ table: tableNumber.nullable(), was }),
   },
   requestLateEntry: {
     ...onRegistration,
@@ -89,7 +89,7 @@ export const rosterEndpoints = defineEndpoints({
     method: "PUT",
     path: "/registrations/:id/walk-in",
     summary: "Correct a walk-in's name, faction or nationality",
-    body: walkInSchema,
+    body: walkInSchema.extend({ was }),
   },
   removePlayer: {
     ...onRegistration,

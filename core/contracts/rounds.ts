@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { draftEndpoints, previewSchema, roundVersion } from "./drafts";
 import { defineEndpoints } from "./endpoint";
-import { id, idParams, itemsOf } from "./fields";
+import { id, idParams, itemsOf, was } from "./fields";
 import { logEndpoints } from "./log";
 import { matchSchema } from "./matches";
 import { roundClockSchema } from "./roundClock";
@@ -92,7 +92,7 @@ export const roundEndpoints = defineEndpoints({
     method: "PUT",
     path: "/tournaments/:id/pairing-rules",
     summary: "Change the rules for the rounds still to be paired",
-    body: z.object({ pairingRules: pairingRulesSchema }),
+    body: z.object({ pairingRules: pairingRulesSchema, was }),
     reply: tournamentSchema,
   },
   endEarly: {

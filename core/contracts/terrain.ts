@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { BOARD, describeOverhang } from "../terrain/geometry";
 import { defineEndpoints } from "./endpoint";
-import { id, idParams, itemsOf, wholeNumber } from "./fields";
+import { id, idParams, itemsOf, was, wholeNumber } from "./fields";
 
 /** Enough for a layout of its own on each of 128 tables. */
 export const MAX_TERRAIN_PIECES = 2500;
@@ -73,7 +73,7 @@ export const terrainEndpoints = defineEndpoints({
     ...onPiece,
     method: "PUT",
     summary: "Change a terrain piece",
-    body: terrainInputSchema,
+    body: terrainInputSchema.safeExtend({ was }),
     reply: terrainPieceSchema,
   },
   removeTerrainPiece: { ...onPiece, method: "DELETE", summary: "Remove a terrain piece" },

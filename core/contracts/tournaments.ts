@@ -10,6 +10,7 @@ import {
   pageOf,
   pageQuery,
   text,
+  was,
   wholeNumber,
 } from "./fields";
 import { registrationSchema } from "./registrations";
@@ -177,7 +178,7 @@ export const tournamentEndpoints = defineEndpoints({
     summary: "Change the settings that the body names",
     auth: "required",
     params: idParams,
-    body: tournamentChangeSchema,
+    body: tournamentChangeSchema.extend({ was }),
     reply: tournamentSchema,
   },
   deleteDraftTournament: {

@@ -6,6 +6,7 @@ import { errorReplySchema } from "../../core/contracts/errors";
 import type { Context } from "../context";
 import { acceptJsonBodies, checkBody } from "./bodies";
 import { guardRequests } from "./gate";
+import { runOnce } from "./repeats";
 import type { Route } from "./route";
 import { serializeReply } from "./sharedReplies";
 
@@ -42,7 +43,12 @@ export async function serveApi(app: FastifyInstance, context: Context, routes: R
       config: { auth: endpoint.auth },
       preValidation: checkBody,
       async handler({ caller, params, query, body, ip, headers }, reply) {
-        const result = await run({ context, user: caller, params, query, body, address: ip });
+        const request = { params, query, body };
+        const runIn = (context: Context) => run({ ...request, context, user: caller, address: ip });
+        const key = headers["idempotency-key"];
+        const result = await (typeof key === "string" && caller && endpoint.method !== "GET"
+          ? runOnce(context, { endpoint, userId: caller.id, key, request }, runIn)
+          : runIn(context));
         reply.header("cache-control", "no-store");
         if (!endpoint.reply) return reply.status(204).send();
         const ready = context.shared.bodiesOf(result);

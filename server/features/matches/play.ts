@@ -1,5 +1,6 @@
 import type { User } from "../../../core/contracts/accounts";
 import type { ScoreReport } from "../../../core/contracts/matches";
+import { assertReplacesOnlySeen } from "../../../core/matches/seen";
 import {
   afterFinish,
   afterReport,
@@ -37,7 +38,7 @@ export const scoreMatch = (
   context: Context,
   id: string,
   user: User,
-  { reportId, ...score }: ScoreReport,
+  { reportId, seen, ...score }: ScoreReport,
 ) =>
   changeMatch(context, id, user, async (change) => {
     const { match, side, work } = change;
@@ -45,6 +46,7 @@ export const scoreMatch = (
       if (!(await isFirstDelivery(change, reportId))) return match;
       assertNotOverruled(match, score);
     }
+    assertReplacesOnlySeen(match, side, score, seen);
     return side
       ? saveMatch(change, afterReport(match, side, score, work.now))
       : saveRuling(change, afterRuling(match, score, work.now));

@@ -2,7 +2,7 @@ import { api } from "../../../core/contracts/api";
 import { handle } from "../../http/route";
 import { finishMatch, scoreMatch, startMatch } from "./play";
 import { findVisibleMatch } from "./queries";
-import { forfeitMatch, overrideResult } from "./rulings";
+import { ruleOnMatch } from "./rulings";
 
 export const matchRoutes = [
   handle(api.getMatch, ({ context, user, params }) =>
@@ -14,9 +14,9 @@ export const matchRoutes = [
     scoreMatch(context, params.id, user, body),
   ),
   handle(api.overrideResult, ({ context, user, params, body }) =>
-    overrideResult(context, params.id, user, body),
+    ruleOnMatch(context, params.id, user, body),
   ),
   handle(api.forfeitMatch, ({ context, user, params, body }) =>
-    forfeitMatch(context, params.id, user, body.forfeit),
+    ruleOnMatch(context, params.id, user, body),
   ),
 ];

@@ -1,6 +1,7 @@
 import type { User } from "../../../core/contracts/accounts";
 import type { LogAction } from "../../../core/contracts/log";
-import type { Forfeit, Match, Score } from "../../../core/contracts/matches";
+import type { Match, Result, Seen } from "../../../core/contracts/matches";
+import { assertReplacesOnlySeen } from "../../../core/matches/seen";
 import { afterForfeit, afterRuling } from "../../../core/matches/transitions";
 import type { Context } from "../../context";
 import { recordAction } from "../log/recordAction";
@@ -16,7 +17,6 @@ function actionOf({ match, side }: MatchChange, ruled: Match): LogAction {
 /** Stores and logs a result that the organizer has set. */
 export async function saveRuling(change: MatchChange, ruled: Match) {
   const { work, tournament, match, user } = change;
-  await assertOrganizer(work.db, tournament, user);
   if (ruled === match) return match;
   await recordAction(work, tournament, user, {
     action: actionOf(change, ruled),
@@ -26,13 +26,21 @@ export async function saveRuling(change: MatchChange, ruled: Match) {
   return saveMatch(change, ruled);
 }
 
-export const overrideResult = (context: Context, id: string, user: User, score: Score) =>
-  changeMatch(context, id, user, (change) =>
-    saveRuling(change, afterRuling(change.match, score, change.work.now)),
-  );
-
-export const forfeitMatch = (context: Context, id: string, user: User, forfeit: Forfeit) =>
-  changeMatch(context, id, user, (change) => {
+/** The organizer's score or forfeit, in their own match too. */
+export const ruleOnMatch = (
+  context: Context,
+  id: string,
+  user: User,
+  { seen, ...result }: Result & { seen?: Seen },
+) =>
+  changeMatch(context, id, user, async (change) => {
     const { match, tournament, work } = change;
-    return saveRuling(change, afterForfeit(match, forfeit, tournament.scoring.byeVp, work.now));
+    await assertOrganizer(work.db, tournament, user);
+    assertReplacesOnlySeen(match, null, result, seen);
+    return saveRuling(
+      change,
+      "forfeit" in result
+        ? afterForfeit(match, result.forfeit, tournament.scoring.byeVp, work.now)
+        : afterRuling(match, result, work.now),
+    );
   });

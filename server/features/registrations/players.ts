@@ -1,7 +1,9 @@
 import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
+import type { Was } from "../../../core/contracts/fields";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
+import { assertSeen } from "../../http/unseenChanges";
 import { recordAction } from "../log/recordAction";
 import { loadGames } from "../rounds/basis";
 import { assertNotOver } from "../rounds/change";
@@ -65,9 +67,15 @@ async function renumberDraft(change: PlayerChange) {
   if (round && draft) await saveDraft({ ...change, round }, draft);
 }
 
-export const fixTable = (context: Context, user: User, id: string, table: number | null) =>
+export const fixTable = (
+  context: Context,
+  user: User,
+  id: string,
+  { table, was }: { table: number | null; was?: Was },
+) =>
   changePlayer(context, { id, user }, async (change) => {
     assertInField(change.registration);
+    assertSeen(was, { table: change.registration.fixedTable }, { table });
     if (change.registration.fixedTable === table) return change.registration;
     assertNotOver(change.tournament);
     const saved = await savePlayer(change, "tableFixed", { fixedTable: table });

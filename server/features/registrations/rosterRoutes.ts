@@ -16,7 +16,7 @@ export const rosterRoutes = [
     reinstatePlayer(context, user, params.id),
   ),
   handle(api.fixTable, ({ context, user, params, body }) =>
-    fixTable(context, user, params.id, body.table),
+    fixTable(context, user, params.id, body),
   ),
   handle(api.requestLateEntry, ({ context, user, params }) =>
     requestLateEntry(context, user, params.id),

@@ -2,11 +2,13 @@ import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
+import type { Was } from "../../../core/contracts/fields";
 import type { Registration } from "../../../core/contracts/registrations";
 import type { WalkIn } from "../../../core/contracts/roster";
 import { canonicalFaction } from "../../../core/lists";
 import { personKey } from "../../../core/roster/names";
 import type { Context } from "../../context";
+import { assertSeen } from "../../http/unseenChanges";
 import type { Work } from "../../work";
 import { recordAction } from "../log/recordAction";
 import { type OrganizerChange, assertNotOver, changeEvent } from "../rounds/change";
@@ -86,13 +88,19 @@ async function findWalkIn({ work, registration }: PlayerChange) {
   return person;
 }
 
-export const editWalkIn = (context: Context, user: User, id: string, walkIn: WalkIn) =>
+export const editWalkIn = (
+  context: Context,
+  user: User,
+  id: string,
+  { was, ...walkIn }: WalkIn & { was?: Was },
+) =>
   changePlayer(context, { id, user }, async (change) => {
     const { work, tournament, registration } = change;
     const before = await findWalkIn(change);
     assertInField(registration);
     const after = { displayName: walkIn.displayName, nationality: walkIn.nationality };
     const faction = factionOf(walkIn);
+    assertSeen(was, { ...before, faction: registration.faction }, { ...after, faction });
     if (isDeepStrictEqual(before, after) && faction === registration.faction) return registration;
     if (after.displayName !== before.displayName) {
       await assertNewNames(change, [walkIn], registration.userId);

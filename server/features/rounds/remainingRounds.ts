@@ -1,9 +1,11 @@
 import { isDeepStrictEqual } from "node:util";
 import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
+import type { Was } from "../../../core/contracts/fields";
 import type { LogAction } from "../../../core/contracts/log";
 import type { PairingRules, Tournament } from "../../../core/contracts/tournaments";
 import type { Context } from "../../context";
+import { assertSeen } from "../../http/unseenChanges";
 import { recordAction } from "../log/recordAction";
 import { describeTournament } from "../tournaments/queries";
 import { type OrganizerChange, assertNotOver, changeEvent, moveTournament } from "./change";
@@ -48,9 +50,15 @@ export const resumeTournament = (context: Context, user: User, id: string) =>
     return moveTo(change, "running", "tournamentResumed");
   });
 
-export const setPairingRules = (context: Context, user: User, id: string, rules: PairingRules) =>
+export const setPairingRules = (
+  context: Context,
+  user: User,
+  id: string,
+  { pairingRules: rules, was }: { pairingRules: PairingRules; was?: Was },
+) =>
   changeEvent(context, id, user, async ({ work, tournament }) => {
     assertNotOver(tournament);
+    assertSeen(was, tournament, { pairingRules: rules });
     const after = { ...tournament, pairingRules: rules };
     if (!isDeepStrictEqual(rules, tournament.pairingRules)) {
       await work.db

@@ -46,7 +46,7 @@ export const roundRoutes = [
     takeBackRound(context, user, params.id, params.roundId),
   ),
   handle(api.setPairingRules, ({ context, user, params, body }) =>
-    setPairingRules(context, user, params.id, body.pairingRules),
+    setPairingRules(context, user, params.id, body),
   ),
   handle(api.endEarly, ({ context, user, params }) => endEarly(context, user, params.id)),
   handle(api.resumeTournament, ({ context, user, params }) =>

@@ -5,6 +5,7 @@ import type { Verdict } from "../../../core/contracts/review";
 import { screenPaths } from "../../../core/screenPaths";
 import { assertNeedsList, submissionWindow } from "../../../core/submissions/rules";
 import type { Context } from "../../context";
+import { assertSeen } from "../../http/unseenChanges";
 import { recordAction } from "../log/recordAction";
 import { notify } from "../notifications/notify";
 import { updateRegistration } from "../registrations/changes";
@@ -44,6 +45,7 @@ export const reviewList = (context: Context, user: User, id: string, given: Verd
       throw new Refusal("stale", "The player has submitted another version. Read that one first.");
     }
     const note = given.note || null;
+    assertSeen(given.was, registration, { listStatus: verdict, reviewNote: note });
     const reopens =
       given.reopen && submissionWindow(tournament, registration, work.now) === "closed";
     if (registration.listStatus === verdict && registration.reviewNote === note && !reopens) {

@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { Refusal } from "../../../core/contracts/errors";
+import type { Was } from "../../../core/contracts/fields";
 import { MAX_TERRAIN_PIECES, type TerrainInput } from "../../../core/contracts/terrain";
 import type { Db } from "../../db/database";
+import { assertSeen } from "../../http/unseenChanges";
 import type { Work } from "../../work";
 
 export const loadTerrain = (db: Db, tournamentId: string) =>
@@ -28,14 +30,22 @@ export async function addPiece({ db }: Work, tournamentId: string, input: Terrai
   return piece;
 }
 
-export const updatePiece = ({ db }: Work, tournamentId: string, id: string, input: TerrainInput) =>
-  db
-    .updateTable("terrainPieces")
-    .set(input)
+export async function updatePiece(
+  { db }: Work,
+  tournamentId: string,
+  id: string,
+  { was, ...input }: TerrainInput & { was?: Was },
+) {
+  const piece = await db
+    .selectFrom("terrainPieces")
+    .selectAll()
     .where("id", "=", id)
     .where("tournamentId", "=", tournamentId)
-    .returningAll()
     .executeTakeFirstOrThrow(() => new Refusal("notFound", "This terrain piece was removed."));
+  assertSeen(was, piece, input);
+  await db.updateTable("terrainPieces").set(input).where("id", "=", id).execute();
+  return { ...piece, ...input };
+}
 
 export async function removePiece({ db }: Work, tournamentId: string, id: string) {
   await db

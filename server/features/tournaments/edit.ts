@@ -1,9 +1,11 @@
 import { isDeepStrictEqual } from "node:util";
 import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
+import type { Was } from "../../../core/contracts/fields";
 import { type TournamentChange, currencyRule } from "../../../core/contracts/tournaments";
 import { ticketPrice } from "../../../core/tickets/price";
 import type { Context } from "../../context";
+import { assertSeen } from "../../http/unseenChanges";
 import type { Work } from "../../work";
 import { recordAction } from "../log/recordAction";
 import { countSeatsTaken } from "../registrations/changes";
@@ -46,10 +48,11 @@ export const editTournament = (
   context: Context,
   user: User,
   id: string,
-  change: TournamentChange,
+  { was, ...change }: TournamentChange & { was?: Was },
 ) =>
   changeAsOrganizer(context, id, user, async (work, before) => {
     assertNotCancelled(before);
+    assertSeen(was, before, change);
     const edited = { ...before, ...change };
     const differs = (...fields: string[]) =>
       (fields as (keyof TournamentChange)[]).some(

@@ -10,6 +10,7 @@ const untranspiled = [
   "@gorhom",
   "@noble",
   "@shopify",
+  "its-fine",
   "standard-navigation",
 ];
 

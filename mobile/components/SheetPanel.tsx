@@ -2,14 +2,13 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ToastBannerPresenter } from "react-native-toast-banner";
 import { Overlay } from "./Overlay";
-import { InsideSheet, type SheetPanelProps, useSheetLayout } from "./sheetLayout";
+import { type SheetPanelProps, SheetPosition, useSheetLayout } from "./sheetLayout";
 import { radius, useTheme } from "./theme";
 import { useIsTopLayer } from "./useIsTopLayer";
 
@@ -54,8 +53,9 @@ function OpenPanel({
   const onTop = useIsTopLayer(visible);
   const sheet = useRef<BottomSheet>(null);
   const [swipes, setSwipes] = useState(0);
+  const [position, setPosition] = useState<"rising" | "up">("rising");
 
-  useEffect(() => Keyboard.dismiss(), []);
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     if (visible) {
@@ -76,8 +76,15 @@ function OpenPanel({
   };
 
   return (
-    <Overlay label={label} onRequestClose={onClose}>
-      <GestureHandlerRootView>
+    <Overlay onRequestClose={onClose}>
+      <View
+        aria-label={label}
+        aria-hidden={!onTop}
+        onAccessibilityEscape={onClose}
+        // On its way out, it takes the second half of a double tap and does nothing with it.
+        pointerEvents={visible ? "auto" : "box-only"}
+        style={StyleSheet.absoluteFill}
+      >
         <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
         <BottomSheet
           ref={sheet}
@@ -95,17 +102,18 @@ function OpenPanel({
           backdropComponent={Backdrop}
           backgroundStyle={{ backgroundColor: colors.page, borderRadius: radius.large }}
           containerStyle={{ marginHorizontal: side }}
+          onChange={(index) => index >= 0 && setPosition("up")}
           onClose={closed}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             {header}
             <View style={content}>
-              <InsideSheet value>{children}</InsideSheet>
+              <SheetPosition value={position}>{children}</SheetPosition>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
         {onTop && <ToastBannerPresenter />}
-      </GestureHandlerRootView>
+      </View>
     </Overlay>
   );
 }

@@ -1,7 +1,6 @@
 import { useEffect, useLayoutEffect, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { ToastBannerPresenter } from "react-native-toast-banner";
-import { Overlay } from "./Overlay";
 import { type SheetPanelProps, useSheetLayout } from "./sheetLayout";
 import { radius, useTheme } from "./theme";
 import { useIsTopLayer } from "./useIsTopLayer";
@@ -24,7 +23,7 @@ function OpenPanel({ onClose, label, tall, header, children }: Omit<SheetPanelPr
   const onTop = useIsTopLayer();
   useFocusReturn();
   return (
-    <Overlay label={label} covered={!onTop} onRequestClose={onClose}>
+    <Modal transparent aria-label={label} aria-hidden={!onTop} onRequestClose={onClose}>
       <View style={[styles.stage, floats && styles.centred]}>
         {/* Not a Pressable, which would take the focus that belongs in the sheet. */}
         <View
@@ -52,7 +51,7 @@ function OpenPanel({ onClose, label, tall, header, children }: Omit<SheetPanelPr
         </View>
       </View>
       {onTop && <ToastBannerPresenter />}
-    </Overlay>
+    </Modal>
   );
 }
 

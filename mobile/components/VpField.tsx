@@ -4,7 +4,6 @@ import { Input, type InputProps } from "./Input";
 import { RowFrame } from "./RowFrame";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
-import { selectOnFocus } from "./selectOnFocus";
 import { radius, size, space, typeScale, useTheme } from "./theme";
 
 interface Props extends Omit<InputProps, "style"> {
@@ -40,7 +39,7 @@ export function VpField({ name, faction, mine, error, ...input }: Props) {
           aria-label={t("match.vpOf", { name })}
           aria-invalid={!!error}
           inputMode="numeric"
-          {...selectOnFocus}
+          selectTextOnFocus
           maxFontSizeMultiplier={1.2}
           keyboardAppearance={scheme}
           placeholder={t("match.vp")}

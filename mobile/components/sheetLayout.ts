@@ -3,7 +3,8 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { size, space } from "./theme";
 
-export const InsideSheet = createContext(false);
+/** Undefined outside a sheet. */
+export const SheetPosition = createContext<"rising" | "up" | undefined>(undefined);
 
 export interface SheetPanelProps {
   visible: boolean;

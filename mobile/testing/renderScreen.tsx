@@ -1,7 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { render } from "@testing-library/react-native";
 import type { ReactElement, ReactNode } from "react";
-import { BannerProvider, ThemeProvider } from "../components";
+import { BannerProvider, RootView, ThemeProvider } from "../components";
 import { queryClient } from "../models/query";
 import "./calls";
 import { route } from "./router";
@@ -10,7 +10,9 @@ function Providers({ children }: { children: ReactNode }) {
   return (
     <ThemeProvider preference="light">
       <QueryClientProvider client={queryClient}>
-        <BannerProvider>{children}</BannerProvider>
+        <RootView>
+          <BannerProvider>{children}</BannerProvider>
+        </RootView>
       </QueryClientProvider>
     </ThemeProvider>
   );

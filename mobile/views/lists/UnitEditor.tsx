@@ -9,7 +9,6 @@ import {
   Row,
   Text,
   TextField,
-  selectOnFocus,
   space,
   useTheme,
 } from "../../components";
@@ -72,11 +71,7 @@ function UnitInputs({
               <NumberField
                 {...field}
                 {...shared}
-                {...selectOnFocus}
-                onFocus={(event) => {
-                  selectOnFocus.onFocus?.(event);
-                  shared.onFocus();
-                }}
+                selectTextOnFocus
                 label={t(`lists.builder.${label}`)}
                 error={fieldState.error?.message}
                 onSubmitEditing={next}

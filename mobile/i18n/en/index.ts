@@ -1,4 +1,5 @@
 import { account } from "./account";
+import { appLink } from "./appLink";
 import { common } from "./common";
 import { connection } from "./connection";
 import { events } from "./events";
@@ -18,6 +19,7 @@ import { tickets } from "./tickets";
 
 export const en = {
   account,
+  appLink,
   common,
   connection,
   events,

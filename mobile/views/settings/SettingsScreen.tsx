@@ -7,6 +7,7 @@ import { useSession } from "../../utils/session";
 import { ListAccountSection } from "../imports/ListAccountSection";
 import { NotificationSwitches } from "../notifications/NotificationSwitches";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
+import { AppOfferRow } from "../shell/AppOffer";
 import { AccountSection } from "./AccountSection";
 import { DeleteAccountButton } from "./DeleteAccountButton";
 import { ServerSection } from "./ServerSection";
@@ -35,6 +36,7 @@ export function SettingsScreen() {
       {signedIn && <NotificationSwitches />}
       {signedIn && <ListAccountSection />}
       {canChooseServer && <ServerSection />}
+      <AppOfferRow />
       {user && (
         <Column gap="tiny">
           <SignOutButton />

@@ -1,8 +1,7 @@
 import { useEffect } from "react";
 import ErrorBoundary from "react-native-error-boundary";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { BannerProvider, Screen, ThemeProvider } from "../../components";
-import { t } from "../../i18n";
+import { BannerProvider, RootView, ThemeProvider } from "../../components";
 import { DataProvider } from "../../models/DataProvider";
 import { useFreshUser } from "../../models/account";
 import { useThemePreference } from "../../models/theme";
@@ -10,24 +9,23 @@ import { keepAppOnDevice } from "../../utils/keepAppOnDevice";
 import { useServerAddress } from "../../utils/serverAddress";
 import { ScoreDelivery } from "../match/ScoreDelivery";
 import { NotificationDelivery } from "../notifications/NotificationDelivery";
+import { AppOffer } from "./AppOffer";
 import { CrashScreen } from "./CrashScreen";
 import { Navigator } from "./Navigator";
-import { ServerForm } from "./ServerForm";
 
 function Content() {
   useFreshUser();
-  if (useServerAddress() === null) {
-    return (
-      <Screen tab scroll title={t("connection.server.title")}>
-        <ServerForm />
-      </Screen>
-    );
-  }
+  const hasServer = useServerAddress() !== null;
   return (
     <>
+      <AppOffer />
       <Navigator />
-      <ScoreDelivery />
-      <NotificationDelivery />
+      {hasServer && (
+        <>
+          <ScoreDelivery />
+          <NotificationDelivery />
+        </>
+      )}
     </>
   );
 }
@@ -39,11 +37,13 @@ export function AppRoot() {
     <SafeAreaProvider>
       <ThemeProvider preference={theme}>
         <ErrorBoundary FallbackComponent={CrashScreen}>
-          <DataProvider>
-            <BannerProvider>
-              <Content />
-            </BannerProvider>
-          </DataProvider>
+          <RootView>
+            <DataProvider>
+              <BannerProvider>
+                <Content />
+              </BannerProvider>
+            </DataProvider>
+          </RootView>
         </ErrorBoundary>
       </ThemeProvider>
     </SafeAreaProvider>

@@ -1,18 +1,25 @@
-import { useEffect } from "react";
-import { StyleSheet } from "react-native";
-import Animated, {
-  ReduceMotion,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from "react-native-reanimated";
+import { useEffect, useState } from "react";
+import { AccessibilityInfo, Animated, Platform, StyleSheet } from "react-native";
+
+const fade = { toValue: 0, delay: 1200, useNativeDriver: Platform.OS !== "web" };
 
 /** Fills its parent for a moment, then fades; under reduced motion it just goes. */
 export function FadingTint({ color }: { color: string }) {
-  const opacity = useSharedValue(1);
+  const [opacity] = useState(() => new Animated.Value(1));
   useEffect(() => {
-    const fade = withTiming(0, { duration: 800, reduceMotion: ReduceMotion.System });
-    opacity.set(withDelay(1200, fade, ReduceMotion.Never));
+    let shown = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => {
+      if (shown) Animated.timing(opacity, { ...fade, duration: reduced ? 0 : 800 }).start();
+    });
+    return () => {
+      shown = false;
+      opacity.stopAnimation();
+    };
   }, [opacity]);
-  return <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: color, opacity }]} />;
+  return (
+    <Animated.View
+      testID="highlight"
+      style={[StyleSheet.absoluteFill, { backgroundColor: color, opacity }]}
+    />
+  );
 }

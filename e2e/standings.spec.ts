@@ -98,12 +98,15 @@ test("a private event's standings and pairings print and export, with names as t
 
   await publishSeating(event, [[formula, markup]]);
   await page.goto(`${pathOf(event)}/control`);
-  // A headless browser has no print dialog, but tells the frame when it would print.
-  await page.evaluate(`document.addEventListener("load", ({ target }) => {
-    target.contentWindow?.addEventListener("beforeprint", () => (target.dataset.printed = "yes"));
-  }, true)`);
+  // A headless browser has no print dialog, but tells the page when it would print.
+  const printing = page.evaluate(
+    `new Promise((go) => addEventListener("beforeprint", () => go()))`,
+  );
   await button(page, "Print").click();
   await button(page, /^Pairings by table/).click();
-  await expect(page.locator("#printout")).toHaveAttribute("data-printed", "yes");
-  await expect(page.frameLocator("#printout").locator("bdi")).toHaveText([formula, markup]);
+  await printing;
+  await expect(page.locator("#printout")).toBeHidden();
+  await page.emulateMedia({ media: "print" });
+  await expect(page.locator("bdi:visible")).toHaveText([formula, markup]);
+  await expect(page.getByRole("button")).toHaveCount(0);
 });

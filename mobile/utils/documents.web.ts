@@ -1,19 +1,32 @@
 import type { TextFile } from "../../core/contracts/standings";
 
-const FRAME_ID = "printout";
+const ID = "printout";
 
-/** Prints from a hidden frame, which no pop-up blocker stops and in which no script can run. */
+const IN_PLACE_OF_THE_APP = `
+#${ID} { display: none }
+@media print {
+  html, body { height: auto; overflow: visible; background: none; color-scheme: light }
+  body > * { display: none !important }
+  body > #${ID} { display: block !important }
+}`;
+
+/**
+ * Prints the app's own page, with `html` in the app's place. Asked to print a frame, several
+ * browsers on iOS print the page around it.
+ */
 export async function printPage(html: string) {
-  // Some browsers print after `print()` has returned, so a frame stays until the next replaces it.
-  document.getElementById(FRAME_ID)?.remove();
-  const frame = Object.assign(document.createElement("iframe"), { id: FRAME_ID, srcdoc: html });
-  frame.setAttribute("sandbox", "allow-same-origin allow-modals");
-  frame.style.cssText = "position: fixed; width: 0; height: 0; border: 0; visibility: hidden";
-  await new Promise((resolve) => {
-    frame.addEventListener("load", resolve);
-    document.body.append(frame);
-  });
-  frame.contentWindow?.print();
+  document.getElementById(ID)?.remove();
+  const page = new DOMParser().parseFromString(html, "text/html");
+  const printout = Object.assign(document.createElement("div"), { id: ID });
+  // The shadow keeps the printout's styles off the app, but margins of the paper don't work in it.
+  const paper = page.querySelector("style")?.textContent.match(/@page[^}]*}/g) ?? [];
+  const textContent = [IN_PLACE_OF_THE_APP, ...paper].join("\n");
+  printout.append(Object.assign(document.createElement("style"), { textContent }));
+  printout.attachShadow({ mode: "open" }).append(page.documentElement);
+  document.body.append(printout);
+  // Phones draw the preview after `print()` has returned, and again for each change of printer.
+  addEventListener("pointerdown", () => printout.remove(), { once: true, capture: true });
+  print();
 }
 
 export async function saveCsv({ fileName, content }: TextFile) {

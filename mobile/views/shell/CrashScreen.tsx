@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import { useEffect, useState } from "react";
 import { Button, Group, Notice, Screen, Text } from "../../components";
 import { t } from "../../i18n";
+import { copyText } from "../../utils/clipboard";
 import { UNSENT_PREFIX } from "../../utils/storage";
 
 /** Reads storage directly, because the code that normally does may be what crashed. */
@@ -23,7 +23,7 @@ export function CrashScreen({ error, resetError }: Props) {
   const [copied, setCopied] = useState<boolean>();
   useEffect(() => void readUnsent().then(setUnsent), []);
 
-  const copy = async () => setCopied(await setStringAsync(unsent).catch(() => false));
+  const copy = async () => setCopied(await copyText(unsent));
 
   return (
     <Screen tab scroll title={t("common.crash.title")}>

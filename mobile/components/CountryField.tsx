@@ -1,4 +1,5 @@
 import type { ComponentProps } from "react";
+import { compareNames } from "../../core/compareNames";
 import { countries, countryName } from "../../core/countries";
 import { SearchSelectField } from "./SearchSelectField";
 
@@ -14,7 +15,7 @@ const options = countries
     label: countryName(code),
     keywords: [code, ...names, otherNames[code]].join(" "),
   }))
-  .sort((a, b) => a.label.localeCompare(b.label));
+  .sort((a, b) => compareNames(a.label, b.label));
 
 /** Its value is a two-letter country code. */
 export function CountryField(props: Omit<ComponentProps<typeof SearchSelectField>, "options">) {

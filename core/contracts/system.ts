@@ -1,6 +1,10 @@
 import { z } from "zod";
 import { defineEndpoints } from "./endpoint";
 
+/** Whether an address leads every device to itself, so that it is no use to share. */
+export const isLocalAddress = (url: string) =>
+  /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\])(:|\/|$)/.test(url);
+
 export const systemEndpoints = defineEndpoints({
   getHealth: {
     method: "GET",

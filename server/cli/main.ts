@@ -1,10 +1,13 @@
 #!/usr/bin/env node
 import { Command } from "commander";
+import { format } from "node:util";
 import { Refusal } from "../../core/contracts/errors";
 import manifest from "../../package.json" with { type: "json" };
 import { OperatorError } from "../operatorError";
-import { backUpCommand, moveToPostgresCommand, restoreCommand } from "./data";
+import { backUpCommand, moveToPostgresCommand } from "./data";
 import { serveDemo } from "./demo";
+import type { ServeFlags } from "./prepareServer";
+import { restoreCommand } from "./restore";
 import { seasonCommand } from "./seasons";
 import { serve } from "./serve";
 import { readSettings, settingsHelp } from "./settings";
@@ -12,18 +15,19 @@ import { readSettings, settingsHelp } from "./settings";
 const program = new Command("tournament-manager")
   .description("Serves the Tournament Manager app and its API on one port.")
   .version(manifest.version)
+  .option("--venue", "let phones on this network connect, over plain http")
   .addHelpText("after", `\nSettings, from the environment:\n${settingsHelp}`)
   .showHelpAfterError("Run tournament-manager --help for the commands and settings.");
 
 program
   .command("serve", { isDefault: true })
   .description("run the server (the default)")
-  .action(() => serve(readSettings()));
+  .action(() => serve(readSettings(), program.opts<ServeFlags>()));
 
 program
   .command("demo")
   .description("run with made-up events, in memory")
-  .action(() => serveDemo(readSettings()));
+  .action(() => serveDemo(readSettings(), program.opts<ServeFlags>()));
 
 program
   .command("backup [file]")
@@ -32,7 +36,7 @@ program
 
 program
   .command("restore <file>")
-  .description("replace the data with a backup's, after backing up what is there")
+  .description("go back to a backup, or to the newest in a folder; what is there is kept")
   .action((file: string) => restoreCommand(readSettings(), file));
 
 program
@@ -49,6 +53,7 @@ try {
     error instanceof OperatorError ||
     error instanceof Refusal ||
     (error instanceof Error && "code" in error);
-  console.error(expected ? error.message : error);
+  // Not through `console`, which a server has made write in the background.
+  process.stderr.write(`${format(expected ? error.message : error)}\n`);
   process.exit(1);
 }

@@ -2,7 +2,7 @@ import { Command } from "commander";
 import type { Db } from "../db/database";
 import { defineSeason, removeSeason } from "../features/stats/defineSeason";
 import { listSeasons } from "../features/stats/seasons";
-import { withStore } from "./data";
+import { withStore } from "./openConfigured";
 import { locationOf, readSettings } from "./settings";
 
 const print = (describe: (db: Db) => Promise<string>) =>

@@ -1,14 +1,16 @@
-import type { Context } from "../context";
-import { HOUR_MS, MINUTE_MS } from "../features/accounts/allowances";
+import { resolve } from "node:path";
+import { backupFolderIn } from "../db/files";
 import { removeExpiredSecrets } from "../features/accounts/housekeeping";
 import { trimNotifications } from "../features/notifications/log";
 import { reconcilePayments } from "../features/tickets/payments";
 import { createSmtpMailer, terminalMailer } from "../gateways/mail";
 import { createLocalPayments } from "../gateways/payment";
-import { followUp } from "../work";
+import { HOUR_MS, MINUTE_MS } from "../time";
+import { backUpAfterRounds, copyBackupsTo } from "./automaticBackups";
 import { openConfigured } from "./openConfigured";
-import { prepareServer } from "./prepareServer";
+import { type ServeFlags, prepareServer } from "./prepareServer";
 import { type Settings, locationOf } from "./settings";
+import { openSqliteFolder } from "./sqliteCare";
 
 function mailerFor({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings) {
   if (!SMTP_URL) return terminalMailer;
@@ -16,30 +18,34 @@ function mailerFor({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings) {
   return createSmtpMailer(SMTP_URL, MAIL_FROM ?? `Tournament Manager <noreply@${domain}>`);
 }
 
-/** Also at once, since a laptop's server may never live a whole period. */
-function keepDoing(
-  context: Context,
-  periodMs: number,
-  chore: (context: Context) => Promise<unknown>,
-) {
-  followUp(context, chore);
-  setInterval(() => followUp(context, chore), periodMs).unref();
+function storageNotes(location: ReturnType<typeof locationOf>, second: string | undefined) {
+  const backups = [backupFolderIn(location.folder), ...(second ? [second] : [])].join(" and ");
+  return [
+    `Data is kept in ${location.kind === "postgres" ? "PostgreSQL" : location.folder}.`,
+    `Each closed round is backed up to ${backups}.`,
+  ];
 }
 
-export async function serve(settings: Settings) {
+export async function serve(settings: Settings, flags: ServeFlags) {
   const location = locationOf(settings);
-  const { context, open } = await prepareServer(settings, settings.HOST ?? "0.0.0.0", {
-    store: await openConfigured(location),
+  const secondFolder = settings.BACKUP_DIR && resolve(settings.BACKUP_DIR);
+  const sqlite = location.kind === "sqlite" ? await openSqliteFolder(location) : undefined;
+  const { context, open } = await prepareServer(settings, flags, {
+    store: sqlite?.store ?? (await openConfigured(location, "server")),
     mailer: mailerFor(settings),
     payments: createLocalPayments(settings.PAYMENT_OUTCOME),
   });
-  await open([
-    `Data is kept in ${location.kind === "postgres" ? "PostgreSQL" : location.folder}.`,
+  backUpAfterRounds(context, location.folder);
+  const { url, askToStop } = await open([
+    ...storageNotes(location, secondFolder),
     ...(settings.SMTP_URL
       ? []
       : ["No SMTP_URL is set, so sign-in codes and other mail are printed here."]),
   ]);
-  keepDoing(context, MINUTE_MS, reconcilePayments);
-  keepDoing(context, HOUR_MS, removeExpiredSecrets);
-  keepDoing(context, HOUR_MS, trimNotifications);
+  sqlite?.runsAt(url);
+  sqlite?.lookAfter(context, askToStop);
+  if (secondFolder) copyBackupsTo(context, location.folder, secondFolder);
+  context.jobs.keepDoing(MINUTE_MS, reconcilePayments);
+  context.jobs.keepDoing(HOUR_MS, removeExpiredSecrets);
+  context.jobs.keepDoing(HOUR_MS, trimNotifications);
 }

@@ -17,8 +17,9 @@ const settingsSchema = z.object({
     .max(65_535, portRule)
     .default(3000)
     .describe("the port to listen on (3000)"),
-  HOST: z.string().optional().describe("the address to listen on (all; the demo: 127.0.0.1)"),
+  HOST: z.string().optional().describe("the address to listen on (127.0.0.1; with --venue, all)"),
   DATA_DIR: z.string().default("./data").describe("the folder for SQLite and backups (./data)"),
+  BACKUP_DIR: z.string().optional().describe("a second folder for backups, such as a USB stick"),
   DATABASE_URL: urlWith(/^postgres(ql)?$/, "postgres://user:password@host/name").describe(
     "use this PostgreSQL in place of SQLite",
   ),

@@ -1,28 +1,20 @@
-import { networkInterfaces } from "node:os";
 import QrCode from "qrcode";
+import { isLocalAddress } from "../../core/contracts/system";
+import { addressForOthers, listensEverywhere } from "./addresses";
 
-const EVERY_ADDRESS = ["0.0.0.0", "::"];
+const HOW_TO_OPEN = [
+  "Only this computer can reach it. To open it to phones on this network,",
+  "start it with --venue and without HOST (in a checkout: npm run venue).",
+];
+const NO_NETWORK = [
+  "This computer is on no network. The address for phones appears here once it joins one.",
+];
 
-const isLocal = (url: string) => /^http:\/\/(localhost|127\.|\[::1\])/.test(url);
-
-/** Where other devices find a server that listens on `host`. */
-export function addressForOthers(host: string, port: number) {
-  const onNetwork = Object.values(networkInterfaces())
-    .flat()
-    .find((each) => each?.family === "IPv4" && !each.internal)?.address;
-  const name = EVERY_ADDRESS.includes(host) ? (onNetwork ?? "localhost") : host;
-  return `http://${name.includes(":") ? `[${name}]` : name}:${port}`;
-}
-
-export async function printWelcome(host: string, port: number, publicUrl: string, notes: string[]) {
-  const here = EVERY_ADDRESS.includes(host)
-    ? `http://localhost:${port}`
-    : addressForOthers(host, port);
-  const forPhones = isLocal(publicUrl)
-    ? []
-    : [
-        `On phones, open ${publicUrl} or scan:`,
-        await QrCode.toString(publicUrl, { type: "terminal", small: true }),
-      ];
-  console.log([`Tournament Manager is running at ${here}`, ...forPhones, ...notes].join("\n"));
+/** The lines that tell how phones reach a server that listens on `host`, or why they can't. */
+export async function directionsForPhones(publicUrl: string, host: string, behindProxy = false) {
+  const closed = !listensEverywhere(host) && isLocalAddress(addressForOthers(host, 0));
+  if (isLocalAddress(publicUrl)) return closed ? HOW_TO_OPEN : NO_NETWORK;
+  if (closed && !behindProxy && publicUrl.startsWith("http:")) return HOW_TO_OPEN;
+  const code = await QrCode.toString(publicUrl, { type: "terminal", small: true });
+  return [`On phones, open ${publicUrl} or scan:`, code];
 }

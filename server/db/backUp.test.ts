@@ -98,7 +98,7 @@ test("a database is copied before a migration, and then refused by the older rel
   await eventWithPlayers(server, 2);
   const before = await dumpOf(server.context.db);
 
-  await (await openStore(location, nextRelease(false))).close();
+  await (await openStore(location, { known: nextRelease(false) })).close();
   const [name = ""] = readdirSync(join(location.folder, "backups"));
   const copy = openSqlite(join(location.folder, "backups", name));
   t.after(() => copy.destroy());
@@ -109,7 +109,7 @@ test("a database is copied before a migration, and then refused by the older rel
 test("a failed migration leaves the database as it was", async (t) => {
   const location = await storedLocation(t);
   await (await openStore(location)).close();
-  await assert.rejects(openStore(location, nextRelease(true)), /Broken migration/);
+  await assert.rejects(openStore(location, { known: nextRelease(true) }), /Broken migration/);
 
   const { db, close } = await openStore(location);
   t.after(close);

@@ -1,49 +1,45 @@
 import { sql } from "kysely";
-import { randomUUID } from "node:crypto";
-import { chmodSync, existsSync, mkdirSync, renameSync, rmSync } from "node:fs";
-import { dirname, join } from "node:path";
+import { existsSync, mkdirSync, writeFileSync } from "node:fs";
+import { dirname } from "node:path";
 import { OperatorError } from "../operatorError";
-import { copyTables, isSqlite, tablesOf } from "./copy";
+import { copyTables, tablesOf } from "./copy";
 import type { Db } from "./database";
+import { writeWhole } from "./files";
 import { type Migrations, appliedMigrations, migrate, migrations } from "./migrate";
-import { openSqlite } from "./sqlite";
+import { assertIntact, isSqlite, openSqlite } from "./sqlite";
 
-export function backupFileIn(folder: string, reason: string) {
-  const time = new Date().toISOString().replace(/[:.]/g, "-");
-  return join(folder, "backups", `${time}-${reason}.sqlite`);
+async function copyFromPostgres(db: Db, copy: Db, known: Migrations, migration: string) {
+  await migrate(copy, known, migration);
+  const tables = await tablesOf(copy);
+  await db
+    .transaction()
+    .setIsolationLevel("repeatable read")
+    .execute((snapshot) =>
+      copy.transaction().execute((target) => copyTables(snapshot, target, tables)),
+    );
 }
 
-async function copyFromPostgres(db: Db, file: string, known: Migrations, migration: string) {
-  const copy = openSqlite(file);
-  try {
-    await migrate(copy, known, migration);
-    const tables = await tablesOf(copy);
-    await db
-      .transaction()
-      .setIsolationLevel("repeatable read")
-      .execute((snapshot) =>
-        copy.transaction().execute((target) => copyTables(snapshot, target, tables)),
-      );
-  } finally {
-    await copy.destroy();
-  }
-}
-
-/** Writes one moment of either engine to a SQLite file, while others go on writing. */
+/** Writes one moment of either engine to a checked SQLite file, while others go on writing. */
 export async function backUp(db: Db, file: string, known = migrations) {
   if (existsSync(file)) throw new OperatorError(`${file} exists. Choose another name.`);
   const migration = (await appliedMigrations(db, known)).at(-1);
   if (!migration) throw new OperatorError("The database is empty: there is nothing to back up.");
 
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-  // Only a whole backup ever has the name that was asked for.
-  const partial = `${file}.${randomUUID()}.partial`;
-  try {
-    if (isSqlite(db)) await sql`vacuum into ${partial}`.execute(db);
-    else await copyFromPostgres(db, partial, known, migration);
-    chmodSync(partial, 0o600);
-    renameSync(partial, file);
-  } finally {
-    rmSync(partial, { force: true });
-  }
+  await writeWhole(file, async (scratch) => {
+    writeFileSync(scratch, "", { mode: 0o600 });
+    if (isSqlite(db)) await sql`vacuum into ${scratch}`.execute(db);
+    const copy = openSqlite(scratch);
+    try {
+      if (!isSqlite(db)) await copyFromPostgres(db, copy, known, migration);
+      if ((await tablesOf(copy)).includes("installation")) {
+        await copy.updateTable("installation").set({ fileId: null }).execute();
+      }
+      await assertIntact(copy);
+      // One file, which other programs can also read from a read-only disk.
+      await sql`pragma journal_mode = delete`.execute(copy);
+    } finally {
+      await copy.destroy();
+    }
+  });
 }

@@ -1,83 +1,107 @@
+import Database from "better-sqlite3";
 import { sql } from "kysely";
-import { chmodSync, copyFileSync, existsSync, mkdtempSync, rmSync } from "node:fs";
+import { randomUUID } from "node:crypto";
+import { existsSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { setTimeout as pause } from "node:timers/promises";
+import type { LiveBus } from "../live/bus";
 import { OperatorError } from "../operatorError";
-import { copyTables, isSqlite, tablesOf, untyped } from "./copy";
+import { copyTables, tablesOf } from "./copy";
 import type { Db } from "./database";
-import { appliedMigrations, migrate } from "./migrate";
-import { openSqlite } from "./sqlite";
-import type { Store } from "./store";
+import { isDamage } from "./faults";
+import { copyPrivately, withScratchFile } from "./files";
+import { migrate, migrations } from "./migrate";
+import { emptyWriteAheadLog, isSqlite, openSqlite } from "./sqlite";
+import { openChecked } from "./sqliteFile";
 
 /** Devices keep whichever copy of these has the highest version. */
 const versionedTables = ["tournaments", "rounds", "matches"] as const;
+/** For what a running server writes between our look at its versions and the restore. */
+const VERSION_MARGIN = 1000;
+const LOCK_TRIES = 500;
 
-async function highestVersion(db: Db, table: string) {
-  const { highest } = await untyped(db)
-    .selectFrom(table)
-    .select(sql<number | null>`max(version)`.as("highest"))
-    .executeTakeFirstOrThrow();
-  return highest ?? 0;
+export async function highestVersionIn(db: Db) {
+  let highest = 0;
+  for (const table of versionedTables) {
+    const { version } = await db
+      .selectFrom(table)
+      .select(({ fn }) => fn.max<number | null>("version").as("version"))
+      .executeTakeFirstOrThrow();
+    highest = Math.max(highest, version ?? 0);
+  }
+  return highest;
 }
 
 /**
- * Puts every version above any that a device can hold, so that restored data wins there too. The
- * versions on a lost disk are unknown, but they stay below the seconds counted since 2026.
+ * Makes the data of `db` outrank any that a device can hold, and tells the open apps. The versions
+ * on a lost disk are unknown, but they stay below the seconds counted since 2026.
  */
-async function versionAfterRestore(target: Db, source: Db) {
-  let version = Math.floor((Date.now() - Date.UTC(2026, 0)) / 1000);
-  for (const table of versionedTables) {
-    for (const db of [target, source]) version = Math.max(version, await highestVersion(db, table));
-  }
-  return version + 1;
+export async function markRestored(db: Db, bus: LiveBus, highestReplaced: number) {
+  const seconds = Math.floor((Date.now() - Date.UTC(2026, 0)) / 1000);
+  const version = Math.max(seconds, highestReplaced, await highestVersionIn(db)) + VERSION_MARGIN;
+  for (const table of versionedTables) await db.updateTable(table).set({ version }).execute();
+  await db.updateTable("installation").set({ epoch: randomUUID() }).execute();
+  await db.deleteFrom("relayedEnvelopes").execute();
+  return bus.stage(db, [{ kind: "resync" }]);
 }
 
-/** Replaces all of a store's data with a SQLite database's, in one transaction. */
-export async function replaceData({ db, bus }: Pick<Store, "db" | "bus">, sqlite: Db) {
+/** Replaces all of a database's rows with a SQLite database's, in one transaction. */
+export async function replaceData({ db, bus }: { db: Db; bus: LiveBus }, sqlite: Db) {
   const tables = await tablesOf(sqlite);
   const release = await db.transaction().execute(async (target) => {
     if (!isSqlite(db)) {
       await sql`lock table ${sql.join(tables.map(sql.table))} in exclusive mode`.execute(target);
     }
-    const version = await versionAfterRestore(target, sqlite);
+    const highest = await highestVersionIn(target);
     await copyTables(sqlite, target, tables);
-    for (const table of versionedTables) await target.updateTable(table).set({ version }).execute();
-    return bus.stage(target, [{ kind: "resync" }]);
+    return markRestored(target, bus, highest);
   });
   release();
 }
 
-async function openIntact(file: string) {
-  let db: Db | undefined;
+/**
+ * Replaces every page of a SQLite file in one transaction. Unlike a new file in its place, this is
+ * seen by a server that has it open; unlike `replaceData`, it never reads the damaged pages.
+ */
+export async function replacePages(file: string, sourceFile: string) {
+  const source = new Database(sourceFile);
   try {
-    db = openSqlite(file);
-    const { rows } = await sql<{ quick_check: string }>`pragma quick_check`.execute(db);
-    if (rows[0]?.quick_check === "ok" && (await appliedMigrations(db)).length > 0) return db;
-  } catch (error) {
-    if (error instanceof OperatorError) throw error;
+    // The driver reports a locked target as a copy of no pages.
+    for (let tries = 1; (await source.backup(file)).totalPages === 0; tries++) {
+      if (tries === LOCK_TRIES) throw new OperatorError(`Another program keeps ${file} locked.`);
+      await pause(20);
+    }
+  } finally {
+    source.close();
   }
-  await db?.destroy();
-  throw new OperatorError("This file is not a Tournament Manager backup, or it is damaged.");
+  const db = openSqlite(file);
+  await emptyWriteAheadLog(db).finally(() => db.destroy());
 }
 
-/** Opens a checked and upgraded copy of a backup. The file itself is never written. */
-export async function withBackup(file: string, use: (backup: Db) => Promise<void>) {
+/**
+ * Opens a checked and upgraded copy of a backup, made in `workFolder`. The file itself is never
+ * written.
+ */
+export async function withBackup(
+  file: string,
+  use: (backup: Db, copy: string) => Promise<void>,
+  workFolder = tmpdir(),
+) {
   if (!existsSync(file)) throw new OperatorError(`${file} doesn't exist.`);
-  const scratch = mkdtempSync(join(tmpdir(), "tournament-restore-"));
-  try {
-    const copy = join(scratch, "backup.sqlite");
-    copyFileSync(file, copy);
-    chmodSync(copy, 0o600);
+  await withScratchFile(join(workFolder, "restoring"), async (copy) => {
+    await copyPrivately(file, copy);
     // The database of a server that was killed has its latest writes in this second file.
-    if (existsSync(`${file}-wal`)) copyFileSync(`${file}-wal`, `${copy}-wal`);
-    const backup = await openIntact(copy);
+    if (existsSync(`${file}-wal`)) await copyPrivately(`${file}-wal`, `${copy}-wal`);
+    const backup = await openChecked(copy, migrations, { everyPage: true }).catch((error) => {
+      if (!isDamage(error)) throw error;
+      throw new OperatorError(`${file} is not a Tournament Manager backup, or it is damaged.`);
+    });
     try {
       await migrate(backup);
-      await use(backup);
+      await use(backup, copy);
     } finally {
       await backup.destroy();
     }
-  } finally {
-    rmSync(scratch, { recursive: true, force: true });
-  }
+  });
 }

@@ -7,16 +7,65 @@ import {
   type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
+  sql,
 } from "kysely";
 import { LRUCache } from "lru-cache";
+import { setTimeout as pause } from "node:timers/promises";
 import type { Db, Tables } from "./database";
+import { databaseFault, isBusy } from "./faults";
 
 export const IN_MEMORY = ":memory:";
 
-/** Takes the write lock at once, so that a command in another process can't fail us midway. */
-class ImmediateDriver extends SqliteDriver {
+/** How long a statement waits for another program's lock. */
+const LOCK_WAIT_MS = 5000;
+const LOCK_RETRY_MS = 20;
+
+/** Has a say in the statements of one connection. */
+export interface Supervisor {
+  /** Throws to refuse. Asked before each transaction, and each write outside one. */
+  beforeWrite(): void;
+  onError(error: unknown): void;
+}
+
+type Handle = SqliteDatabase & { readonly inTransaction: boolean };
+
+/** SQLite's own wait for a lock would stop the event loop, so this driver waits in its place. */
+class PatientDriver extends SqliteDriver {
+  constructor(
+    private readonly database: Handle,
+    private readonly supervisor?: Supervisor,
+  ) {
+    super({ database });
+  }
+
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    const connection = await super.acquireConnection();
+    return {
+      executeQuery: (query) => this.execute(connection, query),
+      streamQuery: (query, size) => connection.streamQuery(query, size),
+    };
+  }
+
+  /** Takes the write lock at once, so that a command in another process can't fail us midway. */
   override async beginTransaction(connection: DatabaseConnection) {
     await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  }
+
+  private async execute<Row>(connection: DatabaseConnection, query: CompiledQuery) {
+    for (const giveUpAt = performance.now() + LOCK_WAIT_MS; ;) {
+      const alone = !this.database.inTransaction;
+      try {
+        if (alone && query.query.kind !== "SelectQueryNode") this.supervisor?.beforeWrite();
+        return await connection.executeQuery<Row>(query);
+      } catch (error) {
+        this.supervisor?.onError(error);
+        if (!alone || !isBusy(error) || performance.now() > giveUpAt) throw error;
+      }
+      // Reads need no lock, and have the connection meanwhile.
+      await super.releaseConnection();
+      await pause(LOCK_RETRY_MS);
+      await super.acquireConnection();
+    }
   }
 }
 
@@ -28,37 +77,70 @@ class TransactionalDdlAdapter extends SqliteAdapter {
 }
 
 class DurableDialect extends SqliteDialect {
-  constructor(private readonly database: SqliteDatabase) {
+  constructor(
+    private readonly database: Handle,
+    private readonly supervisor?: Supervisor,
+  ) {
     super({ database });
   }
   override createDriver() {
-    return new ImmediateDriver({ database: this.database });
+    return new PatientDriver(this.database, this.supervisor);
   }
   override createAdapter() {
     return new TransactionalDdlAdapter();
   }
 }
 
-export function openSqlite(file: string): Db {
-  const database = new Database(file);
-  database.pragma("journal_mode = WAL");
-  database.pragma("synchronous = FULL");
-  database.pragma("foreign_keys = ON");
-  // What a deleted account held must not linger in the file's free pages.
-  database.pragma("secure_delete = ON");
+function connect(file: string) {
+  const database = new Database(file, { timeout: LOCK_WAIT_MS });
+  try {
+    database.pragma("journal_mode = WAL");
+    database.pragma("synchronous = FULL");
+    // On macOS a plain fsync leaves the data in the drive's cache. Others ignore this.
+    database.pragma("fullfsync = ON");
+    database.pragma("foreign_keys = ON");
+    // What a deleted account held must not linger in the file's free pages.
+    database.pragma("secure_delete = ON");
+    database.pragma("busy_timeout = 0");
+    return database;
+  } catch (error) {
+    database.close();
+    throw error;
+  }
+}
+
+export function openSqlite(file: string, supervisor?: Supervisor): Db {
+  const database = connect(file);
 
   // Kysely prepares each query afresh, which costs more than running most of them.
   const statements = new LRUCache<string, Database.Statement>({
     maxSize: 500_000,
-    sizeCalculation: (_, sql) => sql.length,
-    memoMethod: (sql) => database.prepare(sql),
+    sizeCalculation: (_, text) => text.length,
+    memoMethod: (text) => database.prepare(text),
   });
   const cachingDatabase = {
-    prepare: (sql: string) => statements.memo(sql),
+    prepare: (text: string) => statements.memo(text),
     close: () => void database.close(),
     get inTransaction() {
       return database.inTransaction;
     },
   };
-  return new Kysely<Tables>({ dialect: new DurableDialect(cachingDatabase) });
+  return new Kysely<Tables>({ dialect: new DurableDialect(cachingDatabase, supervisor) });
+}
+
+export const isSqlite = (db: Db) => db.getExecutor().adapter instanceof SqliteAdapter;
+
+/** Reads every page, and throws SQLITE_CORRUPT at the first that is wrong. */
+export async function assertIntact(db: Db) {
+  const { rows } = await sql<{ quick_check: string }>`pragma quick_check(1)`.execute(db);
+  const verdict = rows[0]?.quick_check ?? "";
+  if (verdict !== "ok") throw databaseFault("SQLITE_CORRUPT", verdict);
+}
+
+/**
+ * Moves what the `-wal` file holds into the database, and empties it of all that was since deleted.
+ * It does less while another program reads. Call it outside a transaction, on either engine.
+ */
+export async function emptyWriteAheadLog(db: Db) {
+  if (isSqlite(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

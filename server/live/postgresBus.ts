@@ -1,13 +1,15 @@
 import { sql } from "kysely";
+import { setTimeout as pause } from "node:timers/promises";
 import pg from "pg";
-import { CONNECT_TIMEOUT_MS } from "../db/postgres";
+import { Lines, silence, unlessLate } from "../db/postgres";
 import type { Envelope, LiveBus } from "./bus";
 
 const CHANNEL = "live";
 const MAX_PAYLOAD_BYTES = 7_999;
 const RETRY_MS = 500;
-/** This connection only listens, so nothing else would notice that it has died. */
-const KEEP_ALIVE_MS = 10_000;
+/** This connection only listens, so nothing else would notice that it has gone silent. */
+const HEARTBEAT_MS = 2000;
+const SILENCE_MS = 5000;
 
 /** Few enough that their ids leave most of a payload to the message. */
 const USERS_PER_PAYLOAD = 50;
@@ -30,34 +32,50 @@ function toPayload(envelope: Envelope, index: number) {
     : JSON.stringify({ ...envelope, index, kind: "resync", message: undefined });
 }
 
-/** NOTIFY is part of its transaction, so every process hears of commits only, and in their order. */
-export async function createPostgresBus(connectionString: string): Promise<LiveBus> {
+/**
+ * NOTIFY is part of its transaction, so every process hears of commits only, and in their order.
+ * `onSilence` is told when a heartbeat goes unanswered: other connections are then likely dead too.
+ */
+export async function createPostgresBus(
+  connectionString: string,
+  onSilence: () => void,
+): Promise<LiveBus & { assertListening(): void }> {
   const listeners: ((envelopes: Envelope[]) => void)[] = [];
   const deliver = (envelope: Envelope) => listeners.forEach((listener) => listener([envelope]));
-  let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
+  const lines = new Lines();
+  let listening: pg.Client | undefined;
   let closed = false;
 
   async function connect() {
-    client = new pg.Client({
-      connectionString,
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
-    });
+    const client = new pg.Client({ connectionString, stream: lines.open });
     client.on("error", () => {}); // "end" follows
     client.on("notification", ({ payload }) => payload && deliver(JSON.parse(payload) as Envelope));
-    await client.connect();
-    await client.query(`listen ${CHANNEL}`);
-    client.once("end", reconnectSoon);
+    const ready = client.connect().then(() => client.query(`listen ${CHANNEL}`));
+    await unlessLate(ready, SILENCE_MS, lines.cut).catch((error: unknown) => {
+      lines.cut();
+      throw error;
+    });
+    listening = client;
+    client.once("end", reconnect);
+    void keepAsking(client);
   }
 
-  function reconnectSoon() {
-    if (closed) return;
-    retry = setTimeout(
-      () => connect().then(() => deliver({ kind: "resync" }), reconnectSoon),
-      RETRY_MS,
-    );
+  async function keepAsking(client: pg.Client) {
+    const giveUp = () => (lines.cut(), onSilence());
+    while (listening === client) {
+      await unlessLate(client.query("select"), SILENCE_MS, giveUp).catch(() => {});
+      await pause(HEARTBEAT_MS, undefined, { ref: false });
+    }
+  }
+
+  async function reconnect() {
+    listening = undefined;
+    while (!listening) {
+      await pause(RETRY_MS, undefined, { ref: false });
+      if (closed) return;
+      await connect().catch(() => {});
+    }
+    deliver({ kind: "resync" });
   }
 
   await connect();
@@ -72,10 +90,13 @@ export async function createPostgresBus(connectionString: string): Promise<LiveB
       return () => {};
     },
     listen: (listener) => listeners.push(listener),
+    assertListening() {
+      if (!listening) throw silence();
+    },
     async close() {
       closed = true;
-      clearTimeout(retry);
-      await client.end();
+      if (listening) await lines.closeBy(listening.end());
+      else lines.cut();
     },
   };
 }

@@ -1,13 +1,13 @@
 import { untyped } from "../db/copy";
 import type { Db } from "../db/database";
 
-/** Every row of every table, in a form that compares across engines. Versions are left out. */
+/** Every row of every table, in a form that compares across engines. What a restore renews is left out. */
 export async function dumpOf(db: Db) {
   const dump: Record<string, string[]> = {};
   for (const { name } of await db.introspection.getTables()) {
     const rows = await untyped(db).selectFrom(name).selectAll().execute();
     dump[name] = rows
-      .map(({ version, ...row }) => JSON.stringify(row, Object.keys(row).sort()))
+      .map(({ version, epoch, fileId, ...row }) => JSON.stringify(row, Object.keys(row).sort()))
       .sort();
   }
   return dump;

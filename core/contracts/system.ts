@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { SESSION_HINT_LENGTH } from "../serverProof";
 import { defineEndpoints } from "./endpoint";
 
 /** Whether an address leads every device to itself, so that it is no use to share. */
@@ -15,6 +16,31 @@ export const systemEndpoints = defineEndpoints({
       status: z.literal("ok"),
       publicUrl: z.string().describe("The address to share with others"),
       demo: z.boolean(),
+    }),
+  },
+});
+
+const hex = (length: number) =>
+  z.string().regex(new RegExp(`^[0-9a-f]{${length}}$`), `Send ${length} hexadecimal digits.`);
+
+export const identityEndpoints = defineEndpoints({
+  proveIdentity: {
+    method: "GET",
+    path: "/identity",
+    summary: "Shows a device that this is the server that it knows, before it sends its token",
+    auth: "none",
+    query: z.object({
+      nonce: hex(32),
+      address: z.string().max(300).describe("The origin at which the caller reaches the server"),
+      keyId: hex(32).optional().describe("Of a `newKey` that the caller has kept"),
+      sessionHint: hex(SESSION_HINT_LENGTH).optional().describe("The start of a token's SHA-256"),
+    }),
+    reply: z.object({
+      epoch: z.string().describe("Changes when the data is restored"),
+      ownAddress: z.boolean().describe("Whether the server knows `address` as its own"),
+      keyProof: z.string().nullable(),
+      sessionProof: z.string().nullable(),
+      newKey: z.object({ id: z.string(), secret: z.string() }),
     }),
   },
 });

@@ -23,6 +23,8 @@ export interface Jobs {
    * unless it is still running. Every process does so.
    */
   keepDoing(periodMs: number, chore: Chore): void;
+  /** What a job's next attempt threw: nothing if it worked, or hasn't ended here in that time. */
+  nextAttempt(id: string, withinMs: number): Promise<unknown>;
   /** Resolves once this process has run all that is due by its clock. */
   runDue(): Promise<void>;
 }

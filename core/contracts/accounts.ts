@@ -3,9 +3,6 @@ import { isCountryCode } from "../countries";
 import { defineEndpoints } from "./endpoint";
 import { emailAddress, line } from "./fields";
 
-export const SIGN_IN_CODE_DIGITS = 6;
-export const SIGN_IN_CODE_MINUTES = 10;
-
 export const displayName = line(60);
 export const nationality = z
   .string()

@@ -1,8 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { z } from "zod";
-import { SIGN_IN_CODE_MINUTES, type Session } from "../../core/contracts/accounts";
+import type { Session } from "../../core/contracts/accounts";
 import { api } from "../../core/contracts/api";
 import { demoApi } from "../../core/contracts/demo";
+import { LONG_CODE_MINUTES } from "../../core/signInCode";
 import { call } from "../utils/api";
 import { session } from "../utils/session";
 import { createStoredState } from "../utils/storage";
@@ -21,10 +22,12 @@ export const stopAwaitingCode = () => awaitedCode.update(() => null);
 export const useAwaitedAddress = () =>
   awaitedCode.use((awaited) => (awaited && awaited.expiresAt > Date.now() ? awaited.email : null));
 
+export const awaitCode = (email: string) =>
+  awaitedCode.update(() => ({ email, expiresAt: Date.now() + LONG_CODE_MINUTES * 60_000 }));
+
 async function requestCode(email: string) {
   await call(api.requestCode, { body: { email } });
-  const expiresAt = Date.now() + SIGN_IN_CODE_MINUTES * 60_000;
-  await awaitedCode.update(() => ({ email, expiresAt }));
+  await awaitCode(email);
 }
 
 async function begin(opened: Session) {

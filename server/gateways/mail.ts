@@ -1,6 +1,3 @@
-import { createTransport } from "nodemailer";
-import { PermanentFailure } from "./permanentFailure";
-
 export interface Mail {
   to: string;
   subject: string;
@@ -11,27 +8,26 @@ export interface Mail {
 }
 
 export interface Mailer {
-  send(mail: Mail): Promise<void>;
+  /**
+   * Throws `PermanentFailure` if the mail itself is refused, and `MailNotSent` if it may go later.
+   * After any other error it may still arrive.
+   */
+  send(mail: Mail, signal?: AbortSignal): Promise<void>;
+  /** It neither waits nor fails, so a sign-in code needs no place in the queue. */
+  instant?: boolean;
 }
 
+export class MailNotSent extends Error {}
+
+/** The mail server works, and asks for this mail again later, as in greylisting. */
+export class MailDeferred extends MailNotSent {}
+
+/** In each process. Mail servers commonly take 10 from one client. */
 export const MAIL_CONNECTIONS = 5;
-const SMTP_TIMEOUT_MS = 10_000;
 
-export function createSmtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport({
-    url,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
-  return {
-    async send({ to, subject, text }) {
-      await transport.sendMail({ from, to, subject, text }).catch((error: Error) => {
-        const { responseCode = 0 } = error as { responseCode?: number };
-        throw responseCode >= 500 ? new PermanentFailure(error.message) : error;
-      });
-    },
-  };
-}
+export const terminalMailer: Mailer = {
+  instant: true,
+  send: async ({ summary }) => console.log(summary),
+};
 
-export const terminalMailer: Mailer = { send: async ({ summary }) => console.log(summary) };
+export { createSmtpMailer } from "./smtp";

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { randomUUID } from "node:crypto";
 import type { Db } from "../db/database";
 import type { Work } from "../work";
@@ -19,7 +20,7 @@ export async function enqueue<Payload>(
   work: Work,
   job: Job<Payload>,
   payload: NoInfer<Payload>,
-  { at = work.now, key = randomUUID(), about }: EnqueueOptions = {},
+  { at, key = randomUUID(), about }: EnqueueOptions = {},
 ) {
   const id = idOf(job, key);
   const fresh = {
@@ -27,13 +28,18 @@ export async function enqueue<Payload>(
     about: about ?? null,
     revision: randomUUID(),
     attempts: 0,
-    dueAt: at,
-    runAt: at,
+    dueAt: at ?? work.now,
+    runAt: at ?? work.now,
   };
+  // Asking again for a job that is already due must not send it to the back of the queue.
+  const keptTurn = sql<string>`
+    case when jobs."runAt" < excluded."runAt" then jobs."runAt" else excluded."runAt" end`;
   await work.db
     .insertInto("jobs")
     .values({ id, kind: job.name, ...fresh })
-    .onConflict((conflict) => conflict.column("id").doUpdateSet(fresh))
+    .onConflict((conflict) =>
+      conflict.column("id").doUpdateSet({ ...fresh, runAt: at ?? keptTurn }),
+    )
     .execute();
   work.afterCommit(async ({ jobs }) => jobs.wake());
   return id;

@@ -20,10 +20,10 @@ export const defineMailJob = <Payload>({ compose, report, ...options }: MailJobO
   defineJob<Payload>({
     ...options,
     lane: mailLane,
-    async run(context, payload) {
+    async run(context, payload, signal) {
       const mail = await compose(context, payload);
       if (!mail) return;
-      await context.mailer.send(mail);
+      await context.mailer.send(mail, signal);
       await report?.(context, payload, true);
     },
     giveUp: async (context, payload) => report?.(context, payload, false),

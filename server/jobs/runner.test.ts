@@ -40,6 +40,12 @@ function recordingJob(options: Partial<JobOptions<number>> = {}) {
   return { job, seen, add, hang };
 }
 
+function anotherRunner({ context }: TestServer) {
+  const runner = new JobRunner(context);
+  runner.start();
+  return runner;
+}
+
 const rowsOf = ({ context }: TestServer) => context.db.selectFrom("jobs").selectAll().execute();
 const upTo = (count: number) => Array.from({ length: count }, (_, index) => index);
 
@@ -127,21 +133,21 @@ test("a job enqueued anew while it runs goes after that attempt, not beside it",
   await add(server, [1], { key: "result" });
   await eventually(() => assert.deepEqual(seen.started, [1]));
   await add(server, [2], { key: "result" });
-  const second = new JobRunner(server.context);
+  const second = anotherRunner(server);
   await second.runDue();
-  await second.stop();
   assert.deepEqual(seen.started, [1]);
   open();
-  await server.settle();
-  assert.deepEqual(seen.started, [1, 2]);
+  await eventually(() => assert.deepEqual(seen.started, [1, 2]));
+  await second.stop();
 });
 
 test("several runners on one database run each job once", async (t) => {
   const server = await useServer(t);
   const { seen, add } = recordingJob();
-  const others = upTo(3).map(() => new JobRunner(server.context));
+  const others = upTo(3).map(() => anotherRunner(server));
   await add(server, upTo(100));
   await Promise.all([server.settle(), ...others.map((runner) => runner.runDue())]);
+  await Promise.all(others.map((runner) => runner.stop()));
   assert.deepEqual(
     seen.started.toSorted((a, b) => a - b),
     upTo(100),

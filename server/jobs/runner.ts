@@ -1,4 +1,4 @@
-import { once } from "node:events";
+import { EventEmitter, once } from "node:events";
 import { setTimeout as pause, setImmediate as yieldToCalls } from "node:timers/promises";
 import type { Chore, Context, Jobs } from "../context";
 import { PermanentFailure } from "../gateways/permanentFailure";
@@ -24,16 +24,20 @@ export class JobRunner implements Jobs {
   private readonly attempts = new Set<Attempt>();
   private readonly busy = new Set<Promise<unknown>>();
   private readonly timers: NodeJS.Timeout[] = [];
+  /** Emits a job's id, with the promise of its failure, as an attempt begins. */
+  private readonly beginnings = new EventEmitter().setMaxListeners(0);
   private looking: "no" | "yes" | "again" = "no";
   private tableInReach = true;
-  private stopped = false;
+  private state: "new" | "started" | "stopped" = "new";
 
   constructor(rest: Omit<Context, "jobs">) {
     this.context = { ...rest, jobs: this };
     this.holds = new Holds(rest.db, rest.clock);
   }
 
+  /** Until then jobs only wait, as those of an operator's command do for the server. */
   start() {
+    this.state = "started";
     this.timers.push(setInterval(() => this.wake(), LOOK_EVERY_MS).unref());
     this.keepDoing(HOLD_MS / 4, async () => {
       for (const { row } of [...this.attempts]) await this.holds.extend(row);
@@ -42,14 +46,26 @@ export class JobRunner implements Jobs {
   }
 
   wake() {
+    if (this.state !== "started") return;
     if (this.looking === "no") this.track(this.look());
     else this.looking = "again";
+  }
+
+  nextAttempt(id: string, withinMs: number) {
+    return new Promise<unknown>((resolve) => {
+      const follow = (failure: Promise<unknown>) => void failure.then(resolve, resolve);
+      this.beginnings.once(id, follow);
+      setTimeout(() => {
+        this.beginnings.off(id, follow);
+        resolve(undefined);
+      }, withinMs).unref();
+    });
   }
 
   keepDoing(periodMs: number, chore: Chore) {
     let running = false;
     const run = () => {
-      if (running || this.stopped) return;
+      if (running || this.state === "stopped") return;
       running = true;
       this.track(chore(this.context).finally(() => (running = false)));
     };
@@ -63,7 +79,7 @@ export class JobRunner implements Jobs {
   }
 
   async stop() {
-    this.stopped = true;
+    this.state = "stopped";
     this.timers.forEach(clearInterval);
     await this.idleOrGraceOver();
     for (const { abort } of this.attempts) abort.abort(new Error("The server is stopping."));
@@ -111,7 +127,7 @@ export class JobRunner implements Jobs {
 
   private async startNextIn(lane: Lane) {
     const running = [...this.attempts].filter(({ job }) => job.lane === lane);
-    if (this.stopped || running.length >= lane.atOnce) return false;
+    if (this.state === "stopped" || running.length >= lane.atOnce) return false;
     const runningIds = running.map(({ row }) => row.id);
     const jobs = definedJobs().filter((job) => job.lane === lane);
     for (const job of jobs.sort((a, b) => Number(b.urgent) - Number(a.urgent))) {
@@ -119,41 +135,48 @@ export class JobRunner implements Jobs {
       if (!row) continue;
       const attempt = { job, row, abort: new AbortController() };
       this.attempts.add(attempt);
-      this.track(
-        this.carryOut(attempt).finally(() => {
-          this.attempts.delete(attempt);
-          this.wake();
-        }),
-      );
+      const failure = this.carryOut(attempt).finally(() => {
+        this.attempts.delete(attempt);
+        this.wake();
+      });
+      this.track(failure);
+      this.beginnings.emit(row.id, failure);
       return true;
     }
     return false;
   }
 
+  /** Resolves with what the job threw, if anything. */
   private async carryOut({ job, row, abort }: Attempt) {
-    const { context, holds } = this;
-    const payload: unknown = JSON.parse(row.payload);
     const { signal } = abort;
     const limit = setTimeout(() => abort.abort(new Error("It took too long.")), job.timeLimitMs);
     try {
       await Promise.race([
         once(signal, "abort").then(() => signal.throwIfAborted()),
-        job.run(context, payload, signal),
+        job.run(this.context, JSON.parse(row.payload), signal),
       ]);
     } catch (error) {
-      const permanent = error instanceof PermanentFailure;
-      if (this.stopped && !permanent) return await holds.release(row);
-      const lateMs = context.clock.now().getTime() - Date.parse(row.dueAt);
-      if (!permanent && lateMs < job.patienceMs) {
-        if (row.attempts === 1) context.log.warn(error, `A ${job.name} job will be tried again`);
-        const pauseMs = Math.min(FIRST_PAUSE_MS * 2 ** (row.attempts - 1), job.longestPauseMs);
-        return await holds.postpone(row, pauseMs);
-      }
-      context.log.warn(error, `A ${job.name} job was given up`);
-      await job.giveUp?.(context, payload);
+      await this.afterFailure(job, row, error);
+      return error;
     } finally {
       clearTimeout(limit);
     }
+    await this.holds.finish(row);
+  }
+
+  private async afterFailure(job: Job<unknown>, row: JobRow, error: unknown) {
+    const { context, holds } = this;
+    const permanent = error instanceof PermanentFailure;
+    if (this.state === "stopped" && !permanent) return holds.release(row);
+
+    const lateMs = context.clock.now().getTime() - Date.parse(row.dueAt);
+    if (!permanent && lateMs < job.patienceMs) {
+      if (row.attempts === 1) context.log.warn(error, `A ${job.name} job will be tried again`);
+      const pauseMs = Math.min(FIRST_PAUSE_MS * 2 ** (row.attempts - 1), job.longestPauseMs);
+      return holds.postpone(row, pauseMs);
+    }
+    context.log.warn(error, `A ${job.name} job was given up`);
+    await job.giveUp?.(context, JSON.parse(row.payload));
     await holds.finish(row);
   }
 }

@@ -27,7 +27,7 @@ export async function startTestServer({
     const built = await buildApp({
       store,
       clock: { now: () => new Date(Date.now() + clockOffsetMs) },
-      mailer: { send: async (mail) => void mailbox.push(mail) },
+      mailer: { instant: true, send: async (mail) => void mailbox.push(mail) },
       publicUrl: () => url,
       logger: { level: "error" },
       ...overrides,

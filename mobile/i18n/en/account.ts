@@ -11,16 +11,27 @@ export const account = {
     sendCode: "Send code",
     mailed: {
       title: "Check your mail",
-      message: "We sent a code to %{email}. It works for %{minutes} minutes.",
+      message: "A code and a link are on their way to %{email}. Mail can take a few minutes.",
     },
     printed: {
       title: "Get your code from the organizer",
       message:
         "This server sends no mail. The code for %{email} is printed in its terminal, and works for %{minutes} minutes.",
     },
+    haveCode: "I have a code",
     code: "Code",
+    noCode: "That text doesn't hold one clear code. Paste the code or the link alone.",
+    link: {
+      title: "Sign in with your link",
+      message: "This signs you in on this device as %{email}.",
+      otherTitle: "This link is for another address",
+      otherMessage:
+        "You're signed in as %{current}. To use the link for %{email}, sign out in Settings and open it again.",
+      stay: "Stay signed in",
+      useCode: "Get a new code",
+    },
     resend: "Send a new code",
-    resent: "A new code is on its way. The earlier one no longer works.",
+    resent: "A new code is on its way.",
     changeAddress: "Change address",
     welcomeTitle: "What should we call you?",
     welcomeMessage: "Other players see your name in pairings and standings.",

@@ -2,7 +2,12 @@ import MailCheck from "lucide-react-native/icons/mail-check";
 import SquareTerminal from "lucide-react-native/icons/square-terminal";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_MINUTES } from "../../../core/contracts/accounts";
+import {
+  LONG_CODE_DIGITS,
+  SHORT_CODE_DIGITS,
+  SHORT_CODE_MINUTES,
+  readSignInCode,
+} from "../../../core/signInCode";
 import { Button, Notice, Row, TextField, space, typeScale } from "../../components";
 import { t } from "../../i18n";
 import { useRequestCode, useSignIn } from "../../models/signIn";
@@ -15,29 +20,34 @@ interface Props {
   onChangeAddress: () => void;
 }
 
+const isWhole = ({ length }: string) => length === SHORT_CODE_DIGITS || length === LONG_CODE_DIGITS;
+
 export function CodeStep({ email, printed, onChangeAddress }: Props) {
   const delivery = printed ? "printed" : "mailed";
   const [code, setCode] = useState("");
+  const [unreadable, setUnreadable] = useState(false);
   const signIn = useSignIn();
   const resend = useRequestCode();
 
   function submit(digits: string) {
-    if (digits.length !== SIGN_IN_CODE_DIGITS || signIn.isPending) return;
+    if (!isWhole(digits) || (signIn.isPending && signIn.variables.body.code === digits)) return;
     resend.reset();
     signIn.mutate({ body: { email, code: digits } });
   }
 
-  // People paste the code with spaces, or with the sentence around it.
   function type(typed: string) {
-    const digits = typed.replace(/\D/g, "").slice(0, SIGN_IN_CODE_DIGITS);
-    if (digits === code) return;
+    const digits = readSignInCode(typed, email)?.slice(0, LONG_CODE_DIGITS);
+    setUnreadable(digits === undefined);
+    if (digits === undefined || digits === code) return;
     setCode(digits);
-    if (signIn.isError) signIn.reset();
-    submit(digits);
+    signIn.reset();
+    // Six digits may be the start of a long code, whose seventh then clears the refusal.
+    if (!code.startsWith(digits)) submit(digits);
   }
 
   function sendAgain() {
     setCode("");
+    setUnreadable(false);
     signIn.reset();
     resend.mutate(email);
   }
@@ -47,23 +57,23 @@ export function CodeStep({ email, printed, onChangeAddress }: Props) {
       <StepIntro
         icon={printed ? SquareTerminal : MailCheck}
         title={t(`account.signIn.${delivery}.title`)}
-        message={t(`account.signIn.${delivery}.message`, { email, minutes: SIGN_IN_CODE_MINUTES })}
+        message={t(`account.signIn.${delivery}.message`, { email, minutes: SHORT_CODE_MINUTES })}
       />
       <TextField
         label={t("account.signIn.code")}
-        error={signIn.error?.message}
+        error={unreadable ? t("account.signIn.noCode") : signIn.error?.message}
         value={code}
         onChange={type}
         onSubmitEditing={() => submit(code)}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
-        inputStyle={styles.code}
+        inputStyle={[styles.code, code.length <= SHORT_CODE_DIGITS && styles.shortCode]}
       />
       <Button
         title={t("account.signIn.title")}
         loading={signIn.isPending}
-        disabled={code.length < SIGN_IN_CODE_DIGITS}
+        disabled={!isWhole(code)}
         onPress={() => submit(code)}
       />
       {resend.isSuccess && <Notice tone="good" message={t("account.signIn.resent")} />}
@@ -86,11 +96,6 @@ export function CodeStep({ email, printed, onChangeAddress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  code: {
-    minHeight: 56,
-    fontSize: typeScale.display.fontSize,
-    fontWeight: "700",
-    letterSpacing: space.small,
-    textAlign: "center",
-  },
+  code: { minHeight: 56, fontWeight: "700", textAlign: "center" },
+  shortCode: { fontSize: typeScale.display.fontSize, letterSpacing: space.small },
 });

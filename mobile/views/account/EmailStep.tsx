@@ -5,7 +5,7 @@ import { Controller, useForm } from "react-hook-form";
 import { api } from "../../../core/contracts/api";
 import { Button, TextField } from "../../components";
 import { t } from "../../i18n";
-import { useRequestCode } from "../../models/signIn";
+import { awaitCode, useRequestCode } from "../../models/signIn";
 import { useSession } from "../../utils/session";
 import { ActionError } from "../shared/ActionError";
 import { DemoSignIn } from "./DemoSignIn";
@@ -55,6 +55,11 @@ export function EmailStep({ suggested = "" }: { suggested?: string }) {
       />
       <ActionError error={request.error} />
       <Button title={t("account.signIn.sendCode")} loading={request.isPending} onPress={submit} />
+      <Button
+        variant="plain"
+        title={t("account.signIn.haveCode")}
+        onPress={handleSubmit(({ email }) => awaitCode(email))}
+      />
       <DemoSignIn />
     </>
   );

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { api } from "../../../core/contracts/api";
 import { demoApi } from "../../../core/contracts/demo";
 import { Refusal } from "../../../core/contracts/errors";
+import { signInLink } from "../../../core/signInCode";
 import { answer, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
 import { session } from "../../utils/session";
@@ -28,7 +29,7 @@ async function reachCodeStep() {
   renderScreen(<SignInScreen />, { params: { from: "/lists" } });
   await type("E-mail address", " Zoe@Example.com");
   await press("Send code");
-  await screen.findByText(/We sent a code to zoe@example.com/);
+  await screen.findByText(/on their way to zoe@example.com/);
   return requested;
 }
 
@@ -66,6 +67,39 @@ test("after a wrong code, a new one can be sent or the address changed", async (
   expect(requested).toHaveBeenCalledTimes(2);
   await press("Change address");
   expect(await screen.findByLabelText("E-mail address")).toHaveDisplayValue(user.email);
+});
+
+test("a pasted line, link or long code is read whole, and unclear text uses no try", async () => {
+  const signIn = answer(api.signIn, () => {
+    throw new Refusal("wrongCode", "That code is not right.");
+  });
+  await reachCodeStep();
+  await type("Code", "092422 or 111111");
+  await screen.findByText(/doesn't hold one clear code/);
+  const long = "01234567890123456789";
+  for (const pasted of [
+    "Sign-in code for zoe2@example.com: 092422",
+    signInLink("http://10.0.0.2:3000", user.email, long),
+  ]) {
+    await type("Code", pasted);
+    await screen.findByText("That code is not right.");
+  }
+  expect(signIn.mock.calls).toMatchObject([
+    [{ body: { code: "092422" } }],
+    [{ body: { code: long } }],
+  ]);
+});
+
+test("whoever is refused a new code can still enter the one that they have", async () => {
+  answer(api.requestCode, () => {
+    throw new Refusal("rateLimited", "Many codes were sent to this address.");
+  });
+  renderScreen(<SignInScreen />);
+  await type("E-mail address", user.email);
+  await press("Send code");
+  await screen.findByText("Many codes were sent to this address.");
+  await press("I have a code");
+  expect(await screen.findByLabelText("Code")).toBeOnTheScreen();
 });
 
 test("a bad address and a dead network are each named, and the text stays", async () => {

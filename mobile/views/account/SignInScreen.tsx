@@ -1,5 +1,6 @@
 import { useFocusEffect, useLocalSearchParams } from "expo-router";
 import { useCallback, useState } from "react";
+import { readSignInLink } from "../../../core/signInCode";
 import { Screen, goBack } from "../../components";
 import { t } from "../../i18n";
 import { stopAwaitingCode, useAwaitedAddress, useCodesArePrinted } from "../../models/signIn";
@@ -7,13 +8,14 @@ import { inAppPath } from "../../utils/inAppPath";
 import { useSession } from "../../utils/session";
 import { CodeStep } from "./CodeStep";
 import { EmailStep } from "./EmailStep";
+import { LinkStep } from "./LinkStep";
 import { WelcomeStep } from "./WelcomeStep";
 
-function CurrentStep() {
+function CurrentStep({ suggested }: { suggested?: string }) {
   const { signedIn, user } = useSession();
   const awaited = useAwaitedAddress();
   const printed = useCodesArePrinted();
-  const [lastTried, setLastTried] = useState<string>();
+  const [lastTried, setLastTried] = useState(suggested);
   if (signedIn) return user?.named ? null : <WelcomeStep />;
   if (!awaited) return <EmailStep suggested={lastTried ?? user?.email} />;
   const changeAddress = () => {
@@ -24,15 +26,22 @@ function CurrentStep() {
 }
 
 export function SignInScreen() {
-  const { from } = useLocalSearchParams();
+  const { from, "#": fragment } = useLocalSearchParams();
   const origin = from === "/sign-in" ? "/" : inAppPath(from);
   const { signedIn, user } = useSession();
-  const done = signedIn && !!user?.named;
+  const [discarded, setDiscarded] = useState<string>();
+  const link = readSignInLink(fragment);
+  const linkWaits = !!link && link.code !== discarded && !(signedIn && user?.email === link.email);
+  const done = signedIn && !!user?.named && !linkWaits;
   useFocusEffect(useCallback(() => void (done && goBack(origin)), [done, origin]));
 
   return (
     <Screen scroll title={t("account.signIn.title")} parent={origin}>
-      <CurrentStep />
+      {linkWaits ? (
+        <LinkStep key={link.code} link={link} onDiscard={() => setDiscarded(link.code)} />
+      ) : (
+        <CurrentStep suggested={link?.email} />
+      )}
     </Screen>
   );
 }

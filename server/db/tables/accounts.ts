@@ -15,7 +15,15 @@ export interface AccountTables {
     createdAt: Instant;
   };
   sessions: { tokenHash: string; userId: string; expiresAt: Instant };
-  signInCodes: { email: string; salt: string; codeHash: string; tries: number; expiresAt: Instant };
+  signInCodes: {
+    email: string;
+    length: "short" | "long";
+    salt: string;
+    codeHash: string;
+    /** Short codes tried for the address since this one was made. */
+    tries: number;
+    expiresAt: Instant;
+  };
   allowances: { key: string; used: number; resetsAt: Instant };
   notificationPrefs: { userId: string; type: NotificationType; enabled: Flag };
   notifications: {

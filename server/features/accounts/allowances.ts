@@ -1,30 +1,60 @@
 import { instantAfter } from "../../context";
+import type { Db } from "../../db/database";
 import { RateRefusal } from "../../http/errors";
-import type { Work } from "../../work";
 
-export interface Allowance {
+/** Counted in the database, so that a limit holds across processes and restarts. */
+export interface Quota {
   name: string;
   limit: number;
   periodMs: number;
+}
+
+export interface Allowance extends Quota {
   refusal: string;
+}
+
+export interface Moment {
+  db: Db;
+  now: string;
 }
 
 export { DAY_MS, HOUR_MS, MINUTE_MS } from "../../time";
 
-/** Counts in the database, so that a limit holds across processes and restarts. */
-export async function spendAllowance(work: Work, allowance: Allowance, holder: string, amount = 1) {
-  const { db, now } = work;
-  const key = `${allowance.name}:${holder}`;
+const keyOf = ({ name }: Quota, holder: string) => `${name}:${holder}`;
+
+/** Counts a use, also past the limit. */
+export async function countUse({ db, now }: Moment, quota: Quota, holder: string, amount = 1) {
+  const key = keyOf(quota, holder);
   await db.deleteFrom("allowances").where("key", "=", key).where("resetsAt", "<=", now).execute();
   const { used, resetsAt } = await db
     .insertInto("allowances")
-    .values({ key, used: amount, resetsAt: instantAfter(now, allowance.periodMs) })
+    .values({ key, used: amount, resetsAt: instantAfter(now, quota.periodMs) })
     .onConflict((conflict) =>
       conflict.column("key").doUpdateSet((eb) => ({ used: eb("allowances.used", "+", amount) })),
     )
     .returning(["used", "resetsAt"])
     .executeTakeFirstOrThrow();
-  if (used > allowance.limit) {
-    throw new RateRefusal(allowance.refusal, Date.parse(resetsAt) - Date.parse(now));
-  }
+  return { left: quota.limit - used, resetsInMs: Date.parse(resetsAt) - Date.parse(now) };
+}
+
+export async function spendAllowance(at: Moment, allowance: Allowance, holder: string, amount = 1) {
+  const { left, resetsInMs } = await countUse(at, allowance, holder, amount);
+  if (left < 0) throw new RateRefusal(allowance.refusal, resetsInMs);
+}
+
+/** For how long a quota stays used up: 0 if some of it is left. */
+export async function usedUpForMs({ db, now }: Moment, quota: Quota, holder: string) {
+  const usedUp = await db
+    .selectFrom("allowances")
+    .select("resetsAt")
+    .where("key", "=", keyOf(quota, holder))
+    .where("used", ">=", quota.limit)
+    .where("resetsAt", ">", now)
+    .executeTakeFirst();
+  return usedUp ? Date.parse(usedUp.resetsAt) - Date.parse(now) : 0;
+}
+
+export async function resetQuotas(db: Db, quotas: Quota[], holder: string) {
+  const keys = quotas.map((quota) => keyOf(quota, holder));
+  await db.deleteFrom("allowances").where("key", "in", keys).execute();
 }

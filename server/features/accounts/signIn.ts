@@ -1,82 +1,80 @@
-import { randomBytes, randomInt } from "node:crypto";
-import { SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_MINUTES } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
-import { type Context, instantAfter } from "../../context";
-import { transact } from "../../work";
-import { type Allowance, DAY_MS, HOUR_MS, MINUTE_MS, spendAllowance } from "./allowances";
-import { openSession, sha256 } from "./sessions";
+import type { Context } from "../../context";
+import { MailDeferred } from "../../gateways/mail";
+import { PermanentFailure } from "../../gateways/permanentFailure";
+import { RateRefusal } from "../../http/errors";
+import { cancelJob, enqueue } from "../../jobs/enqueue";
+import { HOUR_MS, MINUTE_MS } from "../../time";
+import { type Work, transact } from "../../work";
+import { type Quota, countUse } from "./allowances";
+import { openSession } from "./sessions";
+import { redeemCode } from "./signInCodes";
+import { codeMailJob, mailCode, paceOfCodes, resetPaceOfCodes } from "./signInMail";
 
-const TRIES_PER_CODE = 5;
+const codesPerNetwork: Quota = { name: "codesByNetwork", limit: 6000, periodMs: HOUR_MS };
 
-const codesPerEmail: Allowance[] = [
-  {
-    name: "codesHourly",
-    limit: 10,
-    periodMs: HOUR_MS,
-    refusal: "Too many codes were sent to this address. Try again in an hour.",
-  },
-  {
-    name: "codesDaily",
-    limit: 30,
-    periodMs: DAY_MS,
-    refusal: "Too many codes were sent to this address. Try again tomorrow.",
-  },
-];
-const codesPerNetwork: Allowance = {
-  name: "codesByNetwork",
-  limit: 6000,
-  periodMs: HOUR_MS,
-  refusal: "Too many codes were asked for from this network. Try again in an hour.",
-};
+/** A call waits this long to hear of a mistyped address or a dead mail server, and no longer. */
+const FIRST_ATTEMPT_MS = 3000;
 
-/** A new code replaces the one before it. */
+async function assertNotTooSoon(work: Work, email: string) {
+  const { waitMs } = await paceOfCodes(work, email);
+  if (waitMs === 0) return;
+  const minutes = Math.ceil(waitMs / MINUTE_MS);
+  throw new RateRefusal(
+    `Many codes were sent to this address. Use the latest, which still works, or ask again in ${minutes} min.`,
+    waitMs,
+  );
+}
+
+const hasAccount = async ({ db }: Work, email: string) =>
+  !!(await db.selectFrom("users").select("id").where("email", "=", email).executeTakeFirst());
+
+function explain(failure: unknown) {
+  if (failure instanceof PermanentFailure) {
+    return new Refusal("invalid", "The mail server refuses this address. Check it.", "email");
+  }
+  return new Refusal(
+    "unavailable",
+    "This server can't send mail just now, and keeps trying. Its operator can also give you a code.",
+  );
+}
+
 export async function sendSignInCode(context: Context, email: string, networkAddress: string) {
-  const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, "0");
-  const salt = randomBytes(16).toString("hex");
-  await transact(context, async (work) => {
-    for (const allowance of codesPerEmail) await spendAllowance(work, allowance, sha256(email));
-    await spendAllowance(work, codesPerNetwork, networkAddress);
-    const expiresAt = instantAfter(work.now, SIGN_IN_CODE_MINUTES * MINUTE_MS);
-    const stored = { salt, codeHash: sha256(salt + code), tries: 0, expiresAt };
-    await work.db
-      .insertInto("signInCodes")
-      .values({ email, ...stored })
-      .onConflict((conflict) => conflict.column("email").doUpdateSet(stored))
-      .execute();
+  const { instant } = context.mailer;
+  const { network, allowed, attempt } = await transact(context, async (work) => {
+    await assertNotTooSoon(work, email);
+    const network = await countUse(work, codesPerNetwork, networkAddress);
+    // A stranger on the hall's Wi-Fi can use up its share, which must keep no account out.
+    const allowed = network.left >= 0 || (await hasAccount(work, email));
+    if (!allowed || instant) return { network, allowed };
+    const id = await enqueue(work, codeMailJob, email, { key: email, about: email });
+    return { network, allowed, attempt: context.jobs.nextAttempt(id, FIRST_ATTEMPT_MS) };
   });
-  try {
-    await context.mailer.send({
-      to: email,
-      subject: "Your Tournament Manager sign-in code",
-      text: `Your sign-in code is ${code}\n\nIt works once, for ${SIGN_IN_CODE_MINUTES} minutes. If you didn't ask for it, ignore this mail.`,
-      summary: `Sign-in code for ${email}: ${code}`,
-    });
-  } catch (error) {
-    context.log.error(error, "A sign-in code could not be mailed");
-    throw new Refusal(
-      "unavailable",
-      "The code could not be mailed. Check the address and try again.",
+  if (allowed && instant) await mailCode(context, email);
+  if (network.left < 0) {
+    throw new RateRefusal(
+      "Too many codes were asked for from this network. An address that has an account still gets one. Others can ask again in an hour.",
+      network.resetsInMs,
     );
   }
+  const failure = await attempt;
+  if (failure && !(failure instanceof MailDeferred)) throw explain(failure);
 }
+
+const wrongCodeMessages = {
+  wrong: "That code is not right.",
+  ended: "This code no longer works. Ask for a new one.",
+};
 
 export async function signIn(context: Context, email: string, code: string) {
   // A wrong code returns and doesn't throw, since its try must be committed.
-  const session = await transact(context, async (work) => {
-    const stored = await work.db
-      .updateTable("signInCodes")
-      .set((eb) => ({ tries: eb("tries", "+", 1) }))
-      .where("email", "=", email)
-      .where("expiresAt", ">", work.now)
-      .where("tries", "<", TRIES_PER_CODE)
-      .returning(["salt", "codeHash"])
-      .executeTakeFirst();
-    if (!stored)
-      throw new Refusal("wrongCode", "This code no longer works. Ask for a new one.", "code");
-    if (sha256(stored.salt + code) !== stored.codeHash) return null;
-    await work.db.deleteFrom("signInCodes").where("email", "=", email).execute();
+  const outcome = await transact(context, async (work) => {
+    const verdict = await redeemCode(work, email, code);
+    if (verdict !== "right") return verdict;
+    await resetPaceOfCodes(work.db, email);
+    await cancelJob(work.db, codeMailJob, email);
     return openSession(work, email);
   });
-  if (!session) throw new Refusal("wrongCode", "That code is not right.", "code");
-  return session;
+  if (typeof outcome !== "string") return outcome;
+  throw new Refusal("wrongCode", wrongCodeMessages[outcome], "code");
 }

@@ -5,12 +5,13 @@ import { byId, eventWithPlayers } from "../../testing/events";
 import { createTestListSource } from "../../testing/listSource";
 import { publishSeating } from "../../testing/rounds";
 import { useServer } from "../../testing/useServer";
-import { MINUTE_MS } from "../accounts/allowances";
+import { MINUTE_MS } from "../../time";
 
 /** Bo, the second-listed player, has a connected account. */
 async function connectedMatch(t: TestContext) {
   const { listImports, remote } = createTestListSource();
-  const server = await useServer(t, { listImports });
+  const time = { now: Date.now() };
+  const server = await useServer(t, { listImports, clock: { now: () => new Date(time.now) } });
   const event = await eventWithPlayers(server, ["Ana", "Bo"]);
   const [ana, bo] = [event.player("Ana"), event.player("Bo")];
   await bo.call(api.connectListAccount);
@@ -18,14 +19,14 @@ async function connectedMatch(t: TestContext) {
 
   async function score(person: typeof event.organizer, vpA: number, vpB: number) {
     await person.call(api.scoreMatch, { ...byId(matches[0]?.id ?? ""), body: { vpA, vpB } });
-    await Promise.all(server.context.followUps);
+    await server.settle();
   }
   async function states() {
     const { items, failed } = await bo.call(api.listSyncedResults);
     return [...items.map(({ state }) => state), failed];
   }
   const received = () => remote.results.map((it) => `${it.outcome} ${it.vp}–${it.opponentVp}`);
-  return { server, remote, organizer: event.organizer, ana, bo, score, states, received };
+  return { server, time, remote, organizer: event.organizer, ana, bo, score, states, received };
 }
 
 test("a result goes back once it is confirmed, once, and again if corrected", async (t) => {
@@ -57,13 +58,17 @@ test("a failure shows, and two taps on Retry send it once", async (t) => {
   assert.deepEqual(await states(), ["sent", 0]);
 });
 
-test("an attempt that a restart cut short counts as failed, and can be retried", async (t) => {
-  const { server, organizer, bo, score, states } = await connectedMatch(t);
+test("a failure is tried again with no tap, also after a restart", async (t) => {
+  const { server, time, remote, organizer, score, states, received } = await connectedMatch(t);
+  remote.down = true;
   await score(organizer, 50, 50);
-  await server.context.db.updateTable("syncedResults").set({ state: "pending" }).execute();
-  server.advanceClock(2 * MINUTE_MS);
-  assert.deepEqual(await states(), ["failed", 1]);
-  await bo.call(api.retrySyncedResults);
+  await score(organizer, 50, 60);
+  await server.stop();
+  remote.down = false;
+  time.now += MINUTE_MS;
+  await server.resume();
+  await server.settle();
+  assert.deepEqual(received(), ["win 60–50"]);
   assert.deepEqual(await states(), ["sent", 0]);
 });
 

@@ -4,9 +4,10 @@ import { outcomeOf } from "../../../core/standings/result";
 import type { Context } from "../../context";
 import type { Row } from "../../db/database";
 import type { ExternalResult } from "../../gateways/listImport";
-import type { Work } from "../../work";
+import { enqueue } from "../../jobs/enqueue";
+import { defineJob } from "../../jobs/job";
+import { type Work, transact } from "../../work";
 import { findAccount } from "./connection";
-import { hasFailed } from "./syncQueries";
 
 const resultFor = (match: Match, side: Side): ExternalResult => ({
   outcome: outcomeOf(match, side),
@@ -16,24 +17,46 @@ const resultFor = (match: Match, side: Side): ExternalResult => ({
   opponentFaction: seatOf(match, otherSide(side)).faction,
 });
 
-async function push(context: Context, accountRef: string, row: Row<"syncedResults">) {
-  let state: "sent" | "failed" = "sent";
-  try {
-    const result = JSON.parse(row.result) as ExternalResult;
-    await context.listImports.pushResult(row.matchId, accountRef, result);
-  } catch (error) {
-    context.log.warn(error, "A result could not be sent to a list account");
-    state = "failed";
-  }
-  await context.db
-    .updateTable("syncedResults")
-    .set({ state })
-    .where("userId", "=", row.userId)
-    .where("matchId", "=", row.matchId)
+/** Retry waits this long, so that the list which the app then reads shows how it went. */
+const RETRY_WAIT_MS = 5000;
+
+type ResultKey = Pick<Row<"syncedResults">, "userId" | "matchId">;
+
+const resultJob = defineJob<ResultKey>({
+  name: "resultSync",
+  async run({ db, listImports }, { userId, matchId }) {
+    const due = await db
+      .selectFrom("syncedResults")
+      .innerJoin("listAccounts", "listAccounts.userId", "syncedResults.userId")
+      .select(["accountRef", "result"])
+      .where("syncedResults.userId", "=", userId)
+      .where("matchId", "=", matchId)
+      .where("state", "!=", "sent")
+      .executeTakeFirst();
+    if (!due) return;
     // A correction made meanwhile has an attempt of its own.
-    .where("result", "=", row.result)
-    .execute();
-}
+    const row = db
+      .updateTable("syncedResults")
+      .where((eb) => eb.and({ userId, matchId, result: due.result }));
+    try {
+      await listImports.pushResult(matchId, due.accountRef, JSON.parse(due.result));
+    } catch (error) {
+      await row.set({ state: "failed" }).execute();
+      throw error;
+    }
+    await row.set({ state: "sent" }).execute();
+  },
+  // A source that never answers has not passed through the catch above.
+  giveUp: ({ db }, key) =>
+    db
+      .updateTable("syncedResults")
+      .set({ state: "failed" })
+      .where((eb) => eb.and({ ...key, state: "pending" }))
+      .execute(),
+});
+
+const queueResult = (work: Work, { userId, matchId }: ResultKey) =>
+  enqueue(work, resultJob, { userId, matchId }, { key: `${userId} ${matchId}`, about: userId });
 
 /** Sends a confirmed match to its players' connected accounts: once, and again if it is corrected. */
 export async function syncResult(work: Work, match: Match) {
@@ -46,7 +69,7 @@ export async function syncResult(work: Work, match: Match) {
       [match.playerAId, match.playerBId].filter((id) => id !== null),
     )
     .execute();
-  for (const { userId, accountRef } of accounts) {
+  for (const { userId } of accounts) {
     const result = JSON.stringify(resultFor(match, userId === match.playerAId ? "a" : "b"));
     const attempt = { result, state: "pending", attemptedAt: work.now } as const;
     const due = await work.db
@@ -60,20 +83,24 @@ export async function syncResult(work: Work, match: Match) {
       )
       .returningAll()
       .executeTakeFirst();
-    if (due) work.afterCommit((context) => push(context, accountRef, due));
+    if (due) await queueResult(work, due);
   }
 }
 
-/** One statement claims the failures, so that two taps don't both send them. */
+/** Failures are tried again by themselves for a day. This doesn't wait for their turn. */
 export async function retryFailedResults(context: Context, userId: string) {
-  const { accountRef } = await findAccount(context.db, userId);
-  const now = context.clock.now().toISOString();
-  const claimed = await context.db
-    .updateTable("syncedResults")
-    .set({ state: "pending", attemptedAt: now })
-    .where("userId", "=", userId)
-    .where(hasFailed(now))
-    .returningAll()
-    .execute();
-  await Promise.all(claimed.map((row) => push(context, accountRef, row)));
+  const attempts: Promise<unknown>[] = [];
+  await transact(context, async (work) => {
+    await findAccount(work.db, userId);
+    const failed = await work.db
+      .updateTable("syncedResults")
+      .set({ state: "pending", attemptedAt: work.now })
+      .where((eb) => eb.and({ userId, state: "failed" }))
+      .returning(["userId", "matchId"])
+      .execute();
+    for (const key of failed) {
+      attempts.push(context.jobs.nextAttempt(await queueResult(work, key), RETRY_WAIT_MS));
+    }
+  });
+  await Promise.all(attempts);
 }

@@ -1,7 +1,8 @@
-import type { Kysely } from "kysely";
+import { type Kysely, sql } from "kysely";
 import { primary, required } from "../columns";
 
-export async function createJobTables({ schema }: Kysely<unknown>) {
+export async function createJobTables(db: Kysely<unknown>) {
+  const { schema } = db;
   await schema
     .createTable("jobs")
     .addColumn("id", "text", primary)
@@ -17,4 +18,7 @@ export async function createJobTables({ schema }: Kysely<unknown>) {
     .execute();
   await schema.createIndex("jobsByTurn").on("jobs").columns(["kind", "runAt"]).execute();
   await schema.createIndex("jobsBySubject").on("jobs").column("about").execute();
+
+  // These lost their attempt when the earlier release stopped. Retry sends them.
+  await sql`update "syncedResults" set "state" = 'failed' where "state" = 'pending'`.execute(db);
 }

@@ -47,6 +47,7 @@ export async function buildApp(options: AppOptions) {
   const jobs = new JobRunner({
     db: store.db,
     bus: store.bus,
+    assertStoreWorks: store.assertWorking,
     log: app.log,
     clock: options.clock ?? systemClock,
     mailer: options.mailer,

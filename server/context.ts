@@ -33,6 +33,8 @@ export interface Jobs {
 export interface Context {
   db: Db;
   bus: LiveBus;
+  /** Throws if the database can no longer keep what it is given. */
+  assertStoreWorks(): void;
   clock: Clock;
   log: FastifyBaseLogger;
   jobs: Jobs;

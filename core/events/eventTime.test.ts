@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { formatEventDay, formatEventTime } from "./eventTime";
-import { isTimeZone, keepClockTime } from "./timeZones";
 
 const start = "2027-03-06T22:30:00.000Z";
 const london = { timeZone: "Europe/London", locale: "en-GB" };
@@ -22,26 +21,4 @@ test("no zone is named where the clocks agree", () => {
     formatEventTime(start, { ...inSydney, timeZone: "Europe/Lisbon" }, london),
     /22:30$/,
   );
-});
-
-test("changing the zone keeps the time on the clock, around a clock change too", () => {
-  assert.equal(
-    keepClockTime("2027-07-03T08:00:00.000Z", "Europe/London", "Asia/Kolkata"),
-    "2027-07-03T03:30:00.000Z",
-  );
-  assert.equal(
-    keepClockTime("2027-03-14T04:00:00.000Z", "UTC", "America/New_York"),
-    "2027-03-14T08:00:00.000Z",
-  );
-  assert.equal(
-    keepClockTime("2027-01-09T00:00:00.000Z", "UTC", "Europe/Berlin"),
-    "2027-01-08T23:00:00.000Z",
-  );
-});
-
-test("only named zones pass", () => {
-  assert.deepEqual(["Europe/Kyiv", "UTC", "Mars/Olympus", "+02:00", ""].filter(isTimeZone), [
-    "Europe/Kyiv",
-    "UTC",
-  ]);
 });

@@ -29,21 +29,35 @@ export function zoneOffset(ms: number, timeZone: string) {
     hour: "numeric",
     minute: "numeric",
   }).formatToParts(ms);
-  const part = (name: string) => Number(parts.find(({ type }) => type === name)?.value);
-  const clock = Date.UTC(
-    part("year"),
-    part("month") - 1,
-    part("day"),
-    part("hour"),
-    part("minute"),
-  );
+  const text = (name: string) => parts.find(({ type }) => type === name)?.value;
+  const part = (name: string) => Number(text(name));
+  // An iPhone's own 12-hour setting can win over the cycle that was asked for.
+  const half = text("dayPeriod");
+  const hour = half ? (part("hour") % 12) + (/^p/i.test(half) ? 12 : 0) : part("hour") % 24;
+  const clock = Date.UTC(part("year"), part("month") - 1, part("day"), hour, part("minute"));
   return clock - new Date(ms).setUTCSeconds(0, 0);
 }
 
-/** The instant at which clocks in `to` show what clocks in `from` show at this one. */
-export function keepClockTime(instant: string, from: string, to: string) {
-  const clock = Date.parse(instant) + zoneOffset(Date.parse(instant), from);
-  // The second step corrects a first guess that fell on the other side of a clock change.
-  const guess = clock - zoneOffset(clock, to);
-  return new Date(clock - zoneOffset(guess, to)).toISOString();
+/** What the zone's clocks show at this instant, as `2027-03-28T09:00`. */
+export function clockAt(instant: string, timeZone: string) {
+  const ms = Date.parse(instant);
+  return new Date(ms + zoneOffset(ms, timeZone)).toISOString().slice(0, 16);
 }
+
+const DAY = 86_400_000;
+
+/**
+ * The instant at which the zone's clocks show this. A time that they show twice is its first
+ * coming, and one that they skip moves on with them.
+ */
+export function instantAt(clock: string, timeZone: string) {
+  const asUtc = Date.parse(`${clock}Z`);
+  const before = zoneOffset(asUtc - DAY, timeZone);
+  const after = zoneOffset(asUtc + DAY, timeZone);
+  const offset = [before, after].find((each) => zoneOffset(asUtc - each, timeZone) === each);
+  return new Date(asUtc - (offset ?? before)).toISOString();
+}
+
+/** The instant at which clocks in `to` show what clocks in `from` show at this one. */
+export const keepClockTime = (instant: string, from: string, to: string) =>
+  instantAt(clockAt(instant, from), to);

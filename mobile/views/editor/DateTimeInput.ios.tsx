@@ -2,7 +2,7 @@ import DateTimePicker from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { Button, Sheet, useTheme } from "../../components";
 import { t } from "../../i18n";
-import { DateTimeButton } from "./DateTimeButton";
+import { DateTimeButton, PICKER_ZONE, pickedClock } from "./DateTimeButton";
 import type { DateTimeInputProps } from "./DateTimeField";
 
 export function DateTimeInput({ onChange, ...button }: DateTimeInputProps) {
@@ -19,7 +19,7 @@ export function DateTimeInput({ onChange, ...button }: DateTimeInputProps) {
               mode="datetime"
               display="inline"
               value={draft}
-              timeZoneName={button.timeZone}
+              timeZoneName={PICKER_ZONE}
               themeVariant={scheme}
               accentColor={tones.accent.text}
               onValueChange={(_event, picked) => setDraft(picked)}
@@ -28,7 +28,7 @@ export function DateTimeInput({ onChange, ...button }: DateTimeInputProps) {
             <Button
               title={t("common.done")}
               onPress={() => {
-                onChange(draft.toISOString());
+                onChange(pickedClock(draft));
                 close();
               }}
             />

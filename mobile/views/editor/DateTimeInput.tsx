@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { DateTimeButton } from "./DateTimeButton";
+import { DateTimeButton, PICKER_ZONE, pickedClock } from "./DateTimeButton";
 import type { DateTimeInputProps } from "./DateTimeField";
 
 /** Android has no combined picker: it asks for the day, then for the time. */
@@ -8,14 +8,14 @@ export function DateTimeInput({ onChange, ...button }: DateTimeInputProps) {
     DateTimePickerAndroid.open({
       mode,
       value,
-      timeZoneName: button.timeZone,
+      timeZoneName: PICKER_ZONE,
       onValueChange: (_event, picked) => then(picked),
     });
   return (
     <DateTimeButton
       {...button}
       onPress={(start) =>
-        ask("date", start, (day) => ask("time", day, (instant) => onChange(instant.toISOString())))
+        ask("date", start, (day) => ask("time", day, (time) => onChange(pickedClock(time))))
       }
     />
   );

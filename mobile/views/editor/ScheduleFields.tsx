@@ -1,4 +1,5 @@
 import zoneNames from "@vvo/tzdb/time-zones-names.json";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { isTimeZone, keepClockTime } from "../../../core/events/timeZones";
 import { SearchSelectField, Section } from "../../components";
@@ -19,6 +20,10 @@ const moments = ["startAt", ...deadlines] as const;
 export function ScheduleFields({ form }: { form: SettingsForm }) {
   const { control, getValues, setValue, setError, formState } = form;
   const [timeZone, startAt] = useWatch({ control, name: ["timeZone", "startAt"] });
+  const standingAtStart = () =>
+    deadlines.filter((name) => getValues(name) === getValues("startAt"));
+  // These move with the start. One that the start only passes while it is typed doesn't join them.
+  const [withStart, setWithStart] = useState(standingAtStart);
   const now = useNow();
   const asEdit = { shouldDirty: true, shouldValidate: formState.isSubmitted };
 
@@ -31,10 +36,11 @@ export function ScheduleFields({ form }: { form: SettingsForm }) {
     setValue("timeZone", zone, { shouldDirty: true, shouldValidate: true });
   }
 
-  /** A deadline that stands at the start moves with it. */
-  function changeStart(instant: string) {
-    const following = deadlines.filter((name) => getValues(name) === getValues("startAt"));
-    for (const name of ["startAt", ...following] as const) setValue(name, instant, asEdit);
+  function change(name: (typeof moments)[number], instant: string) {
+    for (const moved of name === "startAt" ? [name, ...withStart] : [name]) {
+      setValue(moved, instant, asEdit);
+    }
+    if (name !== "startAt") setWithStart(standingAtStart());
   }
 
   function remarkOn(instant: string) {
@@ -56,14 +62,14 @@ export function ScheduleFields({ form }: { form: SettingsForm }) {
       </FormField>
       {moments.map((name) => (
         <FormField key={name} control={control} name={name}>
-          {({ value, onChange, error }) => (
+          {({ value, error }) => (
             <DateTimeField
               label={t(`events.editor.${name}`)}
               timeZone={timeZone}
               value={value}
               hint={remarkOn(value)}
               error={error && (value ? error : t("events.editor.enterDate"))}
-              onChange={(instant) => (name === "startAt" ? changeStart : onChange)(instant ?? "")}
+              onChange={(instant) => change(name, instant ?? "")}
             />
           )}
         </FormField>

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, type Ref, useContext } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { ListCell } from "./ListCell";
 import { SectionTitle } from "./SectionTitle";
 import { Column } from "./Stack";
 import { ScreenMargins } from "./screenMargins";
@@ -73,6 +74,7 @@ export function GroupedList<Item>({
         data={items}
         keyExtractor={keyOf}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={
           header ? (
             <Column gap="medium" style={styles.header}>

@@ -1,0 +1,2 @@
+/** On a phone a covered screen keeps its layout, so FlashList's own cell serves. */
+export const ListCell = undefined;

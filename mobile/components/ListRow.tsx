@@ -1,5 +1,5 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "./Icon";
 import { RowFrame, type RowFrameProps } from "./RowFrame";
@@ -9,7 +9,8 @@ import { Touchable } from "./Touchable";
 import { type Tone, size, space } from "./theme";
 
 export interface ListRowProps extends RowFrameProps {
-  title: string;
+  /** A heading, or lines of the row's own making. */
+  title: string | ReactElement;
   tone?: Tone;
   badges?: ReactNode;
   subtitle?: ReactNode;
@@ -18,6 +19,8 @@ export interface ListRowProps extends RowFrameProps {
   trailing?: ReactNode;
   /** Buttons on the right. They stand beside the row's button. */
   actions?: ReactNode;
+  /** Drawn on the surface, behind all else. */
+  backdrop?: ReactNode;
   chevron?: boolean;
   label?: string;
   disabled?: boolean;
@@ -35,6 +38,7 @@ export function ListRow({
   leading,
   trailing,
   actions,
+  backdrop,
   chevron,
   label,
   disabled,
@@ -46,12 +50,16 @@ export function ListRow({
     <>
       {leading}
       <Column flex style={styles.lines}>
-        <Row wrap style={styles.titleLine}>
-          <Text variant="heading" tone={tone} numberOfLines={TITLE_LINES}>
-            {title}
-          </Text>
-          {badges}
-        </Row>
+        {typeof title === "string" ? (
+          <Row wrap style={styles.titleLine}>
+            <Text variant="heading" tone={tone} numberOfLines={TITLE_LINES}>
+              {title}
+            </Text>
+            {badges}
+          </Row>
+        ) : (
+          title
+        )}
         {typeof subtitle === "string" ? subtitle !== "" && <Text quiet>{subtitle}</Text> : subtitle}
       </Column>
       {trailing}
@@ -60,6 +68,7 @@ export function ListRow({
   );
   return (
     <RowFrame {...frame}>
+      {backdrop}
       <Row>
         {onPress ? (
           <Touchable

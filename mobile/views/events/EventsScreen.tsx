@@ -16,7 +16,7 @@ import { useSignInGate } from "../shared/useSignInGate";
 import { ChangedListAlerts } from "../submissions/ChangedListAlerts";
 import { DiscoverFilters, isFiltered, noFilters, toListingFilters } from "./DiscoverFilters";
 import { EventRow } from "./EventRow";
-import { useSettled } from "./useSettled";
+import { useDebounced } from "./useDebounced";
 
 const scopes = ["discover", "mine", "organizing"] as const;
 
@@ -26,7 +26,7 @@ export function EventsScreen() {
   const alerts = useListAlerts();
   const [scope, setScope] = useState<ListingQuery["scope"]>("discover");
   const [filters, setFilters] = useState(noFilters);
-  const search = useSettled(filters.search);
+  const search = useDebounced(filters.search);
 
   const discovering = scope === "discover";
   const allowed = discovering || signedIn;

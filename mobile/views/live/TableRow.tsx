@@ -1,4 +1,4 @@
-import { type ReactNode, memo } from "react";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import type { Match } from "../../../core/contracts/matches";
 import { asOnlookersSee } from "../../../core/live/tables";
@@ -6,8 +6,7 @@ import {
   Badge,
   ChangeHighlight,
   Column,
-  Row,
-  RowFrame,
+  ListRow,
   type RowFrameProps,
   Text,
   TimeInPlay,
@@ -29,8 +28,6 @@ interface Props extends RowFrameProps {
   onPress: (match: Match) => void;
   /** Makes the table's state a button of its own. */
   onSettle?: (match: Match) => void;
-  /** Goes under the row, outside its button. */
-  children?: ReactNode;
 }
 
 function StateNote({ match }: { match: Match }) {
@@ -45,66 +42,62 @@ function StateNote({ match }: { match: Match }) {
 
 /** Its height is the same in every state. Keep the props stable, and one update redraws one row. */
 export const TableRow = memo(function TableRow(props: Props) {
-  const { match: given, followedIds, onlooker, onPress, onSettle, children, ...frame } = props;
+  const { match: given, followedIds, onlooker, onPress, onSettle, ...frame } = props;
   const match = onlooker ? asOnlookersSee(given) : given;
   const badge = tableBadge(match);
   const isBye = match.playerBId === null;
   return (
-    <RowFrame {...frame}>
-      <ChangeHighlight subject={match.id} version={match.version} tone={badge.tone} />
-      <Row align="stretch">
-        <Touchable label={describeTable(match)} onPress={() => onPress(match)} style={styles.main}>
-          <Text variant="figure" center tone={badge.tone} style={styles.number}>
-            {isBye ? "–" : match.table}
-          </Text>
-          <Column flex>
-            <SeatLine match={match} side="a" followedIds={followedIds} />
-            {isBye ? (
-              <Text variant="caption" quiet numberOfLines={1}>
-                {t("live.row.byeLine")}
-              </Text>
-            ) : (
-              <SeatLine match={match} side="b" followedIds={followedIds} />
-            )}
-          </Column>
-          {!onSettle && (
-            <Column style={styles.state}>
-              <Badge {...badge} />
-              <StateNote match={match} />
-            </Column>
+    <ListRow
+      {...frame}
+      label={describeTable(match)}
+      onPress={() => onPress(match)}
+      backdrop={<ChangeHighlight subject={match.id} version={match.version} tone={badge.tone} />}
+      leading={
+        <Text variant="figure" center tone={badge.tone} style={styles.number}>
+          {isBye ? "–" : match.table}
+        </Text>
+      }
+      title={
+        <Column>
+          <SeatLine match={match} side="a" followedIds={followedIds} />
+          {isBye ? (
+            <Text variant="caption" quiet numberOfLines={1}>
+              {t("live.row.byeLine")}
+            </Text>
+          ) : (
+            <SeatLine match={match} side="b" followedIds={followedIds} />
           )}
-        </Touchable>
-        {onSettle && (
+        </Column>
+      }
+      trailing={
+        !onSettle && (
+          <Column style={styles.state}>
+            <Badge {...badge} />
+            <StateNote match={match} />
+          </Column>
+        )
+      }
+      actions={
+        onSettle && (
           <Touchable
             label={t("live.row.settleLabel", { table: match.table })}
             onPress={() => onSettle(match)}
-            style={styles.state}
+            style={[styles.state, styles.settle]}
           >
             <Badge {...badge} />
             <Text variant="caption" bold tone="accent">
               {t("live.row.settle")}
             </Text>
           </Touchable>
-        )}
-      </Row>
-      {!!children && (
-        <Column gap="small" style={styles.below}>
-          {children}
-        </Column>
-      )}
-    </RowFrame>
+        )
+      }
+    />
   );
 });
 
 const styles = StyleSheet.create({
-  main: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    minHeight: size.row,
-    paddingVertical: space.small,
-  },
-  number: { flexShrink: 0, minWidth: 48, paddingHorizontal: space.tiny },
-  state: { minWidth: 96, alignItems: "flex-end", gap: space.tiny, paddingHorizontal: space.medium },
-  below: { paddingHorizontal: space.medium, paddingBottom: space.medium },
+  // The number takes the row's margins, to leave the names more room.
+  number: { flexShrink: 0, minWidth: 40, marginHorizontal: -space.small },
+  state: { minWidth: 72, alignItems: "flex-end", gap: space.tiny },
+  settle: { minHeight: size.row, marginRight: space.tiny },
 });

@@ -11,7 +11,6 @@ import {
   NoMatches,
   PillBar,
   PillButton,
-  RosterRow,
   Screen,
   SearchField,
 } from "../../components";
@@ -23,6 +22,7 @@ import { AddWalkInSheet } from "./AddWalkInSheet";
 import { Applicants } from "./Applicants";
 import { PasteSheet } from "./PasteSheet";
 import { PlayerSheet } from "./PlayerSheet";
+import { RosterRow } from "./RosterRow";
 
 function Roster({ tournament }: { tournament: Tournament }) {
   const query = useRoster(tournament.id);

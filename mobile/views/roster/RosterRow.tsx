@@ -1,17 +1,7 @@
 import Pin from "lucide-react-native/icons/pin";
-import type { RosterPlayer } from "../../core/contracts/roster";
-import { countryName } from "../../core/countries";
-import { t } from "../i18n";
-import { Badge } from "./Badge";
-import { ListRow } from "./ListRow";
-import type { RowFrameProps } from "./RowFrame";
-import { dotted } from "./dotted";
-
-export const describeEntrant = ({
-  faction,
-  nationality,
-}: Pick<RosterPlayer, "faction" | "nationality">) =>
-  dotted(faction, nationality && countryName(nationality));
+import type { RosterPlayer } from "../../../core/contracts/roster";
+import { Badge, ListRow, type RowFrameProps, describeEntrant } from "../../components";
+import { t } from "../../i18n";
 
 interface Props extends RowFrameProps {
   player: RosterPlayer;

@@ -4,11 +4,14 @@ import { invitationEndpoints } from "./invitations";
 import { listEndpoints } from "./lists";
 import { matchEndpoints } from "./matches";
 import { notificationEndpoints } from "./notifications";
+import { playerNoteEndpoints } from "./playerNotes";
+import { profileEndpoints } from "./profile";
 import { registrationEndpoints } from "./registrations";
 import { reviewEndpoints } from "./review";
 import { rosterEndpoints } from "./roster";
 import { roundEndpoints } from "./rounds";
 import { runningEndpoints } from "./running";
+import { staffEndpoints } from "./staff";
 import { standingsEndpoints } from "./standings";
 import { statsEndpoints } from "./stats";
 import { submissionEndpoints } from "./submissions";
@@ -21,8 +24,10 @@ import { tournamentEndpoints } from "./tournaments";
 export const api = {
   ...systemEndpoints,
   ...accountEndpoints,
+  ...profileEndpoints,
   ...notificationEndpoints,
   ...tournamentEndpoints,
+  ...staffEndpoints,
   ...registrationEndpoints,
   ...invitationEndpoints,
   ...ticketEndpoints,
@@ -31,6 +36,7 @@ export const api = {
   ...reviewEndpoints,
   ...importEndpoints,
   ...rosterEndpoints,
+  ...playerNoteEndpoints,
   ...roundEndpoints,
   ...runningEndpoints,
   ...matchEndpoints,

@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import type { Allowed } from "../rights";
 
 /** One HTTP call. It gives the server's validation, the OpenAPI document and the app's types. */
 export interface Endpoint {
@@ -7,6 +8,8 @@ export interface Endpoint {
   path: string;
   summary: string;
   auth: "none" | "optional" | "required";
+  /** For a call on a tournament or one of its parts, which the path begins with. Any one suffices. */
+  allowed?: readonly Allowed[];
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

@@ -7,6 +7,7 @@ const invitationSchema = z.object({
   email: z.string(),
   status: z.enum(["sent", "accepted", "expired"]),
   mail: z.enum(["sending", "delivered", "failed"]).describe("Whether the mail server took it"),
+  left: z.boolean().describe("Accepted by somebody who has given up the seat since"),
 });
 export type Invitation = z.output<typeof invitationSchema>;
 

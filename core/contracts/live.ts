@@ -2,13 +2,18 @@ import { z } from "zod";
 import { errorDetailSchema } from "./errors";
 import { id } from "./fields";
 import { listMessages } from "./lists";
+import { logMessages } from "./log";
 import { matchMessages } from "./matches";
 import { notificationMessages } from "./notifications";
+import { playerNoteMessages } from "./playerNotes";
+import { profileMessages } from "./profile";
 import { registrationMessages } from "./registrations";
 import { roundMessages } from "./rounds";
+import { staffMessages } from "./staff";
 import { standingsMessages } from "./standings";
 import { submissionMessages } from "./submissions";
 import { terrainMessages } from "./terrain";
+import { ticketMessages } from "./tickets";
 import { tournamentMessages } from "./tournaments";
 
 /** What to follow: one round, a whole tournament, or the signed-in account. */
@@ -36,6 +41,11 @@ const liveMessageSchema = z.discriminatedUnion("type", [
   ...submissionMessages,
   ...terrainMessages,
   ...notificationMessages,
+  ...staffMessages,
+  ...playerNoteMessages,
+  ...ticketMessages,
+  ...logMessages,
+  ...profileMessages,
 ]);
 export type LiveMessage = z.output<typeof liveMessageSchema>;
 

@@ -24,6 +24,8 @@ export const logActionSchema = z.enum([
   "walkInsAdded",
   "walkInEdited",
   "tableFixed",
+  "noteAdded",
+  "noteRemoved",
   "requestApproved",
   "requestRejected",
   "ticketMarkedPaid",
@@ -87,6 +89,7 @@ export const snapshotSchema = z.object({
   matches: z.array(loggedMatchSchema).optional(),
   registrations: z.array(loggedRegistrationSchema).optional(),
   tournament: loggedSettingsSchema.optional(),
+  reason: z.string().optional().describe("What staff gave for a ruling; in `after`"),
 });
 export type Snapshot = z.output<typeof snapshotSchema>;
 
@@ -105,10 +108,13 @@ export const logEndpoints = defineEndpoints({
   listLog: {
     method: "GET",
     path: "/tournaments/:id/log",
-    summary: "What was done to pairings, results and players, latest first; for the organizer",
+    summary:
+      "What was done to pairings, results and players, latest first. Large entries shorten a page",
     auth: "required",
     params: idParams,
     query: pageQuery,
     reply: pageOf(logEntrySchema),
   },
 });
+
+export const logMessages = [z.object({ type: z.literal("logChanged") })] as const;

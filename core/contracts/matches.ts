@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineEndpoints } from "./endpoint";
-import { id, idParams } from "./fields";
+import { id, idParams, optionalLine } from "./fields";
 import { victoryPoints } from "./tournaments";
 
 export const scoreSchema = z.object({ vpA: victoryPoints, vpB: victoryPoints });
@@ -24,8 +24,13 @@ export type Seen = z.output<typeof seenSchema>;
 
 const seen = seenSchema.optional();
 
+export const rulingReason = optionalLine(200)
+  .optional()
+  .describe("From staff, such as a penalty. The log keeps it, and the two players are told");
+
 export const scoreReportSchema = scoreSchema.extend({
   seen,
+  reason: rulingReason,
   reportId: id
     .optional()
     .describe("Made by the device. Applied at most once, and never over a confirmed result"),
@@ -47,7 +52,9 @@ export const matchSchema = z.object({
   state: z.enum(["waiting", "inPlay", "reported", "confirmed"]),
   vpA: z.number().nullable().describe("Final once confirmed; before that, the only report's"),
   vpB: z.number().nullable(),
-  reportA: scoreSchema.nullable().describe("What player A entered"),
+  reportA: scoreSchema
+    .nullable()
+    .describe("What player A entered. In a dispute, null for all but that table and the staff"),
   reportB: scoreSchema.nullable(),
   mismatch: z.boolean(),
   forfeit: forfeitSchema.nullable(),
@@ -79,13 +86,13 @@ export const matchEndpoints = defineEndpoints({
     ...onMatch,
     path: "/matches/:id/override",
     summary: "Set or correct a result as the organizer, in their own match too",
-    body: scoreSchema.extend({ seen }),
+    body: scoreSchema.extend({ seen, reason: rulingReason }),
   },
   forfeitMatch: {
     ...onMatch,
     path: "/matches/:id/forfeit",
     summary: "Record a forfeit as the organizer",
-    body: z.object({ forfeit: forfeitSchema, seen }),
+    body: z.object({ forfeit: forfeitSchema, seen, reason: rulingReason }),
   },
 });
 

@@ -12,6 +12,10 @@ export const notificationTypeSchema = z.enum([
   "listChangedAfterSubmit",
   "inviteReceived",
   "joinRequest",
+  "eventChanged",
+  "seatChanged",
+  "roundTakenBack",
+  "playerDropped",
 ]);
 export type NotificationType = z.output<typeof notificationTypeSchema>;
 
@@ -29,7 +33,11 @@ export const notificationSchema = notificationPayloadSchema.extend({
 });
 export type Notification = z.output<typeof notificationSchema>;
 
-const notificationPrefSchema = z.object({ type: notificationTypeSchema, enabled: z.boolean() });
+/** A switch for each type, and one that mails a player their table. That one alone starts off. */
+export const notificationSwitchSchema = z.enum([...notificationTypeSchema.options, "tableByMail"]);
+export type NotificationSwitch = z.output<typeof notificationSwitchSchema>;
+
+const notificationPrefSchema = z.object({ type: notificationSwitchSchema, enabled: z.boolean() });
 export type NotificationPref = z.output<typeof notificationPrefSchema>;
 
 export const notificationEndpoints = defineEndpoints({
@@ -68,4 +76,6 @@ export const notificationEndpoints = defineEndpoints({
 
 export const notificationMessages = [
   z.object({ type: z.literal("notification"), notification: notificationSchema }),
+  // Entries were taken out of the log, as those of a round that was taken back.
+  z.object({ type: z.literal("notificationsRemoved") }),
 ] as const;

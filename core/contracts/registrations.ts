@@ -16,14 +16,21 @@ export const playerSchema = z.object({
 });
 export type Player = z.output<typeof playerSchema>;
 
-/** For its owner and the organizer. */
+/** For its player and the staff. */
 export const registrationSchema = z.object({
   id: z.string(),
   tournamentId: z.string(),
   userId: z.string(),
   status: z.enum(["invited", "requested", "registered", "rejected", "withdrawn"]),
   paymentStatus: z.enum(["none", "pending", "paid", "refunded"]),
-  holdExpiresAt: z.string().nullable().describe("Until when an unpaid seat is held"),
+  holdExpiresAt: z
+    .string()
+    .nullable()
+    .describe("Until when an unpaid seat is held. Null for one that is paid at the door"),
+  seatLoss: z
+    .enum(["removed", "refunded", "lapsed"])
+    .nullable()
+    .describe("Why it is withdrawn, unless by the player's own choice"),
   dropped: z.boolean(),
   fixedTable: z.number().nullable(),
   listId: z.string().nullable(),

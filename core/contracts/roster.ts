@@ -17,6 +17,8 @@ export type WalkIn = z.output<typeof walkInSchema>;
 export const rosterPlayerSchema = playerSchema.extend({
   fixedTable: z.number().nullable(),
   hasPlayed: z.boolean().describe("Seated in a published round"),
+  owesTicket: z.boolean().describe("Admitted late, and yet to pay at the door"),
+  noteCount: z.number(),
 });
 export type RosterPlayer = z.output<typeof rosterPlayerSchema>;
 

@@ -138,3 +138,8 @@ export const ticketEndpoints = defineEndpoints({
     params: idParams,
   },
 });
+
+export const ticketMessages = [
+  // A payment or a coupon: to the staff who handle tickets, and to the payer.
+  z.object({ type: z.literal("ticketsChanged") }),
+] as const;

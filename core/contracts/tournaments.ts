@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { isTimeZone } from "../events/timeZones";
+import { capabilities, roles } from "../rights";
 import { isCurrencyCode } from "../tickets/currencies";
 import { defineEndpoints } from "./endpoint";
 import {
@@ -122,11 +123,18 @@ export const tournamentSchema = z.object({
   playerCount: z.number().describe("Players in the field who have not dropped"),
   myRegistration: registrationSchema.nullable(),
   invited: z.boolean().optional().describe("Whether the caller's address was invited"),
+  invitationWaits: z.boolean().optional().describe("Whether they have yet to accept it"),
+  myRole: z.enum(roles).nullable(),
+  myCapabilities: z.array(z.enum(capabilities)).describe("What that role lets the caller do"),
 });
 export type Tournament = z.output<typeof tournamentSchema>;
 
 const listedTournamentSchema = tournamentSchema.extend({
   group: z.enum(["recent", "running", "upcoming", "past"]).describe("Its part of the listing"),
+  shutOut: z
+    .boolean()
+    .optional()
+    .describe("A private event in which the caller lost their place: listed, but closed to them"),
 });
 export type ListedTournament = z.output<typeof listedTournamentSchema>;
 
@@ -134,7 +142,9 @@ const listingQuery = pageQuery.extend({
   scope: z
     .enum(["discover", "mine", "organizing"])
     .default("discover")
-    .describe("Public events; those you are in, asked to join or are invited to; or your own"),
+    .describe(
+      "Public events; those you entered, asked to join or are invited to; or those you are staff of",
+    ),
   order: z
     .enum(["newest", "soonest"])
     .default("newest")

@@ -1,4 +1,5 @@
 import type { Tournament } from "../contracts/tournaments";
+import { may } from "../rights";
 import { awaitsPayment, holdsSeat } from "../tickets/price";
 
 export const isRegistrationOpen = (
@@ -24,16 +25,22 @@ export function mayPay(
 }
 
 export type EntryStatus =
-  "invited" | "requested" | "rejected" | "unpaid" | "registered" | "dropped";
+  "invited" | "requested" | "rejected" | "unpaid" | "registered" | "dropped" | "lost";
 
 /** Where the viewer stands with a tournament, if anywhere. */
-export function entryStatus({ myRegistration: own, invited }: Tournament): EntryStatus | null {
+export function entryStatus({
+  myRegistration: own,
+  invited,
+  invitationWaits,
+}: Tournament): EntryStatus | null {
   if (own?.status === "registered") {
     if (awaitsPayment(own)) return "unpaid";
     return own.dropped ? "dropped" : "registered";
   }
-  if (own?.status === "requested" || own?.status === "rejected") return own.status;
-  return invited && own?.status !== "withdrawn" ? "invited" : null;
+  if (own?.status === "requested") return "requested";
+  if (invited && (invitationWaits || !own)) return "invited";
+  if (own?.status === "rejected") return "rejected";
+  return own?.seatLoss ? "lost" : null;
 }
 
 export type EntryStep = "join" | "request" | "pay" | "lateEntry";
@@ -52,7 +59,7 @@ export function nextEntryStep(
 
   const answered = status === "requested" || status === "rejected";
   if (!isRegistrationOpen(tournament, now)) return answered ? null : "lateEntry";
-  if (invited || organizerId === viewerId) return "join";
+  if (invited || organizerId === viewerId || may(tournament, "requests")) return "join";
   if (access === "request") return answered ? null : "request";
   return status === "rejected" ? null : "join";
 }

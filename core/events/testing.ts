@@ -1,5 +1,12 @@
 import type { Registration } from "../contracts/registrations";
 import { type Tournament, defaultPairingRules, defaultScoring } from "../contracts/tournaments";
+import { type Role, capabilitiesOf } from "../rights";
+
+/** What a tournament says to a reader in this role. */
+export const asStaff = (myRole: Role | null) => ({
+  myRole,
+  myCapabilities: capabilitiesOf(myRole),
+});
 
 /** An open event, far in the future, that Olivia organizes. */
 export const tournamentWith = (overrides: Partial<Tournament> = {}): Tournament => ({
@@ -25,6 +32,7 @@ export const tournamentWith = (overrides: Partial<Tournament> = {}): Tournament 
   state: "published",
   playerCount: 0,
   myRegistration: null,
+  ...asStaff(null),
   ...overrides,
 });
 
@@ -36,6 +44,7 @@ export const registrationWith = (overrides: Partial<Registration> = {}): Registr
   status: "registered",
   paymentStatus: "none",
   holdExpiresAt: null,
+  seatLoss: null,
   dropped: false,
   fixedTable: null,
   listId: null,

@@ -20,11 +20,17 @@ export const isExhausted = ({ uses, maxUses }: Coupon) => uses >= maxUses;
 
 type Seat = Pick<Registration, "status" | "paymentStatus" | "holdExpiresAt">;
 
-export const awaitsPayment = (seat: Seat) =>
+export const owesTicket = (seat: Seat) =>
   seat.status === "registered" && seat.paymentStatus === "pending";
+
+/** A late entrant can't use the checkout any more. They play, and owe the organizer. */
+export const paysAtDoor = (seat: Seat) => owesTicket(seat) && seat.holdExpiresAt === null;
+
+/** Outside the field until the ticket is paid. */
+export const awaitsPayment = (seat: Seat) => owesTicket(seat) && !paysAtDoor(seat);
 
 export const holdsSeat = (seat: Seat, now: string) =>
   awaitsPayment(seat) && seat.holdExpiresAt !== null && seat.holdExpiresAt > now;
 
-/** In the field: admitted, with nothing left to pay. */
+/** In the field: admitted, and not waiting for a checkout. */
 export const hasSeat = (seat: Seat) => seat.status === "registered" && !awaitsPayment(seat);

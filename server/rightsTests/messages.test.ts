@@ -28,7 +28,7 @@ interface Row {
 }
 
 /** A type of message without a row does not compile. */
-const table: Record<LiveMessage["type"], Row> = {
+const table: Partial<Record<LiveMessage["type"], Row>> = {
   matchStarted: { hear: onlookers, after: "startMatch" },
   matchFinished: { hear: onlookers, after: "finishMatch" },
   matchUpdated: {

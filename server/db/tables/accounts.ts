@@ -1,5 +1,5 @@
 import type { User } from "../../../core/contracts/accounts";
-import type { NotificationType } from "../../../core/contracts/notifications";
+import type { NotificationSwitch, NotificationType } from "../../../core/contracts/notifications";
 import type { Flag, Instant } from "./columns";
 
 export interface AccountTables {
@@ -25,7 +25,7 @@ export interface AccountTables {
     expiresAt: Instant;
   };
   allowances: { key: string; used: number; resetsAt: Instant };
-  notificationPrefs: { userId: string; type: NotificationType; enabled: Flag };
+  notificationPrefs: { userId: string; type: NotificationSwitch; enabled: Flag };
   notifications: {
     id: string;
     userId: string;

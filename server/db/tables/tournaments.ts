@@ -41,6 +41,7 @@ export interface TournamentTables {
     status: Registration["status"];
     paymentStatus: Generated<Registration["paymentStatus"]>;
     holdExpiresAt: Instant | null;
+    seatLoss: Registration["seatLoss"];
     dropped: Generated<Flag>;
     fixedTable: number | null;
     /** Drawn at random once; it orders players who are level on every measure. */

@@ -33,6 +33,7 @@ export async function loadInvitations(
   const givenUpBefore = instantAfter(now, -15 * MINUTE_MS);
   return rows.map(({ status, mail, createdAt, ...row }) => ({
     ...row,
+    left: false,
     status: status === "sent" && hasLapsed(createdAt) ? "expired" : status,
     mail: mail === "sending" && createdAt < givenUpBefore ? "failed" : mail,
   }));

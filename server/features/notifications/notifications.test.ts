@@ -13,7 +13,7 @@ import { transact } from "../../work";
 import { logLimits, trimNotifications } from "./log";
 import { notify } from "./notify";
 
-const allTypes = notificationTypeSchema.options;
+const allTypes = notificationTypeSchema.options.slice(0, 9);
 
 const setPref = (person: Person, type: NotificationType, enabled: boolean) =>
   person.call(api.setNotificationPref, { params: { type }, body: { enabled } });

@@ -14,7 +14,12 @@ export async function loadRoster(db: Db, tournamentId: string) {
     .orderBy("registrations.createdAt")
     .execute();
   const players = field
-    .map((player) => ({ ...player, hasPlayed: games.has(player.playerId) }))
+    .map((player) => ({
+      ...player,
+      owesTicket: false,
+      noteCount: 0,
+      hasPlayed: games.has(player.playerId),
+    }))
     .sort((one, other) => one.displayName.localeCompare(other.displayName));
   return { players, applicants };
 }

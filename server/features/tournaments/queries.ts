@@ -1,5 +1,6 @@
 import type { User } from "../../../core/contracts/accounts";
 import type { Tournament } from "../../../core/contracts/tournaments";
+import { capabilitiesOf } from "../../../core/rights";
 import type { Db } from "../../db/database";
 import { validInvitationsOf } from "../invitations/queries";
 import { isActive, toRegistration } from "../registrations/queries";
@@ -48,6 +49,8 @@ export async function describeTournaments<Stored extends TournamentRecord>(
     organizerName: extrasById.get(tournament.id)?.organizerName ?? "",
     playerCount: extrasById.get(tournament.id)?.playerCount ?? 0,
     myRegistration: ownById.get(tournament.id) ?? null,
+    myRole: tournament.organizerId === user?.id ? "owner" : null,
+    myCapabilities: capabilitiesOf(tournament.organizerId === user?.id ? "owner" : null),
     invited: invitedTo.has(tournament.id),
   }));
 }

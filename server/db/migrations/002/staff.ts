@@ -1,3 +1,34 @@
-import type { Kysely } from "kysely";
+import { type Kysely, sql } from "kysely";
+import { belongsTo, primary, required } from "../columns";
 
-export async function createStaffTables(_db: Kysely<unknown>) {}
+export async function createStaffTables(db: Kysely<unknown>) {
+  const { schema } = db;
+  await schema
+    .createTable("staff")
+    .addColumn("id", "text", primary)
+    .addColumn("tournamentId", "text", belongsTo("tournaments"))
+    .addColumn("email", "text", required)
+    .addColumn("role", "text", required)
+    .addUniqueConstraint("oneRoleEach", ["tournamentId", "email"])
+    .execute();
+  await schema.createIndex("staffByEmail").on("staff").column("email").execute();
+
+  await schema
+    .createTable("playerNotes")
+    .addColumn("id", "text", primary)
+    .addColumn("registrationId", "text", belongsTo("registrations"))
+    .addColumn("authorId", "text", belongsTo("users"))
+    .addColumn("text", "text", required)
+    .addColumn("createdAt", "text", required)
+    .execute();
+  await schema
+    .createIndex("notesByRegistration")
+    .on("playerNotes")
+    .column("registrationId")
+    .execute();
+
+  await schema.alterTable("registrations").addColumn("seatLoss", "text").execute();
+
+  // These mails were cut off when the server stopped. As failures, they can be sent again.
+  await sql`update invitations set mail = 'failed' where mail = 'sending'`.execute(db);
+}

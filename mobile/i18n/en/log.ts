@@ -24,6 +24,8 @@ export const log = {
     walkInsAdded: "Walk-ins added",
     walkInEdited: "Walk-in edited",
     tableFixed: "Fixed table changed",
+    noteAdded: "Note added",
+    noteRemoved: "Note erased",
     requestApproved: "Request approved",
     requestRejected: "Request declined",
     ticketMarkedPaid: "Ticket marked paid",

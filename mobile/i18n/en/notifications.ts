@@ -31,5 +31,16 @@ export const notifications = {
     },
     inviteReceived: { title: "Invitation", hint: "An organizer invites you" },
     joinRequest: { title: "Join request", hint: "A player asks to join your event" },
+    eventChanged: {
+      title: "Event changed",
+      hint: "A new start, venue or deadline. Also by e-mail",
+    },
+    seatChanged: { title: "Your seat", hint: "Given, declined, refunded or lost. Also by e-mail" },
+    roundTakenBack: { title: "Round taken back", hint: "Your pairing no longer stands" },
+    playerDropped: { title: "Player dropped", hint: "Somebody leaves with a game to play" },
+    tableByMail: {
+      title: "Mail me my table",
+      hint: "Each round. It reaches you with the app closed",
+    },
   },
 };

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { StyleSheet } from "react-native";
-import type { Tournament } from "../../../core/contracts/tournaments";
+import type { ListedTournament } from "../../../core/contracts/tournaments";
 import { entryStatus, isOver, isUnstarted } from "../../../core/events/entry";
 import { formatEventDay, formatInEventZone, weekdayAndTime } from "../../../core/events/eventTime";
 import { screenPaths } from "../../../core/screenPaths";
@@ -19,13 +19,13 @@ import { t } from "../../i18n";
 import { rememberTournament } from "../../models/tournaments";
 import { EventBadges } from "./EventBadges";
 import { EventDate } from "./EventDate";
-import { entryTones, placeOf, priceOf } from "./labels";
+import { entryKey, entryTones, explainEntry, placeOf, priceOf } from "./labels";
 
 /** Further away than this, a month and a day no longer say which year is meant. */
 const NEAR_MS = 180 * 24 * 60 * 60 * 1000;
 
 interface Props extends RowPosition {
-  tournament: Tournament;
+  tournament: ListedTournament;
   now: string;
   listChanged: boolean;
 }
@@ -33,10 +33,15 @@ interface Props extends RowPosition {
 export function EventRow({ tournament, now, listChanged, ...position }: Props) {
   const { id, name, startAt, playerCount, playerLimit } = tournament;
   const status = entryStatus(tournament);
+  const isOut = status === "lost" || status === "rejected";
   const near = Math.abs(Date.parse(startAt) - Date.parse(now)) < NEAR_MS;
   const when = near
     ? formatInEventZone(startAt, tournament, weekdayAndTime)
     : formatEventDay(startAt, tournament);
+  function open() {
+    rememberTournament(tournament);
+    router.navigate(screenPaths.event(id));
+  }
   return (
     <ListRow
       {...position}
@@ -49,8 +54,11 @@ export function EventRow({ tournament, now, listChanged, ...position }: Props) {
             {dotted(when, placeOf(tournament))}
           </Text>
           <Row wrap gap="tiny" style={styles.badges}>
-            {status && !isOver(tournament) && (
-              <Badge tone={entryTones[status]} title={t(`events.status.${status}`)} />
+            {status && (isOut || !isOver(tournament)) && (
+              <Badge
+                tone={entryTones[status]}
+                title={t(`events.status.${entryKey(tournament, status)}`)}
+              />
             )}
             {listChanged && <Badge tone="attention" title={t("events.listChanged")} />}
             {(!status || tournament.state !== "published") && (
@@ -60,6 +68,7 @@ export function EventRow({ tournament, now, listChanged, ...position }: Props) {
               <Badge title={priceOf(tournament)} />
             )}
           </Row>
+          {isOut && <Text quiet>{explainEntry(tournament, status, now)}</Text>}
         </>
       }
       trailing={
@@ -70,10 +79,7 @@ export function EventRow({ tournament, now, listChanged, ...position }: Props) {
           </Text>
         </Column>
       }
-      onPress={() => {
-        rememberTournament(tournament);
-        router.navigate(screenPaths.event(id));
-      }}
+      onPress={tournament.shutOut ? undefined : open}
     />
   );
 }

@@ -36,7 +36,9 @@ test("a refusal shows inline", async () => {
 
 test("joining a paid event leads to checkout", async () => {
   await signInAs();
-  answer(api.join, () => registrationWith({ paymentStatus: "pending" }));
+  answer(api.join, () =>
+    registrationWith({ paymentStatus: "pending", holdExpiresAt: "2100-01-01T00:00:00Z" }),
+  );
   await show({ priceMinor: 2000, currency: "USD" });
   await press("Join");
   await screen.findByText("Payment due");

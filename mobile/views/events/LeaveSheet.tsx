@@ -11,7 +11,7 @@ export function wayOut(tournament: Tournament) {
   const status = entryStatus(tournament);
   if (status === "registered" && tournament.state === "running") return "drop";
   if (status === "dropped" && tournament.state === "running") return null;
-  return status && status !== "invited" && status !== "rejected" ? "withdraw" : null;
+  return status && !["invited", "rejected", "lost"].includes(status) ? "withdraw" : null;
 }
 
 interface Props {

@@ -8,9 +8,8 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import { type EntryStatus, entryStatus, isOver } from "../../../core/events/entry";
 import { Button, Emblem, type Glyph, Group, ListRow } from "../../components";
 import { t } from "../../i18n";
-import { holdMessage } from "../tickets/holdMessage";
 import { wayOut } from "./LeaveSheet";
-import { entryTones } from "./labels";
+import { entryKey, entryTones, explainEntry } from "./labels";
 
 const icons: Record<EntryStatus, Glyph> = {
   invited: Mail,
@@ -19,14 +18,8 @@ const icons: Record<EntryStatus, Glyph> = {
   unpaid: Ticket,
   registered: CircleCheck,
   dropped: LogOut,
+  lost: CircleX,
 };
-
-function explain({ myRegistration: own }: Tournament, status: EntryStatus, now: string) {
-  if (status === "unpaid") return own && holdMessage(own, now);
-  if (status !== "registered") return t(`events.entry.${status}`);
-  const payment = own?.paymentStatus;
-  return (payment === "paid" || payment === "refunded") && t(`events.entry.${payment}`);
-}
 
 interface Props {
   tournament: Tournament;
@@ -42,8 +35,8 @@ export function MyEntry({ tournament, now, onLeave }: Props) {
   return (
     <Group>
       <ListRow
-        title={t(`events.entry.title.${status}`)}
-        subtitle={explain(tournament, status, now)}
+        title={t(`events.entry.title.${entryKey(tournament, status)}`)}
+        subtitle={explainEntry(tournament, status, now)}
         leading={<Emblem icon={icons[status]} tone={entryTones[status]} size={40} />}
         actions={
           exit && (

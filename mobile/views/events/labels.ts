@@ -1,9 +1,10 @@
 import type { Tournament } from "../../../core/contracts/tournaments";
 import type { EntryStatus } from "../../../core/events/entry";
 import { formatMoney } from "../../../core/tickets/money";
-import { ticketPrice } from "../../../core/tickets/price";
+import { paysAtDoor, ticketPrice } from "../../../core/tickets/price";
 import type { Tone } from "../../components";
 import { t } from "../../i18n";
+import { holdMessage } from "../tickets/holdMessage";
 
 export const stateTones: Record<Tournament["state"], Tone> = {
   draft: "attention",
@@ -20,7 +21,23 @@ export const entryTones: Record<EntryStatus, Tone> = {
   unpaid: "attention",
   registered: "good",
   dropped: "neutral",
+  lost: "bad",
 };
+
+/** The key of a status's words. A lost seat is named for how it was lost. */
+export const entryKey = ({ myRegistration: own }: Tournament, status: EntryStatus) =>
+  status === "lost" ? (own?.seatLoss ?? "removed") : status;
+
+export function explainEntry(tournament: Tournament, status: EntryStatus, now: string) {
+  const own = tournament.myRegistration;
+  const key = entryKey(tournament, status);
+  if (key === "unpaid") return own && holdMessage(own, now);
+  if (key === "invited" && tournament.state === "draft") return t("events.entry.invitedToDraft");
+  if (key !== "registered") return t(`events.entry.${key}`);
+  if (own && paysAtDoor(own)) return t("events.entry.owes", { price: priceOf(tournament) });
+  const payment = own?.paymentStatus;
+  return (payment === "paid" || payment === "refunded") && t(`events.entry.ticket.${payment}`);
+}
 
 export const placeOf = ({ format, venue }: Tournament) =>
   (format === "inPerson" && venue) || t(`events.format.${format}`);

@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Dices from "lucide-react-native/icons/dices";
@@ -6,12 +7,15 @@ import FilePen from "lucide-react-native/icons/file-pen";
 import Flag from "lucide-react-native/icons/flag";
 import Mail from "lucide-react-native/icons/mail";
 import Swords from "lucide-react-native/icons/swords";
+import Ticket from "lucide-react-native/icons/ticket";
 import Timer from "lucide-react-native/icons/timer";
+import Undo from "lucide-react-native/icons/undo-2";
+import UserMinus from "lucide-react-native/icons/user-minus";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { Notification, NotificationType } from "../../../core/contracts/notifications";
 import { Emblem, type Glyph, ListRow, type ListRowProps, Text, type Tone } from "../../components";
 
-/** Attention marks the types that wait for an answer. */
+/** Attention marks the types that call for something to be done. */
 const marks: Record<NotificationType, { icon: Glyph; tone: Tone }> = {
   pairingsPublished: { icon: Swords, tone: "accent" },
   roundStarting: { icon: Timer, tone: "accent" },
@@ -22,6 +26,10 @@ const marks: Record<NotificationType, { icon: Glyph; tone: Tone }> = {
   listChangedAfterSubmit: { icon: FilePen, tone: "attention" },
   inviteReceived: { icon: Mail, tone: "attention" },
   joinRequest: { icon: UserPlus, tone: "attention" },
+  eventChanged: { icon: CalendarClock, tone: "attention" },
+  seatChanged: { icon: Ticket, tone: "accent" },
+  roundTakenBack: { icon: Undo, tone: "bad" },
+  playerDropped: { icon: UserMinus, tone: "attention" },
 };
 
 interface Props extends Pick<ListRowProps, "first" | "last" | "style" | "onPress"> {

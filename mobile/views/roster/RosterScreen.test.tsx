@@ -19,6 +19,8 @@ const ann: RosterPlayer = {
   walkIn: false,
   fixedTable: null,
   hasPlayed: true,
+  owesTicket: false,
+  noteCount: 0,
 };
 
 const button = (name: string | RegExp) => screen.getByRole("button", { name });

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { type NotificationPermissionsStatus, getPermissionsAsync } from "expo-notifications";
 import { api } from "../../../core/contracts/api";
-import { notificationTypeSchema } from "../../../core/contracts/notifications";
+import { notificationSwitchSchema } from "../../../core/contracts/notifications";
 import { aMatch } from "../../../core/testing/aMatch";
 import { pastedText } from "../../models/listDrafts";
 import { queueScore } from "../../models/scores";
@@ -23,11 +23,11 @@ const matchStarted = () => screen.getByRole("switch", { name: "Match started" })
 async function openSignedIn() {
   const user = await signInAs();
   answer(api.listNotificationPrefs, () => ({
-    items: notificationTypeSchema.options.map((type) => ({ type, enabled: true })),
+    items: notificationSwitchSchema.options.map((type) => ({ type, enabled: true })),
   }));
   answer(api.getListAccount, () => ({ account: null }));
   renderScreen(<SettingsScreen />);
-  expect(await screen.findAllByRole("switch")).toHaveLength(9);
+  expect(await screen.findAllByRole("switch")).toHaveLength(14);
   return user;
 }
 

@@ -10,7 +10,10 @@ const price = { priceMinor: 2000, currency: "USD" };
 
 async function checkOutWith(code: string) {
   await signInAs();
-  let registration = registrationWith({ paymentStatus: "pending" });
+  let registration = registrationWith({
+    paymentStatus: "pending",
+    holdExpiresAt: "2100-01-01T00:00:00Z",
+  });
   const ticket = () => ({ registration, displayName: "Ada", payment: null });
   answer(api.getTournament, () => tournamentWith({ ...price, myRegistration: registration }));
   answer(api.getTicket, ticket);

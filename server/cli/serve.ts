@@ -2,10 +2,9 @@ import { resolve } from "node:path";
 import { backupFolderIn } from "../db/files";
 import { removeExpiredSecrets } from "../features/accounts/housekeeping";
 import { trimNotifications } from "../features/notifications/log";
-import { reconcilePayments } from "../features/tickets/payments";
 import { createSmtpMailer, terminalMailer } from "../gateways/mail";
 import { createLocalPayments } from "../gateways/payment";
-import { HOUR_MS, MINUTE_MS } from "../time";
+import { HOUR_MS } from "../time";
 import { backUpAfterRounds, copyBackupsTo } from "./automaticBackups";
 import { openConfigured } from "./openConfigured";
 import { type ServeFlags, prepareServer } from "./prepareServer";
@@ -45,7 +44,6 @@ export async function serve(settings: Settings, flags: ServeFlags) {
   sqlite?.runsAt(url);
   sqlite?.lookAfter(context, askToStop);
   if (secondFolder) copyBackupsTo(context, location.folder, secondFolder);
-  context.jobs.keepDoing(MINUTE_MS, reconcilePayments);
   context.jobs.keepDoing(HOUR_MS, removeExpiredSecrets);
   context.jobs.keepDoing(HOUR_MS, trimNotifications);
 }

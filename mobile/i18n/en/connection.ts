@@ -12,6 +12,13 @@ export const connection = {
     label: "Server address",
     hint: "For example events.example.org or 192.168.1.20:3000",
     connect: "Connect",
-    notFound: "No Tournament Manager server answers at this address.",
+    notFound:
+      "No Tournament Manager server answers at this address. On Android, if the Wi-Fi has no internet, choose “stay connected” when the phone asks, or turn off mobile data.",
+  },
+  share: {
+    localTitle: "Phones can't open this link yet",
+    local:
+      "It works only on the server's own computer. Put that on the hall's network, and start the server with “npm run venue” or --venue.",
+    notCopied: "Copying didn't work. Select the link and copy it by hand.",
   },
 };

@@ -1,11 +1,12 @@
-import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import Share from "lucide-react-native/icons/share-2";
+import { isLocalAddress } from "../../../core/contracts/system";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { screenPaths } from "../../../core/screenPaths";
-import { Button, Column, QrCode, Sheet, Text, useAnnounce } from "../../components";
+import { Button, Column, Notice, QrCode, Sheet, Text, useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useServerInfo } from "../../models/server";
+import { copyText } from "../../utils/clipboard";
 import { canShareLinks, shareLink } from "../../utils/shareLink";
 import { Loaded } from "../shared/Loaded";
 
@@ -21,7 +22,8 @@ export function ShareSheet({ tournament, ...sheet }: Props) {
   const isPrivate = tournament.state === "draft" || tournament.access === "invite";
 
   async function copy(link: string) {
-    if (await setStringAsync(link)) announce({ tone: "good", message: t("common.copied") });
+    if (await copyText(link)) announce({ tone: "good", message: t("common.copied") });
+    else announce({ tone: "bad", message: t("connection.share.notCopied") });
   }
 
   return (
@@ -35,6 +37,13 @@ export function ShareSheet({ tournament, ...sheet }: Props) {
           const link = publicUrl + screenPaths.event(tournament.id);
           return (
             <>
+              {isLocalAddress(publicUrl) && (
+                <Notice
+                  tone="attention"
+                  title={t("connection.share.localTitle")}
+                  message={t("connection.share.local")}
+                />
+              )}
               <Column gap="medium" align="center">
                 <QrCode value={link} label={t("events.detail.qrLabel")} size={200} />
                 <Text selectable quiet center>

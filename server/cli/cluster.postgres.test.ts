@@ -2,26 +2,17 @@ import assert from "node:assert/strict";
 import { type TestContext, test } from "node:test";
 import { api } from "../../core/contracts/api";
 import type { Refusal } from "../../core/contracts/errors";
-import { Person, assertRefused } from "../testing/client";
+import { assertRefused } from "../testing/client";
 import { byId, eventWithPlayers } from "../testing/events";
 import { startPostgres } from "../testing/postgresServer";
 import { playRound, publishNextRound } from "../testing/rounds";
+import { runningTable } from "../testing/runningTable";
 import { type ServerProcess, runCommand } from "../testing/serverProcess";
-import { useProcess, useStorage } from "../testing/useProcess";
+import { through, useProcess, useStorage } from "../testing/useProcess";
 
 /** Both start in the same instant, so they also race to create the tables. */
 const twoServers = (t: TestContext, env: Record<string, string | undefined>) =>
   Promise.all([useProcess(t, env), useProcess(t, env)]);
-
-const through = (server: ServerProcess, person: Person) => new Person(server.url, person.session);
-
-async function runningTable(server: ServerProcess) {
-  const event = await eventWithPlayers(server, 2);
-  const { id: roundId, matches } = await publishNextRound(event);
-  const [match] = matches;
-  assert.ok(match);
-  return { roundId, match, player: event.player(match.playerAId) };
-}
 
 test("a tap on one server reaches a socket on the other, and outlives the first", async (t) => {
   const [one, other] = await twoServers(t, await useStorage(t));

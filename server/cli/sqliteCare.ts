@@ -1,8 +1,8 @@
 import { existsSync, statSync } from "node:fs";
 import type { Context } from "../context";
 import { backUp } from "../db/backUp";
-import type { FileWatch } from "../db/fileWatch";
-import { backupFileIn, copyPrivately, removeDatabase, writeWhole } from "../db/files";
+import { type FileWatch, idOfFile } from "../db/fileWatch";
+import { backupFileIn, copyPrivately, removeDatabase, sqliteFileIn, writeWhole } from "../db/files";
 import { hasRelayed, takeRelayed } from "../db/relay";
 import { emptyWriteAheadLog } from "../db/sqlite";
 import { DamagedDatabase, restoreAdvice } from "../db/sqliteFile";
@@ -25,7 +25,8 @@ function lockOrRefuse(folder: string, holder: string) {
 }
 
 /** The open database is still whole when its files are gone, but only until it is closed. */
-async function rescue(store: Store, { file }: FileWatch, folder: string) {
+async function rescue(store: Store, folder: string, ownId: string | undefined) {
+  const file = sqliteFileIn(folder);
   const what = `The database in ${folder} was deleted, moved or replaced, so the server has stopped.`;
   const rescued = backupFileIn(folder, "rescued");
   try {
@@ -33,9 +34,12 @@ async function rescue(store: Store, { file }: FileWatch, folder: string) {
   } catch {
     return `${what}\n${restoreAdvice(folder)}`;
   }
-  if (existsSync(file)) return `${what} Its data was saved.\n${restoreAdvice(folder)}`;
-  await removeDatabase(file);
-  await writeWhole(file, (scratch) => copyPrivately(rescued, scratch));
+  if (existsSync(file) && idOfFile(file) !== ownId) {
+    return `${what} Its data was saved. To undo the change:\n${restoreAdvice(folder)}`;
+  }
+  await writeWhole(file, (scratch) =>
+    copyPrivately(rescued, scratch).then(() => removeDatabase(file)),
+  );
   return `${what} All its data was written back: start the server again to carry on.`;
 }
 
@@ -46,6 +50,7 @@ export async function openSqliteFolder(location: { kind: "sqlite"; folder: strin
   let lock = await opening(location, () => lockOrRefuse(folder, holder));
   const store = await openConfigured(location, "server");
   const watch = store.watch as FileWatch;
+  const ownId = idOfFile(watch.file);
   let lost = false;
   let emptiedAt = performance.now();
 
@@ -74,7 +79,7 @@ export async function openSqliteFolder(location: { kind: "sqlite"; folder: strin
 
   async function close() {
     watch.stop();
-    if (lost) throw new OperatorError(await rescue(store, watch, folder));
+    if (lost) throw new OperatorError(await rescue(store, folder, ownId));
     // Closing does this only if no other program has the file open.
     await emptyWriteAheadLog(store.db).catch(() => {});
     await store.close();

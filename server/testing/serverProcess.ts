@@ -1,6 +1,7 @@
+import { buildSync } from "esbuild";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtempSync } from "node:fs";
+import { existsSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
@@ -8,7 +9,23 @@ import { Client, signUpThrough } from "./client";
 
 const inProject = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
-export const sourceCommand = [process.execPath, "--import", "tsx", inProject("server/cli/main.ts")];
+/** Bundled, the command starts several times faster than through tsx. Here it finds its packages. */
+const bundle = inProject(`node_modules/.cache/test-command-${crypto.randomUUID()}.mjs`);
+
+function bundleSource() {
+  const entryPoints = [inProject("server/cli/main.ts")];
+  buildSync({
+    entryPoints,
+    outfile: bundle,
+    bundle: true,
+    packages: "external",
+    platform: "node",
+    format: "esm",
+  });
+  process.on("exit", () => rmSync(bundle, { force: true }));
+}
+
+export const sourceCommand = [process.execPath, bundle];
 export const builtCommand = [process.execPath, inProject("dist/cli.js")];
 
 export const scratchFolder = () => mkdtempSync(join(tmpdir(), "tournament-test-"));
@@ -20,7 +37,8 @@ const cleanEnv = (env: Env) => ({ PATH: process.env.PATH, HOST: "127.0.0.1", POR
 
 function launch(command: string[], env: Env) {
   const [program = "", ...args] = command;
-  const child = spawn(program, args, { env: cleanEnv(env), stdio: ["ignore", "pipe", "pipe"] });
+  if (args.includes(bundle) && !existsSync(bundle)) bundleSource();
+  const child = spawn(program, args, { env: cleanEnv(env) });
   let output = "";
   for (const stream of [child.stdout, child.stderr]) stream.on("data", (text) => (output += text));
   const exited = once(child, "close").then(([status]) => status as number | null);
@@ -47,16 +65,19 @@ export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 /** The real command in a process of its own, on loopback. */
 export async function startServerProcess(env: Env, command = sourceCommand) {
   const { child, exited, printed, output } = launch(command, env);
-  const url = await printed((text) => /running at (\S+)\n/.exec(text)?.[1]);
+  const url = await printed((text) => /running at (\S+)\s/.exec(text)?.[1]);
   const visitor = new Client(url);
   const codeFor = (email: string) =>
-    printed((text) => text.split(`Sign-in code for ${email}: `)[1]?.match(/^(\d+)\n/)?.[1]);
+    printed((text) => text.split(`Sign-in code for ${email}: `)[1]?.match(/^(\d+)\s/)?.[1]);
   return {
     url,
     port: new URL(url).port,
     pid: child.pid,
     visitor,
+    child,
+    exited,
     output,
+    codeFor,
     signUp: (displayName = "Player", nationality = "GB") =>
       signUpThrough(visitor, `${crypto.randomUUID()}@example.com`, codeFor, {
         displayName,

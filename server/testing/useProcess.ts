@@ -1,5 +1,7 @@
 import { rmSync } from "node:fs";
 import type { TestContext } from "node:test";
+import { sqliteFileIn } from "../db/files";
+import { Person } from "./client";
 import { scratchFolder, startServerProcess } from "./serverProcess";
 import { freshLocation } from "./testStore";
 
@@ -17,6 +19,16 @@ export async function useStorage(test: TestContext) {
     DATABASE_URL: location.kind === "postgres" ? location.url : undefined,
   };
 }
+
+/** A server process on a SQLite folder, whichever engine this run tests. */
+export async function useLaptop(test: TestContext, env: Record<string, string | undefined> = {}) {
+  const storage = { DATA_DIR: useFolder(test), ...env };
+  return { storage, file: sqliteFileIn(storage.DATA_DIR), server: await useProcess(test, storage) };
+}
+
+/** The same people, calling a server at another address. */
+export const through = ({ url }: { url: string }, person: Person) =>
+  new Person(url, person.session);
 
 /** A server process that lives no longer than the test. */
 export async function useProcess(

@@ -2,12 +2,22 @@ import { rmSync } from "node:fs";
 import type { TestContext } from "node:test";
 import { sqliteFileIn } from "../db/files";
 import { Person } from "./client";
-import { scratchFolder, startServerProcess } from "./serverProcess";
+import { eventually } from "./eventually";
+import { type ServerProcess, scratchFolder, startServerProcess } from "./serverProcess";
 import { freshLocation } from "./testStore";
+
+const serversOf = new WeakMap<TestContext, ServerProcess[]>();
+
+const killServersOf = (test: TestContext) =>
+  Promise.all((serversOf.get(test) ?? []).map((server) => server.stop("SIGKILL")));
 
 export function useFolder(test: TestContext) {
   const folder = scratchFolder();
-  test.after(() => rmSync(folder, { recursive: true, force: true, maxRetries: 3 }));
+  test.after(async () => {
+    // A server writes its data back when its folder goes, and its backup may outlive it.
+    await killServersOf(test);
+    await eventually(() => rmSync(folder, { recursive: true, force: true }));
+  });
   return folder;
 }
 
@@ -36,6 +46,7 @@ export async function useProcess(
   ...options: Parameters<typeof startServerProcess>
 ) {
   const server = await startServerProcess(...options);
-  test.after(() => server.stop("SIGKILL"));
+  serversOf.set(test, [...(serversOf.get(test) ?? []), server]);
+  test.after(() => killServersOf(test));
   return server;
 }

@@ -4,6 +4,7 @@ import { format } from "node:util";
 import { Refusal } from "../../core/contracts/errors";
 import manifest from "../../package.json" with { type: "json" };
 import { OperatorError } from "../operatorError";
+import { signInCodeCommand } from "./accounts";
 import { backUpCommand, moveToPostgresCommand } from "./data";
 import { serveDemo } from "./demo";
 import type { ServeFlags } from "./prepareServer";
@@ -43,6 +44,11 @@ program
   .command("move-to-postgres")
   .description("copy the SQLite database in DATA_DIR to the empty PostgreSQL at DATABASE_URL")
   .action(() => moveToPostgresCommand(readSettings()));
+
+program
+  .command("sign-in-code <email>")
+  .description("print a code for someone whose mail doesn't arrive")
+  .action((email: string) => signInCodeCommand(readSettings(), email));
 
 program.addCommand(seasonCommand);
 

@@ -4,6 +4,7 @@ import helmet from "@fastify/helmet";
 import Fastify, { type FastifyServerOptions } from "fastify";
 import { type Clock, systemClock } from "./context";
 import type { Store } from "./db/store";
+import { withStorageLimit } from "./features/accounts/storage";
 import { type ListImportSource, createLocalListImport } from "./gateways/listImport";
 import type { Mailer } from "./gateways/mail";
 import { type PaymentGateway, createLocalPayments } from "./gateways/payment";
@@ -13,6 +14,7 @@ import { answerWithRefusal } from "./http/errors";
 import { serveOpenApi } from "./http/openapi";
 import type { Route } from "./http/route";
 import { SharedReplies } from "./http/sharedReplies";
+import { takeTurns } from "./http/turns";
 import { serveWebApp } from "./http/webApp";
 import { JobRunner } from "./jobs/runner";
 import { limits } from "./limits";
@@ -82,7 +84,8 @@ export async function buildApp(options: AppOptions) {
     globalDecompression: false,
   });
   await serveOpenApi(app);
-  await serveApi(app, context, [...routes, ...(demoRoutes ?? [])]);
+  await serveApi(app, context, [...routes, ...(demoRoutes ?? [])].map(withStorageLimit));
+  takeTurns(app);
   await serveLiveUpdates(app, context);
   await serveWebApp(app, options.webFolder);
   return { app, context };

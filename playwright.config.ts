@@ -15,6 +15,7 @@ export default defineConfig({
     ...phone,
     launchOptions: chromiumOptions(),
     actionTimeout: 20_000,
+    navigationTimeout: 30_000,
     screenshot: "only-on-failure",
   },
 });

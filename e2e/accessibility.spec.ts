@@ -7,7 +7,7 @@ import { Person } from "../server/testing/client";
 import { byId } from "../server/testing/events";
 import { generateNextRound } from "../server/testing/rounds";
 import type { TestServer } from "../server/testing/testServer";
-import { expect, test } from "./support";
+import { expect, goTo, test } from "./support";
 
 /** A route, and the buttons that open its sheets or switch its view. */
 type Stop = [path: string, ...buttons: (string | RegExp)[]];
@@ -23,6 +23,8 @@ async function stage(server: TestServer) {
   const { items } = await organizer.call(api.listTournaments, { query: { scope: "organizing" } });
   const named = (start: string) => items.find(({ name }) => name.startsWith(start))!;
   const pathOf = (start: string) => `/events/${named(start).id}`;
+  const byRequest = { ...byId(named("Northern").id), body: { access: "request" } } as const;
+  await organizer.call(api.editTournament, byRequest);
   await generateNextRound({ organizer, tournament: named("Northern") });
   await player.call(api.join, byId(named("Void").id));
   const queue = await organizer.call(api.listReviewQueue, byId(named("Northern").id));
@@ -55,8 +57,7 @@ const tours: Record<keyof Demo["people"], (demo: Demo) => Stop[]> = {
     [coming, "Details", "Share", "Withdraw"],
     [`${ticketed}/checkout`],
     [`${running}/live`, /^Table \d/],
-    [`${running}/terrain`, /10 from the left, 6 from the top/],
-    [`/matches/${matchId}`, "Report score"],
+    [`/matches/${matchId}`, "Report score", /10 from the left, 6 from the top/],
     ["/lists", "Create a list"],
     [`/lists/${listId}`],
     ["/lists/paste"],
@@ -77,6 +78,7 @@ const tours: Record<keyof Demo["people"], (demo: Demo) => Stop[]> = {
     [`${ticketed}/tickets`, "Coupons", "Add coupon"],
     [`${running}/control`, "Take back", /^Table \d/],
     [`${running}/roster`, "Add a walk-in", "Paste a list", /^Alex Marlowe/],
+    [`${running}/terrain`, /10 from the left, 6 from the top/],
     [`${running}/log`, /^Round 3 published/],
   ],
 };
@@ -125,15 +127,13 @@ test.use({ serverOptions: { demoRoutes } });
 for (const role of ["organizer", "player", "visitor"] as const) {
   test(`the ${role}'s screens are accessible in both themes at 320 points`, async ({
     server,
-    open,
+    device,
   }) => {
     test.slow();
     const demo = await stage(server);
-    const page = await open(demo.people[role], "/", { viewport: { width: 320, height: 1200 } });
+    const page = await device(demo.people[role], "/", { viewport: { width: 320, height: 1200 } });
     for (const [path, ...buttons] of tours[role](demo)) {
-      // A page that has just opened may not be listening for a change of theme yet.
-      await page.emulateMedia({ colorScheme: "light" });
-      await page.goto(path);
+      await goTo(page, path);
       await inspect(page, path);
       for (const name of buttons) await inspectBehind(page, name, path);
     }

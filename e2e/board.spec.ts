@@ -8,10 +8,12 @@ const wall = { viewport: { width: 1920, height: 1080 } };
 
 test("the board needs no sign-in, and follows an event from pairings to final standings", async ({
   server,
-  open,
+  devices,
 }) => {
   const event = await eventWithPlayers(server, 4, { roundCount: 1 });
-  const page = await open(null, screenPaths.eventPage(event.tournament.id, "board"), wall);
+  const page = await devices.add(wall);
+  // Before the first round, only its link leads a visitor here.
+  await page.goto(screenPaths.eventPage(event.tournament.id, "board"));
   const heading = (name: string) => page.getByRole("heading", { name, exact: true });
   await expect(text(page, "No rounds yet")).toBeVisible();
   await expect(page.getByRole("img", { name: /QR code/ })).toBeVisible();
@@ -34,11 +36,15 @@ test("the board needs no sign-in, and follows an event from pairings to final st
 
 test("a large field finds its tables by name, with every player on some page", async ({
   server,
-  open,
+  device,
 }) => {
   const event = await eventWithPlayers(server, 60);
   await publishNextRound(event);
-  const page = await open(null, screenPaths.eventPage(event.tournament.id, "board"), wall);
+  const page = await device(
+    event.organizer,
+    screenPaths.eventPage(event.tournament.id, "board"),
+    wall,
+  );
   await button(page, "Stop paging").click();
   await expect(page.getByRole("heading", { name: "Round 1: find your table" })).toBeVisible();
 

@@ -12,32 +12,24 @@ import {
   submitNewList,
 } from "../server/testing/lists";
 import { publishNextRound } from "../server/testing/rounds";
-import { button, expect, test, text } from "./support";
+import { button, expect, field, goTo, test, text, wifi } from "./support";
 import { VENUE_HOST } from "./support/chromium";
-import {
-  addUnit,
-  addUnitTo,
-  eventWithSubmittedList,
-  field,
-  listRow,
-  saveList,
-} from "./support/lists";
+import { addUnit, addUnitTo, eventWithSubmittedList, listRow, saveList } from "./support/lists";
 
 const ALERT = "List changed for Winter Open";
 const BADGE = "Changed after submit";
 
 test("acceptance 3: a submitted list is edited, the alert shows, and Resubmit clears it", async ({
   server,
-  open,
+  device,
 }) => {
   const { organizer, tournament, player } = await eventWithPlayers(server, ["Ada"]);
   const ada = player("Ada");
   await ada.call(api.createList, { body: listBody() });
-  const desk = await open(organizer, screenPaths.eventPage(tournament.id, "review"));
-  const tablet = await open(ada, screenPaths.lists);
+  const desk = await device(organizer, screenPaths.eventPage(tournament.id, "review"));
+  const tablet = await device(ada, screenPaths.lists);
   // Plain http, as at a venue, where the browser offers no SHA-256.
-  const baseURL = server.url.replace("127.0.0.1", VENUE_HOST);
-  const phone = await open(ada, screenPaths.event(tournament.id), { baseURL });
+  const phone = await device(ada, screenPaths.event(tournament.id), { host: VENUE_HOST });
 
   await button(phone, "Submit list").click();
   await expect(phone.getByRole("dialog")).toContainText("Take and Hold");
@@ -70,13 +62,13 @@ test("acceptance 3: a submitted list is edited, the alert shows, and Resubmit cl
 
 test("offline the alert shows at once, and Resubmit waits through a restart", async ({
   server,
-  open,
+  device,
 }) => {
   const { ada, list } = await eventWithSubmittedList(server);
-  const page = await open(ada, screenPaths.lists);
+  const page = await device(ada, screenPaths.lists);
   await expect(text(page, "Winter Open · Awaiting review")).toBeVisible();
 
-  await page.route("**/api/**", (route) => route.abort());
+  wifi(page).cut();
   await addUnitTo(page, list.name);
   await expect(text(page, "1 unit added, +35 points")).toBeVisible();
   await button(page, "Resubmit").click();
@@ -85,7 +77,7 @@ test("offline the alert shows at once, and Resubmit waits through a restart", as
   await expect(text(page, "Submission pending for Winter Open")).toBeVisible();
   expect((await registrationOf(ada)).submittedHash).toBe(list.contentHash);
 
-  await page.unroute("**/api/**");
+  wifi(page).heal();
   await expect(text(page, "Submission pending")).toBeHidden();
   await expect(text(page, ALERT)).toBeHidden();
   expect((await snapshotOf(ada)).submission?.units).toHaveLength(4);
@@ -93,10 +85,10 @@ test("offline the alert shows at once, and Resubmit waits through a restart", as
 
 test("when the deadline comes first, the player learns what stands and can ask to reopen", async ({
   server,
-  open,
+  device,
 }) => {
   const { ada, list, organizer, tournament } = await eventWithSubmittedList(server);
-  const page = await open(ada, screenPaths.lists);
+  const page = await device(ada, screenPaths.lists);
   await expect(text(page, "Winter Open · Awaiting review")).toBeVisible();
   await page.context().setOffline(true);
   await addUnitTo(page, list.name);
@@ -111,7 +103,7 @@ test("when the deadline comes first, the player learns what stands and can ask t
   await button(page, "Ask to reopen").click();
   await expect(text(page, "You've asked the organizer")).toBeVisible();
 
-  const desk = await open(organizer, screenPaths.eventPage(tournament.id, "review"));
+  const desk = await device(organizer, screenPaths.eventPage(tournament.id, "review"));
   await button(desk, /^Ada.*Asks to reopen/).click();
   await button(desk, "Reopen for this player").click();
   await button(page, "Resubmit").click();
@@ -121,11 +113,11 @@ test("when the deadline comes first, the player learns what stands and can ask t
 
 test("restoring the submitted version clears the alert, and can be undone", async ({
   server,
-  open,
+  device,
 }) => {
   const { ada, list } = await eventWithSubmittedList(server);
   await editList(ada, list, { name: "Second Thoughts" });
-  const page = await open(ada, screenPaths.lists);
+  const page = await device(ada, screenPaths.lists);
 
   await button(page, "Restore submitted version").click();
   await button(page, "Undo").click();
@@ -141,14 +133,14 @@ test("restoring the submitted version clears the alert, and can be undone", asyn
 
 test("scenario 16: each event has its own alert, and Resubmit all clears the rest", async ({
   server,
-  open,
+  device,
 }) => {
   const { ada, list, organizer } = await eventWithSubmittedList(server);
   for (const name of ["Spring Open", "Summer Open"]) {
     const { id } = await ada.call(api.join, byId((await publishEvent(organizer, { name })).id));
     await ada.call(api.submitList, { ...byId(id), body: { listId: list.id } });
   }
-  const page = await open(ada, screenPaths.lists);
+  const page = await device(ada, screenPaths.lists);
   await addUnitTo(page, list.name);
   const alerts = text(page, /^List changed for/);
   await expect(alerts).toHaveCount(3);
@@ -162,12 +154,12 @@ test("scenario 16: each event has its own alert, and Resubmit all clears the res
 
 test("a newer export pasted over a submitted list shows as changed text", async ({
   server,
-  open,
+  device,
 }) => {
   const { ada } = await eventWithSubmittedList(server);
   const original = EXPORTS["official app"].text;
   await submitNewList(ada, listFromText(original, parseArmyList(original), ""));
-  const page = await open(ada, screenPaths.lists);
+  const page = await device(ada, screenPaths.lists);
 
   await listRow(page, "Tin Parade").click();
   await button(page, "Edit or replace the text").click();
@@ -181,13 +173,13 @@ test("a newer export pasted over a submitted list shows as changed text", async 
 
 test("during play a list is changed from its sheet, and a late one is refused there", async ({
   server,
-  open,
+  device,
 }) => {
   const event = await eventWithSubmittedList(server);
   const { ada, list, tournament } = event;
   await ada.call(api.createList, { body: listBody({ name: "Plan B" }) });
   await publishNextRound(event);
-  const page = await open(ada, `${screenPaths.event(tournament.id)}?tab=players`);
+  const page = await device(ada, `${screenPaths.event(tournament.id)}?tab=players`);
 
   await listRow(page, list.name).click();
   await button(page, "Switch list").click();
@@ -200,12 +192,13 @@ test("during play a list is changed from its sheet, and a late one is refused th
 
 test("edits queued while two tabs are open arrive once, and make no copy", async ({
   server,
-  open,
+  device,
 }) => {
   const { ada } = await eventWithSubmittedList(server);
-  const first = await open(ada, "/lists");
+  const first = await device(ada, "/lists");
   const second = await first.context().newPage();
-  await second.goto("/lists");
+  await second.goto("/");
+  await goTo(second, "/lists");
   await expect(listRow(first, "Silent Legion")).toBeVisible();
   await expect(listRow(second, "Silent Legion")).toBeVisible();
 
@@ -225,9 +218,12 @@ test("edits queued while two tabs are open arrive once, and make no copy", async
   expect(await registrationOf(ada)).toMatchObject({ listChanged: false });
 });
 
-test("a double tap on Save ends on the alert, not on the tab beneath", async ({ server, open }) => {
+test("a double tap on Save ends on the alert, not on the tab beneath", async ({
+  server,
+  device,
+}) => {
   const { ada } = await eventWithSubmittedList(server);
-  const page = await open(ada, "/lists");
+  const page = await device(ada, "/lists");
   await listRow(page, "Silent Legion").click();
   await addUnit(page, "Lokhust Destroyers", 3, 35);
   await button(page, "Save").dblclick();

@@ -8,14 +8,13 @@ import {
   tournamentBody,
 } from "../server/testing/events";
 import { publishNextRound } from "../server/testing/rounds";
-import { button, expect, test, text } from "./support";
+import { button, expect, field, test, text } from "./support";
 
-const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
 const confirm = (page: Page, name: string) =>
   page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
 
-test("acceptance 2: a fifth player is refused by an event for four", async ({ server, open }) => {
-  const organizer = await open(await server.signUp("Olivia"), "/");
+test("acceptance 2: a fifth player is refused by an event for four", async ({ server, device }) => {
+  const organizer = await device(await server.signUp("Olivia"));
   await expect(text(organizer, "No tournaments yet")).toBeVisible();
   await button(organizer, "Create").click();
   await field(organizer, "Name").fill("Club Night");
@@ -25,7 +24,7 @@ test("acceptance 2: a fifth player is refused by an event for four", async ({ se
   await expect(button(organizer, "Publish")).toBeHidden();
 
   for (const name of ["Ann", "Bob", "Cat", "Dan", "Eve"]) {
-    const player = await open(await server.signUp(name), "/");
+    const player = await device(await server.signUp(name));
     await button(player, /Club Night/).click();
     await button(player, "Join").click();
     await expect(
@@ -36,9 +35,9 @@ test("acceptance 2: a fifth player is refused by an event for four", async ({ se
   await expect(text(organizer, "Dan")).toBeVisible();
 });
 
-test("the editor saves every field, in the event's own time zone", async ({ server, open }) => {
+test("the editor saves every field, in the event's own time zone", async ({ server, device }) => {
   const olivia = await server.signUp("Olivia");
-  const page = await open(olivia, "/events/new", { timezoneId: "Europe/London" });
+  const page = await device(olivia, "/events/new", { timezoneId: "Europe/London" });
   await field(page, "Player limit").fill("300");
   await button(page, "Save").click();
   await expect(text(page, "Fill this in.")).toBeVisible();
@@ -82,12 +81,13 @@ test("the editor saves every field, in the event's own time zone", async ({ serv
 
 test("an edit is refused beside its field, and unsaved text isn't lost unasked", async ({
   server,
-  open,
+  device,
 }) => {
   const { organizer, tournament } = await eventWithPlayers(server, 3);
-  for (const start of [`/events/${tournament.id}/edit`, `/events/${tournament.id}`]) {
-    const page = await open(organizer, start);
-    if (!start.endsWith("edit")) await button(page, "Edit").click();
+  for (const byLink of [false, true]) {
+    const page = await device(organizer, `/events/${tournament.id}/edit`);
+    // A link leaves no screen behind the editor.
+    if (byLink) await page.reload();
     await field(page, "Player limit").fill("2");
     await button(page, "Save").click();
     await expect(text(page, /3 seats are taken/)).toBeVisible();
@@ -103,18 +103,18 @@ test("an edit is refused beside its field, and unsaved text isn't lost unasked",
 
 test("a player sees a cancellation at once, and a deleted draft is gone", async ({
   server,
-  open,
+  device,
 }) => {
   const { organizer, tournament, player } = await eventWithPlayers(server, ["Ann"]);
-  const ann = await open(player("Ann"), `/events/${tournament.id}`);
+  const ann = await device(player("Ann"), `/events/${tournament.id}`);
   await expect(text(ann, "You're registered")).toBeVisible();
-  const editor = await open(organizer, `/events/${tournament.id}/edit`);
+  const editor = await device(organizer, `/events/${tournament.id}/edit`);
   await button(editor, "Cancel tournament").click();
   await confirm(editor, "Cancel tournament");
   await expect(text(ann, /The organizer cancelled/)).toBeVisible();
 
   await organizer.call(api.createTournament, { body: tournamentBody({ name: "Second Thoughts" }) });
-  const page = await open(organizer, "/");
+  const page = await device(organizer);
   await page.getByRole("tab", { name: "Organizing" }).click();
   await button(page, /Second Thoughts/).click();
   await button(page, "Edit").click();
@@ -124,11 +124,11 @@ test("a player sees a cancellation at once, and a deleted draft is gone", async 
   await expect(text(page, "Second Thoughts")).toBeHidden();
 });
 
-test("a visitor searches and filters Discover", async ({ server, open }) => {
+test("a visitor searches and filters Discover", async ({ server, device }) => {
   const organizer = await server.signUp();
   await publishEvent(organizer, { name: "Hall Brawl", startAt: inDays(2) });
   await publishEvent(organizer, { name: "Web League", format: "online", startAt: inDays(20) });
-  const page = await open(null, "/");
+  const page = await device(null);
   const rows = button(page, /Hall Brawl|Web League/);
   await expect(rows).toHaveCount(2);
 
@@ -142,7 +142,7 @@ test("a visitor searches and filters Discover", async ({ server, open }) => {
 
 test("request-to-join: the organizer approves one player and rejects another", async ({
   server,
-  open,
+  device,
 }) => {
   const olivia = await server.signUp("Olivia");
   await olivia.call(api.setNotificationPref, {
@@ -150,9 +150,9 @@ test("request-to-join: the organizer approves one player and rejects another", a
     body: { enabled: false },
   });
   const { id } = await publishEvent(olivia, { access: "request" });
-  const organizer = await open(olivia, `/events/${id}`);
-  const ann = await open(await server.signUp("Ann"), `/events/${id}`);
-  const bob = await open(await server.signUp("Bob"), `/events/${id}`);
+  const organizer = await device(olivia, `/events/${id}`);
+  const ann = await device(await server.signUp("Ann"), `/events/${id}`);
+  const bob = await device(await server.signUp("Bob"), `/events/${id}`);
   for (const player of [ann, bob]) {
     await button(player, "Request to join").click();
     await expect(text(player, "Request sent")).toBeVisible();
@@ -167,11 +167,11 @@ test("request-to-join: the organizer approves one player and rejects another", a
 
 test("invite-only: the invitee finds the event and joins, and nobody else can", async ({
   server,
-  open,
+  device,
 }) => {
   const [olivia, ann] = [await server.signUp("Olivia"), await server.signUp("Ann")];
   const { id } = await publishEvent(olivia, { name: "Invitational", access: "invite" });
-  const organizer = await open(olivia, `/events/${id}`);
+  const organizer = await device(olivia, `/events/${id}`);
   await button(organizer, "Invite").click();
   await field(organizer, "E-mail addresses").fill(
     `Ann <${ann.email.toUpperCase()}>\nbob at example.com`,
@@ -181,10 +181,12 @@ test("invite-only: the invitee finds the event and joins, and nobody else can", 
   await expect(field(organizer, "E-mail addresses")).toHaveValue("bob at example.com");
   await expect(text(organizer, /^Sent$/)).toBeVisible();
 
-  const stranger = await open(await server.signUp("Sam"), `/events/${id}`);
+  const stranger = await device(await server.signUp("Sam"));
+  await expect(text(stranger, "No tournaments yet")).toBeVisible();
+  await stranger.goto(`/events/${id}`);
   await expect(text(stranger, "This tournament is private")).toBeVisible();
 
-  const invitee = await open(ann, "/");
+  const invitee = await device(ann);
   await invitee.getByRole("tab", { name: "Mine" }).click();
   await button(invitee, /Invitational.*Invited/).click();
   await button(invitee, "Join").click();
@@ -192,10 +194,10 @@ test("invite-only: the invitee finds the event and joins, and nobody else can", 
   await expect(text(organizer, "Accepted")).toBeVisible();
 });
 
-test("a player withdraws before play, and drops during it", async ({ server, open }) => {
+test("a player withdraws before play, and drops during it", async ({ server, device }) => {
   const event = await eventWithPlayers(server, ["Ann", "Bob", "Cat"]);
   const ann = event.player("Ann");
-  const page = await open(ann, `/events/${event.tournament.id}?tab=players`);
+  const page = await device(ann, `/events/${event.tournament.id}?tab=players`);
   await button(page, "Withdraw").click();
   await confirm(page, "Withdraw");
   await button(page, "Join").click();

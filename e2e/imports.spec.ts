@@ -3,7 +3,7 @@ import { byId, eventWithPlayers } from "../server/testing/events";
 import { createTestListSource } from "../server/testing/listSource";
 import { editList, submit } from "../server/testing/lists";
 import { matchAtTableOne } from "../server/testing/matches";
-import { test as base, button, expect, text } from "./support";
+import { test as base, button, expect, goTo, text } from "./support";
 
 const test = base.extend<{ source: ReturnType<typeof createTestListSource> }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -14,10 +14,10 @@ const test = base.extend<{ source: ReturnType<typeof createTestListSource> }>({
 test("an import fills in lists, and the next raises the alert and keeps edits", async ({
   server,
   source,
-  open,
+  device,
 }) => {
   const ana = (await eventWithPlayers(server, ["Ana"])).player("Ana");
-  const page = await open(ana, "/lists/import");
+  const page = await device(ana, "/lists/import");
   await button(page, "Connect account").click();
   await expect(text(page, /These are sample lists/)).toBeVisible();
   await button(page, "Import lists").click();
@@ -43,20 +43,20 @@ test("an import fills in lists, and the next raises the alert and keeps edits", 
 test("when the source is down, pasting stays open and a result can be retried", async ({
   server,
   source,
-  open,
+  device,
 }) => {
   const { match, organizer, ana } = await matchAtTableOne(server);
   await ana.call(api.connectListAccount);
   source.remote.down = true;
   await organizer.call(api.scoreMatch, { ...byId(match.id), body: { vpA: 72, vpB: 60 } });
 
-  const page = await open(ana, "/lists/import");
+  const page = await device(ana, "/lists/import");
   await button(page, "Import lists").click();
   await expect(text(page, /didn't answer/)).toBeVisible();
   await button(page, "Paste a list instead").click();
   await expect(page).toHaveURL("/lists/paste");
 
-  await page.goto("/settings");
+  await goTo(page, "/settings");
   await expect(text(page, "1 result could not be sent.")).toBeVisible();
   source.remote.down = false;
   await button(page, "Retry").click();

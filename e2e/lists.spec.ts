@@ -3,9 +3,9 @@ import { MAX_LIST_TEXT_BYTES } from "../core/lists";
 import { EXPORTS, UNITS } from "../core/lists/testing/exports";
 import type { Person } from "../server/testing/client";
 import { editList, listBody } from "../server/testing/lists";
-import { button, expect, test, text } from "./support";
+import { button, expect, field, goTo, test, text } from "./support";
 import { VENUE_HOST } from "./support/chromium";
-import { addUnit, addUnitTo, field, listRow, saveList } from "./support/lists";
+import { addUnit, addUnitTo, listRow, saveList } from "./support/lists";
 
 const RED = "rgb(194, 31, 31)";
 
@@ -13,10 +13,10 @@ const listsOf = async (owner: Person) => (await owner.call(api.listLists, { quer
 
 test("acceptance 1: the empty state, and a total over the limit in red", async ({
   server,
-  open,
+  device,
 }) => {
   const ada = await server.signUp("Ada");
-  const page = await open(ada, "/lists");
+  const page = await device(ada, "/lists");
   await expect(text(page, "Build or import your first list.")).toBeVisible();
 
   await button(page, "Build a list").click();
@@ -51,15 +51,15 @@ test("acceptance 1: the empty state, and a total over the limit in red", async (
 
 test("a draft outlives the app, and a fault in it is shown at its field", async ({
   server,
-  open,
+  device,
 }) => {
-  const page = await open(await server.signUp(), "/lists");
+  const page = await device(await server.signUp(), "/lists");
   await button(page, "Build a list").click();
   await addUnit(page, "Warboss", 0, 65);
   await page.reload();
   await expect(text(page, "65 / 2,000")).toBeVisible();
 
-  await page.goto("/lists");
+  await goTo(page, "/lists");
   await listRow(page, "Untitled list Draft").click();
   await button(page, "Save").click();
   await expect(text(page, "Fill this in.")).toBeVisible();
@@ -73,11 +73,11 @@ test("a draft outlives the app, and a fault in it is shown at its field", async 
   await expect(text(page, "Draft")).toBeHidden();
 });
 
-test("lists are made, edited and deleted offline, and sync later", async ({ server, open }) => {
+test("lists are made, edited and deleted offline, and sync later", async ({ server, device }) => {
   const ada = await server.signUp();
   for (const name of ["Kept", "Doomed"])
     await ada.call(api.createList, { body: listBody({ name }) });
-  const page = await open(ada, "/lists");
+  const page = await device(ada, "/lists");
   await expect(listRow(page, "Kept")).toBeVisible();
 
   await page.context().setOffline(true);
@@ -98,10 +98,10 @@ test("lists are made, edited and deleted offline, and sync later", async ({ serv
   expect(Object.fromEntries(synced)).toEqual({ Fresh: 0, Kept: 4 });
 });
 
-test("edits on two devices are both kept, and the player is told", async ({ server, open }) => {
+test("edits on two devices are both kept, and the player is told", async ({ server, device }) => {
   const ada = await server.signUp();
   const list = await ada.call(api.createList, { body: listBody() });
-  const page = await open(ada, "/lists");
+  const page = await device(ada, "/lists");
   await expect(listRow(page, list.name)).toBeVisible();
 
   await page.context().setOffline(true);
@@ -124,12 +124,12 @@ test("edits on two devices are both kept, and the player is told", async ({ serv
 
 test("a list from the clipboard is read, corrected and saved with its original", async ({
   server,
-  open,
+  device,
 }) => {
   const ada = await server.signUp();
   const original = EXPORTS["official app"].text;
   const permissions = ["clipboard-read", "clipboard-write"];
-  const page = await open(ada, "/lists", { permissions });
+  const page = await device(ada, "/lists", { permissions });
   await button(page, "Paste a list").click();
   await page.evaluate((pasted) => navigator.clipboard.writeText(pasted), original);
   await button(page, "Paste from clipboard").click();
@@ -145,10 +145,9 @@ test("a list from the clipboard is read, corrected and saved with its original",
     .toMatchObject([{ source: "paste", rawText: original, units: UNITS.slice(0, 2) }]);
 });
 
-test("on plain http any text is saved, up to 200 KB", async ({ server, open }) => {
+test("on plain http any text is saved, up to 200 KB", async ({ server, device }) => {
   const ada = await server.signUp();
-  const baseURL = server.url.replace("127.0.0.1", VENUE_HOST);
-  const page = await open(ada, "/lists/paste", { baseURL });
+  const page = await device(ada, "/lists/paste", { host: VENUE_HOST });
   await button(page, "Paste from clipboard").click();
   await expect(text(page, /Press and hold in the field/)).toBeVisible();
 
@@ -162,10 +161,10 @@ test("on plain http any text is saved, up to 200 KB", async ({ server, open }) =
   await expect.poll(() => listsOf(ada)).toMatchObject([{ rawText: "whatever fits in the case" }]);
 });
 
-test("a double tap on a unit's bin removes that unit alone", async ({ server, open }) => {
+test("a double tap on a unit's bin removes that unit alone", async ({ server, device }) => {
   const ada = await server.signUp("Ada");
   const list = await ada.call(api.createList, { body: listBody() });
-  const page = await open(ada, `/lists/${list.id}`);
+  const page = await device(ada, `/lists/${list.id}`);
   await button(page, "Remove Overlord").dblclick();
   await expect(text(page, "Removed Overlord.")).toBeVisible();
   await expect(button(page, /^Remove /)).toHaveCount(list.units.length - 1);

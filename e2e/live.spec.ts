@@ -6,7 +6,7 @@ import { screenPaths } from "../core/screenPaths";
 import { type TestEvent, byId, eventWithPlayers } from "../server/testing/events";
 import { finishRound, publishNextRound } from "../server/testing/rounds";
 import type { TestServer } from "../server/testing/testServer";
-import { button, expect, test, text } from "./support";
+import { button, expect, test, text, wifi } from "./support";
 
 async function openRound(server: TestServer, players: number) {
   const event = await eventWithPlayers(server, players);
@@ -36,11 +36,11 @@ function watchReloads(page: Page) {
 
 test("acceptance 7: Start on one device shows the table in play on another", async ({
   server,
-  open,
+  device,
 }) => {
   const { event, table, path } = await openRound(server, 4);
-  const watcher = await open(event.player(table(2).playerAId), path);
-  const player = await open(event.player(table(1).playerAId), path);
+  const watcher = await device(event.player(table(2).playerAId), path);
+  const player = await device(event.player(table(1).playerAId), path);
   await expectConnection(watcher, /Live/);
   await expect(row(watcher, 1)).toContainText("Waiting");
 
@@ -50,13 +50,13 @@ test("acceptance 7: Start on one device shows the table in play on another", asy
   await expect(text(watcher, "1 in play · 1 waiting")).toBeVisible();
 });
 
-test("results reach a device without its fetching the round again", async ({ server, open }) => {
+test("results reach a device without its fetching the round again", async ({ server, device }) => {
   const { event, round, table, path } = await openRound(server, 4);
-  const page = await open(null, path);
+  const page = await device(null, path);
   await expectConnection(page, /Live/);
   await start(event, table(1));
   await expect(row(page, 1)).toContainText("In play");
-  await page.route(`**/api/rounds/${round.id}`, (route) => route.abort());
+  wifi(page).cut({ only: new RegExp(`/rounds/${round.id}$`) });
 
   await report(event, table(2), table(2).playerBId);
   await expect(row(page, 2)).toHaveAccessibleName(/72 against .* 60, Finished, unconfirmed$/);
@@ -69,10 +69,10 @@ test("results reach a device without its fetching the round again", async ({ ser
 
 test("a device that is cut off while five tables change catches up by itself", async ({
   server,
-  open,
+  device,
 }) => {
   const { event, table, path } = await openRound(server, 12);
-  const page = await open(event.player(table(6).playerAId), path);
+  const page = await device(event.player(table(6).playerAId), path);
   await expectConnection(page, /Live/);
   await expect(row(page, 1)).toContainText("Waiting");
   const reloads = watchReloads(page);
@@ -97,9 +97,9 @@ test("a device that is cut off while five tables change catches up by itself", a
   expect(reloads).toEqual([]);
 });
 
-test("devices come through a restart of the server in mid-round", async ({ server, open }) => {
+test("devices come through a restart of the server in mid-round", async ({ server, device }) => {
   const { event, table, path } = await openRound(server, 6);
-  const pages = [await open(event.player(table(1).playerAId), path), await open(null, path)];
+  const pages = [await device(event.player(table(1).playerAId), path), await device(null, path)];
   await start(event, table(1));
   for (const page of pages) await expect(row(page, 1)).toContainText("In play");
   const reloads = pages.map(watchReloads);
@@ -119,11 +119,11 @@ test("devices come through a restart of the server in mid-round", async ({ serve
 
 test("a running event appears on the Events tab, and each new round arrives by itself", async ({
   server,
-  open,
+  device,
 }) => {
   const event = await eventWithPlayers(server, 4);
   const player = event.player("Player 1");
-  const page = await open(player, "/");
+  const page = await device(player);
   await expect(text(page, "Winter Open").first()).toBeVisible();
 
   const first = await publishNextRound(event);
@@ -145,12 +145,12 @@ test("a running event appears on the Events tab, and each new round arrives by i
 
 test("the round clock reads the same on a device whose own clock is wrong", async ({
   server,
-  open,
+  device,
 }) => {
   const { event, path } = await openRound(server, 2);
   server.advanceClock(-5 * 3_600_000);
-  const organizer = await open(event.organizer, path);
-  const player = await open(event.player("Player 1"), path);
+  const organizer = await device(event.organizer, path);
+  const player = await device(event.player("Player 1"), path);
 
   await button(organizer, "Start clock").click();
   await button(organizer, "2 h 30 min").click();
@@ -168,15 +168,15 @@ test("the round clock reads the same on a device whose own clock is wrong", asyn
   );
 });
 
-test("the organizer finds a mismatch and settles it from its row", async ({ server, open }) => {
+test("the organizer finds a mismatch and settles it from its row", async ({ server, device }) => {
   const { event, table, path } = await openRound(server, 6);
   const disputed = table(2);
   await report(event, disputed, disputed.playerAId, 72);
   await report(event, disputed, disputed.playerBId, 27);
-  const visitor = await open(null, path);
+  const visitor = await device(null, path);
   await expect(row(visitor, 2)).toContainText("no score yet");
 
-  const page = await open(event.organizer, path);
+  const page = await device(event.organizer, path);
   await button(page, /^Mismatch\s*1$/).click();
   await expect(row(page, 1)).toBeHidden();
   await button(page, "Settle table 2").click();
@@ -190,11 +190,11 @@ test("the organizer finds a mismatch and settles it from its row", async ({ serv
 
 test("your table stays pinned as you scroll, and a report on it moves no row", async ({
   server,
-  open,
+  device,
 }) => {
   const { event, table, path } = await openRound(server, 40);
   const own = table(1);
-  const page = await open(event.player(own.playerAId), path);
+  const page = await device(event.player(own.playerAId), path);
   const pinned = button(page, /^Open your match/);
   await expectConnection(page, /Live/);
   await expect(pinned).toBeHidden();
@@ -220,10 +220,10 @@ test("your table stays pinned as you scroll, and a report on it moves no row", a
 for (const reducedMotion of ["no-preference", "reduce"] as const) {
   test(`with motion at ${reducedMotion}, a changed row is highlighted, and then no longer`, async ({
     server,
-    open,
+    device,
   }) => {
     const { event, table, path } = await openRound(server, 4);
-    const page = await open(null, path, { reducedMotion });
+    const page = await device(null, path, { reducedMotion });
     await expectConnection(page, /Live/);
     await expect(row(page, 1)).toContainText("Waiting");
     const shown = page.waitForFunction(

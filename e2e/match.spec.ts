@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { screenPaths } from "../core/screenPaths";
 import { matchAtTableOne } from "../server/testing/matches";
 import { takeBack } from "../server/testing/rounds";
-import { button, expect, test, text } from "./support";
+import { button, expect, field, goTo, test, text, wifi } from "./support";
 
 async function typeScore(page: Page, ana: number, bo: number) {
   await page.getByLabel("VP for Ana").fill(String(ana));
@@ -15,23 +15,19 @@ async function report(page: Page, ana: number, bo: number) {
   await button(page, "Send score").click();
 }
 
-/** The page itself still loads, as an installed app does, but no call gets through. */
-async function cutOffCalls(page: Page) {
-  await page.route("**/api/**", (route) => route.abort());
-  await page.routeWebSocket("**/api/live", (socket) => socket.close());
-}
+const SCORES = { only: /^POST .*\/score$/ };
 
 const isSavedOnDevice = (page: Page, wanted: string) =>
   expect.poll(() => page.evaluate(() => localStorage.getItem("cache"))).toContain(wanted);
 
 test("acceptance 8: 72–60, confirmed by both players, gives the first 3 points", async ({
   server,
-  open,
+  device,
 }) => {
   const { tournament, match, ana, bo } = await matchAtTableOne(server);
   const path = screenPaths.match(match.id);
-  const [anasPhone, bosPhone] = [await open(ana, path), await open(bo, path)];
-  const standings = await open(null, screenPaths.event(tournament.id));
+  const [anasPhone, bosPhone] = [await device(ana, path), await device(bo, path)];
+  const standings = await device(null, screenPaths.event(tournament.id));
   await standings.getByRole("tab", { name: "Standings" }).click();
 
   await button(anasPhone, "Start game").click();
@@ -48,10 +44,10 @@ test("acceptance 8: 72–60, confirmed by both players, gives the first 3 points
 
 test("acceptance 12: a score entered offline is pending, then delivered", async ({
   server,
-  open,
+  device,
 }) => {
   const { match, ana, reload } = await matchAtTableOne(server);
-  const page = await open(ana, screenPaths.match(match.id));
+  const page = await device(ana, screenPaths.match(match.id));
   await expect(button(page, "Start game")).toBeVisible();
 
   await page.context().setOffline(true);
@@ -66,12 +62,12 @@ test("acceptance 12: a score entered offline is pending, then delivered", async 
 
 test("scenario 14: an offline score survives a restart and a lost reply, and counts once", async ({
   server,
-  open,
+  device,
 }) => {
   const { match, ana, reload } = await matchAtTableOne(server);
-  const page = await open(ana, screenPaths.match(match.id));
+  const page = await device(ana, screenPaths.match(match.id));
   await isSavedOnDevice(page, "rotationDeg");
-  await cutOffCalls(page);
+  wifi(page).cut();
   await report(page, 72, 60);
   await expect(text(page, "Score pending")).toBeVisible();
 
@@ -79,13 +75,13 @@ test("scenario 14: an offline score survives a restart and a lost reply, and cou
   await expect(text(page, "Score pending")).toBeVisible();
   await expect(button(page, /10 from the left, 6 from the top/)).toBeVisible();
 
-  const reportIds: string[] = [];
-  await page.route("**/api/matches/*/score", async (route) => {
-    const response = await route.fetch();
-    reportIds.push(route.request().postDataJSON().reportId);
-    await (reportIds.length === 1 ? route.abort() : route.fulfill({ response }));
-  });
+  wifi(page).heal();
+  wifi(page).cut({ only: /^(GET|SOCKET) / });
+  wifi(page).loseReplies({ ...SCORES, times: 1 });
   await expect(text(page, "Waiting for Bo")).toBeVisible({ timeout: 30_000 });
+  const reportIds = wifi(page)
+    .calls.filter(({ line, reply }) => reply && SCORES.only.test(line))
+    .map(({ body }) => JSON.parse(body).reportId);
   expect(reportIds).toEqual([reportIds[0], reportIds[0]]);
   expect(await reload()).toMatchObject({
     reportA: { vpA: 72, vpB: 60 },
@@ -95,12 +91,12 @@ test("scenario 14: an offline score survives a restart and a lost reply, and cou
 
 test("a match never opened before opens offline from the last known round", async ({
   server,
-  open,
+  device,
 }) => {
   const { tournament, ana } = await matchAtTableOne(server);
-  const page = await open(ana, screenPaths.eventPage(tournament.id, "live"));
+  const page = await device(ana, screenPaths.eventPage(tournament.id, "live"));
   await isSavedOnDevice(page, "rotationDeg");
-  await cutOffCalls(page);
+  wifi(page).cut();
   await page.reload();
 
   await button(page, /^Your table: 1/).click();
@@ -111,16 +107,16 @@ test("a match never opened before opens offline from the last known round", asyn
 
 test("scenario 15: the organizer's result stands, and the player sees both on any screen", async ({
   server,
-  open,
+  device,
 }) => {
   const { match, organizer, ana, score, reload } = await matchAtTableOne(server);
-  const page = await open(ana, screenPaths.match(match.id));
-  await page.route("**/api/matches/*/score", (route) => route.abort());
+  const page = await device(ana, screenPaths.match(match.id));
+  wifi(page).cut(SCORES);
   await report(page, 72, 60);
   await expect(text(page, "Score pending")).toBeVisible();
-  await page.goto("/stats");
+  await goTo(page, "/stats");
   await score(organizer, 50, 55);
-  await page.unrouteAll();
+  wifi(page).heal();
 
   const sheet = page.getByRole("dialog", { name: "Your score wasn't recorded" });
   await expect(sheet.getByRole("group", { name: "You entered" })).toContainText("Ana72Bo60");
@@ -134,14 +130,14 @@ test("scenario 15: the organizer's result stands, and the player sees both on an
 
 test("a pending score whose round is taken back is shown with its numbers", async ({
   server,
-  open,
+  device,
 }) => {
   const event = await matchAtTableOne(server);
-  const page = await open(event.ana, screenPaths.match(event.match.id));
-  await page.route("**/api/matches/*/score", (route) => route.abort());
+  const page = await device(event.ana, screenPaths.match(event.match.id));
+  wifi(page).cut(SCORES);
   await report(page, 72, 60);
   await takeBack(event, event.round);
-  await page.unrouteAll();
+  wifi(page).heal();
 
   const sheet = page.getByRole("dialog", { name: "Your score wasn't recorded" });
   await expect(sheet).toContainText("taken back");
@@ -153,11 +149,11 @@ test("a pending score whose round is taken back is shown with its numbers", asyn
 
 test("the organizer sees both sides of a mismatch, settles it and corrects it", async ({
   server,
-  open,
+  device,
 }) => {
   const { match, organizer, ana, bo, score } = await matchAtTableOne(server);
   const path = screenPaths.match(match.id);
-  const [desk, bosPhone] = [await open(organizer, path), await open(bo, path)];
+  const [desk, bosPhone] = [await device(organizer, path), await device(bo, path)];
   await score(ana, 72, 60);
   await button(bosPhone, "Other numbers").click();
   await typeScore(bosPhone, 60, 72);
@@ -186,11 +182,11 @@ test("the organizer sees both sides of a mismatch, settles it and corrects it", 
 
 test("a Start that found no connection stops saying so once it is back", async ({
   server,
-  open,
+  device,
 }) => {
   const { match, ana } = await matchAtTableOne(server);
-  const page = await open(ana, screenPaths.match(match.id));
-  await expect(page.getByLabel("Connection: Live")).toBeVisible();
+  const page = await device(ana, screenPaths.match(match.id));
+  await expect(field(page, "Connection: Live")).toBeVisible();
   await page.context().setOffline(true);
   await button(page, "Start game").click();
   await expect(text(page, "You're offline.").first()).toBeVisible();
@@ -200,12 +196,12 @@ test("a Start that found no connection stops saying so once it is back", async (
 
 test("with the browser's storage full, an offline score is still kept", async ({
   server,
-  open,
+  device,
 }) => {
   const { match, ana, reload } = await matchAtTableOne(server);
-  const page = await open(ana, screenPaths.match(match.id));
+  const page = await device(ana, screenPaths.match(match.id));
   await expect.poll(() => page.evaluate(() => localStorage.getItem("cache"))).toContain(match.id);
-  await page.route("**/score", (route) => route.abort());
+  wifi(page).cut(SCORES);
   await page.evaluate(() => {
     for (let size = 2 ** 23; size >= 1; size /= 2) {
       try {
@@ -222,6 +218,6 @@ test("with the browser's storage full, an offline score is still kept", async ({
   await expect(text(page, "Score pending")).toBeVisible();
 
   await page.reload();
-  await page.unrouteAll();
+  wifi(page).heal();
   await expect.poll(async () => (await reload()).reportA).toEqual({ vpA: 72, vpB: 60 });
 });

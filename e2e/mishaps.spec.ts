@@ -1,13 +1,13 @@
 import { api } from "../core/contracts/api";
 import { byId, eventWithPlayers, publishEvent } from "../server/testing/events";
-import { button, expect, test, text } from "./support";
+import { button, expect, goTo, test, text } from "./support";
 
 test("a double tap on Save neither makes two tournaments nor publishes one", async ({
   server,
-  open,
+  device,
 }) => {
   const olivia = await server.signUp("Olivia");
-  const page = await open(olivia, "/events/new");
+  const page = await device(olivia, "/events/new");
   await page.getByLabel("Name", { exact: true }).fill("Club Night");
   await button(page, "Save").dblclick({ delay: 80 });
   await expect(button(page, "Publish")).toBeEnabled();
@@ -17,9 +17,9 @@ test("a double tap on Save neither makes two tournaments nor publishes one", asy
 
 test("the editor keeps typed text through the browser's Back and a reload", async ({
   server,
-  open,
+  device,
 }) => {
-  const page = await open(await server.signUp("Olivia"), "/");
+  const page = await device(await server.signUp("Olivia"));
   const field = (label: string) => page.getByLabel(label, { exact: true });
   await expect(text(page, "No tournaments yet")).toBeVisible();
   await button(page, "Create").click();
@@ -27,7 +27,8 @@ test("the editor keeps typed text through the browser's Back and a reload", asyn
   await field("Ticket price").fill("12.5");
 
   await page.goBack();
-  await page.goto("/events/new");
+  await page.reload();
+  await goTo(page, "/events/new");
   await expect(field("Name")).toHaveValue("Club Night");
   await expect(field("Ticket price")).toHaveValue("12.5");
 
@@ -37,9 +38,9 @@ test("the editor keeps typed text through the browser's Back and a reload", asyn
   await expect(field("Name")).toHaveValue("");
 });
 
-test("a sheet doesn't stay over the next screen", async ({ server, open }) => {
+test("a sheet doesn't stay over the next screen", async ({ server, device }) => {
   const { organizer, tournament } = await eventWithPlayers(server, 2);
-  const page = await open(organizer, `/events/${tournament.id}`);
+  const page = await device(organizer, `/events/${tournament.id}`);
   await button(page, "Pair round 1").click();
   await expect(button(page, "Generate pairings")).toBeVisible();
   await page.goBack();
@@ -54,14 +55,14 @@ test("a sheet doesn't stay over the next screen", async ({ server, open }) => {
 
 test("the list stays where it is when a sheet has moved the tapped row", async ({
   server,
-  open,
+  device,
 }) => {
   const { organizer, tournament } = await eventWithPlayers(server, 0);
   const walkIns = Array.from({ length: 60 }, (_, index) => ({
     displayName: `Guest ${10 + index}`,
   }));
   await organizer.call(api.addWalkIns, { ...byId(tournament.id), body: { walkIns } });
-  const page = await open(organizer, `/events/${tournament.id}/roster`);
+  const page = await device(organizer, `/events/${tournament.id}/roster`);
   await button(page, /^Guest 10/).click();
   await button(page, "Drop player").click();
   await expect(page.getByRole("dialog")).toHaveCount(0);
@@ -73,11 +74,11 @@ test("the list stays where it is when a sheet has moved the tapped row", async (
   await expect(button(page, "Add a walk-in")).toBeFocused();
 });
 
-test("a double tap on Approve admits one player", async ({ server, open }) => {
+test("a double tap on Approve admits one player", async ({ server, device }) => {
   const olivia = await server.signUp("Olivia");
   const { id } = await publishEvent(olivia, { access: "request" });
   for (const name of ["Ann", "Bob"]) await (await server.signUp(name)).call(api.join, byId(id));
-  const page = await open(olivia, `/events/${id}/requests`);
+  const page = await device(olivia, `/events/${id}/requests`);
   const approve = button(page, /^Approve/);
   await approve.first().dblclick({ delay: 80 });
   await expect(text(page, "1 of 256 players")).toBeVisible();

@@ -1,35 +1,36 @@
 import type { Page } from "@playwright/test";
 import { api } from "../core/contracts/api";
 import { screenPaths } from "../core/screenPaths";
+import type { Person } from "../server/testing/client";
 import { byId } from "../server/testing/events";
 import { matchAtTableOne } from "../server/testing/matches";
 import { logOf } from "../server/testing/notifications";
-import { button, expect, test, text } from "./support";
+import { button, expect, goTo, signIn, test, text } from "./support";
 
-/** Loads the page again and waits until it follows its account. Returns what its socket hears. */
-async function listen(page: Page) {
+/** Signs in and waits until the device follows its account. Returns what its socket hears. */
+async function signInAndListen(page: Page, person: Person) {
   const frames: string[] = [];
-  await page.goto("about:blank");
   page.on("websocket", (socket) =>
     socket.on("framereceived", ({ payload }) => frames.push(String(payload))),
   );
-  await page.goBack();
+  await signIn(page, person);
   await expect.poll(() => frames.join()).toContain('"account":true');
   return frames;
 }
 
 test("acceptance 11: with matchStarted off, an opponent's Start sends no push", async ({
   server,
-  open,
+  device,
 }) => {
   const { match, ana, bo, reload } = await matchAtTableOne(server);
-  const anas = await open(ana, "/settings");
-  const frames = await listen(anas);
+  const anas = await device(null);
+  const frames = await signInAndListen(anas, ana);
+  await goTo(anas, "/settings");
   const saved = anas.waitForResponse("**/notification-prefs/matchStarted");
   await anas.getByRole("switch", { name: "Match started" }).click();
   await saved;
 
-  const bos = await open(bo, screenPaths.match(match.id));
+  const bos = await device(bo, screenPaths.match(match.id));
   await button(bos, "Start game").click();
   await expect.poll(async () => (await reload()).state).toBe("inPlay");
 
@@ -46,11 +47,12 @@ test("acceptance 11: with matchStarted off, an opponent's Start sends no push", 
 
 test("a notification shows as a banner and in the log, and both open its subject", async ({
   server,
-  open,
+  device,
 }) => {
   const { match, ana, bo } = await matchAtTableOne(server);
-  const page = await open(ana, "/notifications");
-  await listen(page);
+  const page = await device(null);
+  await signInAndListen(page, ana);
+  await goTo(page, "/notifications");
   await bo.call(api.startMatch, byId(match.id));
 
   await page.getByRole("alert").getByText("game started").click();
@@ -61,8 +63,11 @@ test("a notification shows as a banner and in the log, and both open its subject
   await expect(page).toHaveURL(screenPaths.match(match.id));
 });
 
-test("a browser that blocks notifications says so above the switches", async ({ server, open }) => {
-  const page = await open(await server.signUp(), "/settings");
+test("a browser that blocks notifications says so above the switches", async ({
+  server,
+  device,
+}) => {
+  const page = await device(await server.signUp(), "/settings");
   const openWith = async (permission: NotificationPermission) => {
     await page.addInitScript(
       (value) => Object.defineProperty(Notification, "permission", { value, configurable: true }),

@@ -4,11 +4,11 @@ import { button, expect, test, text } from "./support";
 
 test("the app opens with the server down, and a score entered then arrives later", async ({
   server,
-  open,
+  device,
 }) => {
   const { tournament, ana, reload } = await matchAtTableOne(server);
   const path = screenPaths.eventPage(tournament.id, "live");
-  const first = await open(ana, path);
+  const first = await device(ana, path);
   await first.evaluate(() => navigator.serviceWorker.ready);
   await expect
     .poll(() => first.evaluate(() => localStorage.getItem("cache")?.includes("/rounds/:id")))
@@ -17,7 +17,8 @@ test("the app opens with the server down, and a score entered then arrives later
   await server.stop();
 
   const page = await first.context().newPage();
-  await page.goto(path);
+  await page.goto("/");
+  await button(page, /against Bo/).click();
   await button(page, "Report score").click();
   await page.getByLabel("VP for Ana").fill("72");
   await page.getByLabel("VP for Bo").fill("60");

@@ -8,7 +8,7 @@ import { replaceData, withBackup } from "../server/db/restore";
 import { openSqlite } from "../server/db/sqlite";
 import { Person } from "../server/testing/client";
 import { byId } from "../server/testing/events";
-import { expect, test } from "./support";
+import { expect, goTo, test } from "./support";
 import { listRow } from "./support/lists";
 
 interface Recorded {
@@ -24,7 +24,7 @@ const unpack = (path: string) => gunzipSync(readFileSync(new URL(path, fixtures)
 for (const release of readdirSync(fixtures)) {
   test(`what release ${release} stored opens whole, on the server and on a device`, async ({
     server,
-    open,
+    devices,
   }, info) => {
     const recorded = JSON.parse(String(unpack(`${release}/device.json.gz`))) as Recorded;
     const file = info.outputPath("database.sqlite");
@@ -45,9 +45,9 @@ for (const release of readdirSync(fixtures)) {
       expect(await server.visitor.call(api.getStandings, byId(id))).toMatchObject(standings);
     }
 
-    const storage = Object.entries(recorded.storage).map(([name, value]) => ({ name, value }));
-    const storageState = { cookies: [], origins: [{ origin: server.url, localStorage: storage }] };
-    const page = await open(null, screenPaths.lists, { storageState });
+    const page = await devices.add({}, recorded.storage);
+    await page.goto("/");
+    await goTo(page, screenPaths.lists);
     await expect(listRow(page, "Half-written")).toBeVisible();
     await expect(listRow(page, "Spring Offensive")).toBeVisible();
 

@@ -1,20 +1,20 @@
 import { EXPORTS, UNITS } from "../core/lists/testing/exports";
 import { screenPaths } from "../core/screenPaths";
 import { editList, registrationOf, submit, submitNewList } from "../server/testing/lists";
-import { button, expect, test, text } from "./support";
-import { eventWithSubmittedList, field } from "./support/lists";
+import { button, expect, field, test, text } from "./support";
+import { eventWithSubmittedList } from "./support/lists";
 
 test("the organizer approves one list and rejects the next, and its player reads why", async ({
   server,
-  open,
+  device,
 }) => {
   const { organizer, tournament, ada, player } = await eventWithSubmittedList(server);
   const ben = player("Ben");
   // Pasted, then edited: the wagon is still in the text, and no longer in the list.
   const pasted = { rawText: EXPORTS["official app"].text, units: UNITS.slice(0, 2) };
   const { list } = await submitNewList(ben, { ...pasted, pointsLimit: 500 });
-  const phone = await open(ben, screenPaths.event(tournament.id));
-  const desk = await open(organizer, screenPaths.eventPage(tournament.id, "review"));
+  const phone = await device(ben, screenPaths.event(tournament.id));
+  const desk = await device(organizer, screenPaths.eventPage(tournament.id, "review"));
 
   await button(desk, "Review 2 lists").click();
   await expect(text(desk, "20x Necron Warriors")).toBeVisible();
@@ -39,9 +39,9 @@ test("the organizer approves one list and rejects the next, and its player reads
   await expect(text(desk, "Removed: 10 models, 380 points")).toBeVisible();
 });
 
-test("a version that arrives during a review waits to be read", async ({ server, open }) => {
+test("a version that arrives during a review waits to be read", async ({ server, device }) => {
   const { organizer, tournament, ada, list } = await eventWithSubmittedList(server);
-  const desk = await open(organizer, screenPaths.eventPage(tournament.id, "review"));
+  const desk = await device(organizer, screenPaths.eventPage(tournament.id, "review"));
   await button(desk, /^Ada/).click();
   await expect(button(desk, "Approve")).toBeEnabled();
 
@@ -56,9 +56,12 @@ test("a version that arrives during a review waits to be read", async ({ server,
   await expect.poll(async () => (await registrationOf(ada)).listStatus).toBe("approved");
 });
 
-test("before round 1 the organizer is told whose lists aren't ready", async ({ server, open }) => {
+test("before round 1 the organizer is told whose lists aren't ready", async ({
+  server,
+  device,
+}) => {
   const { organizer, tournament, ada, list } = await eventWithSubmittedList(server);
-  const desk = await open(organizer, screenPaths.eventPage(tournament.id, "control"));
+  const desk = await device(organizer, screenPaths.eventPage(tournament.id, "control"));
   await expect(text(desk, "Missing (1): Ben")).toBeVisible();
   await editList(ada, list, { name: "Edited" });
   await expect(text(desk, "Changed (1): Ada")).toBeVisible();

@@ -22,27 +22,27 @@ async function publish(page: Page, round: number) {
 
 test("acceptance 4: five players get two matches and a bye, which is a win", async ({
   server,
-  open,
+  device,
 }) => {
   const event = await eventWithPlayers(server, 5);
-  const page = await open(event.organizer, control(event));
+  const page = await device(event.organizer, control(event));
   await button(page, "Generate pairings").click();
   await expect(button(page, /^Why table \d\?$/)).toHaveCount(2);
   await expect(button(page, "Why this bye?")).toHaveCount(1);
   await publish(page, 1);
 
   const bye = (await latestRound(event)).matches.find(({ playerBId }) => !playerBId);
-  const visitor = await open(null, `${screenPaths.event(event.tournament.id)}?tab=standings`);
+  const visitor = await device(null, `${screenPaths.event(event.tournament.id)}?tab=standings`);
   await expect(
     button(visitor, new RegExp(`^Rank 1, ${bye?.nameA}, 3 points, won 1`)),
   ).toBeVisible();
 });
 
-test("acceptance 5: no pair of round 1 meets again in round 2", async ({ server, open }) => {
+test("acceptance 5: no pair of round 1 meets again in round 2", async ({ server, device }) => {
   const event = await eventWithPlayers(server, 4);
   // Two draws rank each player right beside their first opponent.
   const first = await playRound(event, ({ table }) => ({ vpA: 20 * table, vpB: 20 * table }));
-  const page = await open(event.organizer, control(event));
+  const page = await device(event.organizer, control(event));
   await button(page, "Generate pairings").click();
   await expect(text(page, "No rule broken")).toBeVisible();
   await publish(page, 2);
@@ -55,7 +55,7 @@ test("acceptance 5: no pair of round 1 meets again in round 2", async ({ server,
 
 test("acceptance 6: with the faction rule off, a mirror match is not flagged", async ({
   server,
-  open,
+  device,
 }) => {
   const event = await eventWithPlayers(server, 2, {
     pairingRules: [
@@ -65,7 +65,7 @@ test("acceptance 6: with the faction rule off, a mirror match is not flagged", a
     ],
   });
   for (const player of event.players) await submitNewList(player, { faction: "Orks" });
-  const page = await open(event.organizer, control(event));
+  const page = await device(event.organizer, control(event));
   await button(page, "Generate pairings").click();
   await expect(text(page, "1 same-faction table")).toBeVisible();
   await button(page, "Same faction. Why table 1?").click();
@@ -85,10 +85,10 @@ test("acceptance 6: with the faction rule off, a mirror match is not flagged", a
 
 test("a rule is dragged to the top, and another is moved by its arrow", async ({
   server,
-  open,
+  device,
 }) => {
   const event = await eventWithPlayers(server, 2);
-  const page = await open(event.organizer, control(event));
+  const page = await device(event.organizer, control(event));
   await button(page, "Rules").click();
   await page.getByTestId("drag-nationality").dragTo(page.getByTestId("drag-repeat"));
   await expect(button(page, "Move Same nation up")).toBeDisabled();
@@ -100,10 +100,10 @@ test("a rule is dragged to the top, and another is moved by its arrow", async ({
   expect(saved.pairingRules.map(({ rule }) => rule)).toEqual(["nationality", "faction", "repeat"]);
 });
 
-test("a swap is costed, undone, made again, and published as shown", async ({ server, open }) => {
+test("a swap is costed, undone, made again, and published as shown", async ({ server, device }) => {
   const event = await eventWithPlayers(server, [..."ABCDEF"]);
   await playHistory(event);
-  const page = await open(event.organizer, control(event));
+  const page = await device(event.organizer, control(event));
   const swap = async (one: string, other: string) => {
     await button(page, one).click();
     await button(page, other).click();
@@ -129,10 +129,10 @@ test("a swap is costed, undone, made again, and published as shown", async ({ se
 
 test("scenario 11: a double tap on Generate or Publish takes one step", async ({
   server,
-  open,
+  device,
 }) => {
   const event = await eventWithPlayers(server, 8);
-  const page = await open(event.organizer, control(event));
+  const page = await device(event.organizer, control(event));
   await button(page, "Generate pairings").dblclick();
   await button(page, "Publish round 1").waitFor();
   await page.reload();
@@ -142,9 +142,9 @@ test("scenario 11: a double tap on Generate or Publish takes one step", async ({
   expect(log.items.map(({ action }) => action)).toEqual(["roundPublished", "pairingsGenerated"]);
 });
 
-test("offline, pairing says so and changes nothing", async ({ server, open }) => {
+test("offline, pairing says so and changes nothing", async ({ server, device }) => {
   const event = await eventWithPlayers(server, 4);
-  const page = await open(event.organizer, control(event));
+  const page = await device(event.organizer, control(event));
   await expect(button(page, "Generate pairings")).toBeVisible();
   await page.context().setOffline(true);
   await button(page, "Generate pairings").click();
@@ -154,7 +154,7 @@ test("offline, pairing says so and changes nothing", async ({ server, open }) =>
 
 test("paper slips are typed without a pause, and the last round ends on the podium", async ({
   server,
-  open,
+  device,
 }) => {
   const event = await eventWithPlayers(server, [..."ABCDEF"], { roundCount: 1 });
   await publishSeating(event, [
@@ -162,7 +162,7 @@ test("paper slips are typed without a pause, and the last round ends on the podi
     ["C", "D"],
     ["E", "F"],
   ]);
-  const page = await open(event.organizer, control(event), LAPTOP);
+  const page = await device(event.organizer, control(event), LAPTOP);
   await expect(text(page, "Tables 1, 2 and 3 have no confirmed result yet.")).toBeVisible();
   await page.getByLabel("Table", { exact: true }).focus();
   await page.keyboard.type("3\n0\n100\n");
@@ -180,10 +180,10 @@ test("paper slips are typed without a pause, and the last round ends on the podi
 
 test("pasted walk-ins are paired, and a round taken back stays in the log", async ({
   server,
-  open,
+  device,
 }) => {
   const event = await eventWithPlayers(server, 0);
-  const page = await open(event.organizer, control(event));
+  const page = await device(event.organizer, control(event));
   await button(page, "Add players").click();
   await button(page, "Paste a list").click();
   await page.getByLabel("Players, one a line").fill("Name\tArmy\nAnn Weber\torks\nBo Smith\tTau\n");

@@ -10,12 +10,12 @@ import {
   publishSeating,
   takeBack,
 } from "../server/testing/rounds";
-import { button, expect, test, text } from "./support";
+import { button, expect, goTo, test, text } from "./support";
 
 const pathOf = ({ tournament }: TestEvent) => `/events/${tournament.id}`;
 const showStandings = (page: Page) => page.getByRole("tab", { name: "Standings" }).click();
 
-test("standings move on a second device, and say why", async ({ server, open }) => {
+test("standings move on a second device, and say why", async ({ server, device }) => {
   const event = await eventWithPlayers(server, [..."ABCDEF"]);
   await playHistory(event);
   const round = await publishSeating(event, [
@@ -23,7 +23,7 @@ test("standings move on a second device, and say why", async ({ server, open }) 
     ["C", "F"],
     ["D", "B"],
   ]);
-  const page = await open(null, pathOf(event));
+  const page = await device(null, pathOf(event));
   await showStandings(page);
   await expect(button(page, /^Rank 1, A, 6 points/)).toBeVisible();
   await expect(text(page, "Provisional")).toBeVisible();
@@ -50,7 +50,7 @@ test("standings move on a second device, and say why", async ({ server, open }) 
 
 test("in a large field, your own row is at hand and others can be found", async ({
   server,
-  open,
+  device,
 }) => {
   const event = await eventWithPlayers(server, ["Zoë"]);
   const walkIns = Array.from({ length: 59 }, (_, index) => ({
@@ -62,7 +62,7 @@ test("in a large field, your own row is at hand and others can be found", async 
   const vpOf = (name: string | null) => (name === "Zoë" ? 0 : 50);
   await playRound(event, ({ nameA, nameB }) => ({ vpA: vpOf(nameA), vpB: vpOf(nameB) }));
 
-  const page = await open(event.player("Zoë"), pathOf(event));
+  const page = await device(event.player("Zoë"), pathOf(event));
   await showStandings(page);
   const own = button(page, /^Rank 60, Zoë/);
   await expect(own).toBeInViewport();
@@ -79,14 +79,14 @@ test("in a large field, your own row is at hand and others can be found", async 
 
 test("a private event's standings and pairings print and export, with names as text", async ({
   server,
-  open,
+  device,
 }) => {
   const [formula, markup] = ["=1+1", "<i>Bo</i>"];
   const event = await eventWithPlayers(server, [formula, markup]);
   await playGames(event, [[formula, markup, 72, 60]]);
   const body = { access: "invite" } as const;
   await event.organizer.call(api.editTournament, { ...byId(event.tournament.id), body });
-  const page = await open(event.organizer, pathOf(event));
+  const page = await device(event.organizer, pathOf(event));
   await showStandings(page);
 
   const downloading = page.waitForEvent("download");
@@ -97,7 +97,7 @@ test("a private event's standings and pairings print and export, with names as t
   expect(rows.map((row) => row[1])).toEqual(["Player", `'${formula}`, markup]);
 
   await publishSeating(event, [[formula, markup]]);
-  await page.goto(`${pathOf(event)}/control`);
+  await goTo(page, `${pathOf(event)}/control`);
   // A headless browser has no print dialog, but tells the page when it would print.
   const printing = page.evaluate(
     `new Promise((go) => addEventListener("beforeprint", () => go()))`,

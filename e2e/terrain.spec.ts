@@ -4,10 +4,10 @@ import { button, expect, test, text } from "./support";
 
 test("acceptance 10: the piece at x 10, y 6 is 10″ from the left and 6″ from the top", async ({
   server,
-  open,
+  device,
 }) => {
   const { match, ana } = await matchAtTableOne(server);
-  const page = await open(ana, screenPaths.match(match.id));
+  const page = await device(ana, screenPaths.match(match.id));
   await button(page, /, 10 from the left, 6 from the top/).click();
   const sheet = page.getByRole("dialog", { name: "L shape" });
   for (const fact of [
@@ -25,11 +25,11 @@ test("acceptance 10: the piece at x 10, y 6 is 10″ from the left and 6″ from
 
 test("the organizer adds a piece to one table, and a near miss still opens it", async ({
   server,
-  open,
+  device,
 }) => {
   const { tournament, match, organizer, ana } = await matchAtTableOne(server);
-  const desk = await open(organizer, screenPaths.eventPage(tournament.id, "terrain"));
-  const phone = await open(ana, screenPaths.match(match.id));
+  const desk = await device(organizer, screenPaths.eventPage(tournament.id, "terrain"));
+  const phone = await device(ana, screenPaths.match(match.id));
   const field = (label: string) => desk.getByLabel(label, { exact: true });
 
   await button(desk, "Add piece").click();

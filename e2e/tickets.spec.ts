@@ -6,11 +6,11 @@ const twentyDollars = { priceMinor: 2000, currency: "USD" };
 
 test("acceptance 9: a 50% coupon halves a 20.00 ticket, and paying takes the seat", async ({
   server,
-  open,
+  device,
 }) => {
   const [olivia, ann] = [await server.signUp("Olivia"), await server.signUp("Ann")];
   const { id } = await publishEvent(olivia, twentyDollars);
-  const organizer = await open(olivia, `/events/${id}`);
+  const organizer = await device(olivia, `/events/${id}`);
   await button(organizer, "Tickets and coupons").click();
   await organizer.getByRole("tab", { name: "Coupons" }).click();
   await button(organizer, "Add coupon").click();
@@ -19,7 +19,7 @@ test("acceptance 9: a 50% coupon halves a 20.00 ticket, and paying takes the sea
   await button(organizer, "Save").click();
   await expect(text(organizer, "50% off · 0 of 10 used")).toBeVisible();
 
-  const player = await open(ann, `/events/${id}`);
+  const player = await device(ann, `/events/${id}`);
   await button(player, "Join").click();
   await player.getByLabel("Coupon code").fill("HALF");
   await button(player, "Apply").click();
@@ -40,14 +40,14 @@ test.describe("where the payer picks the outcome", () => {
 
   test("a payment is tried offline, fails, stays pending and is settled at the door", async ({
     server,
-    open,
+    device,
   }) => {
     const { organizer, tournament, player } = await eventWithPlayers(
       server,
       ["Ann", "Bo"],
       twentyDollars,
     );
-    const page = await open(player("Ann"), `/events/${tournament.id}`);
+    const page = await device(player("Ann"), `/events/${tournament.id}`);
     await button(page, "Pay").click();
     await page.getByRole("tab", { name: "Fail" }).click();
 
@@ -63,7 +63,7 @@ test.describe("where the payer picks the outcome", () => {
     await button(page, "Pay by card").click();
     await expect(text(page, "Payment pending")).toBeVisible();
 
-    const door = await open(organizer, `/events/${tournament.id}/tickets`);
+    const door = await device(organizer, `/events/${tournament.id}/tickets`);
     await expect(button(door, "Mark paid, Bo")).toBeVisible();
     await door.getByRole("searchbox").fill("ann");
     await expect(button(door, "Mark paid, Bo")).toBeHidden();

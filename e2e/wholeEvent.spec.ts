@@ -1,12 +1,10 @@
 import type { Page } from "@playwright/test";
 import type { TestServer } from "../server/testing/testServer";
-import { button, expect, test, text } from "./support";
+import { button, expect, field, tab, test, text } from "./support";
 import { VENUE_HOST } from "./support/chromium";
-import { addUnit, field, saveList } from "./support/lists";
+import { addUnit, saveList } from "./support/lists";
 
 const FACTIONS = { Ann: "Orks", Bob: "Necrons", Cat: "Tyranids", Dan: "Drukhari", Eve: "Aeldari" };
-
-const tab = (page: Page, name: string) => page.getByRole("tab", { name });
 
 async function signUp(page: Page, server: TestServer, name: string) {
   const email = `${name.toLowerCase()}@example.com`;
@@ -55,12 +53,12 @@ for (const [place, host] of [
 ] as const) {
   test(`five players play a whole event through the screens, ${place}`, async ({
     server,
-    open,
+    device,
   }) => {
     test.slow();
-    const options = { baseURL: server.url.replace("127.0.0.1", host) };
+    const options = { host };
 
-    const desk = await open(null, "/", options);
+    const desk = await device(null, "/", options);
     expect(await desk.evaluate(() => isSecureContext)).toBe(host !== VENUE_HOST);
     await button(desk, "Create").click();
     await button(desk, "Sign in").click();
@@ -73,7 +71,7 @@ for (const [place, host] of [
 
     const phones = new Map<string, Page>();
     for (const [name, faction] of Object.entries(FACTIONS)) {
-      const phone = await open(null, "/", options);
+      const phone = await device(null, "/", options);
       await button(phone, /Club Night/).click();
       await button(phone, "Join").click();
       await signUp(phone, server, name);
@@ -81,7 +79,7 @@ for (const [place, host] of [
       await submitNewList(phone, faction);
       phones.set(name, phone);
     }
-    const spectator = await open(null, "/", options);
+    const spectator = await device(null, "/", options);
     await button(spectator, /Club Night/).click();
     await tab(spectator, "Standings").click();
 

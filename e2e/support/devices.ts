@@ -5,7 +5,7 @@ import { Wifi } from "./wifi";
 /** A server on loopback, and the sign-in codes that it has mailed. */
 export interface Site {
   url: string;
-  codeFor(email: string): string | Promise<string>;
+  codeFor?(email: string): string | Promise<string>;
 }
 
 export interface DeviceOptions extends Omit<BrowserContextOptions, "baseURL"> {

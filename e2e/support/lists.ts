@@ -1,12 +1,11 @@
-import type { Page } from "@playwright/test";
+import { type Page, expect } from "@playwright/test";
 import { api } from "../../core/contracts/api";
 import { eventWithPlayers } from "../../server/testing/events";
 import { submitNewList } from "../../server/testing/lists";
 import type { TestServer } from "../../server/testing/testServer";
-import { button, expect } from "./index";
+import { button, field } from "./locators";
 
-export const field = (page: Page, label: string) =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true });
+export { field };
 
 export const listRow = (page: Page, name: string) => button(page, new RegExp(`^${name}`));
 

@@ -1,14 +1,16 @@
 import type { Page } from "@playwright/test";
 
-/** Screens further down the stack stay in the page, hidden. These find only what shows. */
+/** Other tabs, and screens further down the stack, stay in the page behind the one that shows. */
+const inFront = (page: Page) => page.locator(":not([aria-hidden=true] [role=main] *)");
+
 export const text = (page: Page, wanted: string | RegExp) =>
-  page.getByText(wanted).filter({ visible: true });
+  page.getByText(wanted).and(inFront(page)).filter({ visible: true });
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true });
 
 export const field = (page: Page, label: string | RegExp) =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true });
+  page.getByLabel(label, { exact: true }).and(inFront(page)).filter({ visible: true });
 
 /** A tab of the bar at the foot, or a segment. */
 export const tab = (page: Page, name: string) =>

@@ -33,10 +33,17 @@ const EVENT_BUTTONS: Record<string, RegExp> = {
 export const pathOf = (page: Page) => new URL(page.url()).pathname;
 
 /** Taps something that leads to another screen. */
-async function follow(page: Page, link: Locator) {
+async function follow(page: Page, link: Locator | (() => Promise<void>)) {
   const from = pathOf(page);
-  await link.click();
-  await page.waitForURL(({ pathname }) => pathname !== from, { timeout: 20_000 });
+  await (typeof link === "function" ? link() : link.click());
+  await page.waitForURL(({ pathname }) => pathname !== from);
+}
+
+/** A banner lies over the header for seconds. The keyboard then stands in for a phone's gesture. */
+export async function pressBack(page: Page) {
+  const back = button(page, "Back");
+  const banners = await page.locator("[role=alert]:not([role=main] *)").count();
+  await (banners > 0 ? back.press("Enter") : back.click());
 }
 
 export async function closeSheets(page: Page) {
@@ -51,7 +58,7 @@ export async function closeSheets(page: Page) {
 async function backTo(page: Page, isThere: (path: string) => boolean) {
   await closeSheets(page);
   while (!isThere(pathOf(page)) && !(pathOf(page) in TABS)) {
-    await follow(page, button(page, "Back"));
+    await follow(page, () => pressBack(page));
   }
 }
 
@@ -73,11 +80,22 @@ async function openEvent(page: Page, id: string) {
   if ((await tab(page, scope).getAttribute("aria-selected")) !== "true") {
     await tab(page, scope).click();
   }
-  if (scope === "Discover" && event.state === "completed") {
+  if (scope === "Discover") {
     const finished = button(page, "Finished");
-    if ((await finished.getAttribute("aria-pressed")) !== "true") await finished.click();
+    const showsFinished = (await finished.getAttribute("aria-pressed")) === "true";
+    if (showsFinished !== (event.state === "completed")) await finished.click();
   }
   await follow(page, titled(page, event.name).filter({ hasText: /of \d+$/ }));
+}
+
+async function openEventPage(page: Page, id: string, name: string) {
+  await openEvent(page, id);
+  if (name === "board") {
+    // Only the organizer has a button for it here.
+    const { organizerId } = await clientOf(page).call(api.getTournament, byId(id));
+    if (organizerId !== deviceOf(page).user?.id) await openEventPage(page, id, "live");
+  }
+  await follow(page, button(page, EVENT_BUTTONS[name]!).first());
 }
 
 async function openMatch(page: Page, id: string) {
@@ -125,13 +143,7 @@ const ways: [RegExp, (page: Page, ...parts: string[]) => Promise<void>][] = [
   [/^\/events\/new$/, fromTab("/", "Create")],
   [/^\/events\/([^/]+)$/, openEvent],
   [/^\/events\/([^/]+)\/review\/([^/]+)$/, openReview],
-  [
-    /^\/events\/([^/]+)\/([^/]+)$/,
-    async (page, id, name) => {
-      await openEvent(page, id);
-      await follow(page, button(page, EVENT_BUTTONS[name]!).first());
-    },
-  ],
+  [/^\/events\/([^/]+)\/([^/]+)$/, openEventPage],
   [/^\/matches\/([^/]+)$/, openMatch],
   [/^\/lists\/([^/]+)$/, openList],
 ];
@@ -152,14 +164,14 @@ export async function enterAddressAndCode(page: Page, email: string) {
   await field(page, "E-mail address").fill(email);
   await button(page, "Send code").click();
   await field(page, "Code").waitFor();
-  await field(page, "Code").fill(await deviceOf(page).site.codeFor(email));
+  await field(page, "Code").fill((await deviceOf(page).site.codeFor?.(email)) ?? "");
 }
 
 /** Ends on the Profile tab. */
 export async function signIn(page: Page, person: Person) {
   await goTo(page, "/sign-in");
   await enterAddressAndCode(page, person.email);
-  await page.waitForURL("/profile", { timeout: 20_000 });
+  await page.waitForURL("/profile");
   deviceOf(page).user = person;
 }
 

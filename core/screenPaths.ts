@@ -1,5 +1,6 @@
 /** The app's screens that the server links to, in mail and notifications. */
 export const screenPaths = {
+  events: "/",
   lists: "/lists",
   match: (matchId: string) => `/matches/${matchId}`,
   event: (tournamentId: string) => `/events/${tournamentId}`,

@@ -5,6 +5,7 @@ import Fastify, { type FastifyServerOptions } from "fastify";
 import { type Clock, systemClock } from "./context";
 import type { Store } from "./db/store";
 import { withStorageLimit } from "./features/accounts/storage";
+import { drawConsequences } from "./features/consequences";
 import { type ListImportSource, createLocalListImport } from "./gateways/listImport";
 import type { Mailer } from "./gateways/mail";
 import { type PaymentGateway, createLocalPayments } from "./gateways/payment";
@@ -60,6 +61,7 @@ export async function buildApp(options: AppOptions) {
     demo: demoRoutes !== undefined,
     shared: new SharedReplies(),
     followUps: new Set(),
+    drawConsequences,
   });
   const { context } = jobs;
   app.addHook("onListen", async () => jobs.start());

@@ -6,6 +6,7 @@ import type { PaymentGateway } from "./gateways/payment";
 import type { PushGateway } from "./gateways/push";
 import type { SharedReplies } from "./http/sharedReplies";
 import type { LiveBus } from "./live/bus";
+import type { Work } from "./work";
 
 export interface Clock {
   now(): Date;
@@ -38,6 +39,8 @@ export interface Context {
   clock: Clock;
   log: FastifyBaseLogger;
   jobs: Jobs;
+  /** Derives all that follows from what a transaction has recorded. */
+  drawConsequences(work: Work): Promise<void>;
   mailer: Mailer;
   push: PushGateway;
   payments: PaymentGateway;

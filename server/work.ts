@@ -1,21 +1,31 @@
 import type { LiveMessage } from "../core/contracts/live";
 import type { Context } from "./context";
 import type { Db } from "./db/database";
-import type { Envelope } from "./live/bus";
+import type { Happening } from "./happenings";
+import type { Envelope, Insiders } from "./live/bus";
 
 type Task = (context: Context) => Promise<unknown>;
+
+interface Reach {
+  /** These followers get a fuller message in its place. */
+  insiders?: Insiders;
+  /** These users hear it even where they follow only their account. */
+  alsoTo?: string[];
+}
 
 /** One transaction. What it sends leaves only if it commits. */
 export interface Work {
   db: Db;
   now: string;
+  /** What the writers have done so far. */
+  happenings: Happening[];
   /** To everyone who follows the tournament, visitors included. */
-  broadcast(tournamentId: string, message: LiveMessage): void;
+  broadcast(tournamentId: string, message: LiveMessage, reach?: Reach): void;
   /** To these users alone: where they follow their account, or the tournament if one is named. */
   sendTo(userIds: string[], message: LiveMessage, tournamentId?: string): void;
   /** Checks again who may follow, after a right has been taken away. */
   recheckFollowers(of: { tournamentId: string } | { userId: string }): void;
-  /** For gateways, which must not hold a transaction open. A failure is logged, not answered. */
+  /** For what may be lost, such as a push. Whatever must happen is a job. */
   afterCommit(task: Task): void;
 }
 
@@ -41,22 +51,37 @@ export function followUp(context: Context, task: Task) {
   context.followUps.add(running);
 }
 
-/** Inside `job`, use only `work.db`: the outer database would deadlock on SQLite. */
-export async function transact<Result>(context: Context, job: (work: Work) => Promise<Result>) {
+/**
+ * Inside `job`, use only `work.db`: the outer database would deadlock on SQLite. `conclude` gives
+ * a result that has to include the consequences of the job.
+ */
+export async function transact<Done, Result = Done>(
+  context: Context,
+  job: (work: Work) => Promise<Done>,
+  conclude?: (done: Done) => Promise<Result>,
+) {
   const envelopes: Envelope[] = [];
   const tasks: Task[] = [];
-
   const { result, release } = await context.db.transaction().execute(async (db) => {
-    const result = await job({
+    const work: Work = {
       db,
       now: context.clock.now().toISOString(),
-      broadcast: (tournamentId, message) =>
-        envelopes.push({ kind: "broadcast", tournamentId, message, sequence: 0 }),
-      sendTo: (userIds, message, tournamentId) =>
-        envelopes.push({ kind: "direct", userIds, message, tournamentId }),
+      happenings: [],
+      broadcast(tournamentId, message, { insiders, alsoTo: userIds } = {}) {
+        envelopes.push({ kind: "broadcast", tournamentId, message, insiders, sequence: 0 });
+        if (userIds) {
+          envelopes.push({ kind: "direct", userIds, message, tournamentId, wasBroadcast: true });
+        }
+      },
+      sendTo(userIds, message, tournamentId) {
+        if (userIds.length > 0) envelopes.push({ kind: "direct", userIds, message, tournamentId });
+      },
       recheckFollowers: (of) => envelopes.push({ kind: "recheck", ...of }),
       afterCommit: (task) => tasks.push(task),
-    });
+    };
+    const done = await job(work);
+    await context.drawConsequences(work);
+    const result = (conclude ? await conclude(done) : done) as Result;
     await context.beforeCommit?.(db, result);
     await numberBroadcasts(db, envelopes);
     return { result, release: await context.bus.stage(db, envelopes) };

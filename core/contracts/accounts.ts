@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { isCountryCode } from "../countries";
 import { defineEndpoints } from "./endpoint";
-import { emailAddress, line } from "./fields";
+import { emailAddress, line, personName } from "./fields";
 
-export const displayName = line(60);
+export const displayName = personName;
 export const nationality = z
   .string()
   .trim()

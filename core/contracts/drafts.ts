@@ -57,7 +57,8 @@ export const draftEndpoints = defineEndpoints({
   getPreview: {
     method: "GET",
     path: "/rounds/:id/preview",
-    summary: "A draft round with what explains it, for the organizer; null if there is no draft",
+    summary: "A draft round with what explains it; null if there is no draft",
+    allowed: ["pairing"],
     auth: "required",
     params: idParams,
     reply: z.object({ preview: previewSchema.nullable() }),
@@ -66,6 +67,7 @@ export const draftEndpoints = defineEndpoints({
     method: "PUT",
     path: "/rounds/:id/swaps",
     summary: "Replace a draft's list of swaps: lengthen it to swap, shorten it to undo",
+    allowed: ["pairing"],
     auth: "required",
     params: idParams,
     body: z.object({

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { isReservedName, isVisibleName } from "../roster/names";
 
 // Rules for input. Replies use plain types, so that tightening a rule never hides stored data.
 
@@ -26,6 +27,10 @@ export const optionalLine = (max: number) =>
     );
 
 export const line = (max: number) => optionalLine(max).min(1, "Fill this in.");
+
+export const personName = line(60)
+  .refine((name) => name === "" || isVisibleName(name), "Use a name that can be seen.")
+  .refine((name) => !isReservedName(name), "This name is kept for deleted accounts.");
 
 export const wholeNumber = (min: number, max: number) => {
   const message = `Enter a whole number from ${min} to ${max.toLocaleString("en")}.`;

@@ -7,7 +7,7 @@ const invitationSchema = z.object({
   email: z.string(),
   status: z.enum(["sent", "accepted", "expired"]),
   mail: z.enum(["sending", "delivered", "failed"]).describe("Whether the mail server took it"),
-  left: z.boolean().describe("Accepted by somebody who has given up the seat since"),
+  left: z.boolean().default(false).describe("Accepted by somebody who has given up the seat since"),
 });
 export type Invitation = z.output<typeof invitationSchema>;
 
@@ -27,6 +27,7 @@ export const invitationEndpoints = defineEndpoints({
     method: "POST",
     path: "/tournaments/:id/invitations",
     summary: "Invite the addresses in a pasted text; a mail that failed is sent again",
+    allowed: ["invitations"],
     auth: "required",
     params: idParams,
     body: inviteSchema,
@@ -35,7 +36,8 @@ export const invitationEndpoints = defineEndpoints({
   listInvitations: {
     method: "GET",
     path: "/tournaments/:id/invitations",
-    summary: "The invitations, for the organizer",
+    summary: "The invitations",
+    allowed: ["invitations"],
     auth: "required",
     params: idParams,
     reply: itemsOf(invitationSchema),
@@ -44,6 +46,7 @@ export const invitationEndpoints = defineEndpoints({
     method: "POST",
     path: "/invitations/:id/revoke",
     summary: "Let an invitation expire now",
+    allowed: ["invitations"],
     auth: "required",
     params: idParams,
   },

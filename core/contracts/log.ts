@@ -110,6 +110,7 @@ export const logEndpoints = defineEndpoints({
     path: "/tournaments/:id/log",
     summary:
       "What was done to pairings, results and players, latest first. Large entries shorten a page",
+    allowed: ["log"],
     auth: "required",
     params: idParams,
     query: pageQuery,

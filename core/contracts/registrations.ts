@@ -30,6 +30,7 @@ export const registrationSchema = z.object({
   seatLoss: z
     .enum(["removed", "refunded", "lapsed"])
     .nullable()
+    .default(null)
     .describe("Why it is withdrawn, unless by the player's own choice"),
   dropped: z.boolean(),
   fixedTable: z.number().nullable(),
@@ -60,6 +61,7 @@ export const registrationEndpoints = defineEndpoints({
     method: "POST",
     path: "/tournaments/:id/registrations",
     summary: "Join a tournament, or ask to",
+    allowed: ["anyone"],
     auth: "required",
     params: idParams,
     reply: registrationSchema,
@@ -67,7 +69,8 @@ export const registrationEndpoints = defineEndpoints({
   getRegistration: {
     method: "GET",
     path: "/registrations/:id",
-    summary: "A registration, for its owner or the organizer",
+    summary: "A registration",
+    allowed: ["player", "roster"],
     auth: "required",
     params: idParams,
     reply: registrationSchema,
@@ -76,6 +79,7 @@ export const registrationEndpoints = defineEndpoints({
     method: "POST",
     path: "/registrations/:id/withdraw",
     summary: "Give up your seat or request before the start; a ticket is refunded",
+    allowed: ["player"],
     auth: "required",
     params: idParams,
     reply: registrationSchema,
@@ -84,6 +88,7 @@ export const registrationEndpoints = defineEndpoints({
     method: "GET",
     path: "/tournaments/:id/requests",
     summary: "Requests to join that wait or were rejected, oldest first",
+    allowed: ["requests"],
     auth: "required",
     params: idParams,
     reply: itemsOf(joinRequestSchema),
@@ -91,7 +96,8 @@ export const registrationEndpoints = defineEndpoints({
   approveJoinRequest: {
     method: "POST",
     path: "/registrations/:id/approve-request",
-    summary: "Give a seat to a player who asked for one",
+    summary: "Give a seat to a player who asked for one, or hold one for them to pay",
+    allowed: ["requests"],
     auth: "required",
     params: idParams,
     reply: registrationSchema,
@@ -100,6 +106,7 @@ export const registrationEndpoints = defineEndpoints({
     method: "POST",
     path: "/registrations/:id/reject-request",
     summary: "Turn down a request to join",
+    allowed: ["requests"],
     auth: "required",
     params: idParams,
     reply: registrationSchema,
@@ -108,6 +115,7 @@ export const registrationEndpoints = defineEndpoints({
     method: "GET",
     path: "/tournaments/:id/players",
     summary: "The field, dropped players included",
+    allowed: ["viewer"],
     auth: "optional",
     params: idParams,
     reply: itemsOf(playerSchema),

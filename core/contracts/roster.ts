@@ -17,8 +17,8 @@ export type WalkIn = z.output<typeof walkInSchema>;
 export const rosterPlayerSchema = playerSchema.extend({
   fixedTable: z.number().nullable(),
   hasPlayed: z.boolean().describe("Seated in a published round"),
-  owesTicket: z.boolean().describe("Admitted late, and yet to pay at the door"),
-  noteCount: z.number(),
+  owesTicket: z.boolean().default(false).describe("Admitted late, and yet to pay at the door"),
+  noteCount: z.number().default(0),
 });
 export type RosterPlayer = z.output<typeof rosterPlayerSchema>;
 
@@ -40,7 +40,8 @@ export const rosterEndpoints = defineEndpoints({
   getRoster: {
     method: "GET",
     path: "/tournaments/:id/roster",
-    summary: "The field and those who have asked to enter it, for the organizer",
+    summary: "The field, and for organizers those who have asked to enter it",
+    allowed: ["roster"],
     auth: "required",
     params: idParams,
     reply: z.object({ players: z.array(rosterPlayerSchema), applicants: z.array(applicantSchema) }),
@@ -48,34 +49,41 @@ export const rosterEndpoints = defineEndpoints({
   dropPlayer: {
     ...onRegistration,
     path: "/registrations/:id/drop",
-    summary: "Leave the later rounds and keep the results; by the player or the organizer",
+    summary: "Leave the later rounds and keep the results",
+    allowed: ["player", "roster"],
   },
   reinstatePlayer: {
     ...onRegistration,
     path: "/registrations/:id/reinstate",
     summary: "Bring a dropped player back",
+    allowed: ["roster"],
   },
   fixTable: {
     ...onRegistration,
     method: "PUT",
     path: "/registrations/:id/fixed-table",
     summary: "Keep a player at one table number, or release them with null",
+    allowed: ["pairing"],
     body: z.object({ table: tableNumber.nullable(), was }),
   },
   requestLateEntry: {
     ...onRegistration,
     path: "/tournaments/:id/late-entries",
     summary: "Ask the organizer for a seat after registration has closed",
+    allowed: ["viewer"],
   },
   admitLateEntry: {
     ...onRegistration,
     path: "/registrations/:id/admit",
-    summary: "Seat somebody who has asked, whatever the deadline; any ticket is paid at the door",
+    summary:
+      "Approve a request as a late entry. Once the checkout has closed, a ticket is owed at the door",
+    allowed: ["requests"],
   },
   addWalkIns: {
     method: "POST",
     path: "/tournaments/:id/walk-ins",
     summary: "Add players who have no account: all of them, or none",
+    allowed: ["roster"],
     auth: "required",
     params: idParams,
     body: z.object({
@@ -91,6 +99,7 @@ export const rosterEndpoints = defineEndpoints({
     method: "PUT",
     path: "/registrations/:id/walk-in",
     summary: "Correct a walk-in's name, faction or nationality",
+    allowed: ["roster"],
     body: walkInSchema.extend({ was }),
   },
   removePlayer: {
@@ -98,5 +107,6 @@ export const rosterEndpoints = defineEndpoints({
     method: "DELETE",
     path: "/registrations/:id",
     summary: "Remove a player who is in no published round, and refund their ticket",
+    allowed: ["requests"],
   },
 });

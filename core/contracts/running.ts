@@ -26,7 +26,7 @@ export const runningEndpoints = defineEndpoints({
   listRunningEvents: {
     method: "GET",
     path: "/me/running-events",
-    summary: "The running tournaments that the caller plays in or organizes, with their table",
+    summary: "The running tournaments that the caller plays in or is staff of, with their table",
     auth: "required",
     reply: itemsOf(runningEventSchema),
   },
@@ -34,13 +34,20 @@ export const runningEndpoints = defineEndpoints({
     ...clockCall,
     path: "/rounds/:id/clock/start",
     summary: "Start the round's clock, or resume it",
+    allowed: ["clock"],
     body: clockStartSchema,
   },
-  pauseClock: { ...clockCall, path: "/rounds/:id/clock/pause", summary: "Pause the round's clock" },
+  pauseClock: {
+    ...clockCall,
+    path: "/rounds/:id/clock/pause",
+    summary: "Pause the round's clock",
+    allowed: ["clock"],
+  },
   extendClock: {
     ...clockCall,
     path: "/rounds/:id/clock/extend",
     summary: "Add minutes to the round's clock, or take them off",
+    allowed: ["clock"],
     body: z.object({
       minutes: wholeNumber(-MAX_ROUND_MINUTES, MAX_ROUND_MINUTES),
       version: z

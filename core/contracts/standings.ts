@@ -70,18 +70,21 @@ export const standingsEndpoints = defineEndpoints({
     ...ofTournament,
     path: "/tournaments/:id/standings",
     summary: "The standings, best first",
+    allowed: ["viewer"],
     reply: standingsSchema,
   },
   getLedger: {
     ...ofTournament,
     path: "/tournaments/:id/ledger",
     summary: "All that the standings rest on, for a client that keeps them up to date by itself",
+    allowed: ["viewer"],
     reply: ledgerSchema,
   },
   getPrintout: {
     ...ofTournament,
     path: "/tournaments/:id/printout",
     summary: "Pairings or standings, as a page to print or as CSV",
+    allowed: ["viewer"],
     query: z.object({
       kind: printoutKindSchema,
       format: printoutFormatSchema,

@@ -29,7 +29,7 @@ export const submittedListSchema = z.object({
   lastReviewed: submissionSchema
     .extend({ verdict: z.enum(["approved", "rejected"]), note: z.string().nullable() })
     .nullable()
-    .describe("An earlier snapshot that had a verdict; for the owner and the organizer"),
+    .describe("An earlier snapshot that had a verdict; for its player and the staff"),
 });
 export type SubmittedList = z.output<typeof submittedListSchema>;
 
@@ -38,6 +38,7 @@ export const submissionEndpoints = defineEndpoints({
     method: "POST",
     path: "/registrations/:id/submit-list",
     summary: "Submit or resubmit an army list",
+    allowed: ["player"],
     auth: "required",
     params: idParams,
     body: z.object({
@@ -51,6 +52,7 @@ export const submissionEndpoints = defineEndpoints({
     method: "POST",
     path: "/registrations/:id/request-reopen",
     summary: "Ask the organizer to accept a list after the deadline",
+    allowed: ["player"],
     auth: "required",
     params: idParams,
     reply: registrationSchema,
@@ -59,6 +61,7 @@ export const submissionEndpoints = defineEndpoints({
     method: "GET",
     path: "/registrations/:id/submission",
     summary: "The snapshot that stands. The event's players may read it from round 1",
+    allowed: ["player", "viewer"],
     auth: "required",
     params: idParams,
     reply: submittedListSchema,

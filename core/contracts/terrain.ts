@@ -56,6 +56,7 @@ export const terrainEndpoints = defineEndpoints({
     method: "GET",
     path: "/tournaments/:id/terrain",
     summary: "The terrain pieces of every table",
+    allowed: ["viewer"],
     auth: "optional",
     params: idParams,
     reply: itemsOf(terrainPieceSchema),
@@ -64,6 +65,7 @@ export const terrainEndpoints = defineEndpoints({
     method: "POST",
     path: "/tournaments/:id/terrain",
     summary: "Add a terrain piece",
+    allowed: ["terrain"],
     auth: "required",
     params: idParams,
     body: terrainInputSchema,
@@ -73,10 +75,16 @@ export const terrainEndpoints = defineEndpoints({
     ...onPiece,
     method: "PUT",
     summary: "Change a terrain piece",
+    allowed: ["terrain"],
     body: terrainInputSchema.safeExtend({ was }),
     reply: terrainPieceSchema,
   },
-  removeTerrainPiece: { ...onPiece, method: "DELETE", summary: "Remove a terrain piece" },
+  removeTerrainPiece: {
+    ...onPiece,
+    method: "DELETE",
+    summary: "Remove a terrain piece",
+    allowed: ["terrain"],
+  },
 });
 
 export const terrainMessages = [z.object({ type: z.literal("terrainChanged") })] as const;

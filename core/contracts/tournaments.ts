@@ -124,8 +124,11 @@ export const tournamentSchema = z.object({
   myRegistration: registrationSchema.nullable(),
   invited: z.boolean().optional().describe("Whether the caller's address was invited"),
   invitationWaits: z.boolean().optional().describe("Whether they have yet to accept it"),
-  myRole: z.enum(roles).nullable(),
-  myCapabilities: z.array(z.enum(capabilities)).describe("What that role lets the caller do"),
+  myRole: z.enum(roles).nullable().default(null),
+  myCapabilities: z
+    .array(z.enum(capabilities))
+    .default([])
+    .describe("What that role lets the caller do"),
 });
 export type Tournament = z.output<typeof tournamentSchema>;
 
@@ -178,6 +181,7 @@ export const tournamentEndpoints = defineEndpoints({
     method: "GET",
     path: "/tournaments/:id",
     summary: "A tournament, with the caller's registration",
+    allowed: ["viewer"],
     auth: "optional",
     params: idParams,
     reply: tournamentSchema,
@@ -186,6 +190,7 @@ export const tournamentEndpoints = defineEndpoints({
     method: "PATCH",
     path: "/tournaments/:id",
     summary: "Change the settings that the body names",
+    allowed: ["settings"],
     auth: "required",
     params: idParams,
     body: tournamentChangeSchema.extend({ was }),
@@ -195,6 +200,7 @@ export const tournamentEndpoints = defineEndpoints({
     method: "DELETE",
     path: "/tournaments/:id",
     summary: "Delete a draft",
+    allowed: ["cancel"],
     auth: "required",
     params: idParams,
   },
@@ -202,6 +208,7 @@ export const tournamentEndpoints = defineEndpoints({
     method: "POST",
     path: "/tournaments/:id/cancel",
     summary: "Call a tournament off, tell its players and refund their tickets",
+    allowed: ["cancel"],
     auth: "required",
     params: idParams,
     reply: tournamentSchema,
@@ -210,6 +217,7 @@ export const tournamentEndpoints = defineEndpoints({
     method: "POST",
     path: "/tournaments/:id/publish",
     summary: "Open a draft for registration",
+    allowed: ["settings"],
     auth: "required",
     params: idParams,
     reply: tournamentSchema,
@@ -218,6 +226,6 @@ export const tournamentEndpoints = defineEndpoints({
 
 export const tournamentMessages = [
   z.object({ type: z.literal("tournamentChanged") }),
-  // To the organizer, and to those whom it lets in or shuts out.
+  // To the organizers, and to those whom it lets in or shuts out.
   z.object({ type: z.literal("invitationsChanged") }),
 ] as const;

@@ -1,3 +1,4 @@
+import { Refusal } from "../contracts/errors";
 import type { Tournament } from "../contracts/tournaments";
 import { may } from "../rights";
 import { awaitsPayment, holdsSeat } from "../tickets/price";
@@ -13,15 +14,33 @@ export const isUnstarted = ({ state }: Pick<Tournament, "state">) =>
 export const isOver = ({ state }: Pick<Tournament, "state">) =>
   state === "completed" || state === "cancelled";
 
+export function assertNotCancelled({ state }: Pick<Tournament, "state">) {
+  if (state === "cancelled") throw new Refusal("conflict", "This tournament was cancelled.");
+}
+
+export function assertNotOver(tournament: Pick<Tournament, "state">) {
+  assertNotCancelled(tournament);
+  if (isOver(tournament)) throw new Refusal("conflict", "This tournament is over.");
+}
+
+/** An approval can come at any hour, so the deadline doesn't bind a player who asked in time. */
+export const isCheckoutOpen = (
+  tournament: Pick<Tournament, "state" | "registrationDeadline" | "access">,
+  now: string,
+) =>
+  tournament.access === "request"
+    ? tournament.state === "published"
+    : isRegistrationOpen(tournament, now);
+
 /** Whether a player who owes for their seat may still pay. */
 export function mayPay(
   tournament: Pick<Tournament, "state" | "registrationDeadline" | "access">,
   registration: Parameters<typeof holdsSeat>[0],
   now: string,
 ) {
-  // An approval can come at any hour, so the deadline doesn't bind a player who asked in time.
-  const hasClaim = holdsSeat(registration, now) || tournament.access === "request";
-  return hasClaim ? tournament.state === "published" : isRegistrationOpen(tournament, now);
+  return holdsSeat(registration, now)
+    ? tournament.state === "published"
+    : isCheckoutOpen(tournament, now);
 }
 
 export type EntryStatus =

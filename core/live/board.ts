@@ -1,3 +1,4 @@
+import { compareNames } from "../compareNames";
 import type { Match } from "../contracts/matches";
 import { SIDES, seatOf } from "../matches/sides";
 import { countTables } from "./tables";
@@ -17,7 +18,7 @@ export const seatsByName = (matches: Match[]): Seat[] =>
         return playerId ? [{ playerId, name, table: match.playerBId ? match.table : null }] : [];
       }),
     )
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort((a, b) => compareNames(a.name, b.name));
 
 /** Until most games have begun, people come to the board to find their own name. */
 export const isFindingTables = (matches: Match[]) =>

@@ -10,10 +10,11 @@ import { runOnce } from "./repeats";
 import type { Route } from "./route";
 import { serializeReply } from "./sharedReplies";
 
-function schemaOf({ summary, path, auth, params, query, body, reply }: Endpoint) {
+function schemaOf({ summary, path, auth, allowed, params, query, body, reply }: Endpoint) {
   const bearer = { bearer: [] };
   return {
     summary,
+    ...(allowed && { description: `Allowed: ${allowed.join(", or ")}.` }),
     tags: [path.split("/")[1] ?? ""],
     security: { none: [], optional: [{}, bearer], required: [bearer] }[auth],
     ...(params && { params }),

@@ -20,8 +20,11 @@ export interface Route {
   run(call: unknown): Promise<unknown>;
 }
 
-/** Ties a contract to what it does. The input arrives validated, and the caller authenticated. */
-export const handle = <E extends Endpoint>(
+/**
+ * Ties a contract to what it does. The input arrives validated, and the caller authenticated.
+ * A call that names who is `allowed` takes `read` or `write` instead, which check that.
+ */
+export const handle = <E extends Endpoint & { allowed?: never }>(
   endpoint: E,
   run: (call: Call<E>) => Promise<ReplyOf<E>>,
 ): Route => ({ endpoint, run: run as Route["run"] });

@@ -22,11 +22,11 @@ export class SharedReplies {
   private readonly bodies = new WeakMap<object, { plain: string; gzipped: Buffer }>();
 
   /** Check the caller's right first. `load` must itself read all that the reply holds. */
-  get<E extends Endpoint & { reply: z.ZodType<object> }>(
+  get<E extends Endpoint & { reply: z.ZodType<object> }, Reply extends ReplyOf<E> & object>(
     endpoint: E,
     id: string,
     { version }: { version: number },
-    load: () => Promise<ReplyOf<E> & object>,
+    load: () => Promise<Reply>,
   ) {
     const key = `${endpoint.path} ${id}`;
     let entry = this.entries.get(key);
@@ -35,7 +35,7 @@ export class SharedReplies {
       this.entries.set(key, entry);
       entry.reply.catch(() => this.entries.delete(key));
     }
-    return entry.reply as Promise<ReplyOf<E>>;
+    return entry.reply as Promise<Reply>;
   }
 
   /** The ready bodies of a reply that came from `get`. */

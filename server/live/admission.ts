@@ -1,9 +1,8 @@
 import { Refusal } from "../../core/contracts/errors";
 import type { Topic } from "../../core/contracts/live";
 import type { Context } from "../context";
+import { findAccess } from "../features/access/rights";
 import { authenticate, signInRequired } from "../features/accounts/sessions";
-import { findVisibleRound } from "../features/rounds/queries";
-import { findVisibleTournament } from "../features/tournaments/access";
 
 export interface Admission {
   userId?: string;
@@ -23,9 +22,9 @@ export async function admit(
     if (!user) throw signInRequired();
     return { userId: user.id };
   }
-  const tournament = topic.roundId
-    ? (await findVisibleRound(context.db, topic.roundId, user)).tournament
-    : topic.tournamentId && (await findVisibleTournament(context.db, topic.tournamentId, user));
-  if (!tournament) throw new Refusal("invalid", "Name a roundId, a tournamentId or the account.");
+  const id = topic.roundId ?? topic.tournamentId;
+  if (!id) throw new Refusal("invalid", "Name a roundId, a tournamentId or the account.");
+  const kind = topic.roundId ? "rounds" : "tournaments";
+  const { tournament } = await findAccess(context.db, { kind, id }, user, ["viewer"]);
   return { userId: user?.id, tournamentId: tournament.id, sequence: tournament.sequence };
 }

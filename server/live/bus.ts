@@ -2,9 +2,27 @@ import { EventEmitter } from "node:events";
 import type { LiveMessage } from "../../core/contracts/live";
 import type { Db } from "../db/database";
 
+export interface Insiders {
+  userIds: string[];
+  message: LiveMessage;
+}
+
 export type Envelope =
-  | { kind: "broadcast"; tournamentId: string; sequence: number; message: LiveMessage }
-  | { kind: "direct"; userIds: string[]; tournamentId?: string; message: LiveMessage }
+  | {
+      kind: "broadcast";
+      tournamentId: string;
+      sequence: number;
+      message: LiveMessage;
+      insiders?: Insiders;
+    }
+  | {
+      kind: "direct";
+      userIds: string[];
+      tournamentId?: string;
+      message: LiveMessage;
+      /** The sockets that follow the tournament have it already. */
+      wasBroadcast?: boolean;
+    }
   | { kind: "recheck"; tournamentId?: string; userId?: string }
   /** Envelopes may have been lost: those for these users, else this tournament's, else anyone's. */
   | { kind: "resync"; userIds?: string[]; tournamentId?: string };

@@ -2,10 +2,10 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { type TestContext, test } from "node:test";
 import WebSocket from "ws";
-import { DAY_MS } from "../features/accounts/allowances";
 import { limits } from "../limits";
 import { publishEvent } from "../testing/events";
 import { useServer } from "../testing/useServer";
+import { DAY_MS } from "../time";
 import { transact } from "../work";
 import { BEATS_BETWEEN_CHECKS } from "./connection";
 

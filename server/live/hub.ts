@@ -1,6 +1,7 @@
 import { type LiveMessage, type Topic, parseServerFrame } from "../../core/contracts/live";
 import type { Envelope } from "./bus";
-import type { Follower, Subscription } from "./subscription";
+import type { Subscription } from "./subscription";
+import { type Follower } from "./subscription";
 
 export const encodeFrame = (frame: unknown) => Buffer.from(JSON.stringify(parseServerFrame(frame)));
 
@@ -21,8 +22,7 @@ class Index {
 }
 
 /** Encodes the frame once, and gives a socket one copy however many of its topics it concerns. */
-function sendOnce(audience: Iterable<Subscription>, frame: unknown) {
-  const served = new Set<Follower>();
+function sendOnce(audience: Iterable<Subscription>, frame: unknown, served = new Set<Follower>()) {
   let encoded: Buffer | undefined;
   for (const subscription of audience) {
     if (served.has(subscription.follower)) continue;
@@ -59,15 +59,25 @@ export class Hub {
   deliver(envelope: Envelope) {
     switch (envelope.kind) {
       case "broadcast": {
-        const { tournamentId, sequence, message } = envelope;
+        const { tournamentId, sequence, message, insiders } = envelope;
         const audience = [...this.byTournament.get(tournamentId)].filter(({ topic }) =>
           concerns(topic, message),
         );
-        return sendOnce(audience, { ...message, tournamentId, sequence });
+        const served = new Set<Follower>();
+        if (insiders) {
+          const own = audience.filter(({ admitted }) =>
+            insiders.userIds.includes(admitted.userId ?? ""),
+          );
+          sendOnce(own, { ...insiders.message, tournamentId, sequence }, served);
+        }
+        return sendOnce(audience, { ...message, tournamentId, sequence }, served);
       }
       case "direct": {
-        const { tournamentId, userIds, message } = envelope;
-        return sendOnce(this.audienceAmong(userIds, tournamentId), { ...message, tournamentId });
+        const { tournamentId, userIds, message, wasBroadcast } = envelope;
+        const audience = this.audienceAmong(userIds, tournamentId);
+        const following = wasBroadcast ? audience.filter(({ topic }) => !topic.account) : [];
+        const served = new Set(following.map(({ follower }) => follower));
+        return sendOnce(audience, { ...message, tournamentId }, served);
       }
       case "recheck":
         this.recheck(this.byTournament.get(envelope.tournamentId));

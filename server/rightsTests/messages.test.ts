@@ -9,14 +9,18 @@ import {
   accesses,
   onlookers,
   only,
-  organizer,
+  organizers,
   owner,
-  ownerAndOrganizer,
+  player,
+  playerAndStaff,
   roles,
+  staff,
 } from "./roles";
-import { type Scene, useScenes } from "./scene";
+import type { Scene } from "./scene";
+import { useScenes } from "./scene";
 import { leakCheck } from "./secrets";
 import { type CallName, callOf, make } from "./table";
+import { calls } from "./table/index";
 import { wiretap } from "./wiretap";
 
 interface Row {
@@ -28,13 +32,13 @@ interface Row {
 }
 
 /** A type of message without a row does not compile. */
-const table: Partial<Record<LiveMessage["type"], Row>> = {
+const table: Record<LiveMessage["type"], Row> = {
   matchStarted: { hear: onlookers, after: "startMatch" },
   matchFinished: { hear: onlookers, after: "finishMatch" },
   matchUpdated: {
     hear: onlookers,
     after: "scoreMatch",
-    by: "owner",
+    by: "player",
     prepare: (scene) => make(scene, "finishMatch"),
   },
   resultConfirmed: { hear: onlookers, after: "overrideResult" },
@@ -45,11 +49,17 @@ const table: Partial<Record<LiveMessage["type"], Row>> = {
   tournamentChanged: { hear: onlookers, after: "editTournament" },
   playersChanged: { hear: onlookers, after: "addWalkIns" },
   terrainChanged: { hear: onlookers, after: "addTerrainPiece" },
-  invitationsChanged: { hear: organizer, after: "invite" },
-  registrationChanged: { hear: ownerAndOrganizer, after: "reviewList" },
-  listChanged: { hear: ownerAndOrganizer, after: "updateList" },
-  listSaved: { hear: owner, after: "updateList" },
-  notification: { hear: only("opponent", "owner"), after: "startMatch" },
+  invitationsChanged: { hear: organizers, after: "invite" },
+  registrationChanged: { hear: playerAndStaff, after: "reviewList" },
+  listChanged: { hear: playerAndStaff, after: "updateList" },
+  listSaved: { hear: player, after: "updateList" },
+  staffChanged: { hear: owner, after: "addStaff" },
+  notesChanged: { hear: staff, after: "addPlayerNote" },
+  ticketsChanged: { hear: organizers, after: "createCoupon" },
+  logChanged: { hear: staff, after: "overrideResult" },
+  accountChanged: { hear: player, after: "setNotificationPref", by: "player" },
+  notificationsRemoved: { hear: only("otherPlayer", "opponent", "player"), after: "takeBackRound" },
+  notification: { hear: only("opponent", "player"), after: "startMatch" },
 };
 
 async function whoHears(scene: Scene, type: string, cause: () => Promise<unknown>) {
@@ -82,12 +92,12 @@ for (const access of accesses) {
   });
 }
 
-test("of a draft round, only the organizer hears", async (t) => {
+test("of a draft round, only the organizers hear", async (t) => {
   const scene = await (await useScenes(t, "open"))("paired");
   const swap = () => make(scene, "setSwaps");
-  assert.deepEqual(await whoHears(scene, "roundChanged", swap), ["organizer"]);
+  assert.deepEqual(await whoHears(scene, "roundChanged", swap), organizers.open);
   const discard = () => make(scene, "takeBackRound");
-  assert.deepEqual(await whoHears(scene, "roundTakenBack", discard), ["organizer"]);
+  assert.deepEqual(await whoHears(scene, "roundTakenBack", discard), organizers.open);
 });
 
 test("a follower who loses the right hears nothing more", async (t) => {
@@ -96,7 +106,40 @@ test("a follower who loses the right hears nothing more", async (t) => {
     await scene.edit({ access: "invite" });
     await make(scene, "revokeInvitation");
     await scene.cast.otherPlayer.call(api.signOut);
-    await scene.cast.owner.call(api.startMatch, byId(scene.matchId));
+    const { items } = await scene.organizer.call(api.listStaff, byId(scene.tournament.id));
+    await scene.organizer.call(
+      api.removeStaff,
+      byId(items.find(({ role }) => role === "judge")?.id ?? ""),
+    );
+    await scene.cast.player.call(api.startMatch, byId(scene.matchId));
   });
-  assert.deepEqual(heard, ["opponent", "owner", "organizer"]);
+  assert.deepEqual(heard, ["opponent", "player", "organizer", "owner"]);
+});
+
+/** These store nothing that a screen shows, or what they store is its sender's alone to watch. */
+const silent: CallName[] = [
+  "requestCode",
+  "signIn",
+  "signOut",
+  "registerDevice",
+  "quoteTicket",
+  "connectListAccount",
+  "disconnectListAccount",
+  "retrySyncedResults",
+];
+
+test("every write reaches its author's other devices", async (t) => {
+  const setScene = await useScenes(t, "open");
+  for (const { name, endpoint, may, at, request } of calls) {
+    if (endpoint.method === "GET" || silent.includes(name)) continue;
+    await t.test(name, async () => {
+      const scene = await setScene(at);
+      const author = may.open.at(-1) ?? "visitor";
+      const prepared = await request(scene);
+      const tap = await wiretap(scene, [author]);
+      await scene.as(author).send(endpoint, prepared as object);
+      assert.notDeepEqual((await tap.take())[author], []);
+      tap.close();
+    });
+  }
 });

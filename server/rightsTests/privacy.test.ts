@@ -3,8 +3,17 @@ import { test } from "node:test";
 import { api } from "../../core/contracts/api";
 import { assertRefused } from "../testing/client";
 import { byId, publishEvent } from "../testing/events";
-import { type Role, accesses, roles } from "./roles";
-import { type Scene, stages, useScenes } from "./scene";
+import {
+  type Role,
+  accesses,
+  organizers,
+  playerAndStaff,
+  roles,
+  staff,
+  tableAndStaff,
+} from "./roles";
+import type { Scene } from "./scene";
+import { stages, useScenes } from "./scene";
 import { leakCheck } from "./secrets";
 import { type CallName, calls, make } from "./table";
 import { wiretap } from "./wiretap";
@@ -45,31 +54,35 @@ for (const access of accesses) {
   });
 }
 
-test("a draft tournament is the organizer's alone", async (t) => {
+test("a draft tournament is for its staff alone", async (t) => {
   const scene = await (await useScenes(t, "open"))("draft");
   const ofTournament = reads.filter(({ endpoint }) => endpoint.path.startsWith("/tournaments/:id"));
-  for (const { name } of ofTournament.filter(({ name }) => name !== "getPrintout")) {
-    assert.deepEqual(await whoMay(scene, name), ["organizer"], name);
+  for (const { name, may } of ofTournament.filter(({ name }) => name !== "getPrintout")) {
+    assert.deepEqual(
+      await whoMay(scene, name),
+      may.open.filter((role) => staff.open.includes(role)),
+      name,
+    );
   }
   await assertRefused(scene.cast.outsider.call(api.join, byId(scene.tournament.id)), "notFound");
 });
 
 test("before round 1, the pairings and the lists are not for the players", async (t) => {
   const scene = await (await useScenes(t, "open"))("paired");
-  assert.deepEqual(await whoMay(scene, "getRound"), ["organizer"]);
-  assert.deepEqual(await whoMay(scene, "getMatch"), ["organizer"]);
-  assert.deepEqual(await whoMay(scene, "getSubmittedList"), ["owner", "organizer"]);
+  assert.deepEqual(await whoMay(scene, "getRound"), organizers.open);
+  assert.deepEqual(await whoMay(scene, "getMatch"), organizers.open);
+  assert.deepEqual(await whoMay(scene, "getSubmittedList"), playerAndStaff.open);
   for (const name of ["startMatch", "finishMatch", "scoreMatch"] as const) {
     assert.deepEqual(await whoMay(scene, name), [], name);
   }
   const query = { kind: "pairingsByName", format: "html", roundId: scene.roundId } as const;
-  const printout = scene.cast.owner.call(api.getPrintout, { ...byId(scene.tournament.id), query });
+  const printout = scene.cast.player.call(api.getPrintout, { ...byId(scene.tournament.id), query });
   await assertRefused(printout, "notFound");
 });
 
 test("an event of one's own is no way into the parts of another", async (t) => {
   const scene = await (await useScenes(t, "invite"))("playing");
-  const { outsider, organizer } = scene.cast;
+  const { outsider, owner: organizer } = scene.cast;
   const { id } = await publishEvent(outsider);
   const terrain = () => organizer.call(api.listTerrain, byId(scene.tournament.id));
   const before = await terrain();
@@ -94,5 +107,30 @@ test("another player's list can't be submitted or written over by its id", async
   await assertRefused(cast.opponent.call(api.submitList, { ...byId(seat.id), body }), "notFound");
   await assertRefused(cast.opponent.call(api.createList, { body }), "notFound");
   await assertRefused(cast.opponent.call(api.updateList, { ...byId(list.id), body }), "notFound");
-  assert.deepEqual(await cast.owner.call(api.getList, byId(list.id)), list);
+  assert.deepEqual(await cast.player.call(api.getList, byId(list.id)), list);
 });
+
+for (const access of accesses) {
+  test(`a dispute in an ${access} event stays with its table and the staff`, async (t) => {
+    const scene = await (await useScenes(t, access))("playing");
+    const tap = await wiretap(scene);
+    const match = byId(scene.matchId);
+    const whoReads = async (vp: number) => {
+      const heard = await tap.take();
+      const shows = (texts: string[]) => texts.some((text) => text.includes(`"vpA":${vp}`));
+      const byCall = [];
+      for (const role of roles) if (shows(await readEverything(scene, role))) byCall.push(role);
+      return { byCall, bySocket: roles.filter((role) => shows(heard[role])) };
+    };
+    const insiders = { byCall: tableAndStaff.open, bySocket: tableAndStaff.open };
+
+    await scene.cast.player.call(api.scoreMatch, { ...match, body: { vpA: 81, vpB: 20 } });
+    await tap.take();
+    await scene.cast.opponent.call(api.scoreMatch, { ...match, body: { vpA: 17, vpB: 80 } });
+    assert.deepEqual(await whoReads(17), insiders);
+
+    await scene.cast.judge.call(api.overrideResult, { ...match, body: { vpA: 50, vpB: 50 } });
+    assert.deepEqual(await whoReads(17), insiders);
+    assert.deepEqual((await whoReads(81)).byCall, insiders.byCall);
+  });
+}

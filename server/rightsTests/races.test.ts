@@ -19,7 +19,7 @@ const writes = calls.filter(
 /** Another call may well have taken away what this one needs. That is a refusal, never a fault. */
 async function statusOf(scene: Scene, name: CallName) {
   try {
-    return (await make(scene, name, callOf(name).at === "none" ? "owner" : undefined)).status;
+    return (await make(scene, name, callOf(name).at === "none" ? "player" : undefined)).status;
   } catch (error) {
     if (error instanceof Refusal) return statusOfError[error.code];
     throw error;

@@ -1,12 +1,15 @@
-/** `owner` is the player whose registration, list and table a call is about. */
+/** `player` is the one whose registration, list and table a call is about. */
 export const roles = [
   "visitor",
   "outsider",
+  "formerJudge",
   "invitee",
   "otherPlayer",
   "opponent",
-  "owner",
+  "player",
+  "judge",
   "organizer",
+  "owner",
 ] as const;
 export type Role = (typeof roles)[number];
 
@@ -19,14 +22,23 @@ export type Audience = Record<Access, readonly Role[]>;
 export const only = (...chosen: Role[]): Audience => ({ open: chosen, invite: chosen });
 
 const accounts = roles.filter((role) => role !== "visitor");
-const insiders = accounts.filter((role) => role !== "outsider");
+const insiders = accounts.filter((role) => role !== "outsider" && role !== "formerJudge");
 
 export const anyone = only(...roles);
 export const signedIn = only(...accounts);
 export const onlookers: Audience = { open: roles, invite: insiders };
-export const entrants: Audience = { open: accounts, invite: insiders };
-export const fieldAndOrganizer = only("otherPlayer", "opponent", "owner", "organizer");
-export const tableAndOrganizer = only("opponent", "owner", "organizer");
-export const ownerAndOrganizer = only("owner", "organizer");
+export const signedInOnlookers: Audience = { open: accounts, invite: insiders };
+/** A judge needs an invitation like anybody else. */
+export const entrants: Audience = {
+  open: accounts,
+  invite: insiders.filter((role) => role !== "judge"),
+};
+
 export const owner = only("owner");
-export const organizer = only("organizer");
+export const organizers = only("organizer", "owner");
+export const staff = only("judge", ...organizers.open);
+export const player = only("player");
+export const playerAndOrganizers = only("player", ...organizers.open);
+export const playerAndStaff = only("player", ...staff.open);
+export const tableAndStaff = only("opponent", ...playerAndStaff.open);
+export const fieldAndStaff = only("otherPlayer", ...tableAndStaff.open);

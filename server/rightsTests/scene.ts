@@ -1,10 +1,12 @@
 import type { TestContext } from "node:test";
 import { api } from "../../core/contracts/api";
 import type { ArmyList } from "../../core/contracts/lists";
+import type { StaffRole } from "../../core/contracts/staff";
 import type { TournamentChange } from "../../core/contracts/tournaments";
 import { openSession } from "../features/accounts/sessions";
 import { updateProfile } from "../features/accounts/users";
-import { type Client, Person } from "../testing/client";
+import type { Client } from "../testing/client";
+import { Person } from "../testing/client";
 import { byId, tournamentBody } from "../testing/events";
 import { listBody } from "../testing/lists";
 import { finishRound, generateNextRound, publishSeating } from "../testing/rounds";
@@ -32,6 +34,7 @@ export const marks = {
   listText: "Tricks for turn one",
   coupon: "HUSH50",
   reviewNote: "Check the warlord",
+  staffNote: "Yellow card for slow play",
 };
 
 export const secretList = listBody({
@@ -45,8 +48,11 @@ const names = [
   "otherPlayer",
   "fourth",
   "opponent",
-  "owner",
+  "player",
+  "formerJudge",
+  "judge",
   "organizer",
+  "owner",
 ] as const;
 type Cast = Record<(typeof names)[number], Person>;
 
@@ -58,6 +64,7 @@ export class Scene {
   list = { id: "" } as ArmyList;
   submissionId = "";
   couponId = "";
+  noteId = "";
   roundId = "";
   matchId = "";
   /** The ids of the round that is a draft now, and of its matches. */
@@ -69,8 +76,9 @@ export class Scene {
     readonly cast: Cast,
   ) {}
 
+  /** Whoever runs the event for the shared test helpers. */
   get organizer() {
-    return this.cast.organizer;
+    return this.cast.owner;
   }
 
   as(role: Role): Client {
@@ -95,9 +103,8 @@ export class Scene {
   }
 
   /** Waits for what the server does after answering, such as mail. */
-  async settled() {
-    const { followUps } = this.server.context;
-    while (followUps.size > 0) await Promise.all(followUps);
+  settled() {
+    return this.server.settle();
   }
 }
 
@@ -113,12 +120,21 @@ const steps: Record<Stage, (scene: Scene) => Promise<unknown>> = {
   async draft(scene) {
     const body = tournamentBody({ name: marks.eventName, access: scene.access });
     scene.tournament = await scene.organizer.call(api.createTournament, { body });
+    const appoint = (name: keyof Cast, role: StaffRole) =>
+      scene.organizer.call(api.addStaff, {
+        ...byId(scene.tournament.id),
+        body: { email: scene.cast[name].email, role },
+      });
+    await appoint("organizer", "organizer");
+    await appoint("judge", "judge");
+    await scene.organizer.call(api.removeStaff, byId((await appoint("formerJudge", "judge")).id));
   },
 
   async published(scene) {
-    const { organizer, outsider, ...guests } = scene.cast;
+    const { organizer } = scene;
+    const { invitee, otherPlayer, fourth, opponent, player } = scene.cast;
     const event = byId(scene.tournament.id);
-    const addresses = Object.values(guests)
+    const addresses = [invitee, otherPlayer, fourth, opponent, player]
       .map(({ email }) => email)
       .join("\n");
     const coupon = { code: marks.coupon, percentOff: 50, maxUses: 5 };
@@ -128,13 +144,15 @@ const steps: Record<Stage, (scene: Scene) => Promise<unknown>> = {
   },
 
   async joined(scene) {
-    const { owner, opponent, otherPlayer, fourth } = scene.cast;
+    const { player, opponent, otherPlayer, fourth } = scene.cast;
     const event = byId(scene.tournament.id);
-    for (const player of [opponent, otherPlayer, fourth]) await player.call(api.join, event);
-    scene.registrationId = (await owner.call(api.join, event)).id;
-    scene.list = await owner.call(api.createList, { body: secretList });
+    for (const other of [opponent, otherPlayer, fourth]) await other.call(api.join, event);
+    scene.registrationId = (await player.call(api.join, event)).id;
+    scene.list = await player.call(api.createList, { body: secretList });
     const submission = { ...byId(scene.registrationId), body: { listId: scene.list.id } };
-    scene.submissionId = (await owner.call(api.submitList, submission)).submissionId ?? "";
+    scene.submissionId = (await player.call(api.submitList, submission)).submissionId ?? "";
+    const note = { ...byId(scene.registrationId), body: { text: marks.staffNote } };
+    scene.noteId = (await scene.cast.judge.call(api.addPlayerNote, note)).id;
   },
 
   async paired(scene) {
@@ -143,8 +161,8 @@ const steps: Record<Stage, (scene: Scene) => Promise<unknown>> = {
   },
 
   async playing(scene) {
-    const { matches } = await publishSeating(scene, [["owner", "opponent"]]);
-    scene.matchId = matches.find(({ nameA }) => nameA === "owner")?.id ?? "";
+    const { matches } = await publishSeating(scene, [["player", "opponent"]]);
+    scene.matchId = matches.find(({ nameA }) => nameA === "player")?.id ?? "";
     scene.draftIds = [];
   },
 
@@ -159,7 +177,10 @@ const signUpCast = ({ context, url }: TestServer) =>
   transact(context, async (work) => {
     const cast: Partial<Cast> = {};
     for (const displayName of names) {
-      const { token, user } = await openSession(work, `${displayName.toLowerCase()}@example.com`);
+      const { token, user } = await openSession(
+        work,
+        `the.${displayName.toLowerCase()}@example.com`,
+      );
       const named = await updateProfile(work.db, user, { displayName });
       cast[displayName] = new Person(url, { token, user: named });
     }
@@ -172,7 +193,7 @@ export async function useScenes(test: TestContext, access: Access) {
   let scene: Scene | undefined;
   return async (stage: Stage) => {
     await scene?.settled();
-    for (const table of ["tournaments", "users", "allowances"] as const) {
+    for (const table of ["tournaments", "users", "allowances", "jobs"] as const) {
       await server.context.db.deleteFrom(table).execute();
     }
     scene = new Scene(server, access, await signUpCast(server));

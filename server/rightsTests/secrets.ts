@@ -2,37 +2,54 @@ import assert from "node:assert/strict";
 import {
   type Audience,
   type Role,
-  fieldAndOrganizer,
+  fieldAndStaff,
   onlookers,
   only,
-  organizer,
-  ownerAndOrganizer,
+  organizers,
+  owner,
+  playerAndOrganizers,
+  playerAndStaff,
   roles,
+  staff,
 } from "./roles";
-import { type Scene, marks } from "./scene";
+import type { Scene } from "./scene";
+import { marks } from "./scene";
 
 type Secret = [text: string, knownTo: Audience];
 
+/** Who was told the event's name on being named its judge. */
+const withFormerJudge = ({ open, invite }: Audience): Audience => ({
+  open: [...open, "formerJudge"],
+  invite: [...invite, "formerJudge"],
+});
+
 async function secretsOf(scene: Scene): Promise<Secret[]> {
   const invitations = await scene.server.context.db.selectFrom("invitations").selectAll().execute();
-  const listReaders = scene.has("playing") ? fieldAndOrganizer : ownerAndOrganizer;
+  const listReaders = scene.has("playing") ? fieldAndStaff : playerAndStaff;
   const ofPeople = Object.entries(scene.cast).flatMap(([name, { email, session }]): Secret[] => {
     const self = roles.filter((role) => role === name);
     const typedByOrganizer = invitations.some((invitation) => invitation.email === email);
+    const isStaff = name === "judge" || name === "organizer";
     return [
-      [email, typedByOrganizer ? only(...self, "organizer") : only(...self)],
+      [
+        email,
+        typedByOrganizer
+          ? only(...self, ...organizers.open)
+          : only(...self, ...(isStaff ? owner.open : [])),
+      ],
       [session.token, only()],
     ];
   });
   return [
     ...ofPeople,
     ...invitations.map(({ token }): Secret => [token, only()]),
-    ...scene.draftIds.map((id): Secret => [id, organizer]),
-    [marks.eventName, scene.has("published") ? onlookers : organizer],
+    ...scene.draftIds.map((id): Secret => [id, organizers]),
+    [marks.eventName, withFormerJudge(scene.has("published") ? onlookers : staff)],
     [marks.unit, listReaders],
     [marks.listText, listReaders],
-    [marks.reviewNote, ownerAndOrganizer],
-    [marks.coupon, ownerAndOrganizer],
+    [marks.reviewNote, playerAndStaff],
+    [marks.coupon, playerAndOrganizers],
+    [marks.staffNote, staff],
   ];
 }
 

@@ -24,9 +24,9 @@ async function waitForBus({ server: { context } }: Scene) {
 }
 
 /** A socket for each role, which asks to follow all that it could, and keeps the raw frames. */
-export async function wiretap(scene: Scene) {
+export async function wiretap(scene: Scene, listeners: readonly Role[] = roles) {
   const taps = await Promise.all(
-    roles.map(async (role) => {
+    listeners.map(async (role) => {
       const client = await scene.as(role).openSocket();
       const texts: string[] = [];
       client.socket.on("message", (data) => texts.push(String(data)));

@@ -1,6 +1,6 @@
 import { api } from "../../core/contracts/api";
 import type { RequestOf } from "../../core/contracts/endpoint";
-import { DAY_MS } from "../features/accounts/allowances";
+import { DAY_MS } from "../time";
 import type { Person } from "./client";
 import type { TestServer } from "./testServer";
 

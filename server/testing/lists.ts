@@ -1,7 +1,7 @@
 import { api } from "../../core/contracts/api";
 import type { ArmyList, ListInput } from "../../core/contracts/lists";
 import type { NotificationType } from "../../core/contracts/notifications";
-import { DAY_MS } from "../features/accounts/allowances";
+import { DAY_MS } from "../time";
 import type { Client, Person } from "./client";
 import { type EventPlayer, byId } from "./events";
 import type { TestServer } from "./testServer";

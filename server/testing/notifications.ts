@@ -2,7 +2,7 @@ import { api } from "../../core/contracts/api";
 import type { Person } from "./client";
 import { byId, publishEvent } from "./events";
 import { editList, submitNewList } from "./lists";
-import { bare, publishNextRound } from "./rounds";
+import { bare, publishNextRound, takeBack } from "./rounds";
 import type { TestServer } from "./testServer";
 
 export const signUpThree = async (server: TestServer) => ({
@@ -11,7 +11,7 @@ export const signUpThree = async (server: TestServer) => ({
   bo: await server.signUp("Bo Bergstrom"),
 });
 
-/** Plays a one-round event in which each of the nine types is due to Ana or to the organizer. */
+/** Plays a one-round event in which each type is due to one of the three. */
 export async function causeEveryNotification(people: Awaited<ReturnType<typeof signUpThree>>) {
   const { organizer, ana, bo } = people;
   const tournament = await publishEvent(organizer, { access: "request", roundCount: 1 });
@@ -29,11 +29,14 @@ export async function causeEveryNotification(people: Awaited<ReturnType<typeof s
   });
   await editList(ana, list, { pointsLimit: 1000 });
 
+  await organizer.call(api.editTournament, { ...event, body: { venue: "Town Hall" } });
+  await takeBack({ organizer, tournament }, await publishNextRound({ organizer, tournament }));
   const round = await publishNextRound({ organizer, tournament });
   await organizer.call(api.startClock, bare(round.id));
   const match = byId(round.matches[0]?.id ?? "");
   await bo.call(api.startMatch, match);
   await bo.call(api.finishMatch, match);
+  await bo.call(api.dropPlayer, byId(request.id));
   for (const player of [bo, ana]) {
     await player.call(api.scoreMatch, { ...match, body: { vpA: 72, vpB: 60 } });
   }

@@ -1,7 +1,7 @@
-import type { Generated } from "kysely";
+import type { Generated, Selectable } from "kysely";
 import type { Invitation } from "../../../core/contracts/invitations";
 import type { Registration } from "../../../core/contracts/registrations";
-import type { Tournament } from "../../../core/contracts/tournaments";
+import type { PairingRules, Scoring, Tournament } from "../../../core/contracts/tournaments";
 import type { Flag, Instant, JsonText } from "./columns";
 
 export interface TournamentTables {
@@ -70,4 +70,13 @@ export interface TournamentTables {
     mail: Generated<Invitation["mail"]>;
     createdAt: Instant;
   };
+}
+
+/** A tournament's row, with its JSON read. */
+export interface TournamentRecord extends Omit<
+  Selectable<TournamentTables["tournaments"]>,
+  "scoring" | "pairingRules"
+> {
+  scoring: Scoring;
+  pairingRules: PairingRules;
 }

@@ -4,7 +4,7 @@ import { api } from "../../../core/contracts/api";
 import { assertRefused } from "../../testing/client";
 import { byId, publishEvent } from "../../testing/events";
 import { useServer } from "../../testing/useServer";
-import { DAY_MS } from "../accounts/allowances";
+import { DAY_MS } from "../../time";
 
 async function invitational(t: TestContext, access: "invite" | "request" = "invite") {
   const server = await useServer(t);

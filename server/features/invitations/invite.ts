@@ -1,17 +1,15 @@
 import { randomBytes, randomUUID } from "node:crypto";
-import type { User } from "../../../core/contracts/accounts";
+import type { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import type { InvitationOutcome } from "../../../core/contracts/invitations";
 import { readAddresses } from "../../../core/events/addresses";
 import { isOver } from "../../../core/events/entry";
-import { screenPaths } from "../../../core/screenPaths";
-import type { Context } from "../../context";
-import { type Work, transact } from "../../work";
-import { type Allowance, DAY_MS, spendAllowance } from "../accounts/allowances";
-import { notify } from "../notifications/notify";
-import { type TournamentRecord, changeAsOrganizer } from "../tournaments/access";
-import { invitationMail, mailEach } from "../tournaments/mails";
-import { announceInvitations } from "./changes";
+import { type EventChange, record } from "../../happenings";
+import { DAY_MS } from "../../time";
+import type { Work } from "../../work";
+import type { CallerChange, Write } from "../access/calls";
+import { noSuchPart } from "../access/subjects";
+import { type Allowance, spendAllowance } from "../accounts/allowances";
 import { loadInvitations } from "./queries";
 
 const invitationsPerAccount: Allowance = {
@@ -38,85 +36,76 @@ async function storeInvitations({ db, now }: Work, tournamentId: string, emails:
     .execute();
 }
 
-async function notifyInvitees(
-  work: Work,
-  tournament: TournamentRecord,
-  organizer: User,
-  emails: string[],
-) {
-  const accounts = await work.db
-    .selectFrom("users")
-    .select("id")
-    .where("email", "in", emails)
+export async function invite(change: Write<typeof api.invite>): Promise<InvitationOutcome> {
+  const { work, tournament, user, body } = change;
+  if (isOver(tournament)) throw new Refusal("deadline", "This tournament is over.");
+  const { addresses, unreadable } = readAddresses(body.addresses);
+  const reached = new Set(
+    (await loadInvitations(work.db, tournament, work.now))
+      .filter(({ status, mail, left }) =>
+        status === "accepted" ? !left : status === "sent" && mail !== "failed",
+      )
+      .map(({ email }) => email),
+  );
+  const invited = addresses.filter((email) => !reached.has(email));
+  if (invited.length > 0) {
+    await spendAllowance(work, invitationsPerAccount, user.id, invited.length);
+    await storeInvitations(work, tournament.id, invited);
+    record(change, { type: "invitations", sent: invited });
+  }
+  return { invited, alreadyInvited: addresses.filter((email) => reached.has(email)), unreadable };
+}
+
+/** Those who were invited to a draft have been promised word of its publication. */
+export async function renewInvitations(change: EventChange) {
+  const { work, tournament } = change;
+  const renewed = await work.db
+    .updateTable("invitations")
+    .set({ mail: "sending", createdAt: work.now })
+    .where("tournamentId", "=", tournament.id)
+    .where("status", "=", "sent")
+    .returning("email")
     .execute();
-  const userIds = accounts.map(({ id }) => id);
-  const notice = {
-    title: `You're invited to ${tournament.name}`,
-    body: `${organizer.displayName} invites you to play.`,
-    mentions: [organizer.id],
-    path: screenPaths.event(tournament.id),
-  };
-  await notify(
-    work,
-    "inviteReceived",
-    userIds.map((userId) => ({ ...notice, userId })),
-  );
-  // One message each: the ids of many would outgrow what a single one may carry between processes.
-  for (const userId of userIds)
-    work.sendTo([userId], { type: "invitationsChanged" }, tournament.id);
+  if (renewed.length > 0)
+    record(change, { type: "invitations", sent: renewed.map(({ email }) => email) });
 }
 
-/** The organizer doesn't wait for the mail server: each result shows in their list as it comes. */
-function mailInvitees(
-  context: Context,
-  tournament: TournamentRecord,
-  organizer: User,
-  emails: string[],
+export async function revokeInvitation(change: CallerChange) {
+  const { work, tournament, params } = change;
+  const invitations = await loadInvitations(work.db, tournament, work.now);
+  const invitation = invitations.find(({ id }) => id === params.id);
+  if (!invitation) throw noSuchPart("invitations");
+  if (invitation.status === "accepted" && !invitation.left) {
+    throw new Refusal("conflict", "This player has joined. Remove them in Roster instead.");
+  }
+  await work.db
+    .updateTable("invitations")
+    .set({ status: "expired" })
+    .where("id", "=", params.id)
+    .execute();
+  record(change, { type: "invitations", revoked: [invitation.email] });
+}
+
+/** Marks these players' invitations as accepted, or lets them expire. */
+export async function closeInvitationsOf(
+  change: EventChange,
+  userIds: string[],
+  status: "accepted" | "expired",
 ) {
-  const organizerName = organizer.displayName;
-  const mails = emails.map((to) => invitationMail(context, tournament, { to, organizerName }));
-  return mailEach(context, mails, ({ to }, delivered) =>
-    transact(context, async (work) => {
-      await work.db
-        .updateTable("invitations")
-        .set({ mail: delivered ? "delivered" : "failed" })
-        .where("tournamentId", "=", tournament.id)
-        .where("email", "=", to)
-        .execute();
-      announceInvitations(work, tournament);
-    }),
-  );
+  if (userIds.length === 0) return;
+  const {
+    work: { db },
+    tournament,
+  } = change;
+  const closed = await db
+    .updateTable("invitations")
+    .set({ status })
+    .where("tournamentId", "=", tournament.id)
+    .where("email", "in", db.selectFrom("users").select("email").where("id", "in", userIds))
+    .where("status", "not in", [status, "expired"])
+    .returning("email")
+    .execute();
+  if (closed.length === 0) return;
+  const revoked = status === "expired" ? closed.map(({ email }) => email) : [];
+  record(change, { type: "invitations", revoked });
 }
-
-export const invite = (context: Context, user: User, tournamentId: string, text: string) =>
-  changeAsOrganizer(
-    context,
-    tournamentId,
-    user,
-    async (work, tournament): Promise<InvitationOutcome> => {
-      if (isOver(tournament)) {
-        throw new Refusal("deadline", "This tournament is over.");
-      }
-      const { addresses, unreadable } = readAddresses(text);
-      const reached = new Set(
-        (await loadInvitations(work.db, tournament, work.now))
-          .filter(
-            ({ status, mail }) => status === "accepted" || (status === "sent" && mail !== "failed"),
-          )
-          .map(({ email }) => email),
-      );
-      const invited = addresses.filter((email) => !reached.has(email));
-      if (invited.length > 0) {
-        await spendAllowance(work, invitationsPerAccount, user.id, invited.length);
-        await storeInvitations(work, tournament.id, invited);
-        await notifyInvitees(work, tournament, user, invited);
-        announceInvitations(work, tournament);
-        work.afterCommit(() => mailInvitees(context, tournament, user, invited));
-      }
-      return {
-        invited,
-        alreadyInvited: addresses.filter((email) => reached.has(email)),
-        unreadable,
-      };
-    },
-  );

@@ -1,7 +1,6 @@
 import { Refusal } from "../../../core/contracts/errors";
 import type { Work } from "../../work";
 import { lockAccount } from "../accounts/users";
-import { listEdited } from "../submissions/changed";
 import { findOwnList } from "./queries";
 
 export async function deleteList(work: Work, ownerId: string, id: string, baseHash?: string) {
@@ -11,7 +10,7 @@ export async function deleteList(work: Work, ownerId: string, id: string, baseHa
     throw new Refusal("stale", `“${list.name}” was edited on another device, so it was kept.`);
   }
   await work.db.deleteFrom("lists").where("id", "=", id).execute();
-  await listEdited(work, ownerId, id, null);
+  work.happenings.push({ type: "list", userId: ownerId, listId: id, contentHash: null });
 }
 
 /** For account deletion: the lists, their snapshots and the notes on them. Factions stay. */

@@ -4,7 +4,6 @@ import { type ArmyList, type ListInput, listLimits } from "../../../core/contrac
 import { hashList } from "../../../core/lists";
 import type { Work } from "../../work";
 import { lockAccount } from "../accounts/users";
-import { listEdited } from "../submissions/changed";
 import { listsOf, lookUpList, noSuchList, toArmyList, toContentColumns } from "./queries";
 
 type Version = Omit<ArmyList, "id" | "ownerId" | "copyOf" | "updatedAt">;
@@ -49,7 +48,7 @@ async function store(
     .returningAll()
     .executeTakeFirst();
   if (!row) throw noSuchList();
-  await listEdited(work, ownerId, id, contentHash);
+  work.happenings.push({ type: "list", userId: ownerId, listId: id, contentHash });
   return toArmyList(row);
 }
 

@@ -7,8 +7,8 @@ import { matchAtTableOne } from "../../testing/matches";
 import { generateNextRound, takeBack } from "../../testing/rounds";
 import type { TestServer } from "../../testing/testServer";
 import { useServer } from "../../testing/useServer";
+import { findTournament } from "../access/records";
 import { loadStandings } from "../standings/queries";
-import { findTournament } from "../tournaments/access";
 
 async function leaderOf({ context: { db } }: TestServer, tournamentId: string) {
   const [leader] = await loadStandings(db, await findTournament(db, tournamentId));

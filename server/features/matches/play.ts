@@ -1,53 +1,85 @@
-import type { User } from "../../../core/contracts/accounts";
-import type { ScoreReport } from "../../../core/contracts/matches";
+import type { api } from "../../../core/contracts/api";
+import { Refusal } from "../../../core/contracts/errors";
+import type { LogAction } from "../../../core/contracts/log";
+import type { Match, Result, Seen } from "../../../core/contracts/matches";
+import { assertNotCancelled } from "../../../core/events/entry";
 import { assertReplacesOnlySeen } from "../../../core/matches/seen";
+import { sideOf } from "../../../core/matches/sides";
+import type { afterStart } from "../../../core/matches/transitions";
 import {
-  afterFinish,
+  afterForfeit,
   afterReport,
   afterRuling,
-  afterStart,
   assertNotOverruled,
 } from "../../../core/matches/transitions";
-import type { Context } from "../../context";
-import { type MatchChange, changeMatch, saveMatch } from "./change";
-import { saveRuling } from "./rulings";
+import type { CallerChange, Write } from "../access/calls";
+import { assertNotOwnCase } from "../access/rights";
+import { findMatchInRound } from "./queries";
+import { saveMatch } from "./save";
 
-export const startMatch = (context: Context, id: string, user: User) =>
-  changeMatch(context, id, user, (change) =>
-    saveMatch(change, afterStart(change.match, change.work.now)),
-  );
+async function findPlayableMatch({ work, tournament, params }: CallerChange) {
+  const { match, roundState } = await findMatchInRound(work.db, params.id);
+  if (roundState === "draft") throw new Refusal("conflict", "Publish the round first.");
+  assertNotCancelled(tournament);
+  return match;
+}
 
-export const finishMatch = (context: Context, id: string, user: User) =>
-  changeMatch(context, id, user, (change) =>
-    saveMatch(change, afterFinish(change.match, change.work.now)),
-  );
+export const advanceMatch = (step: typeof afterStart) => async (change: CallerChange) => {
+  const match = await findPlayableMatch(change);
+  return saveMatch(change, match, step(match, change.work.now));
+};
+
+function actionOf({ user }: CallerChange, match: Match, ruled: Match): LogAction {
+  if (ruled.forfeit) return "forfeitEntered";
+  if (sideOf(match, user.id)) return "ownResultOverridden";
+  return match.state === "confirmed" ? "resultCorrected" : "resultEntered";
+}
+
+function saveRuling(change: CallerChange, match: Match, result: Result, reason?: string) {
+  const { work, tournament } = change;
+  const ruled =
+    "forfeit" in result
+      ? afterForfeit(match, result.forfeit, tournament.scoring.byeVp, work.now)
+      : afterRuling(match, result, work.now);
+  return saveMatch(change, match, ruled, {
+    action: actionOf(change, match, ruled),
+    reason: reason || undefined,
+  });
+}
+
+/** A score or a forfeit from the staff, whatever was reported or confirmed before. */
+export async function ruleOnMatch(
+  change: CallerChange & { body: Result & { seen?: Seen; reason?: string } },
+) {
+  const { seen, reason, ...result } = change.body;
+  const match = await findPlayableMatch(change);
+  assertNotOwnCase(change, match.playerAId, match.playerBId);
+  assertReplacesOnlySeen(match, null, result, seen);
+  return saveRuling(change, match, result, reason);
+}
 
 /** A refusal later in the transaction takes the receipt back with it. */
-async function isFirstDelivery({ work, match, user }: MatchChange, reportId: string) {
+async function isFirstDelivery({ work, user, params }: CallerChange, reportId: string) {
   const receipt = await work.db
     .insertInto("scoreReceipts")
-    .values({ matchId: match.id, userId: user.id, reportId })
+    .values({ matchId: params.id, userId: user.id, reportId })
     .onConflict((conflict) => conflict.doNothing())
     .returning("reportId")
     .executeTakeFirst();
   return receipt !== undefined;
 }
 
-/** A report from one of the match's players; the confirmed result from an organizer who isn't. */
-export const scoreMatch = (
-  context: Context,
-  id: string,
-  user: User,
-  { reportId, seen, ...score }: ScoreReport,
-) =>
-  changeMatch(context, id, user, async (change) => {
-    const { match, side, work } = change;
-    if (reportId) {
-      if (!(await isFirstDelivery(change, reportId))) return match;
-      assertNotOverruled(match, score);
-    }
-    assertReplacesOnlySeen(match, side, score, seen);
-    return side
-      ? saveMatch(change, afterReport(match, side, score, work.now))
-      : saveRuling(change, afterRuling(match, score, work.now));
-  });
+/** A report from one of the match's players; the confirmed result from other staff. */
+export async function scoreMatch(change: Write<typeof api.scoreMatch>) {
+  const { reportId, seen, reason, ...score } = change.body;
+  const match = await findPlayableMatch(change);
+  if (reportId) {
+    if (!(await isFirstDelivery(change, reportId))) return match;
+    assertNotOverruled(match, score);
+  }
+  const side = sideOf(match, change.user.id);
+  assertReplacesOnlySeen(match, side, score, seen);
+  return side
+    ? saveMatch(change, match, afterReport(match, side, score, change.work.now))
+    : saveRuling(change, match, score, reason);
+}

@@ -1,7 +1,7 @@
-import type { User } from "../../../core/contracts/accounts";
+import type { Contender } from "../../../core/contracts/drafts";
 import type { Match, Score } from "../../../core/contracts/matches";
 import type { Db } from "../../db/database";
-import { findVisibleTournament, isOrganizer, noSuchPart } from "../tournaments/access";
+import { noSuchPart } from "../access/subjects";
 
 const selectMatches = (db: Db) =>
   db
@@ -38,14 +38,38 @@ export async function findMatchInRound(db: Db, id: string) {
 /** Checks no right. */
 export const findMatch = async (db: Db, id: string) => (await findMatchInRound(db, id)).match;
 
-export async function findVisibleMatch(db: Db, id: string, user: User | null) {
-  const { match, roundState } = await findMatchInRound(db, id);
-  const tournament = await findVisibleTournament(db, match.tournamentId, user);
-  if (roundState === "draft" && !isOrganizer(tournament, user)) throw noSuchPart("matches");
-  return match;
-}
-
 export async function loadRoundMatches(db: Db, roundId: string) {
   const rows = await selectMatches(db).where("roundId", "=", roundId).orderBy("table").execute();
+  return rows.map(toMatch);
+}
+
+/** Each player's opponents so far, with null for a bye. A forfeit counts as a meeting. */
+export async function loadGames(db: Db, tournamentId: string) {
+  const matches = await db
+    .selectFrom("matches")
+    .innerJoin("rounds", "rounds.id", "matches.roundId")
+    .select(["rounds.number as round", "playerAId", "playerBId"])
+    .where("matches.tournamentId", "=", tournamentId)
+    .where("rounds.state", "!=", "draft")
+    .orderBy("rounds.number")
+    .execute();
+  const games = new Map<string, Contender["games"]>();
+  const add = (playerId: string, round: number, opponentId: string | null) =>
+    games.set(playerId, [...(games.get(playerId) ?? []), { round, opponentId }]);
+  for (const { round, playerAId, playerBId } of matches) {
+    add(playerAId, round, playerBId);
+    if (playerBId) add(playerBId, round, playerAId);
+  }
+  return games;
+}
+
+/** These players' matches in the round that is being played. */
+export async function loadOpenRoundMatchesOf(db: Db, tournamentId: string, playerIds: string[]) {
+  if (playerIds.length === 0) return [];
+  const rows = await selectMatches(db)
+    .where("rounds.tournamentId", "=", tournamentId)
+    .where("rounds.state", "=", "published")
+    .where((eb) => eb("playerAId", "in", playerIds).or("playerBId", "in", playerIds))
+    .execute();
   return rows.map(toMatch);
 }

@@ -1,22 +1,18 @@
 import { api } from "../../../core/contracts/api";
-import { handle } from "../../http/route";
-import { finishMatch, scoreMatch, startMatch } from "./play";
-import { findVisibleMatch } from "./queries";
-import { ruleOnMatch } from "./rulings";
+import { mayReadDispute, withoutDispute } from "../../../core/matches/disputes";
+import { afterFinish, afterStart } from "../../../core/matches/transitions";
+import { read, write } from "../access/calls";
+import { advanceMatch, ruleOnMatch, scoreMatch } from "./play";
+import { findMatch } from "./queries";
 
 export const matchRoutes = [
-  handle(api.getMatch, ({ context, user, params }) =>
-    findVisibleMatch(context.db, params.id, user),
-  ),
-  handle(api.startMatch, ({ context, user, params }) => startMatch(context, params.id, user)),
-  handle(api.finishMatch, ({ context, user, params }) => finishMatch(context, params.id, user)),
-  handle(api.scoreMatch, ({ context, user, params, body }) =>
-    scoreMatch(context, params.id, user, body),
-  ),
-  handle(api.overrideResult, ({ context, user, params, body }) =>
-    ruleOnMatch(context, params.id, user, body),
-  ),
-  handle(api.forfeitMatch, ({ context, user, params, body }) =>
-    ruleOnMatch(context, params.id, user, body),
-  ),
+  read(api.getMatch, async ({ db, params, user, role }) => {
+    const match = await findMatch(db, params.id);
+    return mayReadDispute(match, user?.id, role) ? match : withoutDispute(match);
+  }),
+  write(api.startMatch, advanceMatch(afterStart)),
+  write(api.finishMatch, advanceMatch(afterFinish)),
+  write(api.scoreMatch, scoreMatch),
+  write(api.overrideResult, ruleOnMatch),
+  write(api.forfeitMatch, ruleOnMatch),
 ];

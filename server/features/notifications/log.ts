@@ -1,7 +1,7 @@
 import { type Context, instantAfter } from "../../context";
 import type { Db } from "../../db/database";
 import { readCursor, toPage } from "../../db/paging";
-import { DAY_MS } from "../accounts/allowances";
+import { DAY_MS } from "../../time";
 
 export const logLimits = { entriesPerUser: 300, ageMs: 90 * DAY_MS };
 
@@ -59,4 +59,15 @@ export async function eraseNotificationsOf(db: Db, userId: string) {
   await db.deleteFrom("notifications").where("id", "in", naming).execute();
   await db.deleteFrom("notifications").where("userId", "=", userId).execute();
   await db.deleteFrom("notificationPrefs").where("userId", "=", userId).execute();
+}
+
+/** Takes out these users' entries that lead to screens which are gone. Returns whose they were. */
+export async function retractNotifications(db: Db, userIds: string[], paths: string[]) {
+  const removed = await db
+    .deleteFrom("notifications")
+    .where("userId", "in", userIds)
+    .where("path", "in", paths)
+    .returning("userId")
+    .execute();
+  return [...new Set(removed.map(({ userId }) => userId))];
 }

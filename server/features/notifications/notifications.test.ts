@@ -5,7 +5,8 @@ import {
   type NotificationType,
   notificationTypeSchema,
 } from "../../../core/contracts/notifications";
-import { type Person, assertRefused } from "../../testing/client";
+import type { Person } from "../../testing/client";
+import { assertRefused } from "../../testing/client";
 import { causeEveryNotification, logOf, signUpThree } from "../../testing/notifications";
 import type { TestServer } from "../../testing/testServer";
 import { useServer } from "../../testing/useServer";
@@ -13,7 +14,7 @@ import { transact } from "../../work";
 import { logLimits, trimNotifications } from "./log";
 import { notify } from "./notify";
 
-const allTypes = notificationTypeSchema.options.slice(0, 9);
+const allTypes = notificationTypeSchema.options;
 
 const setPref = (person: Person, type: NotificationType, enabled: boolean) =>
   person.call(api.setNotificationPref, { params: { type }, body: { enabled } });
@@ -40,34 +41,33 @@ async function serverWithGateway(t: TestContext) {
 }
 
 for (const off of [undefined, ...allTypes]) {
-  test(
-    off ? `with ${off} off, only the other eight are sent` : "all nine types are sent",
-    async (t) => {
-      const { server, pushed } = await serverWithGateway(t);
-      const people = await signUpThree(server);
-      const everyone = Object.values(people);
-      if (off) await Promise.all(everyone.map((person) => setPref(person, off, false)));
-      await causeEveryNotification(people);
+  test(off ? `with ${off} off, only the others are sent` : "every type is sent", async (t) => {
+    const { server, pushed } = await serverWithGateway(t);
+    const people = await signUpThree(server);
+    const everyone = Object.values(people);
+    if (off) await Promise.all(everyone.map((person) => setPref(person, off, false)));
+    await causeEveryNotification(people);
 
-      const expected = new Set(allTypes.filter((type) => type !== off));
-      const logged = (await Promise.all(everyone.map(logOf))).flat();
-      assert.deepEqual(new Set(logged.map(({ type }) => type)), expected);
-      assert.deepEqual(pushed, expected);
-    },
-  );
+    const expected = new Set(allTypes.filter((type) => type !== off));
+    const logged = (await Promise.all(everyone.map(logOf))).flat();
+    assert.deepEqual(new Set(logged.map(({ type }) => type)), expected);
+    assert.deepEqual(pushed, expected);
+  });
 }
 
 test("a switch is its owner's alone, and can go back on", async (t) => {
   const server = await useServer(t);
   const { ana, bo } = await signUpThree(server);
   const offFor = async (person: Person) =>
-    (await person.call(api.listNotificationPrefs)).items.filter(({ enabled }) => !enabled);
+    (await person.call(api.listNotificationPrefs)).items
+      .filter(({ enabled }) => !enabled)
+      .map(({ type }) => type);
 
   await setPref(ana, "matchStarted", false);
-  assert.deepEqual(await offFor(ana), [{ type: "matchStarted", enabled: false }]);
-  assert.deepEqual(await offFor(bo), []);
+  assert.deepEqual(await offFor(ana), ["matchStarted", "tableByMail"]);
+  assert.deepEqual(await offFor(bo), ["tableByMail"]);
   await setPref(ana, "matchStarted", true);
-  assert.deepEqual(await offFor(ana), []);
+  assert.deepEqual(await offFor(ana), ["tableByMail"]);
   await assertRefused(setPref(ana, "gossip" as NotificationType, true), "invalid");
 });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { NotificationType } from "../../../core/contracts/notifications";
 import type { Work } from "../../work";
+import { loadListeners } from "./prefs";
 
 export interface Notice {
   userId: string;
@@ -14,22 +15,11 @@ export interface Notice {
 
 /** Logs and pushes each notice, unless its user has switched the type off or has no account. */
 export async function notify(work: Work, type: NotificationType, notices: Notice[]) {
-  if (notices.length === 0) return;
-  const listening = await work.db
-    .selectFrom("users")
-    .leftJoin("notificationPrefs as pref", (join) =>
-      join.onRef("pref.userId", "=", "users.id").on("pref.type", "=", type),
-    )
-    .select("users.id")
-    .where(
-      "users.id",
-      "in",
-      notices.map(({ userId }) => userId),
-    )
-    .where("users.kind", "=", "account")
-    .where((eb) => eb.or([eb("pref.enabled", "is", null), eb("pref.enabled", "=", 1)]))
-    .execute();
-  const listeners = new Set(listening.map(({ id }) => id));
+  const listeners = await loadListeners(
+    work.db,
+    type,
+    notices.map(({ userId }) => userId),
+  );
   const wanted = notices
     .filter(({ userId }) => listeners.has(userId))
     .map((notice) => ({ ...notice, id: randomUUID() }));

@@ -1,29 +1,53 @@
 import {
   type NotificationPref,
-  notificationTypeSchema,
+  type NotificationSwitch,
+  notificationSwitchSchema,
 } from "../../../core/contracts/notifications";
 import type { Db } from "../../db/database";
+import { flag } from "../../db/tables/columns";
+import type { Work } from "../../work";
 
-/** Every type is on until its user switches it off. */
+/** Mailing a player their table is off until they ask for it. Everything else starts on. */
+const startsOn = (type: NotificationSwitch) => type !== "tableByMail";
+
 export async function loadPrefs(db: Db, userId: string): Promise<NotificationPref[]> {
-  const switchedOff = await db
+  const rows = await db
     .selectFrom("notificationPrefs")
-    .select("type")
+    .selectAll()
     .where("userId", "=", userId)
-    .where("enabled", "=", 0)
     .execute();
-  return notificationTypeSchema.options.map((type) => ({
+  const chosen = new Map(rows.map(({ type, enabled }) => [type, enabled === 1]));
+  return notificationSwitchSchema.options.map((type) => ({
     type,
-    enabled: !switchedOff.some((pref) => pref.type === type),
+    enabled: chosen.get(type) ?? startsOn(type),
   }));
 }
 
-export async function setPref(db: Db, userId: string, pref: NotificationPref) {
-  const enabled = pref.enabled ? 1 : 0;
-  await db
+export async function setPref(work: Work, userId: string, pref: NotificationPref) {
+  const enabled = flag(pref.enabled);
+  await work.db
     .insertInto("notificationPrefs")
     .values({ userId, type: pref.type, enabled })
     .onConflict((conflict) => conflict.columns(["userId", "type"]).doUpdateSet({ enabled }))
     .execute();
+  work.happenings.push({ type: "account", userId });
   return pref;
+}
+
+/** The addresses, by user id, of those among these users who have an account and the switch on. */
+export async function loadListeners(db: Db, type: NotificationSwitch, userIds: string[]) {
+  if (userIds.length === 0) return new Map<string, string>();
+  const rows = await db
+    .selectFrom("users")
+    .leftJoin("notificationPrefs as pref", (join) =>
+      join.onRef("pref.userId", "=", "users.id").on("pref.type", "=", type),
+    )
+    .select(["users.id", "email", "enabled"])
+    .where("users.id", "in", userIds)
+    .execute();
+  return new Map(
+    rows.flatMap(({ id, email, enabled }) =>
+      email && (enabled ?? startsOn(type)) ? [[id, email] as const] : [],
+    ),
+  );
 }

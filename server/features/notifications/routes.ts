@@ -1,5 +1,6 @@
 import { api } from "../../../core/contracts/api";
 import { handle } from "../../http/route";
+import { transact } from "../../work";
 import { pageOfNotifications } from "./log";
 import { loadPrefs, setPref } from "./prefs";
 
@@ -11,7 +12,7 @@ export const notificationRoutes = [
     items: await loadPrefs(context.db, user.id),
   })),
   handle(api.setNotificationPref, ({ context, user, params, body }) =>
-    setPref(context.db, user.id, { ...params, ...body }),
+    transact(context, (work) => setPref(work, user.id, { ...params, ...body })),
   ),
   handle(api.registerDevice, ({ context, user, body }) =>
     context.push.registerDevice(body.token, user.id),

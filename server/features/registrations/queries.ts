@@ -1,10 +1,12 @@
 import { type SqlBool, sql } from "kysely";
 import type { Player, Registration } from "../../../core/contracts/registrations";
 import type { Db, Row } from "../../db/database";
-import { noSuchPart } from "../tournaments/access";
+import type { Work } from "../../work";
+import type { CallerChange } from "../access/calls";
+import { noSuchPart } from "../access/subjects";
 
-/** In the field: admitted, with nothing left to pay. Dropped players stay in it. */
-export const isInField = sql<SqlBool>`(registrations.status = 'registered' and registrations."paymentStatus" <> 'pending')`;
+/** In the field: admitted, and not waiting for a checkout. Dropped players stay in it. */
+export const isInField = sql<SqlBool>`(registrations.status = 'registered' and (registrations."paymentStatus" <> 'pending' or registrations."holdExpiresAt" is null))`;
 
 /** To be paired in the next round. */
 export const isActive = sql<SqlBool>`(${isInField} and registrations.dropped = 0)`;
@@ -38,6 +40,40 @@ export async function findRegistrationOf(db: Db, tournamentId: string, userId: s
     .executeTakeFirst();
   return row && toRegistration(row);
 }
+
+export async function loadRegistrations(db: Db, tournamentId: string) {
+  const rows = await db
+    .selectFrom("registrations")
+    .selectAll()
+    .where("tournamentId", "=", tournamentId)
+    .execute();
+  return rows.map(toRegistration);
+}
+
+/** Seats are taken by active players and by holds that have not run out. */
+export async function countSeatsTaken({ db, now }: Work, tournamentId: string, exceptUserId = "") {
+  const { taken } = await db
+    .selectFrom("registrations")
+    .select((eb) => eb.fn.countAll<number>().as("taken"))
+    .where("tournamentId", "=", tournamentId)
+    .where("userId", "!=", exceptUserId)
+    .where((eb) =>
+      eb.or([isActive, eb("status", "=", "registered").and("holdExpiresAt", ">", now)]),
+    )
+    .executeTakeFirstOrThrow();
+  return taken;
+}
+
+/** The reply of a call that changed the registration in its path. */
+export const theRegistration = ({ work, params }: CallerChange) =>
+  findRegistration(work.db, params.id);
+
+export const findPerson = (db: Db, userId: string) =>
+  db
+    .selectFrom("users")
+    .select(["kind", "displayName", "nationality"])
+    .where("id", "=", userId)
+    .executeTakeFirstOrThrow();
 
 export interface Entrant extends Player {
   lot: number;

@@ -8,9 +8,7 @@ import { tally } from "../../testing/race";
 import { publishNextRound } from "../../testing/rounds";
 import { pay } from "../../testing/tickets";
 import { useServer } from "../../testing/useServer";
-import { transact } from "../../work";
-import { DAY_MS } from "../accounts/allowances";
-import { releaseSeatsOf } from "./withdraw";
+import { DAY_MS } from "../../time";
 
 test("scenario 18: of twenty who join at once for the last seat, one gets it", async (t) => {
   const server = await useServer(t);
@@ -121,8 +119,11 @@ test("an account that goes leaves unstarted events and drops from running ones",
   await organizer.call(api.invite, { ...byId(tournament.id), body: { addresses: ann.email } });
   const upcoming = await ann.call(api.join, byId(tournament.id));
 
-  await transact(server.context, (work) => releaseSeatsOf(work, ann.id));
-  assert.equal((await ann.call(api.getRegistration, byId(upcoming.id))).status, "withdrawn");
-  assert.equal((await ann.call(api.getRegistration, byId(ann.registrationId))).dropped, true);
+  await ann.call(api.deleteMe);
+  assert.equal((await organizer.call(api.getRegistration, byId(upcoming.id))).status, "withdrawn");
+  assert.equal(
+    (await running.organizer.call(api.getRegistration, byId(ann.registrationId))).dropped,
+    true,
+  );
   assert.deepEqual((await organizer.call(api.listInvitations, byId(tournament.id))).items, []);
 });

@@ -1,25 +1,55 @@
+import type { api } from "../../../core/contracts/api";
+import type { JoinRequest } from "../../../core/contracts/registrations";
+import { grants } from "../../../core/rights";
 import type { Db } from "../../db/database";
-import { loadGames } from "../rounds/basis";
+import type { Read } from "../access/calls";
+import { loadGames } from "../matches/queries";
 import { loadField } from "./queries";
 
-export async function loadRoster(db: Db, tournamentId: string) {
-  const field = await loadField(db, tournamentId);
-  const games = await loadGames(db, tournamentId);
-  const applicants = await db
+export async function loadJoinRequests(db: Db, tournamentId: string): Promise<JoinRequest[]> {
+  const rows = await db
     .selectFrom("registrations")
     .innerJoin("users", "users.id", "registrations.userId")
-    .select(["registrations.id as registrationId", "displayName", "nationality"])
+    .select(["registrations.id as registrationId", "displayName", "nationality", "status"])
     .where("tournamentId", "=", tournamentId)
-    .where("status", "=", "requested")
+    .where("status", "in", ["requested", "rejected"])
+    .orderBy("status", "desc")
     .orderBy("registrations.createdAt")
     .execute();
-  const players = field
-    .map((player) => ({
+  return rows.map(({ status, ...row }) => ({ ...row, rejected: status === "rejected" }));
+}
+
+export const inOrderOfNames = <Named extends { displayName: string }>(people: Named[]) =>
+  people.sort((one, other) => one.displayName.localeCompare(other.displayName));
+
+export async function loadRoster({ db, tournament: { id }, role }: Read<typeof api.getRoster>) {
+  const games = await loadGames(db, id);
+  const seats = await db
+    .selectFrom("registrations")
+    .select((eb) => [
+      "id",
+      "paymentStatus",
+      eb
+        .selectFrom("playerNotes")
+        .select(eb.fn.countAll<number>().as("count"))
+        .whereRef("registrationId", "=", "registrations.id")
+        .as("noteCount"),
+    ])
+    .where("tournamentId", "=", id)
+    .execute();
+  const seatsById = new Map(seats.map((seat) => [seat.id, seat]));
+  const players = (await loadField(db, id)).map((player) => {
+    const seat = seatsById.get(player.registrationId);
+    return {
       ...player,
-      owesTicket: false,
-      noteCount: 0,
       hasPlayed: games.has(player.playerId),
-    }))
-    .sort((one, other) => one.displayName.localeCompare(other.displayName));
-  return { players, applicants };
+      owesTicket: seat?.paymentStatus === "pending",
+      noteCount: seat?.noteCount ?? 0,
+    };
+  });
+  const requests = grants(role, "requests") ? await loadJoinRequests(db, id) : [];
+  return {
+    players: inOrderOfNames(players),
+    applicants: requests.filter(({ rejected }) => !rejected),
+  };
 }

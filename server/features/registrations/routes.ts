@@ -1,33 +1,43 @@
 import { api } from "../../../core/contracts/api";
-import { handle } from "../../http/route";
-import { findOwnTournament, findVisibleTournament } from "../tournaments/access";
-import { findReadableRegistration } from "./access";
-import { join } from "./join";
-import { loadField } from "./queries";
-import { approveRequest, loadJoinRequests, rejectRequest } from "./requests";
-import { withdraw } from "./withdraw";
+import {
+  afterAdmission,
+  afterDrop,
+  afterJoin,
+  afterLateRequest,
+  afterRejection,
+  afterWithdrawal,
+} from "../../../core/registrations/transitions";
+import { read, write } from "../access/calls";
+import { addNote, loadNotes, removeNote } from "./notes";
+import { findRegistration, loadField, theRegistration } from "./queries";
+import { inOrderOfNames, loadJoinRequests, loadRoster } from "./roster";
+import { applying, enter, ownRegistration, reinstatePlayer, removePlayer } from "./seats";
+import { addWalkIns, editWalkIn } from "./walkIns";
 
 export const registrationRoutes = [
-  handle(api.join, ({ context, user, params }) => join(context, user, params.id)),
-  handle(api.withdraw, ({ context, user, params }) => withdraw(context, user, params.id)),
-  handle(api.getRegistration, ({ context, user, params }) =>
-    findReadableRegistration(context.db, params.id, user),
+  write(api.join, enter(afterJoin), ownRegistration),
+  write(api.requestLateEntry, enter(afterLateRequest), ownRegistration),
+  write(api.withdraw, applying(afterWithdrawal), theRegistration),
+  write(api.approveJoinRequest, applying(afterAdmission, "requestApproved"), theRegistration),
+  write(api.admitLateEntry, applying(afterAdmission, "lateEntryAdded"), theRegistration),
+  write(api.rejectJoinRequest, applying(afterRejection, "requestRejected"), theRegistration),
+  write(api.dropPlayer, applying(afterDrop, "playerDropped"), theRegistration),
+  write(api.reinstatePlayer, reinstatePlayer, theRegistration),
+  write(api.removePlayer, removePlayer, theRegistration),
+  write(api.addWalkIns, addWalkIns),
+  write(api.editWalkIn, editWalkIn, theRegistration),
+  write(api.addPlayerNote, addNote),
+  write(api.removePlayerNote, removeNote),
+
+  read(api.getRegistration, ({ db, params }) => findRegistration(db, params.id)),
+  read(api.listJoinRequests, async ({ db, tournament }) => ({
+    items: await loadJoinRequests(db, tournament.id),
+  })),
+  read(api.listPlayers, ({ context, db, tournament }) =>
+    context.shared.get(api.listPlayers, tournament.id, tournament, async () => ({
+      items: inOrderOfNames(await loadField(db, tournament.id)),
+    })),
   ),
-  handle(api.listJoinRequests, async ({ context: { db }, user, params }) => {
-    await findOwnTournament(db, params.id, user);
-    return { items: await loadJoinRequests(db, params.id) };
-  }),
-  handle(api.approveJoinRequest, ({ context, user, params }) =>
-    approveRequest(context, user, params.id),
-  ),
-  handle(api.rejectJoinRequest, ({ context, user, params }) =>
-    rejectRequest(context, user, params.id),
-  ),
-  handle(api.listPlayers, async ({ context: { db, shared }, user, params }) => {
-    const tournament = await findVisibleTournament(db, params.id, user);
-    return shared.get(api.listPlayers, tournament.id, tournament, async () => {
-      const field = await loadField(db, tournament.id);
-      return { items: field.sort((a, b) => a.displayName.localeCompare(b.displayName)) };
-    });
-  }),
+  read(api.getRoster, loadRoster),
+  read(api.listPlayerNotes, async ({ db, params }) => ({ items: await loadNotes(db, params.id) })),
 ];

@@ -1,64 +1,74 @@
+import type { LogAction } from "../../../core/contracts/log";
 import type { Registration } from "../../../core/contracts/registrations";
-import { HOLD_MINUTES, holdsSeat, ticketPrice } from "../../../core/tickets/price";
-import { instantAfter } from "../../context";
-import type { Work } from "../../work";
-import { MINUTE_MS } from "../accounts/allowances";
-import { refreshListChanged } from "../submissions/changed";
-import { returnPayments } from "../tickets/refunds";
-import type { TournamentRecord } from "../tournaments/access";
-import { assertSeatFor, putRegistration, updateRegistration } from "./changes";
-import { findRegistration, toRegistration } from "./queries";
+import type { afterJoin } from "../../../core/registrations/transitions";
+import {
+  type Transition,
+  afterReinstatement,
+  afterRemoval,
+  noSeat,
+} from "../../../core/registrations/transitions";
+import { grants } from "../../../core/rights";
+import type { CallerChange } from "../access/calls";
+import { validInvitationsOf } from "../access/people";
+import { assertVisible } from "../access/rights";
+import { loadGames } from "../matches/queries";
+import { findPerson, findRegistrationOf, theRegistration } from "./queries";
+import { createRegistration, moveSeat, situationOf } from "./save";
 
-/** A submitted list alerts only while its player has a seat. */
-async function afterSeatChange(
-  work: Work,
-  tournament: TournamentRecord,
-  { id, userId }: Registration,
-) {
-  await refreshListChanged(work, tournament.id, userId);
-  return findRegistration(work.db, id);
-}
-
-/** Gives the user a seat, or holds one for them where there is a ticket to pay. */
-export async function giveSeat(work: Work, tournament: TournamentRecord, userId: string) {
-  await assertSeatFor(work, tournament, userId);
-  const priced = ticketPrice(tournament) !== null;
-  const seated = await putRegistration(work, tournament, userId, {
-    status: "registered",
-    dropped: 0,
-    paymentStatus: priced ? "pending" : "none",
-    holdExpiresAt: priced ? instantAfter(work.now, HOLD_MINUTES * MINUTE_MS) : null,
-  });
-  return afterSeatChange(work, tournament, seated);
-}
-
-/** Takes a player who hasn't played out of the event, and refunds their ticket. */
-export async function freeSeat(
-  work: Work,
-  tournament: TournamentRecord,
-  registration: Registration,
-) {
-  work.recheckFollowers({ userId: registration.userId });
-  await updateRegistration(work, tournament, registration.id, {
-    ...(await returnPayments(work, registration)),
-    status: "withdrawn",
-    fixedTable: null,
-  });
-  return afterSeatChange(work, tournament, registration);
-}
-
-/** When an event becomes free, held seats are kept. A hold that ran out has no seat to keep. */
-export async function waiveUnpaidTickets(work: Work, tournament: TournamentRecord) {
-  const unpaid = await work.db
-    .selectFrom("registrations")
-    .selectAll()
+/** The caller enters, or asks to. */
+export const enter = (rule: typeof afterJoin) => async (change: CallerChange) => {
+  const {
+    work: { db },
+    tournament,
+    user,
+    role,
+  } = change;
+  if (tournament.state === "draft") await assertVisible(db, change, user);
+  const invitation = await validInvitationsOf(db, user)
+    .select("status")
     .where("tournamentId", "=", tournament.id)
-    .where("status", "=", "registered")
-    .where("paymentStatus", "=", "pending")
-    .execute();
-  for (const registration of unpaid.map(toRegistration)) {
-    if (tournament.state === "published" && holdsSeat(registration, work.now)) {
-      await giveSeat(work, tournament, registration.userId);
-    } else await freeSeat(work, tournament, registration);
-  }
+    .executeTakeFirst();
+  const guest = {
+    email: user.email,
+    invitation: invitation?.status,
+    decidesRequests: grants(role, "requests"),
+  };
+  const transition: Transition = (seat, situation) => rule(seat, situation, guest);
+
+  const own = await findRegistrationOf(db, tournament.id, user.id);
+  if (own) return moveSeat(change, own, transition);
+  const seat = transition(noSeat, await situationOf(change));
+  return createRegistration(change, { userId: user.id, faction: null }, seat);
+};
+
+export const ownRegistration = async ({ work, tournament, user }: CallerChange) =>
+  (await findRegistrationOf(work.db, tournament.id, user.id)) as Registration;
+
+/** A call that applies one rule to the registration in its path. */
+export const applying =
+  (transition: Transition, action?: LogAction) => async (change: CallerChange) =>
+    moveSeat(change, await theRegistration(change), transition, action);
+
+export async function reinstatePlayer(change: CallerChange) {
+  const registration = await theRegistration(change);
+  const { kind } = await findPerson(change.work.db, registration.userId);
+  await moveSeat(
+    change,
+    registration,
+    (seat, situation) => afterReinstatement(seat, situation, kind === "deleted"),
+    "playerReinstated",
+  );
+}
+
+export async function removePlayer(change: CallerChange) {
+  const registration = await theRegistration(change);
+  const wasPaired = (await loadGames(change.work.db, change.tournament.id)).has(
+    registration.userId,
+  );
+  await moveSeat(
+    change,
+    registration,
+    (seat, situation) => afterRemoval(seat, situation, wasPaired),
+    "playerRemoved",
+  );
 }

@@ -1,27 +1,8 @@
-import type { Basis, Contender } from "../../../core/contracts/drafts";
+import type { Basis } from "../../../core/contracts/drafts";
 import type { Db } from "../../db/database";
+import type { TournamentRecord } from "../../db/tables/tournaments";
+import { loadGames } from "../matches/queries";
 import { loadStandings } from "../standings/queries";
-import type { TournamentRecord } from "../tournaments/access";
-
-/** Each player's opponents so far, with null for a bye. A forfeit counts as a meeting. */
-export async function loadGames(db: Db, tournamentId: string) {
-  const matches = await db
-    .selectFrom("matches")
-    .innerJoin("rounds", "rounds.id", "matches.roundId")
-    .select(["rounds.number as round", "playerAId", "playerBId"])
-    .where("matches.tournamentId", "=", tournamentId)
-    .where("rounds.state", "!=", "draft")
-    .orderBy("rounds.number")
-    .execute();
-  const games = new Map<string, Contender["games"]>();
-  const add = (playerId: string, round: number, opponentId: string | null) =>
-    games.set(playerId, [...(games.get(playerId) ?? []), { round, opponentId }]);
-  for (const { round, playerAId, playerBId } of matches) {
-    add(playerAId, round, playerBId);
-    if (playerBId) add(playerBId, round, playerAId);
-  }
-  return games;
-}
 
 /** What the next round would be paired on at this moment, with the players in standings order. */
 export async function loadBasis(db: Db, tournament: TournamentRecord): Promise<Basis> {

@@ -1,13 +1,26 @@
 import { randomUUID } from "node:crypto";
+import type { api } from "../../../core/contracts/api";
 import type { Draft } from "../../../core/contracts/drafts";
+import { Refusal } from "../../../core/contracts/errors";
+import type { LogAction } from "../../../core/contracts/log";
+import type { Match } from "../../../core/contracts/matches";
+import type { RoundSummary } from "../../../core/contracts/rounds";
+import { assertNotOver } from "../../../core/events/entry";
+import { assertInField } from "../../../core/registrations/transitions";
 import { planMatches } from "../../../core/rounds/seating";
 import { whyStale } from "../../../core/rounds/staleness";
 import type { Db } from "../../db/database";
-import { loadNames } from "../log/queries";
-import type { TournamentRecord } from "../tournaments/access";
+import type { TournamentRecord } from "../../db/tables/tournaments";
+import { type EventChange, record } from "../../happenings";
+import { assertSeen } from "../../http/unseenChanges";
+import type { Write } from "../access/calls";
+import { loadNames } from "../access/people";
+import { loadRoundMatches } from "../matches/queries";
+import { theRegistration } from "../registrations/queries";
+import { saveDetails } from "../registrations/save";
 import { loadBasis } from "./basis";
-import { type RoundChange, announceDraft, saveRound } from "./change";
-import { withMatches } from "./queries";
+import { loadRounds, withMatches } from "./queries";
+import { updateRound } from "./save";
 
 export async function findDraft(db: Db, roundId: string): Promise<Draft | undefined> {
   const row = await db
@@ -45,9 +58,21 @@ export async function checkDraft(db: Db, tournament: TournamentRecord, { basis }
   return { current, names, staleReason: whyStale(basis, current, (id) => names.get(id) ?? "") };
 }
 
+function matchesNotIn(others: Match[], matches: Match[]) {
+  const seats = ({ table, playerAId, playerBId }: Match) => [table, playerAId, playerBId].join();
+  const known = new Set(others.map(seats));
+  return matches.filter((match) => !known.has(seats(match)));
+}
+
 /** Stores a draft, and rewrites the round's matches to agree with it. */
-export async function saveDraft(change: Omit<RoundChange, "user">, draft: Draft) {
-  const { work, tournament, round } = change;
+export async function saveDraft(
+  change: EventChange,
+  round: RoundSummary,
+  draft: Draft,
+  action?: LogAction,
+) {
+  const { work, tournament } = change;
+  const replaced = await loadRoundMatches(work.db, round.id);
   const stored = {
     basis: JSON.stringify(draft.basis),
     best: JSON.stringify(draft.best),
@@ -80,7 +105,45 @@ export async function saveDraft(change: Omit<RoundChange, "user">, draft: Draft)
     )
     .execute();
 
-  const saved = await saveRound(change);
-  announceDraft(change, saved);
-  return withMatches(work.db, saved);
+  const after = await updateRound(work.db, round.id);
+  const saved = await withMatches(work.db, after);
+  // A new pairing is logged whole, and a swap as the tables that it touched.
+  const matches =
+    action === "pairingsGenerated"
+      ? { before: replaced, after: saved.matches }
+      : {
+          before: matchesNotIn(saved.matches, replaced),
+          after: matchesNotIn(replaced, saved.matches),
+        };
+  record(change, { type: "round", id: round.id, before: round, after, matches }, action);
+  return saved;
+}
+
+export function assertDraft({ state, number }: RoundSummary) {
+  if (state !== "draft") throw new Refusal("conflict", `Round ${number} is already published.`);
+}
+
+export async function requireDraft(db: Db, roundId: string) {
+  const draft = await findDraft(db, roundId);
+  if (!draft) throw new Refusal("conflict", "Generate the pairings first.");
+  return draft;
+}
+
+/** Numbering never changes who plays whom, so a draft keeps its pairs and its swaps. */
+export async function fixTable(change: Write<typeof api.fixTable>) {
+  const {
+    work,
+    tournament,
+    body: { table, was },
+  } = change;
+  const registration = await theRegistration(change);
+  assertInField(registration);
+  assertSeen(was, { table: registration.fixedTable }, { table });
+  if (registration.fixedTable === table) return;
+  assertNotOver(tournament);
+  await saveDetails(change, registration, { fixedTable: table }, "tableFixed");
+
+  const round = (await loadRounds(work.db, tournament.id)).at(-1);
+  const draft = round && (await findDraft(work.db, round.id));
+  if (round && draft) await saveDraft(change, round, draft);
 }

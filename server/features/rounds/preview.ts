@@ -1,21 +1,23 @@
 import { isDeepStrictEqual } from "node:util";
-import type { User } from "../../../core/contracts/accounts";
-import type { Draft, Preview, Swap } from "../../../core/contracts/drafts";
+import type { api } from "../../../core/contracts/api";
+import type { Draft, Preview } from "../../../core/contracts/drafts";
 import { Refusal } from "../../../core/contracts/errors";
-import type { Match } from "../../../core/contracts/matches";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import { rulesSplittingLeaders } from "../../../core/pairing";
 import { toPairingInput } from "../../../core/rounds/pairingInput";
 import { applySwaps } from "../../../core/rounds/seating";
-import type { Context } from "../../context";
 import type { Db } from "../../db/database";
-import { recordAction } from "../log/recordAction";
-import { loadRoundMatches } from "../matches/queries";
-import { type TournamentRecord, assertOrganizer } from "../tournaments/access";
-import { type RoundChange, changeRound } from "./change";
-import { checkDraft, findDraft, loadFixedTables, saveDraft } from "./drafts";
-import { assertDraft } from "./generate";
-import { findVisibleRound } from "./queries";
+import type { TournamentRecord } from "../../db/tables/tournaments";
+import type { Write } from "../access/calls";
+import {
+  assertDraft,
+  checkDraft,
+  findDraft,
+  loadFixedTables,
+  requireDraft,
+  saveDraft,
+} from "./drafts";
+import { findChangeableRound } from "./save";
 
 async function describeDraft(
   db: Db,
@@ -37,18 +39,10 @@ async function describeDraft(
   };
 }
 
-/** The version is read before the seating, so a race can only make publishing refuse. */
-export async function getPreview(db: Db, user: User, id: string) {
-  const { round, tournament } = await findVisibleRound(db, id, user);
-  await assertOrganizer(db, tournament, user);
-  const draft = await findDraft(db, id);
+/** The round's version was read before the seating, so a race can only make publishing refuse. */
+export async function loadPreview(db: Db, tournament: TournamentRecord, round: RoundSummary) {
+  const draft = await findDraft(db, round.id);
   return draft ? describeDraft(db, tournament, round, draft) : null;
-}
-
-export async function requireDraft({ work, round }: RoundChange) {
-  const draft = await findDraft(work.db, round.id);
-  if (!draft) throw new Refusal("conflict", "Generate the pairings first.");
-  return draft;
 }
 
 export function assertVersion(round: RoundSummary, seen: number) {
@@ -59,36 +53,23 @@ export function assertVersion(round: RoundSummary, seen: number) {
   );
 }
 
-function matchesNotIn(others: Match[], matches: Match[]) {
-  const seats = ({ table, playerAId, playerBId }: Match) => [table, playerAId, playerBId].join();
-  const known = new Set(others.map(seats));
-  return matches.filter((match) => !known.has(seats(match)));
+export async function setSwaps(change: Write<typeof api.setSwaps>) {
+  const {
+    work,
+    tournament,
+    body: { swaps, version },
+  } = change;
+  const round = await findChangeableRound(change);
+  assertDraft(round);
+  const draft = await requireDraft(work.db, round.id);
+  if (isDeepStrictEqual(swaps, draft.swaps))
+    return describeDraft(work.db, tournament, round, draft);
+  assertVersion(round, version);
+  const seated = new Set(draft.basis.players.map((player) => player.id));
+  if (!swaps.flat().every((playerId) => seated.has(playerId))) {
+    throw new Refusal("invalid", "Swap only players who are in this round.", "swaps");
+  }
+  const action = swaps.length < draft.swaps.length ? "swapUndone" : "playersSwapped";
+  const saved = await saveDraft(change, round, { ...draft, swaps }, action);
+  return describeDraft(work.db, tournament, saved, { ...draft, swaps });
 }
-
-export const setSwaps = (
-  context: Context,
-  user: User,
-  id: string,
-  { swaps, version }: { swaps: Swap[]; version: number },
-) =>
-  changeRound(context, id, user, async (change) => {
-    const { work, tournament, round } = change;
-    assertDraft(round);
-    const draft = await requireDraft(change);
-    if (isDeepStrictEqual(swaps, draft.swaps))
-      return describeDraft(work.db, tournament, round, draft);
-    assertVersion(round, version);
-    const seated = new Set(draft.basis.players.map((player) => player.id));
-    if (!swaps.flat().every((playerId) => seated.has(playerId))) {
-      throw new Refusal("invalid", "Swap only players who are in this round.", "swaps");
-    }
-
-    const before = await loadRoundMatches(work.db, id);
-    const saved = await saveDraft(change, { ...draft, swaps });
-    await recordAction(work, tournament, user, {
-      action: swaps.length < draft.swaps.length ? "swapUndone" : "playersSwapped",
-      before: { matches: matchesNotIn(saved.matches, before) },
-      after: { round, matches: matchesNotIn(before, saved.matches) },
-    });
-    return describeDraft(work.db, tournament, saved, { ...draft, swaps });
-  });

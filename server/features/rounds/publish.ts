@@ -1,18 +1,19 @@
 import { sql } from "kysely";
-import type { User } from "../../../core/contracts/accounts";
+import type { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
-import type { Match } from "../../../core/contracts/matches";
-import { screenPaths } from "../../../core/screenPaths";
-import type { Context } from "../../context";
-import { recordAction } from "../log/recordAction";
-import { type Notice, notify } from "../notifications/notify";
-import { type RoundChange, changeRound, moveTournament, saveRound, tellPlayers } from "./change";
-import { checkDraft } from "./drafts";
-import { assertVersion, requireDraft } from "./preview";
+import type { RoundSummary } from "../../../core/contracts/rounds";
+import { whatBlocksClosing } from "../../../core/rounds/closing";
+import { type EventChange, record } from "../../happenings";
+import type { CallerChange, Write } from "../access/calls";
+import { loadRoundMatches } from "../matches/queries";
+import { saveTournament } from "../tournaments/save";
+import { checkDraft, requireDraft } from "./drafts";
+import { assertVersion } from "./preview";
 import { withMatches } from "./queries";
+import { findChangeableRound, updateRound } from "./save";
 
 /** A list or the bye's VP may have changed under the draft without making it stale. */
-async function settleMatches({ work: { db, now }, tournament, round }: RoundChange) {
+async function settleMatches({ work: { db, now }, tournament }: EventChange, round: RoundSummary) {
   const factionOf = (player: "matches.playerAId" | "matches.playerBId") =>
     db
       .selectFrom("registrations")
@@ -29,46 +30,52 @@ async function settleMatches({ work: { db, now }, tournament, round }: RoundChan
     .execute();
 }
 
-function noticesFor(eventName: string, match: Match): Notice[] {
-  const notice = (userId: string, news: string) => ({
-    userId,
-    title: `Round ${match.roundNumber}: ${news}`,
-    body: eventName,
-    mentions: [match.playerAId, match.playerBId],
-    path: screenPaths.match(match.id),
-  });
-  if (!match.playerBId) return [notice(match.playerAId, "you have the bye")];
-  return [
-    notice(match.playerAId, `table ${match.table} against ${match.nameB}`),
-    notice(match.playerBId, `table ${match.table} against ${match.nameA}`),
-  ];
+export async function publishRound(change: Write<typeof api.publishRound>) {
+  const {
+    work: { db },
+    tournament,
+    body,
+  } = change;
+  const before = await findChangeableRound(change);
+  if (before.state !== "draft") return withMatches(db, before);
+  const { id } = before;
+  const { staleReason } = await checkDraft(db, tournament, await requireDraft(db, id));
+  if (staleReason) throw new Refusal("stale", `${staleReason} Generate the pairings again.`);
+  assertVersion(before, body.version ?? before.version);
+
+  await settleMatches(change, before);
+  await db.deleteFrom("drafts").where("roundId", "=", id).execute();
+  const after = await updateRound(db, id, { state: "published" });
+  const matches = await loadRoundMatches(db, id);
+  record(
+    change,
+    { type: "round", id, before, after, matches: { after: matches } },
+    "roundPublished",
+  );
+  await saveTournament(change, { state: "running" });
+  return { ...after, matches };
 }
 
-export const publishRound = (context: Context, user: User, id: string, version?: number) =>
-  changeRound(context, id, user, async (change) => {
-    const { work, tournament, round } = change;
-    if (round.state !== "draft") return withMatches(work.db, round);
-    const { staleReason } = await checkDraft(work.db, tournament, await requireDraft(change));
-    if (staleReason) throw new Refusal("stale", `${staleReason} Generate the pairings again.`);
-    assertVersion(round, version ?? round.version);
+export async function closeRound(change: CallerChange) {
+  const {
+    work: { db },
+    tournament,
+  } = change;
+  const before = await findChangeableRound(change);
+  const { id, state, number } = before;
+  const matches = await loadRoundMatches(db, id);
+  if (state === "closed") return { ...before, matches };
+  if (state === "draft") throw new Refusal("conflict", "Publish the round first.");
+  const blocker = whatBlocksClosing(matches);
+  if (blocker) throw new Refusal("conflict", blocker);
 
-    await settleMatches(change);
-    await work.db.deleteFrom("drafts").where("roundId", "=", id).execute();
-    const summary = await saveRound(change, { state: "published" });
-    const published = await withMatches(work.db, summary);
-
-    await recordAction(work, tournament, user, {
-      action: "roundPublished",
-      before: { round },
-      after: { round: summary, matches: published.matches },
-    });
-    work.broadcast(tournament.id, { type: "roundPublished", round: summary });
-    await moveTournament(change, "running");
-    tellPlayers(change, published.matches);
-    await notify(
-      work,
-      "pairingsPublished",
-      published.matches.flatMap((match) => noticesFor(tournament.name, match)),
-    );
-    return published;
+  const after = await updateRound(db, id, {
+    state: "closed",
+    clockRemainingMs: null,
+    clockRunningSince: null,
   });
+  record(change, { type: "round", id, before, after }, "roundClosed");
+  const isLast = number >= tournament.roundCount;
+  await saveTournament(change, { state: isLast ? "completed" : "running" }, "roundClosed");
+  return { ...after, matches };
+}

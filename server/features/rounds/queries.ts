@@ -1,8 +1,10 @@
-import type { User } from "../../../core/contracts/accounts";
+import { api } from "../../../core/contracts/api";
 import type { Round, RoundSummary } from "../../../core/contracts/rounds";
+import { isDisputed, mayReadDispute, withoutDispute } from "../../../core/matches/disputes";
 import type { Db, Row } from "../../db/database";
+import type { Read } from "../access/calls";
+import { noSuchPart } from "../access/subjects";
 import { loadRoundMatches } from "../matches/queries";
-import { findVisibleTournament, isOrganizer, noSuchPart } from "../tournaments/access";
 
 export const toRoundSummary = (row: Row<"rounds">): RoundSummary => ({
   ...row,
@@ -19,13 +21,6 @@ export async function findRound(db: Db, id: string) {
   return toRoundSummary(row);
 }
 
-export async function findVisibleRound(db: Db, id: string, user: User | null) {
-  const round = await findRound(db, id);
-  const tournament = await findVisibleTournament(db, round.tournamentId, user);
-  if (round.state === "draft" && !isOrganizer(tournament, user)) throw noSuchPart("rounds");
-  return { round, tournament };
-}
-
 export async function loadRounds(db: Db, tournamentId: string) {
   const rows = await db
     .selectFrom("rounds")
@@ -40,3 +35,26 @@ export const withMatches = async (db: Db, round: RoundSummary): Promise<Round> =
   ...round,
   matches: await loadRoundMatches(db, round.id),
 });
+
+/** The whole hall shares one reply. Only those who may read a dispute get one of their own. */
+export async function readRound({
+  context,
+  db,
+  tournament,
+  params: { id },
+  user,
+  role,
+}: Read<typeof api.getRound>) {
+  const round = await context.shared.get(api.getRound, id, tournament, async () => {
+    const { matches, ...summary } = await withMatches(db, await findRound(db, id));
+    return {
+      ...summary,
+      matches: matches.map(withoutDispute),
+      disputes: matches.filter(isDisputed),
+    };
+  });
+  const readable = round.disputes.filter((match) => mayReadDispute(match, user?.id, role));
+  if (readable.length === 0) return round;
+  const whole = new Map(readable.map((match) => [match.id, match]));
+  return { ...round, matches: round.matches.map((match) => whole.get(match.id) ?? match) };
+}

@@ -1,59 +1,41 @@
 import { api } from "../../../core/contracts/api";
-import { handle } from "../../http/route";
-import { loadLogPage } from "../log/queries";
-import { findOwnTournament, findVisibleTournament, isOrganizer } from "../tournaments/access";
-import { closeRound } from "./close";
-import { createRound, generateRound } from "./generate";
-import { pairNextRound } from "./nextRound";
-import { getPreview, setSwaps } from "./preview";
-import { publishRound } from "./publish";
-import { findRound, findVisibleRound, loadRounds, withMatches } from "./queries";
-import { endEarly, resumeTournament, setPairingRules } from "./remainingRounds";
+import { grants } from "../../../core/rights";
+import { read, write } from "../access/calls";
+import { theRegistration } from "../registrations/queries";
+import { theTournament } from "../tournaments/queries";
+import { clockRoutes } from "./clock";
+import { fixTable } from "./drafts";
+import { endEarly, resumeTournament } from "./endEarly";
+import { openNextRound, pairNextRound, pairRound } from "./generate";
+import { loadPreview, setSwaps } from "./preview";
+import { closeRound, publishRound } from "./publish";
+import { findRound, loadRounds, readRound, withMatches } from "./queries";
+import { findChangeableRound } from "./save";
 import { takeBackRound } from "./takeBack";
 
 export const roundRoutes = [
-  handle(api.listRounds, async ({ context: { db }, user, params }) => {
-    const tournament = await findVisibleTournament(db, params.id, user);
+  read(api.listRounds, async ({ db, tournament, role }) => {
     const rounds = await loadRounds(db, tournament.id);
-    return {
-      items: rounds.filter(({ state }) => state !== "draft" || isOrganizer(tournament, user)),
-    };
+    return { items: rounds.filter(({ state }) => state !== "draft" || grants(role, "pairing")) };
   }),
-  handle(api.getRound, async ({ context: { db, shared }, user, params: { id } }) => {
-    const { tournament } = await findVisibleRound(db, id, user);
-    return shared.get(api.getRound, id, tournament, async () =>
-      withMatches(db, await findRound(db, id)),
-    );
-  }),
-  handle(api.createRound, ({ context, user, params }) => createRound(context, user, params.id)),
-  handle(api.generateRound, ({ context, user, params, body }) =>
-    generateRound(context, user, params.id, body.replaces),
-  ),
-  handle(api.pairNextRound, ({ context, user, params, body }) =>
-    pairNextRound(context, user, params.id, body.replaces),
-  ),
-  handle(api.getPreview, async ({ context, user, params }) => ({
-    preview: await getPreview(context.db, user, params.id),
+  read(api.getRound, readRound),
+  read(api.getPreview, async ({ db, tournament, params }) => ({
+    preview: await loadPreview(db, tournament, await findRound(db, params.id)),
   })),
-  handle(api.setSwaps, ({ context, user, params, body }) =>
-    setSwaps(context, user, params.id, body),
+
+  write(api.createRound, async (change) =>
+    withMatches(change.work.db, await openNextRound(change)),
   ),
-  handle(api.publishRound, ({ context, user, params, body }) =>
-    publishRound(context, user, params.id, body.version),
+  write(api.generateRound, async (change) =>
+    pairRound(change, await findChangeableRound(change), change.body.replaces),
   ),
-  handle(api.closeRound, ({ context, user, params }) => closeRound(context, user, params.id)),
-  handle(api.takeBackRound, ({ context, user, params }) =>
-    takeBackRound(context, user, params.id, params.roundId),
-  ),
-  handle(api.setPairingRules, ({ context, user, params, body }) =>
-    setPairingRules(context, user, params.id, body),
-  ),
-  handle(api.endEarly, ({ context, user, params }) => endEarly(context, user, params.id)),
-  handle(api.resumeTournament, ({ context, user, params }) =>
-    resumeTournament(context, user, params.id),
-  ),
-  handle(api.listLog, async ({ context: { db }, user, params, query }) => {
-    await findOwnTournament(db, params.id, user);
-    return loadLogPage(db, params.id, query);
-  }),
+  write(api.pairNextRound, pairNextRound),
+  write(api.setSwaps, setSwaps),
+  write(api.fixTable, fixTable, theRegistration),
+  write(api.publishRound, publishRound),
+  write(api.closeRound, closeRound),
+  write(api.takeBackRound, takeBackRound),
+  write(api.endEarly, endEarly, theTournament),
+  write(api.resumeTournament, resumeTournament, theTournament),
+  ...clockRoutes,
 ];

@@ -1,14 +1,17 @@
+import type { User } from "../../../core/contracts/accounts";
 import { api } from "../../../core/contracts/api";
 import type { RunningEvent } from "../../../core/contracts/running";
 import type { Db } from "../../db/database";
 import { handle } from "../../http/route";
+import { isRunBy } from "../access/people";
 import { findMatch } from "../matches/queries";
 import { toRoundSummary } from "../rounds/queries";
 
 /** The app follows each of them, and events that nobody finished would otherwise pile up. */
 const MOST_EVENTS = 10;
 
-async function loadRunningEvents(db: Db, userId: string): Promise<RunningEvent[]> {
+async function loadRunningEvents(db: Db, user: User): Promise<RunningEvent[]> {
+  const userId = user.id;
   const playedIn = db
     .selectFrom("registrations")
     .select("tournamentId")
@@ -25,7 +28,7 @@ async function loadRunningEvents(db: Db, userId: string): Promise<RunningEvent[]
     .selectAll("rounds")
     .select(["tournaments.name", "matches.id as matchId"])
     .where("tournaments.state", "=", "running")
-    .where((eb) => eb("organizerId", "=", userId).or("tournaments.id", "in", playedIn))
+    .where(isRunBy(db, user).or("tournaments.id", "in", playedIn))
     .where("rounds.number", "=", (eb) =>
       eb
         .selectFrom("rounds as shown")
@@ -49,6 +52,6 @@ async function loadRunningEvents(db: Db, userId: string): Promise<RunningEvent[]
 
 export const runningRoutes = [
   handle(api.listRunningEvents, async ({ context, user }) => ({
-    items: await loadRunningEvents(context.db, user.id),
+    items: await loadRunningEvents(context.db, user),
   })),
 ];

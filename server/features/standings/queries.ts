@@ -3,8 +3,8 @@ import type { Ledger } from "../../../core/contracts/standings";
 import { computeStandings, standingsOf, toEntries } from "../../../core/standings";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
+import type { TournamentRecord } from "../../db/tables/tournaments";
 import { loadField } from "../registrations/queries";
-import type { TournamentRecord } from "../tournaments/access";
 
 /** The matches that count: confirmed, in a published or closed round. */
 export const selectResults = (db: Db, tournamentId: string) =>

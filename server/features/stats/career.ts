@@ -1,9 +1,9 @@
 import type { Career, Placing } from "../../../core/contracts/stats";
 import { NO_FACTION, noCounts, sumBy, withRates } from "../../../core/stats/counts";
 import type { Db } from "../../db/database";
+import { toTournamentRecord } from "../access/records";
 import { isInField } from "../registrations/queries";
 import { loadStandings } from "../standings/queries";
-import { toTournamentRecord } from "../tournaments/access";
 import { oneReadAtATime } from "./oneReadAtATime";
 
 const SHOWN = 5;

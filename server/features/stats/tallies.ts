@@ -1,8 +1,8 @@
 import { sql } from "kysely";
 import { counters, countsOf, negated, sumBy } from "../../../core/stats/counts";
 import type { Db, Row } from "../../db/database";
+import type { TournamentRecord } from "../../db/tables/tournaments";
 import { selectResults } from "../standings/queries";
-import type { TournamentRecord } from "../tournaments/access";
 
 // Season totals change in the transaction that changes a result, so reading them costs little and
 // they are never behind. A tournament is counted afresh, and the totals take the difference.

@@ -1,10 +1,15 @@
 import type { User } from "../../../core/contracts/accounts";
+import type { api } from "../../../core/contracts/api";
+import { Refusal } from "../../../core/contracts/errors";
 import type { EventEntry, SubmittedList } from "../../../core/contracts/submissions";
+import { grants } from "../../../core/rights";
+import { hasSeat } from "../../../core/tickets/price";
 import type { Db } from "../../db/database";
+import type { TournamentRecord } from "../../db/tables/tournaments";
+import type { Read } from "../access/calls";
+import { noSuchPart } from "../access/subjects";
 import { readContentColumns } from "../lists/queries";
-import { toRegistration } from "../registrations/queries";
-import { findTournament, isOrganizer, noSuchPart } from "../tournaments/access";
-import { assertMayReadOthersLists } from "./access";
+import { findRegistrationOf, toRegistration } from "../registrations/queries";
 
 /** Returns a look-up of these snapshots. */
 async function loadSnapshots(db: Db, ids: (string | null)[]) {
@@ -41,21 +46,36 @@ export async function loadEventEntries(db: Db, userId: string): Promise<EventEnt
   }));
 }
 
-export async function readSubmittedList(
-  db: Db,
-  user: User,
-  registrationId: string,
-): Promise<SubmittedList> {
+async function assertMayReadOthersLists(db: Db, tournament: TournamentRecord, user: User) {
+  const seat = await findRegistrationOf(db, tournament.id, user.id);
+  if (!seat || !hasSeat(seat)) {
+    throw new Refusal("forbidden", "Only this tournament's players can read its lists.");
+  }
+  const published = await db
+    .selectFrom("rounds")
+    .select("id")
+    .where("tournamentId", "=", tournament.id)
+    .where("state", "!=", "draft")
+    .executeTakeFirst();
+  if (!published) throw new Refusal("forbidden", "Lists stay private until round 1 is published.");
+}
+
+export async function readSubmittedList({
+  db,
+  user,
+  tournament,
+  role,
+  params,
+}: Read<typeof api.getSubmittedList>): Promise<SubmittedList> {
   const seat = await db
     .selectFrom("registrations")
     .innerJoin("users", "users.id", "registrations.userId")
-    .select(["displayName", "userId", "tournamentId", "status"])
+    .select(["displayName", "userId", "status"])
     .select(["submissionId", "reviewedSubmissionId"])
-    .where("registrations.id", "=", registrationId)
+    .where("registrations.id", "=", params.id)
     .executeTakeFirst();
   if (!seat) throw noSuchPart("registrations");
-  const tournament = await findTournament(db, seat.tournamentId);
-  const isInsider = seat.userId === user.id || isOrganizer(tournament, user);
+  const isInsider = seat.userId === user.id || grants(role, "listReview");
   if (!isInsider) {
     await assertMayReadOthersLists(db, tournament, user);
     if (seat.status !== "registered") throw noSuchPart("registrations");

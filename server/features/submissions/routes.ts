@@ -1,18 +1,23 @@
 import { api } from "../../../core/contracts/api";
 import { handle } from "../../http/route";
+import { read, write } from "../access/calls";
+import { theRegistration } from "../registrations/queries";
 import { loadEventEntries, readSubmittedList } from "./queries";
-import { requestReopen } from "./reopen";
-import { submitList } from "./submit";
+import { loadReviewQueue } from "./reviewQueue";
+import { requestReopen, submitList } from "./submit";
+import { reopenList, reviewList } from "./verdicts";
 
 export const submissionRoutes = [
-  handle(api.submitList, ({ context, user, params, body }) =>
-    submitList(context, user, params.id, body),
-  ),
-  handle(api.requestReopen, ({ context, user, params }) => requestReopen(context, user, params.id)),
-  handle(api.getSubmittedList, ({ context, user, params }) =>
-    readSubmittedList(context.db, user, params.id),
-  ),
+  write(api.submitList, submitList, theRegistration),
+  write(api.requestReopen, requestReopen, theRegistration),
+  read(api.getSubmittedList, readSubmittedList),
   handle(api.listEventEntries, async ({ context, user }) => ({
     items: await loadEventEntries(context.db, user.id),
   })),
+
+  read(api.listReviewQueue, async ({ db, tournament }) => ({
+    items: await loadReviewQueue(db, tournament.id),
+  })),
+  write(api.reviewList, reviewList, theRegistration),
+  write(api.reopenList, reopenList, theRegistration),
 ];

@@ -1,23 +1,22 @@
 import { randomUUID } from "node:crypto";
-import type { User } from "../../../core/contracts/accounts";
 import type { api } from "../../../core/contracts/api";
-import type { ParsedRequestOf } from "../../../core/contracts/endpoint";
 import { Refusal } from "../../../core/contracts/errors";
 import type { ArmyList } from "../../../core/contracts/lists";
 import type { Registration } from "../../../core/contracts/registrations";
 import { MAX_SUBMISSIONS } from "../../../core/contracts/submissions";
 import { canonicalFaction, totalPoints } from "../../../core/lists";
-import { assertMaySubmit } from "../../../core/submissions/rules";
-import type { Context } from "../../context";
+import {
+  assertMaySubmit,
+  assertNeedsList,
+  submissionWindow,
+} from "../../../core/submissions/rules";
+import { DAY_MS } from "../../time";
 import type { Work } from "../../work";
-import { type Allowance, DAY_MS, spendAllowance } from "../accounts/allowances";
+import type { CallerChange, Write } from "../access/calls";
+import { type Allowance, spendAllowance } from "../accounts/allowances";
 import { findOwnList, toContentColumns } from "../lists/queries";
-import { updateRegistration } from "../registrations/changes";
-import { changeOwnRegistration } from "./access";
-import { announceListChanged } from "./changed";
-import { factionChanged } from "./faction";
-
-type SubmitBody = ParsedRequestOf<typeof api.submitList>["body"];
+import { theRegistration } from "../registrations/queries";
+import { saveDetails } from "../registrations/save";
 
 const snapshotsPerAccount: Allowance = {
   name: "snapshots",
@@ -25,21 +24,6 @@ const snapshotsPerAccount: Allowance = {
   periodMs: DAY_MS,
   refusal: "You have submitted too many lists today. Try again tomorrow.",
 };
-
-/** Empty for the same army, since a change to it has every follower fetch the players again. */
-function armyChange(registration: Registration, list: ArmyList) {
-  const army = {
-    faction: canonicalFaction(list.faction) || null,
-    detachments: JSON.stringify(list.detachments),
-    disposition: list.disposition || null,
-  };
-  const isSame =
-    registration.listStatus !== "none" &&
-    army.faction === registration.faction &&
-    army.detachments === JSON.stringify(registration.detachments) &&
-    army.disposition === registration.disposition;
-  return isSame ? {} : army;
-}
 
 /** Stores a snapshot, and returns what it changes on the registration. */
 async function takeSnapshot(work: Work, registration: Registration, list: ArmyList, id: string) {
@@ -62,45 +46,48 @@ async function takeSnapshot(work: Work, registration: Registration, list: ArmyLi
     submittedHash: list.contentHash,
     listStatus: "submitted" as const,
     reviewNote: null,
-    ...armyChange(registration, list),
+    faction: canonicalFaction(list.faction) || null,
+    detachments: JSON.stringify(list.detachments),
+    disposition: list.disposition || null,
   };
 }
 
-export const submitList = (
-  context: Context,
-  user: User,
-  registrationId: string,
-  { listId, expectedHash, submissionId = randomUUID() }: SubmitBody,
-) =>
-  changeOwnRegistration(context, user, registrationId, async (work, tournament, registration) => {
-    const earlier = await work.db
-      .selectFrom("submissions")
-      .select("id")
-      .where("registrationId", "=", registrationId)
-      .execute();
-    if (earlier.some(({ id }) => id === submissionId)) return registration;
+export async function submitList(change: Write<typeof api.submitList>) {
+  const { work, tournament, user } = change;
+  const { listId, expectedHash, submissionId = randomUUID() } = change.body;
+  const registration = await theRegistration(change);
+  const earlier = await work.db
+    .selectFrom("submissions")
+    .select("id")
+    .where("registrationId", "=", registration.id)
+    .execute();
+  if (earlier.some(({ id }) => id === submissionId)) return;
 
-    assertMaySubmit(tournament, registration, work.now);
-    const list = await findOwnList(work.db, user.id, listId);
-    if (expectedHash && expectedHash !== list.contentHash) {
-      throw new Refusal("stale", "This list was edited on another device. Check it, then submit.");
-    }
-    // Sending the standing version again costs no approval.
-    const isNews =
-      list.contentHash !== registration.submittedHash || registration.listStatus === "rejected";
-    if (isNews && earlier.length >= MAX_SUBMISSIONS) {
-      throw new Refusal("conflict", `A tournament takes ${MAX_SUBMISSIONS} lists from a player.`);
-    }
+  assertMaySubmit(tournament, registration, work.now);
+  const list = await findOwnList(work.db, user.id, listId);
+  if (expectedHash && expectedHash !== list.contentHash) {
+    throw new Refusal("stale", "This list was edited on another device. Check it, then submit.");
+  }
+  // Sending the standing version again costs no approval.
+  const isNews =
+    list.contentHash !== registration.submittedHash || registration.listStatus === "rejected";
+  if (isNews && earlier.length >= MAX_SUBMISSIONS) {
+    throw new Refusal("conflict", `A tournament takes ${MAX_SUBMISSIONS} lists from a player.`);
+  }
 
-    const submitted = await updateRegistration(work, tournament, registrationId, {
-      ...(isNews && (await takeSnapshot(work, registration, list, submissionId))),
-      listId,
-      listChanged: 0,
-      listReopened: 0,
-      reopenRequested: 0,
-    });
-    if (registration.listChanged) announceListChanged(work, tournament, submitted);
-    if (submitted.faction !== registration.faction)
-      await factionChanged(work, tournament, submitted);
-    return submitted;
+  await saveDetails(change, registration, {
+    ...(isNews && (await takeSnapshot(work, registration, list, submissionId))),
+    listId,
+    listReopened: 0,
+    reopenRequested: 0,
   });
+}
+
+export async function requestReopen(change: CallerChange) {
+  const { work, tournament } = change;
+  const registration = await theRegistration(change);
+  assertNeedsList(tournament, registration);
+  const isClosed = submissionWindow(tournament, registration, work.now) === "closed";
+  if (isClosed && !registration.reopenRequested)
+    await saveDetails(change, registration, { reopenRequested: 1 });
+}

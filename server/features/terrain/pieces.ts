@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
+import type { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
-import type { Was } from "../../../core/contracts/fields";
-import { MAX_TERRAIN_PIECES, type TerrainInput } from "../../../core/contracts/terrain";
+import { MAX_TERRAIN_PIECES } from "../../../core/contracts/terrain";
 import type { Db } from "../../db/database";
+import { record } from "../../happenings";
 import { assertSeen } from "../../http/unseenChanges";
-import type { Work } from "../../work";
+import type { Write } from "../access/calls";
 
 export const loadTerrain = (db: Db, tournamentId: string) =>
   db
@@ -16,7 +17,12 @@ export const loadTerrain = (db: Db, tournamentId: string) =>
     .orderBy("id")
     .execute();
 
-export async function addPiece({ db }: Work, tournamentId: string, input: TerrainInput) {
+export async function addPiece(change: Write<typeof api.addTerrainPiece>) {
+  const {
+    work: { db },
+    params: { id: tournamentId },
+    body,
+  } = change;
   const { count } = await db
     .selectFrom("terrainPieces")
     .select(({ fn }) => fn.countAll().as("count"))
@@ -25,32 +31,36 @@ export async function addPiece({ db }: Work, tournamentId: string, input: Terrai
   if (Number(count) >= MAX_TERRAIN_PIECES) {
     throw new Refusal("conflict", `A tournament can have ${MAX_TERRAIN_PIECES} terrain pieces.`);
   }
-  const piece = { ...input, id: randomUUID(), tournamentId };
+  const piece = { ...body, id: randomUUID(), tournamentId };
   await db.insertInto("terrainPieces").values(piece).execute();
+  record(change, { type: "terrain" });
   return piece;
 }
 
-export async function updatePiece(
-  { db }: Work,
-  tournamentId: string,
-  id: string,
-  { was, ...input }: TerrainInput & { was?: Was },
-) {
+export async function updatePiece(change: Write<typeof api.updateTerrainPiece>) {
+  const {
+    work: { db },
+    params,
+    body: { was, ...input },
+  } = change;
   const piece = await db
     .selectFrom("terrainPieces")
     .selectAll()
-    .where("id", "=", id)
-    .where("tournamentId", "=", tournamentId)
+    .where("id", "=", params.pieceId)
+    .where("tournamentId", "=", params.id)
     .executeTakeFirstOrThrow(() => new Refusal("notFound", "This terrain piece was removed."));
   assertSeen(was, piece, input);
-  await db.updateTable("terrainPieces").set(input).where("id", "=", id).execute();
+  await db.updateTable("terrainPieces").set(input).where("id", "=", piece.id).execute();
+  record(change, { type: "terrain" });
   return { ...piece, ...input };
 }
 
-export async function removePiece({ db }: Work, tournamentId: string, id: string) {
-  await db
+export async function removePiece(change: Write<typeof api.removeTerrainPiece>) {
+  const { work, params } = change;
+  await work.db
     .deleteFrom("terrainPieces")
-    .where("id", "=", id)
-    .where("tournamentId", "=", tournamentId)
+    .where("id", "=", params.pieceId)
+    .where("tournamentId", "=", params.id)
     .execute();
+  record(change, { type: "terrain" });
 }

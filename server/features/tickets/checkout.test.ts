@@ -5,12 +5,12 @@ import { createLocalPayments } from "../../gateways/payment";
 import { assertRefused } from "../../testing/client";
 import { byId, eventWithPlayers } from "../../testing/events";
 import { eventually } from "../../testing/eventually";
+import { noticesOf } from "../../testing/lists";
 import { tally } from "../../testing/race";
 import { publishNextRound } from "../../testing/rounds";
 import { paidEvent, pay } from "../../testing/tickets";
 import { useServer } from "../../testing/useServer";
-import { MINUTE_MS } from "../accounts/allowances";
-import { reconcilePayments } from "./payments";
+import { MINUTE_MS } from "../../time";
 
 test("a seat counts once it is paid, at the server's total", async (t) => {
   const { player, addCoupon, bank, playerCount } = await paidEvent(t, ["Ann"]);
@@ -98,12 +98,22 @@ test("scenario 20: a payment that arrives after its seat was taken is refunded",
   await pay(player("Ann"));
   server.advanceClock(16 * MINUTE_MS);
 
-  bank.answer = "succeeded";
   const cat = await server.signUp("Cat");
-  await pay(Object.assign(cat, { registrationId: (await cat.call(api.join, at)).id }));
-  const { registration, payment } = await pay(player("Ann"));
+  const catsSeat = await cat.call(api.join, at);
+  await server.settle();
+  bank.answer = "succeeded";
+  await pay(Object.assign(cat, { registrationId: catsSeat.id }));
+  server.advanceClock(MINUTE_MS);
+  await server.settle();
+  const ann = player("Ann");
+  const { registration, payment } = await ann.call(api.getTicket, byId(ann.registrationId));
 
   assert.deepEqual([registration.status, registration.paymentStatus], ["withdrawn", "refunded"]);
+  assert.equal(registration.seatLoss, "lapsed");
+  assert.deepEqual(await noticesOf(ann, "seatChanged"), [
+    "You have lost your seat at Winter Open",
+    "Your seat at Winter Open is no longer held",
+  ]);
   assert.equal(payment?.refunded, true);
   assert.equal(await playerCount(), 2);
   await eventually(() => assert.equal(bank.refunds.length, 1));
@@ -116,10 +126,12 @@ test("a late payment keeps a seat that is still free, but not a coupon that has 
   await pay(player("Ann"));
   await pay(player("Bob"), { couponCode: "HALF" });
   server.advanceClock(16 * MINUTE_MS);
-  bank.answer = "succeeded";
   await pay(player("Cat"), { couponCode: "HALF" });
+  await server.settle();
 
-  await reconcilePayments(server.context);
+  bank.answer = "succeeded";
+  server.advanceClock(MINUTE_MS);
+  await server.settle();
   const statusOf = async (name: string) =>
     (await player(name).call(api.getRegistration, byId(player(name).registrationId))).paymentStatus;
   assert.deepEqual([await statusOf("Ann"), await statusOf("Bob")], ["paid", "refunded"]);
@@ -136,8 +148,9 @@ test("a payment that arrives after a withdrawal, a payment at the door or the st
   await publishNextRound(event);
 
   bank.answer = "succeeded";
-  await reconcilePayments(server.context);
-  await eventually(() => assert.equal(bank.refunds.length, 3));
+  server.advanceClock(MINUTE_MS);
+  await server.settle();
+  assert.equal(bank.refunds.length, 3);
   assert.equal(await event.playerCount(), 2);
   const { payment } = await player("Bob").call(api.getTicket, byId(player("Bob").registrationId));
   assert.deepEqual([payment?.method, payment?.refunded], ["door", false]);

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
-import type { User } from "../../../core/contracts/accounts";
+import type { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
-import type { Coupon, CouponInput } from "../../../core/contracts/tickets";
-import type { Context } from "../../context";
+import type { Coupon } from "../../../core/contracts/tickets";
+import { record } from "../../happenings";
 import type { Work } from "../../work";
-import { changeAsOrganizer, changePartAsOrganizer } from "../tournaments/access";
+import type { CallerChange, Write } from "../access/calls";
 
 const MAX_COUPONS = 500;
 
@@ -30,33 +30,33 @@ export const selectCoupons = ({ db, now }: Pick<Work, "db" | "now">) =>
       .as("uses"),
   ]);
 
-export const createCoupon = (
-  context: Context,
-  user: User,
-  tournamentId: string,
-  input: CouponInput,
-) =>
-  changeAsOrganizer(context, tournamentId, user, async ({ db, now }): Promise<Coupon> => {
-    const existing = await db
-      .selectFrom("coupons")
-      .select("code")
-      .where("tournamentId", "=", tournamentId)
-      .execute();
-    if (existing.some(({ code }) => code === input.code)) {
-      throw new Refusal("conflict", "There is already a coupon with this code.", "code");
-    }
-    if (existing.length >= MAX_COUPONS) {
-      throw new Refusal(
-        "conflict",
-        `A tournament can have ${MAX_COUPONS} coupons. Remove one first.`,
-      );
-    }
-    const coupon = { ...input, id: randomUUID(), tournamentId, createdAt: now };
-    await db.insertInto("coupons").values(coupon).execute();
-    return { ...coupon, uses: 0 };
-  });
+export async function createCoupon(change: Write<typeof api.createCoupon>): Promise<Coupon> {
+  const {
+    work: { db, now },
+    params: { id: tournamentId },
+    body,
+  } = change;
+  const existing = await db
+    .selectFrom("coupons")
+    .select("code")
+    .where("tournamentId", "=", tournamentId)
+    .execute();
+  if (existing.some(({ code }) => code === body.code)) {
+    throw new Refusal("conflict", "There is already a coupon with this code.", "code");
+  }
+  if (existing.length >= MAX_COUPONS) {
+    throw new Refusal(
+      "conflict",
+      `A tournament can have ${MAX_COUPONS} coupons. Remove one first.`,
+    );
+  }
+  const coupon = { ...body, id: randomUUID(), tournamentId, createdAt: now };
+  await db.insertInto("coupons").values(coupon).execute();
+  record(change, { type: "tickets" });
+  return { ...coupon, uses: 0 };
+}
 
-export const removeCoupon = (context: Context, user: User, id: string) =>
-  changePartAsOrganizer(context, "coupons", id, user, async ({ db }) => {
-    await db.deleteFrom("coupons").where("id", "=", id).execute();
-  });
+export async function removeCoupon(change: CallerChange) {
+  await change.work.db.deleteFrom("coupons").where("id", "=", change.params.id).execute();
+  record(change, { type: "tickets" });
+}

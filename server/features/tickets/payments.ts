@@ -1,40 +1,64 @@
 import { randomUUID } from "node:crypto";
 import type { Registration } from "../../../core/contracts/registrations";
 import type { Payment } from "../../../core/contracts/tickets";
-import { awaitsPayment, isExhausted } from "../../../core/tickets/price";
+import { afterPayment } from "../../../core/registrations/transitions";
+import { isExhausted } from "../../../core/tickets/price";
 import { type Context, instantAfter } from "../../context";
+import type { Db } from "../../db/database";
 import type { Confirmation } from "../../gateways/payment";
-import type { Work } from "../../work";
-import { MINUTE_MS } from "../accounts/allowances";
-import { countSeatsTaken, updateRegistration } from "../registrations/changes";
+import { type EventChange, record } from "../../happenings";
+import { cancelJob, enqueue } from "../../jobs/enqueue";
+import { defineJob } from "../../jobs/job";
+import { MINUTE_MS } from "../../time";
+import { type Work, transact } from "../../work";
+import { lockTournament } from "../access/records";
 import { findRegistration } from "../registrations/queries";
-import { type TournamentRecord, changeTournament, tournamentIdOf } from "../tournaments/access";
+import { moveSeat } from "../registrations/save";
 import { selectCoupons } from "./coupons";
 import type { PaymentRow } from "./queries";
 import type { PricedTicket } from "./quote";
-import { refundPayment, sendRefund } from "./refunds";
+import { refundPayment } from "./refunds";
 
 /** A payment that has no intent after this long was cut off before it reached the gateway. */
 const INTENT_PATIENCE_MS = MINUTE_MS;
 
-export const paidSeat = { paymentStatus: "paid", holdExpiresAt: null } as const;
+const findPayment = (db: Db, id: string) =>
+  db.selectFrom("payments").selectAll().where("id", "=", id).executeTakeFirst();
 
-export function insertPayment(
-  { db, now }: Work,
+/** Follows up a payment that its payer is no longer waiting for. */
+const paymentJob = defineJob<{ paymentId: string }>({
+  name: "payment",
+  patienceMs: Infinity,
+  longestPauseMs: MINUTE_MS,
+  async run(context, { paymentId }) {
+    const payment = await findPayment(context.db, paymentId);
+    if (payment?.status !== "pending") return;
+    await confirmPayment(context, payment);
+    if ((await findPayment(context.db, paymentId))?.status === "pending") {
+      throw new Error("The payment is still pending.");
+    }
+  },
+});
+
+export async function insertPayment(
+  change: EventChange,
   registration: Registration,
   { totalMinor, currency, couponId, couponCode }: PricedTicket,
-  payment: Pick<Payment, "method" | "status">,
+  { method, status }: Pick<Payment, "method" | "status">,
 ) {
-  return db
+  const { work } = change;
+  const { db, now } = work;
+  const payment = await db
     .insertInto("payments")
     .values({
-      ...payment,
       id: randomUUID(),
       registrationId: registration.id,
       attempt: db
         .selectFrom("payments")
         .select((eb) => eb(eb.fn.countAll<number>(), "+", 1).as("next"))
         .where("registrationId", "=", registration.id),
+      method,
+      status,
       amountMinor: totalMinor,
       currency,
       couponId,
@@ -44,59 +68,47 @@ export function insertPayment(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (status === "pending") {
+    const at = instantAfter(now, INTENT_PATIENCE_MS);
+    await enqueue(work, paymentJob, { paymentId: payment.id }, { at, key: payment.id });
+  }
+  record(change, { type: "tickets", payerId: registration.userId });
+  return payment;
 }
 
-/** Whether money that arrives now still buys the seat, at the price that was agreed. */
-async function canHonour(
-  work: Work,
-  tournament: TournamentRecord,
-  registration: Registration,
-  payment: PaymentRow,
-) {
-  if (tournament.state !== "published" || !awaitsPayment(registration)) return false;
-  const taken = await countSeatsTaken(work, tournament.id, registration.userId);
-  if (taken >= tournament.playerLimit) return false;
-  const holdsCoupon = payment.holdExpiresAt !== null && payment.holdExpiresAt > work.now;
-  if (holdsCoupon || !payment.couponId) return true;
+/** Whether the payment's coupon, if it has one, still has a use for it. */
+async function priceStands(work: Work, { couponId, holdExpiresAt }: PaymentRow) {
+  if (!couponId || (holdExpiresAt !== null && holdExpiresAt > work.now)) return true;
   return !isExhausted(
-    await selectCoupons(work).where("id", "=", payment.couponId).executeTakeFirstOrThrow(),
+    await selectCoupons(work).where("id", "=", couponId).executeTakeFirstOrThrow(),
   );
 }
 
 /** Records how a pending payment ended. Only the first report counts. */
-async function settle(
+const settle = (
   context: Context,
   { id, registrationId }: PaymentRow,
   status: "succeeded" | "failed",
-) {
-  const tournamentId = await tournamentIdOf(context.db, "registrations", registrationId);
-  await changeTournament(context, tournamentId, async (work, tournament) => {
-    const payment = await work.db
-      .selectFrom("payments")
-      .selectAll()
-      .where("id", "=", id)
-      .executeTakeFirstOrThrow();
-    if (payment.status !== "pending") return;
-    const registration = await findRegistration(work.db, registrationId);
-    const honoured =
-      status === "succeeded" && (await canHonour(work, tournament, registration, payment));
-    await work.db.updateTable("payments").set({ status }).where("id", "=", id).execute();
+) =>
+  transact(context, async (work) => {
+    const { tournamentId } = await findRegistration(work.db, registrationId);
+    const change = { work, tournament: await lockTournament(work, tournamentId), user: null };
+    const payment = await findPayment(work.db, id);
+    if (payment?.status !== "pending") return;
 
-    if (honoured) return updateRegistration(work, tournament, registrationId, paidSeat);
-    if (status === "succeeded") await refundPayment(work, payment);
-    if (status === "succeeded" && awaitsPayment(registration)) {
-      const lostSeat = {
-        status: "withdrawn",
-        paymentStatus: "refunded",
-        holdExpiresAt: null,
-      } as const;
-      work.recheckFollowers({ userId: registration.userId });
-      return updateRegistration(work, tournament, registrationId, lostSeat);
-    }
-    const audience = [registration.userId, tournament.organizerId];
-    work.sendTo(audience, { type: "registrationChanged", registration }, tournament.id);
+    const stands = await priceStands(work, payment);
+    const before = await findRegistration(work.db, registrationId);
+    await work.db.updateTable("payments").set({ status }).where("id", "=", id).execute();
+    await cancelJob(work.db, paymentJob, id);
+    record(change, { type: "tickets", payerId: before.userId });
+    if (status === "failed") return;
+
+    const after = await moveSeat(change, before, (seat, situation) =>
+      afterPayment(seat, situation, stands),
+    );
+    const boughtSeat = after !== before && after.paymentStatus === "paid";
+    if (!boughtSeat) await refundPayment(work, payment);
   });
-}
 
 /** Opens the gateway's intent for a new payment. A payment that can't get one has failed. */
 export async function openIntent(context: Context, payment: PaymentRow): Promise<PaymentRow> {
@@ -130,7 +142,7 @@ export async function confirmPayment(
 ) {
   if (!payment.providerRef) {
     const cutOff =
-      instantAfter(payment.createdAt, INTENT_PATIENCE_MS) < context.clock.now().toISOString();
+      instantAfter(payment.createdAt, INTENT_PATIENCE_MS) <= context.clock.now().toISOString();
     if (cutOff) await settle(context, payment, "failed");
     return;
   }
@@ -142,19 +154,4 @@ export async function confirmPayment(
       return "pending" as const;
     });
   if (status !== "pending") await settle(context, payment, status);
-}
-
-/** Follows up what nobody is waiting for: payments left pending, and refunds that didn't go out. */
-export async function reconcilePayments(context: Context) {
-  const open = await context.db
-    .selectFrom("payments")
-    .selectAll()
-    .where((eb) => eb("status", "=", "pending").or("refund", "=", "due"))
-    .execute();
-  for (const payment of open) {
-    const followUp = payment.status === "pending" ? confirmPayment : sendRefund;
-    await followUp(context, payment).catch((error: unknown) =>
-      context.log.warn(error, "A payment could not be followed up"),
-    );
-  }
 }

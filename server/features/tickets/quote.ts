@@ -1,11 +1,13 @@
 import type { User } from "../../../core/contracts/accounts";
+import type { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import { discountedTotal, isExhausted, ticketPrice } from "../../../core/tickets/price";
 import type { Context } from "../../context";
+import type { TournamentRecord } from "../../db/tables/tournaments";
+import { HOUR_MS } from "../../time";
 import { type Work, transact } from "../../work";
-import { type Allowance, HOUR_MS, spendAllowance } from "../accounts/allowances";
-import { changeOwnRegistration } from "../registrations/access";
-import type { TournamentRecord } from "../tournaments/access";
+import type { Read } from "../access/calls";
+import { type Allowance, spendAllowance } from "../accounts/allowances";
 import { selectCoupons } from "./coupons";
 
 const couponTries: Allowance = {
@@ -20,7 +22,11 @@ export async function countCouponTry(context: Context, user: User, couponCode?: 
   if (couponCode) await transact(context, (work) => spendAllowance(work, couponTries, user.id));
 }
 
-async function findUsableCoupon(work: Work, tournamentId: string, code: string) {
+async function findUsableCoupon(
+  work: Pick<Work, "db" | "now">,
+  tournamentId: string,
+  code: string,
+) {
   const coupon = await selectCoupons(work)
     .where("tournamentId", "=", tournamentId)
     .where("code", "=", code)
@@ -33,7 +39,11 @@ async function findUsableCoupon(work: Work, tournamentId: string, code: string) 
   return coupon;
 }
 
-export async function priceTicket(work: Work, tournament: TournamentRecord, couponCode?: string) {
+export async function priceTicket(
+  work: Pick<Work, "db" | "now">,
+  tournament: TournamentRecord,
+  couponCode?: string,
+) {
   const price = ticketPrice(tournament);
   if (!price) throw new Refusal("conflict", "This tournament is free.");
   const coupon = couponCode ? await findUsableCoupon(work, tournament.id, couponCode) : undefined;
@@ -49,14 +59,13 @@ export async function priceTicket(work: Work, tournament: TournamentRecord, coup
 }
 export type PricedTicket = Awaited<ReturnType<typeof priceTicket>>;
 
-export async function quoteTicket(
-  context: Context,
-  user: User,
-  registrationId: string,
-  couponCode?: string,
-) {
-  await countCouponTry(context, user, couponCode);
-  return changeOwnRegistration(context, registrationId, user, (work, tournament) =>
-    priceTicket(work, tournament, couponCode),
-  );
+export async function quoteTicket({
+  context,
+  db,
+  user,
+  tournament,
+  body,
+}: Read<typeof api.quoteTicket>) {
+  await countCouponTry(context, user, body.couponCode);
+  return priceTicket({ db, now: context.clock.now().toISOString() }, tournament, body.couponCode);
 }

@@ -1,28 +1,35 @@
 import type { Registration } from "../../../core/contracts/registrations";
-import type { Context } from "../../context";
+import { type EventChange, record } from "../../happenings";
+import { enqueue } from "../../jobs/enqueue";
+import { defineJob } from "../../jobs/job";
 import type { Work } from "../../work";
 import type { PaymentRow } from "./queries";
 
-export async function sendRefund({ db, payments }: Context, { id, providerRef }: PaymentRow) {
-  if (providerRef) await payments.refund(providerRef);
-  await db.updateTable("payments").set({ refund: "done" }).where("id", "=", id).execute();
+const refundJob = defineJob<{ paymentId: string }>({
+  name: "refund",
+  patienceMs: Infinity,
+  async run({ db, payments }, { paymentId }) {
+    const due = await db
+      .selectFrom("payments")
+      .select("providerRef")
+      .where("id", "=", paymentId)
+      .where("refund", "=", "due")
+      .executeTakeFirst();
+    if (!due?.providerRef) return;
+    await payments.refund(due.providerRef);
+    await db.updateTable("payments").set({ refund: "done" }).where("id", "=", paymentId).execute();
+  },
+});
+
+export async function refundPayment(work: Work, { id, providerRef }: PaymentRow) {
+  const refund = providerRef ? "due" : "done";
+  await work.db.updateTable("payments").set({ refund }).where("id", "=", id).execute();
+  if (refund === "due") await enqueue(work, refundJob, { paymentId: id }, { key: id });
 }
 
-/** Noted as due first, so that a refund which the gateway misses is sent again later. */
-export async function refundPayment(work: Work, payment: PaymentRow) {
-  const refund = payment.providerRef ? "due" : "done";
-  await work.db.updateTable("payments").set({ refund }).where("id", "=", payment.id).execute();
-  if (refund === "due") work.afterCommit((context) => sendRefund(context, payment));
-}
-
-/**
- * Refunds what a registration has paid, and lets go of what it holds. Returns the change that the
- * registration needs.
- */
-export async function returnPayments(
-  work: Work,
-  { id, paymentStatus }: Pick<Registration, "id" | "paymentStatus">,
-) {
+/** Refunds what a registration has paid, and lets go of the coupon use that it holds. */
+export async function returnPayments(change: EventChange, { id, userId }: Registration) {
+  const { work } = change;
   const payments = await work.db
     .updateTable("payments")
     .set({ holdExpiresAt: null })
@@ -33,6 +40,5 @@ export async function returnPayments(
   for (const payment of payments) {
     if (payment.status === "succeeded") await refundPayment(work, payment);
   }
-  const hadPaid = paymentStatus === "paid" || paymentStatus === "refunded";
-  return { paymentStatus: hadPaid ? "refunded" : "none", holdExpiresAt: null } as const;
+  if (payments.length > 0) record(change, { type: "tickets", payerId: userId });
 }

@@ -6,7 +6,7 @@ import { byId } from "../../testing/events";
 import { eventually } from "../../testing/eventually";
 import { publishNextRound } from "../../testing/rounds";
 import { paidEvent, pay } from "../../testing/tickets";
-import { reconcilePayments } from "./payments";
+import { MINUTE_MS } from "../../time";
 
 test("the organizer sees who has paid, and takes payment at the door", async (t) => {
   const { organizer, at, player, bank } = await paidEvent(t, ["Ann", "Bob", "Cat"]);
@@ -46,9 +46,12 @@ test("withdrawing refunds the ticket, even if the gateway is down at first", asy
   bank.down = true;
   const left = await player("Ann").call(api.withdraw, byId(player("Ann").registrationId));
   assert.equal(left.paymentStatus, "refunded");
+  await server.settle();
+  await server.stop();
   bank.down = false;
-  await reconcilePayments(server.context);
-  await reconcilePayments(server.context);
+  await server.resume();
+  server.advanceClock(MINUTE_MS);
+  await server.settle();
   assert.equal(bank.refunds.length, 1);
 });
 

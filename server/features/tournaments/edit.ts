@@ -1,21 +1,22 @@
 import { isDeepStrictEqual } from "node:util";
-import type { User } from "../../../core/contracts/accounts";
+import type { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Was } from "../../../core/contracts/fields";
 import { type TournamentChange, currencyRule } from "../../../core/contracts/tournaments";
+import { assertNotCancelled, assertNotOver } from "../../../core/events/entry";
+import { afterPriceRemoval } from "../../../core/registrations/transitions";
 import { ticketPrice } from "../../../core/tickets/price";
-import type { Context } from "../../context";
+import type { TournamentRecord } from "../../db/tables/tournaments";
 import { assertSeen } from "../../http/unseenChanges";
+import { DAY_MS } from "../../time";
 import type { Work } from "../../work";
-import { recordAction } from "../log/recordAction";
-import { countSeatsTaken } from "../registrations/changes";
-import { waiveUnpaidTickets } from "../registrations/seats";
-import { resultsChanged } from "../standings/resultsChanged";
+import type { CallerChange, Write } from "../access/calls";
+import { type Allowance, spendAllowance } from "../accounts/allowances";
+import { countSeatsTaken } from "../registrations/queries";
+import { moveEverySeat } from "../registrations/save";
 import { hasSoldTickets } from "../tickets/queries";
-import { type TournamentRecord, changeAsOrganizer, toTournamentRecord } from "./access";
-import { assertNotCancelled } from "./lifecycle";
-import { describeTournament } from "./queries";
-import { toSettingColumns } from "./settings";
+import { describeMoves } from "./moves";
+import { saveTournament, toSettingColumns } from "./save";
 
 type Check = (work: Work, edited: TournamentRecord) => Promise<string | undefined>;
 
@@ -44,48 +45,47 @@ const contradictions = {
   },
 } satisfies Partial<Record<keyof TournamentChange, Check>>;
 
-export const editTournament = (
-  context: Context,
-  user: User,
-  id: string,
-  { was, ...change }: TournamentChange & { was?: Was },
-) =>
-  changeAsOrganizer(context, id, user, async (work, before) => {
-    assertNotCancelled(before);
-    assertSeen(was, before, change);
-    const edited = { ...before, ...change };
-    const differs = (...fields: string[]) =>
-      (fields as (keyof TournamentChange)[]).some(
-        (field) => !isDeepStrictEqual(before[field], edited[field]),
-      );
+/** Each move is mailed to the whole field. */
+const movesPerTournament: Allowance = {
+  name: "moves",
+  limit: 30,
+  periodMs: DAY_MS,
+  refusal: "An event's dates and venue can change 30 times a day. Go on tomorrow.",
+};
 
-    if (!currencyRule.holds(edited)) throw new Refusal("invalid", currencyRule.message, "currency");
-    for (const [field, check] of Object.entries(contradictions)) {
-      const reason = differs(field) && (await check(work, edited));
-      if (reason) throw new Refusal("conflict", reason, field);
-    }
-
-    const after = toTournamentRecord(
-      await work.db
-        .updateTable("tournaments")
-        .set(await toSettingColumns(work.db, edited))
-        .where("id", "=", id)
-        .returningAll()
-        .executeTakeFirstOrThrow(),
+export async function editTournament(
+  change: CallerChange & { body: TournamentChange & { was?: Was } },
+) {
+  const {
+    work,
+    tournament: before,
+    body: { was, ...settings },
+  } = change;
+  assertNotCancelled(before);
+  assertSeen(was, before, settings);
+  const edited = { ...before, ...settings };
+  const differs = (...fields: string[]) =>
+    (fields as (keyof TournamentChange)[]).some(
+      (field) => !isDeepStrictEqual(before[field], edited[field]),
     );
-    if (ticketPrice(before) && !ticketPrice(after)) await waiveUnpaidTickets(work, after);
-    if (differs("scoring", "startAt", "timeZone", "access")) await resultsChanged(work, after);
-    if (differs("access")) work.recheckFollowers({ tournamentId: id });
-    if (
-      before.state !== "draft" &&
-      differs("playerLimit", "roundCount", "scoring", "pairingRules")
-    ) {
-      await recordAction(work, after, user, {
-        action: "settingsChanged",
-        before: { tournament: before },
-        after: { tournament: after },
-      });
-    }
-    work.broadcast(id, { type: "tournamentChanged" });
-    return describeTournament(work.db, after, user);
-  });
+  if (!differs(...Object.keys(settings))) return;
+
+  if (!currencyRule.holds(edited)) throw new Refusal("invalid", currencyRule.message, "currency");
+  for (const [field, check] of Object.entries(contradictions)) {
+    const reason = differs(field) && (await check(work, edited));
+    if (reason) throw new Refusal("conflict", reason, field);
+  }
+  if (describeMoves(before, edited).length > 0)
+    await spendAllowance(work, movesPerTournament, before.id);
+
+  const isLogged =
+    before.state !== "draft" && differs("playerLimit", "roundCount", "scoring", "pairingRules");
+  const columns = await toSettingColumns(work.db, edited);
+  const saved = await saveTournament(change, columns, isLogged ? "settingsChanged" : undefined);
+  if (ticketPrice(before) && !ticketPrice(edited)) await moveEverySeat(saved, afterPriceRemoval);
+}
+
+export async function setPairingRules(change: Write<typeof api.setPairingRules>) {
+  assertNotOver(change.tournament);
+  await editTournament(change);
+}

@@ -1,15 +1,22 @@
 import { randomUUID } from "node:crypto";
 import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
-import type { Tournament, TournamentInput } from "../../../core/contracts/tournaments";
+import type { TournamentInput } from "../../../core/contracts/tournaments";
+import { assertNotCancelled } from "../../../core/events/entry";
+import { afterCancellation } from "../../../core/registrations/transitions";
 import type { Context } from "../../context";
-import { type Work, transact } from "../../work";
-import { type Allowance, DAY_MS, spendAllowance } from "../accounts/allowances";
+import { type EventChange, record } from "../../happenings";
+import { DAY_MS } from "../../time";
+import { transact } from "../../work";
+import { loadAssociates } from "../access/people";
+import { toTournamentRecord } from "../access/records";
+import { type Allowance, spendAllowance } from "../accounts/allowances";
 import { lockAccount } from "../accounts/users";
+import { renewInvitations } from "../invitations/invite";
+import { moveEverySeat } from "../registrations/save";
 import { addStartingTerrain } from "../terrain/startingTerrain";
-import { type TournamentRecord, changeAsOrganizer, toTournamentRecord } from "./access";
 import { describeTournament } from "./queries";
-import { toSettingColumns } from "./settings";
+import { saveTournament, toSettingColumns } from "./save";
 
 const tournamentsPerAccount: Allowance = {
   name: "tournaments",
@@ -33,44 +40,41 @@ export const createTournament = (context: Context, user: User, input: Tournament
       })
       .returningAll()
       .executeTakeFirstOrThrow();
+    const tournament = toTournamentRecord(row);
     await addStartingTerrain(work, row.id);
-    return describeTournament(work.db, toTournamentRecord(row), user);
+    record({ work, tournament, user }, { type: "draftCreated" });
+    return describeTournament(work.db, tournament, user);
   });
 
-export async function setTournamentState(
-  work: Work,
-  tournament: TournamentRecord,
-  state: Tournament["state"],
-): Promise<TournamentRecord> {
-  await work.db.updateTable("tournaments").set({ state }).where("id", "=", tournament.id).execute();
-  work.broadcast(tournament.id, { type: "tournamentChanged" });
-  return { ...tournament, state };
+export async function publishTournament(change: EventChange) {
+  assertNotCancelled(change.tournament);
+  if (change.tournament.state !== "draft") return;
+  await renewInvitations(
+    await saveTournament(change, { state: "published", publishedAt: change.work.now }),
+  );
 }
 
-export function assertNotCancelled(tournament: TournamentRecord) {
-  if (tournament.state === "cancelled") {
-    throw new Refusal("conflict", "This tournament was cancelled.");
+export async function cancelTournament(change: EventChange) {
+  const { state } = change.tournament;
+  if (state === "cancelled") return;
+  if (state === "completed") {
+    throw new Refusal("conflict", "This tournament is over, so it can't be cancelled.");
   }
+  // Cancelled events can be seen by anyone, and a draft must stay private.
+  if (state === "draft")
+    throw new Refusal("conflict", "A draft was never announced. Delete it instead.");
+  const cancelled = await saveTournament(change, { state: "cancelled" }, "tournamentCancelled");
+  await moveEverySeat(cancelled, afterCancellation);
 }
 
-export const publishTournament = (context: Context, user: User, id: string) =>
-  changeAsOrganizer(context, id, user, async (work, tournament) => {
-    assertNotCancelled(tournament);
-    if (tournament.state !== "draft") return describeTournament(work.db, tournament, user);
-    await work.db
-      .updateTable("tournaments")
-      .set({ publishedAt: work.now })
-      .where("id", "=", id)
-      .execute();
-    const published = await setTournamentState(work, tournament, "published");
-    return describeTournament(work.db, published, user);
-  });
-
-export const deleteDraft = (context: Context, user: User, id: string) =>
-  changeAsOrganizer(context, id, user, async (work, tournament) => {
-    if (tournament.state !== "draft") {
-      throw new Refusal("conflict", "Only a draft can be deleted. Cancel the tournament instead.");
-    }
-    await work.db.deleteFrom("tournaments").where("id", "=", id).execute();
-    work.recheckFollowers({ tournamentId: id });
-  });
+export async function deleteDraft(change: EventChange) {
+  const {
+    work: { db },
+    tournament,
+  } = change;
+  if (tournament.state !== "draft") {
+    throw new Refusal("conflict", "Only a draft can be deleted. Cancel the tournament instead.");
+  }
+  record(change, { type: "draftDeleted", formerUserIds: await loadAssociates(db, tournament) });
+  await db.deleteFrom("tournaments").where("id", "=", tournament.id).execute();
+}

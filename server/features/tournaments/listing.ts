@@ -6,10 +6,11 @@ import { searchWords } from "../../../core/search";
 import { type Context, instantAfter } from "../../context";
 import type { Db, Tables } from "../../db/database";
 import { readCursor, toPage } from "../../db/paging";
-import { DAY_MS } from "../accounts/allowances";
+import { DAY_MS } from "../../time";
+import { isRunBy, validInvitationsOf } from "../access/people";
+import { toTournamentRecord } from "../access/records";
+import { isPublic } from "../access/rights";
 import { signInRequired } from "../accounts/sessions";
-import { validInvitationsOf } from "../invitations/queries";
-import { toTournamentRecord } from "./access";
 import { describeTournaments } from "./queries";
 
 /** Some organizers never end an event. This long after its start, Discover counts it as past. */
@@ -58,13 +59,14 @@ function inScope(db: Db, scope: ListingQuery["scope"], user: User | null) {
     return eb("state", "not in", ["draft", "cancelled"]).and("access", "!=", "invite");
   }
   if (!user) throw signInRequired();
-  if (scope === "organizing") return eb("organizerId", "=", user.id);
+  if (scope === "organizing") return isRunBy(db, user);
   const entered = db
     .selectFrom("registrations")
     .select("tournamentId")
     .where("userId", "=", user.id);
   return eb.or([
-    eb("id", "in", entered.where("status", "in", ["invited", "registered"])),
+    eb("id", "in", entered.where("status", "in", ["registered", "rejected"])),
+    eb("id", "in", entered.where("seatLoss", "is not", null)),
     eb("id", "in", entered.where("status", "=", "requested")).and("access", "!=", "invite"),
     eb("id", "in", validInvitationsOf(db, user).where("status", "=", "sent")).and(unfinished),
   ]);
@@ -86,6 +88,14 @@ function readPlace(groups: Group[], text: string | undefined) {
   const index = groups.findIndex(({ name }) => cursor.key.startsWith(`${name}:`));
   if (index < 0) throw new Refusal("invalid", "cursor: It belongs to another order.", "cursor");
   return { index, key: cursor.key.slice(cursor.key.indexOf(":") + 1), id: cursor.id };
+}
+
+/** Somebody who lost their place in a private event keeps its row, without what is private. */
+function asListed(tournament: ListedTournament): ListedTournament {
+  const { myRole, invited, myRegistration } = tournament;
+  if (isPublic(tournament) || myRole || invited || myRegistration?.status === "registered")
+    return tournament;
+  return { ...tournament, shutOut: true, description: "", venue: null };
 }
 
 export async function listTournaments(
@@ -119,5 +129,5 @@ export async function listTournaments(
 
   const { items, nextCursor } = toPage(rows, query.limit, (row) => `${row.group}:${row.sortKey}`);
   const records = items.map((row) => ({ ...toTournamentRecord(row), group: row.group }));
-  return { items: await describeTournaments(db, records, user), nextCursor };
+  return { items: (await describeTournaments(db, records, user)).map(asListed), nextCursor };
 }

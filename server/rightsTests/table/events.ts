@@ -4,12 +4,17 @@ import {
   anyone,
   entrants,
   onlookers,
-  organizer,
+  organizers,
   owner,
-  ownerAndOrganizer,
+  player,
+  playerAndOrganizers,
+  playerAndStaff,
   signedIn,
+  signedInOnlookers,
+  staff,
 } from "../roles";
-import { type Scene, marks } from "../scene";
+import type { Scene } from "../scene";
+import { marks } from "../scene";
 import { type Rows, after, onEvent, onRegistration, plain } from "./row";
 
 const closeRegistration = (scene: Scene) => scene.edit({ registrationDeadline: inDays(-1) });
@@ -30,12 +35,12 @@ async function walkInSeat({ organizer, tournament }: Scene) {
 
 async function holdUnpaidSeat(scene: Scene) {
   await scene.edit({ priceMinor: 2000, currency: "EUR" });
-  scene.registrationId = (await scene.cast.owner.call(api.join, byId(scene.tournament.id))).id;
+  scene.registrationId = (await scene.cast.player.call(api.join, byId(scene.tournament.id))).id;
 }
 
 async function buySeat(scene: Scene) {
   await holdUnpaidSeat(scene);
-  await scene.cast.owner.call(api.payTicket, { ...byId(scene.registrationId), body: {} });
+  await scene.cast.player.call(api.payTicket, { ...byId(scene.registrationId), body: {} });
 }
 
 const drop = (scene: Scene) => scene.organizer.call(api.dropPlayer, byId(scene.registrationId));
@@ -43,26 +48,41 @@ const drop = (scene: Scene) => scene.organizer.call(api.dropPlayer, byId(scene.r
 const withCoupon = { body: { couponCode: marks.coupon } };
 
 export const eventRows = {
+  getAccountState: { may: anyone, at: "none", request: ({ cast }) => byId(cast.player.id) },
+
   listTournaments: plain(anyone, { query: {} }),
   createTournament: plain(signedIn, { body: tournamentBody() }),
   getTournament: onEvent(onlookers, "published"),
-  editTournament: onEvent(organizer, "joined", { body: { roundCount: 5 } }),
-  deleteDraftTournament: onEvent(organizer, "draft"),
-  publishTournament: onEvent(organizer, "draft"),
-  cancelTournament: onEvent(organizer, "joined"),
+  editTournament: onEvent(organizers, "joined", { body: { roundCount: 5 } }),
+  deleteDraftTournament: onEvent(owner, "draft"),
+  publishTournament: onEvent(organizers, "draft"),
+  cancelTournament: onEvent(owner, "joined"),
+
+  listStaff: onEvent(owner, "draft"),
+  addStaff: onEvent(owner, "joined", {
+    body: { email: "new@example.com", role: "judge" } as const,
+  }),
+  removeStaff: {
+    may: owner,
+    at: "joined",
+    async request({ organizer, tournament }) {
+      const body = { email: "passing@example.com", role: "judge" } as const;
+      return byId((await organizer.call(api.addStaff, { ...byId(tournament.id), body })).id);
+    },
+  },
 
   join: onEvent(entrants, "published"),
-  getRegistration: onRegistration(ownerAndOrganizer, "joined"),
-  withdraw: onRegistration(owner, "joined"),
+  getRegistration: onRegistration(playerAndStaff, "joined"),
+  withdraw: onRegistration(player, "joined"),
   listPlayers: onEvent(onlookers, "joined"),
-  listJoinRequests: onEvent(organizer, "joined"),
-  approveJoinRequest: { may: organizer, at: "joined", request: requestedSeat },
-  rejectJoinRequest: { may: organizer, at: "joined", request: requestedSeat },
+  listJoinRequests: onEvent(organizers, "joined"),
+  approveJoinRequest: { may: organizers, at: "joined", request: requestedSeat },
+  rejectJoinRequest: { may: organizers, at: "joined", request: requestedSeat },
 
-  invite: onEvent(organizer, "joined", { body: { addresses: "guest@example.com" } }),
-  listInvitations: onEvent(organizer, "published"),
+  invite: onEvent(organizers, "joined", { body: { addresses: "guest@example.com" } }),
+  listInvitations: onEvent(organizers, "published"),
   revokeInvitation: {
-    may: organizer,
+    may: organizers,
     at: "joined",
     async request({ organizer, tournament }) {
       const { items } = await organizer.call(api.listInvitations, byId(tournament.id));
@@ -70,32 +90,35 @@ export const eventRows = {
     },
   },
 
-  quoteTicket: after(holdUnpaidSeat, onRegistration(owner, "published", withCoupon)),
-  payTicket: after(holdUnpaidSeat, onRegistration(owner, "published", withCoupon)),
-  markTicketPaid: after(holdUnpaidSeat, onRegistration(organizer, "published")),
-  refundTicket: after(buySeat, onRegistration(organizer, "published")),
-  getTicket: onRegistration(ownerAndOrganizer, "joined"),
-  listTickets: onEvent(organizer, "joined"),
-  listCoupons: onEvent(organizer, "joined"),
-  createCoupon: onEvent(organizer, "joined", {
+  quoteTicket: after(holdUnpaidSeat, onRegistration(player, "published", withCoupon)),
+  payTicket: after(holdUnpaidSeat, onRegistration(player, "published", withCoupon)),
+  markTicketPaid: after(holdUnpaidSeat, onRegistration(organizers, "published")),
+  refundTicket: after(buySeat, onRegistration(organizers, "published")),
+  getTicket: onRegistration(playerAndOrganizers, "joined"),
+  listTickets: onEvent(organizers, "joined"),
+  listCoupons: onEvent(organizers, "joined"),
+  createCoupon: onEvent(organizers, "joined", {
     body: { code: "CLUB", percentOff: 10, maxUses: 1 },
   }),
-  removeCoupon: { may: organizer, at: "joined", request: ({ couponId }) => byId(couponId) },
+  removeCoupon: { may: organizers, at: "joined", request: ({ couponId }) => byId(couponId) },
 
-  getRoster: onEvent(organizer, "joined"),
-  dropPlayer: onRegistration(ownerAndOrganizer, "playing"),
-  reinstatePlayer: after(drop, onRegistration(organizer, "playing")),
-  fixTable: onRegistration(organizer, "paired", { body: { table: 7 } }),
-  requestLateEntry: after(closeRegistration, onEvent(entrants, "published")),
-  admitLateEntry: { may: organizer, at: "playing", request: requestedSeat },
-  addWalkIns: onEvent(organizer, "joined", { body: { walkIns: [walkIn] } }),
+  getRoster: onEvent(staff, "joined"),
+  dropPlayer: onRegistration(playerAndStaff, "playing"),
+  reinstatePlayer: after(drop, onRegistration(staff, "playing")),
+  fixTable: onRegistration(organizers, "paired", { body: { table: 7 } }),
+  requestLateEntry: after(closeRegistration, onEvent(signedInOnlookers, "published")),
+  admitLateEntry: { may: organizers, at: "playing", request: requestedSeat },
+  addWalkIns: onEvent(staff, "joined", { body: { walkIns: [walkIn] } }),
   editWalkIn: {
-    may: organizer,
+    may: staff,
     at: "joined",
     request: async (scene) => ({
       ...(await walkInSeat(scene)),
       body: { ...walkIn, faction: null },
     }),
   },
-  removePlayer: onRegistration(organizer, "joined"),
+  listPlayerNotes: onRegistration(staff, "joined"),
+  addPlayerNote: onRegistration(staff, "joined", { body: { text: marks.staffNote } }),
+  removePlayerNote: { may: staff, at: "joined", request: ({ noteId }) => byId(noteId) },
+  removePlayer: onRegistration(organizers, "joined"),
 } satisfies Partial<Rows>;

@@ -4,22 +4,23 @@ import type { Role } from "../roles";
 import type { Scene } from "../scene";
 import { accountRows } from "./accounts";
 import { eventRows } from "./events";
+import { identityRows } from "./identity";
 import { listRows } from "./lists";
 import { playRows } from "./play";
 import type { Row, Rows } from "./row";
 
 /** A call without a row does not compile. */
-const table: Partial<Rows> = { ...accountRows, ...eventRows, ...listRows, ...playRows };
+const table: Rows = { ...identityRows, ...accountRows, ...eventRows, ...listRows, ...playRows };
 
 export type CallName = keyof typeof api;
 
 export function callOf(name: CallName) {
   const endpoint: Endpoint = api[name];
-  const row = table[name] as Row;
+  const row: Row = table[name];
   return { name, endpoint, ...row };
 }
 
-export const calls = (Object.keys(table) as CallName[]).map(callOf);
+export const calls = (Object.keys(api) as CallName[]).map(callOf);
 
 /** Makes the call as its row says, as one who may unless another role is named. */
 export async function make(scene: Scene, name: CallName, role?: Role) {

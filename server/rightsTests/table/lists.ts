@@ -1,7 +1,8 @@
 import { byId, inDays } from "../../testing/events";
 import { editList, listBody } from "../../testing/lists";
-import { fieldAndOrganizer, organizer, owner, signedIn } from "../roles";
-import { type Scene, marks } from "../scene";
+import { fieldAndStaff, player, signedIn, staff } from "../roles";
+import type { Scene } from "../scene";
+import { marks } from "../scene";
 import { type Rows, after, onEvent, onList, onRegistration, plain } from "./row";
 
 const closeLists = (scene: Scene) => scene.edit({ listDeadline: inDays(-1) });
@@ -9,30 +10,30 @@ const closeLists = (scene: Scene) => scene.edit({ listDeadline: inDays(-1) });
 export const listRows = {
   listLists: plain(signedIn, { query: {} }),
   createList: plain(signedIn, { body: listBody() }),
-  getList: onList(owner, "joined"),
-  updateList: onList(owner, "joined", { body: listBody() }),
-  deleteList: onList(owner, "joined", { query: {} }),
+  getList: onList(player, "joined"),
+  updateList: onList(player, "joined", { body: listBody() }),
+  deleteList: onList(player, "joined", { query: {} }),
 
   submitList: {
-    may: owner,
+    may: player,
     at: "joined",
     async request({ cast, list, registrationId }) {
-      await editList(cast.owner, list, { name: "Second thoughts" });
+      await editList(cast.player, list, { name: "Second thoughts" });
       return { ...byId(registrationId), body: { listId: list.id } };
     },
   },
-  requestReopen: after(closeLists, onRegistration(owner, "joined")),
-  getSubmittedList: onRegistration(fieldAndOrganizer, "playing"),
+  requestReopen: after(closeLists, onRegistration(player, "joined")),
+  getSubmittedList: onRegistration(fieldAndStaff, "playing"),
   listEventEntries: plain(signedIn),
 
-  listReviewQueue: onEvent(organizer, "joined"),
+  listReviewQueue: onEvent(staff, "joined"),
   reviewList: {
-    may: organizer,
+    may: staff,
     at: "joined",
     request: ({ registrationId, submissionId }) => ({
       ...byId(registrationId),
       body: { submissionId, verdict: "rejected", note: marks.reviewNote },
     }),
   },
-  reopenList: after(closeLists, onRegistration(organizer, "joined")),
+  reopenList: after(closeLists, onRegistration(staff, "joined")),
 } satisfies Partial<Rows>;

@@ -2,7 +2,7 @@ import { api } from "../../../core/contracts/api";
 import { defaultPairingRules } from "../../../core/contracts/tournaments";
 import { byId } from "../../testing/events";
 import { bare, previewOf } from "../../testing/rounds";
-import { onlookers, organizer, signedIn, tableAndOrganizer } from "../roles";
+import { onlookers, organizers, signedIn, staff, tableAndStaff } from "../roles";
 import type { Scene } from "../scene";
 import { type Rows, after, onEvent, onMatch, onRound, plain } from "./row";
 
@@ -27,49 +27,49 @@ async function firstPiece({ organizer, tournament: { id } }: Scene) {
 export const playRows = {
   listRounds: onEvent(onlookers, "published"),
   getRound: onRound(onlookers, "playing"),
-  createRound: onEvent(organizer, "joined"),
+  createRound: onEvent(organizers, "joined"),
   generateRound: {
-    may: organizer,
+    may: organizers,
     at: "joined",
     request: async ({ organizer, tournament }) =>
       bare((await organizer.call(api.createRound, byId(tournament.id))).id),
   },
-  pairNextRound: onEvent(organizer, "joined", { body: {} }),
-  getPreview: onRound(organizer, "paired"),
+  pairNextRound: onEvent(organizers, "joined", { body: {} }),
+  getPreview: onRound(organizers, "paired"),
   setSwaps: {
-    may: organizer,
+    may: organizers,
     at: "paired",
     async request(scene) {
       const { cast, roundId } = scene;
       const { version } = await previewOf(scene, roundId);
-      return { ...byId(roundId), body: { version, swaps: [[cast.owner.id, cast.fourth.id]] } };
+      return { ...byId(roundId), body: { version, swaps: [[cast.player.id, cast.fourth.id]] } };
     },
   },
-  publishRound: onRound(organizer, "paired", { body: {} }),
-  closeRound: after(confirmResults, onRound(organizer, "playing")),
+  publishRound: onRound(organizers, "paired", { body: {} }),
+  closeRound: after(confirmResults, onRound(organizers, "playing")),
   takeBackRound: {
-    may: organizer,
+    may: organizers,
     at: "playing",
     request: ({ tournament, roundId }) => ({ params: { id: tournament.id, roundId } }),
   },
-  setPairingRules: onEvent(organizer, "joined", {
+  setPairingRules: onEvent(organizers, "joined", {
     body: { pairingRules: defaultPairingRules.toReversed() },
   }),
-  endEarly: onEvent(organizer, "between"),
-  resumeTournament: after(end, onEvent(organizer, "between")),
-  listLog: onEvent(organizer, "paired", { query: {} }),
+  endEarly: onEvent(organizers, "between"),
+  resumeTournament: after(end, onEvent(organizers, "between")),
+  listLog: onEvent(staff, "paired", { query: {} }),
 
   listRunningEvents: plain(signedIn),
-  startClock: onRound(organizer, "playing", { body: {} }),
-  pauseClock: after(startClock, onRound(organizer, "playing")),
-  extendClock: after(startClock, onRound(organizer, "playing", { body: { minutes: 5 } })),
+  startClock: onRound(staff, "playing", { body: {} }),
+  pauseClock: after(startClock, onRound(staff, "playing")),
+  extendClock: after(startClock, onRound(staff, "playing", { body: { minutes: 5 } })),
 
   getMatch: onMatch(onlookers, "playing"),
-  startMatch: onMatch(tableAndOrganizer, "playing"),
-  finishMatch: onMatch(tableAndOrganizer, "playing"),
-  scoreMatch: onMatch(tableAndOrganizer, "playing", { body: score }),
-  overrideResult: onMatch(organizer, "playing", { body: score }),
-  forfeitMatch: onMatch(organizer, "playing", { body: { forfeit: "a" } as const }),
+  startMatch: onMatch(tableAndStaff, "playing"),
+  finishMatch: onMatch(tableAndStaff, "playing"),
+  scoreMatch: onMatch(tableAndStaff, "playing", { body: score }),
+  overrideResult: onMatch(staff, "playing", { body: score }),
+  forfeitMatch: onMatch(staff, "playing", { body: { forfeit: "a" } as const }),
 
   getStandings: onEvent(onlookers, "published"),
   getLedger: onEvent(onlookers, "published"),
@@ -78,11 +78,11 @@ export const playRows = {
   }),
 
   listTerrain: onEvent(onlookers, "published"),
-  addTerrainPiece: onEvent(organizer, "joined", { body: piece }),
+  addTerrainPiece: onEvent(organizers, "joined", { body: piece }),
   updateTerrainPiece: {
-    may: organizer,
+    may: organizers,
     at: "joined",
     request: async (scene) => ({ ...(await firstPiece(scene)), body: piece }),
   },
-  removeTerrainPiece: { may: organizer, at: "joined", request: firstPiece },
+  removeTerrainPiece: { may: organizers, at: "joined", request: firstPiece },
 } satisfies Partial<Rows>;

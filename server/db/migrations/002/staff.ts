@@ -31,4 +31,16 @@ export async function createStaffTables(db: Kysely<unknown>) {
 
   // These mails were cut off when the server stopped. As failures, they can be sent again.
   await sql`update invitations set mail = 'failed' where mail = 'sending'`.execute(db);
+
+  // Pending payments and due refunds were found by a sweep, and now each needs its job.
+  for (const [kind, column, value] of [
+    ["payment", "status", "pending"],
+    ["refund", "refund", "due"],
+  ] as const) {
+    await sql`
+      insert into jobs (id, kind, payload, revision, attempts, "dueAt", "runAt")
+      select ${sql.lit(`${kind}:`)} || id, ${sql.lit(kind)}, '{"paymentId":"' || id || '"}', id, 0, "createdAt", "createdAt"
+      from payments where ${sql.ref(column)} = ${value}
+    `.execute(db);
+  }
 }

@@ -1,0 +1,39 @@
+import { Refusal } from "../../../core/contracts/errors";
+import type { PairingRules, Scoring } from "../../../core/contracts/tournaments";
+import type { Db, Row } from "../../db/database";
+import type { TournamentRecord } from "../../db/tables/tournaments";
+import type { Work } from "../../work";
+
+export const toTournamentRecord = (row: Row<"tournaments">): TournamentRecord => ({
+  ...row,
+  scoring: JSON.parse(row.scoring) as Scoring,
+  pairingRules: JSON.parse(row.pairingRules) as PairingRules,
+});
+
+/** What is hidden is answered like what is missing. */
+export const noSuchTournament = () =>
+  new Refusal("notFound", "This tournament doesn't exist, or is private.");
+
+/** Checks no right. */
+export const findTournament = async (db: Db, id: string) =>
+  toTournamentRecord(
+    await db
+      .selectFrom("tournaments")
+      .selectAll()
+      .where("id", "=", id)
+      .executeTakeFirstOrThrow(noSuchTournament),
+  );
+
+/**
+ * Makes every other writer of this tournament wait for the transaction. Call it before reading
+ * anything that the change depends on; take several in the order of their ids.
+ */
+export const lockTournament = async ({ db }: Work, id: string) =>
+  toTournamentRecord(
+    await db
+      .updateTable("tournaments")
+      .set((eb) => ({ version: eb("version", "+", 1) }))
+      .where("id", "=", id)
+      .returningAll()
+      .executeTakeFirstOrThrow(noSuchTournament),
+  );

@@ -1,0 +1,40 @@
+import type { EventHappening } from "../../happenings";
+import type { Work } from "../../work";
+import { followAccounts } from "./accounts";
+import { writeLog } from "./log";
+import { sendMessages } from "./messages";
+import { tellOfEvent } from "./notices/event";
+import { tellOfMatches } from "./notices/matches";
+import { tellOfRounds } from "./notices/rounds";
+import { tellOfSeats } from "./notices/seats";
+import { countResults } from "./results";
+import { carryFactionsToTables, flagChangedLists, followSeats } from "./seats";
+import { Story } from "./story";
+
+// Writers record what happened, and this derives the rest before their transaction commits. The
+// steps run in order, since the first ones record changes of their own.
+const steps = [
+  followSeats,
+  flagChangedLists,
+  carryFactionsToTables,
+  countResults,
+  writeLog,
+  sendMessages,
+  tellOfEvent,
+  tellOfSeats,
+  tellOfRounds,
+  tellOfMatches,
+];
+
+export async function drawConsequences(work: Work) {
+  await followAccounts(work);
+  const firsts = new Map<string, EventHappening>();
+  for (const each of work.happenings) {
+    if ("tournament" in each && !firsts.has(each.tournament.id))
+      firsts.set(each.tournament.id, each);
+  }
+  for (const first of firsts.values()) {
+    const story = new Story(work, first);
+    for (const step of steps) await step(story);
+  }
+}

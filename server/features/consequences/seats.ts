@@ -1,0 +1,85 @@
+import type { Registration } from "../../../core/contracts/registrations";
+import { isOver } from "../../../core/events/entry";
+import { seatOf, sideOf } from "../../../core/matches/sides";
+import { hasListChanged } from "../../../core/submissions/rules";
+import { flag } from "../../db/tables/columns";
+import { closeInvitationsOf } from "../invitations/invite";
+import { loadOpenRoundMatchesOf } from "../matches/queries";
+import { saveMatch } from "../matches/save";
+import { toRegistration } from "../registrations/queries";
+import { saveDetails } from "../registrations/save";
+import { watchHold } from "../tickets/holds";
+import { returnPayments } from "../tickets/refunds";
+import type { Story } from "./story";
+
+/** Money, holds and invitations follow the seat. */
+export async function followSeats(story: Story) {
+  const entered: string[] = [];
+  const turnedAway: string[] = [];
+  for (const { before, after } of story.seats) {
+    const became = (status: Registration["status"]) =>
+      after.status === status && before?.status !== status;
+    if (
+      became("withdrawn") ||
+      (before?.paymentStatus === "paid" && after.paymentStatus === "refunded")
+    ) {
+      await returnPayments(story, after);
+    }
+    if (after.holdExpiresAt !== (before?.holdExpiresAt ?? null)) await watchHold(story.work, after);
+    if (became("registered")) entered.push(after.userId);
+    if (became("rejected") || (became("withdrawn") && after.seatLoss === "removed"))
+      turnedAway.push(after.userId);
+  }
+  await closeInvitationsOf(story, entered, "accepted");
+  await closeInvitationsOf(story, turnedAway, "expired");
+}
+
+/** Keeps `listChanged` true to the lists, the seats and the tournament's state. */
+export async function flagChangedLists(story: Story) {
+  const { work, tournament, was } = story;
+  const everyone = isOver(was) !== isOver(tournament);
+  const userIds = [
+    ...story.of("listEdited").map(({ userId }) => userId),
+    ...story.seats.filter(({ after }) => after.listId).map(({ after }) => after.userId),
+  ];
+  if (!everyone && userIds.length === 0) return;
+
+  const rows = await work.db
+    .selectFrom("registrations")
+    .leftJoin("lists", (join) =>
+      join
+        .onRef("lists.id", "=", "registrations.listId")
+        .onRef("lists.ownerId", "=", "registrations.userId"),
+    )
+    .selectAll("registrations")
+    .select("lists.contentHash")
+    .where("tournamentId", "=", tournament.id)
+    .$if(!everyone, (query) => query.where("userId", "in", userIds))
+    .execute();
+  for (const { contentHash, ...row } of rows) {
+    const registration = toRegistration(row);
+    const listChanged = hasListChanged(tournament, registration, contentHash);
+    if (listChanged !== registration.listChanged) {
+      await saveDetails(story, registration, { listChanged: flag(listChanged) });
+    }
+  }
+}
+
+/**
+ * A game of the open round takes a player's new faction until it starts. After that it keeps the
+ * one that it was played with, unless it had none because the list came late.
+ */
+export async function carryFactionsToTables(story: Story) {
+  const { work, tournament } = story;
+  if (tournament.state !== "running") return;
+  for (const { before, after } of story.seats) {
+    if (!before || before.faction === after.faction) continue;
+    const [match] = await loadOpenRoundMatchesOf(work.db, tournament.id, [after.userId]);
+    const side = match && sideOf(match, after.userId);
+    if (!side || (match.state !== "waiting" && seatOf(match, side).faction !== null)) continue;
+    await saveMatch(story, match, {
+      ...match,
+      [side === "a" ? "factionA" : "factionB"]: after.faction,
+    });
+  }
+}

@@ -1,0 +1,73 @@
+import { parse } from "csv-parse/sync";
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { api } from "../../../core/contracts/api";
+import type { PrintoutKind } from "../../../core/contracts/standings";
+import { type Client, assertRefused } from "../../testing/client";
+import { byId, eventWithPlayers } from "../../testing/events";
+import { generateNextRound, playGames, publishSeating } from "../../testing/rounds";
+import { useServer } from "../../testing/useServer";
+
+async function csv(client: Client, id: string, kind: PrintoutKind, roundId?: string) {
+  const query = { kind, format: "csv", roundId } as const;
+  const { fileName, content } = await client.call(api.getPrintout, { ...byId(id), query });
+  return { fileName, rows: parse(content, { bom: true }).slice(1) };
+}
+
+test("pairings list every player from A to Z, and every table with its score", async (t) => {
+  const server = await useServer(t);
+  const event = await eventWithPlayers(server, ["Zoe", "Émile", "bob"]);
+  const { id } = event.tournament;
+  const first = await playGames(event, [["Zoe", "Émile", 72, 60]]);
+  await publishSeating(event, [["bob", "Zoe"]]);
+
+  assert.deepEqual(await csv(server.visitor, id, "pairingsByName"), {
+    fileName: "winter-open-round-2-pairings-by-name.csv",
+    rows: [
+      ["bob", "1", "Zoe", ""],
+      ["Émile", "", "Bye", ""],
+      ["Zoe", "1", "bob", ""],
+    ],
+  });
+  assert.deepEqual((await csv(server.visitor, id, "pairingsByTable", first.id)).rows, [
+    ["1", "Zoe", "", "72", "Émile", "", "60"],
+    ["", "bob", "", "60", "Bye", "", ""],
+  ]);
+  const { fileName } = await csv(server.visitor, id, "standings");
+  assert.equal(fileName, "winter-open-provisional-standings-in-round-2.csv");
+});
+
+test("names stay text in a spreadsheet and on a page, and numbers stay numbers", async (t) => {
+  const server = await useServer(t);
+  const [formula, markup] = ['=HYPERLINK("x"),1', "<img src=x> & 'co'"];
+  const event = await eventWithPlayers(server, [formula, markup], { name: "../</title><b>" });
+  const { id } = event.tournament;
+  await playGames(event, [[formula, markup, 72, 60]]);
+
+  assert.deepEqual(await csv(server.visitor, id, "standings"), {
+    fileName: "title-b-standings-after-round-1.csv",
+    rows: [
+      ["1", `'${formula}`, "", "3", "1", "0", "0", "0", "12", "72", ""],
+      ["2", markup, "", "0", "0", "1", "0", "3", "-12", "60", ""],
+    ],
+  });
+  const query = { kind: "pairingsByTable", format: "html" } as const;
+  const { content } = await server.visitor.call(api.getPrintout, { ...byId(id), query });
+  assert.doesNotMatch(content, /<img|<b>/);
+  assert.match(content, /&#60;img src=x&#62; &#38; &#39;co&#39;/);
+});
+
+test("a draft prints for the organizer alone, and only through its own tournament", async (t) => {
+  const server = await useServer(t);
+  const event = await eventWithPlayers(server, ["A", "B"]);
+  const other = await eventWithPlayers(server, 0);
+  const { id } = event.tournament;
+  const draft = await generateNextRound(event);
+
+  const { fileName } = await csv(event.organizer, id, "pairingsByName", draft.id);
+  assert.match(fileName, /round-1-draft/);
+  await assertRefused(csv(event.player("A"), id, "pairingsByName", draft.id), "notFound");
+  await assertRefused(csv(event.player("A"), id, "pairingsByName"), "conflict", /No round/);
+  const elsewhere = other.tournament.id;
+  await assertRefused(csv(event.organizer, elsewhere, "pairingsByName", draft.id), "notFound");
+});

@@ -1,4 +1,5 @@
 import type { RoundSummary } from "../../core/contracts/rounds";
+import { isCutShort } from "../../core/live/cutShort";
 import { t } from "../i18n";
 import { Card } from "./Card";
 import type { Tone } from "./theme";
@@ -18,12 +19,13 @@ interface Props {
 }
 
 export function RoundCard({ round, note, ...press }: Props) {
-  const state = t(`live.roundState.${round.state}`);
+  const cutShort = isCutShort(round);
+  const state = t(`live.roundState.${cutShort ? "cutShort" : round.state}`);
   return (
     <Card
       {...press}
       title={t("live.round", { number: round.number })}
-      tone={tones[round.state]}
+      tone={cutShort ? "neutral" : tones[round.state]}
       lines={note ? [state, note] : [state]}
     />
   );

@@ -66,3 +66,4 @@ export * from "./scaledType";
 export * from "./screenMargins";
 export * from "./tableLook";
 export * from "./theme";
+export { useIsAnySheetOpen } from "./useIsTopLayer";

@@ -1,4 +1,5 @@
 import type { Match } from "../../core/contracts/matches";
+import { isCutShort } from "../../core/live/cutShort";
 import { type TableState, tableStateOf } from "../../core/live/tables";
 import { SIDES, type Side, scoreOf, seatOf, vpOf } from "../../core/matches/sides";
 import { outcomeOf } from "../../core/standings/result";
@@ -15,7 +16,8 @@ export const tableTones: Record<TableState, Tone> = {
 };
 
 /** A table's state as the props of a `Badge`. */
-export function tableBadge(match: Match) {
+export function tableBadge(match: Match): { title: string; tone: Tone } {
+  if (isCutShort(match)) return { title: t("live.state.cutShort"), tone: "neutral" };
   const state = tableStateOf(match);
   return { title: t(`live.state.${state}`), tone: tableTones[state] };
 }

@@ -1,40 +1,35 @@
 import {
   IsRestoringProvider,
+  QueryClientProvider,
   focusManager,
   onlineManager,
-  useIsRestoring,
 } from "@tanstack/react-query";
-import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { type ReactNode, useDeferredValue, useEffect, useState } from "react";
 import { onForegroundChange, onNetworkChange } from "../utils/network";
 import { flushOutboxes } from "../utils/outbox";
 import { useServerAddress } from "../utils/serverAddress";
-import { session } from "../utils/session";
 import { loadStoredState } from "../utils/storage";
+import { followAccountChanges } from "./accountChanges";
+import { queryClient } from "./cache";
 import { startLiveUpdates } from "./live";
-import { liveHandlers } from "./liveHandlers";
-import { persistOptions } from "./persistence";
-import { queryClient } from "./query";
+import { keepSavingReplies, restoreReplies } from "./savedReplies";
+import { adoptUnsavedSettings } from "./typed";
 
 focusManager.setEventListener(onForegroundChange);
 onlineManager.setEventListener(onNetworkChange);
 
-/** What one account has seen is never shown to the next. */
-const followAccountChanges = () =>
-  session.subscribe((current, previous) => {
-    if (current.user?.id !== previous.user?.id) void queryClient.resetQueries();
-    else if (current.token !== previous.token) void queryClient.invalidateQueries();
-    if (current.token !== previous.token) void flushOutboxes();
-  });
+async function readDevice() {
+  await loadStoredState();
+  await Promise.all([restoreReplies(), adoptUnsavedSettings()]);
+}
 
 /**
  * Draws the first screen once, from the saved replies. Queries don't fetch while they count as
- * restoring, so they are left so a moment longer, and their calls don't hold up the first paint.
+ * restoring, so they are left so for a moment, and their calls don't hold up the first paint.
  */
 function SavedRepliesFirst({ children }: { children: ReactNode }) {
-  const restoring = useIsRestoring();
-  const holdCalls = useDeferredValue(restoring);
-  return !restoring && <IsRestoringProvider value={holdCalls}>{children}</IsRestoringProvider>;
+  const holdCalls = useDeferredValue(false, true);
+  return <IsRestoringProvider value={holdCalls}>{children}</IsRestoringProvider>;
 }
 
 /** Reads the device's storage, then shows the app and keeps its data fresh. */
@@ -42,19 +37,19 @@ export function DataProvider({ children }: { children: ReactNode }) {
   const [loaded, setLoaded] = useState(false);
   const address = useServerAddress();
 
-  useEffect(() => void loadStoredState().then(() => setLoaded(true)), []);
+  useEffect(() => void readDevice().then(() => setLoaded(true)), []);
 
   useEffect(() => {
     if (!loaded || !address) return;
     void flushOutboxes();
-    const stops = [followAccountChanges(), startLiveUpdates(liveHandlers)];
+    const stops = [followAccountChanges(), startLiveUpdates(), keepSavingReplies()];
     return () => stops.forEach((stop) => stop());
   }, [loaded, address]);
 
   if (!loaded) return null;
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <QueryClientProvider client={queryClient}>
       <SavedRepliesFirst>{children}</SavedRepliesFirst>
-    </PersistQueryClientProvider>
+    </QueryClientProvider>
   );
 }

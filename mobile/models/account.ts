@@ -1,9 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 import type { User } from "../../core/contracts/accounts";
 import { api } from "../../core/contracts/api";
-import { call } from "../utils/api";
-import { session, useSession } from "../utils/session";
-import { keyOf, queryClient, useAction } from "./query";
+import { session } from "../utils/session";
+import { useAction } from "./action";
+import { useApi } from "./query";
 
 /** A reply that arrives after a sign-out must not bring the user back. */
 const storeUser = (user: User) =>
@@ -11,23 +11,9 @@ const storeUser = (user: User) =>
 
 /** Keeps the stored user as the server has it. Mount it once. */
 export function useFreshUser() {
-  useQuery({
-    queryKey: keyOf(api.getMe),
-    enabled: useSession().signedIn,
-    async queryFn({ signal }) {
-      const user = await call(api.getMe, undefined, { signal });
-      await storeUser(user);
-      return user;
-    },
-  });
+  const { data, isFetchedAfterMount, isSuccess } = useApi(api.getMe);
+  const fresh = isSuccess && isFetchedAfterMount ? data : undefined;
+  useEffect(() => void (fresh && storeUser(fresh).catch(() => {})), [fresh]);
 }
 
-export const useUpdateProfile = () =>
-  useAction(api.updateMe, {
-    async onSuccess(user) {
-      await queryClient.cancelQueries({ queryKey: keyOf(api.getMe) });
-      await storeUser(user);
-      // The name shows in most of what is cached.
-      void queryClient.invalidateQueries();
-    },
-  });
+export const useUpdateProfile = () => useAction(api.updateMe, { onSuccess: storeUser });

@@ -1,29 +1,18 @@
 import { useMutation } from "@tanstack/react-query";
 import { useMemo, useRef, useState } from "react";
 import { api } from "../../core/contracts/api";
-import type { Preview, Swap } from "../../core/contracts/drafts";
-import { call } from "../utils/api";
-import { liveResource } from "./liveResource";
-import { getCached, invalidateSoon, setCached } from "./query";
-
-const previews = liveResource(api.getPreview);
-
-export const refreshPreviews = () => invalidateSoon(api.getPreview);
-
-export function storePreview(preview: Preview) {
-  const request = { params: { id: preview.roundId } };
-  if (!getCached(api.getPreview, request)) setCached(api.getPreview, request, { preview });
-  previews.update(preview.roundId, (kept) =>
-    kept.preview && kept.preview.version > preview.version ? kept : { preview },
-  );
-}
+import type { Swap } from "../../core/contracts/drafts";
+import { byId } from "./cache";
+import { useApi } from "./query";
+import { refresh } from "./refresh";
+import { write } from "./write";
 
 /**
  * A draft that shows each swap at once and saves it behind the scenes, one call at a time.
  * Swaps that fail to save leave the screen again, so what it shows is what would be published.
  */
 export function useDraft(roundId: string) {
-  const query = previews.useReply(roundId);
+  const query = useApi(api.getPreview, byId(roundId));
   const stored = query.data?.preview;
   const [unsaved, setUnsaved] = useState<Swap[] | null>(null);
   const wanted = useRef(unsaved);
@@ -35,16 +24,14 @@ export function useDraft(roundId: string) {
         while (wanted.current) {
           const swaps = wanted.current;
           const body = { swaps, version };
-          const saved = await call(api.setSwaps, { params: { id: roundId }, body });
-          storePreview(saved);
-          version = saved.version;
+          version = (await write(api.setSwaps, { ...byId(roundId), body })).reply.version;
           if (wanted.current === swaps) return;
         }
       } finally {
         want(null);
       }
     },
-    onError: refreshPreviews,
+    onError: () => void refresh({ changes: ["seating"] }),
   });
 
   function changeSwaps(change: (swaps: Swap[]) => Swap[]) {

@@ -34,19 +34,3 @@ export const keepDraft = (draft: Omit<ListDraft, "userId">) =>
 export const discardDraft = (listId: string) => drafts.removeOwn(isOf(listId));
 export const useHasDraft = (listId: string) => drafts.use(() => findDraft(listId) !== undefined);
 export const useDrafts = drafts.useOwn;
-
-const pastedTexts = createUnsent(
-  "pastedTexts",
-  z.object({ userId: z.string(), place: z.string(), text: z.string() }),
-);
-
-const isAt = (place: string) => (pasted: { place: string }) => pasted.place === place;
-
-/** The text of a paste field, by the list that it is for. */
-export const pastedText = {
-  get: (place: string) => pastedTexts.own().find(isAt(place))?.text ?? "",
-  keep: (place: string, text: string) =>
-    text === ""
-      ? pastedTexts.removeOwn(isAt(place))
-      : pastedTexts.add({ place, text }, isAt(place)),
-};

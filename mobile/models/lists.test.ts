@@ -4,9 +4,11 @@ import { Refusal } from "../../core/contracts/errors";
 import { SEEDED, anyTypedList, listWith } from "../../core/lists/testing/lists";
 import { answer, signInAs } from "../testing/calls";
 import { serveLists } from "../testing/lists";
+import { followAccountChanges } from "./accountChanges";
+import { queryClient } from "./cache";
 import { findDraft, keepDraft } from "./listDrafts";
-import { syncedLists } from "./listMirror";
 import { listOutbox } from "./listOutbox";
+import { listsQuery } from "./listQueries";
 import { saveList } from "./lists";
 
 test("the hash made by expo-crypto is the one that the server makes of what was sent", async () => {
@@ -23,6 +25,8 @@ test("the hash made by expo-crypto is the one that the server makes of what was 
 });
 
 test("one account's lists, drafts and unsent edits never reach another", async () => {
+  const cachedLists = () => queryClient.getQueryData(listsQuery.queryKey)?.items;
+  const stop = followAccountChanges();
   await signInAs({ id: "ada" });
   await saveList("tin", listWith(), null);
   await keepDraft({ listId: "tin", baseHash: null, values: { ...listWith(), source: "builder" } });
@@ -37,9 +41,10 @@ test("one account's lists, drafts and unsent edits never reach another", async (
   await signInAs({ id: "ada" });
   await listOutbox.flush();
   expect(create.mock.calls.map(([{ token }]) => token)).toEqual(["token-of-ada"]);
-  expect(syncedLists.get()).toHaveLength(1);
+  expect(cachedLists()).toHaveLength(1);
   await signInAs({ id: "ben" });
-  expect(syncedLists.get()).toBeUndefined();
+  expect(cachedLists()).toBeUndefined();
+  stop();
 });
 
 test("a save that was refused stays on the device, and the next takes its place", async () => {
@@ -49,11 +54,11 @@ test("a save that was refused stays on the device, and the next takes its place"
   });
   const refused = await saveList("tin", listWith(), null);
   await listOutbox.flush();
-  expect(listOutbox.entries()).toMatchObject([{ refusal: { message: "No room." } }]);
+  expect(listOutbox.own()).toMatchObject([{ refusal: { message: "No room." } }]);
 
   const { create } = serveLists([]);
   await saveList("tin", listWith({ name: "Second" }), refused.contentHash);
   await listOutbox.flush();
   expect(create.mock.calls.map(([{ body }]) => body.name)).toEqual(["Second"]);
-  expect(listOutbox.entries()).toEqual([]);
+  expect(listOutbox.own()).toEqual([]);
 });

@@ -1,12 +1,11 @@
 import { useMemo } from "react";
-import { api } from "../../core/contracts/api";
 import { type ArmyList, type ListInput, listInputSchema } from "../../core/contracts/lists";
 import { hashOnDevice } from "../utils/listHash";
-import { session } from "../utils/session";
-import { discardDraft, pastedText } from "./listDrafts";
-import { eventEntries, syncedLists } from "./listMirror";
+import { queryClient } from "./cache";
+import { discardDraft } from "./listDrafts";
 import { type ListChange, type ListVersion, listOutbox, ofKind } from "./listOutbox";
-import { type LiveHandlers, invalidate } from "./query";
+import { listsQuery, useSyncedLists } from "./listQueries";
+import { pastedText } from "./typed";
 
 /** A list as this device knows it: the server's, with the edits that have yet to reach it. */
 export interface DeviceList extends ListVersion, Pick<ArmyList, "copyOf"> {
@@ -26,22 +25,23 @@ function withUnsent(synced: ArmyList[], changes: ListChange[]): DeviceList[] {
   }, synced);
 }
 
-const currentLists = () => withUnsent(syncedLists.get() ?? [], listOutbox.entries());
+const currentLists = () =>
+  withUnsent(queryClient.getQueryData(listsQuery.queryKey)?.items ?? [], listOutbox.own());
 
 /** The latest edit first. `data` is undefined only while nothing at all is known. */
 export function useLists() {
-  const { data: synced, ...query } = syncedLists.use();
-  const changes = listOutbox.useEntries();
+  const { data: synced, error, refetch } = useSyncedLists();
+  const changes = listOutbox.useOwn();
   const data = useMemo(
     () => (synced || changes.length > 0 ? withUnsent(synced ?? [], changes) : undefined),
     [synced, changes],
   );
-  return { ...query, data };
+  return { data, error, refetch };
 }
 
 /** A refused save never reached the server, so what replaces it starts from the same version. */
 function refusedSavesOf(listId: string, baseHash: string | null) {
-  const refused = ofKind(listOutbox.entries(), "save").filter(
+  const refused = ofKind(listOutbox.own(), "save").filter(
     ({ item, refusal }) => refusal && item.list.id === listId,
   );
   return {
@@ -75,21 +75,3 @@ export async function deleteList({ id, contentHash }: ListVersion) {
   );
   await Promise.all([discardDraft(id), pastedText.keep(id, "")]);
 }
-
-function isOwnEcho(listId: string, contentHash: string | null) {
-  const known = currentLists().find(({ id }) => id === listId);
-  return (known?.contentHash ?? null) === contentHash;
-}
-
-export const listHandlers: LiveHandlers = {
-  listSaved({ listId, contentHash }) {
-    if (!isOwnEcho(listId, contentHash)) void invalidate(api.listLists);
-  },
-  registrationChanged({ registration }) {
-    if (registration.userId === session.get().user?.id) void invalidate(api.listEventEntries);
-  },
-  tournamentChanged({ tournamentId }) {
-    const isMine = eventEntries.get()?.some(({ tournament }) => tournament.id === tournamentId);
-    if (isMine) void invalidate(api.listEventEntries);
-  },
-};

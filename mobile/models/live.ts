@@ -5,8 +5,8 @@ import { flushOutboxes } from "../utils/outbox";
 import { serverAddress } from "../utils/serverAddress";
 import { session } from "../utils/session";
 import { follow, openSocket } from "../utils/socket";
-import { catchUp } from "./catchUp";
-import type { LiveHandlers } from "./query";
+import { applyMessage } from "./patches";
+import { refresh, refreshSoon } from "./refresh";
 
 export { serverNow } from "../utils/serverClock";
 export { useConnection } from "../utils/socket";
@@ -15,46 +15,41 @@ type Listener = (message: HeardMessage) => void;
 
 const listeners = new Set<Listener>();
 
-/** Hands a message to the resources' handlers, then to the screens that listen. */
-export function dispatch(handlers: LiveHandlers[], message: HeardMessage) {
-  for (const each of handlers) (each[message.type] as Listener | undefined)?.(message);
+/** Brings the cache up to a message, then hands it to the screens that listen. */
+export function hear(message: HeardMessage) {
+  refreshSoon({ changes: applyMessage(message), tournamentId: message.tournamentId });
   listeners.forEach((listener) => listener(message));
 }
 
-function connect(handlers: LiveHandlers[]) {
+function connect() {
   const address = serverAddress();
   const { token } = session.get();
   if (!address) return [];
   const close = openSocket({
     url: `${address.replace(/^http/, "ws")}/api/live`,
     token,
-    onMessage: (message) => dispatch(handlers, message),
+    onMessage: hear,
     onStale(tournamentId) {
       void flushOutboxes();
-      void catchUp(tournamentId);
+      void refresh({ tournamentId });
     },
   });
   return token ? [close, follow({ account: true })] : [close];
 }
 
 /** Keeps the socket open as whoever is signed in, until the returned function is called. */
-export function startLiveUpdates(handlers: LiveHandlers[]) {
-  let stops = connect(handlers);
+export function startLiveUpdates() {
+  let stops = connect();
   const disconnect = () => stops.forEach((stop) => stop());
   const stopWatching = session.subscribe((current, previous) => {
     if (current.token === previous.token) return;
     disconnect();
-    stops = connect(handlers);
+    stops = connect();
   });
   return () => {
     stopWatching();
     disconnect();
   };
-}
-
-/** Keeps everything about this tournament fresh for as long as the caller is mounted. */
-export function useFollowTournament(tournamentId: string | null | undefined) {
-  useEffect(() => (tournamentId ? follow({ tournamentId }) : undefined), [tournamentId]);
 }
 
 /** Hears the messages of one type, for the account and for every tournament that is followed. */

@@ -1,13 +1,12 @@
+import { useState } from "react";
 import { api } from "../../core/contracts/api";
 import { Refusal } from "../../core/contracts/errors";
-import type { Match } from "../../core/contracts/matches";
 import type { Player } from "../../core/contracts/registrations";
 import type { Round } from "../../core/contracts/rounds";
-import { t } from "../i18n";
-import { keyOf, queryClient, useAction, useApi } from "./query";
+import { byId, keyOf, queryClient } from "./cache";
+import { useApi } from "./query";
 import { usePrefetchSubmittedList } from "./review";
-import { applyMatch, useRound } from "./rounds";
-import { useTerrain } from "./terrain";
+import { useRound } from "./rounds";
 import { usePlayers } from "./tournaments";
 
 const cachedRoundOf = (matchId: string) =>
@@ -17,39 +16,34 @@ const cachedRoundOf = (matchId: string) =>
 
 /**
  * A match lives in its cached round and nowhere else, so every screen agrees and it opens offline.
- * The server is asked for the match itself only to learn which round that is.
+ * The server is asked for the match itself only to learn which round that is. Key the caller by `id`.
  */
 export function useMatch(id: string) {
-  const cached = cachedRoundOf(id);
-  const lookup = useApi(api.getMatch, { params: { id } }, { enabled: !cached });
-  const roundId = cached?.id ?? lookup.data?.roundId;
+  const [cachedRoundId] = useState(() => cachedRoundOf(id)?.id);
+  const lookup = useApi(api.getMatch, byId(id), { enabled: !cachedRoundId });
+  const roundId = cachedRoundId ?? lookup.data?.roundId;
   const roundQuery = useRound(roundId);
   const { error, refetch, dataUpdatedAt } = roundId ? roundQuery : lookup;
 
   const round = roundQuery.data;
   const match = round?.matches.find((each) => each.id === id);
-  const isGone = round && !match && !roundQuery.isFetching;
+  const isMissing = !!round && !match && (!!cachedRoundId || !roundQuery.isFetching);
   return {
     data: round && match && { match, round },
-    error: error ?? (isGone ? new Refusal("notFound", t("match.gone")) : null),
+    /** It was taken back, or never was the reader's to see. */
+    isGone: isMissing || (error instanceof Refusal && error.code === "notFound"),
+    tournamentId: round?.tournamentId ?? lookup.data?.tournamentId,
+    error,
     refetch,
     dataUpdatedAt,
   };
 }
 
-const keepReply = { onSuccess: (match: Match) => applyMatch(match) };
-
-export const useStartMatch = () => useAction(api.startMatch, keepReply);
-export const useFinishMatch = () => useAction(api.finishMatch, keepReply);
-export const useOverrideResult = () => useAction(api.overrideResult, keepReply);
-export const useForfeitMatch = () => useAction(api.forfeitMatch, keepReply);
-
 /** A walk-in has a faction without one. */
 export const hasList = (player: Player | undefined) => !!player?.faction && !player.walkIn;
 
-/** Loads the map and the opponent's list while there is a connection: the table may have none. */
-export function useMatchReadyOffline(tournamentId: string, opponentId: string | null) {
-  useTerrain(tournamentId);
+/** Loads the opponent's list while there is a connection: the table may have none. */
+export function usePrefetchOpponent(tournamentId: string, opponentId: string | null) {
   const players = usePlayers(tournamentId).data?.items;
   const opponent = players?.find(({ playerId }) => playerId === opponentId);
   usePrefetchSubmittedList(hasList(opponent) ? opponent?.registrationId : undefined);

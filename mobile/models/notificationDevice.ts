@@ -18,7 +18,7 @@ const offered = createStoredState({
   initial: false,
 });
 
-/** After this, the system's question comes only from Settings. */
+/** Entering an event is when notifications start to matter. After this, the system's question comes only from Settings. */
 export async function offerNotificationsOnce() {
   if (offered.get()) return;
   await offered.update(() => true);

@@ -1,48 +1,27 @@
+import { useRef, useState } from "react";
 import { api } from "../../core/contracts/api";
 import type { NotificationPref } from "../../core/contracts/notifications";
-import { session } from "../utils/session";
-import { offerNotificationsOnce } from "./notificationDevice";
-import {
-  type LiveHandlers,
-  invalidateSoon,
-  keyOf,
-  queryClient,
-  updateCached,
-  useAction,
-  useApi,
-  usePagedApi,
-} from "./query";
+import { useApi, usePagedApi } from "./query";
+import { write } from "./write";
 
 export const useNotificationLog = () => usePagedApi(api.listNotifications, { query: {} });
 
-export const useNotificationPrefs = () => useApi(api.listNotificationPrefs);
+/** A switch moves at once, and moves back if the server doesn't take the change. */
+export function useNotificationPrefs(onFailed: (error: Error) => void) {
+  const { data, error, refetch } = useApi(api.listNotificationPrefs);
+  const [unsaved, setUnsaved] = useState<NotificationPref[]>([]);
+  // One after another, so that the last tap is the one that stands.
+  const queue = useRef<Promise<unknown>>(Promise.resolve());
 
-function showPref(pref: NotificationPref) {
-  // A fetch in flight predates the change.
-  void queryClient.cancelQueries({ queryKey: keyOf(api.listNotificationPrefs) }, { revert: false });
-  updateCached(api.listNotificationPrefs, {}, ({ items }) => ({
-    items: items.map((item) => (item.type === pref.type ? pref : item)),
-  }));
+  function setPref(pref: NotificationPref) {
+    const request = { params: { type: pref.type }, body: { enabled: pref.enabled } };
+    setUnsaved((all) => [pref, ...all]);
+    queue.current = queue.current
+      .then(() => write(api.setNotificationPref, request))
+      .then(({ shown }) => shown, onFailed)
+      .finally(() => setUnsaved((all) => all.filter((each) => each !== pref)));
+  }
+
+  const items = data?.items.map((item) => unsaved.find(({ type }) => type === item.type) ?? item);
+  return { prefs: { data: items && { items }, error, refetch }, setPref };
 }
-
-/** The switch moves at once, and moves back if the server doesn't take the change. */
-export function useSetNotificationPref(onFailed: (error: Error) => void) {
-  const { mutate } = useAction(api.setNotificationPref, {
-    // One after another, so that the last tap is the one that stands.
-    scope: { id: "notificationPrefs" },
-    onMutate: ({ params, body }) => showPref({ ...params, ...body }),
-    onError(error, { params, body }) {
-      showPref({ ...params, enabled: !body.enabled });
-      onFailed(error);
-    },
-  });
-  return ({ type, enabled }: NotificationPref) => mutate({ params: { type }, body: { enabled } });
-}
-
-export const notificationHandlers: LiveHandlers = {
-  notification: () => invalidateSoon(api.listNotifications),
-  // Entering an event is when notifications start to matter.
-  registrationChanged({ registration }) {
-    if (registration.userId === session.get().user?.id) void offerNotificationsOnce();
-  },
-};

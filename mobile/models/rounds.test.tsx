@@ -6,16 +6,16 @@ import { aRound } from "../testing/aRound";
 import { answer, signInAs } from "../testing/calls";
 import { FakeSocket } from "../testing/fakeSocket";
 import { renderScreen } from "../testing/renderScreen";
-import { catchUp } from "./catchUp";
-import { dispatch, startLiveUpdates, useConnection } from "./live";
-import { getCached, invalidate } from "./query";
-import { applyMatch, applyRound, roundHandlers, useRound } from "./rounds";
+import { getCached } from "./cache";
+import { hear as hearMessage, startLiveUpdates, useConnection } from "./live";
+import { applyMatch, applyRound } from "./patches";
+import { refresh } from "./refresh";
+import { useRound } from "./rounds";
 
 const waiting = aMatch();
 const inPlay = aMatch({ state: "inPlay", version: 1 });
 const cached = () => getCached(api.getRound, { params: { id: "round-1" } });
-const hear = (message: Parameters<typeof dispatch>[1]) =>
-  act(async () => dispatch([roundHandlers], message));
+const hear = (message: Parameters<typeof hearMessage>[0]) => act(async () => hearMessage(message));
 const settle = () => act(() => jest.advanceTimersByTimeAsync(2000));
 
 function Reader() {
@@ -62,14 +62,14 @@ test("catching up lets a first reply show, then fetches only that tournament's r
   const deliver = answerLate();
   renderScreen(<Reader />);
   await settle();
-  void catchUp("event-1");
+  void refresh({ tournamentId: "event-1" });
   const fetches = answer(api.getRound, () => aRound([inPlay]));
   await settle();
   expect(fetches).not.toHaveBeenCalled();
 
   await deliver(aRound([waiting]));
   expect(cached()?.matches).toEqual([inPlay]);
-  await act(() => catchUp("another-event"));
+  await act(() => refresh({ tournamentId: "another-event" }));
   expect(fetches).toHaveBeenCalledTimes(1);
 });
 
@@ -89,7 +89,8 @@ test("a server restored from a backup is believed", async () => {
   applyRound(aRound([inPlay], { version: 5 }));
   answer(api.getRound, () => aRound([waiting]));
   renderScreen(<Reader />);
-  await act(() => invalidate(api.getRound));
+  void refresh();
+  await settle();
   expect(cached()).toEqual(aRound([waiting]));
 });
 
@@ -115,7 +116,7 @@ test("signing in opens a socket for the account, and connecting fetches again", 
   FakeSocket.install();
   const fetches = answer(api.getRound, () => aRound([waiting]));
   renderScreen(<Reader />);
-  const stop = startLiveUpdates([roundHandlers]);
+  const stop = startLiveUpdates();
   await act(() => signInAs({ id: "ana" }));
   await settle();
 

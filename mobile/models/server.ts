@@ -3,7 +3,8 @@ import { api } from "../../core/contracts/api";
 import { t } from "../i18n";
 import { call } from "../utils/api";
 import { chooseServer, serverAddress } from "../utils/serverAddress";
-import { queryClient, useApi } from "./query";
+import { forgetReplies } from "./accountChanges";
+import { useApi } from "./query";
 import { signOut } from "./signOut";
 
 export const useServerInfo = () => useApi(api.getHealth, undefined, { staleTime: 60_000 });
@@ -19,7 +20,7 @@ async function moveTo(address: string) {
   if (address === serverAddress()) return;
   await signOut();
   await chooseServer(address);
-  void queryClient.resetQueries();
+  forgetReplies();
 }
 
 async function connectTo(typed: string) {

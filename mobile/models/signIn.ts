@@ -7,7 +7,8 @@ import { LONG_CODE_MINUTES } from "../../core/signInCode";
 import { call } from "../utils/api";
 import { session } from "../utils/session";
 import { createStoredState } from "../utils/storage";
-import { useAction, useApi } from "./query";
+import { useAction } from "./action";
+import { useApi } from "./query";
 
 // Stored, because a phone may close the app while its owner fetches the code from their mail.
 const awaitedCode = createStoredState({

@@ -1,20 +1,8 @@
 import { api } from "../../core/contracts/api";
 import { call } from "../utils/api";
 import { session } from "../utils/session";
-import { clearStoredState } from "../utils/storage";
-import { dismissSystemNotifications } from "../utils/systemNotifications";
-import { forgetUnsent } from "../utils/unsent";
-import { queryClient, useAction } from "./query";
-
-/** What an earlier account left unsent when its sign-in ended stays, for its return. */
-async function forgetAccount() {
-  const { user } = session.get();
-  // The cache resets itself when the stored user changes.
-  await Promise.all([clearStoredState(), forgetUnsent(({ userId }) => userId === user?.id)]);
-  queryClient.removeQueries({ type: "inactive" });
-  queryClient.getMutationCache().clear();
-  await dismissSystemNotifications();
-}
+import { forgetAccount } from "../utils/unsent";
+import { useAction } from "./action";
 
 /** Doesn't wait for the server. Offline, the token can't be ended, but nobody holds it any more. */
 export async function signOut() {

@@ -2,15 +2,15 @@ import { useMutation } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { api } from "../../core/contracts/api";
 import type { RequestOf } from "../../core/contracts/endpoint";
-import { standingsOf, withResult } from "../../core/standings";
+import { standingsOf } from "../../core/standings";
 import { call } from "../utils/api";
 import { printPage, saveCsv } from "../utils/documents";
-import { liveResource } from "./liveResource";
-import { type LiveHandlers, invalidateSoon } from "./query";
+import { byId } from "./cache";
+import { useApi } from "./query";
 
-const ledgers = liveResource(api.getLedger);
-
-export const useLedger = ledgers.useReply;
+/** Waits until there is an id. */
+export const useLedger = (id: string | null | undefined) =>
+  useApi(api.getLedger, byId(id ?? ""), { enabled: !!id });
 
 /** Worked out on the device, so they move as soon as a followed tournament reports a result. */
 export function useStandings(tournamentId: string | null | undefined) {
@@ -30,14 +30,3 @@ export const usePrintout = (id: string, onError: (error: Error) => void) =>
     },
     onError,
   });
-
-const fetchAgain = (id?: string) => invalidateSoon(api.getLedger, { params: { id } });
-
-export const standingsHandlers: LiveHandlers = {
-  resultConfirmed: ({ match }) =>
-    ledgers.update(match.tournamentId, (ledger) => withResult(ledger, match)),
-  playersChanged: ({ tournamentId }) => fetchAgain(tournamentId),
-  standingsUpdated({ tournamentId, playerIds }) {
-    if (!playerIds) fetchAgain(tournamentId);
-  },
-};

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { api } from "../../core/contracts/api";
-import { keyOf, queryClient, useApi, usePagedApi } from "./query";
+import { useApi, usePagedApi } from "./query";
 
 /** Without an id, the season that the server takes for the likeliest. */
 export const useStats = (seasonId: string | undefined) =>
@@ -17,12 +17,3 @@ export function useLeaderboard(seasonId: string) {
 }
 
 export const useCareer = () => useApi(api.getCareer);
-
-const refresh = (...keys: unknown[][]) =>
-  Promise.all(
-    keys.map((queryKey) => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false })),
-  );
-
-// Any event can move these figures, so no live message covers them. Their tabs refresh on showing.
-export const refreshStats = () => refresh(keyOf(api.getStats), keyOf(api.getLeaderboard));
-export const refreshCareer = () => refresh(keyOf(api.getCareer));

@@ -1,12 +1,10 @@
 import { useMemo } from "react";
-import { api } from "../../core/contracts/api";
 import type { Registration } from "../../core/contracts/registrations";
 import type { EventEntry, Submission } from "../../core/contracts/submissions";
 import { hasListChanged } from "../../core/submissions/rules";
-import { eventEntries } from "./listMirror";
 import { type ListChange, type ListVersion, listOutbox, ofKind } from "./listOutbox";
+import { useEventEntries } from "./listQueries";
 import { type DeviceList, useLists } from "./lists";
-import { invalidate, useAction } from "./query";
 
 export interface ListAlert extends EventEntry {
   tournamentId: string;
@@ -18,8 +16,8 @@ export interface ListAlert extends EventEntry {
 
 /** The submissions that the server doesn't have: waiting, or refused. */
 export function useUnsentSubmissions() {
-  const changes = listOutbox.useEntries();
-  const { data: entries } = eventEntries.use();
+  const changes = listOutbox.useOwn();
+  const { data: entries } = useEventEntries();
   return useMemo(() => {
     const reopened = entries?.filter(({ registration }) => registration.listReopened) ?? [];
     // Having been too late is no longer news once the organizer has let the player in.
@@ -32,7 +30,7 @@ export function useUnsentSubmissions() {
 
 /** One for each event whose submitted list has since been edited. It needs no connection. */
 export function useListAlerts(): ListAlert[] {
-  const { data: entries } = eventEntries.use();
+  const { data: entries } = useEventEntries();
   const { data: lists } = useLists();
   const attempts = useUnsentSubmissions();
   return useMemo(
@@ -66,18 +64,9 @@ export async function submitList(
     (earlier) => earlier.kind === "submit" && earlier.registrationId === registrationId,
   );
   await listOutbox.flush();
-  const attempt = listOutbox.entries().find((entry) => entry.id === id);
+  const attempt = listOutbox.own().find((entry) => entry.id === id);
   if (!attempt) return { state: "sent" };
   return attempt.refusal
     ? { state: "refused", attempt, message: attempt.refusal.message }
     : { state: "queued" };
 }
-
-export const useRequestReopen = () =>
-  useAction(api.requestReopen, {
-    onSuccess: ({ tournamentId: id }) =>
-      Promise.all([
-        invalidate(api.listEventEntries),
-        invalidate(api.getTournament, { params: { id } }),
-      ]),
-  });

@@ -3,7 +3,7 @@ import axios, { AxiosError } from "axios";
 import type { User } from "../../core/contracts/accounts";
 import type { Endpoint, ReplyOf, RequestOf } from "../../core/contracts/endpoint";
 import { Refusal, statusOfError } from "../../core/contracts/errors";
-import { queryClient } from "../models/query";
+import { queryClient } from "../models/cache";
 import { chooseServer } from "../utils/serverAddress";
 import { session } from "../utils/session";
 import { clearStoredState } from "../utils/storage";

@@ -2,7 +2,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { render } from "@testing-library/react-native";
 import type { ReactElement, ReactNode } from "react";
 import { BannerProvider, RootView, ThemeProvider } from "../components";
-import { queryClient } from "../models/query";
+import { queryClient } from "../models/cache";
 import "./calls";
 import { route } from "./router";
 

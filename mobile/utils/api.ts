@@ -31,11 +31,13 @@ export interface LooseRequest {
   body?: unknown;
 }
 
-interface CallOptions {
+export interface CallOptions {
   signal?: AbortSignal;
   /** In place of the session's. */
   token?: string | null;
   address?: string;
+  /** The server acts once on all the calls that carry the same. */
+  idempotencyKey?: string;
 }
 
 /** Returns the parsed reply, or throws a `Refusal` or `Unreachable`. */
@@ -52,7 +54,10 @@ export async function call<E extends Endpoint>(
       url: `${address}/api${fillPath(endpoint.path, params)}`,
       params: query,
       data: body,
-      headers: token && endpoint.auth !== "none" ? { Authorization: `Bearer ${token}` } : {},
+      headers: {
+        Authorization: token && endpoint.auth !== "none" ? `Bearer ${token}` : undefined,
+        "Idempotency-Key": options.idempotencyKey,
+      },
       timeout: TIMEOUT_MS,
       validateStatus: null,
       // Spares each call a slow read of the cookies, which this app doesn't use.

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { api } from "../../core/contracts/api";
 import { Refusal } from "../../core/contracts/errors";
 import { answer, signInAs } from "../testing/calls";
+import { call } from "./api";
 import { createOutbox } from "./outbox";
 import { session } from "./session";
 
@@ -10,7 +11,8 @@ const openOutbox = () =>
   createOutbox({
     name: "names",
     schema: z.string(),
-    send: ({ item }, call) => call(api.updateMe, { body: { displayName: item } }),
+    subjectOf: (name) => name.split(":")[0] ?? "",
+    send: ({ item }, options) => call(api.updateMe, { body: { displayName: item } }, options),
   });
 
 beforeEach(() => jest.useFakeTimers());
@@ -19,15 +21,15 @@ afterEach(() => jest.useRealTimers());
 test("what is queued offline survives a restart, and leaves in order", async () => {
   const user = await signInAs();
   const before = openOutbox();
-  await before.add("first");
-  await before.add("second");
+  await before.add("a:first");
+  await before.add("a:second");
   await before.flush();
 
   const server = answer(api.updateMe, () => user);
   const after = openOutbox();
   await after.flush();
-  expect(server.mock.calls.map(([{ body }]) => body.displayName)).toEqual(["first", "second"]);
-  expect(after.entries()).toEqual([]);
+  expect(server.mock.calls.map(([{ body }]) => body.displayName)).toEqual(["a:first", "a:second"]);
+  expect(after.own()).toEqual([]);
 });
 
 test("an entry waits out an expired sign-in, and never goes under another account", async () => {
@@ -58,7 +60,7 @@ test("a refused entry is kept with its reason, and holds up no other", async () 
   await outbox.add("bad");
   await outbox.add("good");
   await outbox.flush();
-  expect(outbox.entries()).toMatchObject([{ item: "bad", refusal: { message: "Too late." } }]);
+  expect(outbox.own()).toMatchObject([{ item: "bad", refusal: { message: "Too late." } }]);
 });
 
 test("stored data that can't be read is set aside, not overwritten", async () => {
@@ -66,4 +68,26 @@ test("stored data that can't be read is set aside, not overwritten", async () =>
   await AsyncStorage.setItem("unsent/names", "{torn");
   await openOutbox().add("new");
   expect(await AsyncStorage.getItem("unsent/names.unreadable")).toBe("{torn");
+});
+
+test.each([
+  ["a server error", new Refusal("internal", "Broken.")],
+  ["silence", new Error("No answer")],
+])("an entry that keeps getting %s holds up only its own subject", async (_, failure) => {
+  const user = await signInAs();
+  const outbox = openOutbox();
+  for (const name of ["a:stuck", "a:behind", "b:other"]) await outbox.add(name);
+  await outbox.flush();
+
+  const server = answer(api.updateMe, ({ body }) => {
+    if (body.displayName === "a:stuck") throw failure;
+    return user;
+  });
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(outbox.own().map(({ item }) => item)).toEqual(["a:stuck", "a:behind"]);
+  expect(server.mock.calls.map(([{ body }]) => body.displayName)).not.toContain("a:behind");
+
+  answer(api.updateMe, () => user);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(outbox.own()).toEqual([]);
 });

@@ -2,9 +2,11 @@ import { z } from "zod";
 import { userSchema } from "../../core/contracts/accounts";
 import { createStoredState } from "./storage";
 
+export const SESSION_KEY = "session";
+
 /** A user without a token is one whose sign-in has expired: their data waits on the device. */
 export const session = createStoredState({
-  key: "session",
+  key: SESSION_KEY,
   schema: z.object({ token: z.string().nullable(), user: userSchema.nullable() }),
   initial: { token: null, user: null },
 });

@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from "react";
 import { z } from "zod";
 import { session } from "./session";
-import { UNSENT_PREFIX, createStoredState } from "./storage";
+import { UNSENT_PREFIX, clearStoredState, createStoredState } from "./storage";
 
 interface Owned {
   userId: string;
@@ -53,9 +53,15 @@ function subscribeToAll(listener: () => void) {
   return () => stops.forEach((stop) => stop());
 }
 
-/** How many scores, list changes, drafts and pasted texts the current account has waiting. */
+/** How many scores, list changes, drafts and typed texts the current account has waiting. */
 export const countUnsent = () => kinds.flatMap((kind) => kind.own()).length;
 export const useUnsentCount = () => useSyncExternalStore(subscribeToAll, countUnsent);
 
 export const forgetUnsent = (picks: (item: Owned) => boolean) =>
   Promise.all(kinds.map((kind) => kind.remove(picks)));
+
+/** Ends the sign-in with all that it kept. What another account left unsent stays, for its return. */
+export async function forgetAccount() {
+  const { user } = session.get();
+  await Promise.all([clearStoredState(), forgetUnsent(({ userId }) => userId === user?.id)]);
+}

@@ -16,6 +16,7 @@ import { standings } from "./standings";
 import { stats } from "./stats";
 import { terrain } from "./terrain";
 import { tickets } from "./tickets";
+import { writes } from "./writes";
 
 export const en = {
   account,
@@ -36,4 +37,5 @@ export const en = {
   stats,
   terrain,
   tickets,
+  writes,
 };

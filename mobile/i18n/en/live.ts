@@ -19,6 +19,7 @@ export const live = {
     mismatch: "Mismatch",
     confirmed: "Final",
     bye: "Bye",
+    cutShort: "Not finished",
   },
   row: {
     unconfirmed: "unconfirmed",
@@ -36,7 +37,12 @@ export const live = {
   hoursAndMinutes: "%{hours} h %{minutes} min",
   hours: "%{hours} h",
   justNow: "now",
-  roundState: { draft: "Draft", published: "Being played", closed: "Finished" },
+  roundState: {
+    draft: "Draft",
+    published: "Being played",
+    closed: "Finished",
+    cutShort: "Cancelled",
+  },
   mine: {
     title: "Your table",
     against: "against",

@@ -40,6 +40,7 @@ export function BoardPages(content: BoardContent) {
               {t("live.board.page", { page: index + 1, total: pages.length })}
             </BoardText>
             <IconButton
+              repeatable
               icon={held ? Play : Pause}
               tone="neutral"
               label={t(held ? "live.board.resume" : "live.board.hold")}

@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
+import Ban from "lucide-react-native/icons/ban";
 import { useWindowDimensions } from "react-native";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { screenPaths } from "../../../core/screenPaths";
-import { Column, Screen, space } from "../../components";
+import { Column, EmptyState, Screen, space } from "../../components";
 import { t } from "../../i18n";
 import { useStandings } from "../../models/standings";
 import { useTournament } from "../../models/tournaments";
@@ -20,6 +21,8 @@ function Board({ tournament, shown }: { tournament: Tournament; shown: ShownRoun
   const scale = scaleFor(width, height);
   const beside = width > height;
   const { rounds, round, query } = shown;
+  if (tournament.state === "cancelled")
+    return <EmptyState icon={Ban} title={t("live.cancelled")} />;
   if (!round && rounds?.length !== 0) return <Pending query={query} />;
 
   return (
@@ -55,7 +58,7 @@ export function BoardScreen() {
       title={t("live.links.board")}
       subtitle={age}
       parent={screenPaths.event(id)}
-      actions={<ConnectionBadge style={{ marginRight: space.small }} />}
+      actions={<ConnectionBadge tournament={query.data} style={{ marginRight: space.small }} />}
     >
       <Loaded query={query}>
         {(tournament) => <Board tournament={tournament} shown={shown} />}

@@ -7,7 +7,7 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import { screenPaths } from "../../../core/screenPaths";
 import { Button, ConfirmSheet, goBack } from "../../components";
 import { t } from "../../i18n";
-import { useDeleteDraft, useTournamentAction } from "../../models/tournaments";
+import { useAction } from "../../models/action";
 
 interface Props {
   tournament: Tournament;
@@ -19,10 +19,14 @@ interface Props {
 export function CallOff({ tournament: { id, state }, leave }: Props) {
   const [asking, setAsking] = useState(false);
   const ways = {
-    delete: { icon: Trash, action: useDeleteDraft(), go: () => router.dismissTo("/") },
+    delete: {
+      icon: Trash,
+      action: useAction(api.deleteDraftTournament),
+      go: () => router.dismissTo("/"),
+    },
     cancel: {
       icon: Ban,
-      action: useTournamentAction(api.cancelTournament),
+      action: useAction(api.cancelTournament),
       go: () => goBack(screenPaths.event(id)),
     },
   };

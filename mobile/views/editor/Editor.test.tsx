@@ -39,7 +39,7 @@ test("an edit sends only what changed, and keeps it while offline", async () => 
   const edit = answer(api.editTournament, () => tournamentWith({ roundCount: 5 }));
   save();
   await waitFor(() => expect(router.back).toHaveBeenCalled());
-  expect(edit.mock.calls[0]?.[0].body).toEqual({ roundCount: 5 });
+  expect(edit.mock.calls[0]?.[0].body).toEqual({ roundCount: 5, was: { roundCount: 3 } });
 });
 
 test("changes outlive the screen until they are saved", async () => {
@@ -53,7 +53,7 @@ test("changes outlive the screen until they are saved", async () => {
   expect(screen.getByText("Your unsaved changes are still here.")).toBeOnTheScreen();
   save();
   await waitFor(() => expect(router.back).toHaveBeenCalled());
-  expect(edit.mock.calls[0]?.[0].body).toEqual({ roundCount: 5 });
+  expect(edit.mock.calls[0]?.[0].body).toEqual({ roundCount: 5, was: { roundCount: 3 } });
   screen.unmount();
 
   openEditor();

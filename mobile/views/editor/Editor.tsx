@@ -9,7 +9,7 @@ import type { Tournament, TournamentInput } from "../../../core/contracts/tourna
 import { screenPaths } from "../../../core/screenPaths";
 import { Button, ConfirmSheet, Notice, Screen, goBack } from "../../components";
 import { t } from "../../i18n";
-import { useTournamentAction } from "../../models/tournaments";
+import { useAction } from "../../models/action";
 import { pageHeader } from "../shared/EventFrame";
 import { BasicFields } from "./BasicFields";
 import { CallOff } from "./CallOff";
@@ -25,8 +25,8 @@ const labelOf = (name: Setting) => t(`events.editor.${name}`);
 export function Editor({ tournament }: { tournament?: Tournament }) {
   const { form, changes, wasRestored, forget } = useSettingsForm(tournament);
   const { errors } = form.formState;
-  const create = useTournamentAction(api.createTournament);
-  const edit = useTournamentAction(api.editTournament);
+  const create = useAction(api.createTournament);
+  const edit = useAction(api.editTournament, { replaces: tournament });
   const guard = useLeaveGuard(!!changes, forget);
   const scroller = useRef<ScrollView>(null);
 

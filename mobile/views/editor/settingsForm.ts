@@ -12,7 +12,7 @@ import {
 } from "../../../core/contracts/tournaments";
 import { thisDevice } from "../../../core/events/eventTime";
 import { isCurrencyCode } from "../../../core/tickets/currencies";
-import { unsavedSettings } from "../../models/tournaments";
+import { unsavedSettings } from "../../models/typed";
 
 export type Setting = keyof TournamentInput;
 
@@ -55,15 +55,15 @@ const changesIn = (values: TournamentInput, saved: TournamentInput) =>
 function keep(key: string, changes: [string, unknown][]) {
   const kept = changes.length > 0 ? Object.fromEntries(changes) : undefined;
   // The form still holds the changes, so a full disk needs no message here.
-  unsavedSettings.update((all) => ({ ...all, [key]: kept })).catch(() => {});
+  unsavedSettings.keep(key, kept).catch(() => {});
 }
 
 /** The editor's form. Its changes stay on the device until `forget` is called. */
 export function useSettingsForm(tournament?: Tournament) {
   const key = tournament?.id ?? "new";
   const [saved] = useState<TournamentInput>(() => tournament ?? startingSettings());
-  const [restored] = useState(() => unsavedSettings.get()[key]);
-  const changes = unsavedSettings.use((all) => all[key]);
+  const [restored] = useState(() => unsavedSettings.get(key));
+  const changes = unsavedSettings.use(key);
   const form = useForm<TournamentInput>({
     // Every field has a value here, so the schema's defaults never apply.
     resolver: zodResolver(tournamentInputSchema) as Resolver<TournamentInput>,

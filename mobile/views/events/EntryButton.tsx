@@ -8,7 +8,7 @@ import { screenPaths } from "../../../core/screenPaths";
 import { awaitsPayment } from "../../../core/tickets/price";
 import { Button, Row } from "../../components";
 import { t } from "../../i18n";
-import { useRegistrationAction } from "../../models/registrations";
+import { useAction } from "../../models/action";
 import { ActionError } from "../shared/ActionError";
 import { useSignInGate } from "../shared/useSignInGate";
 
@@ -22,7 +22,7 @@ interface Props {
 /** Join, Request, Pay or Ask for late entry, under the reason if it was refused. */
 export function EntryButton({ tournament: { id }, step, beside }: Props) {
   const { gated } = useSignInGate();
-  const enter = useRegistrationAction(step === "lateEntry" ? api.requestLateEntry : api.join);
+  const enter = useAction(step === "lateEntry" ? api.requestLateEntry : api.join);
   const checkOut = () => router.push(screenPaths.eventPage(id, "checkout"));
   const onSuccess = (registration: Registration) => awaitsPayment(registration) && checkOut();
   return (

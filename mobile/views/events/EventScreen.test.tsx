@@ -47,7 +47,10 @@ test("joining a paid event leads to checkout", async () => {
 
 test("publishing a draft brings the organizer's other tools", async () => {
   await signInAs({ id: "olivia" });
-  answer(api.publishTournament, () => tournamentWith());
+  answer(api.publishTournament, () => {
+    answer(api.getTournament, () => tournamentWith());
+    return tournamentWith();
+  });
   await show({ state: "draft" });
   const publish = await screen.findByRole("button", { name: "Publish" });
   await waitFor(() => expect(publish).toBeEnabled());

@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from "expo-router";
+import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import Trophy from "lucide-react-native/icons/trophy";
 import { useState } from "react";
@@ -6,12 +6,13 @@ import type { ListingQuery } from "../../../core/contracts/tournaments";
 import { CreateButton, EmptyState, GroupedList, Loading, Screen, Segments } from "../../components";
 import { t } from "../../i18n";
 import { useListAlerts } from "../../models/submissions";
-import { refreshListings, useTournaments } from "../../models/tournaments";
+import { useTournaments } from "../../models/tournaments";
 import { ExpiredSignIn } from "../account/ExpiredSignIn";
 import { RunningEvents } from "../live/RunningEvents";
 import { Pending, usableData } from "../shared/Loaded";
 import { SignInPrompt } from "../shared/SignInPrompt";
 import { useNow } from "../shared/useNow";
+import { useRefreshWhileShown } from "../shared/useRefreshWhileShown";
 import { useSignInGate } from "../shared/useSignInGate";
 import { ChangedListAlerts } from "../submissions/ChangedListAlerts";
 import { DiscoverFilters, isFiltered, noFilters, toListingFilters } from "./DiscoverFilters";
@@ -35,7 +36,7 @@ export function EventsScreen() {
     { enabled: allowed },
   );
   const tournaments = allowed ? usableData(listing) : [];
-  useFocusEffect(refreshListings);
+  useRefreshWhileShown();
 
   const create = () => router.navigate("/events/new");
   const renderEmpty = () => {

@@ -1,10 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import Send from "lucide-react-native/icons/send";
 import { useForm } from "react-hook-form";
+import { api } from "../../../core/contracts/api";
 import { type InvitationOutcome, inviteSchema } from "../../../core/contracts/invitations";
 import { Button, Notice, TextField } from "../../components";
 import { t } from "../../i18n";
-import { useInvite } from "../../models/invitations";
+import { useAction } from "../../models/action";
 import { ActionError } from "../shared/ActionError";
 import { FormField } from "../shared/FormField";
 
@@ -26,7 +27,7 @@ function Outcome({ invited, alreadyInvited }: InvitationOutcome) {
 }
 
 export function InviteForm({ tournamentId }: { tournamentId: string }) {
-  const invite = useInvite();
+  const invite = useAction(api.invite);
   const { control, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(inviteSchema),
     defaultValues: { addresses: "" },

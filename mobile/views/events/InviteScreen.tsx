@@ -1,5 +1,6 @@
 import Send from "lucide-react-native/icons/send";
 import X from "lucide-react-native/icons/x";
+import { api } from "../../../core/contracts/api";
 import type { Invitation } from "../../../core/contracts/invitations";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import {
@@ -13,7 +14,8 @@ import {
   Text,
 } from "../../components";
 import { t } from "../../i18n";
-import { useInvitations, useInvite, useRevokeInvitation } from "../../models/invitations";
+import { useAction } from "../../models/action";
+import { useInvitations } from "../../models/tournaments";
 import { ActionError } from "../shared/ActionError";
 import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Pending, usableData } from "../shared/Loaded";
@@ -41,8 +43,8 @@ export function InviteScreen() {
 function Invitations({ tournament }: { tournament: Tournament }) {
   const query = useInvitations(tournament.id);
   const invitations = usableData(query)?.items;
-  const resend = useInvite();
-  const revoke = useRevokeInvitation();
+  const resend = useAction(api.invite);
+  const revoke = useAction(api.revokeInvitation);
 
   const failed = invitations?.filter(mailFailed) ?? [];
   const sendAgain = (again: Invitation[]) =>

@@ -4,7 +4,7 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import { entryStatus } from "../../../core/events/entry";
 import { ConfirmSheet } from "../../components";
 import { t } from "../../i18n";
-import { useRegistrationAction } from "../../models/registrations";
+import { useAction } from "../../models/action";
 
 /** Before play a player withdraws and leaves no trace; after it they drop, and their results stay. */
 export function wayOut(tournament: Tournament) {
@@ -23,7 +23,7 @@ interface Props {
 export function LeaveSheet({ tournament, visible, onClose }: Props) {
   const own = tournament.myRegistration;
   const exit = wayOut(tournament) ?? (tournament.state === "running" ? "drop" : "withdraw");
-  const leave = useRegistrationAction(exit === "drop" ? api.dropPlayer : api.withdraw);
+  const leave = useAction(exit === "drop" ? api.dropPlayer : api.withdraw);
   if (!own) return null;
   const refunds = exit === "withdraw" && own.paymentStatus === "paid";
   const close = () => {

@@ -15,8 +15,8 @@ import { screenPaths } from "../../../core/screenPaths";
 import { filterQueue } from "../../../core/submissions/review";
 import { PillBar, PillButton } from "../../components";
 import { t } from "../../i18n";
-import { useJoinRequests } from "../../models/registrations";
 import { useReviewQueue } from "../../models/review";
+import { useJoinRequests } from "../../models/tournaments";
 
 const icons = {
   control: Swords,

@@ -1,6 +1,5 @@
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
-import { api } from "../../../core/contracts/api";
 import type { Player } from "../../../core/contracts/registrations";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { countryName } from "../../../core/countries";
@@ -18,7 +17,7 @@ import {
   dotted,
 } from "../../components";
 import { t } from "../../i18n";
-import { invalidate } from "../../models/query";
+import { refresh } from "../../models/refresh";
 import { usePlayers } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
 import { SubmittedListSheet } from "../armies/SubmittedListSheet";
@@ -71,7 +70,7 @@ export function PlayersPane({ tournament, header }: { tournament: Tournament; he
           </>
         }
         empty={renderEmpty()}
-        onRefresh={() => Promise.all([query.refetch(), invalidate(api.getTournament)])}
+        onRefresh={() => refresh({ tournamentId: tournament.id })}
         renderItem={(player, position) => (
           <ListRow
             {...position}

@@ -14,7 +14,8 @@ import {
   Text,
 } from "../../components";
 import { t } from "../../i18n";
-import { useJoinRequests, useRegistrationAction } from "../../models/registrations";
+import { useAction } from "../../models/action";
+import { useJoinRequests } from "../../models/tournaments";
 import { ActionError } from "../shared/ActionError";
 import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
@@ -30,8 +31,8 @@ export function RequestsScreen() {
 function Requests({ tournament }: { tournament: Tournament }) {
   const query = useJoinRequests(tournament.id);
   const answers = {
-    reject: useRegistrationAction(api.rejectJoinRequest),
-    approve: useRegistrationAction(
+    reject: useAction(api.rejectJoinRequest),
+    approve: useAction(
       tournament.state === "running" ? api.admitLateEntry : api.approveJoinRequest,
     ),
   };

@@ -3,13 +3,14 @@ import Download from "lucide-react-native/icons/download";
 import Link2 from "lucide-react-native/icons/link-2";
 import Unlink from "lucide-react-native/icons/unlink";
 import { useState } from "react";
+import { api } from "../../../core/contracts/api";
 import type { ListAccount } from "../../../core/contracts/imports";
 import { Button, ConfirmSheet, Emblem, Group, ListRow } from "../../components";
 import { t } from "../../i18n";
-import { useDisconnectListAccount } from "../../models/imports";
+import { useAction } from "../../models/action";
 
 export function ConnectedAccount({ account }: { account: ListAccount }) {
-  const disconnect = useDisconnectListAccount();
+  const disconnect = useAction(api.disconnectListAccount);
   const [asking, setAsking] = useState(false);
   return (
     <>

@@ -2,10 +2,12 @@ import { router } from "expo-router";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import Download from "lucide-react-native/icons/download";
 import { useState } from "react";
-import type { ImportChoices, ImportedList } from "../../../core/contracts/imports";
+import { api } from "../../../core/contracts/api";
+import type { ImportedList } from "../../../core/contracts/imports";
 import { Button, EmptyState, Notice, Screen } from "../../components";
 import { t } from "../../i18n";
-import { useConnectListAccount, useImportLists, useListAccount } from "../../models/imports";
+import { useAction } from "../../models/action";
+import { useImportLists, useListAccount } from "../../models/imports";
 import { useSession } from "../../utils/session";
 import { ActionError } from "../shared/ActionError";
 import { SignInPrompt } from "../shared/SignInPrompt";
@@ -14,13 +16,10 @@ import { ImportReport } from "./ImportReport";
 function Importer() {
   const connection = useListAccount();
   const account = connection.data?.account;
-  const connect = useConnectListAccount();
-  const importing = useImportLists();
+  const connect = useAction(api.connectListAccount);
   // Kept apart from the call, so that it stays in view while the next one runs or fails.
   const [report, setReport] = useState<ImportedList[]>();
-
-  const run = (replace: ImportChoices["replace"] = []) =>
-    importing.mutate(replace, { onSuccess: setReport });
+  const { run, ...importing } = useImportLists(setReport);
 
   const footer = (
     <>

@@ -1,14 +1,16 @@
 import Link2 from "lucide-react-native/icons/link-2";
+import { api } from "../../../core/contracts/api";
 import { Button, Emblem, Group, ListRow, Section } from "../../components";
 import { t } from "../../i18n";
-import { useConnectListAccount, useListAccount } from "../../models/imports";
+import { useAction } from "../../models/action";
+import { useListAccount } from "../../models/imports";
 import { ActionError } from "../shared/ActionError";
 import { Loaded } from "../shared/Loaded";
 import { ConnectedAccount } from "./ConnectedAccount";
 import { SyncedResults } from "./SyncedResults";
 
 function NotConnected() {
-  const connect = useConnectListAccount();
+  const connect = useAction(api.connectListAccount);
   return (
     <>
       <Group>

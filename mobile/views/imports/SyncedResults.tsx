@@ -1,6 +1,8 @@
+import { api } from "../../../core/contracts/api";
 import { Badge, Group, ListRow, Notice, Section, Text } from "../../components";
 import { t } from "../../i18n";
-import { useRetrySyncedResults, useSyncedResults } from "../../models/imports";
+import { useAction } from "../../models/action";
+import { useSyncedResults } from "../../models/imports";
 import { ActionError } from "../shared/ActionError";
 import { Loaded } from "../shared/Loaded";
 
@@ -8,7 +10,7 @@ const tones = { pending: "attention", sent: "good", failed: "bad" } as const;
 
 export function SyncedResults() {
   const results = useSyncedResults();
-  const retry = useRetrySyncedResults();
+  const retry = useAction(api.retrySyncedResults);
   const retryAction = {
     title: t("common.retry"),
     loading: retry.isPending,

@@ -1,4 +1,5 @@
 import { Controller } from "react-hook-form";
+import { compareNames } from "../../../core/compareNames";
 import { BATTLE_SIZES, DISPOSITIONS, FACTIONS } from "../../../core/lists";
 import { Chip, ChipBar, Column, NumberField, SearchSelectField, TextField } from "../../components";
 import { t } from "../../i18n";
@@ -14,7 +15,7 @@ const optionsOf = (known: typeof DISPOSITIONS) =>
   }));
 
 const choices = {
-  faction: optionsOf(FACTIONS).sort((a, b) => a.label.localeCompare(b.label)),
+  faction: optionsOf(FACTIONS).sort((a, b) => compareNames(a.label, b.label)),
   disposition: optionsOf(DISPOSITIONS),
 };
 

@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import { EXPORTS, UNITS } from "../../../core/lists/testing/exports";
 import { palettes } from "../../components";
 import { findDraft } from "../../models/listDrafts";
-import { refreshLists } from "../../models/listOutbox";
+import { refresh } from "../../models/refresh";
 import { signInAs } from "../../testing/calls";
 import { aList, anEntry, press, serveLists } from "../../testing/lists";
 import { renderScreen } from "../../testing/renderScreen";
@@ -35,7 +35,7 @@ test("an untouched form follows another device; an edited one keeps the version 
   const { held, update } = serveLists([aList()]);
   const editElsewhere = (name: string) => {
     held.lists = [aList({ name })];
-    return act(refreshLists);
+    return act(() => refresh());
   };
   openBuilder();
   await screen.findByDisplayValue("Tin Parade");

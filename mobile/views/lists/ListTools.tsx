@@ -1,4 +1,3 @@
-import { setStringAsync } from "expo-clipboard";
 import { router } from "expo-router";
 import ClipboardCopy from "lucide-react-native/icons/clipboard-copy";
 import Copy from "lucide-react-native/icons/copy";
@@ -10,6 +9,7 @@ import { ConfirmSheet, IconButton, goBack, useAnnounce } from "../../components"
 import { t } from "../../i18n";
 import { keepDraft } from "../../models/listDrafts";
 import { type DeviceList, deleteList } from "../../models/lists";
+import { copyText } from "../../utils/clipboard";
 import { randomId } from "../../utils/randomId";
 import { listPaths } from "../armies/listPaths";
 import { copyName } from "../armies/wording";
@@ -21,8 +21,8 @@ export function ListTools({ list }: { list: DeviceList }) {
   const write = useDeviceWriter();
   const [deleting, setDeleting] = useState(false);
 
-  async function copyText() {
-    const copied = await setStringAsync(listAsText(list).text).catch(() => false);
+  async function copyAsText() {
+    const copied = await copyText(listAsText(list).text);
     announce(
       copied
         ? { tone: "good", message: t("common.copied") }
@@ -46,7 +46,7 @@ export function ListTools({ list }: { list: DeviceList }) {
 
   return (
     <>
-      <IconButton icon={ClipboardCopy} label={t("lists.builder.copyText")} onPress={copyText} />
+      <IconButton icon={ClipboardCopy} label={t("lists.builder.copyText")} onPress={copyAsText} />
       <IconButton
         icon={Copy}
         label={t("lists.builder.duplicate")}

@@ -70,7 +70,7 @@ test("a resubmission that outlived its event is explained, not dropped", async (
   expect(await screen.findByText("This tournament is over.")).toBeOnTheScreen();
   await press("Dismiss");
   await isGone("Not submitted to Winter Open");
-  expect(listOutbox.entries()).toEqual([]);
+  expect(listOutbox.own()).toEqual([]);
 });
 
 test("after the deadline the alert says what stands, and offers to ask", async () => {

@@ -4,10 +4,11 @@ import { useState } from "react";
 import { CreateButton, EmptyState, GroupedList, Notice, Screen, Sheet } from "../../components";
 import { t } from "../../i18n";
 import { useDrafts } from "../../models/listDrafts";
-import { eventEntries } from "../../models/listMirror";
-import { listOutbox, refreshLists } from "../../models/listOutbox";
+import { listOutbox } from "../../models/listOutbox";
+import { useEventEntries } from "../../models/listQueries";
 import { type DeviceList, useLists } from "../../models/lists";
 import { useConnection } from "../../models/live";
+import { refresh } from "../../models/refresh";
 import { useListAlerts } from "../../models/submissions";
 import { useSession } from "../../utils/session";
 import { ExpiredSignIn } from "../account/ExpiredSignIn";
@@ -22,7 +23,7 @@ import { SyncNotices, originalOf } from "./SyncNotices";
 function useArmies(lists: DeviceList[]): Army[] {
   const drafts = useDrafts();
   const alerts = useListAlerts();
-  const { data: entries = [] } = eventEntries.use();
+  const { data: entries = [] } = useEventEntries();
   const neverSaved = drafts
     .filter(({ listId }) => !lists.some(({ id }) => id === listId))
     .map(({ listId, values }) => ({
@@ -61,7 +62,7 @@ function Armies() {
       items={armies}
       keyOf={({ id }) => id}
       renderItem={(army, position) => <ArmyRow {...position} army={army} />}
-      onRefresh={() => listOutbox.flush().then(refreshLists)}
+      onRefresh={() => listOutbox.flush().then(() => refresh())}
       header={
         <>
           <ExpiredSignIn />

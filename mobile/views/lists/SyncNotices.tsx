@@ -42,9 +42,7 @@ export const originalOf = (list: DeviceList, lists: DeviceList[]) =>
 /** What syncing has to tell: edits that clashed, and changes that the server turned down. */
 export function SyncNotices({ lists }: { lists: DeviceList[] }) {
   const write = useDeviceWriter();
-  const refusedDeletions = ofKind(listOutbox.useEntries(), "delete").filter(
-    ({ refusal }) => refusal,
-  );
+  const refusedDeletions = ofKind(listOutbox.useOwn(), "delete").filter(({ refusal }) => refusal);
   return (
     <>
       {lists.map((list) => {

@@ -2,7 +2,7 @@ import { useMemo, useState } from "react";
 import { listText } from "../../../core/contracts/lists";
 import { listFromText, parseArmyList } from "../../../core/lists";
 import { t } from "../../i18n";
-import { pastedText } from "../../models/listDrafts";
+import { pastedText } from "../../models/typed";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
 
 export type PastedList = ReturnType<typeof usePastedList>;

@@ -2,18 +2,19 @@ import AlarmClockPlus from "lucide-react-native/icons/alarm-clock-plus";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import { useState } from "react";
+import { api } from "../../../core/contracts/api";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import { Button, IconButton, Row, Sheet, useAnnounce } from "../../components";
 import { t } from "../../i18n";
-import { usePauseClock, useStartClock } from "../../models/roundClock";
+import { useAction } from "../../models/action";
 import { ChangeTimeForm, StartClockForm } from "./ClockForms";
 
 export function ClockButtons({ round }: { round: RoundSummary }) {
   const announce = useAnnounce();
   const [sheet, setSheet] = useState<"start" | "change">();
   const close = () => setSheet(undefined);
-  const pause = usePauseClock();
-  const resume = useStartClock();
+  const pause = useAction(api.pauseClock);
+  const resume = useAction(api.startClock);
 
   const running = !!round.clock?.runningSince;
   function toggle() {

@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Controller, useForm } from "react-hook-form";
+import { api } from "../../../core/contracts/api";
 import { clockStartSchema } from "../../../core/contracts/roundClock";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import { DEFAULT_ROUND_MINUTES, MINUTE_MS } from "../../../core/rounds/clock";
 import { Button, Chip, ChipBar, NumberField } from "../../components";
 import { t } from "../../i18n";
-import { useExtendClock, useStartClock } from "../../models/roundClock";
+import { useAction } from "../../models/action";
 import { formatDuration } from "../../utils/durations";
 import { ActionError } from "../shared/ActionError";
 
@@ -50,7 +51,7 @@ function MinutesField({ control, presets, ...words }: MinutesFieldProps) {
 
 export function StartClockForm({ round, onDone }: Props) {
   const { control, handleSubmit } = useMinutesForm(DEFAULT_ROUND_MINUTES);
-  const start = useStartClock();
+  const start = useAction(api.startClock);
   const submit = handleSubmit((body) =>
     start.mutate({ params: { id: round.id }, body }, { onSuccess: onDone }),
   );
@@ -70,7 +71,7 @@ export function StartClockForm({ round, onDone }: Props) {
 
 export function ChangeTimeForm({ round: { id, version }, onDone }: Props) {
   const { control, handleSubmit } = useMinutesForm(5);
-  const extend = useExtendClock();
+  const extend = useAction(api.extendClock);
   const submit = (sign: 1 | -1) =>
     handleSubmit(({ minutes }) =>
       extend.mutate(

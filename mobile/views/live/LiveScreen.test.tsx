@@ -6,8 +6,7 @@ import type { Round } from "../../../core/contracts/rounds";
 import { tournamentWith } from "../../../core/events/testing";
 import { aMatch } from "../../../core/testing/aMatch";
 import { FadingTint } from "../../components";
-import { dispatch, useConnection } from "../../models/live";
-import { removeRound, roundHandlers } from "../../models/rounds";
+import { hear, useConnection } from "../../models/live";
 import { queueScore } from "../../models/scores";
 import { aRound } from "../../testing/aRound";
 import { answer, goOffline, signInAs } from "../../testing/calls";
@@ -40,13 +39,13 @@ async function press(name: string | RegExp) {
 
 async function change(match: Match, changes: Partial<Match>) {
   const changed = { ...match, version: match.version + 1, ...changes };
-  act(() => dispatch([roundHandlers], { type: "matchUpdated", match: changed }));
+  act(() => hear({ type: "matchUpdated", match: changed }));
   await wait();
 }
 
 async function publish({ matches, ...round }: Round) {
   rounds.push({ ...round, matches });
-  act(() => dispatch([roundHandlers], { type: "roundPublished", round }));
+  act(() => hear({ type: "roundPublished", round }));
   await wait();
   await wait();
 }
@@ -149,7 +148,7 @@ test("a visitor waits for round 1, gets a banner, and sees it go if it is taken 
 
   rounds.pop();
   goOffline();
-  act(() => removeRound("event-1", first.id));
+  act(() => hear({ type: "roundTakenBack", tournamentId: "event-1", roundId: first.id }));
   await wait();
   expect(screen.getByText("No rounds yet")).toBeTruthy();
 });
@@ -179,7 +178,7 @@ test("only the organizer can settle, and only tables that hold the round up", as
 
 test("a result that the organizer entered offline shows on its row until it is delivered", async () => {
   await openAs("olivia");
-  await act(() => queueScore(two, { vpA: 72, vpB: 60 }));
+  await act(() => queueScore(two, { vpA: 72, vpB: 60 }, "report"));
   expect(screen.getByText("Waiting to be sent: Cy 72, Di 60")).toBeTruthy();
 
   answer(api.scoreMatch, () => ({

@@ -41,7 +41,7 @@ export function LiveScreen() {
       parent={screenPaths.event(id)}
       actions={
         <>
-          <ConnectionBadge />
+          <ConnectionBadge tournament={tournament} />
           {width / fontScale >= ROOM_FOR_STANDINGS && (
             <IconButton
               icon={Trophy}

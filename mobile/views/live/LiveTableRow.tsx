@@ -2,7 +2,7 @@ import type { ComponentProps } from "react";
 import { Text } from "../../components";
 import { t } from "../../i18n";
 import { usePendingScore } from "../../models/scores";
-import { describeScore } from "../match/wording";
+import { describeEntry } from "../match/wording";
 import { TableRow } from "./TableRow";
 
 /** A table, with the score that this device has yet to deliver for it. */
@@ -13,7 +13,7 @@ export function LiveTableRow(props: ComponentProps<typeof TableRow>) {
     <TableRow {...props}>
       {pending ? (
         <Text variant="caption" tone="attention">
-          {t("rounds.results.pending", { score: describeScore(match, pending) })}
+          {t("rounds.results.pending", { score: describeEntry(match, pending) })}
         </Text>
       ) : (
         props.children

@@ -8,6 +8,7 @@ import { t } from "../../i18n";
 import { useRunningEvents } from "../../models/rounds";
 import { useTournament } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
+import { UnsentScores } from "../match/UnsentScores";
 import { TableNumber } from "./TableNumber";
 import { useShownRound } from "./useShownRound";
 
@@ -67,8 +68,7 @@ function RunningEventRow({ event }: Props) {
   );
 }
 
-/** One tap from the Events tab to the reader's table. Draws nothing while no event of theirs runs. */
-export function RunningEvents() {
+function RunningNow() {
   const events = useRunningEvents().data?.items ?? [];
   const [first] = events;
   if (!first) return null;
@@ -84,5 +84,15 @@ export function RunningEvents() {
         </CardStrip>
       )}
     </Section>
+  );
+}
+
+/** One tap from the Events tab to the reader's table, with the scores that have yet to leave. */
+export function RunningEvents() {
+  return (
+    <>
+      <RunningNow />
+      <UnsentScores />
+    </>
   );
 }

@@ -1,6 +1,8 @@
 import { useCallback, useMemo, useState } from "react";
-import { catchUp } from "../../models/catchUp";
-import { useFollowTournament } from "../../models/live";
+import { api } from "../../../core/contracts/api";
+import { byId } from "../../models/cache";
+import { useApi } from "../../models/query";
+import { refresh } from "../../models/refresh";
 import { useRound, useRounds } from "../../models/rounds";
 import { usableData } from "../shared/Loaded";
 
@@ -8,11 +10,13 @@ export type ShownRound = ReturnType<typeof useShownRound>;
 
 /** A tournament's public rounds, and the one on show: the latest, until the reader picks another. */
 export function useShownRound(tournamentId: string) {
-  useFollowTournament(tournamentId);
   const roundsQuery = useRounds(tournamentId);
-  const listed = usableData(roundsQuery)?.items;
+  const listed = usableData(roundsQuery);
   const rounds = useMemo(() => listed?.filter(({ state }) => state !== "draft"), [listed]);
   const latestId = rounds?.at(-1)?.id;
+
+  // Loaded while there is a connection: the table may have none.
+  useApi(api.listTerrain, byId(tournamentId), { enabled: !!latestId, notifyOnChangeProps: [] });
 
   // A pick lapses when a new round is published.
   const [pick, setPick] = useState<{ id: string; latestId?: string }>();
@@ -29,6 +33,6 @@ export function useShownRound(tournamentId: string) {
     /** Whichever query stands between the reader and the round. */
     query: shownId ? shownQuery : roundsQuery,
     show: useCallback((id: string) => setPick({ id, latestId }), [latestId]),
-    refresh: useCallback(() => catchUp(tournamentId), [tournamentId]),
+    refresh: useCallback(() => refresh({ tournamentId }), [tournamentId]),
   };
 }

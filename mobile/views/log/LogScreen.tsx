@@ -13,7 +13,7 @@ import {
   type Tone,
 } from "../../components";
 import { t } from "../../i18n";
-import { useLog } from "../../models/roster";
+import { useLog } from "../../models/tournaments";
 import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
 import { EntrySheet } from "./EntrySheet";

@@ -2,19 +2,18 @@ import Check from "lucide-react-native/icons/check";
 import { useState } from "react";
 import type { Forfeit, Match } from "../../../core/contracts/matches";
 import { SIDES, otherSide, seatOf } from "../../../core/matches/sides";
-import { Button, Group, Icon, ListRow } from "../../components";
+import { Group, Icon, ListRow } from "../../components";
 import { t } from "../../i18n";
-import { useForfeitMatch } from "../../models/matches";
-import { ActionError } from "../shared/ActionError";
+import { RulingButton } from "./RulingButton";
+import type { Ruling } from "./useRuling";
 
 interface Props {
   match: Match;
   byeVp: number;
-  onDone: (match: Match) => void;
+  ruling: Ruling;
 }
 
-export function ForfeitForm({ match, byeVp, onDone }: Props) {
-  const record = useForfeitMatch();
+export function ForfeitForm({ match, byeVp, ruling }: Props) {
   const [forfeit, setForfeit] = useState(match.forfeit);
   const choices: { value: Forfeit; title: string; subtitle: string }[] = [
     ...SIDES.map((side) => ({
@@ -31,12 +30,7 @@ export function ForfeitForm({ match, byeVp, onDone }: Props) {
       subtitle: t("match.settle.bothEffect"),
     },
   ];
-  const save = () =>
-    forfeit &&
-    record.mutate(
-      { params: { id: match.id }, body: { forfeit } },
-      { onSuccess: (saved) => onDone(saved) },
-    );
+  const entry = forfeit ? { forfeit } : undefined;
 
   return (
     <>
@@ -51,12 +45,13 @@ export function ForfeitForm({ match, byeVp, onDone }: Props) {
           />
         ))}
       </Group>
-      <ActionError error={record.error} />
-      <Button
+      <RulingButton
+        match={match}
+        ruling={ruling}
+        entry={entry}
         title={t("match.settle.confirmForfeit")}
-        disabled={!forfeit}
-        loading={record.isPending}
-        onPress={save}
+        disabled={!entry}
+        onPress={() => entry && ruling.send(entry)}
       />
     </>
   );

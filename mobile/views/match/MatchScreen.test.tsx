@@ -4,7 +4,7 @@ import { Refusal } from "../../../core/contracts/errors";
 import type { Match } from "../../../core/contracts/matches";
 import { afterReport, afterStart } from "../../../core/matches/transitions";
 import { aMatch } from "../../../core/testing/aMatch";
-import { applyMatch, applyRound } from "../../models/rounds";
+import { applyMatch, applyRound } from "../../models/patches";
 import { answer, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
 import { flushOutboxes } from "../../utils/outbox";

@@ -3,16 +3,18 @@ import { sideOf } from "../../../core/matches/sides";
 import { screenPaths } from "../../../core/screenPaths";
 import { Notice, Row, Screen, Section, space } from "../../components";
 import { t } from "../../i18n";
-import { useFollowTournament } from "../../models/live";
 import { useMatch } from "../../models/matches";
+import { usePendingScore } from "../../models/scores";
 import { useTournament } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
 import { ConnectionBadge } from "../shared/ConnectionBadge";
 import { Pending, usableData } from "../shared/Loaded";
 import { useDataAge } from "../shared/useDataAge";
 import { Battlefield } from "../terrain/Battlefield";
+import { GoneMatch } from "./GoneMatch";
 import { MatchHeading } from "./MatchHeading";
 import { MatchTools } from "./MatchTools";
+import { PendingScore } from "./PendingScore";
 import { PlayerActions } from "./PlayerActions";
 import { ReportCards } from "./ReportCards";
 import { ScoreStatus } from "./ScoreStatus";
@@ -26,10 +28,10 @@ function LoadedMatch({
   query,
 }: NonNullable<MatchQuery["data"]> & { query: MatchQuery }) {
   const { tournamentId, table } = match;
-  useFollowTournament(tournamentId);
   const tournament = useTournament(tournamentId).data;
   const side = sideOf(match, useSession().user?.id);
   const age = useDataAge(query);
+  const pending = usePendingScore(match.id);
   const closure =
     (tournament?.state === "cancelled" && t("match.cancelled")) ||
     (round.state === "draft" && t("match.draft"));
@@ -41,7 +43,7 @@ function LoadedMatch({
       subtitle={age ?? tournament?.name}
       actions={
         <Row style={{ marginRight: space.small }}>
-          <ConnectionBadge />
+          <ConnectionBadge tournament={tournament} />
         </Row>
       }
       parent={screenPaths.eventPage(tournamentId, "live")}
@@ -55,6 +57,7 @@ function LoadedMatch({
       {closure && <Notice tone="attention" message={closure} />}
       <MatchHeading match={match} clock={round.clock} />
       {side && !closure && <ScoreStatus match={match} side={side} />}
+      {!side && pending && <PendingScore entry={pending} />}
       <Scoreboard match={match} organizerId={tournament?.organizerId} />
       {!side && match.mismatch && <ReportCards match={match} />}
       {tournament && <MatchTools match={match} tournament={tournament} isOpen={!closure} />}
@@ -67,14 +70,18 @@ function LoadedMatch({
   );
 }
 
-export function MatchScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+function MatchById({ id }: { id: string }) {
   const query = useMatch(id);
   const found = usableData(query);
-  if (found) return <LoadedMatch key={id} {...found} query={query} />;
+  if (found) return <LoadedMatch {...found} query={query} />;
   return (
     <Screen scroll title={t("match.title")}>
-      <Pending query={query} />
+      {query.isGone ? <GoneMatch tournamentId={query.tournamentId} /> : <Pending query={query} />}
     </Screen>
   );
+}
+
+export function MatchScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <MatchById key={id} id={id} />;
 }

@@ -5,17 +5,24 @@ import type { QueuedScore } from "../../models/scores";
 import { useSignInGate } from "../shared/useSignInGate";
 import { ScoreLines } from "./ScoreLines";
 
-export function PendingScore({ entry: { item } }: { entry: QueuedScore }) {
+/** The props of a `Notice` that says why scores are waiting. */
+export function usePendingNotice(entries: QueuedScore[]) {
   const { signedIn, signIn } = useSignInGate();
+  const reason = entries.find(({ trouble }) => trouble)?.trouble;
+  const waiting = reason ? t("match.pending.trouble", { reason }) : t("match.pending.message");
+  return {
+    tone: "attention" as const,
+    icon: CloudUpload,
+    title: t("match.pending.title", { count: entries.length }),
+    message: signedIn ? waiting : t("match.pending.signIn"),
+    actions: signedIn ? [] : [{ title: t("connection.signIn"), onPress: signIn }],
+  };
+}
+
+export function PendingScore({ entry }: { entry: QueuedScore }) {
   return (
-    <Notice
-      tone="attention"
-      icon={CloudUpload}
-      title={t("match.pending.title")}
-      message={t(signedIn ? "match.pending.message" : "match.pending.signIn")}
-      actions={signedIn ? [] : [{ title: t("connection.signIn"), onPress: signIn }]}
-    >
-      <ScoreLines names={item} score={item.score} />
+    <Notice {...usePendingNotice([entry])}>
+      <ScoreLines names={entry.item} score={entry.item.score} />
     </Notice>
   );
 }

@@ -1,17 +1,19 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { api } from "../../../core/contracts/api";
 import type { Match } from "../../../core/contracts/matches";
 import { type Side, otherSide, seatOf } from "../../../core/matches/sides";
 import { type Step, nextStep } from "../../../core/matches/step";
 import { Button, type ButtonProps, Column, Row, Text } from "../../components";
 import { type TextKey, t } from "../../i18n";
-import { useFinishMatch, useMatchReadyOffline, useStartMatch } from "../../models/matches";
+import { useAction } from "../../models/action";
+import { usePrefetchOpponent } from "../../models/matches";
 import { usePendingScore } from "../../models/scores";
 import { ActionError } from "../shared/ActionError";
 import { useSignInGate } from "../shared/useSignInGate";
 import { ScoreSheet } from "./ScoreSheet";
+import { scoreIn } from "./useScoreForm";
 import { useSendScore } from "./useSendScore";
-import { useUntilReconnected } from "./useUntilReconnected";
 import { describeScore } from "./wording";
 
 interface Props {
@@ -24,11 +26,11 @@ interface Props {
 /** A player's buttons for a match that is not yet confirmed. */
 export function PlayerActions({ match, side, withNumbers }: Props) {
   const { playerId: opponentId, report: theirs } = seatOf(match, otherSide(side));
-  useMatchReadyOffline(match.tournamentId, opponentId);
+  usePrefetchOpponent(match.tournamentId, opponentId);
   const { gated } = useSignInGate();
-  const start = useStartMatch();
-  const finish = useFinishMatch();
-  const sendScore = useSendScore(match);
+  const start = useAction(api.startMatch);
+  const finish = useAction(api.finishMatch);
+  const sendScore = useSendScore();
   const pending = usePendingScore(match.id);
   const [reporting, setReporting] = useState(false);
 
@@ -46,7 +48,7 @@ export function PlayerActions({ match, side, withNumbers }: Props) {
   const agree = (title: TextKey): ButtonProps => ({
     title: t(title),
     agreesTo: JSON.stringify(theirs),
-    onPress: () => theirs && sendScore(theirs),
+    onPress: () => theirs && sendScore(match, theirs, "report"),
   });
 
   const buttons: Record<Step, { main?: ButtonProps; other?: ButtonProps }> = {
@@ -59,9 +61,7 @@ export function PlayerActions({ match, side, withNumbers }: Props) {
     done: {},
   };
   const { main, other } = buttons[pending ? "await" : step];
-  const failure = useUntilReconnected(
-    (step === "start" && start.error) || (step === "play" && finish.error) || null,
-  );
+  const failure = (step === "start" && start.error) || (step === "play" && finish.error) || null;
 
   return (
     <Column gap="small">
@@ -78,7 +78,7 @@ export function PlayerActions({ match, side, withNumbers }: Props) {
       <ScoreSheet
         match={match}
         side={side}
-        entered={pending?.item.score ?? seatOf(match, side).report}
+        entered={scoreIn(pending?.item.score) ?? seatOf(match, side).report}
         visible={reporting}
         onClose={() => setReporting(false)}
       />

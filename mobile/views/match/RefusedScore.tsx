@@ -1,19 +1,25 @@
-import { scoreOf } from "../../../core/matches/sides";
+import { resultOf, seenIn } from "../../../core/matches/seen";
 import { Button, Notice, Text } from "../../components";
 import { t } from "../../i18n";
 import { useMatch } from "../../models/matches";
 import { type QueuedScore, discardScore } from "../../models/scores";
 import { usableData } from "../shared/Loaded";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
+import { ReportCards } from "./ReportCards";
 import { ScoreCard } from "./ScoreCard";
+import { useSendScore } from "./useSendScore";
 import { describeResult } from "./wording";
 
 /** Why a score was refused, what was entered, and what stands instead. */
 export function RefusedScore({ entry }: { entry: QueuedScore }) {
   const { item, refusal } = entry;
   const write = useDeviceWriter();
+  const sendScore = useSendScore();
   const match = usableData(useMatch(item.matchId))?.match;
-  const standing = match?.state === "confirmed" && scoreOf(match);
+  const standing = match && resultOf(match);
+  // Staff may replace anything that they have now seen, and a player their own report.
+  const mayInsist =
+    refusal?.code === "stale" || (refusal?.code === "alreadyConfirmed" && item.kind === "ruling");
   return (
     <>
       <Notice tone="bad" message={refusal?.message} />
@@ -23,7 +29,16 @@ export function RefusedScore({ entry }: { entry: QueuedScore }) {
           <Text bold>{describeResult(match, null)}</Text>
         </ScoreCard>
       )}
+      {match && !standing && <ReportCards match={match} />}
       <Button title={t("match.refused.dismiss")} onPress={() => write(() => discardScore(entry))} />
+      {match && mayInsist && (
+        <Button
+          variant="tinted"
+          title={t("match.refused.insist")}
+          agreesTo={JSON.stringify(seenIn(match))}
+          onPress={() => sendScore(match, item.score, item.kind)}
+        />
+      )}
     </>
   );
 }

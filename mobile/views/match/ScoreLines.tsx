@@ -1,15 +1,17 @@
 import { StyleSheet } from "react-native";
-import type { Match, Score } from "../../../core/contracts/matches";
+import type { Match, Result } from "../../../core/contracts/matches";
 import { Column, Row, type StackProps, Text } from "../../components";
 import { t } from "../../i18n";
+import { describeEntry } from "./wording";
 
 interface Props extends StackProps {
   names: Pick<Match, "nameA" | "nameB">;
-  score: Score;
+  score: Result;
 }
 
 /** Two lines, each a player's name with their victory points. */
 export function ScoreLines({ names, score, ...rest }: Props) {
+  if ("forfeit" in score) return <Text bold>{describeEntry(names, score)}</Text>;
   const lines = [
     { name: names.nameA, vp: score.vpA },
     { name: names.nameB ?? "", vp: score.vpB },

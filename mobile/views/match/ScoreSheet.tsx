@@ -4,7 +4,7 @@ import { type Side, isSameScore, otherSide, seatOf } from "../../../core/matches
 import { Button, Notice, Sheet } from "../../components";
 import { t } from "../../i18n";
 import { ScoreFields } from "./ScoreFields";
-import { type TypedScore, asTyped, useScoreForm } from "./useScoreForm";
+import { type TypedScore, useScoreForm } from "./useScoreForm";
 import { useSendScore } from "./useSendScore";
 import { describePlace } from "./wording";
 
@@ -20,7 +20,7 @@ interface Props {
 type FormProps = Omit<Props, "visible"> & { draft: RefObject<TypedScore | null> };
 
 function ReportForm({ match, side, entered, draft, onClose }: FormProps) {
-  const form = useScoreForm(draft.current ?? asTyped(entered));
+  const form = useScoreForm(entered, draft.current);
   const { subscribe } = form;
   useEffect(
     () =>
@@ -30,11 +30,11 @@ function ReportForm({ match, side, entered, draft, onClose }: FormProps) {
       }),
     [subscribe, draft],
   );
-  const sendScore = useSendScore(match);
+  const sendScore = useSendScore();
   const opponent = seatOf(match, otherSide(side));
   const differs = !!form.score && !!opponent.report && !isSameScore(opponent.report, form.score);
   const send = form.handleSubmit((score) => {
-    sendScore(score);
+    sendScore(match, score, "report");
     draft.current = null;
     onClose();
   });

@@ -3,9 +3,9 @@ import { api } from "../../../core/contracts/api";
 import type { Match } from "../../../core/contracts/matches";
 import { defaultScoring } from "../../../core/contracts/tournaments";
 import { aMatch } from "../../../core/testing/aMatch";
+import { findPendingScore } from "../../models/scores";
 import { answer, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
-import { countUnsent } from "../../utils/unsent";
 import { SettleSheet } from "./SettleSheet";
 
 beforeEach(() => jest.useFakeTimers());
@@ -26,23 +26,15 @@ async function openAs(id: string, match: Match) {
 
 const reported = aMatch({ state: "reported", reportA: { vpA: 72, vpB: 60 }, vpA: 72, vpB: 60 });
 
-test("offline, a first result waits in the outbox", async () => {
-  const onClose = await openAs("organizer", reported);
-  await press("Confirm result");
-  await waitFor(() => expect(onClose).toHaveBeenCalled());
-  expect(countUnsent()).toBe(1);
-});
-
 test.each([
+  ["a first result", "organizer", reported, "Confirm result"],
   ["a correction", "organizer", { ...reported, state: "confirmed" as const }, "Save correction"],
   ["an override of one's own match", "ana", reported, "Confirm result"],
-])("offline, %s stays in its form", async (_what, userId, match, save) => {
+])("offline, %s waits on the device", async (_what, userId, match, save) => {
   const onClose = await openAs(userId, match);
   await press(save);
-  await screen.findByText("You're offline.");
-  expect(screen.getByDisplayValue("72")).toBeOnTheScreen();
-  expect(onClose).not.toHaveBeenCalled();
-  expect(countUnsent()).toBe(0);
+  await waitFor(() => expect(onClose).toHaveBeenCalled());
+  expect(findPendingScore(match.id)?.item).toMatchObject({ kind: "ruling", score: { vpA: 72 } });
 });
 
 test("a forfeit names who gives up and who wins", async () => {
@@ -53,5 +45,8 @@ test("a forfeit names who gives up and who wins", async () => {
   await press(/Bo forfeits/);
   await press("Confirm forfeit");
   await waitFor(() => expect(onClose).toHaveBeenCalled());
-  expect(server.mock.calls[0]?.[0].body).toEqual({ forfeit: "b" });
+  expect(server.mock.calls[0]?.[0].body).toEqual({
+    forfeit: "b",
+    seen: { reports: [], results: [] },
+  });
 });

@@ -4,9 +4,12 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import { sideOf } from "../../../core/matches/sides";
 import { Button, Column, Notice, Sheet } from "../../components";
 import { t } from "../../i18n";
+import { usePendingScore } from "../../models/scores";
 import { useSession } from "../../utils/session";
 import { ForfeitForm } from "./ForfeitForm";
+import { PendingScore } from "./PendingScore";
 import { ResultForm } from "./ResultForm";
+import { useRuling } from "./useRuling";
 import { describePlace } from "./wording";
 
 interface Props {
@@ -14,19 +17,12 @@ interface Props {
   match: Match | null;
   tournament: Pick<Tournament, "scoring">;
   onClose: () => void;
-  /** Called in place of `onClose` after a save, for a caller that moves on to the next table. */
-  onSettled?: (match: Match) => void;
 }
 
-function Settlement({
-  match,
-  byeVp,
-  onDone,
-}: {
-  match: Match;
-  byeVp: number;
-  onDone: (match: Match) => void;
-}) {
+function Settlement({ match, tournament, onClose }: Props & { match: Match }) {
+  const { byeVp } = tournament.scoring;
+  const ruling = useRuling(match, onClose);
+  const pending = usePendingScore(match.id);
   const side = sideOf(match, useSession().user?.id);
   const [forfeiting, setForfeiting] = useState(match.forfeit !== null);
   if (match.playerBId === null) return <Notice message={t("match.outcome.bye", { vp: byeVp })} />;
@@ -34,10 +30,11 @@ function Settlement({
     <Column gap="medium">
       {side && <Notice tone="attention" message={t("match.settle.ownMatch")} />}
       {match.state === "confirmed" && <Notice message={t("match.settle.correction")} />}
+      {pending && <PendingScore entry={pending} />}
       {forfeiting ? (
-        <ForfeitForm match={match} byeVp={byeVp} onDone={onDone} />
+        <ForfeitForm match={match} byeVp={byeVp} ruling={ruling} />
       ) : (
-        <ResultForm match={match} side={side} onDone={onDone} />
+        <ResultForm match={match} side={side} ruling={ruling} />
       )}
       <Button
         compact
@@ -49,8 +46,8 @@ function Settlement({
   );
 }
 
-/** Where the organizer enters, corrects or forfeits a result. */
-export function SettleSheet({ match, tournament, onClose, onSettled = onClose }: Props) {
+/** Where staff enter, correct or forfeit a result. It is on the device before the sheet closes. */
+export function SettleSheet({ match, tournament, onClose }: Props) {
   return (
     <Sheet
       visible={match !== null}
@@ -59,12 +56,7 @@ export function SettleSheet({ match, tournament, onClose, onSettled = onClose }:
       subtitle={match ? describePlace(match) : undefined}
     >
       {match && (
-        <Settlement
-          key={match.id}
-          match={match}
-          byeVp={tournament.scoring.byeVp}
-          onDone={onSettled}
-        />
+        <Settlement key={match.id} match={match} tournament={tournament} onClose={onClose} />
       )}
     </Sheet>
   );

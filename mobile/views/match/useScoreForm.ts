@@ -1,7 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useRef } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
-import { type Score, scoreSchema } from "../../../core/contracts/matches";
+import { type Result, type Score, scoreSchema } from "../../../core/contracts/matches";
 
 // An empty field must not count as 0.
 const typedNumber = z.string().transform((text) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN));
@@ -18,12 +19,26 @@ export const asTyped = (score: Score | null | undefined) => ({
   vpB: String(score?.vpB ?? ""),
 });
 
-/** `score` is what has been typed so far, once both numbers are valid. */
-export function useScoreForm(initial: TypedScore) {
+export const scoreIn = (result: Result | null | undefined) =>
+  result && !("forfeit" in result) ? result : undefined;
+
+/**
+ * Until something is typed, the fields follow `standing`, which another device may change.
+ * `score` is what they hold, once both numbers are valid.
+ */
+export function useScoreForm(standing?: Score | null, typedEarlier?: TypedScore | null) {
   const form = useForm({
     resolver: zodResolver(typedScoreSchema),
-    defaultValues: initial,
+    defaultValues: typedEarlier ?? asTyped(standing),
   });
+  const { vpA, vpB } = asTyped(standing);
+  const followed = useRef({ vpA, vpB });
+  useEffect(() => {
+    const [typed, before] = [form.getValues(), followed.current];
+    followed.current = { vpA, vpB };
+    if (vpA === before.vpA && vpB === before.vpB) return;
+    if (typed.vpA === before.vpA && typed.vpB === before.vpB) form.reset({ vpA, vpB });
+  }, [form, vpA, vpB]);
   const score = typedScoreSchema.safeParse(useWatch({ control: form.control })).data;
   return { ...form, score };
 }

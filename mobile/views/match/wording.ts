@@ -1,4 +1,4 @@
-import type { Match, Score } from "../../../core/contracts/matches";
+import type { Match, Result, Score } from "../../../core/contracts/matches";
 import { type Side, scoreOf, seatOf } from "../../../core/matches/sides";
 import { t } from "../../i18n";
 
@@ -7,6 +7,14 @@ type Names = Pick<Match, "nameA" | "nameB">;
 /** Each number beside its player's name, so that nobody has to guess the order. */
 export const describeScore = ({ nameA, nameB }: Names, score: Score) =>
   t("match.score", { nameA, nameB: nameB ?? "", ...score });
+
+/** A score, or who forfeits. */
+export function describeEntry(names: Names, entry: Result) {
+  if (!("forfeit" in entry)) return describeScore(names, entry);
+  if (entry.forfeit === "both") return t("match.outcome.bothForfeit");
+  const name = entry.forfeit === "a" ? names.nameA : (names.nameB ?? "");
+  return t("match.settle.forfeits", { name });
+}
 
 export const describePlace = ({ roundNumber, table }: Pick<Match, "roundNumber" | "table">) =>
   t("match.place", { round: roundNumber, table });

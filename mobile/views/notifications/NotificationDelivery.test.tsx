@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import { AppState, type AppStateStatus } from "react-native";
 import { api } from "../../../core/contracts/api";
 import type { Notification } from "../../../core/contracts/notifications";
-import { dispatch } from "../../models/live";
+import { hear } from "../../models/live";
 import { offerNotificationsOnce } from "../../models/notificationDevice";
 import { answer, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
@@ -22,9 +22,7 @@ const notification: Notification = {
 async function receiveWhile(state: AppStateStatus, path = notification.path) {
   Object.defineProperty(AppState, "currentState", { value: state, configurable: true });
   renderScreen(<NotificationDelivery />);
-  await act(async () =>
-    dispatch([], { type: "notification", notification: { ...notification, path } }),
-  );
+  await act(async () => hear({ type: "notification", notification: { ...notification, path } }));
 }
 
 const withholdPermission = (canAskAgain: boolean) =>

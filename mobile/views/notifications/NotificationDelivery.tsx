@@ -4,8 +4,9 @@ import { AppState } from "react-native";
 import type { Notification } from "../../../core/contracts/notifications";
 import { type Announcement, useAnnounce } from "../../components";
 import { useLiveMessage } from "../../models/live";
-import { useDeviceRegistration } from "../../models/notificationDevice";
+import { offerNotificationsOnce, useDeviceRegistration } from "../../models/notificationDevice";
 import { onForegroundChange } from "../../utils/network";
+import { session } from "../../utils/session";
 import { showSystemNotification, useSystemNotificationTap } from "../../utils/systemNotifications";
 import { openSubject } from "./openSubject";
 
@@ -24,6 +25,10 @@ export function NotificationDelivery() {
   const waiting = useRef<Notification>(undefined);
   useDeviceRegistration();
   useSystemNotificationTap(openSubject);
+
+  useLiveMessage("registrationChanged", ({ registration }) => {
+    if (registration.userId === session.get().user?.id) void offerNotificationsOnce();
+  });
 
   useLiveMessage("notification", async ({ notification }) => {
     if (AppState.currentState === "background") {

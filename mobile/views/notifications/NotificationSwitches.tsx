@@ -1,13 +1,12 @@
 import { Group, Section, SwitchRow, useAnnounce } from "../../components";
 import { t } from "../../i18n";
-import { useNotificationPrefs, useSetNotificationPref } from "../../models/notifications";
+import { useNotificationPrefs } from "../../models/notifications";
 import { Loaded } from "../shared/Loaded";
 import { PermissionNotice } from "./PermissionNotice";
 
 export function NotificationSwitches() {
   const announce = useAnnounce();
-  const prefs = useNotificationPrefs();
-  const setPref = useSetNotificationPref(({ message }) =>
+  const { prefs, setPref } = useNotificationPrefs(({ message }) =>
     announce({ tone: "bad", message: t("notifications.notSaved", { reason: message }) }),
   );
   return (

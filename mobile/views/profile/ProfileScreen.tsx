@@ -1,29 +1,29 @@
-import { router, useFocusEffect } from "expo-router";
+import { router } from "expo-router";
 import Bell from "lucide-react-native/icons/bell";
 import Settings from "lucide-react-native/icons/settings";
 import UserRound from "lucide-react-native/icons/user-round";
-import { useCallback } from "react";
 import type { User } from "../../../core/contracts/accounts";
 import { countryName } from "../../../core/countries";
 import { Column, Emblem, IconButton, Row, Screen, Text } from "../../components";
 import { t } from "../../i18n";
-import { refreshCareer, useCareer } from "../../models/stats";
+import { useCareer } from "../../models/stats";
 import { useSession } from "../../utils/session";
 import { Loaded } from "../shared/Loaded";
 import { SignInPrompt } from "../shared/SignInPrompt";
+import { refreshOtherEvents, useRefreshWhileShown } from "../shared/useRefreshWhileShown";
 import { CareerSummary } from "./CareerSummary";
 
 export function ProfileScreen() {
   const { user, signedIn } = useSession();
   const career = useCareer();
-  useFocusEffect(useCallback(() => void refreshCareer(), []));
+  useRefreshWhileShown();
 
   return (
     <Screen
       tab
       scroll
       title={t("common.tabs.profile")}
-      onRefresh={refreshCareer}
+      onRefresh={refreshOtherEvents}
       actions={
         <>
           {signedIn && (

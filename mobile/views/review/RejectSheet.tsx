@@ -1,15 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { type Verdict, verdictSchema } from "../../../core/contracts/review";
 import { Button, Sheet, SwitchRow, TextField } from "../../components";
 import { t } from "../../i18n";
+import { rejectionNotes } from "../../models/typed";
 import { ActionError } from "../shared/ActionError";
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 
 interface Props {
   visible: boolean;
   onClose: () => void;
   playerName: string;
+  registrationId: string;
   submissionId: string;
   /** The player could not fix the list without being let in again. */
   closed: boolean;
@@ -18,9 +20,10 @@ interface Props {
   onReject: (verdict: Verdict) => void;
 }
 
-type FormProps = Props & { note: string; onNote: (note: string) => void };
-
-function RejectForm({ submissionId, closed, loading, error, onReject, note, onNote }: FormProps) {
+/** The note stays until it is sent, through a look at the list or at a newer version of it. */
+function RejectForm({ registrationId, submissionId, closed, loading, error, onReject }: Props) {
+  const write = useDeviceWriter();
+  const note = rejectionNotes.get(registrationId) ?? "";
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(verdictSchema),
     defaultValues: { submissionId, verdict: "rejected", note, reopen: closed },
@@ -30,7 +33,9 @@ function RejectForm({ submissionId, closed, loading, error, onReject, note, onNo
       <Controller
         control={control}
         name="note"
-        rules={{ onChange: ({ target }) => onNote(target.value) }}
+        rules={{
+          onChange: ({ target }) => write(() => rejectionNotes.keep(registrationId, target.value)),
+        }}
         render={({ field, fieldState }) => (
           <TextField
             {...field}
@@ -70,15 +75,13 @@ function RejectForm({ submissionId, closed, loading, error, onReject, note, onNo
 }
 
 export function RejectSheet(props: Props) {
-  // The organizer may close the sheet to look at the list again, and finds the note as it was.
-  const note = useRef("");
   return (
     <Sheet
       visible={props.visible}
       onClose={props.onClose}
       title={t("review.rejectTitle", { name: props.playerName })}
     >
-      <RejectForm {...props} note={note.current} onNote={(typed) => (note.current = typed)} />
+      <RejectForm {...props} />
     </Sheet>
   );
 }

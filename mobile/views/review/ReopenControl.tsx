@@ -1,14 +1,15 @@
 import LockOpen from "lucide-react-native/icons/lock-open";
+import { api } from "../../../core/contracts/api";
 import type { ReviewItem } from "../../../core/contracts/review";
 import { Button, Notice } from "../../components";
 import { t } from "../../i18n";
-import { useReopenList } from "../../models/review";
+import { useAction } from "../../models/action";
 import { ActionError } from "../shared/ActionError";
 
 /** Lets one player in after the deadline. */
 export function ReopenControl({ item, closed }: { item: ReviewItem; closed: boolean }) {
   const { displayName: name, registration } = item;
-  const reopen = useReopenList();
+  const reopen = useAction(api.reopenList);
   if (registration.listReopened) {
     return <Notice icon={LockOpen} message={t("review.reopenedMessage", { name })} />;
   }

@@ -39,7 +39,11 @@ test("a verdict names the snapshot on screen, and leads to the next list", async
   await waitFor(() => expect(screen.getByRole("button", { name: "Approve" })).toBeEnabled());
   await press("Approve");
   await waitFor(() => expect(router.setParams).toHaveBeenCalledWith({ registrationId: "next" }));
-  expect(judge.mock.calls[0]?.[0].body).toEqual({ submissionId: "first", verdict: "approved" });
+  expect(judge.mock.calls[0]?.[0].body).toEqual({
+    submissionId: "first",
+    verdict: "approved",
+    was: { listStatus: "submitted", reviewNote: null },
+  });
 });
 
 test("a rejection needs a note, which outlasts a second look at the list", async () => {

@@ -2,10 +2,12 @@ import Check from "lucide-react-native/icons/check";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { api } from "../../../core/contracts/api";
 import type { ReviewItem, Verdict } from "../../../core/contracts/review";
 import { Button, Row, useAnnounce } from "../../components";
 import { t } from "../../i18n";
-import { useReviewList } from "../../models/review";
+import { useAction } from "../../models/action";
+import { rejectionNotes } from "../../models/typed";
 import { ActionError } from "../shared/ActionError";
 import { RejectSheet } from "./RejectSheet";
 
@@ -20,16 +22,18 @@ interface Props {
 
 export function VerdictButtons({ item, submissionId, closed, disabled, onJudged }: Props) {
   const announce = useAnnounce();
-  const review = useReviewList();
+  const review = useAction(api.reviewList);
   const [rejecting, setRejecting] = useState(false);
   const name = item.displayName;
+  const { id, listStatus, reviewNote } = item.registration;
 
   const judge = (body: Pick<Verdict, "submissionId" | "verdict">) =>
     review.mutate(
-      { params: { id: item.registration.id }, body },
+      { params: { id }, body: { ...body, was: { listStatus, reviewNote } } },
       {
         onSuccess() {
           setRejecting(false);
+          rejectionNotes.keep(id, "").catch(() => {});
           announce({ tone: "good", message: t(`review.verdict.${body.verdict}`, { name }) });
           onJudged();
         },
@@ -52,7 +56,7 @@ export function VerdictButtons({ item, submissionId, closed, disabled, onJudged 
         <Button
           icon={Check}
           title={t("review.approve")}
-          disabled={disabled || item.registration.listStatus === "approved"}
+          disabled={disabled || listStatus === "approved"}
           loading={review.isPending && !rejecting}
           onPress={() => judge({ submissionId, verdict: "approved" })}
           style={styles.half}
@@ -62,6 +66,7 @@ export function VerdictButtons({ item, submissionId, closed, disabled, onJudged 
         visible={rejecting}
         onClose={() => setRejecting(false)}
         playerName={name}
+        registrationId={id}
         submissionId={submissionId}
         closed={closed}
         loading={review.isPending}

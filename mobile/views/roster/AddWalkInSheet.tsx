@@ -1,7 +1,8 @@
 import { useState } from "react";
+import { api } from "../../../core/contracts/api";
 import { Notice, Sheet } from "../../components";
 import { t } from "../../i18n";
-import { useAddWalkIns } from "../../models/roster";
+import { useAction } from "../../models/action";
 import { WalkInForm } from "./WalkInForm";
 
 interface Props {
@@ -12,7 +13,7 @@ interface Props {
 
 /** After each player the form starts afresh, for the next one in the queue. */
 function AddOneByOne({ tournamentId }: Pick<Props, "tournamentId">) {
-  const add = useAddWalkIns();
+  const add = useAction(api.addWalkIns);
   const [added, setAdded] = useState<string[]>([]);
   const latest = added.at(-1);
   return (

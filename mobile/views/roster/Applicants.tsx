@@ -1,13 +1,14 @@
+import { api } from "../../../core/contracts/api";
 import type { Applicant } from "../../../core/contracts/roster";
 import { countryName } from "../../../core/countries";
 import { Button, Group, ListRow, Section } from "../../components";
 import { t } from "../../i18n";
-import { useAdmitLateEntry } from "../../models/roster";
+import { useAction } from "../../models/action";
 import { ActionError } from "../shared/ActionError";
 
 /** Players with an account who have asked for a seat. */
 export function Applicants({ applicants }: { applicants: Applicant[] }) {
-  const admit = useAdmitLateEntry();
+  const admit = useAction(api.admitLateEntry);
   if (applicants.length === 0) return null;
   return (
     <Section title={t("roster.asking")}>

@@ -1,9 +1,10 @@
 import UserCheck from "lucide-react-native/icons/user-check";
 import UserMinus from "lucide-react-native/icons/user-minus";
+import { api } from "../../../core/contracts/api";
 import type { RosterPlayer } from "../../../core/contracts/roster";
 import { Button, Column, Text, useAnnounce } from "../../components";
 import { t } from "../../i18n";
-import { useDropPlayer, useReinstatePlayer } from "../../models/roster";
+import { useAction } from "../../models/action";
 import { ActionError } from "../shared/ActionError";
 
 const looks = {
@@ -14,7 +15,7 @@ const looks = {
 /** Dropping and reinstating undo each other, so neither asks first. */
 export function DropButton({ player, onDone }: { player: RosterPlayer; onDone: () => void }) {
   const announce = useAnnounce();
-  const actions = { drop: useDropPlayer(), reinstate: useReinstatePlayer() };
+  const actions = { drop: useAction(api.dropPlayer), reinstate: useAction(api.reinstatePlayer) };
   const kind = player.dropped ? "reinstate" : "drop";
 
   function finish() {

@@ -4,12 +4,12 @@ import { api } from "../../../core/contracts/api";
 import type { RosterPlayer } from "../../../core/contracts/roster";
 import { Button, NumberField } from "../../components";
 import { t } from "../../i18n";
-import { useFixTable } from "../../models/roster";
+import { useAction } from "../../models/action";
 import { ActionError } from "../shared/ActionError";
 import { FormField } from "../shared/FormField";
 
 export function FixedTableForm({ player, onDone }: { player: RosterPlayer; onDone: () => void }) {
-  const fix = useFixTable();
+  const fix = useAction(api.fixTable, { replaces: { table: player.fixedTable } });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(api.fixTable.body),
     defaultValues: { table: player.fixedTable },

@@ -1,8 +1,9 @@
 import { type RefObject, useDeferredValue, useMemo, useRef, useState } from "react";
+import { api } from "../../../core/contracts/api";
 import { MAX_PASTE_CHARACTERS, parseWalkIns } from "../../../core/roster/parseWalkIns";
 import { Button, Sheet, TextField, useAnnounce } from "../../components";
 import { t } from "../../i18n";
-import { useAddWalkIns } from "../../models/roster";
+import { useAction } from "../../models/action";
 import { ActionError } from "../shared/ActionError";
 import { PastedLines } from "./PastedLines";
 
@@ -19,7 +20,7 @@ function PasteForm({
   kept,
 }: Props & { kept: RefObject<string> }) {
   const announce = useAnnounce();
-  const add = useAddWalkIns();
+  const add = useAction(api.addWalkIns);
   const [text, setText] = useState(kept.current);
   // Fixed at opening, or the players would turn into their own duplicates while they are saved.
   const [taken] = useState(takenNames);

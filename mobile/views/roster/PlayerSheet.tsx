@@ -1,9 +1,10 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
+import { api } from "../../../core/contracts/api";
 import type { RosterPlayer } from "../../../core/contracts/roster";
 import { Button, Notice, Sheet, describeEntrant } from "../../components";
 import { t } from "../../i18n";
-import { useEditWalkIn } from "../../models/roster";
+import { useAction } from "../../models/action";
 import { DropButton } from "./DropButton";
 import { FixedTableForm } from "./FixedTableForm";
 import { RemoveButton } from "./RemoveButton";
@@ -16,7 +17,7 @@ interface Props {
 }
 
 function PlayerTools({ player, isOver, onClose }: Props) {
-  const edit = useEditWalkIn();
+  const edit = useAction(api.editWalkIn, { replaces: player });
   const [editing, setEditing] = useState(false);
   if (editing) {
     return (

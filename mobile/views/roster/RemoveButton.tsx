@@ -1,17 +1,20 @@
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
+import { api } from "../../../core/contracts/api";
 import type { RosterPlayer } from "../../../core/contracts/roster";
 import { Button, ConfirmSheet, useAnnounce } from "../../components";
 import { t } from "../../i18n";
-import { useRemovePlayer } from "../../models/roster";
+import { useAction } from "../../models/action";
 
 export function RemoveButton({ player, onDone }: { player: RosterPlayer; onDone: () => void }) {
   const { displayName: name, registrationId: id } = player;
   const announce = useAnnounce();
   const [asking, setAsking] = useState(false);
-  const remove = useRemovePlayer(() => {
-    onDone();
-    announce({ tone: "good", message: t("roster.player.remove.done", { name }) });
+  const remove = useAction(api.removePlayer, {
+    onSuccess() {
+      onDone();
+      announce({ tone: "good", message: t("roster.player.remove.done", { name }) });
+    },
   });
   return (
     <>

@@ -15,7 +15,7 @@ import {
   SearchField,
 } from "../../components";
 import { t } from "../../i18n";
-import { useRoster } from "../../models/roster";
+import { useRoster } from "../../models/tournaments";
 import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
 import { AddWalkInSheet } from "./AddWalkInSheet";

@@ -1,14 +1,16 @@
 import type { ReactNode } from "react";
+import { api } from "../../../core/contracts/api";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { Notice } from "../../components";
 import { t } from "../../i18n";
-import { type Generate, useResume } from "../../models/roundControl";
+import { useAction } from "../../models/action";
 import { ListReadiness } from "../review/ListReadiness";
 import { ActionError } from "../shared/ActionError";
 import { StandingsPane } from "../standings/StandingsPane";
 import { ControlFrame } from "./ControlFrame";
 import { NextRoundCard } from "./NextRoundCard";
+import type { Generate } from "./useGenerate";
 
 export interface BetweenRoundsProps {
   tournament: Tournament;
@@ -18,7 +20,7 @@ export interface BetweenRoundsProps {
 }
 
 function Completion({ tournament, played }: { tournament: Tournament; played: number }) {
-  const resume = useResume();
+  const resume = useAction(api.resumeTournament);
   if (played >= tournament.roundCount) {
     return <Notice tone="good" title={t("rounds.complete")} message={t("rounds.completeHint")} />;
   }

@@ -1,14 +1,15 @@
 import Lock from "lucide-react-native/icons/lock";
 import Trophy from "lucide-react-native/icons/trophy";
+import { api } from "../../../core/contracts/api";
 import type { Round } from "../../../core/contracts/rounds";
 import { whatBlocksClosing } from "../../../core/rounds/closing";
 import { Button, Text } from "../../components";
 import { t } from "../../i18n";
-import { useCloseRound } from "../../models/roundControl";
+import { useAction } from "../../models/action";
 import { ActionError } from "../shared/ActionError";
 
 export function CloseButton({ round, roundCount }: { round: Round; roundCount: number }) {
-  const close = useCloseRound();
+  const close = useAction(api.closeRound);
   const blocker = whatBlocksClosing(round.matches);
   const isLast = round.number >= roundCount;
   return (

@@ -25,7 +25,10 @@ export function ControlFrame({ tournament, search = null, onSearch, ...screen }:
       {...pageHeader(tournament, t("rounds.title"))}
       actions={
         <>
-          <ConnectionBadge style={!onSearch && { marginRight: space.small }} />
+          <ConnectionBadge
+            tournament={tournament}
+            style={!onSearch && { marginRight: space.small }}
+          />
           {onSearch && (
             <IconButton
               icon={searching ? X : Search}

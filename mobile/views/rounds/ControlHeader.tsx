@@ -9,7 +9,7 @@ import { isOver } from "../../../core/events/entry";
 import { type EventPage, screenPaths } from "../../../core/screenPaths";
 import { PillBar, PillButton } from "../../components";
 import { t } from "../../i18n";
-import { useRoster } from "../../models/roster";
+import { useRoster } from "../../models/tournaments";
 import { ExportTools } from "../standings/ExportTools";
 import { RoundPicker, type RoundPickerProps } from "./RoundPicker";
 

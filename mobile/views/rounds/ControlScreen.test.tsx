@@ -6,7 +6,7 @@ import type { Round } from "../../../core/contracts/rounds";
 import { tournamentWith } from "../../../core/events/testing";
 import { aMatch } from "../../../core/testing/aMatch";
 import { aPreview } from "../../../core/testing/aPreview";
-import { getCached } from "../../models/query";
+import { getCached } from "../../models/cache";
 import { aRound } from "../../testing/aRound";
 import { answer, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
@@ -52,11 +52,12 @@ test("swaps show before they are saved, and Publish waits for the last one", asy
     await released;
     return aPreview({ swaps, version: version + 1 });
   });
-  const publish = answer(api.publishRound, () => ({
-    ...draft,
-    state: "published" as const,
-    version: 4,
-  }));
+  const publish = answer(api.publishRound, () => {
+    const published = { ...draft, state: "published" as const, version: 4 };
+    answer(api.listRounds, () => ({ items: [published] }));
+    answer(api.getRound, () => published);
+    return published;
+  });
   await openDraft();
 
   press("Finn", "Dev");

@@ -1,8 +1,6 @@
-import { useFocusEffect } from "expo-router";
 import { useState } from "react";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { t } from "../../i18n";
-import { useGenerate } from "../../models/roundControl";
 import { useRounds } from "../../models/rounds";
 import { EventFrame } from "../shared/EventFrame";
 import { Pending, usableData } from "../shared/Loaded";
@@ -14,13 +12,12 @@ import { EndEarlySheet } from "./EndEarlySheet";
 import { ResultsStage } from "./ResultsStage";
 import { RulesSheet } from "./RulesSheet";
 import { TakeBackSheet } from "./TakeBackSheet";
+import { useGenerate } from "./useGenerate";
 
 function Control({ tournament }: { tournament: Tournament }) {
   const query = useRounds(tournament.id);
-  const rounds = usableData(query)?.items;
+  const rounds = usableData(query);
   const generate = useGenerate(tournament.id);
-  // A refusal such as "Add players first" may no longer hold after a visit to the roster.
-  useFocusEffect(generate.reset);
   const [sheet, setSheet] = useState<ControlSheet | null>(null);
   const [earlierId, setEarlierId] = useState<string>();
   if (!rounds) {

@@ -1,13 +1,16 @@
 import Send from "lucide-react-native/icons/send";
+import { api } from "../../../core/contracts/api";
 import type { Preview } from "../../../core/contracts/drafts";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import type { DraftReview } from "../../../core/rounds/review";
 import { Button, Notice, useAnnounce } from "../../components";
 import { t } from "../../i18n";
+import { useAction } from "../../models/action";
 import type { DraftEditor } from "../../models/drafts";
-import { type Generate, usePublishRound } from "../../models/roundControl";
 import { ActionError } from "../shared/ActionError";
 import { SwapCost, SwapPrompt } from "./SwapStatus";
+import type { Generate } from "./useGenerate";
+import { usePairAgain } from "./usePairAgain";
 
 interface Props {
   round: RoundSummary;
@@ -23,9 +26,10 @@ interface Props {
 export function DraftFooter(props: Props) {
   const { round, preview, review, editor, generate, pickedName, onUnpick } = props;
   const announce = useAnnounce();
-  const publish = usePublishRound(() =>
-    announce({ tone: "good", message: t("rounds.draft.published", { number: round.number }) }),
-  );
+  const publish = useAction(api.publishRound, {
+    onSuccess: ({ number }) =>
+      announce({ tone: "good", message: t("rounds.draft.published", { number }) }),
+  });
   const { staleReason, version } = preview;
 
   function clearErrors() {
@@ -37,10 +41,10 @@ export function DraftFooter(props: Props) {
     clearErrors();
     publish.mutate({ params: { id: round.id }, body: { version } });
   }
-  function regenerate() {
+  const again = usePairAgain(preview, () => {
     clearErrors();
-    generate.mutate({ replaces: version });
-  }
+    generate.run(version);
+  });
 
   return (
     <>
@@ -51,7 +55,7 @@ export function DraftFooter(props: Props) {
           title={t("rounds.draft.stale")}
           message={staleReason}
           actions={[
-            { title: t("rounds.draft.update"), loading: generate.isPending, onPress: regenerate },
+            { title: t("rounds.draft.update"), loading: generate.isPending, onPress: again.ask },
           ]}
         />
       )}
@@ -68,6 +72,7 @@ export function DraftFooter(props: Props) {
         disabled={!!staleReason || !!pickedName || editor.isSaving || generate.isPending}
         onPress={publishNow}
       />
+      {again.question}
     </>
   );
 }

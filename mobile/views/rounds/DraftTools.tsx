@@ -1,11 +1,11 @@
 import Shuffle from "lucide-react-native/icons/shuffle";
-import { useState } from "react";
 import type { Preview } from "../../../core/contracts/drafts";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import type { DraftReview, ReviewedTable } from "../../../core/rounds/review";
-import { Button, Chip, Column, ConfirmSheet, Row, Text, useAnnounce } from "../../components";
+import { Button, Chip, Column, Row, Text, useAnnounce } from "../../components";
 import { t } from "../../i18n";
-import type { Generate } from "../../models/roundControl";
+import type { Generate } from "./useGenerate";
+import { usePairAgain } from "./usePairAgain";
 
 interface Props {
   round: RoundSummary;
@@ -23,15 +23,11 @@ export const isFlagged = ({ violations, pairedDown, swapped }: ReviewedTable) =>
 export function DraftTools(props: Props) {
   const { round, preview, review, generate, disabled, flaggedOnly, onFlaggedOnly } = props;
   const announce = useAnnounce();
-  const [confirming, setConfirming] = useState(false);
   const flagged = review.tables.filter(isFlagged).length;
-  const swaps = preview.swaps.length;
-
-  function again() {
-    setConfirming(false);
-    const message = t(round.number === 1 ? "rounds.again.drawn" : "rounds.again.best");
-    generate.mutate({ replaces: preview.version }, { onSuccess: () => announce({ message }) });
-  }
+  const message = t(round.number === 1 ? "rounds.again.drawn" : "rounds.again.best");
+  const again = usePairAgain(preview, () =>
+    generate.run(preview.version, () => announce({ message })),
+  );
 
   return (
     <Column>
@@ -54,21 +50,13 @@ export function DraftTools(props: Props) {
           title={t("rounds.again.title")}
           loading={generate.isPending}
           disabled={disabled}
-          onPress={swaps > 0 ? () => setConfirming(true) : again}
+          onPress={again.ask}
         />
       </Row>
       <Text variant="caption" quiet>
         {t("rounds.draft.hint")}
       </Text>
-      <ConfirmSheet
-        visible={confirming}
-        onClose={() => setConfirming(false)}
-        icon={Shuffle}
-        title={t("rounds.again.question")}
-        message={t("rounds.again.losesSwaps", { count: swaps })}
-        confirmTitle={t("rounds.again.title")}
-        onConfirm={again}
-      />
+      {again.question}
     </Column>
   );
 }

@@ -1,9 +1,10 @@
 import Flag from "lucide-react-native/icons/flag";
+import { api } from "../../../core/contracts/api";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { ConfirmSheet } from "../../components";
 import { t } from "../../i18n";
-import { useEndEarly } from "../../models/roundControl";
+import { useAction } from "../../models/action";
 
 interface Props {
   tournament: Tournament;
@@ -13,7 +14,7 @@ interface Props {
 }
 
 export function EndEarlySheet({ tournament, rounds, visible, onClose }: Props) {
-  const end = useEndEarly();
+  const end = useAction(api.endEarly);
   const played = rounds.filter(({ state }) => state === "closed").length;
   const close = () => {
     end.reset();

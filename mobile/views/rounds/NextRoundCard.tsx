@@ -5,8 +5,8 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import { screenPaths } from "../../../core/screenPaths";
 import { Button, Column, FactRow, Group, Text } from "../../components";
 import { t } from "../../i18n";
-import type { Generate } from "../../models/roundControl";
 import { ActionError } from "../shared/ActionError";
+import type { Generate } from "./useGenerate";
 import { describeRules } from "./wording";
 
 interface Props {
@@ -40,7 +40,7 @@ export function NextRoundCard({ tournament, number, generate }: Props) {
         icon={Shuffle}
         title={t("rounds.next.generate")}
         loading={generate.isPending}
-        onPress={() => generate.mutate({})}
+        onPress={() => generate.run()}
       />
       {playerCount < 2 && (
         <Button

@@ -13,6 +13,7 @@ import { CloseButton } from "./CloseButton";
 import { ControlFrame } from "./ControlFrame";
 import { ResultRow } from "./ResultRow";
 import { ResultsStatus } from "./ResultsStatus";
+import { SetAsideSlips } from "./SetAsideSlips";
 
 interface Props {
   tournament: Tournament;
@@ -53,12 +54,11 @@ export function ResultsStage({ tournament, round, header }: Props) {
         sectionOf={(match) => t(`rounds.results.${sectionOf(match)}`)}
         onRefresh={query.refetch}
         header={
-          search === null && (
-            <>
-              {header}
-              {loaded && <ResultsStatus round={loaded} isOpen={isOpen} />}
-            </>
-          )
+          <>
+            {search === null && header}
+            {search === null && loaded && <ResultsStatus round={loaded} isOpen={isOpen} />}
+            {loaded && <SetAsideSlips round={loaded} />}
+          </>
         }
         empty={loaded ? <NoMatches /> : <Pending query={query} />}
         renderItem={(match, position) => (

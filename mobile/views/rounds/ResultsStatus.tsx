@@ -36,7 +36,7 @@ export function ResultsStatus({ round, isOpen }: Props) {
         <ClockControls round={round} />
       </Group>
       {onLaptop || typing ? (
-        <SlipEntry matches={round.matches} autoFocus={typing} />
+        <SlipEntry round={round} autoFocus={typing} />
       ) : (
         confirmed < total && (
           <Button

@@ -1,8 +1,9 @@
 import { useState } from "react";
+import { api } from "../../../core/contracts/api";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { Button, Sheet } from "../../components";
 import { t } from "../../i18n";
-import { useSetPairingRules } from "../../models/roundControl";
+import { useAction } from "../../models/action";
 import { ActionError } from "../shared/ActionError";
 import { RulePriorityField } from "./RulePriorityField";
 
@@ -13,7 +14,7 @@ interface Props {
 
 function RulesForm({ tournament, onClose }: Props) {
   const [pairingRules, setPairingRules] = useState(tournament.pairingRules);
-  const save = useSetPairingRules();
+  const save = useAction(api.setPairingRules, { replaces: tournament });
   const request = { params: { id: tournament.id }, body: { pairingRules } };
   return (
     <>

@@ -2,6 +2,7 @@ import { useRef } from "react";
 import { Controller } from "react-hook-form";
 import { StyleSheet, type TextInput } from "react-native";
 import type { Match } from "../../../core/contracts/matches";
+import type { Round } from "../../../core/contracts/rounds";
 import { SIDES, seatOf } from "../../../core/matches/sides";
 import {
   Button,
@@ -15,20 +16,21 @@ import {
   typeScale,
 } from "../../components";
 import { t } from "../../i18n";
-import { SetAsideNotice } from "./SetAsideNotice";
-import { matchAt, useSlipForm } from "./useSlipForm";
+import { findPendingScore } from "../../models/scores";
+import { useSlipForm } from "./useSlipForm";
 
 // The web knows only the older name for keeping the focus on Enter.
 const keepsFocus = { submitBehavior: "submit", blurOnSubmit: false } as const;
 
 function warningFor(table: string, match: Match | undefined) {
   if (table !== "" && !match) return t("rounds.slip.noTable", { table });
+  if (match && findPendingScore(match.id)) return t("rounds.slip.pending", { table });
   return match?.state === "confirmed" ? t("rounds.slip.confirmed", { table }) : undefined;
 }
 
 /** Table, Enter, VP, Enter, VP, Enter. Tab works as well. */
-export function SlipEntry({ matches, autoFocus }: { matches: Match[]; autoFocus: boolean }) {
-  const { form, tableInput, table, setTable, match, save, ...slips } = useSlipForm(matches);
+export function SlipEntry({ round, autoFocus }: { round: Round; autoFocus: boolean }) {
+  const { form, tableInput, table, setTable, match, save, lastSaved } = useSlipForm(round);
   // The form gets no refs. It would move the focus a moment after the next key has landed, and
   // after an error it would let the next slip's numbers overwrite this one's.
   const inputs = useRef<(TextInput | null)[]>([]);
@@ -78,21 +80,13 @@ export function SlipEntry({ matches, autoFocus }: { matches: Match[]; autoFocus:
           <Text
             variant="caption"
             quiet
-            tone={warning ? "attention" : slips.lastSaved ? "good" : undefined}
+            tone={warning ? "attention" : lastSaved ? "good" : undefined}
           >
-            {warning ?? slips.lastSaved ?? t("rounds.slip.hint")}
+            {warning ?? lastSaved ?? t("rounds.slip.hint")}
           </Text>
         </Column>
         <Button compact variant="tinted" title={t("rounds.slip.save")} onPress={save} />
       </Row>
-      {slips.setAside.map((slip) => (
-        <SetAsideNotice
-          key={slip.id}
-          slip={slip}
-          match={matchAt(matches, slip.table)}
-          onDismiss={() => slips.dismiss(slip)}
-        />
-      ))}
     </Section>
   );
 }

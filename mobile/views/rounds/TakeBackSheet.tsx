@@ -1,8 +1,9 @@
 import Undo2 from "lucide-react-native/icons/undo-2";
+import { api } from "../../../core/contracts/api";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import { Column, ConfirmSheet, FactRow, Group } from "../../components";
 import { t } from "../../i18n";
-import { useTakeBack } from "../../models/roundControl";
+import { useAction } from "../../models/action";
 import { useRound } from "../../models/rounds";
 
 interface Props {
@@ -35,7 +36,7 @@ function WhatGoes({ roundId, draft }: { roundId: string; draft: RoundSummary | u
 }
 
 export function TakeBackSheet({ round, rounds, onClose }: Props) {
-  const takeBack = useTakeBack();
+  const takeBack = useAction(api.takeBackRound);
   const number = round?.number ?? 0;
   const close = () => {
     takeBack.reset();
@@ -52,7 +53,13 @@ export function TakeBackSheet({ round, rounds, onClose }: Props) {
       confirmTitle={t("rounds.takeBack.confirm", { number })}
       loading={takeBack.isPending}
       error={takeBack.error?.message}
-      onConfirm={() => round && takeBack.mutate(round, { onSuccess: close })}
+      onConfirm={() =>
+        round &&
+        takeBack.mutate(
+          { params: { id: round.tournamentId, roundId: round.id } },
+          { onSuccess: close },
+        )
+      }
     >
       {round && (
         <WhatGoes roundId={round.id} draft={rounds.find(({ state }) => state === "draft")} />

@@ -1,56 +1,54 @@
 import { useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import type { Match, Score } from "../../../core/contracts/matches";
-import { isSameScore, scoreOf, sideOf } from "../../../core/matches/sides";
-import { useAnnounce } from "../../components";
+import type { Round } from "../../../core/contracts/rounds";
+import { isSameResult, resultOf } from "../../../core/matches/seen";
+import { sideOf } from "../../../core/matches/sides";
 import { t } from "../../i18n";
-import { queueScore } from "../../models/scores";
+import { findPendingScore } from "../../models/scores";
+import { setAsideSlips } from "../../models/typed";
 import { randomId } from "../../utils/randomId";
 import { useSession } from "../../utils/session";
 import { asTyped, useScoreForm } from "../match/useScoreForm";
+import { useSendScore } from "../match/useSendScore";
 import { describeScore } from "../match/wording";
-
-/** A slip that was not saved. It stays on screen, since a typist's eyes are on the paper. */
-export interface SetAsideSlip {
-  id: string;
-  table: string;
-  score: Score;
-}
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 
 export const matchAt = (matches: Match[], table: string) =>
   matches.find((match) => match.playerBId !== null && match.table === Number(table));
 
 /** One paper slip after another. Saving never waits for the server, so the next can follow. */
-export function useSlipForm(matches: Match[]) {
+export function useSlipForm({ id: roundId, matches }: Round) {
   const { user } = useSession();
-  const announce = useAnnounce();
-  const form = useScoreForm(asTyped(null));
+  const write = useDeviceWriter();
+  const sendScore = useSendScore();
+  const form = useScoreForm();
   const tableInput = useRef<TextInput>(null);
   const [table, setTable] = useState("");
   const [lastSaved, setLastSaved] = useState<string>();
-  const [setAside, keepAside] = useState<SetAsideSlip[]>([]);
   const match = matchAt(matches, table);
 
   function enter(score: Score) {
-    // A mistyped table number must not overwrite another table's result.
-    if (!match || (match.state === "confirmed" && !isSameScore(score, scoreOf(match)))) {
+    // A mistyped table number must not overwrite another table's result, sent or not.
+    const earlier = match && (findPendingScore(match.id)?.item.score ?? resultOf(match));
+    if (!match || (earlier && !isSameResult(earlier, score))) {
+      const slips = [...(setAsideSlips.get(roundId) ?? []), { id: randomId(), table, score }];
       setLastSaved(undefined);
-      return keepAside([...setAside, { id: randomId(), table, score }]);
+      return void write(() => setAsideSlips.keep(roundId, slips));
     }
-    queueScore(match, score).catch(() =>
-      announce({ tone: "bad", message: t("match.report.notSaved") }),
-    );
-    const phrase = sideOf(match, user?.id) ? "rounds.slip.reported" : "rounds.slip.saved";
+    const plays = sideOf(match, user?.id) !== null;
+    sendScore(match, score, plays ? "report" : "ruling");
+    const phrase = plays ? "rounds.slip.reported" : "rounds.slip.saved";
     setLastSaved(t(phrase, { table: match.table, score: describeScore(match, score) }));
   }
 
-  const save = form.handleSubmit((score) => {
-    enter(score);
-    setTable("");
-    form.reset(asTyped(null));
-    tableInput.current?.focus();
-  });
-  const dismiss = (slip: SetAsideSlip) => keepAside(setAside.filter((each) => each !== slip));
+  const save = () =>
+    void form.handleSubmit((score) => {
+      enter(score);
+      setTable("");
+      form.reset(asTyped(null));
+      tableInput.current?.focus();
+    })();
 
-  return { form, tableInput, table, setTable, match, lastSaved, setAside, dismiss, save };
+  return { form, tableInput, table, setTable, match, lastSaved, save };
 }

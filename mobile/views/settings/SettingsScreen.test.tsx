@@ -5,8 +5,8 @@ import { type NotificationPermissionsStatus, getPermissionsAsync } from "expo-no
 import { api } from "../../../core/contracts/api";
 import { notificationSwitchSchema } from "../../../core/contracts/notifications";
 import { aMatch } from "../../../core/testing/aMatch";
-import { pastedText } from "../../models/listDrafts";
 import { queueScore } from "../../models/scores";
+import { pastedText } from "../../models/typed";
 import { answer, goOffline, signInAs } from "../../testing/calls";
 import { fillDisk } from "../../testing/disk";
 import { renderScreen } from "../../testing/renderScreen";
@@ -32,7 +32,11 @@ async function openSignedIn() {
 }
 
 test("a switch is saved, and moves back when it can't be", async () => {
-  const saved = answer(api.setNotificationPref, ({ params, body }) => ({ ...params, ...body }));
+  const saved = answer(api.setNotificationPref, ({ params, body }) => {
+    const pref = { ...params, ...body };
+    answer(api.listNotificationPrefs, () => ({ items: [pref] }));
+    return pref;
+  });
   await openSignedIn();
   fireEvent(matchStarted(), "valueChange", false);
   await waitFor(() => expect(matchStarted()).not.toBeChecked());
@@ -74,7 +78,7 @@ test("a visitor's theme is kept on the device, with no network", async () => {
 
 test("signing out offline warns of unsent work, then leaves nothing of the account", async () => {
   await signInAs();
-  await queueScore(aMatch(), { vpA: 72, vpB: 60 });
+  await queueScore(aMatch(), { vpA: 72, vpB: 60 }, "report");
   await openSignedIn();
   goOffline();
   await press("Sign out");
@@ -87,7 +91,7 @@ test("signing out offline warns of unsent work, then leaves nothing of the accou
 
 test("signing out counts pasted text, and keeps what an earlier account left unsent", async () => {
   await signInAs({ id: "bob" });
-  await queueScore(aMatch(), { vpA: 72, vpB: 60 });
+  await queueScore(aMatch(), { vpA: 72, vpB: 60 }, "report");
   await pastedText.keep("new", "Bob's army");
   await openSignedIn();
   await act(() => pastedText.keep("new", "Ada's army"));

@@ -1,4 +1,5 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import type { Tournament } from "../../../core/contracts/tournaments";
 import { Dot, Row, Text, type Tone, radius, space, useTheme } from "../../components";
 import { t } from "../../i18n";
 import { useConnection } from "../../models/live";
@@ -11,11 +12,18 @@ const statusTones: Record<ConnectionStatus, Tone> = {
   offline: "bad",
 };
 
-export function ConnectionBadge({ style }: { style?: StyleProp<ViewStyle> }) {
+interface Props {
+  tournament: Tournament | undefined;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ConnectionBadge({ tournament, style }: Props) {
   const status = useConnection();
   const tone = statusTones[status];
   const word = t(`live.connection.${status}`);
   const backgroundColor = useTheme().tones[tone].tint;
+  // Nothing is being played that could be live.
+  if (tournament?.state === "cancelled" && status === "live") return null;
   return (
     <Row
       accessible

@@ -6,7 +6,6 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import { screenPaths } from "../../../core/screenPaths";
 import { EmptyState, Screen } from "../../components";
 import { t } from "../../i18n";
-import { useFollowTournament } from "../../models/live";
 import { useTournament } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
 import { Pending, usableData } from "./Loaded";
@@ -28,7 +27,6 @@ export function EventFrame({ title, audience = "anyone", children }: Props) {
   const query = useTournament(id);
   const tournament = usableData(query);
   const isHidden = query.error instanceof Refusal && query.error.code === "notFound";
-  useFollowTournament(isHidden ? null : id);
 
   const findObstacle = () => {
     if (audience !== "anyone" && !signedIn) return <SignInPrompt />;

@@ -14,11 +14,12 @@ interface Props<Data> {
   children(data: Data): ReactNode;
 }
 
-/** What stands in for data that isn't there: a spinner, or the failure with Retry. */
+/** What stands in for data that isn't there: a spinner, or the failure, with Retry if that can help. */
 export function Pending({ query: { error, refetch } }: { query: Loadable<unknown> }) {
   if (!error) return <Loading />;
   const offline = error instanceof Unreachable && !error.timedOut;
-  return <FailedState offline={offline} message={error.message} onRetry={() => void refetch()} />;
+  const retry = isTemporary(error) ? () => void refetch() : undefined;
+  return <FailedState offline={offline} message={error.message} onRetry={retry} />;
 }
 
 /** The last known data outlives a failed refresh, but not a refusal. */

@@ -8,7 +8,9 @@ import { useThemePreference } from "../../models/theme";
 import { keepAppOnDevice } from "../../utils/keepAppOnDevice";
 import { useServerAddress } from "../../utils/serverAddress";
 import { ScoreDelivery } from "../match/ScoreDelivery";
+import { StuckScores } from "../match/StuckScores";
 import { NotificationDelivery } from "../notifications/NotificationDelivery";
+import { UnseenFailures } from "../shared/UnseenFailures";
 import { AppOffer } from "./AppOffer";
 import { CrashScreen } from "./CrashScreen";
 import { Navigator } from "./Navigator";
@@ -23,6 +25,8 @@ function Content() {
       {hasServer && (
         <>
           <ScoreDelivery />
+          <StuckScores />
+          <UnseenFailures />
           <NotificationDelivery />
         </>
       )}

@@ -4,13 +4,31 @@ import { useEffect, useState } from "react";
 import { Button, Group, Notice, Screen, Text } from "../../components";
 import { t } from "../../i18n";
 import { copyText } from "../../utils/clipboard";
+import { SESSION_KEY } from "../../utils/session";
 import { UNSENT_PREFIX } from "../../utils/storage";
+
+function parseState(text: string | null): unknown {
+  try {
+    return (JSON.parse(text ?? "") as { state: unknown }).state;
+  } catch {
+    return undefined;
+  }
+}
 
 /** Reads storage directly, because the code that normally does may be what crashed. */
 async function readUnsent() {
+  const session = parseState(await AsyncStorage.getItem(SESSION_KEY)) as { user?: { id: string } };
+  const isOwn = (item?: { userId?: string }) => item?.userId === session?.user?.id;
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(UNSENT_PREFIX));
-  const entries = await AsyncStorage.multiGet(keys);
-  return entries.map(([key, value]) => `${key}\n${value}`).join("\n\n");
+  return (await AsyncStorage.multiGet(keys))
+    .map(([key, text]) => {
+      const items = parseState(text);
+      // Other accounts' work may wait here too.
+      return [key, Array.isArray(items) ? JSON.stringify(items.filter(isOwn)) : text];
+    })
+    .filter(([, text]) => text !== "[]")
+    .map((lines) => lines.join("\n"))
+    .join("\n\n");
 }
 
 interface Props {

@@ -5,11 +5,16 @@ import { type ReactNode, useEffect } from "react";
 import { Screen, useTheme } from "../../components";
 import { t } from "../../i18n";
 import { useServerAddress } from "../../utils/serverAddress";
+import { FreshForEachAccount } from "./FreshForEachAccount";
 import { ServerForm } from "./ServerForm";
 
-/** Until the app has a server, every screen asks for one, but for the link that names one. */
-function NeedsServer({ route, children }: { route: { name: string }; children: ReactNode }) {
-  if (useServerAddress() !== null || route.name === "open") return children;
+function ScreenFrame({ route, children }: { route: { name: string }; children: ReactNode }) {
+  const hasServer = useServerAddress() !== null;
+  // The link that names a server needs none, and has to outlast the sign-out that it may cause.
+  if (route.name === "open") return children;
+  // The tabs' bar stays through a change of account, and renews its own screens.
+  if (hasServer && route.name === "(tabs)") return children;
+  if (hasServer) return <FreshForEachAccount>{children}</FreshForEachAccount>;
   return (
     <Screen tab scroll title={t("connection.server.title")}>
       <ServerForm />
@@ -29,7 +34,7 @@ export function Navigator() {
       <StatusBar style={dark ? "light" : "dark"} />
       <Stack
         screenOptions={{ headerShown: false }}
-        screenLayout={(screen) => <NeedsServer {...screen} />}
+        screenLayout={(screen) => <ScreenFrame {...screen} />}
       />
     </ThemeProvider>
   );

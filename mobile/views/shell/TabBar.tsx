@@ -5,6 +5,7 @@ import ScrollText from "lucide-react-native/icons/scroll-text";
 import Swords from "lucide-react-native/icons/swords";
 import { t } from "../../i18n";
 import { useListAlerts } from "../../models/submissions";
+import { FreshForEachAccount } from "./FreshForEachAccount";
 import { TabButton } from "./TabButton";
 import { TabRail } from "./TabRail";
 
@@ -21,6 +22,7 @@ export function TabBar() {
     <Tabs
       detachInactiveScreens
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <FreshForEachAccount>{children}</FreshForEachAccount>}
       tabBar={({ state, navigation }) => (
         <TabRail>
           {tabs.map(({ route, name, icon }) => (

@@ -3,7 +3,7 @@ import { api } from "../../../core/contracts/api";
 import type { Ledger } from "../../../core/contracts/standings";
 import { fieldOf, historyH, ledgerOf } from "../../../core/standings/testing";
 import { aMatch } from "../../../core/testing/aMatch";
-import { standingsHandlers } from "../../models/standings";
+import { hear } from "../../models/live";
 import { answer, goOffline } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
 import { StandingsPane } from "./StandingsPane";
@@ -19,9 +19,9 @@ const { tournamentId } = match;
 const row = (name: RegExp) => screen.findByRole("button", { name });
 const hearResult = () =>
   act(() => {
-    standingsHandlers.resultConfirmed?.({ type: "resultConfirmed", match });
+    hear({ type: "resultConfirmed", match });
     const playerIds = ["A", "E"];
-    standingsHandlers.standingsUpdated?.({ type: "standingsUpdated", tournamentId, playerIds });
+    hear({ type: "standingsUpdated", tournamentId, playerIds });
   });
 
 beforeEach(() => jest.useFakeTimers());
@@ -57,7 +57,7 @@ test("the last known standings stay when a refresh fails, marked with their age"
   show(() => inRoundThree);
   await row(/^Rank 1, A/);
   goOffline();
-  standingsHandlers.standingsUpdated?.({ type: "standingsUpdated", tournamentId });
+  hear({ type: "standingsUpdated", tournamentId });
   await act(() => jest.advanceTimersByTimeAsync(5000));
   expect(screen.getByText(/^As of/)).toBeTruthy();
   await row(/^Rank 1, A/);

@@ -15,7 +15,6 @@ import {
   Text,
 } from "../../components";
 import { t } from "../../i18n";
-import { useFollowTournament } from "../../models/live";
 import { useStandings } from "../../models/standings";
 import { useSession } from "../../utils/session";
 import { Pending, usableData } from "../shared/Loaded";
@@ -36,7 +35,6 @@ interface Props {
 const GLANCE = 6;
 
 export function StandingsPane({ tournament, header }: Props) {
-  useFollowTournament(tournament.id);
   const query = useStandings(tournament.id);
   const age = useDataAge(query);
   const userId = useSession().user?.id;

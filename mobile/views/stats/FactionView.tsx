@@ -2,14 +2,14 @@ import Shield from "lucide-react-native/icons/shield";
 import type { Stats } from "../../../core/contracts/stats";
 import { EmptyState, FactionRow, GroupedList, Text } from "../../components";
 import { t } from "../../i18n";
-import { refreshStats } from "../../models/stats";
+import { refreshOtherEvents } from "../shared/useRefreshWhileShown";
 
 export function FactionView({ stats: { factions } }: { stats: Stats }) {
   return (
     <GroupedList
       items={factions}
       keyOf={({ faction }) => faction}
-      onRefresh={refreshStats}
+      onRefresh={refreshOtherEvents}
       empty={
         <EmptyState
           icon={Shield}

@@ -3,9 +3,10 @@ import { useState } from "react";
 import { LEADERBOARD_MIN_GAMES, type Leader, type Stats } from "../../../core/contracts/stats";
 import { EmptyState, GroupedList, RankRow, Sheet, Text, formatPercent } from "../../components";
 import { t } from "../../i18n";
-import { refreshStats, useLeaderboard } from "../../models/stats";
+import { useLeaderboard } from "../../models/stats";
 import { useSession } from "../../utils/session";
 import { Pending, usableData } from "../shared/Loaded";
+import { refreshOtherEvents } from "../shared/useRefreshWhileShown";
 import { SeasonFigures } from "./SeasonFigures";
 
 const minimum = { count: LEADERBOARD_MIN_GAMES };
@@ -27,7 +28,7 @@ export function LeaderboardView({ stats: { season } }: { stats: Stats }) {
       <GroupedList
         items={leaders ?? []}
         keyOf={({ playerId }) => playerId}
-        onRefresh={refreshStats}
+        onRefresh={refreshOtherEvents}
         onEndReached={query.loadMore}
         empty={
           leaders && (

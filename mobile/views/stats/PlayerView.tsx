@@ -1,8 +1,8 @@
 import type { Stats } from "../../../core/contracts/stats";
 import { GroupedList } from "../../components";
 import { t } from "../../i18n";
-import { refreshStats } from "../../models/stats";
 import { SignInPrompt } from "../shared/SignInPrompt";
+import { refreshOtherEvents } from "../shared/useRefreshWhileShown";
 import { NoGames } from "./NoGames";
 import { SeasonFigures } from "./SeasonFigures";
 
@@ -11,7 +11,7 @@ export function PlayerView({ stats: { player, season } }: { stats: Stats }) {
     <GroupedList
       items={player?.games ? [player] : []}
       keyOf={() => season.id}
-      onRefresh={refreshStats}
+      onRefresh={refreshOtherEvents}
       empty={
         player ? (
           <NoGames title={t("stats.player.emptyTitle")} />

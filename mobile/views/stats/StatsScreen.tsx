@@ -1,9 +1,9 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { Screen, Segments, SelectField } from "../../components";
 import { t } from "../../i18n";
-import { refreshStats, useStats } from "../../models/stats";
+import { useStats } from "../../models/stats";
 import { Loaded } from "../shared/Loaded";
+import { useRefreshWhileShown } from "../shared/useRefreshWhileShown";
 import { FactionView } from "./FactionView";
 import { LeaderboardView } from "./LeaderboardView";
 import { PlayerView } from "./PlayerView";
@@ -18,7 +18,7 @@ export function StatsScreen() {
   // The picker stays when the chosen season fails to load, so that there is a way back.
   const choices = useStats(undefined).data;
   const View = views[viewName];
-  useFocusEffect(useCallback(() => void refreshStats(), []));
+  useRefreshWhileShown();
 
   return (
     <Screen

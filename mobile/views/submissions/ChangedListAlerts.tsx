@@ -1,6 +1,6 @@
 import { Button, Column, Row, Text } from "../../components";
 import { t } from "../../i18n";
-import { eventEntries } from "../../models/listMirror";
+import { useEventEntries } from "../../models/listQueries";
 import { useListAlerts, useUnsentSubmissions } from "../../models/submissions";
 import { windowNow } from "../armies/useListDeadline";
 import { ChangedListAlert } from "./ChangedListAlert";
@@ -17,7 +17,7 @@ interface Props {
 /** The changed lists and unsent submissions of one event, of one list, or of all. */
 export function ChangedListAlerts({ tournamentId, listId, disabled }: Props) {
   const { isSending, resubmit, restore } = useAlertActions();
-  const { data: entries } = eventEntries.use();
+  const { data: entries } = useEventEntries();
   const concerns = (subject: { tournamentId: string; list: { id: string } }) =>
     (tournamentId ?? subject.tournamentId) === subject.tournamentId &&
     (listId ?? subject.list.id) === subject.list.id;

@@ -6,7 +6,7 @@ import { isListWanting } from "../../../core/submissions/review";
 import { needsList } from "../../../core/submissions/rules";
 import { Emblem, ListRow, Notice, dotted } from "../../components";
 import { t } from "../../i18n";
-import { eventEntries } from "../../models/listMirror";
+import { useEventEntries } from "../../models/listQueries";
 import { useListAlerts } from "../../models/submissions";
 import { ListStatusBadge, listStatusTones } from "../armies/ListStatusBadge";
 import { SubmittedListSheet } from "../armies/SubmittedListSheet";
@@ -22,7 +22,7 @@ interface Props {
 function RegisteredList({ tournament, registration }: Props) {
   const [sheet, setSheet] = useState<"submit" | "read">();
   const close = () => setSheet(undefined);
-  const entry = eventEntries.use().data?.find((each) => each.tournament.id === tournament.id);
+  const entry = useEventEntries().data?.find((each) => each.tournament.id === tournament.id);
   const alerted = useListAlerts().some(({ tournamentId }) => tournamentId === tournament.id);
   const { listStatus, reviewNote, disposition } = registration;
   const missing = listStatus === "none";

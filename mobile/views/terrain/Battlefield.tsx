@@ -5,7 +5,7 @@ import { BOARD } from "../../../core/terrain/geometry";
 import { piecesOnTable } from "../../../core/terrain/layout";
 import { Button, Column, Row, Sheet, Text } from "../../components";
 import { t } from "../../i18n";
-import { useTerrain } from "../../models/terrain";
+import { useTerrain } from "../../models/tournaments";
 import { Loaded } from "../shared/Loaded";
 import { BoardMap } from "./BoardMap";
 import { PieceFacts } from "./PieceFacts";

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import type { z } from "zod";
+import { api } from "../../../core/contracts/api";
 import {
   type TerrainInput,
   type TerrainPiece,
@@ -12,7 +13,8 @@ import { describeOverhang } from "../../../core/terrain/geometry";
 import { piecesOnTable } from "../../../core/terrain/layout";
 import { Button, Notice, NumberField, Row, Segments } from "../../components";
 import { t } from "../../i18n";
-import { useTerrain, useTerrainActions } from "../../models/terrain";
+import { useAction } from "../../models/action";
+import { useTerrain } from "../../models/tournaments";
 import { ActionError } from "../shared/ActionError";
 import { BoardMap } from "./BoardMap";
 import { RemovePieceButton } from "./RemovePieceButton";
@@ -30,7 +32,9 @@ interface Props {
 type NumberName = Exclude<keyof TerrainInput, "shape">;
 
 export function PieceForm({ tournamentId: id, piece, onEdited, onDone }: Props) {
-  const { add, update } = useTerrainActions(id);
+  const add = useAction(api.addTerrainPiece);
+  const stored = useTerrain(id).data?.find((each) => each.id === piece.id);
+  const update = useAction(api.updateTerrainPiece, { replaces: stored });
   const others = useTerrain(id).data?.filter((other) => other.id !== piece.id) ?? [];
   const { control, handleSubmit, formState } = useForm<
     z.input<typeof terrainFieldsSchema>,

@@ -1,8 +1,9 @@
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
+import { api } from "../../../core/contracts/api";
 import { Button, type ButtonProps, ConfirmSheet } from "../../components";
 import { t } from "../../i18n";
-import { useTerrainActions } from "../../models/terrain";
+import { useAction } from "../../models/action";
 
 interface Props extends Pick<ButtonProps, "style"> {
   params: { id: string; pieceId: string };
@@ -10,7 +11,7 @@ interface Props extends Pick<ButtonProps, "style"> {
 }
 
 export function RemovePieceButton({ params, onRemoved, style }: Props) {
-  const { remove } = useTerrainActions(params.id);
+  const remove = useAction(api.removeTerrainPiece);
   const [asking, setAsking] = useState(false);
   return (
     <>

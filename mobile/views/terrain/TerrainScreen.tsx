@@ -3,9 +3,7 @@ import { useState } from "react";
 import { screenPaths } from "../../../core/screenPaths";
 import { Chip, ChipBar, CreateButton, Screen } from "../../components";
 import { t } from "../../i18n";
-import { useFollowTournament } from "../../models/live";
-import { useTerrain } from "../../models/terrain";
-import { useTournament } from "../../models/tournaments";
+import { useTerrain, useTournament } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
 import { Battlefield } from "./Battlefield";
 import type { PieceDraft } from "./PieceForm";
@@ -15,7 +13,6 @@ const newPiece = { shape: "rect", x: 27, y: 20, width: 6, depth: 4, rotationDeg:
 
 export function TerrainScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  useFollowTournament(id);
   const { user } = useSession();
   const tournament = useTournament(id).data;
   const terrain = useTerrain(id);

@@ -1,10 +1,12 @@
 import { useState } from "react";
+import { api } from "../../../core/contracts/api";
 import type { Registration } from "../../../core/contracts/registrations";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { awaitsPayment, ticketPrice } from "../../../core/tickets/price";
 import { Screen } from "../../components";
 import { t } from "../../i18n";
-import { usePayTicket, useTicket } from "../../models/tickets";
+import { useAction } from "../../models/action";
+import { useTicket } from "../../models/tickets";
 import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
 import { OrderForm } from "./OrderForm";
@@ -35,7 +37,7 @@ function Checkout({
   registration: Registration;
 }) {
   const query = useTicket(registration.id);
-  const pay = usePayTicket();
+  const pay = useAction(api.payTicket);
   const [retriedPaymentId, setRetried] = useState<string>();
   const price = ticketPrice(tournament);
   const tournamentId = tournament.id;

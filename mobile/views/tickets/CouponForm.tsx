@@ -1,9 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
+import { api } from "../../../core/contracts/api";
 import { couponInputSchema } from "../../../core/contracts/tickets";
 import { Button, NumberField, Row, TextField } from "../../components";
 import { t } from "../../i18n";
-import { useCreateCoupon } from "../../models/tickets";
+import { useAction } from "../../models/action";
 import { ActionError } from "../shared/ActionError";
 import { FormField } from "../shared/FormField";
 
@@ -14,7 +15,7 @@ export function CouponForm({
   tournamentId: string;
   onSaved: () => void;
 }) {
-  const create = useCreateCoupon();
+  const create = useAction(api.createCoupon);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(couponInputSchema),
     defaultValues: { code: "", percentOff: 10, maxUses: 10 },

@@ -2,6 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import TicketPercent from "lucide-react-native/icons/ticket-percent";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
+import { api } from "../../../core/contracts/api";
 import type { Coupon } from "../../../core/contracts/tickets";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { isExhausted } from "../../../core/tickets/price";
@@ -17,13 +18,14 @@ import {
   dotted,
 } from "../../components";
 import { t } from "../../i18n";
-import { useCoupons, useRemoveCoupon } from "../../models/tickets";
+import { useAction } from "../../models/action";
+import { useCoupons } from "../../models/tickets";
 import { Loaded } from "../shared/Loaded";
 import { CouponForm } from "./CouponForm";
 
 export function CouponList({ tournament }: { tournament: Tournament }) {
   const query = useCoupons(tournament.id);
-  const remove = useRemoveCoupon();
+  const remove = useAction(api.removeCoupon);
   const [adding, setAdding] = useState(false);
   const [chosen, setChosen] = useState<Coupon>();
   const close = () => {

@@ -2,6 +2,7 @@ import CreditCard from "lucide-react-native/icons/credit-card";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import Wallet from "lucide-react-native/icons/wallet";
 import { useState } from "react";
+import { api } from "../../../core/contracts/api";
 import type { Registration } from "../../../core/contracts/registrations";
 import {
   type PayerMethod,
@@ -22,8 +23,8 @@ import {
   TextField,
 } from "../../components";
 import { t } from "../../i18n";
+import { useAction } from "../../models/action";
 import { useServerInfo } from "../../models/server";
-import { usePayTicket, useQuote } from "../../models/tickets";
 import { ActionError } from "../shared/ActionError";
 import { useNow } from "../shared/useNow";
 import { holdMessage } from "./holdMessage";
@@ -40,8 +41,8 @@ export function OrderForm({ registration, price, earlierCode }: Props) {
   const isDemo = useServerInfo().data?.demo;
   const [code, setCode] = useState(earlierCode ?? "");
   const [demoOutcome, setDemoOutcome] = useState<PaymentOutcome>("succeed");
-  const quoting = useQuote();
-  const pay = usePayTicket();
+  const quoting = useAction(api.quoteTicket);
+  const pay = useAction(api.payTicket);
 
   const params = { id: registration.id };
   const quote = quoting.data?.priceMinor === price.amountMinor ? quoting.data : undefined;

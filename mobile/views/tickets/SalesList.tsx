@@ -1,5 +1,6 @@
 import TicketIcon from "lucide-react-native/icons/ticket";
 import { useState } from "react";
+import { api } from "../../../core/contracts/api";
 import type { Ticket } from "../../../core/contracts/tickets";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { isUnstarted } from "../../../core/events/entry";
@@ -17,7 +18,8 @@ import {
   SearchField,
 } from "../../components";
 import { t } from "../../i18n";
-import { useMarkTicketPaid, useRefundTicket, useTickets } from "../../models/tickets";
+import { useAction } from "../../models/action";
+import { useTickets } from "../../models/tickets";
 import { Loaded } from "../shared/Loaded";
 import { type DoorAction, TicketRow } from "./TicketRow";
 
@@ -39,7 +41,7 @@ function Takings({ tickets, currency }: { tickets: Ticket[]; currency: string })
 /** Who has paid, with the door's two actions: mark as paid, and refund. */
 export function SalesList({ tournament }: { tournament: Tournament }) {
   const query = useTickets(tournament.id);
-  const actions = { markPaid: useMarkTicketPaid(), refund: useRefundTicket() };
+  const actions = { markPaid: useAction(api.markTicketPaid), refund: useAction(api.refundTicket) };
   const [asking, setAsking] = useState<{ ticket: Ticket; action: DoorAction }>();
   const [search, setSearch] = useState("");
   const price = ticketPrice(tournament);

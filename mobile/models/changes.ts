@@ -1,0 +1,164 @@
+import type { api } from "../../core/contracts/api";
+import type { LiveMessage } from "../../core/contracts/live";
+
+// The one table of what outdates what. A write or a live message names its changes, and the
+// replies that depend on them are fetched again. A new call or message doesn't compile without a row.
+
+export type Change =
+  /** A tournament's own fields and state. */
+  | "settings"
+  /** Who is in the field, under which name and faction. */
+  | "field"
+  /** One registration, as its player and the staff see it. */
+  | "registration"
+  /** Who plays whom. */
+  | "seating"
+  /** The standings, beyond what a confirmed match tells. */
+  | "ranking"
+  /** Anything that goes into the log, or that a draft's pairing rests on. */
+  | "history"
+  | "invitations"
+  | "coupons"
+  | "terrain"
+  | "lists"
+  | "profile"
+  | "notifications"
+  | "notificationPrefs"
+  | "listAccount"
+  /** Events that this device doesn't follow. No message tells of them. */
+  | "otherEvents";
+
+type Api = typeof api;
+export type ReadName = {
+  [Name in keyof Api]: Api[Name]["method"] extends "GET" ? Name : never;
+}[keyof Api];
+type WriteName = Exclude<keyof Api, ReadName>;
+
+export const readDependsOn: Record<ReadName, Change[]> = {
+  getHealth: [],
+  getCodeDelivery: [],
+  getMe: ["profile"],
+  listNotifications: ["notifications"],
+  listNotificationPrefs: ["notificationPrefs"],
+  listTournaments: ["settings", "registration", "invitations", "otherEvents"],
+  listRunningEvents: ["settings", "registration"],
+  getTournament: ["settings", "field", "registration", "invitations", "profile"],
+  getRegistration: ["registration"],
+  listJoinRequests: ["field", "registration"],
+  listPlayers: ["settings", "field", "registration", "profile"],
+  getRoster: ["settings", "field", "registration", "seating", "profile"],
+  listInvitations: ["invitations", "registration"],
+  getTicket: ["settings", "registration"],
+  listTickets: ["settings", "field", "registration", "profile"],
+  listCoupons: ["coupons", "registration"],
+  listLists: ["lists"],
+  getList: ["lists"],
+  listEventEntries: ["settings", "registration"],
+  getSubmittedList: ["settings", "field", "registration"],
+  listReviewQueue: ["settings", "field", "registration", "profile"],
+  getListAccount: ["listAccount"],
+  listSyncedResults: ["listAccount"],
+  listRounds: ["settings"],
+  getRound: ["seating", "field", "profile"],
+  getMatch: [],
+  getPreview: ["settings", "field", "registration", "seating", "history", "profile"],
+  listLog: ["settings", "field", "registration", "seating", "history", "profile"],
+  getStandings: ["field", "ranking", "history"],
+  getLedger: ["field", "ranking", "profile"],
+  getPrintout: [],
+  listTerrain: ["terrain"],
+  getStats: ["otherEvents"],
+  getLeaderboard: ["otherEvents"],
+  getCareer: ["otherEvents"],
+};
+
+const ofPlayers: Change[] = ["field", "registration"];
+const ofProgress: Change[] = ["settings", "seating", "ranking"];
+
+/** Beyond the match or round in the reply, which is patched in. */
+export const writeChanges: Record<WriteName, Change[]> = {
+  requestCode: [],
+  signIn: [],
+  signOut: [],
+  deleteMe: [],
+  registerDevice: [],
+  updateMe: ["profile"],
+  setNotificationPref: ["notificationPrefs"],
+  createTournament: ["otherEvents"],
+  editTournament: ["settings", "ranking"],
+  deleteDraftTournament: ["otherEvents"],
+  cancelTournament: ofProgress,
+  publishTournament: ["settings", "invitations"],
+  join: ofPlayers,
+  withdraw: ofPlayers,
+  approveJoinRequest: ofPlayers,
+  rejectJoinRequest: ofPlayers,
+  requestLateEntry: ofPlayers,
+  admitLateEntry: ofPlayers,
+  dropPlayer: ofPlayers,
+  reinstatePlayer: ofPlayers,
+  fixTable: ofPlayers,
+  addWalkIns: ofPlayers,
+  editWalkIn: ofPlayers,
+  removePlayer: ofPlayers,
+  invite: ["invitations"],
+  revokeInvitation: ["invitations", ...ofPlayers],
+  quoteTicket: [],
+  payTicket: ofPlayers,
+  markTicketPaid: ofPlayers,
+  refundTicket: ofPlayers,
+  createCoupon: ["coupons"],
+  removeCoupon: ["coupons"],
+  createList: ["lists"],
+  updateList: ["lists"],
+  deleteList: ["lists", "registration"],
+  submitList: ofPlayers,
+  requestReopen: ["registration"],
+  reviewList: ["registration"],
+  reopenList: ["registration"],
+  connectListAccount: ["listAccount"],
+  disconnectListAccount: ["listAccount"],
+  retrySyncedResults: ["listAccount"],
+  importLists: ["lists"],
+  createRound: [],
+  generateRound: ["seating"],
+  pairNextRound: [],
+  setSwaps: [],
+  publishRound: ofProgress,
+  closeRound: ofProgress,
+  takeBackRound: ofProgress,
+  endEarly: ofProgress,
+  resumeTournament: ofProgress,
+  setPairingRules: ["settings"],
+  startClock: ["history"],
+  pauseClock: ["history"],
+  extendClock: ["history"],
+  startMatch: [],
+  finishMatch: [],
+  scoreMatch: ["history"],
+  overrideResult: ["history"],
+  forfeitMatch: ["history"],
+  addTerrainPiece: ["terrain"],
+  updateTerrainPiece: ["terrain"],
+  removeTerrainPiece: ["terrain"],
+};
+
+/** Beyond the match or round in the message, which is patched in. */
+export const messageChanges: Record<LiveMessage["type"], Change[]> = {
+  matchStarted: [],
+  matchFinished: [],
+  matchUpdated: [],
+  resultConfirmed: ["history"],
+  roundPublished: ["seating"],
+  roundChanged: ["seating"],
+  roundTakenBack: ofProgress,
+  standingsUpdated: ["ranking", "history"],
+  tournamentChanged: ["settings"],
+  playersChanged: ["field"],
+  registrationChanged: ["registration"],
+  invitationsChanged: ["invitations"],
+  listSaved: ["lists"],
+  listChanged: ["registration"],
+  terrainChanged: ["terrain"],
+  notification: ["notifications"],
+};

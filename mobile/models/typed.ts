@@ -1,0 +1,58 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { z } from "zod";
+import { createUnsent } from "../utils/unsent";
+
+/** What an account has typed and not sent, by the place that it is for. It outlives its screen. */
+function createTyped<Value>(name: string, schema: z.ZodType<Value>) {
+  const stored = createUnsent(
+    name,
+    z.object({ userId: z.string(), place: z.string(), text: schema }),
+  );
+  const isAt = (place: string) => (item: { place: string }) => item.place === place;
+  const get = (place: string) => stored.own().find(isAt(place))?.text;
+  return {
+    get,
+    use: (place: string) => stored.useOwn().find(isAt(place))?.text,
+    /** Nothing, or an empty text, forgets the place. */
+    keep: (place: string, text: Value | undefined) =>
+      text ? stored.add({ place, text }, isAt(place)) : stored.removeOwn(isAt(place)),
+  };
+}
+
+/** By list. */
+export const pastedText = createTyped("pastedTexts", z.string());
+
+/** By the registration whose list is being rejected. */
+export const rejectionNotes = createTyped("rejectionNotes", z.string());
+
+const settingsSchema = z.record(z.string(), z.unknown());
+
+/** What was changed in an editor, by tournament. */
+export const unsavedSettings = createTyped("settings", settingsSchema);
+
+const slipSchema = z.object({
+  id: z.string(),
+  table: z.string(),
+  score: z.object({ vpA: z.number(), vpB: z.number() }),
+});
+export type SetAsideSlip = z.output<typeof slipSchema>;
+
+/** Paper slips that were typed and not saved, by round. */
+export const setAsideSlips = createTyped("slips", z.array(slipSchema));
+
+/** Release 0.1.0 kept an editor's changes with no owner. They go to the stored account. */
+export async function adoptUnsavedSettings() {
+  const KEY = "unsavedSettings";
+  try {
+    const text = await AsyncStorage.getItem(KEY);
+    if (!text) return;
+    const { state } = z
+      .object({ state: z.record(z.string(), settingsSchema) })
+      .parse(JSON.parse(text));
+    for (const [place, changes] of Object.entries(state))
+      await unsavedSettings.keep(place, changes);
+    await AsyncStorage.removeItem(KEY);
+  } catch {
+    // It stays where it is, and is tried again at the next start.
+  }
+}

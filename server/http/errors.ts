@@ -2,6 +2,7 @@ import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } fr
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
 import { Refusal, statusOfError } from "../../core/contracts/errors";
 import { describeDatabaseFault } from "../db/faults";
+import { MINUTE_MS } from "../time";
 
 export const invalidInput = (field: string, problem = "Not valid.") =>
   new Refusal("invalid", `${field}: ${problem}`, field);
@@ -19,6 +20,15 @@ export class RateRefusal extends Refusal {
   }
 }
 
+const loggedAt = new Map<string, number>();
+
+/** A hall's retries would push the sign-in codes and our advice off the operator's screen. */
+function isNews(fault: string) {
+  if (performance.now() - (loggedAt.get(fault) ?? -Infinity) < MINUTE_MS) return false;
+  loggedAt.set(fault, performance.now());
+  return true;
+}
+
 /** Turns whatever was thrown into words for the caller, and logs what is our fault. */
 export function toRefusal(error: unknown, log: FastifyBaseLogger): Refusal {
   if (error instanceof Refusal) return error;
@@ -34,8 +44,8 @@ export function toRefusal(error: unknown, log: FastifyBaseLogger): Refusal {
     return invalidInput("body", "Send valid JSON in UTF-8, with no __proto__ or constructor key.");
   }
   if (statusCode < 500) return new Refusal("invalid", message);
-  log.error(error);
   const fault = describeDatabaseFault(error);
+  if (!fault || isNews(fault)) log.error(error);
   if (fault) return new Refusal("unavailable", fault);
   return new Refusal("internal", "Something went wrong on the server. Try again.");
 }

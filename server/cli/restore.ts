@@ -55,7 +55,6 @@ async function setAside(folder: string, by: (from: string, to: string) => Promis
   const [file, aside] = [sqliteFileIn(folder), backupFileIn(folder, "damaged")];
   const parts = PARTS.filter((part) => existsSync(file + part));
   if (parts.length === 0) return;
-  mkdirSync(backupFolderIn(folder), { recursive: true, mode: 0o700 });
   for (const part of parts) await by(file + part, aside + part);
   console.log(`The database was damaged. It is set aside as ${aside}${parts[0]}`);
 }
@@ -102,7 +101,8 @@ export async function restoreCommand(settings: Settings, path: string) {
           await replaceData(store, backup);
         });
   // The system's folder for temporary files is often memory.
-  mkdirSync(location.folder, { recursive: true, mode: 0o700 });
-  await withBackup(file, restore, location.folder);
+  const workFolder = backupFolderIn(location.folder);
+  mkdirSync(workFolder, { recursive: true, mode: 0o700 });
+  await withBackup(file, restore, workFolder);
   console.log(`Restored ${file}`);
 }

@@ -89,7 +89,7 @@ export async function withBackup(
   workFolder = tmpdir(),
 ) {
   if (!existsSync(file)) throw new OperatorError(`${file} doesn't exist.`);
-  await withScratchFile(join(workFolder, "restoring"), async (copy) => {
+  await withScratchFile(join(workFolder, "restoring.sqlite"), async (copy) => {
     await copyPrivately(file, copy);
     // The database of a server that was killed has its latest writes in this second file.
     if (existsSync(`${file}-wal`)) await copyPrivately(`${file}-wal`, `${copy}-wal`);

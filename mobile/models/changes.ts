@@ -18,12 +18,17 @@ export type Change =
   /** Anything that goes into the log, or that a draft's pairing rests on. */
   | "history"
   | "invitations"
-  | "coupons"
+  /** Payments and coupons. */
+  | "tickets"
+  | "staff"
+  | "notes"
   | "terrain"
   | "lists"
+  /** The user's own name, wherever it shows. */
   | "profile"
+  /** The user's own settings. */
+  | "account"
   | "notifications"
-  | "notificationPrefs"
   | "listAccount"
   /** Events that this device doesn't follow. No message tells of them. */
   | "otherEvents";
@@ -37,20 +42,24 @@ type WriteName = Exclude<keyof Api, ReadName>;
 export const readDependsOn: Record<ReadName, Change[]> = {
   getHealth: [],
   getCodeDelivery: [],
-  getMe: ["profile"],
+  proveIdentity: [],
+  getAccountState: [],
+  getMe: ["profile", "account"],
+  listStaff: ["staff"],
+  listPlayerNotes: ["notes"],
   listNotifications: ["notifications"],
-  listNotificationPrefs: ["notificationPrefs"],
+  listNotificationPrefs: ["account"],
   listTournaments: ["settings", "registration", "invitations", "otherEvents"],
   listRunningEvents: ["settings", "registration"],
   getTournament: ["settings", "field", "registration", "invitations", "profile"],
   getRegistration: ["registration"],
   listJoinRequests: ["field", "registration"],
   listPlayers: ["settings", "field", "registration", "profile"],
-  getRoster: ["settings", "field", "registration", "seating", "profile"],
+  getRoster: ["settings", "field", "registration", "seating", "notes", "profile"],
   listInvitations: ["invitations", "registration"],
-  getTicket: ["settings", "registration"],
-  listTickets: ["settings", "field", "registration", "profile"],
-  listCoupons: ["coupons", "registration"],
+  getTicket: ["tickets", "settings", "registration"],
+  listTickets: ["tickets", "settings", "field", "registration", "profile"],
+  listCoupons: ["tickets", "registration"],
   listLists: ["lists"],
   getList: ["lists"],
   listEventEntries: ["settings", "registration"],
@@ -59,7 +68,7 @@ export const readDependsOn: Record<ReadName, Change[]> = {
   getListAccount: ["listAccount"],
   listSyncedResults: ["listAccount"],
   listRounds: ["settings"],
-  getRound: ["seating", "field", "profile"],
+  getRound: ["settings", "seating", "field", "profile"],
   getMatch: [],
   getPreview: ["settings", "field", "registration", "seating", "history", "profile"],
   listLog: ["settings", "field", "registration", "seating", "history", "profile"],
@@ -83,7 +92,7 @@ export const writeChanges: Record<WriteName, Change[]> = {
   deleteMe: [],
   registerDevice: [],
   updateMe: ["profile"],
-  setNotificationPref: ["notificationPrefs"],
+  setNotificationPref: ["account"],
   createTournament: ["otherEvents"],
   editTournament: ["settings", "ranking"],
   deleteDraftTournament: ["otherEvents"],
@@ -101,14 +110,18 @@ export const writeChanges: Record<WriteName, Change[]> = {
   addWalkIns: ofPlayers,
   editWalkIn: ofPlayers,
   removePlayer: ofPlayers,
+  addStaff: ["staff"],
+  removeStaff: ["staff", "settings"],
+  addPlayerNote: ["notes"],
+  removePlayerNote: ["notes"],
   invite: ["invitations"],
   revokeInvitation: ["invitations", ...ofPlayers],
   quoteTicket: [],
   payTicket: ofPlayers,
   markTicketPaid: ofPlayers,
   refundTicket: ofPlayers,
-  createCoupon: ["coupons"],
-  removeCoupon: ["coupons"],
+  createCoupon: ["tickets"],
+  removeCoupon: ["tickets"],
   createList: ["lists"],
   updateList: ["lists"],
   deleteList: ["lists", "registration"],
@@ -161,4 +174,10 @@ export const messageChanges: Record<LiveMessage["type"], Change[]> = {
   listChanged: ["registration"],
   terrainChanged: ["terrain"],
   notification: ["notifications"],
+  notificationsRemoved: ["notifications"],
+  accountChanged: ["account"],
+  logChanged: ["history"],
+  notesChanged: ["notes"],
+  staffChanged: ["staff"],
+  ticketsChanged: ["tickets"],
 };

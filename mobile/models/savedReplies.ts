@@ -3,6 +3,7 @@ import type { Query } from "@tanstack/react-query";
 import { z } from "zod";
 import { api } from "../../core/contracts/api";
 import type { Endpoint } from "../../core/contracts/endpoint";
+import { capabilitiesOf } from "../../core/rights";
 import { isTemporary } from "../utils/api";
 import { session } from "../utils/session";
 import { SAVED_REPLIES_KEY } from "../utils/storage";
@@ -116,13 +117,20 @@ function restore(queryKey: readonly unknown[], data: unknown, updatedAt: number)
   if (parsed?.success) queryClient.setQueryData(queryKey, parsed.data, { updatedAt });
 }
 
+/** Release 0.1.0 knew no roles. An organizer who upgrades keeps their tools, offline too. */
+function withOwnersRole(data: unknown) {
+  const isOwn = (data as { organizerId?: string } | null)?.organizerId === owner();
+  const role = { myRole: "owner", myCapabilities: capabilitiesOf("owner") };
+  return isOwn ? { ...role, ...(data as object) } : data;
+}
+
 async function restoreSaved() {
   const [header = "{}", ...saved] =
     (await AsyncStorage.getItem(SAVED_REPLIES_KEY))?.trim().split("\n") ?? [];
   if ((JSON.parse(header) as { owner?: unknown }).owner !== owner()) return;
   for (const line of saved) {
     const { queryKey, state } = JSON.parse(line) as Query;
-    restore(queryKey, state.data, state.dataUpdatedAt);
+    restore(queryKey, withOwnersRole(state.data), state.dataUpdatedAt);
   }
 }
 

@@ -25,19 +25,21 @@ const queuedScoreSchema = z.object({
   /** A player's report, or the word of the staff. */
   kind: z.enum(["report", "ruling"]).default("report"),
   seen: seenSchema.optional(),
+  reason: z.string().optional(),
 });
 
 export type QueuedScore = OutboxEntry<z.output<typeof queuedScoreSchema>>;
 
 const deliveryListeners = new Set<(entry: QueuedScore) => void>();
 
-function deliver({ id, item: { matchId, score, kind, seen } }: QueuedScore, options: CallOptions) {
+function deliver({ id, item }: QueuedScore, options: CallOptions) {
+  const { matchId, score, kind, seen, reason } = item;
   const onMatch = byId(matchId);
   if ("forfeit" in score) {
-    return write(api.forfeitMatch, { ...onMatch, body: { ...score, seen } }, options);
+    return write(api.forfeitMatch, { ...onMatch, body: { ...score, seen, reason } }, options);
   }
   return kind === "ruling"
-    ? write(api.overrideResult, { ...onMatch, body: { ...score, seen } }, options)
+    ? write(api.overrideResult, { ...onMatch, body: { ...score, seen, reason } }, options)
     : write(api.scoreMatch, { ...onMatch, body: { ...score, seen, reportId: id } }, options);
 }
 
@@ -73,11 +75,16 @@ function seenWith(match: Match, replaced: QueuedScore["item"] | undefined): Seen
  * Every report and result goes this way, online too, with `match` as its sender saw it.
  * It takes the place of an unsent one for the match.
  */
-export function queueScore(match: Match, score: Result, kind: QueuedScore["item"]["kind"]) {
+export function queueScore(
+  match: Match,
+  score: Result,
+  kind: QueuedScore["item"]["kind"],
+  reason?: string,
+) {
   const { id: matchId, roundNumber, table, nameA, nameB } = match;
   const seen = seenWith(match, findPendingScore(matchId)?.item);
   return outbox.add(
-    { matchId, roundNumber, table, nameA, nameB, score, kind, seen },
+    { matchId, roundNumber, table, nameA, nameB, score, kind, seen, reason },
     (earlier) => earlier.matchId === matchId,
   );
 }

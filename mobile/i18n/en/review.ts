@@ -34,6 +34,7 @@ export const review = {
   yourNote: "Your note: %{note}",
   approve: "Approve",
   skip: "Next list to review",
+  ownList: "Another member of staff reviews your own list.",
   reject: "Reject",
   rejectConfirm: "Reject list",
   rejectTitle: "Reject %{name}'s list",

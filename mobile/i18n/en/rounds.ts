@@ -26,6 +26,7 @@ export const rounds = {
     hint: "Pairing avoids whatever is switched on. Drag what matters most to the top.",
   },
   next: {
+    byOrganizer: "An organizer pairs round %{number}. Its tables show here once it is published.",
     notPaired: "Not paired yet",
     random: "Drawn at random. Publishing it ends registration.",
     swiss: "Paired by the standings below.",

@@ -36,10 +36,16 @@ test("a refusal shows inline", async () => {
 
 test("joining a paid event leads to checkout", async () => {
   await signInAs();
-  answer(api.join, () =>
-    registrationWith({ paymentStatus: "pending", holdExpiresAt: "2100-01-01T00:00:00Z" }),
-  );
-  await show({ priceMinor: 2000, currency: "USD" });
+  const price = { priceMinor: 2000, currency: "USD" };
+  const held = registrationWith({
+    paymentStatus: "pending",
+    holdExpiresAt: "2100-01-01T00:00:00Z",
+  });
+  answer(api.join, () => {
+    answer(api.getTournament, () => tournamentWith({ ...price, myRegistration: held }));
+    return held;
+  });
+  await show(price);
   await press("Join");
   await screen.findByText("Payment due");
   await waitFor(() => expect(router.push).toHaveBeenCalledWith("/events/open/checkout"));

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { api } from "../../../core/contracts/api";
 import type { Match } from "../../../core/contracts/matches";
 import type { Round } from "../../../core/contracts/rounds";
-import { tournamentWith } from "../../../core/events/testing";
+import { asStaff, tournamentWith } from "../../../core/events/testing";
 import { aMatch } from "../../../core/testing/aMatch";
 import { FadingTint } from "../../components";
 import { hear, useConnection } from "../../models/live";
@@ -54,7 +54,12 @@ async function openAs(id: string | null, published = [first]) {
   rounds = [...published];
   if (id) await signInAs({ id });
   answer(api.getTournament, () =>
-    tournamentWith({ id: "event-1", organizerId: "olivia", state: "running", roundCount: 3 }),
+    tournamentWith({
+      id: "event-1",
+      ...asStaff(id === "olivia" ? "owner" : null),
+      state: "running",
+      roundCount: 3,
+    }),
   );
   answer(api.listRounds, () => ({ items: rounds }));
   answer(api.getRound, ({ params }) => rounds.find((round) => round.id === params.id)!);

@@ -4,6 +4,7 @@ import { useRef, useState } from "react";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { type TableFilter, findOwnMatch } from "../../../core/live/tables";
 import { sideOf } from "../../../core/matches/sides";
+import { may } from "../../../core/rights";
 import { Column, useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useSession } from "../../utils/session";
@@ -33,7 +34,7 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
   const focused = useIsFocused();
   const list = useRef<FlashListRef<RowPlace>>(null);
   const [filter, setFilter] = useState<TableFilter>("all");
-  const organizing = tournament.organizerId === user?.id;
+  const organizing = may(tournament, "results");
   const { round, latest } = shown;
   const beingPlayed = round?.state === "published" && tournament.state === "running";
   const card = useCardOutOfSight();

@@ -9,6 +9,7 @@ import {
   involvesAny,
 } from "../../../core/live/tables";
 import { sideOf } from "../../../core/matches/sides";
+import { may } from "../../../core/rights";
 import { Column, type RowPosition } from "../../components";
 import { t } from "../../i18n";
 import { useFollowedIds } from "../../models/followedPlayers";
@@ -39,7 +40,7 @@ const holdsRoundUp = (match: Match) => match.mismatch || match.state === "waitin
 export function TableList(props: Props) {
   const { tournament, shown, filter = "all", search = "", onShowAll, ...list } = props;
   const { user } = useSession();
-  const organizing = tournament.organizerId === user?.id;
+  const organizing = may(tournament, "results");
   const followedIds = useFollowedIds();
   const matches = shown.round?.matches ?? [];
   const { items, touchHandlers } = useSteadyOrder(

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { sideOf } from "../../../core/matches/sides";
+import { may } from "../../../core/rights";
 import { screenPaths } from "../../../core/screenPaths";
 import { Notice, Row, Screen, Section, space } from "../../components";
 import { t } from "../../i18n";
@@ -58,7 +59,7 @@ function LoadedMatch({
       <MatchHeading match={match} clock={round.clock} />
       {side && !closure && <ScoreStatus match={match} side={side} />}
       {!side && pending && <PendingScore entry={pending} />}
-      <Scoreboard match={match} organizerId={tournament?.organizerId} />
+      <Scoreboard match={match} reviewsLists={may(tournament, "listReview")} />
       {!side && match.mismatch && <ReportCards match={match} />}
       {tournament && <MatchTools match={match} tournament={tournament} isOpen={!closure} />}
       {match.playerBId !== null && (

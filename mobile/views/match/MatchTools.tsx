@@ -5,6 +5,7 @@ import { useState } from "react";
 import type { Match } from "../../../core/contracts/matches";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { sideOf } from "../../../core/matches/sides";
+import { may } from "../../../core/rights";
 import { screenPaths } from "../../../core/screenPaths";
 import { PillBar, PillButton } from "../../components";
 import { t } from "../../i18n";
@@ -26,14 +27,16 @@ function settleTitle(match: Match, plays: boolean) {
 export function MatchTools({ match, tournament, isOpen }: Props) {
   const { user } = useSession();
   const [settling, setSettling] = useState(false);
-  const canSettle = isOpen && match.playerBId !== null && tournament.organizerId === user?.id;
+  const plays = sideOf(match, user?.id) !== null;
+  const canSettle =
+    isOpen && match.playerBId !== null && may(tournament, plays ? "ownCase" : "results");
   return (
     <>
       <PillBar wrap>
         {canSettle && (
           <PillButton
             icon={Gavel}
-            title={settleTitle(match, !!sideOf(match, user?.id))}
+            title={settleTitle(match, plays)}
             onPress={() => setSettling(true)}
           />
         )}

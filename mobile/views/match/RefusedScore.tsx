@@ -36,7 +36,7 @@ export function RefusedScore({ entry }: { entry: QueuedScore }) {
           variant="tinted"
           title={t("match.refused.insist")}
           agreesTo={JSON.stringify(seenIn(match))}
-          onPress={() => sendScore(match, item.score, item.kind)}
+          onPress={() => sendScore(match, item.score, item.kind, item.reason)}
         />
       )}
     </>

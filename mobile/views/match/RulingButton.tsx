@@ -1,6 +1,6 @@
 import type { Match, Result } from "../../../core/contracts/matches";
 import { resultOf, seenIn } from "../../../core/matches/seen";
-import { Button, Notice } from "../../components";
+import { Button, Notice, TextField } from "../../components";
 import { t } from "../../i18n";
 import { ScoreLines } from "./ScoreLines";
 import type { Ruling } from "./useRuling";
@@ -20,6 +20,14 @@ export function RulingButton({ match, ruling, entry, disabled, ...button }: Prop
   const result = resultOf(match);
   return (
     <>
+      {/* A first score is typed a hundred times a round, and needs none. */}
+      {(result || (entry && "forfeit" in entry)) && (
+        <TextField
+          {...ruling.reasonField}
+          label={t("match.settle.reason")}
+          hint={t("match.settle.reasonHint")}
+        />
+      )}
       {isHeld && (
         <Notice
           tone="attention"

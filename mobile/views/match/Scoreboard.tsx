@@ -9,12 +9,12 @@ import { useSession } from "../../utils/session";
 import { SubmittedListSheet } from "../armies/SubmittedListSheet";
 import { SeatRow } from "./SeatRow";
 
-export function Scoreboard({ match, organizerId }: { match: Match; organizerId?: string }) {
+export function Scoreboard({ match, reviewsLists }: { match: Match; reviewsLists: boolean }) {
   const { user, signedIn } = useSession();
   const players = usePlayers(match.tournamentId).data?.items;
   const [reading, setReading] = useState<string | null>(null);
   const entrant = (id?: string) => players?.find(({ playerId }) => playerId === id);
-  const mayReadLists = signedIn && (user?.id === organizerId || !!entrant(user?.id));
+  const mayReadLists = signedIn && (reviewsLists || !!entrant(user?.id));
 
   const seatRow = (side: Side) => {
     const { playerId, name, faction } = seatOf(match, side);

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { api } from "../../../core/contracts/api";
 import type { Match } from "../../../core/contracts/matches";
 import { defaultScoring } from "../../../core/contracts/tournaments";
+import { capabilitiesOf } from "../../../core/rights";
 import { aMatch } from "../../../core/testing/aMatch";
 import { findPendingScore } from "../../models/scores";
 import { answer, signInAs } from "../../testing/calls";
@@ -18,7 +19,11 @@ async function openAs(id: string, match: Match) {
   await signInAs({ id });
   const onClose = jest.fn();
   renderScreen(
-    <SettleSheet match={match} tournament={{ scoring: defaultScoring }} onClose={onClose} />,
+    <SettleSheet
+      match={match}
+      tournament={{ scoring: defaultScoring, myCapabilities: capabilitiesOf("owner") }}
+      onClose={onClose}
+    />,
   );
   await screen.findByLabelText("VP for Ana");
   return onClose;

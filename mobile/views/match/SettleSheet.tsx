@@ -2,6 +2,7 @@ import { useState } from "react";
 import type { Match } from "../../../core/contracts/matches";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { sideOf } from "../../../core/matches/sides";
+import { may } from "../../../core/rights";
 import { Button, Column, Notice, Sheet } from "../../components";
 import { t } from "../../i18n";
 import { usePendingScore } from "../../models/scores";
@@ -15,7 +16,7 @@ import { describePlace } from "./wording";
 interface Props {
   /** Null while the sheet is closed. */
   match: Match | null;
-  tournament: Pick<Tournament, "scoring">;
+  tournament: Pick<Tournament, "scoring" | "myCapabilities">;
   onClose: () => void;
 }
 
@@ -26,6 +27,7 @@ function Settlement({ match, tournament, onClose }: Props & { match: Match }) {
   const side = sideOf(match, useSession().user?.id);
   const [forfeiting, setForfeiting] = useState(match.forfeit !== null);
   if (match.playerBId === null) return <Notice message={t("match.outcome.bye", { vp: byeVp })} />;
+  if (side && !may(tournament, "ownCase")) return <Notice message={t("match.settle.notYours")} />;
   return (
     <Column gap="medium">
       {side && <Notice tone="attention" message={t("match.settle.ownMatch")} />}

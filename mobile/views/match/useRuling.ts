@@ -1,10 +1,11 @@
 import { useState } from "react";
-import type { Match, Result } from "../../../core/contracts/matches";
+import { type Match, type Result, rulingReason } from "../../../core/contracts/matches";
 import { isSameResult, resultOf, seenIn } from "../../../core/matches/seen";
 import { scoreOf } from "../../../core/matches/sides";
 import { useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useConnection } from "../../models/live";
+import { findPendingScore } from "../../models/scores";
 import { useSendScore } from "./useSendScore";
 
 export type Ruling = ReturnType<typeof useRuling>;
@@ -15,6 +16,8 @@ export function useRuling(match: Match, onSent: () => void) {
   const sendScore = useSendScore();
   const scores = JSON.stringify(seenIn(match));
   const [acknowledged, setAcknowledged] = useState(scores);
+  const [reason, setReason] = useState(findPendingScore(match.id)?.item.reason ?? "");
+  const parsed = rulingReason.safeParse(reason);
 
   function replacesUnseen(entry: Result | undefined) {
     const standing = resultOf(match) ?? scoreOf(match);
@@ -23,10 +26,11 @@ export function useRuling(match: Match, onSent: () => void) {
 
   return {
     replacesUnseen,
+    reasonField: { value: reason, onChange: setReason, error: parsed.error?.issues[0]?.message },
     acknowledge: () => setAcknowledged(scores),
     send(entry: Result) {
-      if (replacesUnseen(entry)) return;
-      sendScore(match, entry, "ruling");
+      if (replacesUnseen(entry) || !parsed.success) return;
+      sendScore(match, entry, "ruling", parsed.data || undefined);
       if (useConnection.getState() === "offline") {
         announce({ tone: "attention", message: t("match.pending.queued", { table: match.table }) });
       }

@@ -7,6 +7,7 @@ import type { SubmittedList } from "../../../core/contracts/submissions";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { isOver } from "../../../core/events/entry";
 import { listAsText } from "../../../core/lists";
+import { may } from "../../../core/rights";
 import { filterQueue, nextToReview } from "../../../core/submissions/review";
 import {
   EmptyState,
@@ -85,7 +86,8 @@ export function ListUnderReview({ tournament, queue, item }: Props) {
 
   const parent = queuePath(tournament.id);
   const moveOn = () => (next ? router.setParams({ registrationId: next }) : goBack(parent));
-  const over = isOver(tournament);
+  const isOwn = registration.id === tournament.myRegistration?.id && !may(tournament, "ownCase");
+  const mayJudge = !isOver(tournament) && !isOwn;
   return (
     <Screen
       scroll
@@ -106,7 +108,7 @@ export function ListUnderReview({ tournament, queue, item }: Props) {
       }
       footer={
         shown?.submission &&
-        !over && (
+        mayJudge && (
           <VerdictButtons
             key={shown.submission.id}
             item={item}
@@ -125,7 +127,8 @@ export function ListUnderReview({ tournament, queue, item }: Props) {
       {!!registration.reviewNote && (
         <Text quiet>{t("review.yourNote", { note: registration.reviewNote })}</Text>
       )}
-      {!over && <ReopenControl item={item} closed={closed} />}
+      {isOwn && <Notice message={t("review.ownList")} />}
+      {mayJudge && <ReopenControl item={item} closed={closed} />}
       {shown ? <Snapshot shown={shown} /> : <Pending query={query} />}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { api } from "../../../core/contracts/api";
-import { tournamentWith } from "../../../core/events/testing";
+import { asStaff, tournamentWith } from "../../../core/events/testing";
 import { EXPORTS, UNITS } from "../../../core/lists/testing/exports";
 import { answer, signInAs } from "../../testing/calls";
 import { aList, anEntry, press } from "../../testing/lists";
@@ -19,7 +19,9 @@ async function review(list = aList({ rawText }), lastReviewed?: typeof list) {
     registration: each,
     list: null,
   }));
-  answer(api.getTournament, () => tournamentWith({ id: "winter", organizerId: organizer.id }));
+  answer(api.getTournament, () =>
+    tournamentWith({ id: "winter", organizerId: organizer.id, ...asStaff("owner") }),
+  );
   answer(api.listReviewQueue, () => ({ items }));
   answer(api.getSubmittedList, () => ({
     displayName: "Ada",

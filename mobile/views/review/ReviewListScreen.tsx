@@ -36,7 +36,7 @@ function ChosenList({ tournament }: { tournament: Tournament }) {
 
 export function ReviewListScreen() {
   return (
-    <EventFrame audience="organizer" title={t("review.title")}>
+    <EventFrame audience="listReview" title={t("review.title")}>
       {(tournament) => <ChosenList tournament={tournament} />}
     </EventFrame>
   );

@@ -147,7 +147,7 @@ function QueuePage({ tournament }: { tournament: Tournament }) {
 
 export function ReviewQueueScreen() {
   return (
-    <EventFrame audience="organizer" title={t("review.title")}>
+    <EventFrame audience="listReview" title={t("review.title")}>
       {(tournament) => <QueuePage tournament={tournament} />}
     </EventFrame>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { api } from "../../../core/contracts/api";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import type { Tournament } from "../../../core/contracts/tournaments";
+import { may } from "../../../core/rights";
 import { Notice } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
@@ -34,7 +35,7 @@ function Completion({ tournament, played }: { tournament: Tournament; played: nu
       <Notice
         title={t("rounds.complete")}
         message={t("rounds.endEarly.ended", { played, total: tournament.roundCount })}
-        actions={[action]}
+        actions={may(tournament, "pairing") ? [action] : []}
       />
       <ActionError error={resume.error} />
     </>
@@ -51,9 +52,13 @@ export function BetweenRounds({ tournament, rounds, header, generate }: BetweenR
       {state === "draft" && <Notice tone="attention" message={t("rounds.next.unpublished")} />}
       {state === "cancelled" && <Notice tone="bad" message={t("rounds.cancelled")} />}
       {state === "completed" && <Completion tournament={tournament} played={played} />}
-      {(state === "published" || state === "running") && played < tournament.roundCount && (
-        <NextRoundCard tournament={tournament} number={played + 1} generate={generate} />
-      )}
+      {(state === "published" || state === "running") &&
+        played < tournament.roundCount &&
+        (may(tournament, "pairing") ? (
+          <NextRoundCard tournament={tournament} number={played + 1} generate={generate} />
+        ) : (
+          <Notice message={t("rounds.next.byOrganizer", { number: played + 1 })} />
+        ))}
       <ListReadiness tournament={tournament} />
     </>
   );

@@ -6,6 +6,7 @@ import Radio from "lucide-react-native/icons/radio";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import Users from "lucide-react-native/icons/users";
 import { isOver } from "../../../core/events/entry";
+import { may } from "../../../core/rights";
 import { type EventPage, screenPaths } from "../../../core/screenPaths";
 import { PillBar, PillButton } from "../../components";
 import { t } from "../../i18n";
@@ -22,11 +23,13 @@ interface Props extends RoundPickerProps {
   onOpen: (sheet: ControlSheet) => void;
 }
 
-/** The strip of rounds, latest first, and the organizer's tools. */
+/** The strip of rounds, latest first, and the tools that the reader may use. */
 export function ControlHeader({ onOpen, ...props }: Props) {
   const { tournament, rounds } = props;
   const { id, state } = tournament;
-  const waiting = useRoster(id).data?.applicants.length;
+  const pairs = may(tournament, "pairing");
+  const applicants = useRoster(id).data?.applicants.length;
+  const waiting = may(tournament, "requests") ? applicants : undefined;
   const latest = rounds.filter((round) => round.state !== "draft").at(-1);
   const shown = rounds.find((round) => round.id === props.shownId);
   const go = (page: EventPage) => () => router.navigate(screenPaths.eventPage(id, page));
@@ -35,7 +38,7 @@ export function ControlHeader({ onOpen, ...props }: Props) {
       <RoundPicker {...props} />
       <PillBar>
         <PillButton icon={Users} title={t("roster.title")} count={waiting} onPress={go("roster")} />
-        {!isOver(tournament) && (
+        {pairs && !isOver(tournament) && (
           <PillButton
             icon={ListOrdered}
             title={t("rounds.rules.short")}
@@ -47,7 +50,7 @@ export function ControlHeader({ onOpen, ...props }: Props) {
           <ExportTools tournament={tournament} round={shown} />
         )}
         <PillButton icon={Logs} title={t("log.title")} onPress={go("log")} />
-        {latest && state !== "cancelled" && (
+        {pairs && latest && state !== "cancelled" && (
           <PillButton
             icon={Undo2}
             tone="bad"
@@ -55,7 +58,7 @@ export function ControlHeader({ onOpen, ...props }: Props) {
             onPress={() => onOpen({ kind: "takeBack", roundId: latest.id })}
           />
         )}
-        {state === "running" && latest?.state === "closed" && (
+        {pairs && state === "running" && latest?.state === "closed" && (
           <PillButton
             icon={Flag}
             tone="bad"

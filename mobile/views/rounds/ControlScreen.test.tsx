@@ -3,7 +3,7 @@ import { api } from "../../../core/contracts/api";
 import type { Preview } from "../../../core/contracts/drafts";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Round } from "../../../core/contracts/rounds";
-import { tournamentWith } from "../../../core/events/testing";
+import { asStaff, tournamentWith } from "../../../core/events/testing";
 import { aMatch } from "../../../core/testing/aMatch";
 import { aPreview } from "../../../core/testing/aPreview";
 import { getCached } from "../../models/cache";
@@ -18,7 +18,14 @@ const press = (...names: string[]) => names.forEach((name) => fireEvent.press(bu
 async function open(rounds: Round[], userId = "olivia") {
   await signInAs({ id: userId });
   const state = rounds.length > 0 ? "running" : "published";
-  answer(api.getTournament, () => tournamentWith({ id: "event-1", state, playerCount: 5 }));
+  answer(api.getTournament, () =>
+    tournamentWith({
+      id: "event-1",
+      ...asStaff(userId === "olivia" ? "owner" : null),
+      state,
+      playerCount: 5,
+    }),
+  );
   answer(api.listRounds, () => ({ items: rounds }));
   answer(api.getRound, () => rounds.at(-1)!);
   renderScreen(<ControlScreen />, { params: { id: "event-1" } });
@@ -34,7 +41,7 @@ async function openDraft(changes: Partial<Preview> = {}) {
 
 test("a player is turned away", async () => {
   await open([], "ada");
-  expect(await screen.findByText(/organizer/i)).toBeOnTheScreen();
+  expect(await screen.findByText(/staff/i)).toBeOnTheScreen();
   expect(screen.queryByText("Generate pairings")).toBeNull();
 });
 

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import type { Tournament } from "../../../core/contracts/tournaments";
+import { may } from "../../../core/rights";
 import { t } from "../../i18n";
 import { useRounds } from "../../models/rounds";
 import { EventFrame } from "../shared/EventFrame";
@@ -16,7 +17,10 @@ import { useGenerate } from "./useGenerate";
 
 function Control({ tournament }: { tournament: Tournament }) {
   const query = useRounds(tournament.id);
-  const rounds = usableData(query);
+  // Somebody who has just lost the right may still hold the draft.
+  const rounds = usableData(query)?.filter(
+    ({ state }) => state !== "draft" || may(tournament, "pairing"),
+  );
   const generate = useGenerate(tournament.id);
   const [sheet, setSheet] = useState<ControlSheet | null>(null);
   const [earlierId, setEarlierId] = useState<string>();
@@ -67,7 +71,7 @@ function Control({ tournament }: { tournament: Tournament }) {
 
 export function ControlScreen() {
   return (
-    <EventFrame audience="organizer" title={t("rounds.title")}>
+    <EventFrame audience="results" title={t("rounds.title")}>
       {(tournament) => <Control tournament={tournament} />}
     </EventFrame>
   );

@@ -6,6 +6,7 @@ import { type ReviewedTable, reviewDraft } from "../../../core/rounds/review";
 import { GroupedList, NoMatches } from "../../components";
 import { t } from "../../i18n";
 import { type DraftEditor, useDraft } from "../../models/drafts";
+import { useSession } from "../../utils/session";
 import { Pending, usableData } from "../shared/Loaded";
 import { BetweenRounds, type BetweenRoundsProps } from "./BetweenRounds";
 import { ControlFrame } from "./ControlFrame";
@@ -33,6 +34,7 @@ const asSearchable = ({ table, a, b }: ReviewedTable) => ({
 
 function DraftTables(props: Props & { editor: DraftEditor; preview: Preview }) {
   const { tournament, round, header, generate, editor, preview } = props;
+  const { user } = useSession();
   const review = useMemo(() => reviewDraft(preview), [preview]);
   const [search, setSearch] = useState<string | null>(null);
   const [flaggedOnly, setFlaggedOnly] = useState(false);
@@ -93,7 +95,7 @@ function DraftTables(props: Props & { editor: DraftEditor; preview: Preview }) {
           <DraftRow
             {...position}
             table={table}
-            mine={seats(table, tournament.organizerId)}
+            mine={seats(table, user?.id)}
             pickedId={pickedId}
             onPick={pick}
             onExplain={setExplained}
@@ -111,7 +113,7 @@ function DraftTables(props: Props & { editor: DraftEditor; preview: Preview }) {
   );
 }
 
-/** A round that only the organizer can see. It may still be waiting for its pairings. */
+/** A round that only organizers can see. It may still be waiting for its pairings. */
 export function DraftStage(props: Props) {
   const editor = useDraft(props.round.id);
   const known = usableData(editor.query) !== undefined;

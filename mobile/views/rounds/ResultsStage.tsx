@@ -4,9 +4,11 @@ import type { RoundSummary } from "../../../core/contracts/rounds";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { searchFor } from "../../../core/live/tables";
 import { sideOf } from "../../../core/matches/sides";
+import { may } from "../../../core/rights";
 import { GroupedList, NoMatches } from "../../components";
 import { t } from "../../i18n";
 import { useRound } from "../../models/rounds";
+import { useSession } from "../../utils/session";
 import { SettleSheet } from "../match/SettleSheet";
 import { Pending, usableData } from "../shared/Loaded";
 import { CloseButton } from "./CloseButton";
@@ -30,6 +32,7 @@ function sectionOf({ mismatch, state }: Match): (typeof SECTIONS)[number] {
 
 /** A published or closed round, with whatever needs the organizer at the top. */
 export function ResultsStage({ tournament, round, header }: Props) {
+  const { user } = useSession();
   const query = useRound(round.id);
   const loaded = usableData(query);
   const matches = loaded?.matches ?? [];
@@ -46,7 +49,13 @@ export function ResultsStage({ tournament, round, header }: Props) {
       tournament={tournament}
       search={search}
       onSearch={setSearch}
-      footer={isOpen && loaded && <CloseButton round={loaded} roundCount={tournament.roundCount} />}
+      footer={
+        isOpen &&
+        loaded &&
+        may(tournament, "pairing") && (
+          <CloseButton round={loaded} roundCount={tournament.roundCount} />
+        )
+      }
     >
       <GroupedList
         items={items}
@@ -65,7 +74,7 @@ export function ResultsStage({ tournament, round, header }: Props) {
           <ResultRow
             {...position}
             match={match}
-            mine={sideOf(match, tournament.organizerId) !== null}
+            mine={sideOf(match, user?.id) !== null}
             onPress={settle}
           />
         )}

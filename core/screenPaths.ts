@@ -18,5 +18,6 @@ export type EventPage =
   | "requests"
   | "review"
   | "roster"
+  | "staff"
   | "terrain"
   | "tickets";

@@ -12,7 +12,8 @@ export const events = {
     title: "No tournaments yet",
     discover: "Be the first to put one on. Running an event is free.",
     mine: "Events that you join or are invited to show here.",
-    organizing: "Set up an event, publish it and share its link.",
+    organizing:
+      "Set up an event, publish it and share its link. Events that you help to run show here too.",
     filteredTitle: "No tournaments match",
     filtered: "Try other words, or fewer filters.",
     clear: "Clear filters",
@@ -61,11 +62,18 @@ export const events = {
     hiddenVisitor:
       "Or it doesn't exist. If you were invited, sign in with the address that the invitation went to.",
     hidden: "Or it doesn't exist. %{email} has no invitation to it: ask the organizer for one.",
-    organizerOnly: "Only the organizer can open this",
+    onlyFor: {
+      owner: "Only the event's owner can open this",
+      organizer: "Only the organizer can open this",
+      judge: "Only the event's staff can open this",
+    },
     toEvent: "Go to the tournament",
-    draft: "Only you and those you invite can see this draft.",
+    draft: "Only your staff and those you invite can see this draft.",
+    unpublished: "This event isn't published yet, so nobody can join it.",
     cancelled: "The organizer cancelled this tournament. Paid tickets are refunded.",
     published: "Published. Players can join now.",
+    publishedClosed:
+      "Published, but registration has closed. Edit its deadline to let players join.",
     publish: "Publish",
     addPlayers: "Add players",
     pairFirstRound: "Pair round 1",
@@ -133,6 +141,7 @@ export const events = {
     edit: "Edit",
     terrain: "Battlefield",
     board: "Venue board",
+    staff: "Staff",
     log: "Log",
   },
   editor: {
@@ -205,7 +214,9 @@ export const events = {
     },
     unreadable: "Not an address, so not sent: %{lines}",
     list: "Invitations",
-    status: { sent: "Sent", accepted: "Accepted", expired: "Expired" },
+    status: { sent: "Sent", accepted: "Accepted", expired: "Expired", left: "Withdrew" },
+    draft:
+      "Invitees can see this draft, and can join once you publish it. They are mailed again then.",
     sending: "Sending",
     failed: "Mail failed",
     failedTitle: {

@@ -12,6 +12,7 @@ import { notifications } from "./notifications";
 import { review } from "./review";
 import { roster } from "./roster";
 import { rounds } from "./rounds";
+import { staff } from "./staff";
 import { standings } from "./standings";
 import { stats } from "./stats";
 import { terrain } from "./terrain";
@@ -33,6 +34,7 @@ export const en = {
   review,
   roster,
   rounds,
+  staff,
   standings,
   stats,
   terrain,

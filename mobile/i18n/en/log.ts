@@ -1,8 +1,11 @@
 export const log = {
   title: "Log",
   emptyTitle: "Nothing logged yet",
-  empty: "Whatever you do to pairings, results and players is recorded here.",
+  empty: "Whatever staff do to pairings, results and players is recorded here.",
   byline: "%{name}, %{time}",
+  by: "By %{name}",
+  reason: "Reason",
+  quoted: "“%{reason}”",
   before: "Before",
   after: "After",
   action: {

@@ -6,6 +6,9 @@ export const roster = {
   asking: "Asking for a seat",
   admit: "Admit",
   admitLabel: "Admit %{name}",
+  admittedOwing: "They are in, and still owe for the ticket.",
+  admittedToPay: "Their seat is held. They are in once they have paid.",
+  owes: "Owes ticket",
   emptyTitle: "No players yet",
   empty: "Share the event's link, or add walk-ins, who need no account.",
   player: {

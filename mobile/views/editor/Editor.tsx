@@ -6,6 +6,7 @@ import type { ScrollView } from "react-native";
 import { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Tournament, TournamentInput } from "../../../core/contracts/tournaments";
+import { may } from "../../../core/rights";
 import { screenPaths } from "../../../core/screenPaths";
 import { Button, ConfirmSheet, Notice, Screen, goBack } from "../../components";
 import { t } from "../../i18n";
@@ -84,7 +85,7 @@ export function Editor({ tournament }: { tournament?: Tournament }) {
       <ScheduleFields form={form} />
       <PlayFields form={form} />
       <PriceFields form={form} />
-      {tournament && tournament.state !== "completed" && (
+      {tournament && tournament.state !== "completed" && may(tournament, "cancel") && (
         <CallOff tournament={tournament} leave={guard.leave} />
       )}
       <ConfirmSheet

@@ -16,7 +16,7 @@ export function NewEventScreen() {
 
 export function EditEventScreen() {
   return (
-    <EventFrame audience="organizer" title={t("events.editor.editTitle")}>
+    <EventFrame audience="settings" title={t("events.editor.editTitle")}>
       {(tournament) => <Editor tournament={tournament} />}
     </EventFrame>
   );

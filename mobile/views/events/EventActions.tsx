@@ -4,6 +4,7 @@ import Swords from "lucide-react-native/icons/swords";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { type EntryStep, nextEntryStep } from "../../../core/events/entry";
+import { may } from "../../../core/rights";
 import { screenPaths } from "../../../core/screenPaths";
 import { Button } from "../../components";
 import { t } from "../../i18n";
@@ -21,12 +22,13 @@ interface Actions {
   step: EntryStep | null;
 }
 
-function findMain({ state, playerCount }: Tournament, organizing: boolean): Actions["main"] {
+function findMain(tournament: Tournament): Actions["main"] {
+  const { state, playerCount } = tournament;
   if (state === "running") return "follow";
-  if (!organizing) return null;
-  if (state === "draft") return "publish";
+  if (state === "draft") return may(tournament, "settings") ? "publish" : null;
   if (state !== "published") return null;
-  return playerCount >= 2 ? "pairFirstRound" : "addPlayers";
+  if (playerCount >= 2 && may(tournament, "pairing")) return "pairFirstRound";
+  return may(tournament, "roster") ? "addPlayers" : null;
 }
 
 export function findActions(
@@ -34,11 +36,10 @@ export function findActions(
   viewerId: string | undefined,
   now: string,
 ): Actions {
-  const organizing = tournament.organizerId === viewerId;
   const step = nextEntryStep(tournament, viewerId, now);
-  // Visitors to an event that has closed have come to watch, and its organizer asks nobody.
-  const withheld = step === "lateEntry" && (!viewerId || organizing);
-  return { main: findMain(tournament, organizing), step: withheld ? null : step };
+  // Visitors to an event that has closed have come to watch, and its organizers ask nobody.
+  const withheld = step === "lateEntry" && (!viewerId || may(tournament, "requests"));
+  return { main: findMain(tournament), step: withheld ? null : step };
 }
 
 /** The buttons at the foot of a tournament's page. */

@@ -5,13 +5,16 @@ import { Badge } from "../../components";
 import { t } from "../../i18n";
 import { stateTones } from "./labels";
 
-/** The tournament's state or, while it takes players, who can get in. */
+/** The reader's place on the staff, and the tournament's state or, while it takes players, who can get in. */
 export function EventBadges({ tournament, now }: { tournament: Tournament; now: string }) {
-  const { state, access, playerCount, playerLimit } = tournament;
+  const { state, access, playerCount, playerLimit, myRole } = tournament;
   const open = isRegistrationOpen(tournament, now);
   const full = playerCount >= playerLimit;
   return (
     <>
+      {myRole && myRole !== "owner" && (
+        <Badge tone="attention" title={t(`staff.roles.${myRole}`)} />
+      )}
       {state !== "published" && (
         <Badge tone={stateTones[state]} title={t(`events.state.${state}`)} />
       )}

@@ -19,9 +19,9 @@ import { EventActions, findActions } from "./EventActions";
 import { EventSummary } from "./EventSummary";
 import { LeaveSheet } from "./LeaveSheet";
 import { MyEntry } from "./MyEntry";
-import { OrganizerTools } from "./OrganizerTools";
 import { PlayersPane } from "./PlayersPane";
 import { ShareSheet } from "./ShareSheet";
+import { StaffTools } from "./StaffTools";
 
 const panes = { players: PlayersPane, rounds: RoundsPane, standings: StandingsPane };
 type PaneName = keyof typeof panes;
@@ -50,7 +50,6 @@ function Detail({ tournament }: { tournament: Tournament }) {
   const { tab } = useLocalSearchParams();
   const [openSheet, setSheet] = useState<"details" | "share" | "leave">();
 
-  const organizing = signedIn && tournament.organizerId === user?.id;
   const actions = findActions(tournament, signedIn ? user?.id : undefined, now);
   const paneName = paneNames.find((name) => name === tab) ?? firstPane[state];
   const Pane = panes[paneName];
@@ -70,9 +69,12 @@ function Detail({ tournament }: { tournament: Tournament }) {
     <>
       <ExpiredSignIn />
       {state === "cancelled" && <Notice tone="bad" message={t("events.detail.cancelled")} />}
+      {state === "draft" && !actions.main && !tournament.invited && (
+        <Notice message={t("events.detail.unpublished")} />
+      )}
       <ChangedListAlerts tournamentId={id} />
       <EventSummary tournament={tournament} now={now} onOpenDetails={() => setSheet("details")} />
-      {organizing && <OrganizerTools tournament={tournament} />}
+      {signedIn && tournament.myRole && <StaffTools tournament={tournament} />}
       {!settledIn && entry}
       {!listSettled && list}
       <Segments

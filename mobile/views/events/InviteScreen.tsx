@@ -1,10 +1,10 @@
 import Send from "lucide-react-native/icons/send";
-import X from "lucide-react-native/icons/x";
 import { api } from "../../../core/contracts/api";
 import type { Invitation } from "../../../core/contracts/invitations";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import {
   Badge,
+  Button,
   GroupedList,
   IconButton,
   ListRow,
@@ -26,7 +26,8 @@ const statusTones = { sent: "accent", accepted: "good", expired: "neutral" } as 
 const mailFailed = ({ status, mail }: Invitation) => status === "sent" && mail === "failed";
 
 function StatusBadge({ invitation }: { invitation: Invitation }) {
-  const { status, mail } = invitation;
+  const { status, mail, left } = invitation;
+  if (left) return <Badge title={t("events.invite.status.left")} />;
   if (mailFailed(invitation)) return <Badge tone="bad" title={t("events.invite.failed")} />;
   if (status === "sent" && mail === "sending") return <Badge title={t("events.invite.sending")} />;
   return <Badge tone={statusTones[status]} title={t(`events.invite.status.${status}`)} />;
@@ -34,7 +35,7 @@ function StatusBadge({ invitation }: { invitation: Invitation }) {
 
 export function InviteScreen() {
   return (
-    <EventFrame audience="organizer" title={t("events.tools.invite")}>
+    <EventFrame audience="invitations" title={t("events.tools.invite")}>
       {(tournament) => <Invitations tournament={tournament} />}
     </EventFrame>
   );
@@ -54,23 +55,30 @@ function Invitations({ tournament }: { tournament: Tournament }) {
     });
 
   function renderAction(invitation: Invitation) {
-    const { id, email, status } = invitation;
+    const { id, email, status, left } = invitation;
     const labelled = (label: string) => t("common.labelled", { label, value: email });
-    if (status === "accepted") return null;
-    return status === "sent" ? (
-      <IconButton
-        icon={X}
-        tone="neutral"
-        label={labelled(t("events.invite.revoke"))}
-        onPress={() => revoke.mutate({ params: { id } })}
-      />
-    ) : (
-      <IconButton
-        icon={Send}
-        tone="accent"
-        label={labelled(t("events.invite.resend"))}
-        onPress={() => sendAgain([invitation])}
-      />
+    if (status === "accepted" && !left) return null;
+    return (
+      <>
+        {status !== "sent" && (
+          <IconButton
+            icon={Send}
+            tone="accent"
+            label={labelled(t("events.invite.resend"))}
+            onPress={() => sendAgain([invitation])}
+          />
+        )}
+        {status !== "expired" && (
+          <Button
+            compact
+            variant="plain"
+            tone="neutral"
+            title={t("events.invite.revoke")}
+            label={labelled(t("events.invite.revoke"))}
+            onPress={() => revoke.mutate({ params: { id } })}
+          />
+        )}
+      </>
     );
   }
 
@@ -86,6 +94,7 @@ function Invitations({ tournament }: { tournament: Tournament }) {
         sectionOf={() => t("events.invite.list")}
         header={
           <>
+            {tournament.state === "draft" && <Notice message={t("events.invite.draft")} />}
             <InviteForm tournamentId={tournament.id} />
             {failed.length > 0 && (
               <Notice

@@ -4,6 +4,7 @@ import type { Player } from "../../../core/contracts/registrations";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { countryName } from "../../../core/countries";
 import { isUnstarted } from "../../../core/events/entry";
+import { may } from "../../../core/rights";
 import { searchFor } from "../../../core/search";
 import { hasSeat } from "../../../core/tickets/price";
 import {
@@ -35,7 +36,7 @@ export function PlayersPane({ tournament, header }: { tournament: Tournament; he
   const matches = searchFor(search);
   const own = tournament.myRegistration;
   const readsAllLists =
-    tournament.organizerId === user?.id || (!!own && hasSeat(own) && !isUnstarted(tournament));
+    may(tournament, "listReview") || (!!own && hasSeat(own) && !isUnstarted(tournament));
   const hasReadableList = ({ playerId, faction, walkIn }: Player) =>
     faction !== null && !walkIn && (readsAllLists || playerId === user?.id);
 

@@ -16,13 +16,14 @@ import {
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { useJoinRequests } from "../../models/tournaments";
+import { useAdmit } from "../roster/useAdmit";
 import { ActionError } from "../shared/ActionError";
 import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
 
 export function RequestsScreen() {
   return (
-    <EventFrame audience="organizer" title={t("events.tools.requests")}>
+    <EventFrame audience="requests" title={t("events.tools.requests")}>
       {(tournament) => <Requests tournament={tournament} />}
     </EventFrame>
   );
@@ -32,9 +33,7 @@ function Requests({ tournament }: { tournament: Tournament }) {
   const query = useJoinRequests(tournament.id);
   const answers = {
     reject: useAction(api.rejectJoinRequest),
-    approve: useAction(
-      tournament.state === "running" ? api.admitLateEntry : api.approveJoinRequest,
-    ),
+    approve: useAdmit(tournament.state === "running" ? api.admitLateEntry : api.approveJoinRequest),
   };
 
   function renderButton(

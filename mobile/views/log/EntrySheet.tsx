@@ -36,6 +36,7 @@ export function EntrySheet({ entry, onClose }: { entry?: LogEntry; onClose: () =
     >
       {entry && (
         <>
+          <Side title={t("log.reason")} lines={entry.after.reason ? [entry.after.reason] : []} />
           <Side
             title={t("log.before")}
             lines={describeSide(entry.before, entry.after, entry.names)}

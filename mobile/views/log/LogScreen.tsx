@@ -32,6 +32,24 @@ const tones: Partial<Record<LogAction, Tone>> = {
   tournamentCancelled: "bad",
 };
 
+function Summary({ entry }: { entry: LogEntry }) {
+  const {
+    after: { reason },
+    names,
+    actorId,
+  } = entry;
+  const summary = summaryOf(entry);
+  return (
+    <>
+      {summary !== "" && <Text quiet>{summary}</Text>}
+      {!!reason && <Text>{t("log.quoted", { reason })}</Text>}
+      <Text variant="caption" bold quiet>
+        {t("log.by", { name: names[actorId] ?? "" })}
+      </Text>
+    </>
+  );
+}
+
 function Log({ tournament }: { tournament: Tournament }) {
   const query = useLog(tournament.id);
   const [open, setOpen] = useState<LogEntry>();
@@ -53,7 +71,7 @@ function Log({ tournament }: { tournament: Tournament }) {
                 chevron
                 title={titleOf(entry)}
                 tone={tones[entry.action]}
-                subtitle={summaryOf(entry)}
+                subtitle={<Summary entry={entry} />}
                 trailing={
                   <Text quiet tabular>
                     {dayjs(entry.createdAt).format("HH:mm")}
@@ -72,7 +90,7 @@ function Log({ tournament }: { tournament: Tournament }) {
 
 export function LogScreen() {
   return (
-    <EventFrame audience="organizer" title={t("log.title")}>
+    <EventFrame audience="log" title={t("log.title")}>
       {(tournament) => <Log tournament={tournament} />}
     </EventFrame>
   );

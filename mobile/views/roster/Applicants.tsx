@@ -3,12 +3,12 @@ import type { Applicant } from "../../../core/contracts/roster";
 import { countryName } from "../../../core/countries";
 import { Button, Group, ListRow, Section } from "../../components";
 import { t } from "../../i18n";
-import { useAction } from "../../models/action";
 import { ActionError } from "../shared/ActionError";
+import { useAdmit } from "./useAdmit";
 
 /** Players with an account who have asked for a seat. */
 export function Applicants({ applicants }: { applicants: Applicant[] }) {
-  const admit = useAction(api.admitLateEntry);
+  const admit = useAdmit(api.admitLateEntry);
   if (applicants.length === 0) return null;
   return (
     <Section title={t("roster.asking")}>

@@ -2,21 +2,28 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
 import { api } from "../../../core/contracts/api";
 import type { RosterPlayer } from "../../../core/contracts/roster";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { isOver } from "../../../core/events/entry";
+import { may } from "../../../core/rights";
 import { Button, Notice, Sheet, describeEntrant } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { DropButton } from "./DropButton";
 import { FixedTableForm } from "./FixedTableForm";
+import { PlayerNotes } from "./PlayerNotes";
 import { RemoveButton } from "./RemoveButton";
 import { WalkInForm } from "./WalkInForm";
 
 interface Props {
   player: RosterPlayer;
-  isOver: boolean;
+  tournament: Tournament;
+  noteDrafts: Map<string, string>;
   onClose: () => void;
 }
 
-function PlayerTools({ player, isOver, onClose }: Props) {
+function PlayerTools({ player, tournament, noteDrafts, onClose }: Props) {
+  const over = isOver(tournament);
+  const isOwnSeat = player.registrationId === tournament.myRegistration?.id;
   const edit = useAction(api.editWalkIn, { replaces: player });
   const [editing, setEditing] = useState(false);
   if (editing) {
@@ -33,11 +40,13 @@ function PlayerTools({ player, isOver, onClose }: Props) {
   }
   return (
     <>
-      {isOver ? (
-        <Notice message={t("roster.player.over")} />
-      ) : (
-        <FixedTableForm player={player} onDone={onClose} />
-      )}
+      {over && <Notice message={t("roster.player.over")} />}
+      <PlayerNotes
+        player={player}
+        drafts={noteDrafts}
+        mayErase={!isOwnSeat || may(tournament, "ownCase")}
+      />
+      {!over && may(tournament, "pairing") && <FixedTableForm player={player} onDone={onClose} />}
       {player.walkIn && (
         <Button
           variant="tinted"
@@ -46,8 +55,10 @@ function PlayerTools({ player, isOver, onClose }: Props) {
           onPress={() => setEditing(true)}
         />
       )}
-      {!isOver && <DropButton player={player} onDone={onClose} />}
-      {!isOver && !player.hasPlayed && <RemoveButton player={player} onDone={onClose} />}
+      {!over && <DropButton player={player} onDone={onClose} />}
+      {!over && !player.hasPlayed && may(tournament, "requests") && (
+        <RemoveButton player={player} onDone={onClose} />
+      )}
     </>
   );
 }
@@ -56,7 +67,8 @@ function PlayerTools({ player, isOver, onClose }: Props) {
 export function PlayerSheet({
   player,
   ...props
-}: Omit<Props, "player"> & { player?: RosterPlayer }) {
+}: Omit<Props, "player" | "noteDrafts"> & { player?: RosterPlayer }) {
+  const [noteDrafts] = useState(() => new Map<string, string>());
   return (
     <Sheet
       visible={!!player}
@@ -64,7 +76,7 @@ export function PlayerSheet({
       title={player?.displayName ?? ""}
       subtitle={player && describeEntrant(player)}
     >
-      {player && <PlayerTools {...props} player={player} />}
+      {player && <PlayerTools {...props} player={player} noteDrafts={noteDrafts} />}
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import Pin from "lucide-react-native/icons/pin";
+import StickyNote from "lucide-react-native/icons/sticky-note";
 import type { RosterPlayer } from "../../../core/contracts/roster";
 import { Badge, ListRow, type RowFrameProps, describeEntrant } from "../../components";
 import { t } from "../../i18n";
@@ -9,7 +10,7 @@ interface Props extends RowFrameProps {
 }
 
 export function RosterRow({ player, ...row }: Props) {
-  const { displayName, dropped, walkIn, fixedTable: table } = player;
+  const { displayName, dropped, walkIn, fixedTable: table, owesTicket, noteCount } = player;
   return (
     <ListRow
       {...row}
@@ -22,6 +23,14 @@ export function RosterRow({ player, ...row }: Props) {
           {walkIn && <Badge title={t("roster.walkIn.badge")} />}
           {table !== null && (
             <Badge tone="accent" icon={Pin} title={t("rounds.table", { table })} />
+          )}
+          {owesTicket && <Badge tone="attention" title={t("roster.owes")} />}
+          {noteCount > 0 && (
+            <Badge
+              tone="attention"
+              icon={StickyNote}
+              title={t("staff.notes.count", { count: noteCount })}
+            />
           )}
         </>
       }

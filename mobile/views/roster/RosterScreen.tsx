@@ -16,6 +16,7 @@ import {
 } from "../../components";
 import { t } from "../../i18n";
 import { useRoster } from "../../models/tournaments";
+import { useSession } from "../../utils/session";
 import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
 import { AddWalkInSheet } from "./AddWalkInSheet";
@@ -25,6 +26,7 @@ import { PlayerSheet } from "./PlayerSheet";
 import { RosterRow } from "./RosterRow";
 
 function Roster({ tournament }: { tournament: Tournament }) {
+  const { user } = useSession();
   const query = useRoster(tournament.id);
   const [search, setSearch] = useState("");
   const [adding, setAdding] = useState<"one" | "many">();
@@ -88,7 +90,7 @@ function Roster({ tournament }: { tournament: Tournament }) {
               <RosterRow
                 {...position}
                 player={player}
-                mine={player.playerId === tournament.organizerId}
+                mine={player.playerId === user?.id}
                 onPress={() => setOpenId(player.playerId)}
               />
             )}
@@ -108,7 +110,7 @@ function Roster({ tournament }: { tournament: Tournament }) {
       />
       <PlayerSheet
         player={players.find(({ playerId }) => playerId === openId)}
-        isOver={isOver(tournament)}
+        tournament={tournament}
         onClose={() => setOpenId(undefined)}
       />
     </Screen>
@@ -117,7 +119,7 @@ function Roster({ tournament }: { tournament: Tournament }) {
 
 export function RosterScreen() {
   return (
-    <EventFrame audience="organizer" title={t("roster.title")}>
+    <EventFrame audience="roster" title={t("roster.title")}>
       {(tournament) => <Roster tournament={tournament} />}
     </EventFrame>
   );

@@ -3,6 +3,7 @@ import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Tournament } from "../../../core/contracts/tournaments";
+import { type Capability, grants, may, roles } from "../../../core/rights";
 import { screenPaths } from "../../../core/screenPaths";
 import { EmptyState, Screen } from "../../components";
 import { t } from "../../i18n";
@@ -15,7 +16,8 @@ import { useSignInGate } from "./useSignInGate";
 interface Props {
   /** Stands in until the tournament has loaded. */
   title: string;
-  audience?: "anyone" | "signedIn" | "organizer";
+  /** Who may open the page. A capability admits the staff who have it. */
+  audience?: "anyone" | "signedIn" | "organizer" | Capability;
   /** Draws the whole screen. */
   children(tournament: Tournament): ReactNode;
 }
@@ -23,7 +25,7 @@ interface Props {
 /** Loads and follows the route's tournament, and explains itself to those who can't see the page. */
 export function EventFrame({ title, audience = "anyone", children }: Props) {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { user, signedIn } = useSession();
+  const { signedIn } = useSession();
   const query = useTournament(id);
   const tournament = usableData(query);
   const isHidden = query.error instanceof Refusal && query.error.code === "notFound";
@@ -32,11 +34,14 @@ export function EventFrame({ title, audience = "anyone", children }: Props) {
     if (audience !== "anyone" && !signedIn) return <SignInPrompt />;
     if (isHidden) return <Hidden />;
     if (!tournament) return <Pending query={query} />;
-    if (audience !== "organizer" || tournament.organizerId === user?.id) return null;
+    if (audience === "anyone" || audience === "signedIn") return null;
+    const needed = audience === "organizer" ? "pairing" : audience;
+    if (may(tournament, needed)) return null;
+    const lowestRole = roles.findLast((role) => grants(role, needed)) ?? "owner";
     return (
       <EmptyState
         icon={Lock}
-        title={t("events.detail.organizerOnly")}
+        title={t(`events.detail.onlyFor.${lowestRole}`)}
         action={{
           title: t("events.detail.toEvent"),
           onPress: () => router.replace(screenPaths.event(id)),

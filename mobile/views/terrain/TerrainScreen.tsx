@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
+import { may } from "../../../core/rights";
 import { screenPaths } from "../../../core/screenPaths";
 import { Chip, ChipBar, CreateButton, Screen } from "../../components";
 import { t } from "../../i18n";
 import { useTerrain, useTournament } from "../../models/tournaments";
-import { useSession } from "../../utils/session";
 import { Battlefield } from "./Battlefield";
 import type { PieceDraft } from "./PieceForm";
 import { PieceSheet } from "./PieceSheet";
@@ -13,13 +13,12 @@ const newPiece = { shape: "rect", x: 27, y: 20, width: 6, depth: 4, rotationDeg:
 
 export function TerrainScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { user } = useSession();
   const tournament = useTournament(id).data;
   const terrain = useTerrain(id);
   const [chosenTable, setChosenTable] = useState<number | null>(null);
   const [editing, setEditing] = useState<PieceDraft | null>(null);
 
-  const organizes = !!user && tournament?.organizerId === user.id;
+  const mayEdit = may(tournament, "terrain");
   const ownLayouts = [...new Set(terrain.data?.flatMap(({ table }) => table ?? []))].sort(
     (a, b) => a - b,
   );
@@ -33,7 +32,7 @@ export function TerrainScreen() {
       parent={screenPaths.event(id)}
       onRefresh={terrain.refetch}
       floating={
-        organizes && (
+        mayEdit && (
           <CreateButton
             label={t("terrain.form.add")}
             onPress={() => setEditing({ ...newPiece, table })}
@@ -53,7 +52,7 @@ export function TerrainScreen() {
           ))}
         </ChipBar>
       )}
-      <Battlefield tournamentId={id} table={table} onEdit={organizes ? setEditing : undefined} />
+      <Battlefield tournamentId={id} table={table} onEdit={mayEdit ? setEditing : undefined} />
       <PieceSheet
         tournamentId={id}
         piece={editing}

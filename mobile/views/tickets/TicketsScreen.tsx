@@ -16,7 +16,7 @@ type ListName = keyof typeof lists;
 
 export function TicketsScreen() {
   return (
-    <EventFrame audience="organizer" title={t("events.tools.tickets")}>
+    <EventFrame audience="tickets" title={t("events.tools.tickets")}>
       {(tournament) => <Tickets tournament={tournament} />}
     </EventFrame>
   );

@@ -1,18 +1,23 @@
 import Megaphone from "lucide-react-native/icons/megaphone";
 import { api } from "../../../core/contracts/api";
+import { isRegistrationOpen } from "../../../core/events/entry";
 import { Button, Text, useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { byId } from "../../models/cache";
 import { ActionError } from "../shared/ActionError";
 import { useNow } from "../shared/useNow";
-import { isRegistrationOpen } from "../../../core/events/entry";
 
 export function PublishButton({ tournamentId }: { tournamentId: string }) {
   const announce = useAnnounce();
   const now = useNow();
   const publish = useAction(api.publishTournament, {
-    onSuccess: (published) => announce(isRegistrationOpen(published, now) ? { tone: "good", message: t("events.detail.published") } : { tone: "attention", message: t("events.detail.publishedClosed") }),
+    onSuccess: (published) =>
+      announce(
+        isRegistrationOpen(published, now)
+          ? { tone: "good", message: t("events.detail.published") }
+          : { tone: "attention", message: t("events.detail.publishedClosed") },
+      ),
   });
   return (
     <>

@@ -73,8 +73,8 @@ const toolsByState: Record<Tournament["state"], Tool[]> = {
 export function StaffTools({ tournament }: { tournament: Tournament }) {
   const { id, state, access } = tournament;
   const requests =
-    useApi(api.listJoinRequests, byId(id), { enabled: may(tournament, "requests") }).data
-      ?.items ?? [];
+    useApi(api.listJoinRequests, byId(id), { enabled: may(tournament, "requests") }).data?.items ??
+    [];
   const lists = useReviewQueue(id).data ?? [];
   const waiting: Partial<Record<Tool, number>> = {
     requests: requests.filter(({ rejected }) => !rejected).length,

@@ -17,7 +17,7 @@ interface Props {
   /** Stands in until the tournament has loaded. */
   title: string;
   /** Who may open the page. A capability admits the staff who have it. */
-  audience?: "anyone" | "signedIn" | "organizer" | Capability;
+  audience?: "anyone" | "signedIn" | Capability;
   /** Draws the whole screen. */
   children(tournament: Tournament): ReactNode;
 }
@@ -35,9 +35,8 @@ export function EventFrame({ title, audience = "anyone", children }: Props) {
     if (isHidden) return <Hidden />;
     if (!tournament) return <Pending query={query} />;
     if (audience === "anyone" || audience === "signedIn") return null;
-    const needed = audience === "organizer" ? "pairing" : audience;
-    if (may(tournament, needed)) return null;
-    const lowestRole = roles.findLast((role) => grants(role, needed)) ?? "owner";
+    if (may(tournament, audience)) return null;
+    const lowestRole = roles.findLast((role) => grants(role, audience)) ?? "owner";
     return (
       <EmptyState
         icon={Lock}

@@ -13,22 +13,24 @@ import { useApi } from "./query";
 // Stored, because a phone may close the app while its owner fetches the code from their mail.
 const awaitedCode = createStoredState({
   key: "awaitedCode",
-  schema: z.object({ email: z.string(), expiresAt: z.number() }).nullable(),
+  schema: z
+    .object({ email: z.string(), expiresAt: z.number(), asked: z.boolean().default(true) })
+    .nullable(),
   initial: null,
 });
 
 export const stopAwaitingCode = () => awaitedCode.update(() => null);
 
-/** The address that a code is on its way to. */
-export const useAwaitedAddress = () =>
-  awaitedCode.use((awaited) => (awaited && awaited.expiresAt > Date.now() ? awaited.email : null));
+/** The address whose code is to be entered, and whether this device had one sent. */
+export const useAwaitedCode = () =>
+  awaitedCode.use((awaited) => (awaited && awaited.expiresAt > Date.now() ? awaited : null));
 
-export const awaitCode = (email: string) =>
-  awaitedCode.update(() => ({ email, expiresAt: Date.now() + LONG_CODE_MINUTES * 60_000 }));
+export const awaitCode = (email: string, asked: boolean) =>
+  awaitedCode.update(() => ({ email, asked, expiresAt: Date.now() + LONG_CODE_MINUTES * 60_000 }));
 
 async function requestCode(email: string) {
   await call(api.requestCode, { body: { email } });
-  await awaitCode(email);
+  await awaitCode(email, true);
 }
 
 async function begin(opened: Session) {

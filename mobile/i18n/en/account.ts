@@ -18,6 +18,10 @@ export const account = {
       message:
         "This server sends no mail. The code for %{email} is printed in its terminal, and works for %{minutes} minutes.",
     },
+    atHand: {
+      title: "Enter your code",
+      message: "Type all 6 or 20 digits of the code for %{email}, or paste its link.",
+    },
     haveCode: "I have a code",
     code: "Code",
     noCode: "That text doesn't hold one clear code. Paste the code or the link alone.",

@@ -1,3 +1,4 @@
+import KeyRound from "lucide-react-native/icons/key-round";
 import MailCheck from "lucide-react-native/icons/mail-check";
 import SquareTerminal from "lucide-react-native/icons/square-terminal";
 import { useState } from "react";
@@ -14,16 +15,17 @@ import { useRequestCode, useSignIn } from "../../models/signIn";
 import { ActionError } from "../shared/ActionError";
 import { StepIntro } from "./StepIntro";
 
+const icons = { mailed: MailCheck, printed: SquareTerminal, atHand: KeyRound };
+
 interface Props {
   email: string;
-  printed: boolean;
+  origin: keyof typeof icons;
   onChangeAddress: () => void;
 }
 
 const isWhole = ({ length }: string) => length === SHORT_CODE_DIGITS || length === LONG_CODE_DIGITS;
 
-export function CodeStep({ email, printed, onChangeAddress }: Props) {
-  const delivery = printed ? "printed" : "mailed";
+export function CodeStep({ email, origin, onChangeAddress }: Props) {
   const [code, setCode] = useState("");
   const [unreadable, setUnreadable] = useState(false);
   const signIn = useSignIn();
@@ -55,9 +57,9 @@ export function CodeStep({ email, printed, onChangeAddress }: Props) {
   return (
     <>
       <StepIntro
-        icon={printed ? SquareTerminal : MailCheck}
-        title={t(`account.signIn.${delivery}.title`)}
-        message={t(`account.signIn.${delivery}.message`, { email, minutes: SHORT_CODE_MINUTES })}
+        icon={icons[origin]}
+        title={t(`account.signIn.${origin}.title`)}
+        message={t(`account.signIn.${origin}.message`, { email, minutes: SHORT_CODE_MINUTES })}
       />
       <TextField
         label={t("account.signIn.code")}

@@ -58,7 +58,7 @@ export function EmailStep({ suggested = "" }: { suggested?: string }) {
       <Button
         variant="plain"
         title={t("account.signIn.haveCode")}
-        onPress={handleSubmit(({ email }) => awaitCode(email))}
+        onPress={handleSubmit(({ email }) => awaitCode(email, false))}
       />
       <DemoSignIn />
     </>

@@ -100,6 +100,7 @@ test("whoever is refused a new code can still enter the one that they have", asy
   await screen.findByText("Many codes were sent to this address.");
   await press("I have a code");
   expect(await screen.findByLabelText("Code")).toBeOnTheScreen();
+  expect(screen.queryByText(/on their way/)).toBeNull();
 });
 
 test("a bad address and a dead network are each named, and the text stays", async () => {

@@ -3,7 +3,7 @@ import { useCallback, useState } from "react";
 import { readSignInLink } from "../../../core/signInCode";
 import { Screen, goBack } from "../../components";
 import { t } from "../../i18n";
-import { stopAwaitingCode, useAwaitedAddress, useCodesArePrinted } from "../../models/signIn";
+import { stopAwaitingCode, useAwaitedCode, useCodesArePrinted } from "../../models/signIn";
 import { inAppPath } from "../../utils/inAppPath";
 import { useSession } from "../../utils/session";
 import { CodeStep } from "./CodeStep";
@@ -13,16 +13,17 @@ import { WelcomeStep } from "./WelcomeStep";
 
 function CurrentStep({ suggested }: { suggested?: string }) {
   const { signedIn, user } = useSession();
-  const awaited = useAwaitedAddress();
+  const awaited = useAwaitedCode();
   const printed = useCodesArePrinted();
   const [lastTried, setLastTried] = useState(suggested);
   if (signedIn) return user?.named ? null : <WelcomeStep />;
   if (!awaited) return <EmailStep suggested={lastTried ?? user?.email} />;
   const changeAddress = () => {
-    setLastTried(awaited);
+    setLastTried(awaited.email);
     void stopAwaitingCode();
   };
-  return <CodeStep email={awaited} printed={printed} onChangeAddress={changeAddress} />;
+  const origin = !awaited.asked ? "atHand" : printed ? "printed" : "mailed";
+  return <CodeStep email={awaited.email} origin={origin} onChangeAddress={changeAddress} />;
 }
 
 export function SignInScreen() {

@@ -5,6 +5,9 @@ import { id, idParams, line, optionalLine, pageOf, pageQuery, wholeNumber } from
 
 export const listLimits = {
   listsPerAccount: 200,
+  bytesPerAccount: 8 * 1024 * 1024,
+  /** About 2,000 submissions of a real list. */
+  submittedBytesPerAccount: 16 * 1024 * 1024,
   units: 500,
   detachments: 20,
   nameLength: 200,

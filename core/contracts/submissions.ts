@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineEndpoints } from "./endpoint";
-import { id, idParams, itemsOf } from "./fields";
+import { id, idParams, pageOf, pageQuery } from "./fields";
 import { listContentSchema, listHash } from "./lists";
 import { registrationSchema } from "./registrations";
 import { tournamentSchema } from "./tournaments";
@@ -71,7 +71,8 @@ export const submissionEndpoints = defineEndpoints({
     path: "/me/submissions",
     summary: "The caller's unfinished events, each with the snapshot that stands",
     auth: "required",
-    reply: itemsOf(eventEntrySchema),
+    query: pageQuery.extend({ limit: pageQuery.shape.limit.default(200) }),
+    reply: pageOf(eventEntrySchema).extend({ nextCursor: z.string().nullable().default(null) }),
   },
 });
 

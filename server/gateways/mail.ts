@@ -29,5 +29,3 @@ export const terminalMailer: Mailer = {
   instant: true,
   send: async ({ summary }) => console.log(summary),
 };
-
-export { createSmtpMailer } from "./smtp";

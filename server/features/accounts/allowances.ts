@@ -18,8 +18,6 @@ export interface Moment {
   now: string;
 }
 
-export { DAY_MS, HOUR_MS, MINUTE_MS } from "../../time";
-
 const keyOf = ({ name }: Quota, holder: string) => `${name}:${holder}`;
 
 /** Counts a use, also past the limit. */

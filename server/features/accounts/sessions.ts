@@ -2,8 +2,8 @@ import { createHash, randomBytes } from "node:crypto";
 import type { Session, User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
 import { type Context, instantAfter } from "../../context";
+import { DAY_MS } from "../../time";
 import { type Work, transact } from "../../work";
-import { DAY_MS } from "./allowances";
 import { findOrCreateAccount, toUser } from "./users";
 
 const SESSION_MS = 90 * DAY_MS;

@@ -10,6 +10,9 @@ export const toUser = (row: Row<"users">): User => ({
   named: row.named === 1,
 });
 
+export const findUser = async (db: Db, id: string) =>
+  toUser(await db.selectFrom("users").selectAll().where("id", "=", id).executeTakeFirstOrThrow());
+
 export async function findOrCreateAccount({ db, now }: Work, email: string) {
   await db
     .insertInto("users")

@@ -5,7 +5,7 @@ import type { AddressInfo } from "node:net";
 import { type TestContext, test } from "node:test";
 import { SMTPServer } from "smtp-server";
 import { api } from "../../../core/contracts/api";
-import { createSmtpMailer } from "../../gateways/mail";
+import { createSmtpMailer } from "../../gateways/smtp";
 import { signUpThrough } from "../../testing/client";
 import { byId, publishEvent } from "../../testing/events";
 import { eventually } from "../../testing/eventually";

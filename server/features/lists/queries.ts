@@ -4,6 +4,7 @@ import type { ListContent, ListUnit } from "../../../core/lists";
 import type { Db, Row } from "../../db/database";
 import { readCursor, toPage } from "../../db/paging";
 import type { ContentColumns } from "../../db/tables/lists";
+import { storedBytes } from "./sizes";
 
 export const toContentColumns = (list: ListContent & { contentHash: string }): ContentColumns => ({
   name: list.name,
@@ -51,12 +52,30 @@ export async function pageOfLists(
   page: { cursor?: string; limit: number },
 ) {
   const after = readCursor(page.cursor);
-  let query = listsOf(db, ownerId).orderBy("updatedAt", "desc").orderBy("id", "desc");
+  // Sizes first, so that only the page's own texts are ever read.
+  let query = db
+    .selectFrom("lists")
+    .select(["id", "updatedAt", storedBytes("lists").as("bytes")])
+    .where("ownerId", "=", ownerId)
+    .orderBy("updatedAt", "desc")
+    .orderBy("id", "desc");
   if (after) {
     query = query.where((eb) =>
       eb(eb.refTuple("updatedAt", "id"), "<", eb.tuple(after.key, after.id)),
     );
   }
-  const rows = await query.limit(page.limit + 1).execute();
-  return toPage(rows.map(toArmyList), page.limit, (list) => list.updatedAt);
+  const { items, nextCursor } = toPage(
+    await query.limit(page.limit + 1).execute(),
+    page.limit,
+    ({ updatedAt }) => updatedAt,
+    ({ bytes }) => bytes,
+  );
+  if (items.length === 0) return { items: [], nextCursor };
+  const ids = items.map(({ id }) => id);
+  const rows = await listsOf(db, ownerId)
+    .where("id", "in", ids)
+    .orderBy("updatedAt", "desc")
+    .orderBy("id", "desc")
+    .execute();
+  return { items: rows.map(toArmyList), nextCursor };
 }

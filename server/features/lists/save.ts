@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { Refusal } from "../../../core/contracts/errors";
-import { type ArmyList, type ListInput, listLimits } from "../../../core/contracts/lists";
+import type { ArmyList, ListInput } from "../../../core/contracts/lists";
 import { hashList } from "../../../core/lists";
 import type { Work } from "../../work";
 import { lockAccount } from "../accounts/users";
 import { listsOf, lookUpList, noSuchList, toArmyList, toContentColumns } from "./queries";
+import { assertRoomForList } from "./sizes";
 
 type Version = Omit<ArmyList, "id" | "ownerId" | "copyOf" | "updatedAt">;
 
@@ -19,18 +19,6 @@ function versionOf(input: ListInput, earlier?: ArmyList): Version {
   };
 }
 
-async function assertRoomForList({ db }: Work, ownerId: string) {
-  const { count } = await db
-    .selectFrom("lists")
-    .select((eb) => eb.fn.countAll<number>().as("count"))
-    .where("ownerId", "=", ownerId)
-    .executeTakeFirstOrThrow();
-  const most = listLimits.listsPerAccount;
-  if (count >= most) {
-    throw new Refusal("conflict", `An account holds ${most} lists. Delete one to make room.`);
-  }
-}
-
 async function store(
   work: Work,
   place: Pick<ArmyList, "id" | "ownerId" | "copyOf">,
@@ -39,6 +27,7 @@ async function store(
   const { id, ownerId, copyOf } = place;
   const { source, externalId, contentHash } = version;
   const columns = { ...toContentColumns(version), source, externalId, copyOf, updatedAt: work.now };
+  await assertRoomForList(work.db, place, columns);
   const row = await work.db
     .insertInto("lists")
     .values({ ...columns, id, ownerId })
@@ -61,7 +50,6 @@ export async function createList(
   await lockAccount(work, ownerId);
   const created = await lookUpList(work.db, ownerId, id);
   if (created) return created;
-  await assertRoomForList(work, ownerId);
   return store(work, { id, ownerId, copyOf: null }, versionOf(input));
 }
 
@@ -71,7 +59,6 @@ async function keepAsCopy(work: Work, list: ArmyList, version: Version, baseHash
     .where("copyOf", "=", list.id)
     .where("contentHash", "in", [baseHash, version.contentHash])
     .executeTakeFirst();
-  if (!copy) await assertRoomForList(work, list.ownerId);
   const id = copy?.id ?? randomUUID();
   return store(work, { id, ownerId: list.ownerId, copyOf: list.id }, version);
 }

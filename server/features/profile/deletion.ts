@@ -1,6 +1,5 @@
 import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
-import { afterAccountDeletion } from "../../../core/registrations/transitions";
 import { DELETED_PLAYER } from "../../../core/roster/names";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
@@ -9,13 +8,12 @@ import { record } from "../../happenings";
 import { cancelJobsAbout } from "../../jobs/enqueue";
 import { type Work, transact } from "../../work";
 import { findTournament } from "../access/records";
+import { EVENTS_AT_ONCE } from "../access/sweep";
 import { lockAccount } from "../accounts/users";
 import { disconnect } from "../imports/connection";
 import { eraseListsOf } from "../lists/remove";
 import { eraseNotificationsOf } from "../notifications/log";
 import { eraseNotesOn } from "../registrations/notes";
-import { findRegistrationOf } from "../registrations/queries";
-import { moveSeat } from "../registrations/save";
 import { changeEventsOf } from "./profile";
 
 async function assertNothingToRun(db: Db, userId: string) {
@@ -54,7 +52,8 @@ async function eraseAddress(work: Work, user: User) {
       .where("email", "=", email)
       .returning("tournamentId")
       .execute();
-    for (const { tournamentId } of erased) {
+    // Anybody can invite an address to any number of events. Past a few, no screen needs telling.
+    for (const { tournamentId } of erased.slice(-EVENTS_AT_ONCE)) {
       const tournament = await findTournament(work.db, tournamentId);
       record({ work, tournament, user }, type === "staff" ? { type, email } : { type });
     }
@@ -67,13 +66,10 @@ export const deleteAccount = (context: Context, user: User) =>
     const { id, email } = user;
     await lockAccount(work, id);
     await assertNothingToRun(db, id);
-    const changes = await changeEventsOf(work, user, { deleted: true });
-    await eraseListsOf(work, id);
-    await eraseNotesOn(db, id);
-    for (const change of changes) {
-      const registration = await findRegistrationOf(db, change.tournament.id, id);
-      if (registration) await moveSeat(change, registration, afterAccountDeletion);
-    }
+    await changeEventsOf(work, { userId: id, deleted: true }, async () => {
+      await eraseListsOf(work, id);
+      await eraseNotesOn(db, id);
+    });
     await eraseAddress(work, user);
     await anonymize(db, id);
     await disconnect(db, id);

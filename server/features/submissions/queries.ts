@@ -5,10 +5,12 @@ import type { EventEntry, SubmittedList } from "../../../core/contracts/submissi
 import { grants } from "../../../core/rights";
 import { hasSeat } from "../../../core/tickets/price";
 import type { Db } from "../../db/database";
+import { readCursor, toPage } from "../../db/paging";
 import type { TournamentRecord } from "../../db/tables/tournaments";
 import type { Read } from "../access/calls";
 import { noSuchPart } from "../access/subjects";
 import { readContentColumns } from "../lists/queries";
+import { storedBytes } from "../lists/sizes";
 import { findRegistrationOf, toRegistration } from "../registrations/queries";
 
 /** Returns a look-up of these snapshots. */
@@ -22,28 +24,46 @@ async function loadSnapshots(db: Db, ids: (string | null)[]) {
   return (id: string | null) => byId.get(id ?? "") ?? null;
 }
 
-export async function loadEventEntries(db: Db, userId: string): Promise<EventEntry[]> {
-  const rows = await db
+export async function pageOfEventEntries(
+  db: Db,
+  userId: string,
+  { cursor, limit }: { cursor?: string; limit: number },
+) {
+  const after = readCursor(cursor);
+  let query = db
     .selectFrom("registrations")
     .innerJoin("tournaments", "tournaments.id", "registrations.tournamentId")
+    .leftJoin("submissions", "submissions.id", "registrations.submissionId")
     .selectAll("registrations")
     .select(["tournaments.name", "tournaments.state", "tournaments.listDeadline"])
+    .select(storedBytes("submissions").as("bytes"))
     .where("userId", "=", userId)
     .where("status", "=", "registered")
     .where("dropped", "=", 0)
     .where("tournaments.state", "not in", ["completed", "cancelled"])
     .orderBy("tournaments.listDeadline")
-    .orderBy("tournaments.id")
-    .execute();
+    .orderBy("registrations.id");
+  if (after) {
+    query = query.where((eb) =>
+      eb(eb.refTuple("listDeadline", "registrations.id"), ">", eb.tuple(after.key, after.id)),
+    );
+  }
+  const { items, nextCursor } = toPage(
+    await query.limit(limit + 1).execute(),
+    limit,
+    ({ listDeadline }) => listDeadline,
+    ({ bytes }) => bytes,
+  );
   const snapshot = await loadSnapshots(
     db,
-    rows.map((row) => row.submissionId),
+    items.map((row) => row.submissionId),
   );
-  return rows.map(({ name, state, listDeadline, ...row }) => ({
+  const entries = items.map(({ name, state, listDeadline, bytes, ...row }): EventEntry => ({
     tournament: { id: row.tournamentId, name, state, listDeadline },
     registration: toRegistration(row),
     submission: snapshot(row.submissionId),
   }));
+  return { items: entries, nextCursor };
 }
 
 async function assertMayReadOthersLists(db: Db, tournament: TournamentRecord, user: User) {

@@ -2,7 +2,7 @@ import { api } from "../../../core/contracts/api";
 import { handle } from "../../http/route";
 import { read, write } from "../access/calls";
 import { theRegistration } from "../registrations/queries";
-import { loadEventEntries, readSubmittedList } from "./queries";
+import { pageOfEventEntries, readSubmittedList } from "./queries";
 import { loadReviewQueue } from "./reviewQueue";
 import { requestReopen, submitList } from "./submit";
 import { reopenList, reviewList } from "./verdicts";
@@ -11,9 +11,9 @@ export const submissionRoutes = [
   write(api.submitList, submitList, theRegistration),
   write(api.requestReopen, requestReopen, theRegistration),
   read(api.getSubmittedList, readSubmittedList),
-  handle(api.listEventEntries, async ({ context, user }) => ({
-    items: await loadEventEntries(context.db, user.id),
-  })),
+  handle(api.listEventEntries, ({ context, user, query }) =>
+    pageOfEventEntries(context.db, user.id, query),
+  ),
 
   read(api.listReviewQueue, async ({ db, tournament }) => ({
     items: await loadReviewQueue(db, tournament.id),

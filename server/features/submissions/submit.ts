@@ -15,6 +15,7 @@ import type { Work } from "../../work";
 import type { CallerChange, Write } from "../access/calls";
 import { type Allowance, spendAllowance } from "../accounts/allowances";
 import { findOwnList, toContentColumns } from "../lists/queries";
+import { assertRoomForSnapshot } from "../lists/sizes";
 import { theRegistration } from "../registrations/queries";
 import { saveDetails } from "../registrations/save";
 
@@ -28,10 +29,12 @@ const snapshotsPerAccount: Allowance = {
 /** Stores a snapshot, and returns what it changes on the registration. */
 async function takeSnapshot(work: Work, registration: Registration, list: ArmyList, id: string) {
   await spendAllowance(work, snapshotsPerAccount, registration.userId);
+  const columns = toContentColumns(list);
+  await assertRoomForSnapshot(work.db, registration.userId, columns);
   const stored = await work.db
     .insertInto("submissions")
     .values({
-      ...toContentColumns(list),
+      ...columns,
       id,
       registrationId: registration.id,
       totalPoints: totalPoints(list),

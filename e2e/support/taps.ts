@@ -73,9 +73,8 @@ async function openEvent(page: Page, id: string) {
   if (isThere(pathOf(page))) return;
 
   const event = await clientOf(page).call(api.getTournament, byId(id));
-  const organizing = event.organizerId === deviceOf(page).user?.id;
   const own = event.myRegistration !== null || event.access === "invite";
-  const scope = organizing ? "Organizing" : own ? "Mine" : "Discover";
+  const scope = event.myRole ? "Organizing" : own ? "Mine" : "Discover";
   await openTab(page, "/");
   if ((await tab(page, scope).getAttribute("aria-selected")) !== "true") {
     await tab(page, scope).click();
@@ -91,9 +90,9 @@ async function openEvent(page: Page, id: string) {
 async function openEventPage(page: Page, id: string, name: string) {
   await openEvent(page, id);
   if (name === "board") {
-    // Only the organizer has a button for it here.
-    const { organizerId } = await clientOf(page).call(api.getTournament, byId(id));
-    if (organizerId !== deviceOf(page).user?.id) await openEventPage(page, id, "live");
+    // Only staff have a button for it here.
+    const { myRole } = await clientOf(page).call(api.getTournament, byId(id));
+    if (!myRole) await openEventPage(page, id, "live");
   }
   await follow(page, button(page, EVENT_BUTTONS[name]!).first());
 }

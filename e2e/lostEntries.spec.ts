@@ -67,8 +67,8 @@ test("offline, a second slip for a table is set aside, and stays through a searc
   const setAside = text(desk, /slip says Ana 35, Bo 66/);
   await expect(setAside).toContainText("Ana 80, Bo 20");
 
-  await button(desk, /^(Search|Find)/).click();
-  await button(desk, "Close search").click();
+  await button(desk, "Find a player").click();
+  await button(desk, "Stop searching").click();
   wifi(desk).heal();
   await expect.poll(reload).toMatchObject({ state: "confirmed", vpA: 80, vpB: 20 });
   await expect(setAside).toBeVisible();

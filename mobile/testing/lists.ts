@@ -62,7 +62,7 @@ export function serveLists(lists: ArmyList[], entries: EventEntry[] = []) {
     return saved;
   }
   answer(api.listLists, () => ({ items: held.lists, nextCursor: null }));
-  answer(api.listEventEntries, () => ({ items: held.entries }));
+  answer(api.listEventEntries, () => ({ items: held.entries, nextCursor: null }));
   return {
     held,
     create: answer(api.createList, ({ body }) => store(body.id ?? "", body)),

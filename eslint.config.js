@@ -2,8 +2,10 @@ import js from "@eslint/js";
 import prettier from "eslint-config-prettier";
 import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
+import { readdirSync } from "node:fs";
 import { builtinModules } from "node:module";
 import typescript from "typescript-eslint";
+import { hermesLimits } from "./tools/hermesLint.js";
 
 const tests = ["**/*.test.{ts,tsx}", "**/testing/**"];
 
@@ -26,6 +28,45 @@ const forbid = (files, ...patterns) => ({
 const forbidInApp = (folder, above, ...more) =>
   forbid(`mobile/${folder}/**`, folders("server", ...above), wholeIconSet, ...more);
 
+/** A server feature may import only those before it, so they can't form a cycle. */
+const features = [
+  "accounts",
+  "access",
+  "notifications",
+  "log",
+  "terrain",
+  "lists",
+  "staff",
+  "matches",
+  "invitations",
+  "imports",
+  "registrations",
+  "tickets",
+  "submissions",
+  "standings",
+  "stats",
+  "tournaments",
+  "rounds",
+  "running",
+  "printouts",
+  "profile",
+  "moderation",
+  "consequences",
+];
+for (const folder of readdirSync(new URL("server/features", import.meta.url))) {
+  if (!features.includes(folder) && !folder.startsWith(".")) {
+    throw new Error(
+      `Give server/features/${folder} its place among the features of eslint.config.js.`,
+    );
+  }
+}
+const featureLayers = features.slice(0, -1).map((feature, index) =>
+  forbid(`server/features/${feature}/**`, folders("mobile"), {
+    regex: `^(\\.\\./)+(features/)?(${features.slice(index + 1).join("|")})(/|$)`,
+    message: `${feature} may import only the features before it. To set something off in a later one, record what happened.`,
+  }),
+);
+
 export default typescript.config(
   { ignores: ["**/dist/", "**/.expo/", "data/", "test-results/", "playwright-report/"] },
   js.configs.recommended,
@@ -41,6 +82,30 @@ export default typescript.config(
       ],
     },
   },
+  {
+    files: ["**/*.{ts,tsx}"],
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      "@typescript-eslint/await-thenable": "error",
+      "@typescript-eslint/no-floating-promises": [
+        "error",
+        {
+          allowForKnownSafeCalls: [
+            { from: "package", package: "node:test", name: ["test", "describe"] },
+          ],
+        },
+      ],
+      // Handlers in props and options may be async: React and Fastify's plugins ignore the result.
+      "@typescript-eslint/no-misused-promises": [
+        "error",
+        { checksVoidReturn: { attributes: false, properties: false } },
+      ],
+      "@typescript-eslint/return-await": ["error", "error-handling-correctness-only"],
+    },
+  },
+  hermesLimits,
   { files: ["**/*.{js,mjs,cjs}"], languageOptions: { globals: globals.node } },
   {
     files: ["mobile/**"],
@@ -58,6 +123,7 @@ export default typescript.config(
     packages("core/ has no I/O and no React.", "node:.*", "react.*", "expo.*", ...builtinModules),
   ),
   forbid("server/**", folders("mobile")),
+  featureLayers,
   forbidInApp("app", ["models", "utils"]),
   forbidInApp("views", ["app"]),
   forbidInApp("models", ["app", "views", "components"]),

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { displayName } from "./accounts";
 import { instant } from "./fields";
 
 test("an instant is read in its usual forms, and stored in one", () => {
@@ -19,4 +20,17 @@ test("what names no instant, or a mistyped year, is refused", () => {
     "9999-12-31T23:59-05:00",
   ];
   for (const fault of faults) assert.equal(instant.safeParse(fault).success, false, fault);
+});
+
+test("a name must show, and can't pass for a deleted account's", () => {
+  const blank = ["\u200b", "\u3164", "\u2800", "\u2060 \u00ad", "\u0301"];
+  const reserved = [
+    "Deleted player",
+    " deleted  PLAYER",
+    "Deleted\u200b player.",
+    "Ｄeleted player",
+  ];
+  for (const name of [...blank, ...reserved]) assert.ok(!displayName.safeParse(name).success, name);
+  for (const name of ["李", "Zoë O'Neil", "👩‍🚀", "می‌خواهم", "Deleted"])
+    assert.equal(displayName.parse(name), name);
 });

@@ -1,4 +1,5 @@
 import { api } from "../../core/contracts/api";
+import type { NotificationSwitch } from "../../core/contracts/notifications";
 import type { Person } from "./client";
 import { byId, publishEvent } from "./events";
 import { editList, submitNewList } from "./lists";
@@ -46,3 +47,12 @@ export async function causeEveryNotification(people: Awaited<ReturnType<typeof s
 
 export const logOf = async (person: Person) =>
   (await person.call(api.listNotifications, { query: { limit: 200 } })).items;
+
+/** The mails that this person has had since signing up, once all have gone out. */
+export async function mailsOf(server: TestServer, { email }: Pick<Person, "email">) {
+  await server.settle();
+  return server.mailbox.filter(({ to, summary }) => to === email && summary.startsWith("Mail to"));
+}
+
+export const setPref = (person: Person, type: NotificationSwitch, enabled: boolean) =>
+  person.call(api.setNotificationPref, { params: { type }, body: { enabled } });

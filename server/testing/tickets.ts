@@ -7,7 +7,7 @@ import { type EventPlayer, byId, eventWithPlayers } from "./events";
 import { useServer } from "./useServer";
 
 /** A gateway whose answers a test can change, and which keeps what it was asked. */
-function watchedGateway() {
+export function watchedGateway() {
   const local = createLocalPayments();
   const bank = {
     answer: "succeeded" as Payment["status"],

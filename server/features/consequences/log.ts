@@ -37,6 +37,19 @@ function addTo({ before, after }: Record<"before" | "after", Snapshot>, happenin
 
 const toStored = (snapshot: Snapshot) => JSON.stringify(snapshotSchema.parse(snapshot));
 
+const MOST_ENTRIES_OF_A_DRAFT = 2000;
+
+const lastPosition = (tournamentId: string) =>
+  sql<number>`(select coalesce(max(position), 0) from "logEntries" where "tournamentId" = ${tournamentId})`;
+
+/** Deleting a draft deletes its log in one transaction, which must stay short. */
+const trimDraftLog = ({ work, tournament: { id } }: Story) =>
+  work.db
+    .deleteFrom("logEntries")
+    .where("tournamentId", "=", id)
+    .where("position", "<=", sql<number>`${lastPosition(id)} - ${MOST_ENTRIES_OF_A_DRAFT}`)
+    .execute();
+
 export async function writeLog(story: Story) {
   const { work, tournament, user } = story;
   const entries = new Map<LogAction, Record<"before" | "after", Snapshot>>();
@@ -54,7 +67,7 @@ export async function writeLog(story: Story) {
       .values({
         id: randomUUID(),
         tournamentId: tournament.id,
-        position: sql<number>`(select coalesce(max(position), 0) + 1 from "logEntries" where "tournamentId" = ${tournament.id})`,
+        position: sql<number>`${lastPosition(tournament.id)} + 1`,
         // The operator acts in the owner's stead.
         actorId: user?.id ?? tournament.organizerId,
         action,
@@ -65,5 +78,6 @@ export async function writeLog(story: Story) {
       .execute();
     for (const userId of await story.staffWith(capabilityToRead(action))) readers.add(userId);
   }
+  if (entries.size > 0 && tournament.state === "draft") await trimDraftLog(story);
   work.sendTo([...readers], { type: "logChanged" }, tournament.id);
 }

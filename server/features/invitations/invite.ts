@@ -4,6 +4,7 @@ import { Refusal } from "../../../core/contracts/errors";
 import type { InvitationOutcome } from "../../../core/contracts/invitations";
 import { readAddresses } from "../../../core/events/addresses";
 import { isOver } from "../../../core/events/entry";
+import { countOf } from "../../db/countOf";
 import { type EventChange, record } from "../../happenings";
 import { DAY_MS } from "../../time";
 import type { Work } from "../../work";
@@ -18,6 +19,8 @@ const invitationsPerAccount: Allowance = {
   periodMs: DAY_MS,
   refusal: "You can send 1,000 invitations a day. Share the tournament's link, or go on tomorrow.",
 };
+
+const MOST_INVITATIONS = 1000;
 
 async function storeInvitations({ db, now }: Work, tournamentId: string, emails: string[]) {
   const fresh = { status: "sent", mail: "sending", createdAt: now } as const;
@@ -51,6 +54,10 @@ export async function invite(change: Write<typeof api.invite>): Promise<Invitati
   if (invited.length > 0) {
     await spendAllowance(work, invitationsPerAccount, user.id, invited.length);
     await storeInvitations(work, tournament.id, invited);
+    const stored = work.db.selectFrom("invitations").where("tournamentId", "=", tournament.id);
+    if ((await countOf(stored)) > MOST_INVITATIONS) {
+      throw new Refusal("conflict", "An event can invite 1,000 addresses. Share its link instead.");
+    }
     record(change, { type: "invitations", sent: invited });
   }
   return { invited, alreadyInvited: addresses.filter((email) => reached.has(email)), unreadable };

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { api } from "../../../core/contracts/api";
 import { assertRefused } from "../../testing/client";
 import { byId, eventWithPlayers } from "../../testing/events";
-import { playRound } from "../../testing/rounds";
+import { playRound, publishNextRound, takeBack } from "../../testing/rounds";
 import { useServer } from "../../testing/useServer";
 
 test("an entry says who did what and when, with before and after, under today's names", async (t) => {
@@ -37,4 +37,24 @@ test("the log comes in pages, latest first", async (t) => {
   );
   assert.equal(second.nextCursor, null);
   await assertRefused(page("x~y"), "invalid");
+});
+
+test("a page of large entries stays small, and none is skipped", async (t) => {
+  const event = await eventWithPlayers(await useServer(t), 0);
+  const { organizer } = event;
+  const at = byId(event.tournament.id);
+  const walkIns = Array.from({ length: 256 }, (_, index) => ({ displayName: `Walk-in ${index}` }));
+  await organizer.call(api.addWalkIns, { ...at, body: { walkIns } });
+  for (let attempt = 0; attempt < 3; attempt++)
+    await takeBack(event, await publishNextRound(event));
+
+  let entries = 0;
+  let cursor: string | null | undefined;
+  while (cursor !== null) {
+    const page = await organizer.call(api.listLog, { ...at, query: { cursor } });
+    assert.ok(JSON.stringify(page).length < 200_000);
+    entries += page.items.length;
+    cursor = page.nextCursor;
+  }
+  assert.equal(entries, 10);
 });

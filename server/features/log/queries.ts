@@ -39,16 +39,8 @@ const restricted: Partial<Record<LogAction, Capability>> = {
 
 export const capabilityToRead = (action: LogAction) => restricted[action] ?? "log";
 
-/** One entry can hold a round of 128 tables, so a page ends once it has this much. */
-const PAGE_CHARACTERS = 64_000;
-
-function countThatFit(rows: Row<"logEntries">[]) {
-  let size = 0;
-  const last = rows.findIndex(
-    ({ before, after }) => (size += before.length + after.length) > PAGE_CHARACTERS,
-  );
-  return last < 0 ? Infinity : last + 1;
-}
+/** One entry can hold 128 tables, and gains their players' names. So it weighs more than its size. */
+const weightOf = ({ before, after }: Row<"logEntries">) => 8 * (before.length + after.length);
 
 export async function loadLogPage({
   db,
@@ -69,9 +61,7 @@ export async function loadLogPage({
     .orderBy("position", "desc")
     .limit(limit + 1)
     .execute();
-  const { items, nextCursor } = toPage(rows, Math.min(limit, countThatFit(rows)), ({ position }) =>
-    String(position),
-  );
+  const { items, nextCursor } = toPage(rows, limit, ({ position }) => String(position), weightOf);
 
   const entries = items.map((row) => {
     const before = JSON.parse(row.before) as Snapshot;

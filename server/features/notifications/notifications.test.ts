@@ -7,7 +7,7 @@ import {
 } from "../../../core/contracts/notifications";
 import type { Person } from "../../testing/client";
 import { assertRefused } from "../../testing/client";
-import { causeEveryNotification, logOf, signUpThree } from "../../testing/notifications";
+import { causeEveryNotification, logOf, setPref, signUpThree } from "../../testing/notifications";
 import type { TestServer } from "../../testing/testServer";
 import { useServer } from "../../testing/useServer";
 import { transact } from "../../work";
@@ -15,9 +15,6 @@ import { logLimits, trimNotifications } from "./log";
 import { notify } from "./notify";
 
 const allTypes = notificationTypeSchema.options;
-
-const setPref = (person: Person, type: NotificationType, enabled: boolean) =>
-  person.call(api.setNotificationPref, { params: { type }, body: { enabled } });
 
 const sendMany = (server: TestServer, { id: userId }: Person, count: number, title = "News") =>
   transact(server.context, (work) =>

@@ -1,5 +1,6 @@
 import { type SqlBool, sql } from "kysely";
 import type { Player, Registration } from "../../../core/contracts/registrations";
+import { countOf } from "../../db/countOf";
 import type { Db, Row } from "../../db/database";
 import type { Work } from "../../work";
 import type { CallerChange } from "../access/calls";
@@ -51,18 +52,16 @@ export async function loadRegistrations(db: Db, tournamentId: string) {
 }
 
 /** Seats are taken by active players and by holds that have not run out. */
-export async function countSeatsTaken({ db, now }: Work, tournamentId: string, exceptUserId = "") {
-  const { taken } = await db
-    .selectFrom("registrations")
-    .select((eb) => eb.fn.countAll<number>().as("taken"))
-    .where("tournamentId", "=", tournamentId)
-    .where("userId", "!=", exceptUserId)
-    .where((eb) =>
-      eb.or([isActive, eb("status", "=", "registered").and("holdExpiresAt", ">", now)]),
-    )
-    .executeTakeFirstOrThrow();
-  return taken;
-}
+export const countSeatsTaken = ({ db, now }: Work, tournamentId: string, exceptUserId = "") =>
+  countOf(
+    db
+      .selectFrom("registrations")
+      .where("tournamentId", "=", tournamentId)
+      .where("userId", "!=", exceptUserId)
+      .where((eb) =>
+        eb.or([isActive, eb("status", "=", "registered").and("holdExpiresAt", ">", now)]),
+      ),
+  );
 
 /** The reply of a call that changed the registration in its path. */
 export const theRegistration = ({ work, params }: CallerChange) =>

@@ -1,3 +1,4 @@
+import { compareNames } from "../../../core/compareNames";
 import type { api } from "../../../core/contracts/api";
 import type { JoinRequest } from "../../../core/contracts/registrations";
 import { grants } from "../../../core/rights";
@@ -20,7 +21,7 @@ export async function loadJoinRequests(db: Db, tournamentId: string): Promise<Jo
 }
 
 export const inOrderOfNames = <Named extends { displayName: string }>(people: Named[]) =>
-  people.sort((one, other) => one.displayName.localeCompare(other.displayName));
+  people.sort((one, other) => compareNames(one.displayName, other.displayName));
 
 export async function loadRoster({ db, tournament: { id }, role }: Read<typeof api.getRoster>) {
   const games = await loadGames(db, id);

@@ -8,6 +8,7 @@ import { assertNotCancelled, assertNotOver } from "../../../core/events/entry";
 import { canonicalFaction } from "../../../core/lists";
 import { assertInField, assertRoom, walkInSeat } from "../../../core/registrations/transitions";
 import { personKey } from "../../../core/roster/names";
+import { countOf } from "../../db/countOf";
 import { type EventChange, record } from "../../happenings";
 import { assertSeen } from "../../http/unseenChanges";
 import type { Write } from "../access/calls";
@@ -34,6 +35,22 @@ async function assertNewNames(
   }
 }
 
+/** Removed and dropped ones included, since their rows stay. */
+const MOST_WALK_INS = 1000;
+
+async function assertFewEnough({ work: { db }, tournament }: EventChange, wanted: number) {
+  const added = await countOf(
+    db
+      .selectFrom("registrations")
+      .innerJoin("users", "users.id", "registrations.userId")
+      .where("tournamentId", "=", tournament.id)
+      .where("kind", "=", "walkIn"),
+  );
+  if (added + wanted > MOST_WALK_INS) {
+    throw new Refusal("conflict", "An event takes 1,000 walk-ins in all, removed ones included.");
+  }
+}
+
 export async function addWalkIns(change: Write<typeof api.addWalkIns>) {
   const {
     work,
@@ -43,6 +60,7 @@ export async function addWalkIns(change: Write<typeof api.addWalkIns>) {
   assertNotOver(tournament);
   await assertNewNames(change, walkIns);
   assertRoom(await situationOf(change), walkIns.length);
+  await assertFewEnough(change, walkIns.length);
 
   const items: Registration[] = [];
   for (const walkIn of walkIns) {

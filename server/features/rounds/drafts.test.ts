@@ -181,3 +181,9 @@ test("one call pairs the next round, and a second tap leaves it as it is", async
   assert.equal(again.round.id, first.round.id);
   assert.ok(again.round.version > first.round.version);
 });
+
+test("a refused pairing leaves no draft behind", async (t) => {
+  const { organizer, tournament } = await eventWithPlayers(await useServer(t), 1);
+  await assertRefused(organizer.call(api.pairNextRound, bare(tournament.id)), "conflict");
+  assert.deepEqual((await organizer.call(api.listRounds, byId(tournament.id))).items, []);
+});

@@ -4,6 +4,7 @@ import { api } from "../../../core/contracts/api";
 import { assertRefused } from "../../testing/client";
 import { byId, eventWithPlayers } from "../../testing/events";
 import { submitNewList } from "../../testing/lists";
+import { matchAtTableOne } from "../../testing/matches";
 import { finishRound, playGames, playRound, publishSeating } from "../../testing/rounds";
 import { useServer } from "../../testing/useServer";
 import { eventAmong, readLeaderboard } from "./testing/seasons";
@@ -101,4 +102,18 @@ test("an unknown season and a made-up cursor are refused", async (t) => {
   for (const cursor of ["nonsense", "x~y", "99999999999:1~y"]) {
     await assertRefused(visitor.call(api.getLeaderboard, { query: { cursor } }), "invalid");
   }
+});
+
+test("a list that comes after Start, or after the result, still gives that game its faction", async (t) => {
+  const { ana, bo, match, organizer, score } = await matchAtTableOne(await useServer(t));
+  await ana.call(api.startMatch, byId(match.id));
+  await submitNewList(ana, { faction: "Orks" });
+  await submitNewList(ana, { faction: "Tyranids" });
+  await score(organizer, 70, 30);
+  await submitNewList(bo, { faction: "Necrons" });
+  const { factions } = await ana.call(api.getStats, { query: {} });
+  assert.deepEqual(factions.map(({ faction, games }) => [faction, games]).sort(), [
+    ["Necrons", 1],
+    ["Orks", 1],
+  ]);
 });

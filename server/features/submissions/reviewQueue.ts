@@ -1,6 +1,7 @@
 import type { ReviewItem } from "../../../core/contracts/review";
 import type { Db } from "../../db/database";
 import { isActive, toRegistration } from "../registrations/queries";
+import { inOrderOfNames } from "../registrations/roster";
 
 /** By name. Walk-ins have no account to submit from, so they owe no list. */
 export async function loadReviewQueue(db: Db, tournamentId: string): Promise<ReviewItem[]> {
@@ -15,14 +16,14 @@ export async function loadReviewQueue(db: Db, tournamentId: string): Promise<Rev
     .where(isActive)
     .orderBy("registrations.id")
     .execute();
-  return rows
-    .map(({ displayName, name, totalPoints, pointsLimit, ...row }) => ({
+  return inOrderOfNames(
+    rows.map(({ displayName, name, totalPoints, pointsLimit, ...row }) => ({
       displayName,
       registration: toRegistration(row),
       list:
         name === null || totalPoints === null || pointsLimit === null
           ? null
           : { name, totalPoints, pointsLimit },
-    }))
-    .sort((a, b) => a.displayName.localeCompare(b.displayName));
+    })),
+  );
 }

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import { MAX_TERRAIN_PIECES } from "../../../core/contracts/terrain";
+import { countOf } from "../../db/countOf";
 import type { Db } from "../../db/database";
 import { record } from "../../happenings";
 import { assertSeen } from "../../http/unseenChanges";
@@ -23,12 +24,10 @@ export async function addPiece(change: Write<typeof api.addTerrainPiece>) {
     params: { id: tournamentId },
     body,
   } = change;
-  const { count } = await db
-    .selectFrom("terrainPieces")
-    .select(({ fn }) => fn.countAll().as("count"))
-    .where("tournamentId", "=", tournamentId)
-    .executeTakeFirstOrThrow();
-  if (Number(count) >= MAX_TERRAIN_PIECES) {
+  const count = await countOf(
+    db.selectFrom("terrainPieces").where("tournamentId", "=", tournamentId),
+  );
+  if (count >= MAX_TERRAIN_PIECES) {
     throw new Refusal("conflict", `A tournament can have ${MAX_TERRAIN_PIECES} terrain pieces.`);
   }
   const piece = { ...body, id: randomUUID(), tournamentId };

@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { Refusal } from "../../../core/contracts/errors";
 import type { Registration } from "../../../core/contracts/registrations";
 import type { Payment } from "../../../core/contracts/tickets";
 import { afterPayment } from "../../../core/registrations/transitions";
 import { isExhausted } from "../../../core/tickets/price";
 import { type Context, instantAfter } from "../../context";
+import { countOf } from "../../db/countOf";
 import type { Db } from "../../db/database";
 import type { Confirmation } from "../../gateways/payment";
 import { type EventChange, record } from "../../happenings";
@@ -21,6 +23,8 @@ import { refundPayment } from "./refunds";
 
 /** A payment that has no intent after this long was cut off before it reached the gateway. */
 const INTENT_PATIENCE_MS = MINUTE_MS;
+
+const MOST_ATTEMPTS = 30;
 
 const findPayment = (db: Db, id: string) =>
   db.selectFrom("payments").selectAll().where("id", "=", id).executeTakeFirst();
@@ -48,15 +52,20 @@ export async function insertPayment(
 ) {
   const { work } = change;
   const { db, now } = work;
+  const attempt =
+    1 + (await countOf(db.selectFrom("payments").where("registrationId", "=", registration.id)));
+  if (attempt > MOST_ATTEMPTS && method !== "door") {
+    throw new Refusal(
+      "conflict",
+      `You have tried to pay ${MOST_ATTEMPTS} times. Pay the organizer instead.`,
+    );
+  }
   const payment = await db
     .insertInto("payments")
     .values({
       id: randomUUID(),
       registrationId: registration.id,
-      attempt: db
-        .selectFrom("payments")
-        .select((eb) => eb(eb.fn.countAll<number>(), "+", 1).as("next"))
-        .where("registrationId", "=", registration.id),
+      attempt,
       method,
       status,
       amountMinor: totalMinor,

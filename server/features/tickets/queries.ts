@@ -1,6 +1,7 @@
 import type { Ticket } from "../../../core/contracts/tickets";
 import type { Db, Row } from "../../db/database";
 import { toRegistration } from "../registrations/queries";
+import { inOrderOfNames } from "../registrations/roster";
 
 export type PaymentRow = Row<"payments">;
 
@@ -20,8 +21,10 @@ async function loadTickets(db: Db, column: "id" | "tournamentId", id: string): P
     .selectAll("payments")
     .orderBy("attempt", "desc")
     .execute();
+  const attempts = new Map(rows.map((row) => [row.id, [] as PaymentRow[]]));
+  for (const payment of payments) attempts.get(payment.registrationId)?.push(payment);
   return rows.map(({ displayName, ...row }) => {
-    const payment = leadingPayment(payments.filter((each) => each.registrationId === row.id));
+    const payment = leadingPayment(attempts.get(row.id) ?? []);
     return {
       registration: toRegistration(row),
       displayName,
@@ -35,12 +38,12 @@ export const loadTicket = async (db: Db, registrationId: string) =>
 
 /** Everyone who has a seat, owes for one, or was refunded. */
 export const loadTicketsOf = async (db: Db, tournamentId: string) =>
-  (await loadTickets(db, "tournamentId", tournamentId))
-    .filter(
+  inOrderOfNames(
+    (await loadTickets(db, "tournamentId", tournamentId)).filter(
       ({ registration }) =>
         registration.status === "registered" || registration.paymentStatus === "refunded",
-    )
-    .sort((a, b) => a.displayName.localeCompare(b.displayName));
+    ),
+  );
 
 export async function hasSoldTickets(
   db: Db,

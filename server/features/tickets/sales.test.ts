@@ -1,12 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { api } from "../../../core/contracts/api";
+import { awaitsPayment } from "../../../core/tickets/price";
 import { assertRefused } from "../../testing/client";
-import { byId } from "../../testing/events";
+import { byId, eventWithPlayers } from "../../testing/events";
 import { eventually } from "../../testing/eventually";
-import { publishNextRound } from "../../testing/rounds";
+import { logOf, mailsOf } from "../../testing/notifications";
+import { playRound, publishNextRound, tablesOf } from "../../testing/rounds";
 import { paidEvent, pay } from "../../testing/tickets";
-import { MINUTE_MS } from "../../time";
+import { useServer } from "../../testing/useServer";
+import { HOUR_MS, MINUTE_MS } from "../../time";
 
 test("the organizer sees who has paid, and takes payment at the door", async (t) => {
   const { organizer, at, player, bank } = await paidEvent(t, ["Ann", "Bob", "Cat"]);
@@ -114,4 +117,39 @@ test("tickets and coupons are closed to the wrong person", async (t) => {
   ]) {
     await assertRefused(call(), "forbidden");
   }
+});
+
+test("Admit and Approve both ask for payment while the checkout is open", async (t) => {
+  const server = await useServer(t);
+  const priced = { access: "request", priceMinor: 2000, currency: "EUR" } as const;
+  const { organizer, player } = await eventWithPlayers(server, ["Ann", "Bob"], priced);
+  for (const [name, call] of [
+    ["Ann", api.admitLateEntry],
+    ["Bob", api.approveJoinRequest],
+  ] as const) {
+    assert.ok(awaitsPayment(await organizer.call(call, byId(player(name).registrationId))), name);
+    assert.match(
+      (await mailsOf(server, player(name)))[0]?.text ?? "",
+      /Pay for your ticket of €20\.00/,
+    );
+  }
+});
+
+test("a late entrant plays at once, is told what they owe, and pays at the door", async (t) => {
+  const event = await paidEvent(t, ["Ann", "Bob"]);
+  const { server, organizer, at } = event;
+  for (const player of event.players) await pay(player);
+  await playRound(event);
+  const cat = await server.signUp("Cat");
+  const seat = byId((await cat.call(api.requestLateEntry, at)).id);
+  assert.equal((await organizer.call(api.admitLateEntry, seat)).paymentStatus, "pending");
+  assert.match((await logOf(cat))[0]?.body ?? "", /Pay €20\.00 for your ticket to the organizer/);
+
+  server.advanceClock(HOUR_MS);
+  assert.match(tablesOf(await publishNextRound(event)).join(), /Cat/);
+  const owing = async () =>
+    (await organizer.call(api.getRoster, at)).players.map(({ owesTicket }) => owesTicket);
+  assert.deepEqual(await owing(), [false, false, true]);
+  await organizer.call(api.markTicketPaid, seat);
+  assert.deepEqual(await owing(), [false, false, false]);
 });

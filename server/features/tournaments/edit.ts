@@ -6,6 +6,7 @@ import { type TournamentChange, currencyRule } from "../../../core/contracts/tou
 import { assertNotCancelled, assertNotOver } from "../../../core/events/entry";
 import { afterPriceRemoval } from "../../../core/registrations/transitions";
 import { ticketPrice } from "../../../core/tickets/price";
+import { countOf } from "../../db/countOf";
 import type { TournamentRecord } from "../../db/tables/tournaments";
 import { assertSeen } from "../../http/unseenChanges";
 import { DAY_MS } from "../../time";
@@ -28,12 +29,9 @@ const contradictions = {
   },
   async roundCount({ db }, { id, state, roundCount }) {
     if (state === "completed") return "The tournament is over, so its rounds are settled.";
-    const { closed } = await db
-      .selectFrom("rounds")
-      .select((eb) => eb.fn.countAll<number>().as("closed"))
-      .where("tournamentId", "=", id)
-      .where("state", "=", "closed")
-      .executeTakeFirstOrThrow();
+    const closed = await countOf(
+      db.selectFrom("rounds").where("tournamentId", "=", id).where("state", "=", "closed"),
+    );
     if (roundCount <= closed) {
       return `Round ${closed} has been played. To stop here, end the tournament in Round control.`;
     }

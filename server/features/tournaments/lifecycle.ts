@@ -5,12 +5,12 @@ import type { TournamentInput } from "../../../core/contracts/tournaments";
 import { assertNotCancelled } from "../../../core/events/entry";
 import { afterCancellation } from "../../../core/registrations/transitions";
 import type { Context } from "../../context";
+import { countOf } from "../../db/countOf";
+import type { Db } from "../../db/database";
 import { type EventChange, record } from "../../happenings";
-import { DAY_MS } from "../../time";
 import { transact } from "../../work";
 import { loadAssociates } from "../access/people";
 import { toTournamentRecord } from "../access/records";
-import { type Allowance, spendAllowance } from "../accounts/allowances";
 import { lockAccount } from "../accounts/users";
 import { renewInvitations } from "../invitations/invite";
 import { moveEverySeat } from "../registrations/save";
@@ -18,17 +18,21 @@ import { addStartingTerrain } from "../terrain/startingTerrain";
 import { describeTournament } from "./queries";
 import { saveTournament, toSettingColumns } from "./save";
 
-const tournamentsPerAccount: Allowance = {
-  name: "tournaments",
-  limit: 2000,
-  periodMs: DAY_MS,
-  refusal: "You can create 2,000 tournaments a day. Go on tomorrow.",
-};
+const MOST_TOURNAMENTS = 2000;
+
+async function assertRoomForTournament(db: Db, ownerId: string) {
+  if (
+    (await countOf(db.selectFrom("tournaments").where("organizerId", "=", ownerId))) >=
+    MOST_TOURNAMENTS
+  ) {
+    throw new Refusal("conflict", "An account can own 2,000 tournaments. Delete a draft first.");
+  }
+}
 
 export const createTournament = (context: Context, user: User, input: TournamentInput) =>
   transact(context, async (work) => {
     await lockAccount(work, user.id);
-    await spendAllowance(work, tournamentsPerAccount, user.id);
+    await assertRoomForTournament(work.db, user.id);
     const row = await work.db
       .insertInto("tournaments")
       .values({

@@ -1,0 +1,123 @@
+import fc from "fast-check";
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { Refusal } from "../contracts/errors";
+import { isOver } from "../events/entry";
+import { tournamentWith } from "../events/testing";
+import { awaitsPayment, hasSeat, holdsSeat } from "../tickets/price";
+import {
+  type Seat,
+  type Situation,
+  type Transition,
+  afterAccountDeletion,
+  afterAdmission,
+  afterCancellation,
+  afterCheckout,
+  afterDoorPayment,
+  afterDrop,
+  afterJoin,
+  afterLateRequest,
+  afterPayment,
+  afterPriceRemoval,
+  afterRefund,
+  afterReinstatement,
+  afterRejection,
+  afterRemoval,
+  afterWithdrawal,
+  noSeat,
+} from "./transitions";
+
+const guest = { email: "ada@example.com", decidesRequests: false };
+
+const rules: Record<string, Transition> = {
+  join: (seat, situation) => afterJoin(seat, situation, guest),
+  joinInvited: (seat, situation) => afterJoin(seat, situation, { ...guest, invitation: "sent" }),
+  askLate: (seat, situation) => afterLateRequest(seat, situation, guest),
+  admit: afterAdmission,
+  reject: afterRejection,
+  withdraw: afterWithdrawal,
+  remove: (seat, situation) => afterRemoval(seat, situation, false),
+  drop: afterDrop,
+  reinstate: (seat, situation) => afterReinstatement(seat, situation, false),
+  checkOut: afterCheckout,
+  pay: (seat, situation) => afterPayment(seat, situation, true),
+  payAtDoor: afterDoorPayment,
+  refund: afterRefund,
+  removePrice: afterPriceRemoval,
+  cancel: afterCancellation,
+  deleteAccount: afterAccountDeletion,
+};
+
+/** Ten minutes pass with each step, and registration closes after the fourth. */
+const timeOf = (step: number) => new Date(Date.UTC(2099, 0, 8, 8, 20 + 10 * step)).toISOString();
+
+const steps = fc.array(
+  fc.record({
+    name: fc.constantFrom(...Object.keys(rules)),
+    state: fc.constantFrom(
+      "published",
+      "published",
+      "published",
+      "running",
+      "completed",
+      "cancelled",
+    ),
+    seatsTaken: fc.constantFrom(0, 0, 15, 16),
+  }),
+  { minLength: 8, maxLength: 20 },
+);
+
+const takesSeat = (seat: Seat, now: string) =>
+  (hasSeat(seat) && !seat.dropped) || holdsSeat(seat, now);
+
+function attempt(rule: Transition, seat: Seat, situation: Situation) {
+  try {
+    return rule(seat, situation);
+  } catch (error) {
+    if (error instanceof Refusal) return seat;
+    throw error;
+  }
+}
+
+test("whatever happens to a seat, the limit, the price and the money hold", () => {
+  const seen = new Set<string>();
+  const lives = fc.property(
+    fc.constantFrom("open", "request", "invite"),
+    fc.boolean(),
+    steps,
+    (access, priced, life) => {
+      let seat = noSeat;
+      for (const [step, { name, state, seatsTaken }] of life.entries()) {
+        const tournament = tournamentWith({
+          access,
+          state,
+          priceMinor: priced ? 2000 : null,
+          currency: "EUR",
+        });
+        const situation = { tournament, now: timeOf(step), seatsTaken };
+        const rule = rules[name] as Transition;
+        const after = attempt(rule, seat, situation);
+        if (after !== seat) seen.add(name);
+
+        assert.deepEqual(attempt(rule, after, situation), after, "a repeat changes nothing");
+        if (
+          takesSeat(after, situation.now) &&
+          !takesSeat(seat, situation.now) &&
+          name !== "removePrice"
+        ) {
+          assert.ok(seatsTaken < tournament.playerLimit && !isOver(tournament), "there was room");
+        }
+        if (priced && after.status === "registered" && seat.status !== "registered") {
+          assert.equal(after.paymentStatus, "pending", "every way in owes the ticket");
+        }
+        if (seat.paymentStatus === "paid") assert.match(after.paymentStatus, /paid|refunded/);
+        if (after.status !== "registered") assert.match(after.paymentStatus, /none|refunded/);
+        if (after.seatLoss) assert.equal(after.status, "withdrawn");
+        if (after.holdExpiresAt) assert.ok(awaitsPayment(after));
+        seat = after;
+      }
+    },
+  );
+  fc.assert(lives, { seed: 1, numRuns: 2000 });
+  assert.deepEqual([...seen].sort(), Object.keys(rules).sort());
+});

@@ -1,0 +1,107 @@
+import assert from "node:assert/strict";
+import { rmSync } from "node:fs";
+import { test } from "node:test";
+import { defaultPairingRules, defaultScoring } from "../../../core/contracts/tournaments";
+import { sqliteFileIn } from "../../db/files";
+import { migrate, migrations } from "../../db/migrate";
+import { openPostgres } from "../../db/postgres";
+import { openSqlite } from "../../db/sqlite";
+import { inDays, tournamentBody } from "../../testing/events";
+import { scratchFolder } from "../../testing/serverProcess";
+import { freshLocation } from "../../testing/testStore";
+import { watchedGateway } from "../../testing/tickets";
+import { useServer } from "../../testing/useServer";
+import { findRegistration } from "../registrations/queries";
+
+test("payments, refunds and mail that the first release left unfinished are taken up", async (t) => {
+  const fresh = await freshLocation();
+  const location =
+    fresh.kind === "memory" ? ({ kind: "sqlite", folder: scratchFolder() } as const) : fresh;
+  const db =
+    location.kind === "postgres"
+      ? openPostgres(location.url)
+      : openSqlite(sqliteFileIn(location.folder));
+  await migrate(db, migrations, "001");
+  const createdAt = inDays(-1);
+  await db
+    .insertInto("users")
+    .values({
+      id: "ann",
+      kind: "account",
+      displayName: "Ann",
+      named: 1,
+      theme: "system",
+      createdAt,
+    })
+    .execute();
+  const settings = {
+    ...tournamentBody(),
+    description: "",
+    timeZone: "UTC",
+    seasonId: "2027",
+    priceMinor: 2000,
+    currency: "EUR",
+    scoring: JSON.stringify(defaultScoring),
+    pairingRules: JSON.stringify(defaultPairingRules),
+  };
+  await db
+    .insertInto("tournaments")
+    .values({ ...settings, id: "open", organizerId: "ann", state: "published", createdAt })
+    .execute();
+  const inEvent = { tournamentId: "open", createdAt };
+  await db
+    .insertInto("registrations")
+    .values({
+      ...inEvent,
+      id: "seat",
+      userId: "ann",
+      status: "registered",
+      paymentStatus: "pending",
+      holdExpiresAt: createdAt,
+      lot: 1,
+    })
+    .execute();
+  const payment = {
+    registrationId: "seat",
+    amountMinor: 2000,
+    currency: "EUR",
+    method: "card",
+    createdAt,
+  } as const;
+  await db
+    .insertInto("payments")
+    .values([
+      {
+        ...payment,
+        id: "first",
+        attempt: 1,
+        providerRef: "to-refund",
+        status: "succeeded",
+        refund: "due",
+      },
+      {
+        ...payment,
+        id: "second",
+        attempt: 2,
+        providerRef: "to-confirm",
+        status: "pending",
+        refund: "none",
+      },
+    ])
+    .execute();
+  await db
+    .insertInto("invitations")
+    .values({ ...inEvent, id: "cut-off", email: "bob@example.com", token: "t", status: "sent" })
+    .execute();
+  await db.destroy();
+
+  const { bank, payments } = watchedGateway();
+  const server = await useServer(t, { location, payments });
+  t.after(() => rmSync(location.folder, { recursive: true, force: true }));
+  await server.settle();
+  assert.deepEqual(bank.refunds, ["to-refund"]);
+  assert.equal((await findRegistration(server.context.db, "seat")).paymentStatus, "paid");
+  assert.deepEqual(await server.context.db.selectFrom("invitations").select("mail").execute(), [
+    { mail: "failed" },
+  ]);
+});

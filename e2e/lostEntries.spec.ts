@@ -19,7 +19,8 @@ import {
 } from "./support";
 import { eventWithSubmittedList } from "./support/lists";
 
-const ONE_WRITE = { only: WRITES, times: 1 };
+/** The app itself tries once more while its socket is live. */
+const ONE_TAP = { only: WRITES, times: 2 };
 const NO_ANSWER = "No answer came from the server. Try again.";
 
 async function typeScore(page: Page, ana: number, bo: number) {
@@ -178,7 +179,7 @@ test("after a lost reply, a second Add time adds nothing, and a later one does",
   const desk = await device(organizer, screenPaths.eventPage(tournament.id, "control"));
 
   await button(desk, "Change time").click();
-  wifi(desk).loseReplies(ONE_WRITE);
+  wifi(desk).loseReplies(ONE_TAP);
   await button(desk, "Add time").click();
   await expect(text(desk, NO_ANSWER)).toBeVisible();
   await button(desk, "Add time").click();
@@ -197,7 +198,7 @@ test("after a lost reply, a second Save makes no second tournament or piece", as
   const organizer = await server.signUp("Olivia");
   const desk = await device(organizer, "/events/new");
   await field(desk, "Name").fill("Spring Open");
-  wifi(desk).loseReplies(ONE_WRITE);
+  wifi(desk).loseReplies(ONE_TAP);
   await button(desk, "Save").click();
   await expect(text(desk, NO_ANSWER)).toBeVisible();
   await button(desk, "Save").click();
@@ -210,7 +211,7 @@ test("after a lost reply, a second Save makes no second tournament or piece", as
   const before = await pieces();
   await goTo(desk, screenPaths.eventPage(id, "terrain"));
   await button(desk, "Add piece").click();
-  wifi(desk).loseReplies(ONE_WRITE);
+  wifi(desk).loseReplies(ONE_TAP);
   await button(desk, "Save").click();
   await expect(text(desk, NO_ANSWER)).toBeVisible();
   await field(desk, "Depth").fill("2");
@@ -247,4 +248,21 @@ test("an editor doesn't overwrite a setting that was changed while it was open",
   expect(await name()).toBe("Theirs");
   await button(desk, "Save").click();
   await expect.poll(name).toBe("Mine");
+});
+
+test("one lost reply is made up for unasked, and the error of two goes by itself", async ({
+  server,
+  device,
+}) => {
+  const { organizer, tournament } = await eventWithPlayers(server, 4);
+  const desk = await device(organizer, screenPaths.eventPage(tournament.id, "control"));
+  await expect(text(desk, /^Live$/)).toBeVisible();
+  wifi(desk).loseReplies(ONE_TAP);
+  await button(desk, "Generate pairings").click();
+  await expect(button(desk, "Publish round 1")).toBeVisible();
+  await expect(text(desk, NO_ANSWER)).toBeHidden();
+
+  wifi(desk).loseReplies({ only: WRITES, times: 1 });
+  await button(desk, "Publish round 1").click();
+  await expect(text(desk, "Round 1 is published.")).toBeVisible();
 });

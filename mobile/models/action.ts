@@ -25,9 +25,16 @@ interface ActionOptions<E extends Endpoint> {
   replaces?: object;
 }
 
-type ActionState<E extends Endpoint> = { data?: ReplyOf<E>; error: Error | null } & (
-  { isPending: true; variables: RequestOf<E> } | { isPending: false; variables?: RequestOf<E> }
-);
+interface Failure {
+  error: Error | null;
+  tournamentId?: string;
+  /** A change was heard while the call was out: most likely its own, with only the reply lost. */
+  isOvertaken?: boolean;
+}
+
+type ActionState<E extends Endpoint> = Failure & { data?: ReplyOf<E> } & (
+    { isPending: true; variables: RequestOf<E> } | { isPending: false; variables?: RequestOf<E> }
+  );
 
 const idle = { isPending: false, error: null } as const;
 
@@ -58,22 +65,27 @@ const dependsOnState = (error: Error) =>
   !(error instanceof Refusal) ||
   !(error.field || ["invalid", "stale", "wrongCode", "couponUnknown"].includes(error.code));
 
+function onNewsOf(tournamentId: string | undefined, listener: () => void) {
+  return onNews((news) => {
+    if (tournamentId && news.tournamentId && news.tournamentId !== tournamentId) return;
+    if (!news.changes?.includes("otherEvents")) listener();
+  });
+}
+
 /** Calls `clear` once the connection or the tournament has changed under an error. */
-function useExpiry(error: Error | null, tournamentId: string | undefined, clear: () => void) {
+function useExpiry({ error, tournamentId, isOvertaken }: Failure, clear: () => void) {
   useEffect(() => {
     if (!error || !dependsOnState(error)) return;
     const readAt = Date.now() + READING_MS;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const stop = onNews((news) => {
-      if (tournamentId && news.tournamentId && news.tournamentId !== tournamentId) return;
-      if (news.changes?.includes("otherEvents")) return;
-      timer ??= setTimeout(clear, readAt - Date.now());
-    });
+    const expire = () => void (timer ??= setTimeout(clear, readAt - Date.now()));
+    if (isOvertaken) expire();
+    const stop = onNewsOf(tournamentId, expire);
     return () => {
       stop();
       clearTimeout(timer);
     };
-  }, [error, tournamentId, clear]);
+  }, [error, tournamentId, isOvertaken, clear]);
 }
 
 /**
@@ -82,40 +94,49 @@ function useExpiry(error: Error | null, tournamentId: string | undefined, clear:
  */
 export function useAction<E extends Endpoint>(endpoint: E, options: ActionOptions<E> = {}) {
   const [state, setState] = useState<ActionState<E>>(idle);
-  const [form] = useState(() => ({}));
+  const form = useRef({ isOpen: true });
   const awaited = useRef<object>(undefined);
   const seen = useRef(options.replaces);
   const isLive = useConnection((status) => state.error !== null && status === "live");
 
   const leave = useCallback(() => {
     awaited.current = undefined;
-    closeForm(form);
-  }, [form]);
+    closeForm(form.current);
+    form.current = { isOpen: true };
+  }, []);
   useEffect(() => leave, [leave]);
 
-  const scopeOfRequest = (request?: RequestOf<E>) =>
-    scopeOf(endpoint.path, request as LooseRequest, undefined);
   useExpiry(
-    state.error,
-    scopeOfRequest(state.variables),
+    state,
     useCallback(() => setState(idle), []),
   );
 
   async function run(request: RequestOf<E>, callbacks: Callbacks<E>) {
     const attempt = (awaited.current = {});
     setState({ isPending: true, variables: request, error: null });
+    const tournamentId = scopeOf(endpoint.path, request as LooseRequest, undefined);
+    let heardNews = false;
+    const stopListening = onNewsOf(tournamentId, () => (heardNews = true));
     let written;
     try {
-      written = await writeOnce(endpoint, withWas(request, seen.current ?? options.replaces), form);
+      written = await writeOnce(
+        endpoint,
+        withWas(request, seen.current ?? options.replaces),
+        form.current,
+      );
     } catch (caught) {
       const error = caught as Error;
+      const isOvertaken =
+        heardNews && error instanceof Unreachable && useConnection.getState() === "live";
       // It may have arrived, with the socket down as well.
-      if (error instanceof Unreachable) void refresh({ tournamentId: scopeOfRequest(request) });
+      if (error instanceof Unreachable) void refresh({ tournamentId });
       // The user has been told, so their next try replaces what stands then.
       if (error instanceof Refusal && error.code === "stale") seen.current = undefined;
       if (awaited.current !== attempt) return unseenFailureListeners.forEach((tell) => tell(error));
-      setState({ isPending: false, variables: request, error });
+      setState({ isPending: false, variables: request, error, tournamentId, isOvertaken });
       return void callbacks.onError?.(error);
+    } finally {
+      stopListening();
     }
     const wasAwaited = awaited.current === attempt;
     seen.current = undefined;

@@ -30,8 +30,10 @@ function outdatedBy(news: News) {
     predicate(query) {
       const scope = scopeOfQuery(query);
       if (tournamentId && scope && scope !== tournamentId) return false;
-      const dependencies = dependenciesByPath.get(pathOf(query)) ?? [];
-      return !changes || changes.some((change) => dependencies.includes(change));
+      const path = pathOf(query);
+      // The account's own replies hear of a tournament on the account's topic.
+      if (!changes) return !tournamentId || path.includes(":id");
+      return changes.some((change) => dependenciesByPath.get(path)?.includes(change));
     },
   });
 }

@@ -68,7 +68,7 @@ export function createStoredState<State>(options: StoredStateOptions<State>) {
 
   const loaded = load();
   stores.push({ key, loaded, reset: () => store.setState({ state: initial }) });
-  onStorageChangedElsewhere(key, load);
+  onStorageChangedElsewhere(key, () => void load());
 
   return {
     loaded,

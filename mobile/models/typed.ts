@@ -25,6 +25,9 @@ export const pastedText = createTyped("pastedTexts", z.string());
 /** By the registration whose list is being rejected. */
 export const rejectionNotes = createTyped("rejectionNotes", z.string());
 
+/** By the registration that the note is on. */
+export const playerNotes = createTyped("playerNotes", z.string());
+
 const settingsSchema = z.record(z.string(), z.unknown());
 
 /** What was changed in an editor, by tournament. */

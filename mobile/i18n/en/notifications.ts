@@ -40,7 +40,7 @@ export const notifications = {
     playerDropped: { title: "Player dropped", hint: "Somebody leaves with a game to play" },
     tableByMail: {
       title: "Mail me my table",
-      hint: "Each round. It reaches you with the app closed",
+      hint: "Each round, even with the app closed",
     },
   },
 };

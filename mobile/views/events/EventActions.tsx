@@ -37,8 +37,8 @@ export function findActions(
   now: string,
 ): Actions {
   const step = nextEntryStep(tournament, viewerId, now);
-  // Visitors to an event that has closed have come to watch, and its organizers ask nobody.
-  const withheld = step === "lateEntry" && (!viewerId || may(tournament, "requests"));
+  // Visitors to an event that has closed have come to watch, and its staff to run it.
+  const withheld = step === "lateEntry" && (!viewerId || !!tournament.myRole);
   return { main: findMain(tournament), step: withheld ? null : step };
 }
 

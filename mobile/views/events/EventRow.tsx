@@ -4,7 +4,7 @@ import type { ListedTournament } from "../../../core/contracts/tournaments";
 import { entryStatus, isOver, isUnstarted } from "../../../core/events/entry";
 import { formatEventDay, formatInEventZone, weekdayAndTime } from "../../../core/events/eventTime";
 import { screenPaths } from "../../../core/screenPaths";
-import { ticketPrice } from "../../../core/tickets/price";
+import { paysAtDoor, ticketPrice } from "../../../core/tickets/price";
 import {
   Badge,
   Column,
@@ -31,7 +31,7 @@ interface Props extends RowPosition {
 }
 
 export function EventRow({ tournament, now, listChanged, ...position }: Props) {
-  const { id, name, startAt, playerCount, playerLimit } = tournament;
+  const { id, name, startAt, playerCount, playerLimit, myRegistration: own } = tournament;
   const status = entryStatus(tournament);
   const isOut = status === "lost" || status === "rejected";
   const near = Math.abs(Date.parse(startAt) - Date.parse(now)) < NEAR_MS;
@@ -60,6 +60,7 @@ export function EventRow({ tournament, now, listChanged, ...position }: Props) {
                 title={t(`events.status.${entryKey(tournament, status)}`)}
               />
             )}
+            {own && paysAtDoor(own) && <Badge tone="attention" title={t("events.status.unpaid")} />}
             {listChanged && <Badge tone="attention" title={t("events.listChanged")} />}
             {(!status || tournament.state !== "published") && (
               <EventBadges tournament={tournament} now={now} />

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Tournament } from "../../../core/contracts/tournaments";
-import { registrationWith, tournamentWith } from "../../../core/events/testing";
+import { asStaff, registrationWith, tournamentWith } from "../../../core/events/testing";
 import { answer, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
 import { EventScreen } from "./EventScreen";
@@ -51,17 +51,32 @@ test("joining a paid event leads to checkout", async () => {
   await waitFor(() => expect(router.push).toHaveBeenCalledWith("/events/open/checkout"));
 });
 
-test("publishing a draft brings the organizer's other tools", async () => {
+async function publishDraft(overrides?: Partial<Tournament>) {
   await signInAs({ id: "olivia" });
+  const published = tournamentWith({ ...asStaff("owner"), ...overrides });
   answer(api.publishTournament, () => {
-    answer(api.getTournament, () => tournamentWith());
-    return tournamentWith();
+    answer(api.getTournament, () => published);
+    return published;
   });
-  await show({ state: "draft" });
-  const publish = await screen.findByRole("button", { name: "Publish" });
-  await waitFor(() => expect(publish).toBeEnabled());
-  fireEvent.press(publish);
+  await show({ ...published, state: "draft" });
+  await press("Publish");
+}
+
+test("publishing a draft brings the organizer's other tools", async () => {
+  await publishDraft();
   await screen.findByText("Published. Players can join now.");
   await press("Round control");
   expect(router.navigate).toHaveBeenCalledWith("/events/open/control");
+});
+
+test("publishing after the registration deadline says that nobody can join", async () => {
+  await publishDraft({ registrationDeadline: "2020-01-01T00:00:00.000Z" });
+  expect(await screen.findByText(/^Published, but registration has closed/)).toBeOnTheScreen();
+});
+
+test("a judge can't publish a draft, and is told why there is nothing to do", async () => {
+  await signInAs();
+  await show({ state: "draft", ...asStaff("judge") });
+  expect(screen.getByText(/isn't published yet/)).toBeOnTheScreen();
+  expect(screen.queryByText("Publish")).toBeNull();
 });

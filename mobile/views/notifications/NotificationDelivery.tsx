@@ -30,10 +30,13 @@ export function NotificationDelivery() {
     if (registration.userId === session.get().user?.id) void offerNotificationsOnce();
   });
 
-  useLiveMessage("notification", async ({ notification }) => {
+  useLiveMessage("notification", ({ notification }) => {
     if (AppState.currentState === "background") {
-      const shown = await showSystemNotification(notification).catch(() => false);
-      if (!shown) waiting.current = notification;
+      void showSystemNotification(notification)
+        .catch(() => false)
+        .then((shown) => {
+          if (!shown) waiting.current = notification;
+        });
     } else if (notification.path !== pathname) {
       // The subject's own screen shows the news by itself.
       announce(asBanner(notification));

@@ -20,18 +20,18 @@ import {
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { usePlayerNotes } from "../../models/staff";
+import { playerNotes } from "../../models/typed";
 import { ActionError } from "../shared/ActionError";
 import { FormField } from "../shared/FormField";
 import { Loaded } from "../shared/Loaded";
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 
 interface Props {
   player: RosterPlayer;
   mayErase: boolean;
-  /** Typed text by registration. It outlives the sheet, so a stray tap beside it loses nothing. */
-  drafts: Map<string, string>;
 }
 
-function Notes({ player, mayErase }: Omit<Props, "drafts">) {
+function Notes({ player, mayErase }: Props) {
   const query = usePlayerNotes(player.registrationId);
   const erase = useAction(api.removePlayerNote);
   const [erasing, setErasing] = useState<PlayerNote>();
@@ -93,13 +93,15 @@ function Notes({ player, mayErase }: Omit<Props, "drafts">) {
   );
 }
 
-export function PlayerNotes({ drafts, ...notes }: Props) {
+export function PlayerNotes(notes: Props) {
   const id = notes.player.registrationId;
+  const write = useDeviceWriter();
+  const keep = (text: string) => write(() => playerNotes.keep(id, text));
   // Also when the sheet has been closed meanwhile, or the note would wait to be added again.
-  const add = useAction(api.addPlayerNote, { onSuccess: () => void drafts.delete(id) });
+  const add = useAction(api.addPlayerNote, { onSuccess: () => keep("") });
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(playerNoteInputSchema),
-    defaultValues: { text: drafts.get(id) ?? "" },
+    defaultValues: { text: playerNotes.get(id) ?? "" },
   });
   const submit = handleSubmit((body) =>
     add.mutate({ params: { id }, body }, { onSuccess: () => reset({ text: "" }) }),
@@ -115,7 +117,7 @@ export function PlayerNotes({ drafts, ...notes }: Props) {
               label={t("staff.notes.label")}
               hint={t("staff.notes.hint")}
               onChange={(text) => {
-                drafts.set(id, text);
+                keep(text);
                 field.onChange(text);
               }}
               onSubmitEditing={() => void submit()}

@@ -17,11 +17,10 @@ import { WalkInForm } from "./WalkInForm";
 interface Props {
   player: RosterPlayer;
   tournament: Tournament;
-  noteDrafts: Map<string, string>;
   onClose: () => void;
 }
 
-function PlayerTools({ player, tournament, noteDrafts, onClose }: Props) {
+function PlayerTools({ player, tournament, onClose }: Props) {
   const over = isOver(tournament);
   const isOwnSeat = player.registrationId === tournament.myRegistration?.id;
   const edit = useAction(api.editWalkIn, { replaces: player });
@@ -43,7 +42,7 @@ function PlayerTools({ player, tournament, noteDrafts, onClose }: Props) {
       {over && <Notice message={t("roster.player.over")} />}
       <PlayerNotes
         player={player}
-        drafts={noteDrafts}
+
         mayErase={!isOwnSeat || may(tournament, "ownCase")}
       />
       {!over && may(tournament, "pairing") && <FixedTableForm player={player} onDone={onClose} />}
@@ -67,8 +66,7 @@ function PlayerTools({ player, tournament, noteDrafts, onClose }: Props) {
 export function PlayerSheet({
   player,
   ...props
-}: Omit<Props, "player" | "noteDrafts"> & { player?: RosterPlayer }) {
-  const [noteDrafts] = useState(() => new Map<string, string>());
+}: Omit<Props, "player"> & { player?: RosterPlayer }) {
   return (
     <Sheet
       visible={!!player}
@@ -76,7 +74,7 @@ export function PlayerSheet({
       title={player?.displayName ?? ""}
       subtitle={player && describeEntrant(player)}
     >
-      {player && <PlayerTools {...props} player={player} noteDrafts={noteDrafts} />}
+      {player && <PlayerTools {...props} player={player} />}
     </Sheet>
   );
 }

@@ -30,7 +30,7 @@ const press = async (name: string) => fireEvent.press(await screen.findByRole("b
 test("a visitor reads each season's leaderboard and factions, but has no figures", async () => {
   showStats();
   await screen.findByText("Best of 2027");
-  await chooseOption("Season", "2026");
+  chooseOption("Season", "2026");
   await screen.findByText("Best of 2026");
   await press("Faction");
   await screen.findByLabelText(/^Orks, 2 games, win rate 50%/);
@@ -50,9 +50,9 @@ test("a season that can't be loaded leaves the picker to go back with", async ()
   showStats();
   await screen.findByText("Best of 2027");
   goOffline();
-  await chooseOption("Season", "2026");
+  chooseOption("Season", "2026");
   await screen.findByText("You're offline");
-  await chooseOption("Season", "2027");
+  chooseOption("Season", "2027");
   await screen.findByText("Best of 2027");
 });
 

@@ -1,10 +1,12 @@
+import { Kysely, PostgresDialect } from "kysely";
 import assert from "node:assert/strict";
 import { rmSync } from "node:fs";
 import { test } from "node:test";
+import pg from "pg";
 import { defaultPairingRules, defaultScoring } from "../../../core/contracts/tournaments";
+import type { Tables } from "../../db/database";
 import { sqliteFileIn } from "../../db/files";
 import { migrate, migrations } from "../../db/migrate";
-import { openPostgres } from "../../db/postgres";
 import { openSqlite } from "../../db/sqlite";
 import { inDays, tournamentBody } from "../../testing/events";
 import { scratchFolder } from "../../testing/serverProcess";
@@ -19,7 +21,9 @@ test("payments, refunds and mail that the first release left unfinished are take
     fresh.kind === "memory" ? ({ kind: "sqlite", folder: scratchFolder() } as const) : fresh;
   const db =
     location.kind === "postgres"
-      ? openPostgres(location.url)
+      ? new Kysely<Tables>({
+          dialect: new PostgresDialect({ pool: new pg.Pool({ connectionString: location.url }) }),
+        })
       : openSqlite(sqliteFileIn(location.folder));
   await migrate(db, migrations, "001");
   const createdAt = inDays(-1);

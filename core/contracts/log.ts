@@ -61,6 +61,7 @@ const loggedRegistrationSchema = registrationSchema
     dropped: true,
     fixedTable: true,
     faction: true,
+    club: true,
     listStatus: true,
     listReopened: true,
   })
@@ -69,12 +70,17 @@ const loggedRegistrationSchema = registrationSchema
   });
 export type LoggedRegistration = z.output<typeof loggedRegistrationSchema>;
 
-const loggedSettingsSchema = tournamentSchema.pick({
+export const loggedSettingsSchema = tournamentSchema.pick({
   state: true,
   playerLimit: true,
   roundCount: true,
   scoring: true,
   pairingRules: true,
+  ranking: true,
+  pairingOrder: true,
+  battleScale: true,
+  rotateTables: true,
+  pointsLimit: true,
 });
 export type LoggedSettings = z.output<typeof loggedSettingsSchema>;
 

@@ -34,6 +34,7 @@ export const registrationSchema = z.object({
     .describe("Why it is withdrawn, unless by the player's own choice"),
   dropped: z.boolean(),
   fixedTable: z.number().nullable(),
+  club: z.string().nullable().default(null),
   listId: z.string().nullable(),
   submissionId: z.string().nullable().describe("The snapshot that stands"),
   submittedHash: z.string().nullable(),

@@ -7,15 +7,23 @@ import { MAX_PLAYERS } from "./tournaments";
 
 export const tableNumber = wholeNumber(1, 999);
 
+export const clubName = optionalLine(100)
+  .nullable()
+  .describe("Clubmates are kept apart in round 1");
+
 export const walkInSchema = z.object({
   displayName,
   faction: optionalLine(100).nullable().default(null),
   nationality: nationality.nullable().default(null),
+  // An edit that leaves these out keeps them.
+  club: clubName.optional(),
+  disposition: optionalLine(100).nullable().optional(),
 });
 export type WalkIn = z.output<typeof walkInSchema>;
 
 export const rosterPlayerSchema = playerSchema.extend({
   fixedTable: z.number().nullable(),
+  club: z.string().nullable().default(null),
   hasPlayed: z.boolean().describe("Seated in a published round"),
   owesTicket: z.boolean().default(false).describe("Admitted late, and yet to pay at the door"),
   noteCount: z.number().default(0),
@@ -98,7 +106,7 @@ export const rosterEndpoints = defineEndpoints({
     ...onRegistration,
     method: "PUT",
     path: "/registrations/:id/walk-in",
-    summary: "Correct a walk-in's name, faction or nationality",
+    summary: "Correct a walk-in's name, faction, nationality, club or disposition",
     allowed: ["roster"],
     body: walkInSchema.extend({ was }),
   },

@@ -14,6 +14,7 @@ import {
   was,
   wholeNumber,
 } from "./fields";
+import { battleScaleSchema, formatFields, pairingOrderSchema, rankingSchema } from "./formats";
 import { registrationSchema } from "./registrations";
 
 export const MAX_PLAYERS = 256;
@@ -67,6 +68,11 @@ const settings = {
   roundCount: wholeNumber(1, MAX_ROUNDS),
   scoring: scoringSchema,
   pairingRules: pairingRulesSchema,
+  ranking: rankingSchema,
+  pairingOrder: pairingOrderSchema,
+  battleScale: battleScaleSchema,
+  rotateTables: z.boolean().describe("Keep players from tables that they have played on"),
+  pointsLimit: wholeNumber(1, 100_000).nullable().describe("What lists are measured against"),
   priceMinor: wholeNumber(0, 100_000_000).nullable(),
   currency: z
     .string()
@@ -90,6 +96,9 @@ export const tournamentInputSchema = z
     timeZone: settings.timeZone.default("UTC"),
     scoring: settings.scoring.default(defaultScoring),
     pairingRules: settings.pairingRules.default(defaultPairingRules),
+    ...formatFields,
+    rotateTables: settings.rotateTables.default(false),
+    pointsLimit: settings.pointsLimit.default(null),
     priceMinor: settings.priceMinor.default(null),
     currency: settings.currency.default(null),
   })
@@ -117,6 +126,9 @@ export const tournamentSchema = z.object({
   roundCount: z.number(),
   scoring: scoringSchema,
   pairingRules: pairingRulesSchema,
+  ...formatFields,
+  rotateTables: z.boolean().default(false),
+  pointsLimit: z.number().nullable().default(null),
   priceMinor: z.number().nullable(),
   currency: z.string().nullable(),
   state: stateSchema,

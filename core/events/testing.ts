@@ -1,3 +1,4 @@
+import { defaultBattleScale, presets } from "../contracts/formats";
 import type { Registration } from "../contracts/registrations";
 import { type Tournament, defaultPairingRules, defaultScoring } from "../contracts/tournaments";
 import { type Role, capabilitiesOf } from "../rights";
@@ -27,6 +28,10 @@ export const tournamentWith = (overrides: Partial<Tournament> = {}): Tournament 
   roundCount: 3,
   scoring: defaultScoring,
   pairingRules: defaultPairingRules,
+  ...presets.standard,
+  battleScale: defaultBattleScale,
+  rotateTables: false,
+  pointsLimit: null,
   priceMinor: null,
   currency: null,
   state: "published",
@@ -47,6 +52,7 @@ export const registrationWith = (overrides: Partial<Registration> = {}): Registr
   seatLoss: null,
   dropped: false,
   fixedTable: null,
+  club: null,
   listId: null,
   submissionId: null,
   submittedHash: null,

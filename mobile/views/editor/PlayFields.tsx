@@ -18,6 +18,15 @@ export function PlayFields({ form: { control } }: { form: SettingsForm }) {
             </FormField>
           ))}
         </Row>
+        <FormField control={control} name="pointsLimit">
+          {(field) => (
+            <NumberField
+              {...field}
+              label={t("events.editor.pointsLimit")}
+              hint={t("events.editor.pointsLimitHint")}
+            />
+          )}
+        </FormField>
       </Section>
       <Section title={t("events.editor.scoring")}>
         <Row gap="small" align="flex-start">

@@ -3,6 +3,7 @@ import dayjs from "dayjs";
 import { getLocales } from "expo-localization";
 import { useEffect, useState } from "react";
 import { type Resolver, type UseFormReturn, useForm } from "react-hook-form";
+import { defaultBattleScale, presets } from "../../../core/contracts/formats";
 import {
   type Tournament,
   type TournamentInput,
@@ -42,6 +43,10 @@ function startingSettings(): TournamentInput {
     roundCount: 3,
     scoring: defaultScoring,
     pairingRules: defaultPairingRules,
+    ...presets.standard,
+    battleScale: defaultBattleScale,
+    rotateTables: false,
+    pointsLimit: 2000,
     priceMinor: null,
     currency: localCurrency(),
   };

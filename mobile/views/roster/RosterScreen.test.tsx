@@ -18,6 +18,7 @@ const ann: RosterPlayer = {
   dropped: false,
   walkIn: false,
   fixedTable: null,
+  club: null,
   hasPlayed: true,
   owesTicket: false,
   noteCount: 0,

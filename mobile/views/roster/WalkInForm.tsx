@@ -1,8 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
+import { compareNames } from "../../../core/compareNames";
 import { type WalkIn, walkInSchema } from "../../../core/contracts/roster";
-import { FACTIONS } from "../../../core/lists";
-import { Button, CountryField, SearchSelectField, TextField } from "../../components";
+import { DISPOSITIONS, FACTIONS } from "../../../core/lists";
+import { Button, CountryField, SearchSelectField, SelectField, TextField } from "../../components";
 import { t } from "../../i18n";
 import { ActionError } from "../shared/ActionError";
 import { FormField } from "../shared/FormField";
@@ -18,7 +19,9 @@ const factions = FACTIONS.map(({ name, otherNames }) => ({
   value: name,
   label: name,
   keywords: otherNames.join(" "),
-})).sort((a, b) => a.label.localeCompare(b.label));
+})).sort((a, b) => compareNames(a.label, b.label));
+
+const dispositions = DISPOSITIONS.map(({ name }) => ({ value: name, label: name }));
 
 export function WalkInForm({ initial, submitTitle, saving, onSubmit }: Props) {
   const { control, handleSubmit } = useForm({
@@ -59,6 +62,27 @@ export function WalkInForm({ initial, submitTitle, saving, onSubmit }: Props) {
             placeholder={t("roster.walkIn.unknown")}
             {...field}
             value={field.value ?? null}
+          />
+        )}
+      </FormField>
+      <FormField control={control} name="disposition">
+        {({ value, ...field }) => (
+          <SelectField
+            {...field}
+            label={t("roster.walkIn.disposition")}
+            options={[{ value: "", label: t("roster.walkIn.unknown") }, ...dispositions]}
+            value={value ?? ""}
+          />
+        )}
+      </FormField>
+      <FormField control={control} name="club">
+        {({ value, ...field }) => (
+          <TextField
+            {...field}
+            label={t("roster.walkIn.club")}
+            hint={t("roster.walkIn.clubHint")}
+            autoCapitalize="words"
+            value={value ?? ""}
           />
         )}
       </FormField>

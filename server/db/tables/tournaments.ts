@@ -1,7 +1,7 @@
 import type { Generated, Selectable } from "kysely";
 import type { Invitation } from "../../../core/contracts/invitations";
 import type { Registration } from "../../../core/contracts/registrations";
-import type { PairingRules, Scoring, Tournament } from "../../../core/contracts/tournaments";
+import type { Tournament } from "../../../core/contracts/tournaments";
 import type { Flag, Instant, JsonText } from "./columns";
 
 export interface TournamentTables {
@@ -22,6 +22,11 @@ export interface TournamentTables {
     roundCount: number;
     scoring: JsonText;
     pairingRules: JsonText;
+    ranking: Generated<JsonText>;
+    pairingOrder: Generated<Tournament["pairingOrder"]>;
+    battleScale: Generated<JsonText>;
+    rotateTables: Generated<Flag>;
+    pointsLimit: number | null;
     priceMinor: number | null;
     currency: string | null;
     state: Tournament["state"];
@@ -44,6 +49,7 @@ export interface TournamentTables {
     seatLoss: Registration["seatLoss"];
     dropped: Generated<Flag>;
     fixedTable: number | null;
+    club: string | null;
     /** Drawn at random once; it orders players who are level on every measure. */
     lot: number;
     listId: string | null;
@@ -72,11 +78,8 @@ export interface TournamentTables {
   };
 }
 
-/** A tournament's row, with its JSON read. */
-export interface TournamentRecord extends Omit<
-  Selectable<TournamentTables["tournaments"]>,
-  "scoring" | "pairingRules"
-> {
-  scoring: Scoring;
-  pairingRules: PairingRules;
-}
+type Encoded = "scoring" | "pairingRules" | "ranking" | "battleScale" | "rotateTables";
+
+/** A tournament's row, with its JSON and flags read. */
+export type TournamentRecord = Omit<Selectable<TournamentTables["tournaments"]>, Encoded> &
+  Pick<Tournament, Encoded>;

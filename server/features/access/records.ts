@@ -1,4 +1,5 @@
 import { Refusal } from "../../../core/contracts/errors";
+import type { BattleScale, Measure } from "../../../core/contracts/formats";
 import type { PairingRules, Scoring } from "../../../core/contracts/tournaments";
 import type { Db, Row } from "../../db/database";
 import type { TournamentRecord } from "../../db/tables/tournaments";
@@ -8,6 +9,9 @@ export const toTournamentRecord = (row: Row<"tournaments">): TournamentRecord =>
   ...row,
   scoring: JSON.parse(row.scoring) as Scoring,
   pairingRules: JSON.parse(row.pairingRules) as PairingRules,
+  ranking: JSON.parse(row.ranking) as Measure[],
+  battleScale: JSON.parse(row.battleScale) as BattleScale,
+  rotateTables: row.rotateTables === 1,
 });
 
 /** What is hidden is answered like what is missing. */

@@ -77,6 +77,7 @@ export const findPerson = (db: Db, userId: string) =>
 export interface Entrant extends Player {
   lot: number;
   fixedTable: number | null;
+  club: string | null;
 }
 
 /** The field, in the order of the lots. */
@@ -95,6 +96,7 @@ export async function loadField(db: Db, tournamentId: string): Promise<Entrant[]
       "disposition",
       "dropped",
       "fixedTable",
+      "club",
       "lot",
     ])
     .where("tournamentId", "=", tournamentId)

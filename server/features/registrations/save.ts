@@ -87,7 +87,8 @@ export async function moveEverySeat(change: EventChange, transition: Transition)
 
 export async function createRegistration(
   change: EventChange,
-  { userId, faction }: Pick<Registration, "userId" | "faction">,
+  player: Pick<Registration, "userId"> &
+    Partial<Pick<Registration, "faction" | "club" | "disposition">>,
   seat: Seat,
   action?: LogAction,
 ) {
@@ -99,8 +100,7 @@ export async function createRegistration(
         ...columnsOf(seat),
         id: randomUUID(),
         tournamentId: tournament.id,
-        userId,
-        faction,
+        ...player,
         lot: randomInt(2 ** 31),
         createdAt: work.now,
       })

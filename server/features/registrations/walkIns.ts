@@ -6,6 +6,7 @@ import type { Registration } from "../../../core/contracts/registrations";
 import type { WalkIn } from "../../../core/contracts/roster";
 import { assertNotCancelled, assertNotOver } from "../../../core/events/entry";
 import { canonicalFaction } from "../../../core/lists";
+import { findDisposition } from "../../../core/lists/names";
 import { assertInField, assertRoom, walkInSeat } from "../../../core/registrations/transitions";
 import { personKey } from "../../../core/roster/names";
 import { countOf } from "../../db/countOf";
@@ -15,7 +16,12 @@ import type { Write } from "../access/calls";
 import { findPerson, loadField, theRegistration } from "./queries";
 import { createRegistration, situationOf } from "./save";
 
-const factionOf = ({ faction }: WalkIn) => (faction ? canonicalFaction(faction) : null);
+/** What a walk-in's registration holds. */
+const detailsOf = ({ faction, club, disposition }: WalkIn) => ({
+  faction: faction ? canonicalFaction(faction) : null,
+  club: club || null,
+  disposition: disposition ? (findDisposition(disposition)?.name ?? disposition) : null,
+});
 
 /** This also makes a second tap on Add harmless. */
 async function assertNewNames(
@@ -77,7 +83,7 @@ export async function addWalkIns(change: Write<typeof api.addWalkIns>) {
         createdAt: work.now,
       })
       .execute();
-    const player = { userId, faction: factionOf(walkIn) };
+    const player = { userId, ...detailsOf(walkIn) };
     items.push(await createRegistration(change, player, walkInSeat, "walkInsAdded"));
   }
   return { items };
@@ -95,19 +101,17 @@ export async function editWalkIn(change: Write<typeof api.editWalkIn>) {
   if (kind !== "walkIn") throw new Refusal("conflict", "This player has an account of their own.");
   assertInField(registration);
   const after = { displayName: walkIn.displayName, nationality: walkIn.nationality };
-  const faction = factionOf(walkIn);
-  assertSeen(was, { ...before, faction: registration.faction }, { ...after, faction });
-  if (isDeepStrictEqual(before, after) && faction === registration.faction) return;
+  const { faction, club, disposition } = registration;
+  const details = detailsOf({ club, disposition, ...walkIn });
+  const held = { ...before, faction, club, disposition };
+  assertSeen(was, held, { ...after, ...details });
+  if (isDeepStrictEqual(held, { ...after, ...details })) return;
   if (after.displayName !== before.displayName) {
     await assertNewNames(change, [walkIn], registration.userId);
   }
 
   await db.updateTable("users").set(after).where("id", "=", registration.userId).execute();
-  await db
-    .updateTable("registrations")
-    .set({ faction })
-    .where("id", "=", registration.id)
-    .execute();
-  const seats = { before: registration, after: { ...registration, faction } };
+  await db.updateTable("registrations").set(details).where("id", "=", registration.id).execute();
+  const seats = { before: registration, after: { ...registration, ...details } };
   record(change, { type: "registration", ...seats, walkIn: { before, after } }, "walkInEdited");
 }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import type { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Was } from "../../../core/contracts/fields";
+import { loggedSettingsSchema } from "../../../core/contracts/log";
 import { type TournamentChange, currencyRule } from "../../../core/contracts/tournaments";
 import { assertNotCancelled, assertNotOver } from "../../../core/events/entry";
 import { afterPriceRemoval } from "../../../core/registrations/transitions";
@@ -76,8 +77,7 @@ export async function editTournament(
   if (describeMoves(before, edited).length > 0)
     await spendAllowance(work, movesPerTournament, before.id);
 
-  const isLogged =
-    before.state !== "draft" && differs("playerLimit", "roundCount", "scoring", "pairingRules");
+  const isLogged = before.state !== "draft" && differs(...Object.keys(loggedSettingsSchema.shape));
   const columns = await toSettingColumns(work.db, edited);
   const saved = await saveTournament(change, columns, isLogged ? "settingsChanged" : undefined);
   if (ticketPrice(before) && !ticketPrice(edited)) await moveEverySeat(saved, afterPriceRemoval);

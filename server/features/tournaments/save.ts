@@ -3,6 +3,7 @@ import type { LogAction } from "../../../core/contracts/log";
 import type { TournamentInput } from "../../../core/contracts/tournaments";
 import { searchWords } from "../../../core/search";
 import type { Db, Tables } from "../../db/database";
+import { flag } from "../../db/tables/columns";
 import { type EventChange, record } from "../../happenings";
 import { toTournamentRecord } from "../access/records";
 import { seasonIdAt } from "../stats/seasons";
@@ -13,6 +14,9 @@ export const toSettingColumns = async (db: Db, input: TournamentInput) => ({
   seasonId: await seasonIdAt(db, input.startAt, input.timeZone),
   scoring: JSON.stringify(input.scoring),
   pairingRules: JSON.stringify(input.pairingRules),
+  ranking: JSON.stringify(input.ranking),
+  battleScale: JSON.stringify(input.battleScale),
+  rotateTables: flag(input.rotateTables),
   searchKey: searchWords(`${input.name} ${input.venue ?? ""}`).join(" "),
 });
 

@@ -1,4 +1,5 @@
 import type { Migration } from "kysely";
+import { addFormats } from "./formats";
 import { createInstallationTable } from "./installation";
 import { createJobTables } from "./jobs";
 import { createRepeatTables } from "./repeats";
@@ -12,5 +13,6 @@ export const staffAndJobs: Migration = {
     await createJobTables(db);
     await extendSignIn(db);
     await createStaffTables(db);
+    await addFormats(db);
   },
 };

@@ -5,6 +5,7 @@ import { wholeNumber } from "./fields";
 export const roundClockSchema = z.object({
   remainingMs: z.number().describe("Time left at `runningSince`, or now if the clock is paused"),
   runningSince: z.string().nullable().describe("By the server's clock"),
+  lengthMs: z.number().optional().describe("With all time added or taken off"),
 });
 export type RoundClock = z.output<typeof roundClockSchema>;
 

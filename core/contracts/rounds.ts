@@ -7,13 +7,17 @@ import { matchSchema } from "./matches";
 import { roundClockSchema } from "./roundClock";
 import { pairingRulesSchema, tournamentSchema } from "./tournaments";
 
+export const layoutSchema = z.enum(["A", "B", "C"]);
+
 export const roundSummarySchema = z.object({
   id: z.string(),
   tournamentId: z.string(),
   number: z.number(),
   state: z.enum(["draft", "published", "closed"]),
   clock: roundClockSchema.nullable(),
-  version: z.number().describe("Grows when the state, the seating or the clock changes"),
+  layout: layoutSchema.nullable().default(null).describe("Of each pair of missions"),
+  startsAt: z.string().nullable().default(null),
+  version: z.number().describe("Grows when the state, the seating, the plan or the clock changes"),
 });
 export type RoundSummary = z.output<typeof roundSummarySchema>;
 

@@ -20,12 +20,14 @@ export const seatOf = (match: Match, side: Side) =>
         playerId: match.playerAId,
         name: match.nameA,
         faction: match.factionA,
+        mission: match.missionA,
         report: match.reportA,
       }
     : {
         playerId: match.playerBId,
         name: match.nameB ?? "",
         faction: match.factionB,
+        mission: match.missionB,
         report: match.reportB,
       };
 

@@ -8,6 +8,8 @@ export const aRound = (matches: Match[], changes: Partial<Round> = {}): Round =>
   number: 1,
   state: "published",
   clock: null,
+  layout: null,
+  startsAt: null,
   version: 1,
   matches,
   ...changes,

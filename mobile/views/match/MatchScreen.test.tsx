@@ -30,6 +30,8 @@ async function openAs(id: string, match: Match) {
     number: 1,
     state: "published",
     clock: null,
+    layout: null,
+    startsAt: null,
     version: 1,
     matches: [match],
   });

@@ -12,6 +12,9 @@ export interface RoundTables {
     state: Round["state"];
     clockRemainingMs: number | null;
     clockRunningSince: Instant | null;
+    clockLengthMs: number | null;
+    layout: Round["layout"];
+    startsAt: Instant | null;
     version: Generated<number>;
   };
   /** Exists from generating a round until publishing it. */
@@ -32,6 +35,10 @@ export interface RoundTables {
     playerBId: string | null;
     factionA: string | null;
     factionB: string | null;
+    /** Set once a player's disposition has changed since the game began. */
+    dispositionA: string | null;
+    dispositionB: string | null;
+    extraMinutes: Generated<number>;
     state: Match["state"];
     vpA: number | null;
     vpB: number | null;

@@ -8,7 +8,7 @@ import { tellOfMatches } from "./notices/matches";
 import { tellOfRounds } from "./notices/rounds";
 import { tellOfSeats } from "./notices/seats";
 import { countResults } from "./results";
-import { carryFactionsToTables, flagChangedLists, followSeats } from "./seats";
+import { carryFactionsToTables, flagChangedLists, followSeats, keepPlayedMissions } from "./seats";
 import { Story } from "./story";
 
 // Writers record what happened, and this derives the rest before their transaction commits. The
@@ -17,6 +17,7 @@ const steps = [
   followSeats,
   flagChangedLists,
   carryFactionsToTables,
+  keepPlayedMissions,
   countResults,
   writeLog,
   sendMessages,

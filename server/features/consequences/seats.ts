@@ -83,3 +83,20 @@ export async function carryFactionsToTables(story: Story) {
     });
   }
 }
+
+/** A table's missions follow its players' dispositions until it starts, and then stay. */
+export async function keepPlayedMissions({ work, tournament, seats }: Story) {
+  for (const { before, after } of seats) {
+    if (!before?.disposition || before.disposition === after.disposition) continue;
+    for (const side of ["A", "B"] as const) {
+      await work.db
+        .updateTable("matches")
+        .set(`disposition${side}`, before.disposition)
+        .where("tournamentId", "=", tournament.id)
+        .where(`player${side}Id`, "=", after.userId)
+        .where(`disposition${side}`, "is", null)
+        .where("state", "!=", "waiting")
+        .execute();
+    }
+  }
+}

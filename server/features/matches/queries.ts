@@ -1,5 +1,6 @@
 import type { Contender } from "../../../core/contracts/drafts";
 import type { Match, Score } from "../../../core/contracts/matches";
+import { missionOf } from "../../../core/matches/missions";
 import type { Db } from "../../db/database";
 import { noSuchPart } from "../access/subjects";
 
@@ -9,19 +10,38 @@ const selectMatches = (db: Db) =>
     .innerJoin("rounds", "rounds.id", "matches.roundId")
     .innerJoin("users as a", "a.id", "matches.playerAId")
     .leftJoin("users as b", "b.id", "matches.playerBId")
+    .leftJoin("registrations as seatA", (join) =>
+      join
+        .onRef("seatA.tournamentId", "=", "matches.tournamentId")
+        .onRef("seatA.userId", "=", "a.id"),
+    )
+    .leftJoin("registrations as seatB", (join) =>
+      join
+        .onRef("seatB.tournamentId", "=", "matches.tournamentId")
+        .onRef("seatB.userId", "=", "b.id"),
+    )
     .selectAll("matches")
+    .select(["seatA.disposition as declaredA", "seatB.disposition as declaredB"])
     .select(["rounds.number as roundNumber", "a.displayName as nameA", "b.displayName as nameB"]);
 
 type MatchRow = Awaited<ReturnType<ReturnType<typeof selectMatches>["execute"]>>[number];
 
 const readReport = (text: string | null) => (text ? (JSON.parse(text) as Score) : null);
 
-function toMatch(row: MatchRow): Match {
+function toMatch({ declaredA, declaredB, dispositionA, dispositionB, ...row }: MatchRow): Match {
+  const [a, b] = [dispositionA ?? declaredA, dispositionB ?? declaredB];
   const reportA = readReport(row.reportA);
   const reportB = readReport(row.reportB);
   // Two reports that agree confirm the match, so two on an open match differ.
   const mismatch = row.state !== "confirmed" && reportA !== null && reportB !== null;
-  return { ...row, reportA, reportB, mismatch };
+  return {
+    ...row,
+    reportA,
+    reportB,
+    mismatch,
+    missionA: missionOf(a, b),
+    missionB: missionOf(b, a),
+  };
 }
 
 /** Checks no right. */

@@ -17,6 +17,7 @@ export async function saveMatch(
   await change.work.db
     .updateTable("matches")
     .set({ state, vpA, vpB, forfeit, factionA, factionB, startedAt, finishedAt, version })
+    .set({ extraMinutes: after.extraMinutes })
     .set({ reportA: writeReport(after.reportA), reportB: writeReport(after.reportB) })
     .where("id", "=", after.id)
     .execute();

@@ -22,13 +22,14 @@ async function changeClock(
   if (before.state !== "published" || tournament.state !== "running") {
     throw new Refusal("conflict", "Only the round that is being played has a clock.");
   }
-  const { remainingMs, runningSince } = rule(before, work.now);
+  const { remainingMs, runningSince, lengthMs } = rule(before, work.now);
   if (remainingMs === before.clock?.remainingMs && runningSince === before.clock.runningSince)
     return before;
 
   const after = await updateRound(work.db, id, {
     clockRemainingMs: remainingMs,
     clockRunningSince: runningSince,
+    clockLengthMs: lengthMs,
   });
   record(change, { type: "round", id, before, after });
   return after;

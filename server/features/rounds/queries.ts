@@ -11,7 +11,11 @@ export const toRoundSummary = (row: Row<"rounds">): RoundSummary => ({
   clock:
     row.clockRemainingMs === null
       ? null
-      : { remainingMs: row.clockRemainingMs, runningSince: row.clockRunningSince },
+      : {
+          remainingMs: row.clockRemainingMs,
+          runningSince: row.clockRunningSince,
+          lengthMs: row.clockLengthMs ?? undefined,
+        },
 });
 
 /** Checks no right. */

@@ -3,6 +3,7 @@ import { addFormats } from "./formats";
 import { createInstallationTable } from "./installation";
 import { createJobTables } from "./jobs";
 import { createRepeatTables } from "./repeats";
+import { createScorecardTables } from "./scorecards";
 import { extendSignIn } from "./signIn";
 import { createStaffTables } from "./staff";
 
@@ -13,6 +14,7 @@ export const staffAndJobs: Migration = {
     await createJobTables(db);
     await extendSignIn(db);
     await createStaffTables(db);
+    await createScorecardTables(db);
     await addFormats(db);
   },
 };

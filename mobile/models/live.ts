@@ -3,8 +3,10 @@ import type { LiveMessage } from "../../core/contracts/live";
 import type { HeardMessage } from "../utils/liveChannel";
 import { flushOutboxes } from "../utils/outbox";
 import { serverAddress } from "../utils/serverAddress";
+import { checkServer, doubtServer, onServerDataReplaced } from "../utils/serverTrust";
 import { session } from "../utils/session";
 import { follow, openSocket } from "../utils/socket";
+import { forgetReplies } from "./accountChanges";
 import { applyMessage } from "./patches";
 import { refresh, refreshSoon } from "./refresh";
 
@@ -28,13 +30,18 @@ function connect() {
   const close = openSocket({
     url: `${address.replace(/^http/, "ws")}/api/live`,
     token,
+    identity: { check: () => checkServer(address, token), doubt: doubtServer },
     onMessage: hear,
     onStale(tournamentId) {
       void flushOutboxes();
       void refresh({ tournamentId });
     },
   });
-  return token ? [close, follow({ account: true })] : [close];
+  return [
+    close,
+    onServerDataReplaced(forgetReplies),
+    ...(token ? [follow({ account: true })] : []),
+  ];
 }
 
 /** Keeps the socket open as whoever is signed in, until the returned function is called. */

@@ -122,11 +122,11 @@ test("signing in opens a socket for the account, and connecting fetches again", 
 
   FakeSocket.latest.accept();
   expect(FakeSocket.made[0]?.readyState).toBe(3);
-  expect(FakeSocket.latest.sent).toContainEqual({
-    type: "subscribe",
-    account: true,
-    token: "token-of-ana",
-  });
+  const subscription = { type: "subscribe", account: true, token: "token-of-ana" };
+  await waitFor(() => expect(FakeSocket.latest.sent).toContainEqual(subscription));
+  for (const frame of FakeSocket.latest.sent.filter(({ type }) => type === "subscribe")) {
+    FakeSocket.latest.say({ ...frame, type: "subscribed", serverTime: new Date().toISOString() });
+  }
   await waitFor(() => expect(fetches).toHaveBeenCalledTimes(2));
   stop();
 });

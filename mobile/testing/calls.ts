@@ -1,10 +1,12 @@
 import { cleanup } from "@testing-library/react-native";
 import axios, { AxiosError } from "axios";
 import type { User } from "../../core/contracts/accounts";
+import { api } from "../../core/contracts/api";
 import type { Endpoint, ReplyOf, RequestOf } from "../../core/contracts/endpoint";
 import { Refusal, statusOfError } from "../../core/contracts/errors";
+import { hashOfToken, signClaim } from "../../core/serverProof";
 import { queryClient } from "../models/cache";
-import { chooseServer } from "../utils/serverAddress";
+import { chooseServer, serverAddress } from "../utils/serverAddress";
 import { session } from "../utils/session";
 import { clearStoredState } from "../utils/storage";
 import { forgetUnsent } from "../utils/unsent";
@@ -28,8 +30,19 @@ export function answer<E extends Endpoint>(endpoint: E, respond: Responder<E>) {
 
 export const goOffline = () => responders.clear();
 
+/** Proves itself at the app's address, whenever anything is answered. Elsewhere it is a stranger. */
+const proveIdentity: Responder<typeof api.proveIdentity> = ({ query: { nonce, address } }) => {
+  const claim = { nonce, address, ownAddress: true, epoch: "first" };
+  const newKey = { id: "key", secret: `secret of ${address}` };
+  const sessionProof =
+    address === serverAddress() ? signClaim(hashOfToken(session.get().token ?? ""), claim) : null;
+  return { ...claim, keyProof: signClaim(newKey.secret, claim), sessionProof, newKey };
+};
+
 axios.defaults.adapter = async (config) => {
-  for (const [{ method, path, reply }, respond] of responders) {
+  const answering =
+    responders.size > 0 ? [...responders, [api.proveIdentity, proveIdentity] as const] : [];
+  for (const [{ method, path, reply }, respond] of answering) {
     const pattern = new RegExp(`/api${path.replace(/:(\w+)/g, "(?<$1>[^/]+)")}$`);
     const found = method === config.method?.toUpperCase() && pattern.exec(config.url ?? "");
     if (!found) continue;

@@ -9,6 +9,8 @@ export type HeardMessage = LiveMessage & Pick<ServerFrame, "tournamentId">;
 export interface ChannelOptions {
   url: string;
   token: string | null;
+  /** Each new socket sends nothing but pings until `check` has resolved. */
+  identity?: { check(): Promise<void>; doubt(): void };
   onMessage(message: HeardMessage): void;
   /** Messages may have been missed, about this tournament or else about anything. */
   onStale(tournamentId?: string): void;
@@ -39,6 +41,7 @@ export class LiveChannel {
   private retry?: ReturnType<typeof setTimeout>;
   private failures = 0;
   private live = false;
+  private trusted = false;
 
   constructor(private readonly options: ChannelOptions) {
     this.connect();
@@ -70,27 +73,48 @@ export class LiveChannel {
     clearTimeout(this.retry);
     this.line?.close();
     this.line = undefined;
-    this.live = false;
+    this.live = this.trusted = false;
   }
 
   private connect() {
     this.close();
     this.line = openSocketLine(this.options.url, {
-      onOpen: () => this.followed.forEach(({ topic }) => this.add(topic)),
-      onFrame: (frame) => this.receive(frame),
+      onOpen: () => void this.subscribeOnceTrusted(),
+      onFrame: (frame) => this.trusted && this.receive(frame),
       onLost: () => this.reconnectLater(),
     });
   }
 
+  private async subscribeOnceTrusted() {
+    const { line, options } = this;
+    try {
+      if (options.identity) await options.identity.check();
+    } catch {
+      if (this.line === line) this.reconnectLater();
+      return;
+    }
+    if (this.line !== line) return;
+    this.trusted = true;
+    this.followed.forEach(({ topic }) => this.add(topic));
+    // The first pong may have come too early to count.
+    line?.ping();
+  }
+
+  private async checkAgain() {
+    this.options.identity?.doubt();
+    await this.options.identity?.check().catch(() => {});
+  }
+
   private reconnectLater() {
     this.close();
+    this.options.identity?.doubt();
     this.failures += 1;
     this.options.onStatus(this.failures < FAILURES_WHEN_OFFLINE ? "reconnecting" : "offline");
     this.retry = setTimeout(() => this.connect(), retryDelayMs(this.failures));
   }
 
   private subscribe(topic: Topic) {
-    this.line?.send({ type: "subscribe", ...topic, token: this.options.token });
+    if (this.trusted) this.line?.send({ type: "subscribe", ...topic, token: this.options.token });
   }
 
   private receive(frame: ServerFrame) {
@@ -106,6 +130,8 @@ export class LiveChannel {
         if (statusOfError[frame.error.code] >= 500) return this.reconnectLater();
         return following && following.state !== "refused" && this.settle(following, "refused");
       case "resync":
+        // It may be a restore, which the proof tells of.
+        if (!frame.tournamentId) void this.checkAgain();
         return this.options.onStale(frame.tournamentId);
       default:
         this.options.onMessage(frame);

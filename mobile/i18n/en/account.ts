@@ -60,7 +60,6 @@ export const account = {
     theme: "Theme",
     themes: { system: "System", light: "Light", dark: "Dark" },
     changeServer: "Change server",
-    serverSignsOut: "Connecting to another server signs you out of this one.",
   },
   unsent: {
     one: "1 score, list or draft is only on this device, and will be lost.",

@@ -14,6 +14,21 @@ export const connection = {
     connect: "Connect",
     notFound:
       "No Tournament Manager server answers at this address. On Android, if the Wi-Fi has no internet, choose “stay connected” when the phone asks, or turn off mobile data.",
+    tooOld: "This server is older than the app. Ask its organizer to update it.",
+    sameServer:
+      "If your server has only moved to a new address, you stay signed in and lose nothing.",
+    another:
+      "This is not the server that you are signed in to. Connecting signs you out of that one.",
+    signOutAndConnect: "Sign out and connect",
+    relayed:
+      "Your server doesn't know this address as its own. Enter the one that the server shows.",
+  },
+  stranger: {
+    title: "Another server answers at this address",
+    message:
+      "Your sign-in and anything unsent stay on this device. If your server has moved, ask the organizer for its new address.",
+    changeAddress: "Change address",
+    accept: "Use this server",
   },
   share: {
     localTitle: "Phones can't open this link yet",

@@ -6,7 +6,6 @@ import { t } from "../../i18n";
 import { useServerAddress } from "../../utils/serverAddress";
 import { useSession } from "../../utils/session";
 import { ServerForm } from "../shell/ServerForm";
-import { UnsentWarning } from "./UnsentWarning";
 
 export function ServerSection() {
   const address = useServerAddress();
@@ -34,8 +33,7 @@ export function ServerSection() {
         onClose={() => setChanging(false)}
         title={t("account.settings.changeServer")}
       >
-        {user && <Notice message={t("account.settings.serverSignsOut")} />}
-        <UnsentWarning />
+        {user && <Notice message={t("connection.server.sameServer")} />}
         <ServerForm onConnected={connected} />
       </Sheet>
     </Section>

@@ -124,15 +124,11 @@ test("an account stays when its deletion doesn't reach the server", async () => 
 
 test("changing the server signs out of the old one", async () => {
   const ended = answer(api.signOut, () => {});
-  answer(api.getHealth, () => ({
-    status: "ok" as const,
-    publicUrl: "http://127.0.0.1",
-    demo: false,
-  }));
   await openSignedIn();
   await press(/^Change server/);
   fireEvent.changeText(await screen.findByLabelText("Server address"), "http://127.0.0.1:3001");
   fireEvent(screen.getByLabelText("Server address"), "submitEditing");
+  await press("Sign out and connect");
   await screen.findByText("http://127.0.0.1:3001");
   expect(serverAddress()).toBe("http://127.0.0.1:3001");
   expect(ended.mock.calls).toMatchObject([[{ token: "token-of-ada" }]]);

@@ -7,7 +7,7 @@ import { useConnectToServer } from "../../models/server";
 import { readAppLink } from "../../utils/appLink";
 import { canChooseServer, useServerAddress } from "../../utils/serverAddress";
 import { useSession } from "../../utils/session";
-import { UnsentWarning } from "../settings/UnsentWarning";
+import { ConnectButton } from "./ConnectButton";
 import { NotFoundScreen } from "./NotFoundScreen";
 
 /** Where "Open in the app" arrives. Nothing is sent to another server before the user agrees. */
@@ -48,14 +48,9 @@ function ServerQuestion({ server, current }: { server: string; current: string |
           {server}
         </Text>
       </EmptyState>
-      {user && <Notice message={t("account.settings.serverSignsOut")} />}
-      <UnsentWarning />
+      {user && <Notice message={t("connection.server.sameServer")} />}
       {connect.error && <Notice tone="bad" message={connect.error.message} />}
-      <Button
-        title={t("connection.server.connect")}
-        loading={connect.isPending}
-        onPress={() => connect.mutate(server)}
-      />
+      <ConnectButton address={server} connect={connect} />
       <Button variant="plain" title={t("appLink.notNow")} onPress={() => goBack()} />
     </>
   );

@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { Button, Text, TextField } from "../../components";
+import { Text, TextField } from "../../components";
 import { t } from "../../i18n";
 import { useConnectToServer } from "../../models/server";
+import { ConnectButton } from "./ConnectButton";
 
 export function ServerForm({ onConnected }: { onConnected?: () => void }) {
   const [address, setAddress] = useState("");
-  const connect = useConnectToServer();
-  const submit = () => connect.mutate(address, { onSuccess: onConnected });
+  const connect = useConnectToServer(onConnected);
   return (
     <>
       <Text>{t("connection.server.intro")}</Text>
@@ -16,17 +16,12 @@ export function ServerForm({ onConnected }: { onConnected?: () => void }) {
         error={connect.error?.message}
         value={address}
         onChange={setAddress}
-        onSubmitEditing={submit}
+        onSubmitEditing={() => connect.mutate(address)}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Button
-        title={t("connection.server.connect")}
-        loading={connect.isPending}
-        disabled={!address.trim()}
-        onPress={submit}
-      />
+      <ConnectButton address={address} connect={connect} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { existingLocation } from "./data";
 import { withStore } from "./openConfigured";
 import type { Settings } from "./settings";
 
-function readAddress(typed: string) {
+export function readAddress(typed: string) {
   const email = emailAddress.safeParse(typed).data;
   if (!email) throw new OperatorError(`${typed} is not an e-mail address.`);
   return email;

@@ -8,6 +8,7 @@ import { signInCodeCommand } from "./accounts";
 import { backUpCommand, moveToPostgresCommand } from "./data";
 import { serveDemo } from "./demo";
 import type { ServeFlags } from "./prepareServer";
+import { type RemoveFlags, removeAccountCommand, removeEventCommand } from "./removal";
 import { restoreCommand } from "./restore";
 import { seasonCommand } from "./seasons";
 import { serve } from "./serve";
@@ -49,6 +50,20 @@ program
   .command("sign-in-code <email>")
   .description("print a code for someone whose mail doesn't arrive")
   .action((email: string) => signInCodeCommand(readSettings(), email));
+
+program
+  .command("remove-account <email>")
+  .description("delete a spammer's account, with all the events that it organizes")
+  .option("--yes", "do it; without this, only show what would go")
+  .action((email: string, flags: RemoveFlags) =>
+    removeAccountCommand(readSettings(), email, flags),
+  );
+
+program
+  .command("remove-event <link>")
+  .description("delete one event, named by its link or id")
+  .option("--yes", "do it; without this, only show what would go, and whose it is")
+  .action((link: string, flags: RemoveFlags) => removeEventCommand(readSettings(), link, flags));
 
 program.addCommand(seasonCommand);
 

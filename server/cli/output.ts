@@ -64,7 +64,7 @@ export function detachOutput() {
     logStream: stdout,
     async exit(status: number) {
       const written = Promise.all(
-        [stdout, stderr].map((each) => "written" in each && each.written),
+        [stdout, stderr].filter((each) => each instanceof Output).map((each) => each.written),
       );
       if (await Promise.race([written, pause(LAST_WORDS_MS)])) process.exit(status);
       // An orderly exit would wait for the thread that is stuck writing.

@@ -56,7 +56,7 @@ export async function createPostgresBus(
       throw error;
     });
     listening = client;
-    client.once("end", reconnect);
+    client.once("end", () => void reconnect());
     void keepAsking(client);
   }
 

@@ -67,8 +67,15 @@ export async function startServerProcess(env: Env, command = sourceCommand) {
   const { child, exited, printed, output } = launch(command, env);
   const url = await printed((text) => /running at (\S+)\s/.exec(text)?.[1]);
   const visitor = new Client(url);
-  const codeFor = (email: string) =>
-    printed((text) => text.split(`Sign-in code for ${email}: `)[1]?.match(/^(\d+)\s/)?.[1]);
+  const codesTaken = new Map<string, number>();
+  /** Each call waits for the address's next code. */
+  function codeFor(email: string) {
+    const nth = (codesTaken.get(email) ?? 0) + 1;
+    codesTaken.set(email, nth);
+    return printed(
+      (text) => text.split(`Sign-in code for ${email}: `)[nth]?.match(/^(\d+)\s/)?.[1],
+    );
+  }
   return {
     url,
     port: new URL(url).port,

@@ -8,6 +8,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ToastBannerPresenter } from "react-native-toast-banner";
 import { Overlay } from "./Overlay";
+import { oncePerDoubleTap } from "./doubleTap";
 import { type SheetPanelProps, SheetPosition, useSheetLayout } from "./sheetLayout";
 import { radius, useTheme } from "./theme";
 import { useIsTopLayer } from "./useIsTopLayer";
@@ -85,7 +86,11 @@ function OpenPanel({
         pointerEvents={visible ? "auto" : "box-only"}
         style={StyleSheet.absoluteFill}
       >
-        <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          accessible={false}
+          onPress={oncePerDoubleTap(onClose)}
+          style={StyleSheet.absoluteFill}
+        />
         <BottomSheet
           ref={sheet}
           accessible={false}

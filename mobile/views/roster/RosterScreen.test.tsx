@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import type { RosterPlayer } from "../../../core/contracts/roster";
-import { tournamentWith } from "../../../core/events/testing";
+import { asStaff, tournamentWith } from "../../../core/events/testing";
 import { answer, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
 import { RosterScreen } from "./RosterScreen";
@@ -28,7 +28,7 @@ const button = (name: string | RegExp) => screen.getByRole("button", { name });
 
 async function open(players: RosterPlayer[]) {
   await signInAs({ id: "olivia" });
-  answer(api.getTournament, () => tournamentWith({ state: "running" }));
+  answer(api.getTournament, () => tournamentWith({ state: "running", ...asStaff("owner") }));
   answer(api.getRoster, () => ({ players, applicants: [] }));
   renderScreen(<RosterScreen />, { params: { id: "open" } });
   await screen.findByText("Paste a list");

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { BOARD, type Placement, centreOf, edgeDistances } from "../../../core/terrain/geometry";
-import { radius, size, useTheme } from "../../components";
+import { oncePerDoubleTap, radius, size, useTheme } from "../../components";
 import { t } from "../../i18n";
 import { BoardDrawing } from "./BoardDrawing";
 
@@ -65,7 +65,7 @@ export function BoardMap<Piece extends Placement & { id: string }>({
               accessible={false}
               tabIndex={-1}
               style={areaOf(piece, thumbInches)}
-              onPress={() => onPress(piece)}
+              onPress={oncePerDoubleTap(() => onPress(piece))}
             />
           ))}
           {smallestOnTop.map((piece) => (
@@ -77,7 +77,7 @@ export function BoardMap<Piece extends Placement & { id: string }>({
                 areaOf(piece),
                 pressed && { backgroundColor: pressedColor, opacity: 0.4 },
               ]}
-              onPress={() => onPress(piece)}
+              onPress={oncePerDoubleTap(() => onPress(piece))}
             />
           ))}
         </>

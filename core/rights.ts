@@ -6,8 +6,9 @@ const allStaff = roles;
 const organizers = ["owner", "organizer"] as const;
 
 const holders = {
-  /** Start, finish, settle and correct any table, and read both reports of a dispute. */
+  /** Start, finish, settle and correct any table, answer its calls, and read both reports of a dispute. */
   results: allStaff,
+  /** With extra minutes and the announcement. */
   clock: allStaff,
   listReview: allStaff,
   /** Read the roster; walk-ins, drops and their return. */

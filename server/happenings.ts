@@ -3,6 +3,7 @@ import type { LogAction } from "../core/contracts/log";
 import type { Match } from "../core/contracts/matches";
 import type { Registration } from "../core/contracts/registrations";
 import type { RoundSummary } from "../core/contracts/rounds";
+import type { Scorecard } from "../core/contracts/scorecards";
 import type { StaffRole } from "../core/contracts/staff";
 import type { TournamentRecord } from "./db/tables/tournaments";
 import type { Work } from "./work";
@@ -33,6 +34,9 @@ type Deed =
       matches?: { before?: Match[]; after?: Match[] };
     }
   | { type: "match"; before: Match; after: Match; reason?: string }
+  | { type: "scorecard"; match: Match; scorecard: Scorecard }
+  | { type: "judgeCall"; match: Match; step: "called" | "taken" | "ended" }
+  | { type: "announcement" }
   /** Of a player's army list that is submitted to this event. */
   | { type: "listEdited"; userId: string }
   /** The name or nationality of somebody who has entered the event or is on its staff. */

@@ -3,6 +3,7 @@ import type { Context } from "./context";
 import type { Db } from "./db/database";
 import type { Happening } from "./happenings";
 import type { Envelope, Insiders } from "./live/bus";
+import type { ScoresMessage } from "./live/gathering";
 
 type Task = (context: Context) => Promise<unknown>;
 
@@ -21,6 +22,8 @@ export interface Work {
   happenings: Happening[];
   /** To everyone who follows the tournament, visitors included. */
   broadcast(tournamentId: string, message: LiveMessage, reach?: Reach): void;
+  /** To the same followers within a second, together with others of its kind, and unnumbered. */
+  gather(tournamentId: string, message: ScoresMessage): void;
   /** To these users alone: where they follow their account, or the tournament if one is named. */
   sendTo(userIds: string[], message: LiveMessage, tournamentId?: string): void;
   /** Checks again who may follow, after a right has been taken away. */
@@ -73,6 +76,7 @@ export async function transact<Done, Result = Done>(
           envelopes.push({ kind: "direct", userIds, message, tournamentId, wasBroadcast: true });
         }
       },
+      gather: (tournamentId, message) => envelopes.push({ kind: "gather", tournamentId, message }),
       sendTo(userIds, message, tournamentId) {
         if (userIds.length > 0) envelopes.push({ kind: "direct", userIds, message, tournamentId });
       },

@@ -1,4 +1,6 @@
 import { accountEndpoints } from "./accounts";
+import { deskEndpoints } from "./desk";
+import { scorecardEndpoints } from "./scorecards";
 import { importEndpoints } from "./imports";
 import { invitationEndpoints } from "./invitations";
 import { listEndpoints } from "./lists";
@@ -41,6 +43,8 @@ export const api = {
   ...roundEndpoints,
   ...runningEndpoints,
   ...matchEndpoints,
+  ...scorecardEndpoints,
+  ...deskEndpoints,
   ...standingsEndpoints,
   ...terrainEndpoints,
   ...statsEndpoints,

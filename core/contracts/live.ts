@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { deskMessages } from "./desk";
+import { scorecardMessages } from "./scorecards";
 import { errorDetailSchema } from "./errors";
 import { id } from "./fields";
 import { listMessages } from "./lists";
@@ -33,6 +35,8 @@ export type ClientFrame = z.output<typeof clientFrameSchema>;
 
 const liveMessageSchema = z.discriminatedUnion("type", [
   ...matchMessages,
+  ...scorecardMessages,
+  ...deskMessages,
   ...roundMessages,
   ...standingsMessages,
   ...tournamentMessages,

@@ -17,6 +17,7 @@ export const logActionSchema = z.enum([
   "resultCorrected",
   "ownResultOverridden",
   "forfeitEntered",
+  "reportsAccepted",
   "playerDropped",
   "playerReinstated",
   "playerRemoved",

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineEndpoints } from "./endpoint";
-import { id, idParams, optionalLine } from "./fields";
+import { id, idParams, optionalLine, was, wholeNumber } from "./fields";
 import { victoryPoints } from "./tournaments";
 
 export const scoreSchema = z.object({ vpA: victoryPoints, vpB: victoryPoints });
@@ -67,6 +67,10 @@ export const matchSchema = z.object({
 });
 export type Match = z.output<typeof matchSchema>;
 
+export const extraTimeSchema = z.object({
+  extraMinutes: wholeNumber(0, 120).describe("In all, beyond the round's clock"),
+});
+
 const onMatch = { method: "POST", auth: "required", params: idParams, reply: matchSchema } as const;
 
 export const matchEndpoints = defineEndpoints({
@@ -103,6 +107,14 @@ export const matchEndpoints = defineEndpoints({
     summary: "Set or correct a result. Only the owner may do so in their own match",
     allowed: ["results"],
     body: scoreSchema.extend({ seen, reason: rulingReason }),
+  },
+  setExtraTime: {
+    ...onMatch,
+    method: "PUT",
+    path: "/matches/:id/extra-time",
+    summary: "Give one table extra minutes",
+    allowed: ["clock"],
+    body: extraTimeSchema.extend({ was }),
   },
   forfeitMatch: {
     ...onMatch,

@@ -16,6 +16,7 @@ export const notificationTypeSchema = z.enum([
   "seatChanged",
   "roundTakenBack",
   "playerDropped",
+  "judgeCall",
 ]);
 export type NotificationType = z.output<typeof notificationTypeSchema>;
 

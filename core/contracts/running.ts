@@ -1,10 +1,10 @@
 import { z } from "zod";
 import { MAX_ROUND_MINUTES } from "../rounds/clock";
 import { defineEndpoints } from "./endpoint";
-import { idParams, itemsOf, wholeNumber } from "./fields";
-import { matchSchema } from "./matches";
+import { id, idParams, instant, itemsOf, was, wholeNumber } from "./fields";
+import { matchSchema, scoreSchema } from "./matches";
 import { clockStartSchema } from "./roundClock";
-import { roundSummarySchema } from "./rounds";
+import { layoutSchema, roundSchema, roundSummarySchema } from "./rounds";
 
 export const runningEventSchema = z.object({
   id: z.string(),
@@ -13,6 +13,11 @@ export const runningEventSchema = z.object({
   match: matchSchema.nullable().describe("The caller's table in that round"),
 });
 export type RunningEvent = z.output<typeof runningEventSchema>;
+
+export const roundPlanSchema = z.object({
+  layout: layoutSchema.nullable().optional(),
+  startsAt: instant.nullable().optional(),
+});
 
 const clockCall = {
   method: "POST",
@@ -29,6 +34,22 @@ export const runningEndpoints = defineEndpoints({
     summary: "The running tournaments that the caller plays in or is staff of, with their table",
     auth: "required",
     reply: itemsOf(runningEventSchema),
+  },
+  planRound: {
+    ...clockCall,
+    method: "PATCH",
+    path: "/rounds/:id",
+    summary: "Name a round's layout and start time. Null takes one away",
+    allowed: ["pairing"],
+    body: roundPlanSchema.extend({ was }),
+  },
+  acceptReports: {
+    ...clockCall,
+    path: "/rounds/:id/accept-reports",
+    summary: "Confirm these reports, where each is still its table's only one",
+    allowed: ["results"],
+    body: z.object({ reports: z.array(scoreSchema.extend({ matchId: id })).max(500) }),
+    reply: roundSchema,
   },
   startClock: {
     ...clockCall,

@@ -8,13 +8,16 @@ import { type Side, isSameScore, otherSide, scoreOf, seatOf } from "./sides";
 export const isOver = ({ state }: Pick<Match, "state">) =>
   state === "reported" || state === "confirmed";
 
+/** One player has reported, and the other has said nothing. */
+export const isUnopposed = (match: Match) => match.state === "reported" && scoreOf(match) !== null;
+
 export const afterStart = (match: Match, now: string): Match =>
   match.state === "waiting" ? { ...match, state: "inPlay", startedAt: now } : match;
 
 export const afterFinish = (match: Match, now: string): Match =>
   isOver(match) ? match : { ...match, state: "reported", finishedAt: now };
 
-function assertHasOpponent(match: Match) {
+export function assertHasOpponent(match: Match) {
   if (match.playerBId === null) throw new Refusal("conflict", "A bye has no score to enter.");
 }
 

@@ -23,6 +23,8 @@ export type Change =
   | "staff"
   | "notes"
   | "terrain"
+  | "judgeCalls"
+  | "announcement"
   | "lists"
   /** The user's own name, wherever it shows. */
   | "profile"
@@ -70,6 +72,10 @@ export const readDependsOn: Record<ReadName, Change[]> = {
   listRounds: ["settings"],
   getRound: ["settings", "seating", "field", "profile"],
   getMatch: [],
+  getScorecard: [],
+  getRunningScores: [],
+  listJudgeCalls: ["judgeCalls", "settings", "seating"],
+  getAnnouncement: ["announcement"],
   getPreview: ["settings", "field", "registration", "seating", "history", "profile"],
   listLog: ["settings", "field", "registration", "seating", "history", "profile"],
   getStandings: ["field", "ranking", "history"],
@@ -146,6 +152,14 @@ export const writeChanges: Record<WriteName, Change[]> = {
   startClock: ["history"],
   pauseClock: ["history"],
   extendClock: ["history"],
+  planRound: ["seating"],
+  acceptReports: ["history"],
+  setExtraTime: [],
+  enterCell: [],
+  callJudge: ["judgeCalls"],
+  takeJudgeCall: ["judgeCalls"],
+  endJudgeCall: ["judgeCalls"],
+  setAnnouncement: ["announcement"],
   startMatch: [],
   finishMatch: [],
   scoreMatch: ["history"],
@@ -161,6 +175,10 @@ export const messageChanges: Record<LiveMessage["type"], Change[]> = {
   matchStarted: [],
   matchFinished: [],
   matchUpdated: [],
+  scorecardChanged: [],
+  runningScores: [],
+  judgeCallsChanged: ["judgeCalls"],
+  announcementChanged: ["announcement"],
   resultConfirmed: ["history"],
   roundPublished: ["seating"],
   roundChanged: ["seating"],

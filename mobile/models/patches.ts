@@ -8,12 +8,14 @@ import {
   roundSchema,
   roundSummarySchema,
 } from "../../core/contracts/rounds";
+import { type RunningScores, type Scorecard, scorecardSchema } from "../../core/contracts/scorecards";
+import { asRunningScores, mergeRunningScores } from "../../core/live/runningScores";
 import { withResult } from "../../core/standings";
 import type { HeardMessage } from "../utils/liveChannel";
 import { byId, getCached, patchCache, seedCache } from "./cache";
 import { type Change, messageChanges } from "./changes";
 
-// Matches, rounds and the ledger change too often for a hall to fetch them each time. They carry
+// Matches, rounds, scorecards and the ledger change too often for a hall to fetch them each time. They carry
 // versions, so they are patched in place, in whatever order replies and messages come.
 
 const newer = <Item extends { version: number }>(kept: Item | null | undefined, incoming: Item) =>
@@ -26,6 +28,19 @@ export function applyMatch(match: Match) {
   }));
   if (match.state !== "confirmed") return;
   patchCache(api.getLedger, match.tournamentId, (ledger) => withResult(ledger, match));
+}
+
+function applyRunningScores(roundId: string, scores: RunningScores) {
+  patchCache(api.getRunningScores, roundId, (kept) => ({
+    ...kept,
+    scores: mergeRunningScores(kept.scores, scores),
+  }));
+}
+
+function applyScorecard(card: Scorecard) {
+  seedCache(api.getScorecard, byId(card.matchId), card);
+  patchCache(api.getScorecard, card.matchId, (kept) => newer(kept, card));
+  applyRunningScores(card.roundId, asRunningScores([card]));
 }
 
 function mergeRound(kept: Round, incoming: RoundSummary | Round): Round {
@@ -66,6 +81,7 @@ export function applyReply(endpoint: Endpoint, reply: unknown) {
   const schema = endpoint.reply;
   if (schema === matchSchema) applyMatch(reply as Match);
   if (schema === roundSchema || schema === roundSummarySchema) applyRound(reply as Round);
+  if (schema === scorecardSchema) applyScorecard(reply as Scorecard);
   if (schema === previewSchema) applyPreview(reply as Preview);
   if (endpoint === api.pairNextRound) {
     const { round, preview } = reply as ReplyOf<typeof api.pairNextRound>;
@@ -90,6 +106,8 @@ export function applyMessage(message: HeardMessage): Change[] {
     (message.type === "roundChanged" && onlyClockMoved(message.round)) ||
     (message.type === "standingsUpdated" && message.playerIds !== undefined);
   if ("match" in message) applyMatch(message.match);
+  if (message.type === "scorecardChanged") applyScorecard(message.scorecard);
+  if (message.type === "runningScores") applyRunningScores(message.roundId, message.scores);
   if ("round" in message) applyRound(message.round);
   if (message.type === "roundTakenBack" && message.tournamentId) {
     removeRound(message.tournamentId, message.roundId);

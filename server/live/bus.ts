@@ -1,6 +1,7 @@
 import { EventEmitter } from "node:events";
 import type { LiveMessage } from "../../core/contracts/live";
 import type { Db } from "../db/database";
+import type { ScoresMessage } from "./gathering";
 
 export interface Insiders {
   userIds: string[];
@@ -23,6 +24,7 @@ export type Envelope =
       /** The sockets that follow the tournament have it already. */
       wasBroadcast?: boolean;
     }
+  | { kind: "gather"; tournamentId: string; message: ScoresMessage }
   | { kind: "recheck"; tournamentId?: string; userId?: string }
   /** Envelopes may have been lost: those for these users, else this tournament's, else anyone's. */
   | { kind: "resync"; userIds?: string[]; tournamentId?: string };

@@ -1,5 +1,6 @@
 import { type LiveMessage, type Topic, parseServerFrame } from "../../core/contracts/live";
 import type { Envelope } from "./bus";
+import { gatherScores } from "./gathering";
 import type { Subscription } from "./subscription";
 import { type Follower } from "./subscription";
 
@@ -32,8 +33,10 @@ function sendOnce(audience: Iterable<Subscription>, frame: unknown, served = new
 }
 
 /** A follower of one round is spared the matches of the others. */
-const concerns = ({ roundId }: Topic, message: LiveMessage) =>
-  !roundId || !("match" in message) || message.match.roundId === roundId;
+function concerns({ roundId }: Topic, message: LiveMessage) {
+  if (roundId && message.type === "runningScores") return message.roundId === roundId;
+  return !roundId || !("match" in message) || message.match.roundId === roundId;
+}
 
 /** Knows who follows what in this process, and hands each envelope to its audience. */
 export class Hub {
@@ -42,6 +45,9 @@ export class Hub {
   private readonly all = new Set<Subscription>();
   private readonly byTournament = new Index();
   private readonly byUser = new Index();
+  private readonly gather = gatherScores((tournamentId, message) =>
+    sendOnce(this.followersOf(tournamentId, message), { ...message, tournamentId }),
+  );
 
   add(subscription: Subscription) {
     this.all.add(subscription);
@@ -60,9 +66,7 @@ export class Hub {
     switch (envelope.kind) {
       case "broadcast": {
         const { tournamentId, sequence, message, insiders } = envelope;
-        const audience = [...this.byTournament.get(tournamentId)].filter(({ topic }) =>
-          concerns(topic, message),
-        );
+        const audience = this.followersOf(tournamentId, message);
         const served = new Set<Follower>();
         if (insiders) {
           const own = audience.filter(({ admitted }) =>
@@ -79,6 +83,8 @@ export class Hub {
         const served = new Set(following.map(({ follower }) => follower));
         return sendOnce(audience, { ...message, tournamentId }, served);
       }
+      case "gather":
+        return this.gather(envelope.tournamentId, envelope.message);
       case "recheck":
         this.recheck(this.byTournament.get(envelope.tournamentId));
         return this.recheck(this.byUser.get(envelope.userId));
@@ -93,6 +99,10 @@ export class Hub {
         return sendOnce(this.all, { type: "resync" });
       }
     }
+  }
+
+  private followersOf(tournamentId: string, message: LiveMessage) {
+    return [...this.byTournament.get(tournamentId)].filter(({ topic }) => concerns(topic, message));
   }
 
   private audienceAmong(userIds: string[], tournamentId: string | undefined) {

@@ -15,6 +15,7 @@ import {
   playerAndStaff,
   roles,
   staff,
+  tableAndStaff,
 } from "./roles";
 import type { Scene } from "./scene";
 import { useScenes } from "./scene";
@@ -42,6 +43,10 @@ const table: Record<LiveMessage["type"], Row> = {
     prepare: (scene) => make(scene, "finishMatch"),
   },
   resultConfirmed: { hear: onlookers, after: "overrideResult" },
+  scorecardChanged: { hear: only("opponent", "player"), after: "enterCell", by: "player" },
+  runningScores: { hear: onlookers, after: "enterCell" },
+  judgeCallsChanged: { hear: tableAndStaff, after: "callJudge" },
+  announcementChanged: { hear: onlookers, after: "setAnnouncement" },
   standingsUpdated: { hear: onlookers, after: "overrideResult" },
   roundPublished: { hear: onlookers, after: "publishRound" },
   roundChanged: { hear: onlookers, after: "startClock" },

@@ -20,6 +20,7 @@ export const log = {
     resultCorrected: "Round %{number} result corrected",
     ownResultOverridden: "Own result set in round %{number}",
     forfeitEntered: "Forfeit in round %{number}",
+    reportsAccepted: "Unopposed reports accepted",
     playerDropped: "Player dropped",
     playerReinstated: "Player reinstated",
     playerRemoved: "Player removed",

@@ -38,6 +38,7 @@ export const notifications = {
     seatChanged: { title: "Your seat", hint: "Given, declined, refunded or lost. Also by e-mail" },
     roundTakenBack: { title: "Round taken back", hint: "Your pairing no longer stands" },
     playerDropped: { title: "Player dropped", hint: "Somebody leaves with a game to play" },
+    judgeCall: { title: "Judge calls", hint: "A table calls you, or a judge is on the way" },
     tableByMail: {
       title: "Mail me my table",
       hint: "Each round, even with the app closed",

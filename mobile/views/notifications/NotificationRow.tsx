@@ -10,6 +10,7 @@ import Swords from "lucide-react-native/icons/swords";
 import Ticket from "lucide-react-native/icons/ticket";
 import Timer from "lucide-react-native/icons/timer";
 import Undo from "lucide-react-native/icons/undo-2";
+import Hand from "lucide-react-native/icons/hand";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { Notification, NotificationType } from "../../../core/contracts/notifications";
@@ -29,6 +30,7 @@ const marks: Record<NotificationType, { icon: Glyph; tone: Tone }> = {
   eventChanged: { icon: CalendarClock, tone: "attention" },
   seatChanged: { icon: Ticket, tone: "accent" },
   roundTakenBack: { icon: Undo, tone: "bad" },
+  judgeCall: { icon: Hand, tone: "attention" },
   playerDropped: { icon: UserMinus, tone: "attention" },
 };
 

@@ -62,6 +62,20 @@ export function write<E extends WritingEndpoint>(
   job: (change: Write<E>) => Promise<unknown>,
   reply?: (change: CallerChange) => Promise<unknown>,
 ): Route {
+  return writeRoute(endpoint, job, { aside: false, reply });
+}
+
+/** For frequent writes that no shared reply holds, such as a scorecard's: those stay valid. */
+export const writeAside = <E extends WritingEndpoint>(
+  endpoint: E,
+  job: (change: Write<E>) => Promise<ReplyOf<E>>,
+) => writeRoute(endpoint, job, { aside: true });
+
+function writeRoute<E extends WritingEndpoint>(
+  endpoint: E,
+  job: (change: Write<E>) => Promise<unknown>,
+  { aside, reply }: { aside: boolean; reply?: (change: CallerChange) => Promise<unknown> },
+): Route {
   const run = ({ context, ...call }: CallerChange & { context: Context }) =>
     transact(
       context,
@@ -71,6 +85,7 @@ export function write<E extends WritingEndpoint>(
           subjectOf(endpoint, call),
           call.user,
           endpoint.allowed,
+          { aside },
         );
         const change = { ...call, ...access, work };
         return { change, result: await job(change as Write<E>) };

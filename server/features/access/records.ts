@@ -30,13 +30,14 @@ export const findTournament = async (db: Db, id: string) =>
 
 /**
  * Makes every other writer of this tournament wait for the transaction. Call it before reading
- * anything that the change depends on; take several in the order of their ids.
+ * anything that the change depends on; take several in the order of their ids. It voids the
+ * shared replies, unless the change lies `aside` from all that they hold.
  */
-export const lockTournament = async ({ db }: Work, id: string) =>
+export const lockTournament = async ({ db }: Work, id: string, { aside = false } = {}) =>
   toTournamentRecord(
     await db
       .updateTable("tournaments")
-      .set((eb) => ({ version: eb("version", "+", 1) }))
+      .set((eb) => ({ version: eb("version", "+", aside ? 0 : 1) }))
       .where("id", "=", id)
       .returningAll()
       .executeTakeFirstOrThrow(noSuchTournament),

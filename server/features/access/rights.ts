@@ -103,11 +103,12 @@ export async function lockAccess(
   subject: Subject,
   user: User,
   allowed: readonly Allowed[],
+  lock?: { aside: boolean },
 ): Promise<Access> {
   const { db } = work;
   await lockAccount(work, user.id);
   const place = await findPlace(db, subject);
-  const tournament = await lockTournament(work, place.tournamentId);
+  const tournament = await lockTournament(work, place.tournamentId, lock);
   if (entersAsPlayer(place, user, allowed)) return { tournament, role: null };
 
   const { role } = await db

@@ -29,8 +29,8 @@ function addTo({ before, after }: Record<"before" | "after", Snapshot>, happenin
       after.matches = happening.matches?.after;
       return;
     case "match":
-      before.matches = [happening.before];
-      after.matches = [happening.after];
+      (before.matches ??= []).push(happening.before);
+      (after.matches ??= []).push(happening.after);
       after.reason = happening.reason;
   }
 }

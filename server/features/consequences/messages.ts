@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import type { LiveMessage } from "../../../core/contracts/live";
 import type { Match } from "../../../core/contracts/matches";
+import { asRunningScores } from "../../../core/live/runningScores";
 import { isDisputed, withoutDispute } from "../../../core/matches/disputes";
 import { noSeat } from "../../../core/registrations/transitions";
 import type { Capability } from "../../../core/rights";
@@ -65,6 +66,22 @@ async function ofMatches(story: Story) {
         }
       : undefined;
     story.work.broadcast(match.tournamentId, { type, match: withoutDispute(match) }, { insiders });
+  }
+}
+
+async function ofHall(story: Story) {
+  const { work, tournament, user } = story;
+  for (const { match, scorecard } of story.of("scorecard")) {
+    const writers = [...playersAt(match), ...(user ? [user.id] : [])];
+    send(story, writers, { type: "scorecardChanged", scorecard });
+    const scores = asRunningScores([scorecard]);
+    work.gather(tournament.id, { type: "runningScores", roundId: match.roundId, scores });
+  }
+  for (const { match } of story.of("judgeCall")) {
+    await sendToStaff(story, "results", { type: "judgeCallsChanged" }, playersAt(match));
+  }
+  if (story.of("announcement").length > 0) {
+    work.broadcast(tournament.id, { type: "announcementChanged" });
   }
 }
 
@@ -185,6 +202,7 @@ async function ofDesk(story: Story) {
 export async function sendMessages(story: Story) {
   await recheckFollowers(story);
   await ofMatches(story);
+  await ofHall(story);
   await ofRounds(story);
   await ofTournament(story);
   await ofSeats(story);

@@ -12,12 +12,13 @@ import {
   afterRuling,
   assertNotOverruled,
 } from "../../../core/matches/transitions";
+import { assertSeen } from "../../http/unseenChanges";
 import type { CallerChange, Write } from "../access/calls";
 import { assertNotOwnCase } from "../access/rights";
 import { findMatchInRound } from "./queries";
 import { saveMatch } from "./save";
 
-async function findPlayableMatch({ work, tournament, params }: CallerChange) {
+export async function findPlayableMatch({ work, tournament, params }: CallerChange) {
   const { match, roundState } = await findMatchInRound(work.db, params.id);
   if (roundState === "draft") throw new Refusal("conflict", "Publish the round first.");
   assertNotCancelled(tournament);
@@ -56,6 +57,16 @@ export async function ruleOnMatch(
   assertNotOwnCase(change, match.playerAId, match.playerBId);
   assertReplacesOnlySeen(match, null, result, seen);
   return saveRuling(change, match, result, reason);
+}
+
+export async function setExtraTime(change: Write<typeof api.setExtraTime>) {
+  const { extraMinutes, was } = change.body;
+  const match = await findPlayableMatch(change);
+  assertNotOwnCase(change, match.playerAId, match.playerBId);
+  if (match.extraMinutes === extraMinutes) return match;
+  if (match.state === "confirmed") throw new Refusal("conflict", "This game is over.");
+  assertSeen(was, match, { extraMinutes });
+  return saveMatch(change, match, { ...match, extraMinutes });
 }
 
 /** A refusal later in the transaction takes the receipt back with it. */

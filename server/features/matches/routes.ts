@@ -2,8 +2,9 @@ import { api } from "../../../core/contracts/api";
 import { mayReadDispute, withoutDispute } from "../../../core/matches/disputes";
 import { afterFinish, afterStart } from "../../../core/matches/transitions";
 import { read, write } from "../access/calls";
-import { advanceMatch, ruleOnMatch, scoreMatch } from "./play";
+import { advanceMatch, ruleOnMatch, scoreMatch, setExtraTime } from "./play";
 import { findMatch } from "./queries";
+import { scorecardRoutes } from "./scorecards";
 
 export const matchRoutes = [
   read(api.getMatch, async ({ db, params, user, role }) => {
@@ -15,4 +16,6 @@ export const matchRoutes = [
   write(api.scoreMatch, scoreMatch),
   write(api.overrideResult, ruleOnMatch),
   write(api.forfeitMatch, ruleOnMatch),
+  write(api.setExtraTime, setExtraTime),
+  ...scorecardRoutes,
 ];

@@ -4,9 +4,10 @@ import type { RoundClock } from "../../../core/contracts/roundClock";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import { extendClock, pauseClock, startClock } from "../../../core/rounds/clock";
 import { record } from "../../happenings";
-import { type CallerChange, write } from "../access/calls";
+import { assertSeen } from "../../http/unseenChanges";
+import { type CallerChange, type Write, write } from "../access/calls";
 import { findRound } from "./queries";
-import { updateRound } from "./save";
+import { findChangeableRound, updateRound } from "./save";
 
 /** Sets the clock of the open round to what `rule` makes of it. */
 async function changeClock(
@@ -40,7 +41,20 @@ function startedClock({ clock }: RoundSummary) {
   return clock;
 }
 
+async function planRound(change: Write<typeof api.planRound>) {
+  const before = await findChangeableRound(change);
+  if (before.state === "closed") throw new Refusal("conflict", "This round is over.");
+  const { was, ...plan } = change.body;
+  assertSeen(was, before, plan);
+  const { layout = before.layout, startsAt = before.startsAt } = plan;
+  if (layout === before.layout && startsAt === before.startsAt) return before;
+  const after = await updateRound(change.work.db, before.id, { layout, startsAt });
+  record(change, { type: "round", id: before.id, before, after });
+  return after;
+}
+
 export const clockRoutes = [
+  write(api.planRound, planRound),
   write(api.startClock, (change) =>
     changeClock(change, ({ clock }, now) => startClock(clock, change.body.minutes, now)),
   ),

@@ -3,6 +3,10 @@ import { api } from "../../../core/contracts/api";
 import type { RunningEvent } from "../../../core/contracts/running";
 import type { Db } from "../../db/database";
 import { handle } from "../../http/route";
+import { write } from "../access/calls";
+import { announcementRoutes } from "./announcement";
+import { judgeCallRoutes } from "./judgeCalls";
+import { acceptReports } from "./unopposedReports";
 import { isRunBy } from "../access/people";
 import { findMatch } from "../matches/queries";
 import { toRoundSummary } from "../rounds/queries";
@@ -54,4 +58,7 @@ export const runningRoutes = [
   handle(api.listRunningEvents, async ({ context, user }) => ({
     items: await loadRunningEvents(context.db, user),
   })),
+  write(api.acceptReports, acceptReports),
+  ...judgeCallRoutes,
+  ...announcementRoutes,
 ];

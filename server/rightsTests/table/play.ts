@@ -2,7 +2,7 @@ import { api } from "../../../core/contracts/api";
 import { defaultPairingRules } from "../../../core/contracts/tournaments";
 import { byId } from "../../testing/events";
 import { bare, previewOf } from "../../testing/rounds";
-import { onlookers, organizers, signedIn, staff, tableAndStaff } from "../roles";
+import { onlookers, only, organizers, signedIn, signedInOnlookers, staff, tableAndStaff } from "../roles";
 import type { Scene } from "../scene";
 import { type Rows, after, onEvent, onMatch, onRound, plain } from "./row";
 
@@ -16,6 +16,8 @@ async function confirmResults({ organizer, roundId }: Scene) {
 }
 
 const startClock = ({ organizer, roundId }: Scene) => organizer.call(api.startClock, bare(roundId));
+
+const callJudge = ({ cast, matchId }: Scene) => cast.player.call(api.callJudge, byId(matchId));
 
 const end = ({ organizer, tournament }: Scene) => organizer.call(api.endEarly, byId(tournament.id));
 
@@ -60,6 +62,15 @@ export const playRows = {
   listLog: onEvent(staff, "paired", { query: {} }),
 
   listRunningEvents: plain(signedIn),
+  planRound: onRound(organizers, "playing", { body: { layout: "B" } as const }),
+  acceptReports: {
+    may: staff,
+    at: "playing",
+    async request({ cast, matchId, roundId }) {
+      await cast.player.call(api.scoreMatch, { ...byId(matchId), body: score });
+      return { ...byId(roundId), body: { reports: [{ ...score, matchId }] } };
+    },
+  },
   startClock: onRound(staff, "playing", { body: {} }),
   pauseClock: after(startClock, onRound(staff, "playing")),
   extendClock: after(startClock, onRound(staff, "playing", { body: { minutes: 5 } })),
@@ -69,7 +80,21 @@ export const playRows = {
   finishMatch: onMatch(tableAndStaff, "playing"),
   scoreMatch: onMatch(tableAndStaff, "playing", { body: score }),
   overrideResult: onMatch(staff, "playing", { body: score }),
+  setExtraTime: onMatch(staff, "playing", { body: { extraMinutes: 10 } }),
   forfeitMatch: onMatch(staff, "playing", { body: { forfeit: "a" } as const }),
+
+  getScorecard: onMatch(onlookers, "playing"),
+  enterCell: onMatch(tableAndStaff, "playing", {
+    body: { side: "a", cell: "primary2", vp: 5, was: null } as const,
+  }),
+  getRunningScores: onRound(onlookers, "playing"),
+
+  listJudgeCalls: after(callJudge, onEvent(signedInOnlookers, "playing")),
+  callJudge: onMatch(only("opponent", "player"), "playing"),
+  takeJudgeCall: after(callJudge, onMatch(staff, "playing")),
+  endJudgeCall: after(callJudge, onMatch(tableAndStaff, "playing")),
+  getAnnouncement: onEvent(onlookers, "published"),
+  setAnnouncement: onEvent(staff, "published", { body: { text: "Lunch is at one." } }),
 
   getStandings: onEvent(onlookers, "published"),
   getLedger: onEvent(onlookers, "published"),

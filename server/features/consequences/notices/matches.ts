@@ -85,10 +85,22 @@ async function ofLeavers(story: Story) {
   }
 }
 
+async function ofJudgeCall(story: Story, { match, step }: HappeningOf<"judgeCall">) {
+  if (step === "called") {
+    const news = newsOf(match, "judge called", `${match.nameA} against ${match.nameB}.`);
+    const path = screenPaths.eventPage(match.tournamentId, "live");
+    await tell(story, "judgeCall", await story.staffWith("results"), { ...news, path });
+  } else if (step === "taken") {
+    const news = newsOf(match, "a judge is on the way", story.tournament.name);
+    await tell(story, "judgeCall", playersAt(match), news);
+  }
+}
+
 export async function tellOfMatches(story: Story) {
   for (const step of story.of("match")) {
     if (differIn(step.before, step.after, ["state", "vpA", "vpB", "reportA", "reportB", "forfeit"]))
       await ofPlay(story, step);
   }
+  for (const call of story.of("judgeCall")) await ofJudgeCall(story, call);
   await ofLeavers(story);
 }

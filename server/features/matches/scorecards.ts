@@ -1,0 +1,75 @@
+import { api } from "../../../core/contracts/api";
+import { Refusal } from "../../../core/contracts/errors";
+import type { Match } from "../../../core/contracts/matches";
+import type { Scorecard, Sheet } from "../../../core/contracts/scorecards";
+import { asRunningScores } from "../../../core/live/runningScores";
+import { afterEntry, blankSheet, valueAt, withTotals } from "../../../core/matches/scorecard";
+import { afterStart, assertHasOpponent } from "../../../core/matches/transitions";
+import type { Db } from "../../db/database";
+import { record } from "../../happenings";
+import { type Write, read, writeAside } from "../access/calls";
+import { lockTournament } from "../access/records";
+import { findPlayableMatch } from "./play";
+import { findMatch } from "./queries";
+import { saveMatch } from "./save";
+
+const readSheet = (cells: string) => withTotals(JSON.parse(cells) as Sheet);
+
+async function loadScorecard(db: Db, match: Match): Promise<Scorecard> {
+  const { id: matchId, roundId, tournamentId } = match;
+  const row = await db
+    .selectFrom("scorecards")
+    .selectAll()
+    .where("matchId", "=", matchId)
+    .executeTakeFirst();
+  const sheet = row ? readSheet(row.cells) : withTotals(blankSheet);
+  return { matchId, roundId, tournamentId, ...sheet, version: row?.version ?? 0 };
+}
+
+async function loadRunningScores(db: Db, roundId: string) {
+  const rows = await db
+    .selectFrom("scorecards")
+    .innerJoin("matches", "matches.id", "matchId")
+    .selectAll("scorecards")
+    .where("roundId", "=", roundId)
+    .execute();
+  return asRunningScores(rows.map(({ cells, ...row }) => ({ ...row, ...readSheet(cells) })));
+}
+
+async function enterCell(change: Write<typeof api.enterCell>) {
+  const { work, body: entry } = change;
+  const match = await findPlayableMatch(change);
+  assertHasOpponent(match);
+  const before = await loadScorecard(work.db, match);
+  if (before.version > 0 && valueAt(before, entry) === entry.vp) return before;
+  if (match.state === "confirmed") {
+    throw new Refusal("alreadyConfirmed", "The result is confirmed, so the scorecard is closed.");
+  }
+
+  const { a, b } = afterEntry(before, entry);
+  const row = { cells: JSON.stringify({ a, b }), version: before.version + 1 };
+  await work.db
+    .insertInto("scorecards")
+    .values({ ...row, matchId: match.id })
+    .onConflict((conflict) => conflict.column("matchId").doUpdateSet(row))
+    .execute();
+  if (match.state === "waiting") {
+    // The one entry that changes what the hall's shared replies hold.
+    await lockTournament(work, match.tournamentId);
+    await saveMatch(change, match, afterStart(match, work.now));
+  }
+  const scorecard = { ...before, ...withTotals({ a, b }), version: row.version };
+  record(change, { type: "scorecard", match, scorecard });
+  return scorecard;
+}
+
+export const scorecardRoutes = [
+  read(api.getScorecard, async ({ db, params }) =>
+    loadScorecard(db, await findMatch(db, params.id)),
+  ),
+  read(api.getRunningScores, async ({ db, params, tournament }) => ({
+    tournamentId: tournament.id,
+    scores: await loadRunningScores(db, params.id),
+  })),
+  writeAside(api.enterCell, enterCell),
+];

@@ -71,6 +71,16 @@ export const live = {
     unconfirmed: "Unconfirmed",
     mismatch: "Mismatch",
   },
+  asItStands: {
+    title: "As it stands",
+    hint: "Count the games as if they ended now",
+    waiting: "The running scores haven't loaded yet. These are the confirmed results.",
+    counted: {
+      zero: "No open game has a score yet. These are the confirmed results.",
+      one: "Not the real standings: 1 running or unconfirmed score is counted.",
+      other: "Not the real standings: %{count} running or unconfirmed scores are counted.",
+    },
+  },
   search: { open: "Search tables", close: "Close search", label: "Name, faction or table" },
   sections: { followed: "Following", others: "Other tables" },
   feed: {

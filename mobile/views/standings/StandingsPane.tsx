@@ -15,8 +15,10 @@ import {
   Text,
 } from "../../components";
 import { t } from "../../i18n";
+import { useAsItStands } from "../../models/runningScores";
 import { useStandings } from "../../models/standings";
 import { useSession } from "../../utils/session";
+import { AsItStands } from "../live/AsItStands";
 import { Pending, usableData } from "../shared/Loaded";
 import { useDataAge } from "../shared/useDataAge";
 import { ExportTools } from "./ExportTools";
@@ -44,7 +46,11 @@ export function StandingsPane({ tournament, header }: Props) {
   const [search, setSearch] = useState("");
   const [chosenId, choose] = useState<string | null>(null);
 
-  const standings = usableData(query);
+  const confirmed = usableData(query);
+  const isPlaying = tournament.state === "running" && !!confirmed?.round?.open;
+  const [projecting, setProjecting] = useState(false);
+  const projected = useAsItStands(tournament.id, confirmed, projecting && isPlaying);
+  const standings = projected ?? confirmed;
   const shown = useMemo(() => {
     const found = searchFor(search);
     return standings?.round
@@ -70,6 +76,13 @@ export function StandingsPane({ tournament, header }: Props) {
               <>
                 {completed && <Podium tournament={tournament} />}
                 <StandingsStatus round={standings.round} completed={completed} age={age} />
+                {isPlaying && (
+                  <AsItStands
+                    value={projecting}
+                    onChange={setProjecting}
+                    counted={projected?.counted}
+                  />
+                )}
                 <SearchField label={t("standings.search")} value={search} onChange={setSearch} />
               </>
             )}

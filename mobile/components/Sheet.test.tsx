@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createContext, useContext, useState } from "react";
-import { Button, Sheet, Text, useAnnounce } from ".";
+import { TextInput } from "react-native";
+import { Button, Sheet, Text, TextField, useAnnounce } from ".";
 import { renderScreen } from "../testing/renderScreen";
 
 const press = (name: string) => fireEvent.press(screen.getByRole("button", { name }));
@@ -55,4 +56,29 @@ test("a banner shows once over a sheet, and outlives it", () => {
   press("Close");
   press("Undo");
   expect(onUndo).toHaveBeenCalledTimes(1);
+});
+
+test("a field whose value is kept outside its sheet is never set back while typing", () => {
+  function Form() {
+    const [name, setName] = useState("A");
+    return (
+      <Sheet visible title="Name" onClose={() => {}}>
+        <TextField label="Player" value={name} onChange={(text) => setName(text.slice(0, 2))} />
+      </Sheet>
+    );
+  }
+  renderScreen(<Form />);
+  const { render } = TextInput.prototype;
+  const draw = jest.spyOn(TextInput.prototype, "render");
+  const shown: unknown[] = [];
+  draw.mockImplementation(function (this: TextInput) {
+    shown.push(this.props.value);
+    return render.call(this);
+  });
+  fireEvent.changeText(screen.getByLabelText("Player"), "An");
+  expect(new Set(shown)).toEqual(new Set(["An"]));
+  draw.mockRestore();
+
+  fireEvent.changeText(screen.getByLabelText("Player"), "Ann");
+  expect(screen.getByLabelText("Player")).toHaveDisplayValue("An");
 });

@@ -1,7 +1,7 @@
+import "./quietConsole";
+
 // Stand-ins for the libraries that need a phone.
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
-jest.mock("@gorhom/bottom-sheet", () => require("./bottomSheet"));
-jest.mock("expo-router", () => require("./router").expoRouter);
 jest.mock("expo-crypto", () => require("./crypto"));
 jest.mock("expo-notifications", () => require("./notifications"));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
@@ -41,12 +41,18 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
-// The banner library spreads a key into JSX, which React reports in every test that shows one.
-const logError = console.error;
-console.error = (...parts: unknown[]) => {
-  if (!(String(parts[0]).includes('"key" prop') && parts.includes("ToastBanner")))
-    logError(...parts);
-};
+if ("backstage" in globalThis) {
+  // The whole app's sheets really move, which the router's test library would mock away.
+  require("expo-router/testing-library");
+  jest.dontMock("react-native-reanimated");
+  // The source, which Metro takes too. The compiled copy's worklets don't run.
+  jest.doMock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/src"));
+  // Sheets look for the native view of their content.
+  jest.spyOn(require("react-native"), "findNodeHandle", "get").mockReturnValue(() => 1);
+} else {
+  jest.doMock("@gorhom/bottom-sheet", () => require("./bottomSheet"));
+  jest.doMock("expo-router", () => require("./router").expoRouter);
+}
 
 // The default of one second is too little on a busy machine. A passing test never waits it out.
 require("@testing-library/react-native").configure({ asyncUtilTimeout: 10_000 });

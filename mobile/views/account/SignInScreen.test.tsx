@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { api } from "../../../core/contracts/api";
 import { demoApi } from "../../../core/contracts/demo";
@@ -19,10 +19,15 @@ const user = {
   createdAt: "2027-01-01T00:00:00.000Z",
 } as const;
 
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+async function press(name: string | RegExp) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function type(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
 
 async function reachCodeStep() {
   const requested = answer(api.requestCode, () => {});

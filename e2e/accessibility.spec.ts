@@ -71,6 +71,7 @@ const tours: Record<keyof Demo["people"], (demo: Demo) => Stop[]> = {
     [coming],
     [`${coming}/edit`],
     [`${coming}/invite`],
+    [`${coming}/staff`],
     [`${coming}/requests`],
     [`${coming}/review`],
     [`${coming}/review/${registrationId}`, "Reject"],

@@ -143,7 +143,7 @@ test("a pending score whose round is taken back is shown with its numbers", asyn
   await expect(sheet).toContainText("taken back");
   await expect(sheet).toContainText("Ana72Bo60");
   await button(page, "Got it").click();
-  await expect(text(page, /exist, or was taken back/)).toBeVisible();
+  await expect(text(page, "This match was taken back")).toBeVisible();
   await expect(button(page, "Report score")).toBeHidden();
 });
 

@@ -1,11 +1,15 @@
 import type { Page } from "@playwright/test";
 import { api } from "../core/contracts/api";
+import { notificationTypeSchema } from "../core/contracts/notifications";
 import { screenPaths } from "../core/screenPaths";
 import type { Person } from "../server/testing/client";
 import { byId } from "../server/testing/events";
 import { matchAtTableOne } from "../server/testing/matches";
 import { logOf } from "../server/testing/notifications";
 import { button, expect, goTo, signIn, test, text } from "./support";
+
+/** Each has a switch that starts on. One more, for mail, starts off. */
+const TYPES = notificationTypeSchema.options.length;
 
 /** Signs in and waits until the device follows its account. Returns what its socket hears. */
 async function signInAndListen(page: Page, person: Person) {
@@ -42,7 +46,7 @@ test("acceptance 11: with matchStarted off, an opponent's Start sends no push", 
 
   await anas.reload();
   await expect(anas.getByRole("switch", { name: "Match started" })).not.toBeChecked();
-  await expect(anas.getByRole("switch", { checked: true })).toHaveCount(8);
+  await expect(anas.getByRole("switch", { checked: true })).toHaveCount(TYPES - 1);
 });
 
 test("a notification shows as a banner and in the log, and both open its subject", async ({
@@ -74,7 +78,7 @@ test("a browser that blocks notifications says so above the switches", async ({
       permission,
     );
     await page.reload();
-    await expect(page.getByRole("switch")).toHaveCount(9);
+    await expect(page.getByRole("switch")).toHaveCount(TYPES + 1);
   };
   await openWith("default");
   await expect(text(page, "This browser blocks")).toBeHidden();

@@ -1,7 +1,7 @@
 import { type Page, test as base, expect } from "@playwright/test";
 import type { Person } from "../../server/testing/client";
 import { type TestServer, startTestServer } from "../../server/testing/testServer";
-import { webFolder } from "./device";
+import { webFolder } from "./builtApp";
 import { type DeviceOptions, Devices } from "./devices";
 import { goTo, signIn } from "./taps";
 

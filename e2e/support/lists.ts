@@ -5,8 +5,6 @@ import { submitNewList } from "../../server/testing/lists";
 import type { TestServer } from "../../server/testing/testServer";
 import { button, field } from "./locators";
 
-export { field };
-
 export const listRow = (page: Page, name: string) => button(page, new RegExp(`^${name}`));
 
 export async function addUnit(page: Page, name: string, models: number, points: number) {

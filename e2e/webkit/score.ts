@@ -5,7 +5,7 @@ import { screenPaths } from "../../core/screenPaths";
 import { byId } from "../../server/testing/events";
 import { matchAtTableOne } from "../../server/testing/matches";
 import { startTestServer } from "../../server/testing/testServer";
-import { webFolder } from "../support/device";
+import { webFolder } from "../support/builtApp";
 import { openWebKit } from "./driver";
 
 test("in WebKit a player signs in, follows a round, and enters, corrects and queues a score", async (t) => {

@@ -4,7 +4,7 @@ import type { Session } from "../../core/contracts/accounts";
 
 export const webFolder = fileURLToPath(new URL("../../dist/web", import.meta.url));
 
-/** A browser context of its own, already signed in if given a session. */
+/** For benchmarks and fixtures: a context that is signed in from the start. Tests sign in by taps. */
 export function openDevice(
   browser: Browser,
   origin: string,

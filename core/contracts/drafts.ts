@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { defineEndpoints } from "./endpoint";
 import { id, idParams, wholeNumber } from "./fields";
+import { formatFields } from "./formats";
 import { pairingRuleSchema, pairingRulesSchema } from "./tournaments";
 
 export const MAX_SWAPS = 500;
@@ -11,11 +12,20 @@ export const roundVersion = wholeNumber(0, 2 ** 31 - 1);
 const contenderSchema = z.object({
   id: z.string(),
   rank: z.number(),
-  points: z.number(),
+  points: z.number().describe("On the ranking's first measure"),
   tieBreaks: z.array(z.number()),
   faction: z.string().nullable(),
   nationality: z.string().nullable(),
-  games: z.array(z.object({ round: z.number(), opponentId: z.string().nullable() })),
+  club: z.string().nullable().optional().describe("In round 1"),
+  missedRounds: z.number().optional().describe("Before they entered"),
+  games: z.array(
+    z.object({
+      round: z.number(),
+      opponentId: z.string().nullable(),
+      table: z.number().optional(),
+      outcome: z.enum(["win", "draw", "loss"]).optional(),
+    }),
+  ),
 });
 export type Contender = z.output<typeof contenderSchema>;
 
@@ -23,15 +33,19 @@ export type Contender = z.output<typeof contenderSchema>;
 const basisSchema = z.object({
   players: z.array(contenderSchema).describe("In the order in which they were paired"),
   rules: pairingRulesSchema,
+  ranking: formatFields.ranking,
+  pairingOrder: formatFields.pairingOrder,
+  rotateTables: z.boolean().default(false),
+  laterRounds: z.number().default(0),
 });
 export type Basis = z.output<typeof basisSchema>;
 
-const swapSchema = z
+export const swapSchema = z
   .tuple([id, id])
   .refine(([one, other]) => one !== other, "Choose two different players.");
 export type Swap = z.output<typeof swapSchema>;
 
-const draftSchema = z.object({
+export const draftSchema = z.object({
   basis: basisSchema,
   best: z
     .object({

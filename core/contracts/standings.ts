@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { defineEndpoints } from "./endpoint";
 import { id, idParams, itemsOf } from "./fields";
+import { formatFields } from "./formats";
 import { matchSchema } from "./matches";
 import { scoringSchema } from "./tournaments";
 
@@ -22,16 +23,20 @@ export const standingSchema = entrantSchema.extend({
   strengthOfSchedule: z.number(),
   vpDifference: z.number(),
   averageVp: z.number(),
+  opponentWinRate: z.number().default(0),
+  totalVp: z.number().default(0),
+  battlePoints: z.number().default(0),
 });
 export type Standing = z.output<typeof standingSchema>;
 
 const latestRoundSchema = z.object({
   number: z.number(),
   open: z.boolean().describe("While it is, the standings are provisional"),
-  matchCount: z.number(),
+  matchCount: z.number().describe("Without the bye"),
 });
 
 const standingsSchema = itemsOf(standingSchema).extend({
+  ranking: formatFields.ranking,
   round: latestRoundSchema
     .extend({ confirmedCount: z.number() })
     .nullable()
@@ -41,6 +46,8 @@ export type Standings = z.output<typeof standingsSchema>;
 
 const ledgerSchema = z.object({
   scoring: scoringSchema,
+  ranking: formatFields.ranking,
+  battleScale: formatFields.battleScale,
   round: latestRoundSchema.nullable(),
   players: z.array(entrantSchema),
   results: z.array(

@@ -12,6 +12,7 @@ export class Field {
   private readonly groups: Int32Array;
   private readonly factions: Int32Array;
   private readonly nations: Int32Array;
+  private readonly clubs: Int32Array;
   private readonly meetings: Uint8Array;
 
   constructor(
@@ -35,6 +36,7 @@ export class Field {
     this.groups = new Int32Array(players.map(({ points }) => groupByTotal.get(points)!));
     this.factions = encode(players.map(({ faction }) => faction));
     this.nations = encode(players.map(({ nationality }) => nationality));
+    this.clubs = encode(players.map(({ club }) => club ?? null));
     this.meetings = this.countMeetings();
   }
 
@@ -51,6 +53,10 @@ export class Field {
   movement(a: number, b: number): number {
     const gap = this.groupGap(a, b);
     return gap * gap;
+  }
+
+  clubmates(a: number, b: number): number {
+    return Number(this.clubs[a] === this.clubs[b]);
   }
 
   penalty(a: number, b: number): number {

@@ -13,6 +13,8 @@ export interface PairingPlayer {
   /** One entry per game played; may name players who have since dropped. */
   opponents: readonly string[];
   byes: number;
+  /** Clubmates are kept apart, once the penalty is as low as it can be. */
+  club?: string | null;
 }
 
 export interface PairingInput {
@@ -20,6 +22,13 @@ export interface PairingInput {
   players: readonly PairingPlayer[];
   /** In priority order. A rule that is off keeps its position. */
   rules: readonly RuleSetting[];
+  /** Keeps a small field from a pairing that forces a repeat later. */
+  lookAhead?: {
+    /** How many follow this one. */
+    rounds: number;
+    /** The rest of the field where only a part is paired, with this round among their games. */
+    seatedElsewhere?: readonly PairingPlayer[];
+  };
 }
 
 /** The ids of the two players at a table. */

@@ -1,4 +1,5 @@
-import { assessPairing } from "../pairing";
+import { LOOK_AHEAD_PLAYERS, assessPairing, pairPlayers } from "../pairing";
+import { winPathOf } from "./order";
 import { toPairingInput } from "./pairingInput";
 import type { DraftReview, Reviewable, ReviewedTable, Seat } from "./review";
 
@@ -6,7 +7,11 @@ export type Reason =
   | { kind: "repeat"; rounds: number[] }
   | { kind: "faction"; faction: string }
   | { kind: "nationality"; nationality: string }
-  | { kind: "unavoidable" | "swapped" | "level" | "random" }
+  | { kind: "clubmates"; club: string }
+  | { kind: "unavoidable" | "swapped" | "level" | "random" | "looksAhead" | "rotated" }
+  | { kind: "samePath" | "otherPath" | "drawnInGroup" }
+  | { kind: "extraBye"; name: string; count: number }
+  | { kind: "latecomers" }
   | { kind: "pairedDown"; upper: Seat; lower: Seat }
   | { kind: "oddGroup"; players: number; points: number }
   | { kind: "groupBlocked"; name: string; points: number; peers: string[] }
@@ -48,6 +53,19 @@ function causeOfPairDown(draft: Reviewable, review: DraftReview, upper: Seat): R
     : { kind: "keepsOthersClean" };
 }
 
+/** Whether the engine made this table only because of the rounds to come. */
+function isForLaterRounds({ basis }: Reviewable, { a, b }: ReviewedTable) {
+  if (basis.laterRounds === 0 || basis.players.length > LOOK_AHEAD_PLAYERS) return false;
+  const { tables } = pairPlayers(toPairingInput({ ...basis, laterRounds: 0 }));
+  return !tables.some((table) => table.a === a.id && table.b === b?.id);
+}
+
+function causeInGroup({ basis }: Reviewable, a: Seat, b: Seat): Reason {
+  if (basis.pairingOrder === "standings") return { kind: "level" };
+  if (basis.pairingOrder === "random") return { kind: "drawnInGroup" };
+  return { kind: winPathOf(a) === winPathOf(b) ? "samePath" : "otherPath" };
+}
+
 function numberingOf({ fixedTables }: Reviewable, seats: Seat[], given: number): Reason[] {
   return seats.flatMap(({ id, name }): Reason[] => {
     const table = fixedTables[id];
@@ -61,19 +79,28 @@ export function explainTable(draft: Reviewable, review: DraftReview, table: Revi
   const isFirstRound = draft.basis.players.every(({ games }) => games.length === 0);
   const reasons: Reason[] = [];
   if (!b) {
+    if (review.extraBye) reasons.push({ kind: "extraBye", ...review.extraBye });
     if (review.rightfulBye) reasons.push({ kind: "byeMoved", name: review.rightfulBye });
     else reasons.push({ kind: isFirstRound ? "byeDrawn" : "bye", name: a.name });
+    if (draft.basis.players.some((each) => each.missedRounds)) reasons.push({ kind: "latecomers" });
     return reasons;
   }
 
   reasons.push(...violationsOf(table));
   if (table.violations.length > 0 && !review.edited) reasons.push({ kind: "unavoidable" });
+  if (table.clubmates) reasons.push({ kind: "clubmates", club: a.club ?? "" });
+  const looksAhead = !swapped && isForLaterRounds(draft, table);
   if (table.pairedDown) {
     const [upper, lower] = a.points > b.points ? [a, b] : [b, a];
     reasons.push({ kind: "pairedDown", upper, lower });
-    if (!swapped) reasons.push(causeOfPairDown(draft, review, upper));
+    if (!swapped && !looksAhead) reasons.push(causeOfPairDown(draft, review, upper));
   }
   if (swapped) reasons.push({ kind: "swapped" });
-  if (reasons.length === 0) reasons.push({ kind: isFirstRound ? "random" : "level" });
-  return [...reasons, ...numberingOf(draft, [a, b], table.table)];
+  if (looksAhead) reasons.push({ kind: "looksAhead" });
+  if (reasons.length === 0)
+    reasons.push(isFirstRound ? { kind: "random" } : causeInGroup(draft, a, b));
+  const fixed = numberingOf(draft, [a, b], table.table);
+  if (fixed.length === 0 && draft.basis.rotateTables && !isFirstRound)
+    reasons.push({ kind: "rotated" });
+  return [...reasons, ...fixed];
 }

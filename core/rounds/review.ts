@@ -1,10 +1,13 @@
 import type { Contender, Preview } from "../contracts/drafts";
-import { type PairingRule, assessPairing } from "../pairing";
-import { toPairingInput } from "./pairingInput";
+import type { Measure } from "../contracts/formats";
+import { type PairingRule, assessPairing, isDeadEnd } from "../pairing";
+import { byesOf, clubKey, toPairingInput } from "./pairingInput";
 import { planMatches } from "./seating";
 
 export interface Seat extends Contender {
   name: string;
+  /** What `points` counts. */
+  measure?: Measure;
 }
 
 export interface ReviewedTable {
@@ -13,6 +16,7 @@ export interface ReviewedTable {
   /** Null for the bye. */
   b: Seat | null;
   violations: PairingRule[];
+  clubmates: boolean;
   pairedDown: boolean;
   /** The best pairing does not have this game, or this bye. */
   swapped: boolean;
@@ -21,11 +25,15 @@ export interface ReviewedTable {
 export type Reviewable = Pick<Preview, "basis" | "best" | "swaps" | "names" | "fixedTables">;
 export type DraftReview = ReturnType<typeof reviewDraft>;
 
+const areClubmates = (a: Seat, b: Seat) => !!a.club && clubKey(a.club) === clubKey(b.club);
+
 /** Flags and costs a draft as it stands after its swaps. It is quick enough to run on every tap. */
 export function reviewDraft(draft: Reviewable) {
   const { basis, best, names } = draft;
   const input = toPairingInput(basis);
-  const seats = new Map(basis.players.map((p) => [p.id, { ...p, name: names[p.id] ?? "" }]));
+  const seats = new Map(
+    basis.players.map((p) => [p.id, { ...p, name: names[p.id] ?? "", measure: basis.ranking[0] }]),
+  );
   const bestOpponents = new Map(
     best.tables.flatMap(({ a, b }) => [[a, b] as const, [b, a] as const]),
   );
@@ -41,6 +49,7 @@ export function reviewDraft(draft: Reviewable) {
     a: seats.get(playerAId)!,
     b: playerBId ? seats.get(playerBId)! : null,
     violations: current.tables[index]?.violations ?? [],
+    clubmates: !!playerBId && areClubmates(seats.get(playerAId)!, seats.get(playerBId)!),
     pairedDown: !!current.tables[index]?.groupGap,
     swapped: (bestOpponents.get(playerAId) ?? null) !== playerBId,
   }));
@@ -51,6 +60,7 @@ export function reviewDraft(draft: Reviewable) {
     }))
     .filter(({ tables }) => tables > 0);
   const optimum = assessPairing(input, best);
+  const sitter = current.bye && !current.byeFollowsRules ? seats.get(current.bye) : undefined;
 
   return {
     tables,
@@ -59,6 +69,11 @@ export function reviewDraft(draft: Reviewable) {
     penalty: current.penalty,
     bestPenalty: optimum.penalty,
     movesMore: current.movement > optimum.movement,
+    /** A swap has made a repeat in a later round unavoidable. */
+    deadEnd: draft.swaps.length > 0 && isDeadEnd(input, current) && !isDeadEnd(input, best),
+    /** Who was given the bye by hand, though they have had one. */
+    extraBye:
+      sitter && byesOf(sitter) > 0 ? { name: sitter.name, count: byesOf(sitter) + 1 } : null,
     /** Who should have the bye, when somebody else has it. */
     rightfulBye: best.bye && !current.byeFollowsRules ? (names[best.bye] ?? "") : null,
   };

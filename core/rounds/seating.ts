@@ -1,5 +1,6 @@
 import type { Draft, Swap } from "../contracts/drafts";
 import { type Seating, numberTables } from "../pairing";
+import { tablesPlayedOn } from "./pairingInput";
 
 /** Each swap exchanges two players' seats. The bye is a seat like any other. */
 export function applySwaps({ tables, bye }: Seating, swaps: readonly Swap[]): Seating {
@@ -19,11 +20,13 @@ export interface PlannedMatch {
 
 /** Who sits where, by table number. The server stores this and the preview shows it. */
 export function planMatches(
-  { best, swaps }: Pick<Draft, "best" | "swaps">,
+  { basis, best, swaps }: Draft,
   fixedTables: Record<string, number>,
 ): PlannedMatch[] {
   const { tables, bye } = applySwaps(best, swaps);
-  const games = numberTables(tables, new Map(Object.entries(fixedTables)))
+  const games = numberTables(tables, new Map(Object.entries(fixedTables)), {
+    playedOn: tablesPlayedOn(basis),
+  })
     .map(({ number, a, b }) => ({ table: number, playerAId: a, playerBId: b }))
     .sort((one, other) => one.table - other.table);
   const lastTable = games.at(-1)?.table ?? 0;

@@ -1,6 +1,7 @@
 import type { Basis, Contender } from "../contracts/drafts";
 import type { PairingRule } from "../pairing";
-import { factionKey } from "./pairingInput";
+import { winPathOf } from "./order";
+import { clubKey, factionKey } from "./pairingInput";
 import { listInWords } from "./wording";
 
 const NAMES_SHOWN = 3;
@@ -29,7 +30,12 @@ export function whyStale(then: Basis, now: Basis, nameOf: (id: string) => string
   const joined = now.players.filter(({ id }) => !earlier.has(id));
   if (joined.length > 0) return `The field has changed: ${named(joined)} joined.`;
 
-  if (changed(({ points, tieBreaks }) => [points, tieBreaks]).length > 0) {
+  const formatOf = ({ ranking, pairingOrder }: Basis) => [ranking, pairingOrder];
+  if (differ(formatOf(then), formatOf(now))) return "The format has changed.";
+  if (then.rotateTables !== now.rotateTables) return "Table rotation was switched on or off.";
+
+  const pathOf = (player: Contender) => now.pairingOrder === "winPath" && winPathOf(player);
+  if (changed((player) => [player.points, player.tieBreaks, pathOf(player)]).length > 0) {
     return "The standings have changed.";
   }
   if (differ(then.rules, now.rules)) return "The pairing rules have changed.";
@@ -39,6 +45,9 @@ export function whyStale(then: Basis, now: Basis, nameOf: (id: string) => string
 
   const otherNation = isOn("nationality") ? changed(({ nationality }) => nationality) : [];
   if (otherNation.length > 0) return `The nationality of ${named(otherNation)} has changed.`;
+
+  const otherClub = changed(({ club }) => clubKey(club));
+  if (otherClub.length > 0) return `The club of ${named(otherClub)} has changed.`;
 
   return null;
 }

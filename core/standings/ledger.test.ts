@@ -21,7 +21,7 @@ test("nobody moves in round 1, nor does a late entry in their first round", () =
   const late = ledgerOf(fieldOf("ABCDEFG"), [...historyH, bye("G", 3)], inRound(3));
   assert.equal(movements(late).G, 0);
   assert.equal(movements(late).B, -1);
-  assert.equal(standingsOf(late).round?.confirmedCount, 1);
+  assert.equal(standingsOf(late).round?.confirmedCount, 0, "a bye is no result to wait for");
 });
 
 test("results entered one by one give the standings of a fresh ledger", () => {

@@ -1,8 +1,8 @@
 import type { Match } from "../contracts/matches";
 import type { Ledger, Standings } from "../contracts/standings";
 import { otherSide, sideOf } from "../matches/sides";
-import { type Result, countedVp, outcomeOf, playerOn } from "./result";
-import { computeStandings } from "./table";
+import { type Result, battlePointsOf, countedVp, outcomeOf, playerOn } from "./result";
+import { type RankingRules, computeStandings } from "./table";
 
 // A ledger holds all that the standings rest on. A phone fetches it once and enters each result
 // that it hears of, so a full hall follows the standings without asking the server again.
@@ -40,20 +40,23 @@ export function withResult(ledger: Ledger, result: RoundResult): Ledger {
 }
 
 export function standingsOf(ledger: Ledger): Standings {
-  const { players, scoring, round } = ledger;
+  const { players, ranking, round } = ledger;
   const results = resultsIn(ledger);
   const earlier = results.filter(({ roundNumber }) => round && roundNumber < round.number);
   // Someone who had no game yet had no place to move from.
   const earlierRanks = new Map(
-    computeStandings(players, earlier, scoring)
+    computeStandings(players, earlier, ledger)
       .filter(({ wins, draws, losses }) => wins + draws + losses > 0)
       .map(({ playerId, rank }) => [playerId, rank]),
   );
-  const confirmedCount = results.filter(({ roundNumber }) => roundNumber === round?.number).length;
+  const confirmedCount = results.filter(
+    ({ roundNumber, playerBId }) => roundNumber === round?.number && playerBId !== null,
+  ).length;
   return {
-    items: computeStandings(players, results, scoring).map((row) =>
+    items: computeStandings(players, results, ledger).map((row) =>
       Object.assign(row, { movement: (earlierRanks.get(row.playerId) ?? row.rank) - row.rank }),
     ),
+    ranking,
     round: round && { ...round, confirmedCount },
   };
 }
@@ -70,9 +73,25 @@ export const gamesOf = (ledger: Ledger, playerId: string) =>
         forfeited: result.forfeit !== null,
         outcome: outcomeOf(result, side),
         vp: countedVp(result, side, ledger.scoring),
+        battlePoints: battlePointsOf(result, side, ledger.battleScale),
         opponentVp: countedVp(result, otherSide(side), ledger.scoring),
       };
     })
     .sort((one, other) => one.roundNumber - other.roundNumber);
 
 export type Game = ReturnType<typeof gamesOf>[number];
+
+/** Whose rank would differ under other rules, best new rank first. */
+export function movesUnder(ledger: Ledger, rules: RankingRules) {
+  const results = resultsIn(ledger);
+  const now = computeStandings(ledger.players, results, ledger);
+  const ranks = new Map(now.map(({ playerId, rank }) => [playerId, rank]));
+  return computeStandings(ledger.players, results, rules)
+    .map(({ playerId, displayName, rank }) => ({
+      playerId,
+      displayName,
+      from: ranks.get(playerId) ?? rank,
+      to: rank,
+    }))
+    .filter(({ from, to }) => from !== to);
+}

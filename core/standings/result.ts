@@ -1,3 +1,4 @@
+import { BATTLE_POINTS, type BattleScale } from "../contracts/formats";
 import type { Match } from "../contracts/matches";
 import type { Scoring } from "../contracts/tournaments";
 import { type Side, otherSide, vpOf } from "../matches/sides";
@@ -26,4 +27,12 @@ export function outcomeOf(result: Result, side: Side): Outcome {
 export function countedVp(result: Result, side: Side, { byeVp }: Scoring) {
   if (wasPlayed(result)) return vpOf(result, side);
   return outcomeOf(result, side) === "win" ? byeVp : 0;
+}
+
+export function battlePointsOf(result: Result, side: Side, { drawWithin, step, bye }: BattleScale) {
+  if (!wasPlayed(result)) return outcomeOf(result, side) === "win" ? bye : 0;
+  const lead = vpOf(result, side) - vpOf(result, otherSide(side));
+  const half = BATTLE_POINTS / 2;
+  const steps = Math.ceil(Math.max(Math.abs(lead) - drawWithin, 0) / step);
+  return half + Math.sign(lead) * Math.min(steps, half);
 }

@@ -1,10 +1,18 @@
 import type { Basis, Preview } from "../contracts/drafts";
+import { presets } from "../contracts/formats";
 import { defaultPairingRules } from "../contracts/tournaments";
 import { pairPlayers } from "../pairing";
 import { toPairingInput } from "../rounds/pairingInput";
 
-const afterTwoRounds: Basis = {
+export const standardBasis: Omit<Basis, "players"> = {
+  ...presets.standard,
   rules: defaultPairingRules,
+  rotateTables: false,
+  laterRounds: 0,
+};
+
+const afterTwoRounds: Basis = {
+  ...standardBasis,
   players: (
     [
       ["A", 6, "BC"],

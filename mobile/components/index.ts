@@ -62,6 +62,7 @@ export * from "./dotted";
 export { oncePerDoubleTap } from "./doubleTap";
 export * from "./formatPercent";
 export * from "./goBack";
+export * from "./groupScore";
 export * from "./scaledType";
 export * from "./screenMargins";
 export * from "./tableLook";

@@ -1,6 +1,8 @@
+import { defaultBattleScale, presets } from "../../contracts/formats";
 import type { Ledger } from "../../contracts/standings";
 import { defaultScoring } from "../../contracts/tournaments";
 import { toEntries } from "../ledger";
+import type { RankingRules } from "../table";
 
 /** Each name is its player's id too. */
 export const fieldOf = (names: Iterable<string>): Ledger["players"] =>
@@ -28,8 +30,14 @@ export const historyH = [
   game("D", "F", 70, 30, 2),
 ];
 
+export const standardRules: RankingRules = {
+  scoring: defaultScoring,
+  ranking: presets.standard.ranking,
+  battleScale: defaultBattleScale,
+};
+
 export const ledgerOf = (
   players: Ledger["players"],
   results: RoundResult[],
   round: Ledger["round"],
-): Ledger => ({ scoring: defaultScoring, players, round, results: toEntries(players, results) });
+): Ledger => ({ ...standardRules, players, round, results: toEntries(players, results) });

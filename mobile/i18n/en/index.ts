@@ -3,6 +3,7 @@ import { appLink } from "./appLink";
 import { common } from "./common";
 import { connection } from "./connection";
 import { events } from "./events";
+import { formats } from "./formats";
 import { imports } from "./imports";
 import { lists } from "./lists";
 import { live } from "./live";
@@ -25,6 +26,7 @@ export const en = {
   common,
   connection,
   events,
+  formats,
   imports,
   lists,
   live,

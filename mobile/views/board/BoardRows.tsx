@@ -1,14 +1,16 @@
 import { StyleSheet } from "react-native";
+import type { Measure } from "../../../core/contracts/formats";
 import type { Match } from "../../../core/contracts/matches";
 import type { Standing } from "../../../core/contracts/standings";
 import type { Seat } from "../../../core/live/board";
 import type { Side } from "../../../core/matches/sides";
-import { formatRecord } from "../../../core/standings/figures";
+import { formatRecord, leadingFigure } from "../../../core/standings/figures";
 import {
   ChangeHighlight,
   Column,
   Row,
   type Tone,
+  groupScore,
   scoreCaveat,
   seatLook,
   tableBadge,
@@ -77,8 +79,9 @@ export function BoardSeat({ seat }: { seat: Seat }) {
   );
 }
 
-export function BoardStanding({ standing }: { standing: Standing }) {
-  const { rank, displayName, faction, points, dropped } = standing;
+export function BoardStanding({ standing, ranking }: { standing: Standing; ranking: Measure[] }) {
+  const { rank, displayName, faction, dropped } = standing;
+  const figure = leadingFigure(standing, ranking);
   const minWidth = 44 * useBoardScale();
   return (
     <>
@@ -93,7 +96,7 @@ export function BoardStanding({ standing }: { standing: Standing }) {
         {formatRecord(standing)}
       </BoardText>
       <BoardText bold tabular style={[styles.fixed, styles.right, { minWidth }]}>
-        {t("live.board.points", { count: points })}
+        {figure} {groupScore(figure, ranking[0]).unit}
       </BoardText>
     </>
   );

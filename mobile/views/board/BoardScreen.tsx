@@ -39,6 +39,7 @@ function Board({ tournament, shown }: { tournament: Tournament; shown: ShownRoun
         <BoardPages
           round={round}
           standings={standings}
+          ranking={tournament.ranking}
           completed={tournament.state === "completed"}
         />
       </Column>

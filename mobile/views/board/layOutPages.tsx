@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import type { Measure } from "../../../core/contracts/formats";
 import type { Round } from "../../../core/contracts/rounds";
 import type { Standing } from "../../../core/contracts/standings";
 import { isFindingTables, paginate, seatsByName } from "../../../core/live/board";
@@ -46,14 +47,17 @@ function pairingPages({ number, matches }: Round, room: Size) {
 export interface BoardContent {
   round: Round | undefined;
   standings: Standing[];
+  ranking: Measure[];
   completed: boolean;
 }
 
 /** What the board pages through. Standings stay away while a crowd is looking for its tables. */
-export function layOutPages({ round, standings, completed }: BoardContent, room: Size) {
+export function layOutPages({ round, standings, ranking, completed }: BoardContent, room: Size) {
   if (!round) return [];
   const title = t(completed ? "live.board.finalStandings" : "live.board.standings");
-  const rows = standings.map((row) => <BoardStanding key={row.playerId} standing={row} />);
+  const rows = standings.map((row) => (
+    <BoardStanding key={row.playerId} standing={row} ranking={ranking} />
+  ));
   const standingPages = pagesOf(title, rows, cells.standing, room);
   if (completed) return standingPages;
 

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import Undo from "lucide-react-native/icons/undo-2";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import type { FieldErrors } from "react-hook-form";
 import type { ScrollView } from "react-native";
 import { api } from "../../../core/contracts/api";
@@ -14,6 +14,7 @@ import { useAction } from "../../models/action";
 import { pageHeader } from "../shared/EventFrame";
 import { BasicFields } from "./BasicFields";
 import { CallOff } from "./CallOff";
+import { FormatChangeSheet } from "./FormatChangeSheet";
 import { PlayFields } from "./PlayFields";
 import { PriceFields } from "./PriceFields";
 import { ScheduleFields } from "./ScheduleFields";
@@ -30,6 +31,7 @@ export function Editor({ tournament }: { tournament?: Tournament }) {
   const edit = useAction(api.editTournament, { replaces: tournament });
   const guard = useLeaveGuard(!!changes, forget);
   const scroller = useRef<ScrollView>(null);
+  const [reformatted, setReformatted] = useState<TournamentInput>();
 
   function onError(error: Error) {
     if (error instanceof Refusal && error.field) {
@@ -49,6 +51,13 @@ export function Editor({ tournament }: { tournament?: Tournament }) {
     );
     const onSuccess = () => guard.leave(() => goBack(screenPaths.event(tournament.id)));
     edit.mutate({ params: { id: tournament.id }, body }, { onSuccess, onError });
+  }
+
+  function submit(settings: TournamentInput) {
+    const hasResults = tournament?.state === "running" || tournament?.state === "completed";
+    const reranks = !!changes && ("ranking" in changes || "battleScale" in changes);
+    if (hasResults && reranks) setReformatted(settings);
+    else save(settings);
   }
 
   function showTopFields({ name, description, venue }: FieldErrors<TournamentInput>) {
@@ -75,7 +84,7 @@ export function Editor({ tournament }: { tournament?: Tournament }) {
           <Button
             title={t("common.save")}
             loading={saving.isPending}
-            onPress={() => void form.handleSubmit(save, showTopFields)()}
+            onPress={() => void form.handleSubmit(submit, showTopFields)()}
           />
         </>
       }
@@ -87,6 +96,17 @@ export function Editor({ tournament }: { tournament?: Tournament }) {
       <PriceFields form={form} />
       {tournament && tournament.state !== "completed" && may(tournament, "cancel") && (
         <CallOff tournament={tournament} leave={guard.leave} />
+      )}
+      {tournament && (
+        <FormatChangeSheet
+          tournamentId={tournament.id}
+          rules={reformatted}
+          onClose={() => setReformatted(undefined)}
+          onConfirm={() => {
+            setReformatted(undefined);
+            if (reformatted) save(reformatted);
+          }}
+        />
       )}
       <ConfirmSheet
         danger

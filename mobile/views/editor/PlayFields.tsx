@@ -3,9 +3,11 @@ import { NumberField, Row, Section } from "../../components";
 import { t } from "../../i18n";
 import { RulePriorityField } from "../rounds/RulePriorityField";
 import { FormField } from "../shared/FormField";
+import { FormatFields } from "./FormatFields";
 import type { SettingsForm } from "./settingsForm";
 
-export function PlayFields({ form: { control } }: { form: SettingsForm }) {
+export function PlayFields({ form }: { form: SettingsForm }) {
+  const { control } = form;
   return (
     <>
       <Section title={t("events.editor.play")}>
@@ -28,6 +30,7 @@ export function PlayFields({ form: { control } }: { form: SettingsForm }) {
           )}
         </FormField>
       </Section>
+      <FormatFields form={form} />
       <Section title={t("events.editor.scoring")}>
         <Row gap="small" align="flex-start">
           {(["win", "draw", "loss", "byeVp"] as const).map((name) => (

@@ -3,6 +3,7 @@ import { formatEventTime } from "../../../core/events/eventTime";
 import { Column, FactRow, Sheet, Text } from "../../components";
 import { t } from "../../i18n";
 import { describeRules } from "../rounds/wording";
+import { FormatFacts } from "./FormatFacts";
 import { placeOf, priceOf } from "./labels";
 
 interface Props {
@@ -41,6 +42,7 @@ export function DetailsSheet({ tournament, ...sheet }: Props) {
         />
         <FactRow label={t("events.facts.avoids")} value={describeRules(pairingRules)} />
       </Column>
+      <FormatFacts tournament={tournament} />
     </Sheet>
   );
 }

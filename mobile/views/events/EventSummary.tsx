@@ -2,6 +2,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Globe from "lucide-react-native/icons/globe";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { StyleSheet } from "react-native";
+import { presetOf } from "../../../core/contracts/formats";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { isRegistrationOpen } from "../../../core/events/entry";
 import { formatEventTime } from "../../../core/events/eventTime";
@@ -55,7 +56,11 @@ export function EventSummary({ tournament, now, onOpenDetails }: Props) {
               {seats}
             </Text>
             <Text quiet>
-              {dotted(t("events.roundCount", { count: roundCount }), priceOf(tournament))}
+              {dotted(
+                t("events.roundCount", { count: roundCount }),
+                t(`formats.name.${presetOf(tournament)}`),
+                priceOf(tournament),
+              )}
             </Text>
           </Row>
           {isRegistrationOpen(tournament, now) && (

@@ -11,6 +11,7 @@ import { dotted } from "../../components";
 import { t } from "../../i18n";
 import { describeScore } from "../match/wording";
 import { describeRules } from "../rounds/wording";
+import { describeRanking } from "../standings/wording";
 
 type Names = LogEntry["names"];
 
@@ -36,6 +37,7 @@ const registrationFacts = (player: LoggedRegistration) => [
   player.walkIn?.displayName,
   t(`log.status.${player.dropped ? "dropped" : player.status}`),
   player.faction ?? t("log.noFaction"),
+  player.club ?? t("formats.logged.noClub"),
   player.walkIn?.nationality && countryName(player.walkIn.nationality),
   player.fixedTable ? t("rounds.table", { table: player.fixedTable }) : t("roster.player.anyTable"),
   t(`log.payment.${player.paymentStatus}`),
@@ -48,12 +50,24 @@ const settingsFacts = ({
   playerLimit,
   scoring,
   pairingRules,
+  ranking,
+  pairingOrder,
+  battleScale,
+  rotateTables,
+  pointsLimit,
 }: LoggedSettings) => [
   t(`log.state.${state}`),
   t("log.roundCount", { count: roundCount }),
   t("log.playerLimit", { count: playerLimit }),
   t("log.scoring", scoring),
   t("log.rules", { rules: describeRules(pairingRules) }),
+  t("formats.logged.ranking", { ranking: describeRanking(ranking) }),
+  t("formats.logged.pairingOrder", { order: t(`formats.order.${pairingOrder}`) }),
+  t("formats.logged.battleScale", battleScale),
+  t(`formats.logged.rotation.${rotateTables ? "on" : "off"}`),
+  pointsLimit
+    ? t("formats.logged.pointsLimit", { count: pointsLimit })
+    : t("formats.logged.noPointsLimit"),
 ];
 
 /** Facts line up by position; those that the action left alone are noise. */

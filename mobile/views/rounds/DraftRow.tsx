@@ -1,6 +1,7 @@
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import Users from "lucide-react-native/icons/users";
 import { StyleSheet } from "react-native";
 import type { ReviewedTable } from "../../../core/rounds/review";
 import {
@@ -22,14 +23,19 @@ interface Props extends RowPosition {
   /** The player who was tapped first for a swap. */
   pickedId?: string;
   mine?: boolean;
+  /** Whether players are paired by their win paths. */
+  showsPath: boolean;
   onPick: (playerId: string) => void;
   onExplain: (table: number) => void;
 }
 
-const flagsOf = ({ violations, pairedDown, swapped }: ReviewedTable) => [
+const flagsOf = ({ violations, clubmates, pairedDown, swapped }: ReviewedTable) => [
   ...violations.map(
     (rule) => ({ title: t(`rounds.flag.${rule}`), tone: "bad", icon: TriangleAlert }) as const,
   ),
+  ...(clubmates
+    ? [{ title: t("rounds.flag.clubmates"), tone: "attention", icon: Users } as const]
+    : []),
   ...(pairedDown
     ? [{ title: t("rounds.flag.pairedDown"), tone: "attention", icon: ArrowDown } as const]
     : []),
@@ -39,7 +45,7 @@ const flagsOf = ({ violations, pairedDown, swapped }: ReviewedTable) => [
 ];
 
 /** A table of a draft: each player is a button to swap, and the number and flags explain it. */
-export function DraftRow({ table, pickedId, onPick, onExplain, ...frame }: Props) {
+export function DraftRow({ table, pickedId, showsPath, onPick, onExplain, ...frame }: Props) {
   const { a, b } = table;
   const flags = flagsOf(table);
   const why = b ? t("rounds.draft.why", { table: table.table }) : t("rounds.draft.whyBye");
@@ -51,9 +57,19 @@ export function DraftRow({ table, pickedId, onPick, onExplain, ...frame }: Props
             {b ? table.table : "–"}
           </Text>
         </Touchable>
-        <DraftSeat seat={a} picked={a.id === pickedId} onPress={() => onPick(a.id)} />
+        <DraftSeat
+          seat={a}
+          showsPath={showsPath}
+          picked={a.id === pickedId}
+          onPress={() => onPick(a.id)}
+        />
         {b ? (
-          <DraftSeat seat={b} picked={b.id === pickedId} onPress={() => onPick(b.id)} />
+          <DraftSeat
+            seat={b}
+            showsPath={showsPath}
+            picked={b.id === pickedId}
+            onPress={() => onPick(b.id)}
+          />
         ) : (
           <Column flex justify="center" style={styles.bye}>
             <Badge tone="good" title={t("rounds.flag.bye")} />

@@ -2,18 +2,20 @@ import { StyleSheet } from "react-native";
 import type { Seat } from "../../../core/rounds/review";
 import { Text, Touchable, dotted, radius, space, useTheme } from "../../components";
 import { t } from "../../i18n";
+import { describePath, shortScore } from "./wording";
 
 interface Props {
   seat: Seat;
   picked: boolean;
+  showsPath: boolean;
   onPress: () => void;
 }
 
-export function DraftSeat({ seat, picked, onPress }: Props) {
+export function DraftSeat({ seat, picked, showsPath, onPress }: Props) {
   const { colors, tones } = useTheme();
   const color = picked ? colors.onFill : undefined;
-  const points = seat.games.length > 0 && t("rounds.draft.points", { count: seat.points });
-  const facts = dotted(points, seat.nationality, seat.faction);
+  const points = seat.games.length > 0 && shortScore(seat);
+  const facts = dotted(points, showsPath && describePath(seat), seat.nationality, seat.faction);
   return (
     <Touchable
       label={seat.name}

@@ -15,6 +15,7 @@ import { DraftRow } from "./DraftRow";
 import { DraftSummary } from "./DraftSummary";
 import { DraftTools, isFlagged } from "./DraftTools";
 import { ExplanationSheet } from "./ExplanationSheet";
+import { describeBye } from "./wording";
 
 interface Props extends BetweenRoundsProps {
   round: RoundSummary;
@@ -97,6 +98,7 @@ function DraftTables(props: Props & { editor: DraftEditor; preview: Preview }) {
             table={table}
             mine={seats(table, user?.id)}
             pickedId={pickedId}
+            showsPath={preview.basis.pairingOrder === "winPath"}
             onPick={pick}
             onExplain={setExplained}
           />
@@ -106,7 +108,7 @@ function DraftTables(props: Props & { editor: DraftEditor; preview: Preview }) {
         preview={preview}
         review={review}
         table={review.tables.find(({ table }) => table === explained)}
-        byeVp={tournament.scoring.byeVp}
+        byeWorth={describeBye(tournament)}
         onClose={() => setExplained(undefined)}
       />
     </ControlFrame>

@@ -19,7 +19,7 @@ export function DraftSummary({ preview, review }: { preview: Preview; review: Dr
   return (
     <>
       <Notice
-        tone={review.broken.length > 0 ? "attention" : "good"}
+        tone={review.broken.length > 0 || review.rightfulBye ? "attention" : "good"}
         title={describeBreaches(review)}
         message={verdictOn(review)}
       />

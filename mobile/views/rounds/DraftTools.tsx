@@ -17,8 +17,8 @@ interface Props {
   onFlaggedOnly: (flaggedOnly: boolean) => void;
 }
 
-export const isFlagged = ({ violations, pairedDown, swapped }: ReviewedTable) =>
-  violations.length > 0 || pairedDown || swapped;
+export const isFlagged = ({ violations, clubmates, pairedDown, swapped }: ReviewedTable) =>
+  violations.length > 0 || clubmates || pairedDown || swapped;
 
 export function DraftTools(props: Props) {
   const { round, preview, review, generate, disabled, flaggedOnly, onFlaggedOnly } = props;

@@ -3,19 +3,19 @@ import { explainTable } from "../../../core/rounds/explain";
 import type { DraftReview, ReviewedTable, Seat } from "../../../core/rounds/review";
 import { Column, Group, ListRow, Notice, Sheet, Text, describeEntrant } from "../../components";
 import { t } from "../../i18n";
-import { describeReason, toneOfReason } from "./wording";
+import { describeReason, shortScore, toneOfReason } from "./wording";
 
 interface Props {
   preview: Preview;
   review: DraftReview;
   /** Undefined while the sheet is closed. */
   table: ReviewedTable | undefined;
-  byeVp: number;
+  byeWorth: string;
   onClose: () => void;
 }
 
 function SeatFacts({ seat, names }: { seat: Seat; names: Preview["names"] }) {
-  const { name, games, rank, points } = seat;
+  const { name, games, rank } = seat;
   const met = games.map(({ opponentId }) =>
     opponentId ? names[opponentId] : t("rounds.flag.bye"),
   );
@@ -26,7 +26,7 @@ function SeatFacts({ seat, names }: { seat: Seat; names: Preview["names"] }) {
       trailing={
         games.length > 0 && (
           <Column align="flex-end">
-            <Text bold>{t("rounds.draft.points", { count: points })}</Text>
+            <Text bold>{shortScore(seat)}</Text>
             <Text variant="caption" quiet>
               {t("rounds.draft.rank", { rank })}
             </Text>
@@ -43,7 +43,7 @@ function SeatFacts({ seat, names }: { seat: Seat; names: Preview["names"] }) {
   );
 }
 
-export function ExplanationSheet({ preview, review, table, byeVp, onClose }: Props) {
+export function ExplanationSheet({ preview, review, table, byeWorth, onClose }: Props) {
   return (
     <Sheet
       visible={!!table}
@@ -56,9 +56,15 @@ export function ExplanationSheet({ preview, review, table, byeVp, onClose }: Pro
         <>
           <Column gap="small">
             {explainTable(preview, review, table).map((reason, index) => (
-              <Notice key={index} tone={toneOfReason(reason)} message={describeReason(reason)} />
+              <Notice
+                key={index}
+                tone={toneOfReason(reason)}
+                message={describeReason(reason, table.a.measure)}
+              />
             ))}
-            {!table.b && <Notice tone="good" message={t("rounds.reason.byeScore", { byeVp })} />}
+            {!table.b && (
+              <Notice tone="good" message={t("rounds.reason.byeScore", { worth: byeWorth })} />
+            )}
           </Column>
           <Group>
             <SeatFacts seat={table.a} names={preview.names} />

@@ -25,7 +25,9 @@ export function NextRoundCard({ tournament, number, generate }: Props) {
         <Text variant="display" role="heading" aria-level={2}>
           {t("rounds.roundOf", { number, total: roundCount })}
         </Text>
-        <Text quiet>{t(number === 1 ? "rounds.next.random" : "rounds.next.swiss")}</Text>
+        <Text quiet>
+          {t(number === 1 ? "rounds.next.random" : `rounds.next.order.${tournament.pairingOrder}`)}
+        </Text>
       </Column>
       <Column>
         <FactRow label={t("rounds.next.players")} value={playerCount} />

@@ -30,11 +30,16 @@ export function SwapPrompt({ name, onCancel }: { name: string; onCancel: () => v
   );
 }
 
+function toneOf({ penalty, bestPenalty, extraBye, deadEnd }: DraftReview) {
+  if (penalty > bestPenalty) return "bad";
+  return extraBye || deadEnd ? "attention" : undefined;
+}
+
 export function SwapCost({ review, onUndo }: { review: DraftReview; onUndo: () => void }) {
   return (
     <Row gap="small">
       <Column flex accessible role="status">
-        <Text bold tone={review.penalty > review.bestPenalty ? "bad" : undefined}>
+        <Text bold tone={toneOf(review)}>
           {describeSwapCost(review)}
         </Text>
         <Text variant="caption" quiet>

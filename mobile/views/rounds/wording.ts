@@ -1,9 +1,11 @@
-import type { PairingRules } from "../../../core/contracts/tournaments";
+import type { Contender } from "../../../core/contracts/drafts";
+import type { Measure } from "../../../core/contracts/formats";
+import type { PairingRules, Tournament } from "../../../core/contracts/tournaments";
 import { countryName } from "../../../core/countries";
 import type { Reason } from "../../../core/rounds/explain";
-import type { DraftReview } from "../../../core/rounds/review";
+import type { DraftReview, Seat } from "../../../core/rounds/review";
 import { listInWords } from "../../../core/rounds/wording";
-import type { Tone } from "../../components";
+import { type Tone, dotted, groupScore } from "../../components";
 import { t } from "../../i18n";
 
 const PEERS_NAMED = 4;
@@ -15,21 +17,44 @@ export const describeRules = (rules: PairingRules) =>
     .map(({ rule }) => t(`rounds.rules.name.${rule}`))
     .join(" › ") || t("rounds.rules.none");
 
-export const describeBreaches = ({ broken }: DraftReview) =>
-  listInWords(broken.map(({ rule, tables }) => t(`rounds.summary.${rule}`, { count: tables }))) ||
-  t("rounds.summary.clean");
+export const shortScore = ({ points, measure }: Seat) =>
+  `${points} ${groupScore(points, measure).unit}`;
 
-export function describeSwapCost({ penalty, bestPenalty, movesMore, rightfulBye }: DraftReview) {
+/** "WWL", from the first game on. */
+export const describePath = ({ games }: Contender) =>
+  games.map(({ outcome = "loss" }) => t(`rounds.draft.path.${outcome}`)).join("");
+
+export function describeBye({ scoring, ranking, battleScale }: Tournament) {
+  const vp = t("standings.games.vp", { vp: scoring.byeVp });
+  if (!ranking.includes("battlePoints")) return vp;
+  return listInWords([vp, groupScore(battleScale.bye, "battlePoints").inFull]);
+}
+
+const describeExtraBye = ({ name, count }: { name: string; count: number }) =>
+  t(count === 2 ? "rounds.summary.secondBye" : "rounds.summary.laterBye", { name, number: count });
+
+/** What is wrong with a draft, if anything. */
+export function describeBreaches({ broken, extraBye, rightfulBye }: DraftReview) {
+  const rules = broken.map(({ rule, tables }) => t(`rounds.summary.${rule}`, { count: tables }));
+  const bye = extraBye ? describeExtraBye(extraBye) : rightfulBye && t("rounds.summary.byeMoved");
+  return dotted(bye, listInWords(rules)) || t("rounds.summary.clean");
+}
+
+export function describeSwapCost(review: DraftReview) {
+  const { penalty, bestPenalty, deadEnd, movesMore, rightfulBye, extraBye } = review;
   const costs = { penalty: penalty.toLocaleString("en"), best: bestPenalty.toLocaleString("en") };
   if (penalty !== bestPenalty) return t("rounds.swap.penalty", costs);
+  if (extraBye) return describeExtraBye(extraBye);
+  if (deadEnd) return t("rounds.swap.deadEnd");
   if (movesMore) return t("rounds.swap.movesMore");
   return t(rightfulBye ? "rounds.swap.samePenalty" : "rounds.swap.free");
 }
 
-const points = (count: number) => t("rounds.reason.points", { count });
-
-export function describeReason(reason: Reason) {
+export function describeReason(reason: Reason, measure?: Measure) {
+  const points = (count: number) => groupScore(count, measure).inFull;
   switch (reason.kind) {
+    case "extraBye":
+      return `${describeExtraBye(reason)}.`;
     case "repeat":
       return t("rounds.reason.repeat", {
         count: reason.rounds.length,
@@ -62,6 +87,8 @@ const tones: Partial<Record<Reason["kind"], Tone>> = {
   faction: "bad",
   nationality: "bad",
   pairedDown: "attention",
+  clubmates: "attention",
+  extraBye: "attention",
   byeMoved: "attention",
   fixedElsewhere: "attention",
 };

@@ -1,20 +1,31 @@
+import type { Measure } from "../../../core/contracts/formats";
 import type { Standing } from "../../../core/contracts/standings";
-import type { Game } from "../../../core/standings";
+import { type Game, winRateOf } from "../../../core/standings";
+import { formatMeasure } from "../../../core/standings/figures";
 import { Badge, Column, ListRow, OutcomeMark, Text, dotted } from "../../components";
 import { t } from "../../i18n";
 
 interface Props {
   game: Game;
+  ranking: Measure[];
   opponent?: Standing;
   onPress?: () => void;
 }
 
-/** One result from a player's side. The opponent's points are what it adds to their schedule. */
-export function GameRow({ game, opponent, onPress }: Props) {
+/** One result from a player's side. It shows what the game adds to the event's measures. */
+export function GameRow({ game, ranking, opponent, onPress }: Props) {
   const isBye = game.opponentId === null;
   const details = [
     t("standings.games.round", { number: game.roundNumber }),
-    opponent && t("standings.games.opponentPoints", { count: opponent.points }),
+    ranking.includes("battlePoints") && t("standings.games.earned", { count: game.battlePoints }),
+    opponent &&
+      ranking.includes("strengthOfSchedule") &&
+      t("standings.games.opponentPoints", { count: opponent.points }),
+    opponent &&
+      ranking.includes("opponentWinRate") &&
+      t("standings.games.opponentRate", {
+        rate: formatMeasure("opponentWinRate", winRateOf(opponent)),
+      }),
   ];
   return (
     <ListRow

@@ -2,12 +2,15 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { type StoreApi, useStore } from "zustand";
+import type { Measure } from "../../../core/contracts/formats";
 import type { Standing } from "../../../core/contracts/standings";
 import { IconButton, RankRow, ScreenMargins, space } from "../../components";
 import { t } from "../../i18n";
+import { asRanked } from "./wording";
 
 interface Props {
   standing: Standing;
+  ranking: Measure[];
   /** Its place in the list. */
   index: number;
   rowsInView: StoreApi<number[]>;
@@ -16,7 +19,7 @@ interface Props {
 }
 
 /** Your own row, docked under the list for as long as it is out of sight there. */
-export function OwnStanding({ standing, index, rowsInView, onPress, onLocate }: Props) {
+export function OwnStanding({ standing, ranking, index, rowsInView, onPress, onLocate }: Props) {
   const { bottom } = useContext(ScreenMargins);
   const inView = useStore(rowsInView, (indexes) => indexes.includes(index));
   if (inView) return null;
@@ -27,7 +30,7 @@ export function OwnStanding({ standing, index, rowsInView, onPress, onLocate }: 
         last
         mine
         selected
-        entry={standing}
+        {...asRanked(standing, ranking)}
         onPress={onPress}
         actions={
           <IconButton icon={LocateFixed} label={t("standings.showMine")} onPress={onLocate} />

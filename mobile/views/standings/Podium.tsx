@@ -3,6 +3,7 @@ import { Column, Row, Text } from "../../components";
 import { t } from "../../i18n";
 import { useStandings } from "../../models/standings";
 import { usableData } from "../shared/Loaded";
+import { BestInFaction } from "./BestInFaction";
 import { PodiumStep } from "./PodiumStep";
 
 /** The top three. Draws nothing while a round is open, or until the standings have loaded. */
@@ -14,7 +15,10 @@ export function Podium({ tournament }: { tournament: Pick<Tournament, "id"> }) {
     <Column gap="small">
       <Row gap="small" align="flex-end">
         {[second, first, third].map(
-          (standing) => standing && <PodiumStep key={standing.playerId} standing={standing} />,
+          (standing) =>
+            standing && (
+              <PodiumStep key={standing.playerId} standing={standing} ranking={standings.ranking} />
+            ),
         )}
       </Row>
       {third && level.length > 0 && (
@@ -25,6 +29,7 @@ export function Podium({ tournament }: { tournament: Pick<Tournament, "id"> }) {
           })}
         </Text>
       )}
+      <BestInFaction standings={standings.items} />
     </Column>
   );
 }

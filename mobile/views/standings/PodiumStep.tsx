@@ -1,19 +1,21 @@
 import Trophy from "lucide-react-native/icons/trophy";
 import { StyleSheet } from "react-native";
+import type { Measure } from "../../../core/contracts/formats";
 import type { Standing } from "../../../core/contracts/standings";
-import { formatRecord } from "../../../core/standings/figures";
-import { Column, Icon, Text, radius, space, useTheme } from "../../components";
+import { formatRecord, leadingFigure } from "../../../core/standings/figures";
+import { Column, Icon, Text, groupScore, radius, space, useTheme } from "../../components";
 import { t } from "../../i18n";
 
 const TALLEST = 104;
 const STEP = 18;
 
 /** Players who share a rank stand equally high. */
-export function PodiumStep({ standing }: { standing: Standing }) {
+export function PodiumStep({ standing, ranking }: { standing: Standing; ranking: Measure[] }) {
   const { colors, tones } = useTheme();
   const { rank, displayName: name, faction } = standing;
   const won = rank === 1;
-  const points = t("standings.points", { count: standing.points });
+  const figure = leadingFigure(standing, ranking);
+  const { inFull: points, unit } = groupScore(figure, ranking[0]);
   const block = {
     minHeight: TALLEST - STEP * (rank - 1),
     backgroundColor: won ? tones.attention.tint : colors.surface,
@@ -42,8 +44,7 @@ export function PodiumStep({ standing }: { standing: Standing }) {
           {rank}
         </Text>
         <Text variant="caption" quiet center tabular>
-          {standing.points} {t("standings.pointsShort", { count: standing.points })} ·{" "}
-          {formatRecord(standing)}
+          {figure} {unit} · {formatRecord(standing)}
         </Text>
       </Column>
     </Column>

@@ -1,23 +1,21 @@
+import type { Measure } from "../../../core/contracts/formats";
 import type { Standing } from "../../../core/contracts/standings";
-import { measures } from "../../../core/standings";
-import { formatMeasure } from "../../../core/standings/figures";
 import { Badge, Column, RankRow, type RankRowProps, Text } from "../../components";
 import { t } from "../../i18n";
+import { asRanked, describeTieBreaks } from "./wording";
 
 interface Props extends Omit<RankRowProps, "entry" | "spoken" | "subtitle" | "badges"> {
   standing: Standing;
+  ranking: Measure[];
 }
 
-export function StandingRow({ standing, ...row }: Props) {
+export function StandingRow({ standing, ranking, ...row }: Props) {
   const { faction, dropped } = standing;
-  const tieBreaks = t(
-    "standings.tieBreaks",
-    Object.fromEntries(measures.map((each) => [each, formatMeasure(each, standing[each])])),
-  );
+  const tieBreaks = describeTieBreaks(standing, ranking);
   return (
     <RankRow
       {...row}
-      entry={standing}
+      {...asRanked(standing, ranking)}
       spoken={[dropped && t("standings.dropped"), faction, tieBreaks]}
       badges={dropped && <Badge title={t("standings.dropped")} />}
       subtitle={
@@ -27,9 +25,11 @@ export function StandingRow({ standing, ...row }: Props) {
               {faction}
             </Text>
           )}
-          <Text variant="caption" quiet tabular>
-            {tieBreaks}
-          </Text>
+          {tieBreaks !== "" && (
+            <Text variant="caption" quiet tabular>
+              {tieBreaks}
+            </Text>
+          )}
         </Column>
       }
     />

@@ -1,5 +1,5 @@
 import type { Standing } from "../../../core/contracts/standings";
-import { gamesOf, measures } from "../../../core/standings";
+import { gamesOf } from "../../../core/standings";
 import { formatMeasure, formatRecord } from "../../../core/standings/figures";
 import {
   Column,
@@ -37,7 +37,7 @@ export function StandingSheet({ standings, playerId, onChoose, onClose }: Props)
     >
       {standing && (
         <>
-          <Figures standing={standing} items={standings.items} />
+          <Figures standing={standing} standings={standings} />
           <Games standing={standing} standings={standings} onChoose={onChoose} />
         </>
       )}
@@ -45,7 +45,10 @@ export function StandingSheet({ standings, playerId, onChoose, onClose }: Props)
   );
 }
 
-function Figures({ standing, items }: { standing: Standing; items: Standing[] }) {
+function Figures({
+  standing,
+  standings: { items, ranking },
+}: Pick<Props, "standings"> & { standing: Standing }) {
   const index = items.indexOf(standing);
   const above = items[index - 1];
   const below = items[index + 1];
@@ -65,7 +68,7 @@ function Figures({ standing, items }: { standing: Standing; items: Standing[] })
           }
         />
         <FactRow label={t("standings.record")} value={formatRecord(standing)} />
-        {measures.map((measure) => (
+        {ranking.map((measure) => (
           <FactRow
             key={measure}
             label={t(`standings.measures.${measure}`)}
@@ -74,8 +77,8 @@ function Figures({ standing, items }: { standing: Standing; items: Standing[] })
         ))}
       </Column>
       <Column gap="small">
-        {above && !levelBothWays && <RankReason own={standing} other={above} />}
-        {below && <RankReason own={standing} other={below} />}
+        {above && !levelBothWays && <RankReason own={standing} other={above} ranking={ranking} />}
+        {below && <RankReason own={standing} other={below} ranking={ranking} />}
       </Column>
     </>
   );
@@ -95,6 +98,7 @@ function Games({ standing, standings: { ledger, items }, onChoose }: GamesProps)
             <GameRow
               key={game.roundNumber}
               game={game}
+              ranking={ledger.ranking}
               opponent={opponent}
               onPress={opponent && (() => onChoose(opponent.playerId))}
             />

@@ -27,6 +27,7 @@ import { Podium } from "./Podium";
 import { StandingRow } from "./StandingRow";
 import { StandingSheet } from "./StandingSheet";
 import { StandingsStatus } from "./StandingsStatus";
+import { legendOf } from "./wording";
 
 interface Props {
   tournament: Pick<Tournament, "id" | "state">;
@@ -57,6 +58,7 @@ export function StandingsPane({ tournament, header }: Props) {
       ? standings.items.filter((row) => found(row.displayName, row.faction))
       : [];
   }, [standings, search]);
+  const ranking = standings?.ranking ?? [];
   const ownIndex = shown.findIndex(({ playerId }) => playerId === userId);
   const own = shown[ownIndex];
   const completed = tournament.state === "completed";
@@ -93,7 +95,7 @@ export function StandingsPane({ tournament, header }: Props) {
           shown.length > 0 && (
             <>
               <Text variant="caption" quiet>
-                {t("standings.legend")}
+                {legendOf(ranking)}
               </Text>
               <PillBar wrap>
                 <ExportTools tournament={tournament} />
@@ -105,6 +107,7 @@ export function StandingsPane({ tournament, header }: Props) {
           <StandingRow
             {...position}
             standing={standing}
+            ranking={ranking}
             mine={standing === own}
             onPress={() => choose(standing.playerId)}
           />
@@ -113,6 +116,7 @@ export function StandingsPane({ tournament, header }: Props) {
       {own && shown.length > GLANCE && (
         <OwnStanding
           standing={own}
+          ranking={ranking}
           index={ownIndex}
           rowsInView={rowsInView}
           onPress={() => choose(own.playerId)}

@@ -1,3 +1,4 @@
+import type { Measure } from "../../../core/contracts/formats";
 import type { Match } from "../../../core/contracts/matches";
 import type { Round } from "../../../core/contracts/rounds";
 import type { Standings } from "../../../core/contracts/standings";
@@ -60,16 +61,31 @@ function standingsTitle({ round }: Standings) {
     : `Standings after round ${round.number}`;
 }
 
-export const standingsTable = (standings: Standings): Printout => ({
-  title: standingsTitle(standings),
-  // The record takes three columns, because a spreadsheet would read 3-1-0 as a date.
-  columns: [
-    ...["Rank", "Player", "Faction", "Points", "W", "L", "D"],
-    ...["Schedule", "VP difference", "Average VP", "Status"],
-  ],
-  rows: standings.items.map((row) => [
-    ...[row.rank, row.displayName, row.faction, row.points, row.wins, row.losses, row.draws],
-    ...[row.strengthOfSchedule, row.vpDifference, roundAverage(row.averageVp)],
-    row.dropped ? "Dropped" : null,
-  ]),
-});
+const MEASURE_TITLES: Record<Measure, string> = {
+  points: "Points",
+  battlePoints: "Battle points",
+  strengthOfSchedule: "Schedule",
+  opponentWinRate: "Opponents' win rate",
+  vpDifference: "VP difference",
+  totalVp: "Total VP",
+  averageVp: "Average VP",
+};
+
+export function standingsTable(standings: Standings): Printout {
+  const [first = "", ...tieBreaks] = standings.ranking.map((measure) => MEASURE_TITLES[measure]);
+  return {
+    title: standingsTitle(standings),
+    // The record takes three columns, because a spreadsheet would read 3-1-0 as a date.
+    columns: ["Rank", "Player", "Faction", first, "W", "L", "D", ...tieBreaks, "Status"],
+    rows: standings.items.map((row) => {
+      const [score = 0, ...figures] = standings.ranking.map((measure) =>
+        measure === "averageVp" ? roundAverage(row[measure]) : row[measure],
+      );
+      return [
+        ...[row.rank, row.displayName, row.faction, score, row.wins, row.losses, row.draws],
+        ...figures,
+        row.dropped ? "Dropped" : null,
+      ];
+    }),
+  };
+}

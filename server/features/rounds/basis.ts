@@ -1,23 +1,67 @@
-import type { Basis } from "../../../core/contracts/drafts";
+import { hash } from "node:crypto";
+import type { Basis, Contender } from "../../../core/contracts/drafts";
+import type { RoundSummary } from "../../../core/contracts/rounds";
+import { SIDES, otherSide } from "../../../core/matches/sides";
+import { inPairingOrder } from "../../../core/rounds/order";
+import { computeStandings, outcomeOf, playerOn } from "../../../core/standings";
 import type { Db } from "../../db/database";
 import type { TournamentRecord } from "../../db/tables/tournaments";
-import { loadGames } from "../matches/queries";
-import { loadStandings } from "../standings/queries";
+import { loadField } from "../registrations/queries";
+import { selectResults } from "../standings/queries";
 
-/** What the next round would be paired on at this moment, with the players in standings order. */
-export async function loadBasis(db: Db, tournament: TournamentRecord): Promise<Basis> {
-  const standings = await loadStandings(db, tournament);
-  const games = await loadGames(db, tournament.id);
-  const players = standings
+/** A round's own lot. A player's lasting lot is secret, so nobody can work this one out ahead. */
+const lotIn = (roundId: string, lot: number) =>
+  hash("sha256", `${roundId} ${lot}`, "buffer").readUIntBE(0, 6);
+
+/** What a round is paired on: the active players in pairing order, as they stood before it. */
+export async function loadBasis(
+  db: Db,
+  tournament: TournamentRecord,
+  round: RoundSummary,
+): Promise<Basis> {
+  const { id, ranking, pairingOrder, rotateTables, roundCount } = tournament;
+  const results = await selectResults(db, id)
+    .select("matches.table")
+    .where("rounds.number", "<", round.number)
+    .orderBy("rounds.number")
+    .execute();
+  const field = await loadField(db, id);
+  const games = new Map(field.map(({ playerId }) => [playerId, [] as Contender["games"]]));
+  for (const result of results) {
+    for (const side of SIDES) {
+      games.get(playerOn(result, side) ?? "")?.push({
+        round: result.roundNumber,
+        opponentId: playerOn(result, otherSide(side)),
+        table: result.table,
+        outcome: outcomeOf(result, side),
+      });
+    }
+  }
+
+  const players = computeStandings(field, results, tournament)
     .filter(({ dropped }) => !dropped)
-    .map(({ playerId, rank, points, faction, nationality, ...standing }) => ({
-      id: playerId,
-      rank,
-      points,
-      tieBreaks: [standing.strengthOfSchedule, standing.vpDifference, standing.averageVp],
-      faction,
-      nationality,
-      games: games.get(playerId) ?? [],
-    }));
-  return { players, rules: tournament.pairingRules };
+    .map((standing): Contender => {
+      const [points = 0, ...tieBreaks] = ranking.map((measure) => standing[measure]);
+      const own = games.get(standing.playerId) ?? [];
+      return {
+        id: standing.playerId,
+        rank: standing.rank,
+        points,
+        tieBreaks,
+        faction: standing.faction,
+        nationality: standing.nationality,
+        club: round.number === 1 ? standing.club : undefined,
+        missedRounds: (own[0]?.round ?? round.number) - 1,
+        games: own,
+      };
+    });
+  const lots = new Map(field.map(({ playerId, lot }) => [playerId, lot]));
+  return {
+    players: inPairingOrder(players, pairingOrder, (each) => lotIn(round.id, lots.get(each) ?? 0)),
+    rules: tournament.pairingRules,
+    ranking,
+    pairingOrder,
+    rotateTables,
+    laterRounds: Math.max(roundCount - round.number, 0),
+  };
 }

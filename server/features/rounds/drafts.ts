@@ -1,6 +1,5 @@
-import { randomUUID } from "node:crypto";
 import type { api } from "../../../core/contracts/api";
-import type { Draft } from "../../../core/contracts/drafts";
+import { type Draft, draftSchema } from "../../../core/contracts/drafts";
 import { Refusal } from "../../../core/contracts/errors";
 import type { LogAction } from "../../../core/contracts/log";
 import type { Match } from "../../../core/contracts/matches";
@@ -20,7 +19,7 @@ import { theRegistration } from "../registrations/queries";
 import { saveDetails } from "../registrations/save";
 import { loadBasis } from "./basis";
 import { loadRounds, withMatches } from "./queries";
-import { updateRound } from "./save";
+import { insertMatches, updateRound } from "./save";
 
 export async function findDraft(db: Db, roundId: string): Promise<Draft | undefined> {
   const row = await db
@@ -29,11 +28,11 @@ export async function findDraft(db: Db, roundId: string): Promise<Draft | undefi
     .where("roundId", "=", roundId)
     .executeTakeFirst();
   if (!row) return undefined;
-  return {
-    basis: JSON.parse(row.basis) as Draft["basis"],
-    best: JSON.parse(row.best) as Draft["best"],
-    swaps: JSON.parse(row.swaps) as Draft["swaps"],
-  };
+  return draftSchema.parse({
+    basis: JSON.parse(row.basis) as unknown,
+    best: JSON.parse(row.best) as unknown,
+    swaps: JSON.parse(row.swaps) as unknown,
+  });
 }
 
 export async function loadFixedTables(db: Db, tournamentId: string) {
@@ -48,8 +47,13 @@ export async function loadFixedTables(db: Db, tournamentId: string) {
 }
 
 /** Compares a draft with the tournament as it is now. */
-export async function checkDraft(db: Db, tournament: TournamentRecord, { basis }: Draft) {
-  const current = await loadBasis(db, tournament);
+export async function checkDraft(
+  db: Db,
+  tournament: TournamentRecord,
+  round: RoundSummary,
+  { basis }: Draft,
+) {
+  const current = await loadBasis(db, tournament, round);
   const mentioned = [...basis.players, ...current.players].flatMap(({ id, games }) => [
     id,
     ...games.flatMap(({ opponentId }) => opponentId ?? []),
@@ -84,26 +88,9 @@ export async function saveDraft(
     .onConflict((conflict) => conflict.column("roundId").doUpdateSet(stored))
     .execute();
 
-  const factions = new Map(draft.basis.players.map(({ id, faction }) => [id, faction]));
   const planned = planMatches(draft, await loadFixedTables(work.db, tournament.id));
   await work.db.deleteFrom("matches").where("roundId", "=", round.id).execute();
-  await work.db
-    .insertInto("matches")
-    .values(
-      planned.map(({ table, playerAId, playerBId }) => ({
-        id: randomUUID(),
-        tournamentId: tournament.id,
-        roundId: round.id,
-        table,
-        playerAId,
-        playerBId,
-        factionA: factions.get(playerAId) ?? null,
-        factionB: playerBId && (factions.get(playerBId) ?? null),
-        state: playerBId ? ("waiting" as const) : ("confirmed" as const),
-        vpA: playerBId ? null : tournament.scoring.byeVp,
-      })),
-    )
-    .execute();
+  await insertMatches(change, round, draft.basis, planned);
 
   const after = await updateRound(work.db, round.id);
   const saved = await withMatches(work.db, after);

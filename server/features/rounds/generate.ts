@@ -59,18 +59,22 @@ export async function pairRound(change: CallerChange, round: RoundSummary, repla
   const { work, tournament, user } = change;
   assertDraft(round);
   const earlier = replaces === round.version ? undefined : await findDraft(work.db, round.id);
-  if (earlier && !(await checkDraft(work.db, tournament, earlier)).staleReason) {
+  if (earlier && !(await checkDraft(work.db, tournament, round, earlier)).staleReason) {
     return withMatches(work.db, round);
   }
 
   await spendAllowance(work, pairingsPerOrganizer, user.id);
-  const { players, rules } = await loadBasis(work.db, tournament);
+  const current = await loadBasis(work.db, tournament, round);
+  const { players, pairingOrder } = current;
   if (players.length < 2) {
     const wayOut = round.number === 1 ? "Add players first." : "Add one, or end the tournament.";
     const found = players.length === 1 ? "only one is" : "none are";
     throw new Refusal("conflict", `A round needs two players, and ${found} active. ${wayOut}`);
   }
-  const basis = { players: round.number === 1 ? shuffled(players) : players, rules };
+  // The other orders have drawn a lot for this round, which holds unless a new draw is asked for.
+  const isDrawn =
+    round.number === 1 && (pairingOrder === "standings" || replaces === round.version);
+  const basis = isDrawn ? { ...current, players: shuffled(players) } : current;
   const { tables, bye } = pairPlayers(toPairingInput(basis));
   const best = { tables: tables.map(({ a, b }) => ({ a, b })), bye };
 

@@ -25,7 +25,7 @@ async function describeDraft(
   round: RoundSummary,
   draft: Draft,
 ): Promise<Preview> {
-  const { names, staleReason } = await checkDraft(db, tournament, draft);
+  const { names, staleReason } = await checkDraft(db, tournament, round, draft);
   const seating = applySwaps(draft.best, draft.swaps);
   return {
     ...draft,

@@ -39,7 +39,7 @@ export async function publishRound(change: Write<typeof api.publishRound>) {
   const before = await findChangeableRound(change);
   if (before.state !== "draft") return withMatches(db, before);
   const { id } = before;
-  const { staleReason } = await checkDraft(db, tournament, await requireDraft(db, id));
+  const { staleReason } = await checkDraft(db, tournament, before, await requireDraft(db, id));
   if (staleReason) throw new Refusal("stale", `${staleReason} Generate the pairings again.`);
   assertVersion(before, body.version ?? before.version);
 

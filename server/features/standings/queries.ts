@@ -19,9 +19,13 @@ export const selectResults = (db: Db, tournamentId: string) =>
 export const loadResults = (db: Db, tournamentId: string) =>
   selectResults(db, tournamentId).select("matches.version").execute();
 
-/** The whole field in pairing order, dropped players included. */
-export const loadStandings = async (db: Db, { id, scoring }: TournamentRecord) =>
-  computeStandings(await loadField(db, id), await loadResults(db, id), scoring);
+/** The whole field best first, dropped players included. */
+export const loadStandings = async (db: Db, tournament: TournamentRecord) =>
+  computeStandings(
+    await loadField(db, tournament.id),
+    await loadResults(db, tournament.id),
+    tournament,
+  );
 
 export const findLatestRound = (db: Db, tournamentId: string) =>
   db
@@ -34,6 +38,7 @@ export const findLatestRound = (db: Db, tournamentId: string) =>
         .selectFrom("matches")
         .select(eb.fn.countAll<number>().as("count"))
         .whereRef("roundId", "=", "rounds.id")
+        .where("playerBId", "is not", null)
         .as("matchCount"),
     ])
     .where("tournamentId", "=", tournamentId)
@@ -42,7 +47,8 @@ export const findLatestRound = (db: Db, tournamentId: string) =>
     .limit(1)
     .executeTakeFirst();
 
-export async function loadLedger(db: Db, { id, scoring }: TournamentRecord): Promise<Ledger> {
+export async function loadLedger(db: Db, tournament: TournamentRecord): Promise<Ledger> {
+  const { id, scoring, ranking, battleScale } = tournament;
   const latest = await findLatestRound(db, id);
   const round = latest && {
     number: latest.number,
@@ -51,7 +57,14 @@ export async function loadLedger(db: Db, { id, scoring }: TournamentRecord): Pro
   };
   const results = await loadResults(db, id);
   const players = await loadField(db, id);
-  return { scoring, round: round ?? null, players, results: toEntries(players, results) };
+  return {
+    scoring,
+    ranking,
+    battleScale,
+    round: round ?? null,
+    players,
+    results: toEntries(players, results),
+  };
 }
 
 /** Worked out once for each version of the tournament, so not for use inside a transaction. */

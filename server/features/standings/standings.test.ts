@@ -19,6 +19,7 @@ test("anyone reads the standings of a public event, with tie-breaks and movement
     ...{ playerId: event.player("C").id, displayName: "C", faction: null, dropped: false },
     ...{ rank: 3, movement: -1, points: 3, wins: 1, draws: 0, losses: 1 },
     ...{ strengthOfSchedule: 9, vpDifference: 5, averageVp: 65 },
+    ...{ opponentWinRate: 0.75, totalVp: 130, battlePoints: 21 },
   });
   assert.deepEqual(round, { number: 2, open: false, matchCount: 3, confirmedCount: 3 });
 });

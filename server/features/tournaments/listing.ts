@@ -105,9 +105,10 @@ export async function listTournaments(
 ) {
   const groups = groupsOf(query, clock.now().toISOString());
   const place = readPlace(groups, query.cursor);
+  // Sorted without their texts, of which only the page's own are read.
   const matching = db
     .selectFrom("tournaments")
-    .selectAll()
+    .select(["id", sql<number>`octet_length(description)`.as("bytes")])
     .where(eb.and([inScope(db, query.scope, user), ...filtersOf(query)]));
 
   const rows = [];
@@ -127,7 +128,19 @@ export async function listTournaments(
     rows.push(...found.map((row) => ({ ...row, group: name })));
   }
 
-  const { items, nextCursor } = toPage(rows, query.limit, (row) => `${row.group}:${row.sortKey}`);
-  const records = items.map((row) => ({ ...toTournamentRecord(row), group: row.group }));
+  const { items, nextCursor } = toPage(
+    rows,
+    query.limit,
+    ({ group, sortKey }) => `${group}:${sortKey}`,
+    ({ bytes }) => bytes,
+  );
+  if (items.length === 0) return { items: [], nextCursor };
+  const ids = items.map(({ id }) => id);
+  const stored = await db.selectFrom("tournaments").selectAll().where("id", "in", ids).execute();
+  const byId = new Map(stored.map((row) => [row.id, toTournamentRecord(row)]));
+  const records = items.flatMap(({ id, group }) => {
+    const record = byId.get(id);
+    return record ? { ...record, group } : [];
+  });
   return { items: (await describeTournaments(db, records, user)).map(asListed), nextCursor };
 }

@@ -1,4 +1,5 @@
 import type { Migration } from "kysely";
+import { moveDescriptionsLast } from "./descriptions";
 import { addFormats } from "./formats";
 import { createInstallationTable } from "./installation";
 import { createJobTables } from "./jobs";
@@ -16,5 +17,7 @@ export const staffAndJobs: Migration = {
     await createStaffTables(db);
     await createScorecardTables(db);
     await addFormats(db);
+    // After all that add columns to tournaments.
+    await moveDescriptionsLast(db);
   },
 };

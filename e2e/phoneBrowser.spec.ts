@@ -37,7 +37,8 @@ test("a phone's browser offers the app, with the server and the screen", async (
   await button(page, "Open in the app").click();
   const link = new URL(await leaving);
   expect(`${link.protocol}//${link.host}`).toBe("tournaments://open");
-  expect(Object.fromEntries(link.searchParams)).toEqual({ server: server.url, path });
+  const { origin } = new URL(page.url());
+  expect(Object.fromEntries(link.searchParams)).toEqual({ server: origin, path });
 
   await button(page, "Stay in the browser").click();
   await expect(button(page, "Open in the app")).toBeHidden();

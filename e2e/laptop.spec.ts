@@ -80,7 +80,7 @@ test("another server at the address gets no token, and ours gets the score on it
   );
   const callsBefore = wifi(page).calls.length;
   const other = await laptops.start("other", site.port);
-  await button(page, "Back").click();
+  await goTo(page, "/");
   await expect(text(page, STRANGER).first()).toBeVisible();
   await expect.poll(() => frames.length).toBeGreaterThan(1);
   await other.stop();

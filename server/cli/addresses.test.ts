@@ -13,7 +13,10 @@ const fromElsewhere = (port: string) => new Client(`http://127.0.0.2:${port}`).c
 
 test("by default only this computer is served, and the start says how to change that", async (t) => {
   const { server } = await useLaptop(t, { HOST: undefined });
-  await new Client(`http://localhost:${server.port}`).call(api.getHealth);
+  assert.equal(
+    (await server.visitor.call(api.getHealth)).publicUrl,
+    `http://localhost:${server.port}`,
+  );
   await assert.rejects(fromElsewhere(server.port), TypeError);
   assert.match(server.output(), /Only this computer[^]*npm run venue/);
   assert.doesNotMatch(server.output(), /On phones/);

@@ -1,6 +1,6 @@
 import os from "node:os";
 
-export const THIS_COMPUTER = "127.0.0.1";
+export const THIS_COMPUTER = "localhost";
 export const EVERY_NETWORK = "0.0.0.0";
 
 /** Containers, virtual machines and VPNs have networks that no phone in the hall is on. */
@@ -10,6 +10,9 @@ const VIRTUAL =
 const SELF_ASSIGNED = /^169\.254\./;
 
 export const listensEverywhere = (host: string) => [EVERY_NETWORK, "::"].includes(host);
+
+/** Given the name, Fastify would open a second server on ::1. */
+export const addressToBind = (host: string) => (host === THIS_COMPUTER ? "127.0.0.1" : host);
 
 const urlOf = (name: string, port: number) =>
   `http://${name.includes(":") ? `[${name}]` : name}:${port}`;
@@ -31,8 +34,8 @@ function networkAddresses() {
 
 /** Where this computer finds a server that listens on `host`. */
 export const addressForSelf = (host: string, port: number) =>
-  urlOf(listensEverywhere(host) ? "localhost" : host, port);
+  urlOf(listensEverywhere(host) ? THIS_COMPUTER : host, port);
 
 /** Where other devices find it now. */
 export const addressForOthers = (host: string, port: number) =>
-  urlOf(listensEverywhere(host) ? (networkAddresses()[0] ?? "localhost") : host, port);
+  urlOf(listensEverywhere(host) ? (networkAddresses()[0] ?? THIS_COMPUTER) : host, port);

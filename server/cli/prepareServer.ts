@@ -3,7 +3,13 @@ import type { AddressInfo } from "node:net";
 import { fileURLToPath } from "node:url";
 import { type AppOptions, buildApp } from "../app";
 import { OperatorError } from "../operatorError";
-import { EVERY_NETWORK, THIS_COMPUTER, addressForOthers, addressForSelf } from "./addresses";
+import {
+  EVERY_NETWORK,
+  THIS_COMPUTER,
+  addressForOthers,
+  addressForSelf,
+  addressToBind,
+} from "./addresses";
 import { detachOutput } from "./output";
 import type { Settings } from "./settings";
 import { onStopRequest } from "./stopRequests";
@@ -74,7 +80,7 @@ export async function prepareServer(
     context,
     async open(notes: string[]) {
       await app
-        .listen({ host, port: settings.PORT, backlog: CONNECTION_BACKLOG })
+        .listen({ host: addressToBind(host), port: settings.PORT, backlog: CONNECTION_BACKLOG })
         .catch(async (error) => {
           await options.store.close();
           throw new OperatorError(explain(error, host, settings.PORT));

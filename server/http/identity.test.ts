@@ -44,11 +44,11 @@ test("a server proves itself with a device's key or token, and no other server c
 test("a server owns only the addresses that lead straight to it", async (t) => {
   const server = await useServer(t);
   const { port } = new URL(server.url);
-  const own = [server.url, `http://localhost:${port}`];
+  const own = [server.url, "http://localhost:1"];
   const foreign = [
     "http://127.0.0.1:1",
     `http://192.0.2.9:${port}`,
-    `https://localhost:${port}`,
+    `https://127.0.0.1:${port}`,
     "",
     "no address",
   ];

@@ -12,9 +12,11 @@ function isOwn(address: string, publicUrl: string) {
   if (address === publicUrl) return true;
   if (!URL.canParse(address) || !URL.canParse(publicUrl)) return false;
   const [dialled, own] = [new URL(address), new URL(publicUrl)];
+  // No other machine answers to this name, whatever PUBLIC_URL says.
+  if (dialled.hostname === "localhost") return true;
   if (dialled.protocol !== own.protocol || dialled.port !== own.port) return false;
   const interfaces = Object.values(os.networkInterfaces()).flatMap((each) => each ?? []);
-  const names = [own.hostname, "localhost", ...interfaces.map((each) => each.address)];
+  const names = [own.hostname, ...interfaces.map((each) => each.address)];
   return names.includes(dialled.hostname.replace(/^\[(.*)\]$/, "$1"));
 }
 

@@ -26,7 +26,7 @@ export const connection = {
   stranger: {
     title: "Another server answers at this address",
     message:
-      "Your sign-in and anything unsent stay on this device. If your server has moved, ask the organizer for its new address.",
+      "Your sign-in and anything unsent stay on this device. If your server has moved, ask the organizer for its new address. To use this one, you sign in again.",
     changeAddress: "Change address",
     accept: "Use this server",
   },

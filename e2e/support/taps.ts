@@ -46,11 +46,12 @@ export async function pressBack(page: Page) {
   await (banners > 0 ? back.press("Enter") : back.click());
 }
 
+/** As Android's back button does. A question has no Close. */
 export async function closeSheets(page: Page) {
   const sheets = page.getByRole("dialog");
   while ((await sheets.count()) > 0) {
     const sheet = await sheets.last().elementHandle();
-    await sheets.last().getByRole("button", { name: "Close", exact: true }).first().click();
+    await page.keyboard.press("Escape");
     await sheet?.waitForElementState("hidden");
   }
 }
@@ -73,7 +74,8 @@ async function openEvent(page: Page, id: string) {
   if (isThere(pathOf(page))) return;
 
   const event = await clientOf(page).call(api.getTournament, byId(id));
-  const own = event.myRegistration !== null || event.access === "invite";
+  const { status = "withdrawn" } = event.myRegistration ?? {};
+  const own = !["withdrawn", "rejected"].includes(status) || event.access === "invite";
   const scope = event.myRole ? "Organizing" : own ? "Mine" : "Discover";
   await openTab(page, "/");
   if ((await tab(page, scope).getAttribute("aria-selected")) !== "true") {

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { errorReplySchema } from "../../core/contracts/errors";
 import type { Person } from "../../server/testing/client";
 import { WRITES, button, field, signIn } from "../support";
@@ -77,20 +77,19 @@ export class Actor {
   async putFormsAway() {
     const { page } = this;
     const sheet = page.getByRole("dialog").last();
-    for (let tries = 0; tries < 12; tries++) {
-      const ways = [
-        sheet.getByRole("button", { name: /^(Got it|Discard)$/ }),
-        sheet.getByRole("button", { name: "Close", exact: true }),
-        ...(FORMS.test(pathOf(page)) ? [button(page, "Discard"), button(page, "Back")] : []),
-      ];
-      const counts = await Promise.all(ways.map((way) => way.count()));
-      const way = ways.find((_, index) => counts[index]);
-      if (!way) return;
-      // It may go by itself while the finger is on its way.
-      await way
-        .first()
-        .click({ timeout: 2000 })
-        .catch(() => {});
+    for (let tries = 0; tries < 20; tries++) {
+      const inSheet = await sheet.isVisible();
+      if (!inSheet && !FORMS.test(pathOf(page))) return;
+      const answer = (inSheet ? sheet : page).getByRole("button", { name: /^(Got it|Discard)$/ });
+      // A button may go by itself while the finger is on its way.
+      const tap = (target: Locator) =>
+        target
+          .first()
+          .click({ timeout: 4000 })
+          .catch(() => {});
+      if (await answer.count()) await tap(answer);
+      else await (inSheet ? page.keyboard.press("Escape") : tap(button(page, "Back")));
+      await page.waitForTimeout(100);
     }
     throw new Error(`${this.name} can't get out of a sheet or a form at ${pathOf(page)}.`);
   }

@@ -4,6 +4,7 @@ import { api } from "../../../core/contracts/api";
 import { listLimits } from "../../../core/contracts/lists";
 import { MAX_LIST_TEXT_BYTES } from "../../../core/lists/limits";
 import { type Person, assertRefused } from "../../testing/client";
+import { dumpOf } from "../../testing/dump";
 import { byId, publishEvent } from "../../testing/events";
 import { editList, listBody } from "../../testing/lists";
 import { useServer } from "../../testing/useServer";
@@ -73,6 +74,19 @@ test("a large list goes to a limited number of events, which are read page by pa
     pages.map((page) => page.map(({ submission }) => submission?.rawText.length ?? 0)),
     [Array(3).fill(MAX_LIST_TEXT_BYTES), [MAX_LIST_TEXT_BYTES, MAX_LIST_TEXT_BYTES, 0]],
   );
+});
+
+test("a deleted account's lists all go, however many transactions that takes", async (t) => {
+  const server = await useServer(t);
+  const [organizer, person] = [await server.signUp(), await server.signUp()];
+  for (let count = 0; count < 12; count++) {
+    const { id } = await person.call(api.createList, { body: largeList });
+    await submitToNewEvent(person, id, organizer);
+  }
+  await person.call(api.deleteMe);
+  await server.settle();
+  const { lists, submissions } = await dumpOf(server.context.db);
+  assert.deepEqual([lists, submissions], [[], []]);
 });
 
 test("an edit, a new name and a deletion reach more events than one transaction takes", async (t) => {

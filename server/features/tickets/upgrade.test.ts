@@ -38,8 +38,14 @@ test("payments, refunds and mail that the first release left unfinished are take
       createdAt,
     })
     .execute();
+  const {
+    ranking: _ranking,
+    battleScale: _scale,
+    rotateTables: _rotate,
+    ...body
+  } = tournamentBody();
   const settings = {
-    ...tournamentBody(),
+    ...body,
     description: "",
     timeZone: "UTC",
     seasonId: "2027",

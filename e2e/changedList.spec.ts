@@ -101,10 +101,14 @@ test("when the deadline comes first, the player learns what stands and can ask t
   await expect(text(page, "The version that you submitted 7 days ago stands.")).toBeVisible();
   await expect(button(page, "Resubmit")).toBeHidden();
   await button(page, "Ask to reopen").click();
+  await field(page, "Reason").fill("No signal on the train");
+  await button(page, "Send request").click();
   await expect(text(page, "You've asked the organizer")).toBeVisible();
 
   const desk = await device(organizer, screenPaths.eventPage(tournament.id, "review"));
   await button(desk, /^Ada.*Asks to reopen/).click();
+  await button(desk, "Keep the old list").click();
+  await expect(text(page, "The organizer declined your late request.")).toBeVisible();
   await button(desk, "Reopen for this player").click();
   await button(page, "Resubmit").click();
   await expect(text(page, ALERT)).toBeHidden();
@@ -120,10 +124,12 @@ test("restoring the submitted version clears the alert, and can be undone", asyn
   const page = await device(ada, screenPaths.lists);
 
   await button(page, "Restore submitted version").click();
+  await button(page, "Undo my edits").click();
   await button(page, "Undo").click();
   await expect(listRow(page, "Second Thoughts Changed")).toBeVisible();
 
   await button(page, "Restore submitted version").click();
+  await button(page, "Undo my edits").click();
   await expect(listRow(page, list.name)).toBeVisible();
   await expect(text(page, ALERT)).toBeHidden();
   await expect(text(page, "Not synced")).toBeHidden();

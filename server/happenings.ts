@@ -39,6 +39,7 @@ type Deed =
   | { type: "announcement" }
   /** Of a player's army list that is submitted to this event. */
   | { type: "listEdited"; userId: string }
+  | { type: "listReminder"; registrations: Registration[] }
   /** The name or nationality of somebody who has entered the event or is on its staff. */
   | { type: "profile"; userId: string; hasEntered: boolean; deleted: boolean }
   | { type: "staff"; email: string; after?: StaffRole }

@@ -33,6 +33,11 @@ export const logActionSchema = z.enum([
   "ticketRefunded",
   "listReviewed",
   "listReopened",
+  "listClosed",
+  "lateListAccepted",
+  "lateListDeclined",
+  "listsReminded",
+  "listsPublished",
   "settingsChanged",
   "endedEarly",
   "tournamentResumed",
@@ -82,6 +87,7 @@ export const loggedSettingsSchema = tournamentSchema.pick({
   battleScale: true,
   rotateTables: true,
   pointsLimit: true,
+  listsPublishedTo: true,
 });
 export type LoggedSettings = z.output<typeof loggedSettingsSchema>;
 

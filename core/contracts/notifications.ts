@@ -10,6 +10,7 @@ export const notificationTypeSchema = z.enum([
   "resultConfirmNeeded",
   "listReviewed",
   "listChangedAfterSubmit",
+  "listReminder",
   "inviteReceived",
   "joinRequest",
   "eventChanged",

@@ -16,6 +16,8 @@ export const playerSchema = z.object({
 });
 export type Player = z.output<typeof playerSchema>;
 
+export const reopenAnswerSchema = z.enum(["accepted", "declined"]);
+
 /** For its player and the staff. */
 export const registrationSchema = z.object({
   id: z.string(),
@@ -41,7 +43,13 @@ export const registrationSchema = z.object({
   listStatus: z.enum(["none", "submitted", "approved", "rejected"]),
   listChanged: z.boolean(),
   listReopened: z.boolean(),
+  listLate: z.boolean().default(false).describe("What stands came after the deadline"),
   reopenRequested: z.boolean(),
+  reopenReason: z.string().nullable().default(null),
+  wantedSubmissionId: z.string().nullable().default(null).describe("The snapshot asked for"),
+  wantedListId: z.string().nullable().default(null),
+  reopenAnswer: reopenAnswerSchema.nullable().default(null).describe("To the latest request"),
+  answerNote: z.string().nullable().default(null),
   reviewNote: z.string().nullable(),
   faction: z.string().nullable(),
   detachments: z.array(z.string()),
@@ -115,7 +123,7 @@ export const registrationEndpoints = defineEndpoints({
   listPlayers: {
     method: "GET",
     path: "/tournaments/:id/players",
-    summary: "The field, dropped players included",
+    summary: "The field, dropped players included. Detachments and dispositions once published",
     allowed: ["viewer"],
     auth: "optional",
     params: idParams,

@@ -67,7 +67,7 @@ export type PrintoutKind = z.output<typeof printoutKindSchema>;
 const printoutFormatSchema = z.enum(["html", "csv"]);
 export type PrintoutFormat = z.output<typeof printoutFormatSchema>;
 
-const textFileSchema = z.object({ fileName: z.string(), content: z.string() });
+export const textFileSchema = z.object({ fileName: z.string(), content: z.string() });
 export type TextFile = z.output<typeof textFileSchema>;
 
 const ofTournament = { method: "GET", auth: "optional", params: idParams } as const;

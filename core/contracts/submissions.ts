@@ -1,9 +1,10 @@
 import { z } from "zod";
 import { defineEndpoints } from "./endpoint";
-import { id, idParams, pageOf, pageQuery } from "./fields";
+import { id, idParams, pageOf, pageQuery, text } from "./fields";
 import { listContentSchema, listHash } from "./lists";
 import { registrationSchema } from "./registrations";
-import { tournamentSchema } from "./tournaments";
+import { textFileSchema } from "./standings";
+import { listAudienceSchema, tournamentSchema } from "./tournaments";
 
 export const MAX_SUBMISSIONS = 100;
 
@@ -17,7 +18,13 @@ export type Submission = z.output<typeof submissionSchema>;
 
 /** All that a device needs to notice and explain a changed list, without a connection. */
 export const eventEntrySchema = z.object({
-  tournament: tournamentSchema.pick({ id: true, name: true, state: true, listDeadline: true }),
+  tournament: tournamentSchema.pick({
+    id: true,
+    name: true,
+    state: true,
+    listDeadline: true,
+    pointsLimit: true,
+  }),
   registration: registrationSchema,
   submission: submissionSchema.nullable(),
 });
@@ -30,8 +37,17 @@ export const submittedListSchema = z.object({
     .extend({ verdict: z.enum(["approved", "rejected"]), note: z.string().nullable() })
     .nullable()
     .describe("An earlier snapshot that had a verdict; for its player and the staff"),
+  wanted: submissionSchema
+    .nullable()
+    .default(null)
+    .describe("The version that a request to reopen asks for; for its player and the staff"),
+  eventPointsLimit: z.number().nullable().default(null),
 });
 export type SubmittedList = z.output<typeof submittedListSchema>;
+
+const expectedHash = listHash.optional().describe("Refuse if the list is no longer this version");
+
+export const reopenReason = text(500).trim().min(1, "Say why your list comes late.");
 
 export const submissionEndpoints = defineEndpoints({
   submitList: {
@@ -43,7 +59,7 @@ export const submissionEndpoints = defineEndpoints({
     params: idParams,
     body: z.object({
       listId: id,
-      expectedHash: listHash.optional().describe("Refuse if the list is no longer this version"),
+      expectedHash,
       submissionId: id.optional().describe("Chosen by the caller, so that a repeat acts once"),
     }),
     reply: registrationSchema,
@@ -55,14 +71,50 @@ export const submissionEndpoints = defineEndpoints({
     allowed: ["player"],
     auth: "required",
     params: idParams,
+    body: z
+      .object({
+        reason: reopenReason.optional(),
+        listId: id.optional().describe("The list that is wanted, as it is now"),
+        expectedHash,
+      })
+      .nullish(),
     reply: registrationSchema,
+  },
+  withdrawReopenRequest: {
+    method: "DELETE",
+    path: "/registrations/:id/request-reopen",
+    summary: "Take back a request that has no answer yet",
+    allowed: ["player"],
+    auth: "required",
+    params: idParams,
+    reply: registrationSchema,
+  },
+  publishLists: {
+    method: "POST",
+    path: "/tournaments/:id/publish-lists",
+    summary:
+      "Let the players, or everyone who can see the event, read its lists. Null takes it back",
+    allowed: ["settings"],
+    auth: "required",
+    params: idParams,
+    body: z.object({ to: listAudienceSchema.nullable() }),
+    reply: tournamentSchema,
+  },
+  downloadLists: {
+    method: "GET",
+    path: "/tournaments/:id/lists",
+    summary: "Every list that stands, as one text, for those who may read them",
+    allowed: ["viewer"],
+    auth: "optional",
+    params: idParams,
+    reply: textFileSchema,
   },
   getSubmittedList: {
     method: "GET",
     path: "/registrations/:id/submission",
-    summary: "The snapshot that stands. The event's players may read it from round 1",
+    summary: "The snapshot that stands. Others may read it once lists are published",
     allowed: ["player", "viewer"],
-    auth: "required",
+    auth: "optional",
     params: idParams,
     reply: submittedListSchema,
   },

@@ -51,6 +51,8 @@ export const defaultPairingRules: PairingRules = [
   { rule: "nationality", enabled: false },
 ];
 
+export const listAudienceSchema = z.enum(["players", "everyone"]);
+
 const stateSchema = z.enum(["draft", "published", "running", "completed", "cancelled"]);
 
 /** Without defaults, so that an edit leaves alone what it doesn't name. */
@@ -129,6 +131,10 @@ export const tournamentSchema = z.object({
   ...formatFields,
   rotateTables: z.boolean().default(false),
   pointsLimit: z.number().nullable().default(null),
+  listsPublishedTo: listAudienceSchema
+    .nullable()
+    .default(null)
+    .describe("The organizer's choice. From round 1, the players read lists whatever it is"),
   priceMinor: z.number().nullable(),
   currency: z.string().nullable(),
   state: stateSchema,

@@ -1,4 +1,6 @@
 import type { Registration } from "../contracts/registrations";
+import type { ListProblem } from "../contracts/review";
+import type { Tournament } from "../contracts/tournaments";
 
 type Seat = Pick<Registration, "listStatus" | "listChanged" | "reopenRequested">;
 
@@ -22,6 +24,27 @@ export const filterQueue = <Item extends { registration: Seat }>(
 
 /** Whether the next step is the player's. */
 export const isListWanting = (seat: Seat) => belongsTo.missing(seat) || belongsTo.rejected(seat);
+
+/** Whether the player is among those who are reminded. */
+export const isListUnready = (seat: Seat) => isListWanting(seat) || belongsTo.changed(seat);
+
+/** Before the list deadline, the earliest first. */
+export const REMINDER_HOURS = [48, 6];
+
+export const takesLists = (
+  { state, listDeadline }: Pick<Tournament, "state" | "listDeadline">,
+  now: string,
+) => (state === "published" || state === "running") && now <= listDeadline;
+
+/** Requests first, then the unreviewed lists that fail a check. The rest keep their order. */
+export function inReviewOrder<Item extends { registration: Seat; problems: ListProblem[] }>(
+  queue: Item[],
+) {
+  const urgency = ({ registration, problems }: Item) =>
+    2 * Number(registration.reopenRequested) +
+    Number(belongsTo.toReview(registration) && problems.length > 0);
+  return [...queue].sort((a, b) => urgency(b) - urgency(a));
+}
 
 /** The list that waits for a verdict after this one, going round to the top. */
 export function nextToReview<Item extends { registration: Seat & { id: string } }>(

@@ -17,6 +17,12 @@ export const hasListChanged = (event: Event, seat: Seat, currentHash: string | n
   seat.submittedHash !== null &&
   currentHash !== seat.submittedHash;
 
+/** Whether submitting this version would give the organizer something to read. */
+export const isNewVersion = (
+  seat: Pick<Registration, "submittedHash" | "listStatus">,
+  list: { contentHash: string },
+) => list.contentHash !== seat.submittedHash || seat.listStatus === "rejected";
+
 export type SubmissionWindow = "open" | "reopened" | "closed";
 
 export function submissionWindow(event: Event, seat: Seat, now: string): SubmissionWindow {

@@ -35,6 +35,13 @@ export const ofKind = <Kind extends Change["kind"]>(entries: ListChange[], kind:
 
 export const listIdOf = (item: Change) => (item.kind === "delete" ? item.listId : item.list.id);
 
+/** A notification takes no longer than this to follow the save that caused it. */
+const ECHO_MS = 10_000;
+let lastSaveAt = -Infinity;
+
+/** Whether news of an edited list is most likely of this device's own edit. */
+export const hasJustSentEdit = () => Date.now() - lastSaveAt < ECHO_MS;
+
 async function deliver({ id, item }: ListChange, options: CallOptions) {
   const onList = byId(listIdOf(item));
   if (item.kind === "submit") {
@@ -43,6 +50,7 @@ async function deliver({ id, item }: ListChange, options: CallOptions) {
   }
   if (item.kind === "save") {
     const { list, baseHash } = item;
+    lastSaveAt = Date.now();
     return baseHash === null
       ? write(api.createList, { body: list }, options)
       : write(api.updateList, { ...onList, body: { ...list, baseHash } }, options);

@@ -1,5 +1,8 @@
+import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { api } from "../../core/contracts/api";
+import { call } from "../utils/api";
+import { saveText } from "../utils/documents";
 import { byId, queryClient } from "./cache";
 import { queryOf, useApi } from "./query";
 
@@ -16,3 +19,10 @@ export function usePrefetchSubmittedList(registrationId: string | undefined) {
     void queryClient.prefetchQuery(queryOf(api.getSubmittedList, byId(registrationId)));
   }, [registrationId]);
 }
+
+export const useListsDownload = (onError: (error: Error) => void) =>
+  useMutation({
+    mutationFn: async (tournamentId: string) =>
+      saveText(await call(api.downloadLists, byId(tournamentId))),
+    onError,
+  });

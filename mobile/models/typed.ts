@@ -25,6 +25,10 @@ export const pastedText = createTyped("pastedTexts", z.string());
 /** By the registration whose list is being rejected. */
 export const rejectionNotes = createTyped("rejectionNotes", z.string());
 
+/** By the registration that asks to submit late: the player's reason, and the staff's answer. */
+export const lateReasons = createTyped("lateReasons", z.string());
+export const answerNotes = createTyped("answerNotes", z.string());
+
 /** By the registration that the note is on. */
 export const playerNotes = createTyped("playerNotes", z.string());
 

@@ -47,6 +47,7 @@ export function anEntry(
       name: "Winter Open",
       state: "published",
       listDeadline: inHours(hoursLeft),
+      pointsLimit: null,
     },
     registration,
     submission: { ...list, id: registration.submissionId ?? "", submittedAt: inHours(-24) },

@@ -11,9 +11,15 @@ export async function printPage(html: string) {
 }
 
 /** Offers the file to the phone's share sheet, which can also save it. */
-export async function saveCsv({ fileName, content }: TextFile) {
+async function save({ fileName, content }: TextFile, type: { mimeType: string; UTI: string }) {
   const file = new File(Paths.cache, fileName);
   file.create({ overwrite: true });
   file.write(content);
-  await shareAsync(file.uri, { mimeType: "text/csv", UTI: "public.comma-separated-values-text" });
+  await shareAsync(file.uri, type);
 }
+
+export const saveCsv = (file: TextFile) =>
+  save(file, { mimeType: "text/csv", UTI: "public.comma-separated-values-text" });
+
+export const saveText = (file: TextFile) =>
+  save(file, { mimeType: "text/plain", UTI: "public.plain-text" });

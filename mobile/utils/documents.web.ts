@@ -29,8 +29,11 @@ export async function printPage(html: string) {
   print();
 }
 
-export async function saveCsv({ fileName, content }: TextFile) {
-  const href = URL.createObjectURL(new Blob([content], { type: "text/csv;charset=utf-8" }));
+async function save({ fileName, content }: TextFile, type: string) {
+  const href = URL.createObjectURL(new Blob([content], { type: `${type};charset=utf-8` }));
   Object.assign(document.createElement("a"), { href, download: fileName }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
+
+export const saveCsv = (file: TextFile) => save(file, "text/csv");
+export const saveText = (file: TextFile) => save(file, "text/plain");

@@ -6,6 +6,8 @@ import { byId, publishEvent } from "../testing/events";
 import {
   type Role,
   accesses,
+  fieldAndStaff,
+  onlookers,
   organizers,
   playerAndStaff,
   roles,
@@ -13,9 +15,9 @@ import {
   tableAndStaff,
 } from "./roles";
 import type { Scene } from "./scene";
-import { stages, useScenes } from "./scene";
+import { marks, stages, useScenes } from "./scene";
 import { leakCheck } from "./secrets";
-import { type CallName, calls, make } from "./table";
+import { type CallName, callOf, calls, make } from "./table";
 import { wiretap } from "./wiretap";
 
 const reads = calls.filter(({ endpoint }) => endpoint.method === "GET");
@@ -79,6 +81,35 @@ test("before round 1, the pairings and the lists are not for the players", async
   const printout = scene.cast.player.call(api.getPrintout, { ...byId(scene.tournament.id), query });
   await assertRefused(printout, "notFound");
 });
+
+for (const access of accesses) {
+  test(`the lists of an ${access} event reach those to whom they are published`, async (t) => {
+    const scene = await (await useScenes(t, access))("joined");
+    const tap = await wiretap(scene);
+    await callOf("withdrawReopenRequest").request(scene);
+    const audiences = [
+      ["players", fieldAndStaff],
+      ["everyone", onlookers],
+      [null, playerAndStaff],
+    ] as const;
+    for (const [to, audience] of audiences) {
+      await scene.organizer.call(api.publishLists, { ...byId(scene.tournament.id), body: { to } });
+      const assertNoLeak = await leakCheck(scene);
+      const heard = await tap.take();
+      const known = new Map<Role, string>();
+      for (const role of roles) {
+        const names = ["listPlayers", "getSubmittedList", "downloadLists"] as const;
+        const texts = await Promise.all(names.map((name) => make(scene, name, role)));
+        known.set(role, texts.map(({ text }) => text).join());
+        assertNoLeak(role, [...heard[role], known.get(role)].join());
+      }
+      for (const mark of [marks.unit, marks.detachment]) {
+        const knowing = roles.filter((role) => known.get(role)?.includes(mark));
+        assert.deepEqual(knowing, audience[access], `${mark}, published to ${to}`);
+      }
+    }
+  });
+}
 
 test("an event of one's own is no way into the parts of another", async (t) => {
   const scene = await (await useScenes(t, "invite"))("playing");

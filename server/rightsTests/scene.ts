@@ -31,6 +31,10 @@ export type Stage = (typeof stages)[number];
 export const marks = {
   eventName: "Quillon Cup",
   unit: "Veiled Reaver",
+  detachment: "Hidden Host",
+  disposition: "Priority Assets",
+  wantedList: "Eleventh Hour",
+  lateReason: "A model broke",
   listText: "Tricks for turn one",
   coupon: "HUSH50",
   reviewNote: "Check the warlord",
@@ -39,6 +43,8 @@ export const marks = {
 
 export const secretList = listBody({
   units: [{ name: marks.unit, count: 5, points: 100 }],
+  detachments: [marks.detachment],
+  disposition: marks.disposition,
   rawText: marks.listText,
 });
 

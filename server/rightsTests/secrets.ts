@@ -25,7 +25,16 @@ const withFormerJudge = ({ open, invite }: Audience): Audience => ({
 
 async function secretsOf(scene: Scene): Promise<Secret[]> {
   const invitations = await scene.server.context.db.selectFrom("invitations").selectAll().execute();
-  const listReaders = scene.has("playing") ? fieldAndStaff : playerAndStaff;
+  const event = await scene.server.context.db
+    .selectFrom("tournaments")
+    .select("listsPublishedTo")
+    .where("id", "=", scene.tournament.id)
+    .executeTakeFirst();
+  const audience = event?.listsPublishedTo ?? (scene.has("playing") ? "players" : "nobody");
+  const listReaders = { nobody: playerAndStaff, players: fieldAndStaff, everyone: onlookers }[
+    audience
+  ];
+  const armyReaders = scene.has("playing") ? onlookers : listReaders;
   const ofPeople = Object.entries(scene.cast).flatMap(([name, { email, session }]): Secret[] => {
     const self = roles.filter((role) => role === name);
     const typedByOrganizer = invitations.some((invitation) => invitation.email === email);
@@ -47,6 +56,10 @@ async function secretsOf(scene: Scene): Promise<Secret[]> {
     [marks.eventName, withFormerJudge(scene.has("published") ? onlookers : staff)],
     [marks.unit, listReaders],
     [marks.listText, listReaders],
+    [marks.detachment, armyReaders],
+    [marks.disposition, armyReaders],
+    [marks.wantedList, playerAndStaff],
+    [marks.lateReason, playerAndStaff],
     [marks.reviewNote, playerAndStaff],
     [marks.coupon, playerAndOrganizers],
     [marks.staffNote, staff],

@@ -36,6 +36,11 @@ export const log = {
     ticketRefunded: "Ticket refunded",
     listReviewed: "List reviewed",
     listReopened: "List reopened",
+    listClosed: "Reopening taken back",
+    lateListAccepted: "Late list accepted",
+    lateListDeclined: "Late list declined",
+    listsReminded: "List reminder sent",
+    listsPublished: "Readers of lists changed",
     settingsChanged: "Settings changed",
     endedEarly: "Ended early",
     tournamentResumed: "Tournament resumed",
@@ -51,6 +56,11 @@ export const log = {
   playerLimit: "Up to %{count} players",
   scoring: "Win %{win}, draw %{draw}, loss %{loss}, bye %{byeVp} VP",
   rules: "Avoids: %{rules}",
+  listAudience: {
+    nobody: "Lists secret until round 1",
+    players: "Lists open to the players",
+    everyone: "Lists open to everyone",
+  },
   roundState: { draft: "Round in draft", published: "Round open", closed: "Round closed" },
   state: {
     draft: "Tournament in draft",

@@ -24,7 +24,11 @@ export const notifications = {
     matchStarted: { title: "Match started", hint: "Your opponent starts your game" },
     matchFinished: { title: "Match finished", hint: "Your game ends or its result stands" },
     resultConfirmNeeded: { title: "Result to confirm", hint: "A score waits for you" },
-    listReviewed: { title: "List reviewed", hint: "Approved, rejected or reopened" },
+    listReviewed: {
+      title: "List reviewed",
+      hint: "Approved, or by e-mail too: rejected, reopened",
+    },
+    listReminder: { title: "List reminder", hint: "Before the deadline. Also by e-mail" },
     listChangedAfterSubmit: {
       title: "List changed",
       hint: "A list differs from what was submitted",

@@ -11,10 +11,14 @@ function Snapshot({ registrationId }: { registrationId: string }) {
   const query = useSubmittedList(registrationId);
   return (
     <Loaded query={query}>
-      {({ displayName, submission }) =>
+      {({ displayName, submission, eventPointsLimit }) =>
         submission ? (
           <>
-            <SnapshotFacts playerName={displayName} submission={submission} />
+            <SnapshotFacts
+              playerName={displayName}
+              submission={submission}
+              eventLimit={eventPointsLimit}
+            />
             <SnapshotText list={submission} />
           </>
         ) : (
@@ -32,7 +36,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A player's snapshot. Open it only for someone who is signed in; the server says who may read. */
+/** A player's snapshot. The server says who may read. */
 export function SubmittedListSheet({ registrationId, onClose, children }: Props) {
   return (
     <Sheet visible={registrationId !== null} onClose={onClose} title={t("review.submittedList")}>

@@ -6,6 +6,7 @@ import { countryName } from "../../../core/countries";
 import { isUnstarted } from "../../../core/events/entry";
 import { may } from "../../../core/rights";
 import { searchFor } from "../../../core/search";
+import { listRights } from "../../../core/submissions/secrecy";
 import { hasSeat } from "../../../core/tickets/price";
 import {
   Badge,
@@ -13,6 +14,7 @@ import {
   GroupedList,
   ListRow,
   NoMatches,
+  PillBar,
   SearchField,
   Text,
   dotted,
@@ -21,6 +23,7 @@ import { t } from "../../i18n";
 import { refresh } from "../../models/refresh";
 import { usePlayers } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
+import { DownloadLists } from "../armies/DownloadLists";
 import { SubmittedListSheet } from "../armies/SubmittedListSheet";
 import { Pending, usableData } from "../shared/Loaded";
 
@@ -35,10 +38,12 @@ export function PlayersPane({ tournament, header }: { tournament: Tournament; he
 
   const matches = searchFor(search);
   const own = tournament.myRegistration;
-  const readsAllLists =
-    may(tournament, "listReview") || (!!own && hasSeat(own) && !isUnstarted(tournament));
+  const { readsLists } = listRights(tournament, !isUnstarted(tournament), {
+    reviewsLists: may(tournament, "listReview"),
+    plays: !!own && hasSeat(own),
+  });
   const hasReadableList = ({ playerId, faction, walkIn }: Player) =>
-    faction !== null && !walkIn && (readsAllLists || playerId === user?.id);
+    faction !== null && !walkIn && (readsLists || playerId === user?.id);
 
   const renderEmpty = () => {
     if (!players) return <Pending query={query} />;
@@ -61,6 +66,11 @@ export function PlayersPane({ tournament, header }: { tournament: Tournament; he
         header={
           <>
             {header}
+            {readsLists && players?.some(hasReadableList) && (
+              <PillBar>
+                <DownloadLists tournamentId={tournament.id} />
+              </PillBar>
+            )}
             {((players?.length ?? 0) >= SEARCHABLE_FROM || search !== "") && (
               <SearchField
                 label={t("events.detail.findPlayer")}

@@ -84,6 +84,10 @@ test("after the deadline the alert says what stands, and offers to ask", async (
   await screen.findByText(/passed 2 hours ago. The version that you submitted a day ago stands./);
   expect(screen.queryByRole("button", { name: "Resubmit" })).not.toBeOnTheScreen();
   await press("Ask to reopen");
+  await press("Send request");
+  expect(await screen.findByText("Say why your list comes late.")).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText("Reason"), "A model broke");
+  await press("Send request");
   expect(await screen.findByText(/You've asked the organizer/)).toBeOnTheScreen();
 });
 
@@ -93,6 +97,7 @@ test("the comparison restores the submitted version", async () => {
   await press("Compare");
   expect(screen.getByText("Removed: 1 model, 320 points")).toBeOnTheScreen();
   await act(async () => fireEvent.press(screen.getByText("Restore submitted version")));
+  await press("Undo my edits");
   await isGone(ALERT);
   await waitFor(() => expect(held.lists[0]?.contentHash).toBe(submitted.contentHash));
 });

@@ -2,7 +2,9 @@ import { usePathname } from "expo-router";
 import { useEffect, useRef } from "react";
 import { AppState } from "react-native";
 import type { Notification } from "../../../core/contracts/notifications";
+import { screenPaths } from "../../../core/screenPaths";
 import { type Announcement, useAnnounce } from "../../components";
+import { hasJustSentEdit } from "../../models/listOutbox";
 import { useLiveMessage } from "../../models/live";
 import { offerNotificationsOnce, useDeviceRegistration } from "../../models/notificationDevice";
 import { onForegroundChange } from "../../utils/network";
@@ -14,6 +16,14 @@ const asBanner = ({ title, body, path }: Notification): Announcement => ({
   message: `${title}\n${body}`,
   onPress: () => openSubject(path),
 });
+
+const SCREENS_WITH_LIST_ALERTS = /^\/(lists(\/.*)?|events\/[^/]+)?$/;
+
+/** The alert says it better, and a banner would cover it or push out the Undo of the edit. */
+const repeatsListAlert = ({ type, path }: Notification, pathname: string) =>
+  type === "listChangedAfterSubmit" &&
+  path === screenPaths.lists &&
+  (hasJustSentEdit() || SCREENS_WITH_LIST_ALERTS.test(pathname));
 
 /**
  * Shows each notification as a banner, or in the background through the system. Where the system
@@ -37,7 +47,7 @@ export function NotificationDelivery() {
         .then((shown) => {
           if (!shown) waiting.current = notification;
         });
-    } else if (notification.path !== pathname) {
+    } else if (notification.path !== pathname && !repeatsListAlert(notification, pathname)) {
       // The subject's own screen shows the news by itself.
       announce(asBanner(notification));
     }

@@ -5,12 +5,12 @@ import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Dices from "lucide-react-native/icons/dices";
 import FilePen from "lucide-react-native/icons/file-pen";
 import Flag from "lucide-react-native/icons/flag";
+import Hand from "lucide-react-native/icons/hand";
 import Mail from "lucide-react-native/icons/mail";
 import Swords from "lucide-react-native/icons/swords";
 import Ticket from "lucide-react-native/icons/ticket";
 import Timer from "lucide-react-native/icons/timer";
 import Undo from "lucide-react-native/icons/undo-2";
-import Hand from "lucide-react-native/icons/hand";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { Notification, NotificationType } from "../../../core/contracts/notifications";
@@ -25,6 +25,7 @@ const marks: Record<NotificationType, { icon: Glyph; tone: Tone }> = {
   resultConfirmNeeded: { icon: CircleCheckBig, tone: "attention" },
   listReviewed: { icon: ClipboardCheck, tone: "accent" },
   listChangedAfterSubmit: { icon: FilePen, tone: "attention" },
+  listReminder: { icon: CalendarClock, tone: "attention" },
   inviteReceived: { icon: Mail, tone: "attention" },
   joinRequest: { icon: UserPlus, tone: "attention" },
   eventChanged: { icon: CalendarClock, tone: "attention" },

@@ -22,38 +22,49 @@ import {
 import { t } from "../../i18n";
 import { usePrefetchSubmittedList, useSubmittedList } from "../../models/review";
 import { ListDifferences } from "../armies/ListDifferences";
+import { ListProblems } from "../armies/ListProblems";
 import { SnapshotFacts } from "../armies/SnapshotFacts";
 import { SnapshotText } from "../armies/SnapshotText";
 import { useListDeadline } from "../armies/useListDeadline";
 import { Pending } from "../shared/Loaded";
+import { AnswerButtons } from "./AnswerButtons";
+import { LateRequest } from "./LateRequest";
 import { ReopenControl } from "./ReopenControl";
 import { ReviewBadges } from "./ReviewBadges";
 import { VerdictButtons } from "./VerdictButtons";
 import { queuePath } from "./reviewPaths";
 
-/** Holds on to the version that was opened, so that another never slips under a verdict. */
-function useVersionOnScreen({ id, submissionId }: ReviewItem["registration"]) {
+const versionsIn = (list?: SubmittedList) =>
+  [list?.submission, list?.wanted].flatMap((version) => version?.id ?? []);
+
+/** Holds on to the versions that were opened, so that another never slips under a verdict. */
+function useVersionOnScreen({ id, submissionId, wantedSubmissionId }: ReviewItem["registration"]) {
   const query = useSubmittedList(id);
   const [shown, setShown] = useState<SubmittedList>();
   const latest = query.data;
-  const idOf = (list: SubmittedList) => list.submission?.id ?? null;
-  const isCurrent = latest && (idOf(latest) === submissionId || !query.isFetching);
-  if (isCurrent && !shown?.submission && shown !== latest) setShown(latest);
-  return {
-    query,
-    shown,
-    outdated: !!shown && !!latest && idOf(shown) !== idOf(latest),
-    showLatest: () => setShown(latest),
-  };
+  const isCurrent =
+    !query.isFetching ||
+    ((latest?.submission?.id ?? null) === submissionId &&
+      (latest?.wanted?.id ?? null) === wantedSubmissionId);
+  const read = versionsIn(shown);
+  const outdated = read.length > 0 && versionsIn(latest).some((each) => !read.includes(each));
+  if (latest && isCurrent && !outdated && shown !== latest) setShown(latest);
+  return { query, shown, outdated, showLatest: () => setShown(latest) };
 }
 
-function Snapshot({ shown: { displayName, submission, lastReviewed } }: { shown: SubmittedList }) {
+function Snapshot({ shown }: { shown: SubmittedList }) {
+  const { displayName, submission, lastReviewed, eventPointsLimit } = shown;
   if (!submission) {
     return <EmptyState icon={ScrollText} title={t("review.noList", { name: displayName })} />;
   }
   return (
     <>
-      <SnapshotFacts playerName={displayName} submission={submission} />
+      <ListProblems list={submission} eventLimit={eventPointsLimit} />
+      <SnapshotFacts
+        playerName={displayName}
+        submission={submission}
+        eventLimit={eventPointsLimit}
+      />
       {lastReviewed && (
         <Section title={t(`review.since.${lastReviewed.verdict}`)}>
           {!!lastReviewed.note && (
@@ -88,6 +99,25 @@ export function ListUnderReview({ tournament, queue, item }: Props) {
   const moveOn = () => (next ? router.setParams({ registrationId: next }) : goBack(parent));
   const isOwn = registration.id === tournament.myRegistration?.id && !may(tournament, "ownCase");
   const mayJudge = !isOver(tournament) && !isOwn;
+  const isAsking = registration.reopenRequested;
+  const buttons = isAsking
+    ? shown && (
+        <AnswerButtons
+          item={item}
+          wantedSubmissionId={shown.wanted?.id ?? null}
+          disabled={outdated}
+        />
+      )
+    : shown?.submission && (
+        <VerdictButtons
+          key={shown.submission.id}
+          item={item}
+          submissionId={shown.submission.id}
+          closed={closed}
+          disabled={outdated}
+          onJudged={moveOn}
+        />
+      );
   return (
     <Screen
       scroll
@@ -106,30 +136,25 @@ export function ListUnderReview({ tournament, queue, item }: Props) {
           />
         )
       }
-      footer={
-        shown?.submission &&
-        mayJudge && (
-          <VerdictButtons
-            key={shown.submission.id}
-            item={item}
-            submissionId={shown.submission.id}
-            closed={closed}
-            disabled={outdated}
-            onJudged={moveOn}
-          />
-        )
-      }
+      footer={mayJudge && buttons}
     >
       <Row wrap gap="small">
         <ReviewBadges registration={registration} />
       </Row>
-      {registration.listChanged && <Text quiet>{t("review.changedMessage")}</Text>}
+      {registration.listChanged && !isAsking && <Text quiet>{t("review.changedMessage")}</Text>}
       {!!registration.reviewNote && (
         <Text quiet>{t("review.yourNote", { note: registration.reviewNote })}</Text>
       )}
       {isOwn && <Notice message={t("review.ownList")} />}
-      {mayJudge && <ReopenControl item={item} closed={closed} />}
-      {shown ? <Snapshot shown={shown} /> : <Pending query={query} />}
+      {mayJudge && !isAsking && <ReopenControl item={item} closed={closed} />}
+      {!shown && <Pending query={query} />}
+      {shown && !isAsking && <Snapshot shown={shown} />}
+      {shown && isAsking && <LateRequest item={item} shown={shown} mayAnswer={mayJudge} />}
+      {shown?.submission && isAsking && (
+        <Section title={t("review.standing")}>
+          <Snapshot shown={shown} />
+        </Section>
+      )}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ export function ReviewBadges({ registration }: { registration: Registration }) {
   return (
     <>
       <ListStatusBadge status={registration.listStatus} />
+      {registration.listLate && <Badge title={t("review.badge.late")} />}
       {registration.listChanged && <Badge tone="attention" title={t("review.badge.changed")} />}
       {registration.reopenRequested && <Badge tone="attention" title={t("review.badge.asked")} />}
       {registration.listReopened && <Badge tone="accent" title={t("review.badge.reopened")} />}

@@ -18,6 +18,7 @@ async function review(list = aList({ rawText }), lastReviewed?: typeof list) {
     displayName: "Ada",
     registration: each,
     list: null,
+    problems: [],
   }));
   answer(api.getTournament, () =>
     tournamentWith({ id: "winter", organizerId: organizer.id, ...asStaff("owner") }),
@@ -29,6 +30,8 @@ async function review(list = aList({ rawText }), lastReviewed?: typeof list) {
     lastReviewed: lastReviewed
       ? { ...anEntry(lastReviewed).submission, verdict: "approved" as const, note: null }
       : null,
+    wanted: null,
+    eventPointsLimit: 900,
   }));
   renderScreen(<ReviewListScreen />, { params: { id: "winter", registrationId: registration.id } });
   await screen.findByText("List text");
@@ -37,6 +40,7 @@ async function review(list = aList({ rawText }), lastReviewed?: typeof list) {
 
 test("a verdict names the snapshot on screen, and leads to the next list", async () => {
   const judge = await review();
+  expect(screen.getByText("It is 95 points over the limit of 900.")).toBeOnTheScreen();
   expect(screen.getByText(/Big wrench/)).toBeOnTheScreen();
   await waitFor(() => expect(screen.getByRole("button", { name: "Approve" })).toBeEnabled());
   await press("Approve");

@@ -4,8 +4,15 @@ import { useState } from "react";
 import type { ReviewItem } from "../../../core/contracts/review";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { isOver } from "../../../core/events/entry";
+import { may } from "../../../core/rights";
 import { searchFor } from "../../../core/search";
-import { REVIEW_FILTERS, type ReviewFilter, filterQueue } from "../../../core/submissions/review";
+import {
+  REVIEW_FILTERS,
+  type ReviewFilter,
+  filterQueue,
+  isListUnready,
+  takesLists,
+} from "../../../core/submissions/review";
 import {
   Button,
   Chip,
@@ -14,6 +21,7 @@ import {
   EmptyState,
   GroupedList,
   ListRow,
+  PillBar,
   ProgressBar,
   Screen,
   SearchField,
@@ -22,10 +30,15 @@ import {
 } from "../../components";
 import { t } from "../../i18n";
 import { useReviewQueue } from "../../models/review";
+import { serverNow } from "../../utils/serverClock";
+import { DownloadLists } from "../armies/DownloadLists";
+import { describeProblem } from "../armies/ListProblems";
 import { PointsFigure } from "../armies/PointsFigure";
 import { describeArmy } from "../armies/wording";
 import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
+import { PublishLists, audienceOf } from "./PublishLists";
+import { RemindPlayers } from "./RemindPlayers";
 import { ReviewBadges } from "./ReviewBadges";
 import { reviewPath } from "./reviewPaths";
 
@@ -43,22 +56,55 @@ const filterTones: Record<ReviewFilter, Tone> = {
 
 const openList = ({ registration }: ReviewItem) => router.navigate(reviewPath(registration));
 
-function Progress({ queue }: { queue: ReviewItem[] }) {
-  const count = (filter: ReviewFilter) => filterQueue(queue, filter).length;
-  const words = t("review.progress", { approved: count("approved"), count: queue.length });
-  const segments = (["approved", "rejected", "toReview"] as const).map((filter) => ({
-    value: count(filter),
-    tone: filterTones[filter],
-  }));
+interface Props {
+  tournament: Tournament;
+  queue: ReviewItem[];
+  onRefresh: () => unknown;
+}
+
+function Overview({ tournament, queue }: Pick<Props, "tournament" | "queue">) {
+  const approved = filterQueue(queue, "approved").length;
+  const words = t("review.progress", { approved, count: queue.length });
+  const unready = queue.filter(({ registration }) => isListUnready(registration)).length;
+  const mayRemind = unready > 0 && takesLists(tournament, new Date(serverNow()).toISOString());
   return (
-    <Column gap="tiny">
-      <Text bold>{words}</Text>
-      <ProgressBar label={words} total={queue.length} segments={segments} />
+    <>
+      <Column gap="tiny">
+        <Text bold>{words}</Text>
+        <ProgressBar
+          label={words}
+          total={queue.length}
+          segments={[{ value: approved, tone: "good" }]}
+        />
+        {tournament.state !== "cancelled" && (
+          <Text variant="caption" quiet>
+            {t(`review.publish.state.${audienceOf(tournament)}`)}
+          </Text>
+        )}
+      </Column>
+      <PillBar>
+        {may(tournament, "settings") && <PublishLists tournament={tournament} />}
+        {mayRemind && <RemindPlayers tournamentId={tournament.id} count={unready} />}
+        {queue.some(({ list }) => list) && <DownloadLists tournamentId={tournament.id} />}
+      </PillBar>
+    </>
+  );
+}
+
+function Findings({ item: { registration, problems } }: { item: ReviewItem }) {
+  return (
+    <Column>
+      <Text quiet>{describeArmy(registration)}</Text>
+      {problems.map((problem) => (
+        <Text key={problem.code} variant="caption" bold tone="attention">
+          {describeProblem(problem)}
+        </Text>
+      ))}
     </Column>
   );
 }
 
-function Queue({ queue, onRefresh }: { queue: ReviewItem[]; onRefresh: () => unknown }) {
+function Queue({ tournament, queue, onRefresh }: Props) {
   const [filter, setFilter] = useState<ReviewFilter>();
   const [search, setSearch] = useState("");
   if (queue.length === 0) {
@@ -75,7 +121,7 @@ function Queue({ queue, onRefresh }: { queue: ReviewItem[]; onRefresh: () => unk
     .filter(({ each, count }) => each !== "reopenRequested" || count > 0 || each === filter);
   const header = (
     <>
-      <Progress queue={queue} />
+      <Overview tournament={tournament} queue={queue} />
       <ChipBar>
         <Chip
           title={t("review.filter.all")}
@@ -117,7 +163,7 @@ function Queue({ queue, onRefresh }: { queue: ReviewItem[]; onRefresh: () => unk
           {...position}
           title={item.displayName}
           badges={<ReviewBadges registration={item.registration} />}
-          subtitle={item.list && describeArmy(item.registration)}
+          subtitle={item.list && <Findings item={item} />}
           trailing={
             item.list && (
               <PointsFigure total={item.list.totalPoints} limit={item.list.pointsLimit} />
@@ -140,7 +186,9 @@ function QueuePage({ tournament }: { tournament: Tournament }) {
       {...pageHeader(tournament, t("review.title"))}
       footer={first && <Button title={title} onPress={() => openList(first)} />}
     >
-      <Loaded query={query}>{(queue) => <Queue queue={queue} onRefresh={query.refetch} />}</Loaded>
+      <Loaded query={query}>
+        {(queue) => <Queue tournament={tournament} queue={queue} onRefresh={query.refetch} />}
+      </Loaded>
     </Screen>
   );
 }

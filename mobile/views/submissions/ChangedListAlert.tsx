@@ -3,15 +3,18 @@ import History from "lucide-react-native/icons/history";
 import Send from "lucide-react-native/icons/send";
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
-import { compareLists, pointsOver } from "../../../core/lists";
+import { compareLists } from "../../../core/lists";
 import { Button, Column, Notice, Row, Sheet, Text } from "../../components";
 import { t } from "../../i18n";
 import { useHasDraft } from "../../models/listDrafts";
 import type { ListAlert } from "../../models/submissions";
 import { ListDifferences } from "../armies/ListDifferences";
+import { describeProblem, useListProblems } from "../armies/ListProblems";
 import { useListDeadline } from "../armies/useListDeadline";
-import { ago, describeChange, figure, sentences } from "../armies/wording";
-import { useAskToReopen } from "./useAskToReopen";
+import { ago, describeChange, sentences } from "../armies/wording";
+import { LateRequestSheet } from "./LateRequestSheet";
+import { RestoreSheet } from "./RestoreSheet";
+import { describeLateRequest, useLateRequestAction } from "./lateRequest";
 
 interface Props {
   alert: ListAlert;
@@ -23,30 +26,34 @@ interface Props {
 
 export function ChangedListAlert({ alert, sending, disabled, onResubmit, onRestore }: Props) {
   const { tournament, registration, submission, list } = alert;
-  const [comparing, setComparing] = useState(false);
+  const [sheet, setSheet] = useState<"compare" | "restore" | "ask">();
+  const close = () => setSheet(undefined);
   const change = useMemo(() => describeChange(compareLists(submission, list)), [submission, list]);
   const deadline = useListDeadline(tournament, registration);
-  const askToReopen = useAskToReopen(registration);
+  const lateRequest = useLateRequestAction(registration, () => setSheet("ask"));
   const hasDraft = useHasDraft(list.id);
-  const over = pointsOver(list);
+  const problems = useListProblems(list, tournament.pointsLimit);
 
   const resubmit = { title: t("lists.alert.resubmit"), icon: Send, loading: sending, disabled };
-  const mainActions = deadline.closed ? askToReopen : [{ ...resubmit, onPress: onResubmit }];
-  const compare = { title: t("lists.alert.compare"), onPress: () => setComparing(true) };
+  const main = deadline.closed
+    ? { ...lateRequest, disabled }
+    : { ...resubmit, onPress: onResubmit };
+  const compare = { title: t("lists.alert.compare"), onPress: () => setSheet("compare") };
   const restore = {
     title: t("lists.alert.restore"),
     label: t("lists.alert.restore"),
-    onPress: onRestore,
-    disabled: disabled || sending,
+    onPress: () => setSheet("restore"),
+    // The organizer could still accept the version that Restore would discard.
+    disabled: disabled || sending || registration.reopenRequested,
   };
   const standing = sentences(
     deadline.sentence,
     deadline.closed && t("lists.alert.stands", { when: ago(submission.submittedAt) }),
-    deadline.closed && registration.reopenRequested && t("lists.alert.asked"),
+    deadline.closed && describeLateRequest(registration),
     hasDraft && !disabled && t("lists.alert.unsaved"),
   );
   const closingFirst = (action: () => void) => () => {
-    setComparing(false);
+    close();
     action();
   };
 
@@ -59,18 +66,16 @@ export function ChangedListAlert({ alert, sending, disabled, onResubmit, onResto
         message={t("lists.alert.change", { list: list.name, change })}
       >
         <Column>
-          {over > 0 && (
-            <Text bold tone="attention">
-              {t("lists.alert.over", { points: figure(over) })}
+          {problems.map((problem) => (
+            <Text key={problem.code} bold tone="attention">
+              {describeProblem(problem)}
             </Text>
-          )}
+          ))}
           <Text tone="attention">{standing}</Text>
         </Column>
         {/* On a narrow phone the main button takes a line, and the other two share the next. */}
         <Row wrap gap="tiny">
-          {mainActions.map((action) => (
-            <Button key={action.title} compact tone="attention" {...action} style={styles.grow} />
-          ))}
+          <Button compact tone="attention" {...main} style={styles.grow} />
           <Row wrap style={styles.grow}>
             {[compare, { ...restore, title: t("lists.alert.restoreShort") }].map((action) => (
               <Button
@@ -86,19 +91,30 @@ export function ChangedListAlert({ alert, sending, disabled, onResubmit, onResto
         </Row>
       </Notice>
       <Sheet
-        visible={comparing}
-        onClose={() => setComparing(false)}
+        visible={sheet === "compare"}
+        onClose={close}
         title={t("lists.compare.title")}
         subtitle={t("lists.compare.sinceSubmitted", { event: tournament.name })}
       >
         <ListDifferences before={submission} after={list} />
         <Column gap="small">
-          {mainActions.map((action) => (
-            <Button key={action.title} {...action} onPress={closingFirst(action.onPress)} />
-          ))}
-          <Button {...restore} variant="tinted" icon={History} onPress={closingFirst(onRestore)} />
+          <Button {...main} onPress={closingFirst(main.onPress)} />
+          <Button {...restore} variant="tinted" icon={History} />
         </Column>
       </Sheet>
+      <RestoreSheet
+        visible={sheet === "restore"}
+        alert={alert}
+        change={change}
+        onClose={close}
+        onRestore={closingFirst(onRestore)}
+      />
+      <LateRequestSheet
+        visible={sheet === "ask"}
+        tournament={tournament}
+        registration={registration}
+        onClose={close}
+      />
     </>
   );
 }

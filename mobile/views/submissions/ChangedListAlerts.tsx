@@ -4,6 +4,7 @@ import { useEventEntries } from "../../models/listQueries";
 import { useListAlerts, useUnsentSubmissions } from "../../models/submissions";
 import { windowNow } from "../armies/useListDeadline";
 import { ChangedListAlert } from "./ChangedListAlert";
+import { RejectionNote } from "./RejectionNote";
 import { UnsentSubmission } from "./UnsentSubmission";
 import { useAlertActions } from "./useAlertActions";
 
@@ -14,7 +15,7 @@ interface Props {
   disabled?: boolean;
 }
 
-/** The changed lists and unsent submissions of one event, of one list, or of all. */
+/** The rejections, changed lists and unsent submissions of one event, of one list, or of all. */
 export function ChangedListAlerts({ tournamentId, listId, disabled }: Props) {
   const { isSending, resubmit, restore } = useAlertActions();
   const { data: entries } = useEventEntries();
@@ -33,9 +34,18 @@ export function ChangedListAlerts({ tournamentId, listId, disabled }: Props) {
     (alert) => windowNow(alert.tournament, alert.registration) !== "closed",
   );
 
-  if (alerts.length + unsent.length === 0) return null;
+  // An event's own screen has the note on its list card.
+  const rejected = (tournamentId ? [] : (entries ?? [])).filter(
+    ({ registration }) =>
+      registration.listStatus === "rejected" && (!listId || listId === registration.listId),
+  );
+
+  if (alerts.length + unsent.length + rejected.length === 0) return null;
   return (
     <Column gap="small">
+      {rejected.map((entry) => (
+        <RejectionNote key={entry.registration.id} entry={entry} />
+      ))}
       {open.length > 1 && (
         <Row gap="medium" justify="space-between">
           <Text bold>{t("lists.alert.several", { count: open.length })}</Text>

@@ -11,20 +11,21 @@ import { t } from "../../i18n";
 import { useLists } from "../../models/lists";
 import { listPaths } from "../armies/listPaths";
 import { useListDeadline } from "../armies/useListDeadline";
-import { useAskToReopen } from "./useAskToReopen";
+import { describeLateRequest, useLateRequestAction } from "./lateRequest";
 
 interface Props {
   tournament: Tournament;
   registration: Registration;
   onSubmit: () => void;
+  onAsk: () => void;
   onLeave: () => void;
 }
 
 /** What the player can still do about their list, and until when. */
-export function MyListActions({ tournament, registration, onSubmit, onLeave }: Props) {
-  const { listId, listStatus, reopenRequested } = registration;
+export function MyListActions({ tournament, registration, onSubmit, onAsk, onLeave }: Props) {
+  const { listId, listStatus } = registration;
   const deadline = useListDeadline(tournament, registration);
-  const askToReopen = useAskToReopen(registration);
+  const lateRequest = useLateRequestAction(registration, onAsk);
   const list = useLists().data?.find(({ id }) => id === listId);
 
   const whileOpen: Action[] =
@@ -41,10 +42,10 @@ export function MyListActions({ tournament, registration, onSubmit, onLeave }: P
   return (
     <Column gap="small">
       <Text variant="caption" quiet>
-        {deadline.sentence} {reopenRequested && t("lists.alert.asked")}
+        {deadline.sentence} {describeLateRequest(registration)}
       </Text>
       <Row wrap gap="small">
-        {(deadline.closed ? askToReopen : whileOpen).map((action, index) => (
+        {(deadline.closed ? [lateRequest] : whileOpen).map((action, index) => (
           <Button
             key={action.title}
             compact

@@ -11,6 +11,7 @@ import { useListAlerts } from "../../models/submissions";
 import { ListStatusBadge, listStatusTones } from "../armies/ListStatusBadge";
 import { SubmittedListSheet } from "../armies/SubmittedListSheet";
 import { describeArmy } from "../armies/wording";
+import { LateRequestSheet } from "./LateRequestSheet";
 import { MyListActions } from "./MyListActions";
 import { SubmitSheet } from "./SubmitSheet";
 
@@ -20,7 +21,7 @@ interface Props {
 }
 
 function RegisteredList({ tournament, registration }: Props) {
-  const [sheet, setSheet] = useState<"submit" | "read">();
+  const [sheet, setSheet] = useState<"submit" | "read" | "ask">();
   const close = () => setSheet(undefined);
   const entry = useEventEntries().data?.find((each) => each.tournament.id === tournament.id);
   const alerted = useListAlerts().some(({ tournamentId }) => tournamentId === tournament.id);
@@ -34,6 +35,7 @@ function RegisteredList({ tournament, registration }: Props) {
       tournament={tournament}
       registration={registration}
       onSubmit={() => setSheet("submit")}
+      onAsk={() => setSheet("ask")}
       onLeave={close}
     />
   );
@@ -67,7 +69,13 @@ function RegisteredList({ tournament, registration }: Props) {
       </ListRow>
       <SubmitSheet
         visible={sheet === "submit"}
-        eventName={tournament.name}
+        tournament={tournament}
+        registration={registration}
+        onClose={close}
+      />
+      <LateRequestSheet
+        visible={sheet === "ask"}
+        tournament={tournament}
         registration={registration}
         onClose={close}
       />

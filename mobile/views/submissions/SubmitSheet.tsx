@@ -1,46 +1,34 @@
 import { useMutation } from "@tanstack/react-query";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import Send from "lucide-react-native/icons/send";
 import { useState } from "react";
 import type { Registration } from "../../../core/contracts/registrations";
-import { canonicalFaction, pointsOver, totalPoints } from "../../../core/lists";
-import {
-  Button,
-  Group,
-  Icon,
-  ListRow,
-  Notice,
-  Section,
-  Sheet,
-  Text,
-  useAnnounce,
-} from "../../components";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { canonicalFaction } from "../../../core/lists";
+import { withEventLimit } from "../../../core/submissions/checks";
+import { Button, Notice, Section, Sheet, Text, useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { findDraft } from "../../models/listDrafts";
 import { listOutbox } from "../../models/listOutbox";
 import { type DeviceList, useLists } from "../../models/lists";
 import { submitList } from "../../models/submissions";
 import { ListFacts } from "../armies/ListFacts";
-import { PointsFigure } from "../armies/PointsFigure";
+import { ListProblems } from "../armies/ListProblems";
 import { WaysToCreate } from "../armies/WaysToCreate";
-import { describeArmy, figure } from "../armies/wording";
 import { ActionError } from "../shared/ActionError";
 import { Pending } from "../shared/Loaded";
+import { ListChoice, chosenAmong } from "./ListChoice";
 
 interface Props {
-  eventName: string;
+  tournament: Tournament;
   registration: Registration;
   onClose: () => void;
 }
 
-/** With more lists than this, the choice folds away once it is made. */
-const ALWAYS_SHOWN = 3;
-
-function SubmitForm({ eventName, registration, onClose }: Props) {
+function SubmitForm({ tournament, registration, onClose }: Props) {
+  const { name: eventName, pointsLimit: eventLimit } = tournament;
   const announce = useAnnounce();
   const query = useLists();
-  const [chosenId, setChosenId] = useState<string>();
+  const [chosenId, setChosenId] = useState<string | null>(null);
   const submit = useMutation({
     async mutationFn(list: DeviceList) {
       const outcome = await submitList(eventName, registration, list);
@@ -69,40 +57,19 @@ function SubmitForm({ eventName, registration, onClose }: Props) {
     );
   }
 
-  const chosen = lists.length === 1 ? lists[0] : lists.find(({ id }) => id === chosenId);
-  const folded = chosen && lists.length > ALWAYS_SHOWN;
-  const over = chosen ? pointsOver(chosen) : 0;
+  const chosen = chosenAmong(lists, chosenId);
   return (
     <>
-      <Group>
-        {(folded ? [chosen] : lists).map((list) => (
-          <ListRow
-            key={list.id}
-            selected={list === chosen}
-            leading={
-              list === chosen ? <Icon icon={CircleCheck} tone="accent" /> : <Icon icon={Circle} />
-            }
-            title={list.name}
-            subtitle={describeArmy(list)}
-            trailing={<PointsFigure total={totalPoints(list)} limit={list.pointsLimit} />}
-            onPress={() => setChosenId(folded ? undefined : list.id)}
-          />
-        ))}
-      </Group>
-      {folded && (
-        <Button
-          compact
-          variant="plain"
-          title={t("lists.submit.chooseAnother")}
-          onPress={() => setChosenId(undefined)}
-        />
-      )}
+      <ListChoice lists={lists} chosen={chosen} eventLimit={eventLimit} onChoose={setChosenId} />
       {chosen && (
         <Section title={t("lists.submit.fillsIn")}>
-          <ListFacts list={{ ...chosen, faction: canonicalFaction(chosen.faction) }} />
-          {over > 0 && (
-            <Notice tone="attention" message={t("lists.submit.over", { points: figure(over) })} />
-          )}
+          <ListFacts
+            list={{
+              ...withEventLimit(chosen, eventLimit),
+              faction: canonicalFaction(chosen.faction),
+            }}
+          />
+          <ListProblems own list={chosen} eventLimit={eventLimit} />
           {findDraft(chosen.id) && <Notice tone="attention" message={t("lists.submit.unsaved")} />}
         </Section>
       )}
@@ -124,7 +91,7 @@ export function SubmitSheet({ visible, ...props }: Props & { visible: boolean })
       visible={visible}
       onClose={props.onClose}
       title={t("lists.submit.title")}
-      subtitle={props.eventName}
+      subtitle={props.tournament.name}
     >
       <SubmitForm {...props} />
     </Sheet>

@@ -1,14 +1,17 @@
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import type { EventEntry } from "../../../core/contracts/submissions";
 import { type Action, Button, Notice, space } from "../../components";
 import { t } from "../../i18n";
-import { type ListChange, listOutbox } from "../../models/listOutbox";
+import type { ListChange } from "../../models/listOutbox";
+import { takeBackSubmissions } from "../../models/submissions";
 import { useSession } from "../../utils/session";
 import { useListDeadline } from "../armies/useListDeadline";
 import { ago, sentences } from "../armies/wording";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
-import { useAskToReopen } from "./useAskToReopen";
+import { LateRequestSheet } from "./LateRequestSheet";
+import { describeLateRequest, useLateRequestAction } from "./lateRequest";
 
 interface Props {
   attempt: ListChange<"submit">;
@@ -23,10 +26,13 @@ interface NoticeProps {
   actions?: Action[];
 }
 
-function AttemptNotice({ attempt: { id, item, refusal }, late, more, actions = [] }: NoticeProps) {
+function AttemptNotice({ attempt: { item, refusal }, late, more, actions = [] }: NoticeProps) {
   const write = useDeviceWriter();
   const { signedIn } = useSession();
-  const forget = () => write(() => listOutbox.remove(id));
+  const forget = () =>
+    write(() =>
+      takeBackSubmissions(({ registrationId }) => registrationId === item.registrationId),
+    );
   const names = { event: item.eventName, list: item.list.name };
 
   if (!refusal && !late) {
@@ -64,21 +70,31 @@ function AttemptNotice({ attempt: { id, item, refusal }, late, more, actions = [
 function AttemptInEvent({ attempt, entry }: Required<Props>) {
   const { tournament, registration, submission } = entry;
   const deadline = useListDeadline(tournament, registration);
-  const askToReopen = useAskToReopen(registration);
+  const [asking, setAsking] = useState(false);
+  const lateRequest = useLateRequestAction(registration, () => setAsking(true));
   const late = attempt.refusal ? attempt.refusal.code === "deadline" : deadline.closed;
   const standing = sentences(
     submission
       ? t("lists.alert.stands", { when: ago(submission.submittedAt) })
       : t("lists.attempt.nothingStands"),
-    registration.reopenRequested && t("lists.alert.asked"),
+    describeLateRequest(registration),
   );
   return (
-    <AttemptNotice
-      attempt={attempt}
-      late={late}
-      more={late || attempt.refusal ? standing : deadline.sentence}
-      actions={deadline.closed ? askToReopen : []}
-    />
+    <>
+      <AttemptNotice
+        attempt={attempt}
+        late={late}
+        more={late || attempt.refusal ? standing : deadline.sentence}
+        actions={deadline.closed ? [lateRequest] : []}
+      />
+      <LateRequestSheet
+        visible={asking}
+        tournament={tournament}
+        registration={registration}
+        listId={attempt.item.list.id}
+        onClose={() => setAsking(false)}
+      />
+    </>
   );
 }
 

@@ -1,13 +1,14 @@
 import { useState } from "react";
 import { useAnnounce } from "../../components";
 import { t } from "../../i18n";
-import { saveList } from "../../models/lists";
-import { type ListAlert, submitList } from "../../models/submissions";
+import { useEventEntries } from "../../models/listQueries";
+import { type ListAlert, restoreSubmitted, submitList } from "../../models/submissions";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
 
 export function useAlertActions() {
   const announce = useAnnounce();
   const write = useDeviceWriter();
+  const { data: entries = [] } = useEventEntries();
   const [sending, setSending] = useState<ListAlert[]>([]);
 
   async function resubmit(alerts: ListAlert[]) {
@@ -28,13 +29,12 @@ export function useAlertActions() {
     });
   }
 
-  async function restore({ list, submission }: ListAlert) {
-    const restored = await saveList(list.id, submission, list.contentHash);
-    const undo = () => write(() => saveList(list.id, list, restored.contentHash));
+  async function restore(alert: ListAlert) {
+    const undo = await restoreSubmitted(alert, entries);
     announce({
       tone: "good",
       message: t("lists.alert.restored"),
-      action: { title: t("lists.alert.undo"), onPress: undo },
+      action: { title: t("lists.alert.undo"), onPress: () => write(undo) },
     });
   }
 

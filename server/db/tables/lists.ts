@@ -27,6 +27,8 @@ export interface ListTables {
     id: string;
     registrationId: string;
     totalPoints: number;
+    /** What the pasted text gives as the total. Null too for a snapshot of release 0.1.0. */
+    textTotal: number | null;
     verdict: Verdict["verdict"] | null;
     note: string | null;
     submittedAt: Instant;

@@ -27,6 +27,7 @@ export interface TournamentTables {
     battleScale: Generated<JsonText>;
     rotateTables: Generated<Flag>;
     pointsLimit: number | null;
+    listsPublishedTo: Tournament["listsPublishedTo"];
     priceMinor: number | null;
     currency: string | null;
     state: Tournament["state"];
@@ -59,7 +60,13 @@ export interface TournamentTables {
     listStatus: Generated<Registration["listStatus"]>;
     listChanged: Generated<Flag>;
     listReopened: Generated<Flag>;
+    listLate: Generated<Flag>;
     reopenRequested: Generated<Flag>;
+    reopenReason: string | null;
+    wantedSubmissionId: string | null;
+    wantedListId: string | null;
+    reopenAnswer: Registration["reopenAnswer"];
+    answerNote: string | null;
     reviewNote: string | null;
     faction: string | null;
     detachments: Generated<JsonText>;

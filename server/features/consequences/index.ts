@@ -4,11 +4,18 @@ import { followAccounts } from "./accounts";
 import { writeLog } from "./log";
 import { sendMessages } from "./messages";
 import { tellOfEvent } from "./notices/event";
+import { tellOfLists } from "./notices/lists";
 import { tellOfMatches } from "./notices/matches";
 import { tellOfRounds } from "./notices/rounds";
 import { tellOfSeats } from "./notices/seats";
 import { countResults } from "./results";
-import { carryFactionsToTables, flagChangedLists, followSeats, keepPlayedMissions } from "./seats";
+import {
+  carryFactionsToTables,
+  flagChangedLists,
+  followListDeadline,
+  followSeats,
+  keepPlayedMissions,
+} from "./seats";
 import { Story } from "./story";
 
 // Writers record what happened, and this derives the rest before their transaction commits. The
@@ -16,6 +23,7 @@ import { Story } from "./story";
 const steps = [
   followSeats,
   flagChangedLists,
+  followListDeadline,
   carryFactionsToTables,
   keepPlayedMissions,
   countResults,
@@ -23,6 +31,7 @@ const steps = [
   sendMessages,
   tellOfEvent,
   tellOfSeats,
+  tellOfLists,
   tellOfRounds,
   tellOfMatches,
 ];

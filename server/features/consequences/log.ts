@@ -22,6 +22,9 @@ function addTo({ before, after }: Record<"before" | "after", Snapshot>, happenin
     case "note":
       before.registrations = after.registrations = [happening.registration];
       return;
+    case "listReminder":
+      after.registrations = happening.registrations;
+      return;
     case "round":
       if (happening.before?.state !== happening.after?.state) before.round = happening.before;
       after.round = happening.after;

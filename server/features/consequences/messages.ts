@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import type { LiveMessage } from "../../../core/contracts/live";
 import type { Match } from "../../../core/contracts/matches";
+import { isUnstarted } from "../../../core/events/entry";
 import { asRunningScores } from "../../../core/live/runningScores";
 import { isDisputed, withoutDispute } from "../../../core/matches/disputes";
 import { noSeat } from "../../../core/registrations/transitions";
@@ -134,16 +135,21 @@ async function ofSeats(story: Story) {
 }
 
 /** The players whose entry in the public field is new, gone or different. */
-const changedInField = (story: Story) =>
-  story.seats
+function changedInField(story: Story) {
+  // That somebody has switched detachment is part of their secret.
+  const isSecret = isUnstarted(story.tournament) && !story.tournament.listsPublishedTo;
+  return story.seats
     .filter(({ before, after, walkIn }) => {
       if (hasSeat(after) !== hasSeat(before ?? noSeat)) return true;
       return (
         hasSeat(after) &&
-        (walkIn || differIn(before, after, ["dropped", "faction", "detachments", "disposition"]))
+        (walkIn ||
+          differIn(before, after, ["dropped", "faction"]) ||
+          (!isSecret && differIn(before, after, ["detachments", "disposition"])))
       );
     })
     .map(({ after }) => after.userId);
+}
 
 /** More ids than this would crowd a message between processes, and phones don't need them. */
 const MOST_PLAYERS_NAMED = 50;

@@ -8,6 +8,7 @@ import { loadOpenRoundMatchesOf } from "../matches/queries";
 import { saveMatch } from "../matches/save";
 import { toRegistration } from "../registrations/queries";
 import { saveDetails } from "../registrations/save";
+import { scheduleListReminders } from "../submissions/reminders";
 import { watchHold } from "../tickets/holds";
 import { returnPayments } from "../tickets/refunds";
 import type { Story } from "./story";
@@ -32,6 +33,10 @@ export async function followSeats(story: Story) {
   }
   await closeInvitationsOf(story, entered, "accepted");
   await closeInvitationsOf(story, turnedAway, "expired");
+}
+
+export async function followListDeadline(story: Story) {
+  if (story.changed("listDeadline", "state")) await scheduleListReminders(story);
 }
 
 /** Keeps `listChanged` true to the lists, the seats and the tournament's state. */

@@ -56,6 +56,16 @@ const erasureJob = defineJob<string>({
   },
 });
 
+/** A registration's columns with neither a request to reopen nor an answer to one. */
+export const noLateRequest = {
+  reopenRequested: 0,
+  reopenReason: null,
+  wantedSubmissionId: null,
+  wantedListId: null,
+  reopenAnswer: null,
+  answerNote: null,
+} as const;
+
 /** For account deletion: the lists, their snapshots and the notes on them. Factions stay. */
 export async function eraseListsOf(work: Work, userId: string) {
   const { db } = work;
@@ -71,7 +81,8 @@ export async function eraseListsOf(work: Work, userId: string) {
       listStatus: "none",
       listChanged: 0,
       listReopened: 0,
-      reopenRequested: 0,
+      listLate: 0,
+      ...noLateRequest,
       reviewNote: null,
     })
     .where("userId", "=", userId)

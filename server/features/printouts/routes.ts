@@ -2,6 +2,7 @@ import { stringify } from "csv-stringify/sync";
 import { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import type { TextFile } from "../../../core/contracts/standings";
+import { toFileName } from "../../fileName";
 import { type Read, read } from "../access/calls";
 import { findAccess } from "../access/rights";
 import { noSuchPart } from "../access/subjects";
@@ -20,10 +21,6 @@ const toCsv = ({ columns, rows }: Printout) =>
     quoted_string: true,
     record_delimiter: "windows",
   });
-
-/** Letters and digits alone, and short enough for any file system in any script. */
-const toFileName = (text: string) =>
-  [...(text.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).join("-")].slice(0, 40).join("");
 
 type PrintoutCall = Read<typeof api.getPrintout>;
 

@@ -49,7 +49,7 @@ test("requests to reopen a list or to enter late lose the name too", async (t) =
   const [ana, late] = [player("Ana Alvarez"), await server.signUp("Lars Late")];
   await submitNewList(ana);
   server.advanceClock(6.5 * DAY_MS);
-  await ana.call(api.requestReopen, byId(ana.registrationId));
+  await ana.call(api.requestReopen, { ...byId(ana.registrationId), body: {} });
   await late.call(api.requestLateEntry, byId(tournament.id));
 
   await Promise.all([ana, late].map((person) => person.call(api.deleteMe)));

@@ -17,6 +17,7 @@ export const toRegistration = (row: Row<"registrations">): Registration => ({
   dropped: row.dropped === 1,
   listChanged: row.listChanged === 1,
   listReopened: row.listReopened === 1,
+  listLate: row.listLate === 1,
   reopenRequested: row.reopenRequested === 1,
   detachments: JSON.parse(row.detachments) as string[],
 });

@@ -8,6 +8,7 @@ import {
   afterWithdrawal,
 } from "../../../core/registrations/transitions";
 import { read, write } from "../access/calls";
+import { findListRights } from "./listRights";
 import { addNote, loadNotes, removeNote } from "./notes";
 import { findRegistration, loadField, theRegistration } from "./queries";
 import { inOrderOfNames, loadJoinRequests, loadRoster } from "./roster";
@@ -33,11 +34,16 @@ export const registrationRoutes = [
   read(api.listJoinRequests, async ({ db, tournament }) => ({
     items: await loadJoinRequests(db, tournament.id),
   })),
-  read(api.listPlayers, ({ context, db, tournament }) =>
-    context.shared.get(api.listPlayers, tournament.id, tournament, async () => ({
-      items: inOrderOfNames(await loadField(db, tournament.id)),
-    })),
-  ),
+  read(api.listPlayers, async (call) => {
+    const { context, db, tournament } = call;
+    const { seesDetachments } = await findListRights(call);
+    const hidden = seesDetachments ? {} : { detachments: [], disposition: null };
+    const key = `${tournament.id} ${seesDetachments}`;
+    return context.shared.get(api.listPlayers, key, tournament, async () => {
+      const field = inOrderOfNames(await loadField(db, tournament.id));
+      return { items: field.map((player) => ({ ...player, ...hidden })) };
+    });
+  }),
   read(api.getRoster, loadRoster),
   read(api.listPlayerNotes, async ({ db, params }) => ({ items: await loadNotes(db, params.id) })),
 ];

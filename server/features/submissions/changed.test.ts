@@ -147,12 +147,15 @@ test("the flag is right however an edit and a submission cross", async (t) => {
   }
 });
 
-test("the hall hears of a resubmission only when the army in the players' list changes", async (t) => {
-  const { p, list, tournament, player } = await submittedEvent(t);
+test("the hall hears of a resubmission only when the army that it sees changes", async (t) => {
+  const { p, list, organizer, tournament, player } = await submittedEvent(t);
   const hall = await player("Q").openSocket();
   await hall.subscribe({ tournamentId: tournament.id });
   await submit(p, await editList(p, list, { units: [] }));
   assert.deepEqual(await hall.drain(), []);
+  await submit(p, await editList(p, list, { detachments: ["Hypercrypt Legion"] }));
+  assert.deepEqual(await hall.drain(), []);
+  await organizer.call(api.publishLists, { ...byId(tournament.id), body: { to: "players" } });
   await submit(p, await editList(p, list, { detachments: ["Canoptek Court"] }));
   await hall.next("playersChanged");
 });

@@ -51,7 +51,7 @@ test("the queue has every player, in the state of their list", async (t) => {
     approved: "P",
     rejected: "",
   });
-  assert.deepEqual(items[1]?.list, { name: list.name, totalPoints: 590, pointsLimit: 500 });
+  assert.deepEqual(items[0]?.list, { name: list.name, totalPoints: 590, pointsLimit: 500 });
 });
 
 test("a verdict is notified once, and outlasts the same list sent again", async (t) => {
@@ -98,4 +98,45 @@ test("only the organizer reviews and reopens", async (t) => {
   await assertRefused(p.call(api.listReviewQueue, byId(tournament.id)), "forbidden");
   await assertRefused(judge({}, p), "forbidden");
   await assertRefused(p.call(api.reopenList, byId(p.registrationId)), "forbidden");
+});
+
+test("lists are measured against the event's limit, and those that fail a check come first", async (t) => {
+  const event = await eventWithPlayers(await useServer(t), ["A", "B", "C", "D"], {
+    pointsLimit: 600,
+  });
+  const { organizer, tournament, player } = event;
+  await submitNewList(player("A"), { pointsLimit: 500 });
+  const dragons = [{ name: "Void Dragon", count: 2, points: 610 }];
+  await submitNewList(player("B"), { pointsLimit: 3000, units: dragons });
+  await submitNewList(player("C"), { units: [], detachments: [], disposition: "" });
+  await submitNewList(player("D"), { rawText: "Overlord (85 points)\nVoid Dragon (605 points)" });
+
+  const { items } = await organizer.call(api.listReviewQueue, byId(tournament.id));
+  assert.deepEqual(
+    items.map(({ displayName, problems }) => [displayName, ...problems]),
+    [
+      ["B", { code: "overLimit", over: 10, limit: 600 }],
+      ["C", { code: "noUnits" }, { code: "noDetachment" }, { code: "noDisposition" }],
+      ["D", { code: "totalMismatch", stated: 690, counted: 590 }],
+      ["A"],
+    ],
+  );
+});
+
+test("one download holds every list that stands, by name", async (t) => {
+  const { organizer, tournament, player, p, list } = await eventToReview(t);
+  await submitNewList(player("Q"), { name: "Second Wave" });
+  await editList(p, list, { name: "Unsubmitted" });
+  const { fileName, content } = await organizer.call(api.downloadLists, byId(tournament.id));
+  assert.equal(fileName, "winter-open-lists.txt");
+  assert.match(content, /P · Necrons.*Silent Legion.*Void Dragon.*Q · Necrons.*Second Wave/s);
+  assert.doesNotMatch(content, /Unsubmitted/);
+});
+
+test("an event that is cancelled before round 1 keeps its lists secret", async (t) => {
+  const { server, organizer, tournament, player, p } = await eventToReview(t);
+  await organizer.call(api.cancelTournament, byId(tournament.id));
+  await assertRefused(snapshotOf(p, player("Q")), "forbidden");
+  const { items } = await server.visitor.call(api.listPlayers, byId(tournament.id));
+  assert.deepEqual([items[0]?.faction, items[0]?.detachments], ["Necrons", []]);
 });

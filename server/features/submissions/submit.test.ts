@@ -70,8 +70,9 @@ test("scenario 17: a reopened list is taken once, and only from that player", as
   await editList(q, listOfQ, { name: "Late" });
   await assertRefused(submit(p, list), "deadline");
 
-  await p.call(api.requestReopen, byId(p.registrationId));
-  assert.ok((await p.call(api.requestReopen, byId(p.registrationId))).reopenRequested);
+  const withoutBody = { ...byId(p.registrationId), body: undefined };
+  await p.call(api.requestReopen, withoutBody);
+  assert.ok((await p.call(api.requestReopen, withoutBody)).reopenRequested);
   assert.deepEqual(await noticesOf(organizer, "listChangedAfterSubmit"), [
     "P asks you to reopen their list",
   ]);
@@ -100,13 +101,13 @@ test("nobody acts for another player, or with another's list", async (t) => {
       other.call(api.submitList, { ...forP, body: { listId: list.id } }),
       "forbidden",
     );
-    await assertRefused(other.call(api.requestReopen, forP), "forbidden");
+    await assertRefused(other.call(api.requestReopen, { ...forP, body: {} }), "forbidden");
   }
   await assertRefused(server.visitor.call(api.listEventEntries), "unauthorized");
   assert.equal((await registrationOf(p)).listStatus, "none");
 });
 
-test("the event's players read snapshots from round 1, and nobody else ever does", async (t) => {
+test("the event's players read snapshots from round 1, and nobody else does", async (t) => {
   const server = await useServer(t);
   const event = await eventWithPlayers(server, ["P", "Q"]);
   const [p, q] = [event.player("P"), event.player("Q")];
@@ -118,7 +119,7 @@ test("the event's players read snapshots from round 1, and nobody else ever does
   await publishNextRound(event);
   assert.equal((await snapshotOf(p, q)).submission?.name, list.name);
   await assertRefused(snapshotOf(p, await server.signUp()), "forbidden");
-  await assertRefused(snapshotOf(p, server.visitor), "unauthorized");
+  await assertRefused(snapshotOf(p, server.visitor), "forbidden");
 });
 
 test("a match takes a new faction until it starts, and then keeps it", async (t) => {

@@ -4,10 +4,11 @@ import { assertNeedsList, submissionWindow } from "../../../core/submissions/rul
 import { assertSeen } from "../../http/unseenChanges";
 import type { CallerChange, Write } from "../access/calls";
 import { assertNotOwnCase } from "../access/rights";
+import { noLateRequest } from "../lists/remove";
 import { theRegistration } from "../registrations/queries";
 import { saveDetails } from "../registrations/save";
 
-async function findReviewable(change: CallerChange) {
+export async function findReviewable(change: CallerChange) {
   const { work, tournament } = change;
   const registration = await theRegistration(change);
   assertNotOwnCase(change, registration.userId);
@@ -18,7 +19,7 @@ async function findReviewable(change: CallerChange) {
   };
 }
 
-const reopened = { listReopened: 1, reopenRequested: 0 } as const;
+export const reopened = { ...noLateRequest, listReopened: 1 } as const;
 
 export async function reviewList(change: Write<typeof api.reviewList>) {
   const { work, body } = change;
@@ -49,4 +50,10 @@ export async function reviewList(change: Write<typeof api.reviewList>) {
 export async function reopenList(change: CallerChange) {
   const { registration, isClosed } = await findReviewable(change);
   if (isClosed) await saveDetails(change, registration, reopened, "listReopened");
+}
+
+export async function closeList(change: CallerChange) {
+  const { registration } = await findReviewable(change);
+  if (!registration.listReopened) return;
+  await saveDetails(change, registration, { ...noLateRequest, listReopened: 0 }, "listClosed");
 }

@@ -87,3 +87,9 @@ export async function setPairingRules(change: Write<typeof api.setPairingRules>)
   assertNotOver(change.tournament);
   await editTournament(change);
 }
+
+export async function publishLists(change: Write<typeof api.publishLists>) {
+  const { to } = change.body;
+  if (to === change.tournament.listsPublishedTo) return;
+  await saveTournament(change, { listsPublishedTo: to }, "listsPublished");
+}

@@ -3,7 +3,7 @@ import { formatInEventZone, weekdayAndTime } from "../../../core/events/eventTim
 import type { TournamentRecord } from "../../db/tables/tournaments";
 
 /** A mail is read anywhere, so a time stands in the event's own zone and names it. */
-const timeAt = (event: TournamentRecord, instant: string) =>
+export const timeAt = (event: TournamentRecord, instant: string) =>
   formatInEventZone(
     instant,
     event,

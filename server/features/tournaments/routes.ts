@@ -1,7 +1,7 @@
 import { api } from "../../../core/contracts/api";
 import { handle } from "../../http/route";
 import { read, write } from "../access/calls";
-import { editTournament, setPairingRules } from "./edit";
+import { editTournament, publishLists, setPairingRules } from "./edit";
 import { cancelTournament, createTournament, deleteDraft, publishTournament } from "./lifecycle";
 import { listTournaments } from "./listing";
 import { describeTournament, theTournament } from "./queries";
@@ -12,6 +12,7 @@ export const tournamentRoutes = [
   read(api.getTournament, ({ db, tournament, user }) => describeTournament(db, tournament, user)),
   write(api.editTournament, editTournament, theTournament),
   write(api.setPairingRules, setPairingRules, theTournament),
+  write(api.publishLists, publishLists, theTournament),
   write(api.publishTournament, publishTournament, theTournament),
   write(api.cancelTournament, cancelTournament, theTournament),
   write(api.deleteDraftTournament, deleteDraft),

@@ -1,11 +1,25 @@
+import { api } from "../../../core/contracts/api";
 import { byId, inDays } from "../../testing/events";
 import { editList, listBody } from "../../testing/lists";
-import { fieldAndStaff, player, signedIn, staff } from "../roles";
+import { fieldAndStaff, organizers, player, signedIn, staff } from "../roles";
 import type { Scene } from "../scene";
 import { marks } from "../scene";
 import { type Rows, after, onEvent, onList, onRegistration, plain } from "./row";
 
 const closeLists = (scene: Scene) => scene.edit({ listDeadline: inDays(-1) });
+
+async function askLate(scene: Scene) {
+  const { cast, list, registrationId } = scene;
+  await closeLists(scene);
+  await editList(cast.player, list, { name: marks.wantedList });
+  const body = { listId: list.id, reason: marks.lateReason };
+  return cast.player.call(api.requestReopen, { ...byId(registrationId), body });
+}
+
+async function reopen(scene: Scene) {
+  await closeLists(scene);
+  await scene.organizer.call(api.reopenList, byId(scene.registrationId));
+}
 
 export const listRows = {
   listLists: plain(signedIn, { query: {} }),
@@ -22,7 +36,13 @@ export const listRows = {
       return { ...byId(registrationId), body: { listId: list.id } };
     },
   },
-  requestReopen: after(closeLists, onRegistration(player, "joined")),
+  requestReopen: after(
+    closeLists,
+    onRegistration(player, "joined", { body: { reason: marks.lateReason } }),
+  ),
+  withdrawReopenRequest: after(askLate, onRegistration(player, "joined")),
+  publishLists: onEvent(organizers, "joined", { body: { to: "players" as const } }),
+  downloadLists: onEvent(fieldAndStaff, "playing"),
   getSubmittedList: onRegistration(fieldAndStaff, "playing"),
   listEventEntries: plain(signedIn),
 
@@ -36,4 +56,14 @@ export const listRows = {
     }),
   },
   reopenList: after(closeLists, onRegistration(staff, "joined")),
+  closeList: after(reopen, onRegistration(staff, "joined")),
+  answerReopenRequest: {
+    may: staff,
+    at: "joined",
+    async request(scene) {
+      const { id, wantedSubmissionId } = await askLate(scene);
+      return { ...byId(id), body: { answer: "declined", wantedSubmissionId } };
+    },
+  },
+  remindOfLists: onEvent(staff, "joined"),
 } satisfies Partial<Rows>;

@@ -89,7 +89,11 @@ export const playRows = {
   }),
   getRunningScores: onRound(onlookers, "playing"),
 
-  listJudgeCalls: after(callJudge, onEvent(signedInOnlookers, "playing")),
+  // The privacy tests make every read at every stage, also where there is no table to call from.
+  listJudgeCalls: after(
+    async (scene) => scene.stage === "playing" && callJudge(scene),
+    onEvent(signedInOnlookers, "playing"),
+  ),
   callJudge: onMatch(only("opponent", "player"), "playing"),
   takeJudgeCall: after(callJudge, onMatch(staff, "playing")),
   endJudgeCall: after(callJudge, onMatch(tableAndStaff, "playing")),

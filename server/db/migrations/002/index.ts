@@ -3,6 +3,7 @@ import { moveDescriptionsLast } from "./descriptions";
 import { addFormats } from "./formats";
 import { createInstallationTable } from "./installation";
 import { createJobTables } from "./jobs";
+import { extendSubmissions } from "./lists";
 import { createRepeatTables } from "./repeats";
 import { createScorecardTables } from "./scorecards";
 import { extendSignIn } from "./signIn";
@@ -17,6 +18,7 @@ export const staffAndJobs: Migration = {
     await createStaffTables(db);
     await createScorecardTables(db);
     await addFormats(db);
+    await extendSubmissions(db);
     // After all that add columns to tournaments.
     await moveDescriptionsLast(db);
   },

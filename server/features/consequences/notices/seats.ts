@@ -1,4 +1,3 @@
-import type { NotificationType } from "../../../../core/contracts/notifications";
 import type { Registration } from "../../../../core/contracts/registrations";
 import { isRegistrationOpen, mayPay } from "../../../../core/events/entry";
 import { screenPaths } from "../../../../core/screenPaths";
@@ -6,7 +5,6 @@ import { formatMoney } from "../../../../core/tickets/money";
 import { HOLD_MINUTES, hasSeat, paysAtDoor, ticketPrice } from "../../../../core/tickets/price";
 import type { TournamentRecord } from "../../../db/tables/tournaments";
 import { isPublic } from "../../access/rights";
-import { notify } from "../../notifications/notify";
 import type { Story } from "../story";
 import { type HappeningOf } from "../story";
 import { wasCancelled } from "./event";
@@ -94,53 +92,9 @@ async function ofSeat(story: Story, { before, after }: SeatChange) {
     });
 }
 
-async function ofList(story: Story, { before, after, action }: SeatChange) {
-  const { work, tournament, user } = story;
-  const { name, id } = tournament;
-  const tellPlayer = (
-    type: NotificationType,
-    news: string,
-    body: string,
-    path = screenPaths.event(id),
-  ) =>
-    notify(work, type, [
-      { userId: after.userId, title: `Your list for ${name} ${news}`, body, path },
-    ]);
-
-  if (action === "listReviewed") {
-    await tellPlayer(
-      "listReviewed",
-      `was ${after.listStatus}`,
-      after.reviewNote ?? "You're ready to play.",
-    );
-  }
-  if (action === "listReopened")
-    await tellPlayer("listReviewed", "is open again", "You can submit once more.");
-  if (after.listChanged && !before?.listChanged) {
-    const list = await work.db
-      .selectFrom("lists")
-      .select("name")
-      .where("id", "=", after.listId)
-      .executeTakeFirstOrThrow();
-    const body = `“${list.name}” is no longer the version that you submitted.`;
-    await tellPlayer("listChangedAfterSubmit", "has changed", body, screenPaths.lists);
-  }
-  if (user && after.reopenRequested && !before?.reopenRequested) {
-    await tell(story, "listChangedAfterSubmit", await story.staffWith("listReview"), {
-      title: `${user.displayName} asks you to reopen their list`,
-      body: `The list deadline of ${name} has passed.`,
-      path: screenPaths.eventPage(id, "review"),
-      mentions: [user.id],
-    });
-  }
-}
-
 export async function tellOfSeats(story: Story) {
   const { work, tournament } = story;
-  for (const change of story.seats) {
-    await ofSeat(story, change);
-    await ofList(story, change);
-  }
+  for (const change of story.seats) await ofSeat(story, change);
   for (const { registration } of story.of("holdEnded")) {
     await tellAhead(story, "seatChanged", [registration.userId], {
       title: `Your seat at ${tournament.name} is no longer held`,

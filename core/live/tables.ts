@@ -24,14 +24,16 @@ const statesOfFilter = {
   mismatch: ["mismatch"],
 } satisfies Record<string, TableState[]>;
 
-export type TableFilter = keyof typeof statesOfFilter;
+export type TableFilter = keyof typeof statesOfFilter | "behind";
 
-const passes = (match: Match, filter: TableFilter) =>
-  statesOfFilter[filter].some((state) => state === tableStateOf(match));
+const passes = (match: Match, filter: TableFilter, behindIds: string[]) =>
+  filter === "behind"
+    ? behindIds.includes(match.id)
+    : statesOfFilter[filter].some((state) => state === tableStateOf(match));
 
 /** A bye is no table. */
-export const countTables = (matches: Match[], filter: TableFilter) =>
-  matches.filter((match) => passes(match, filter)).length;
+export const countTables = (matches: Match[], filter: TableFilter, behindIds: string[] = []) =>
+  matches.filter((match) => passes(match, filter, behindIds)).length;
 
 export const findOwnMatch = (matches: Match[], userId: string | undefined) =>
   matches.find((match) => sideOf(match, userId));
@@ -53,12 +55,14 @@ export interface TableView {
   filter: TableFilter;
   search: string;
   followedIds: string[];
+  behindIds?: string[];
 }
 
 /** The tables to list: those of followed players first, each group in table order. */
-export function arrangeTables(matches: Match[], { filter, search, followedIds }: TableView) {
+export function arrangeTables(matches: Match[], view: TableView) {
+  const { filter, search, followedIds, behindIds = [] } = view;
   const shown = matches
-    .filter((match) => filter === "all" || passes(match, filter))
+    .filter((match) => filter === "all" || passes(match, filter, behindIds))
     .filter(searchFor(search));
   const isFollowed = (match: Match) => involvesAny(match, followedIds);
   return [...shown.filter(isFollowed), ...shown.filter((match) => !isFollowed(match))];
@@ -69,13 +73,3 @@ export function timeInPlayMs({ startedAt, finishedAt, forfeit }: Match, nowMs: n
   if (!startedAt || forfeit) return null;
   return Math.max(0, (finishedAt ? Date.parse(finishedAt) : nowMs) - Date.parse(startedAt));
 }
-
-/** The tables that most recently started or finished, latest first. */
-export const latestHappenings = (matches: Match[], count: number) =>
-  matches
-    .flatMap((match) => {
-      const at = match.finishedAt ?? match.startedAt;
-      return at && match.playerBId !== null ? [{ match, at }] : [];
-    })
-    .sort((a, b) => (a.at === b.at ? 0 : a.at < b.at ? 1 : -1))
-    .slice(0, count);

@@ -28,12 +28,23 @@ function onBoard({ x, y, rotationDeg }: Placement, across: number, down: number)
   return { x: x + across * cos - down * sin, y: y + across * sin + down * cos };
 }
 
+const armOf = ({ width, depth }: Placement) => Math.min(L_ARM_THICKNESS, width / 2, depth / 2);
+
+/** The rectangles that a piece covers: itself, or the two arms of an L. */
+export const partsOf = (piece: Placement): Placement[] =>
+  piece.shape === "rect"
+    ? [piece]
+    : [
+{ ...piece, shape: "rect", depth: armOf(piece) },
+{ ...piece, shape: "rect", width: armOf(piece) },
+];
+
 /** The corners, from the anchor on. The arms of an L meet at the anchor. */
 export function outlineOf(piece: Placement): Point[] {
   const { width, depth } = piece;
   const at = (across: number, down: number) => onBoard(piece, across, down);
   if (piece.shape === "rect") return [at(0, 0), at(width, 0), at(width, depth), at(0, depth)];
-  const arm = Math.min(L_ARM_THICKNESS, width / 2, depth / 2);
+  const arm = armOf(piece);
   return [at(0, 0), at(width, 0), at(width, arm), at(arm, arm), at(arm, depth), at(0, depth)];
 }
 

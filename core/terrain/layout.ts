@@ -21,6 +21,15 @@ const turnedAboutCentre = (piece: Placement): Placement => ({
 /** The sixteen usual tournament footprints, placed so that both players see the same board. */
 export const startingLayout = [...upperHalf, ...upperHalf.map(turnedAboutCentre)];
 
+const keyOf = ({ shape, x, y, width, depth, rotationDeg }: Placement) =>
+  [shape, x, y, width, depth, rotationDeg].join();
+
+/** Whether nobody has changed the pieces that every event starts with. */
+export function isSample(pieces: (Placement & { table: number | null })[]) {
+  const shared = new Set(piecesOnTable(pieces, null).map(keyOf));
+  return pieces.length === startingLayout.length && startingLayout.every((piece) => shared.has(keyOf(piece)));
+}
+
 /** The pieces shared by all tables, with those of this table if one is given. */
 export const piecesOnTable = <Piece extends { table: number | null }>(
   pieces: Piece[],

@@ -14,7 +14,7 @@ const LAST_CALL_MS = 15 * MINUTE_MS;
 
 interface Props {
   clock: RoundClock | null;
-  /** Enlarges it, for a screen across the hall. */
+  /** Larger for a screen across the hall, or smaller where room is short. */
   scale?: number;
   style?: StyleProp<ViewStyle>;
 }
@@ -34,7 +34,7 @@ export const ClockFace = memo(function ClockFace({ clock, scale = 1, style }: Pr
       <Text variant="display" tabular tone={tone} style={scaledType("display", scale)}>
         {formatCountdown(leftMs)}
       </Text>
-      <Text variant="caption" quiet tone={tone} style={scaledType("caption", Math.sqrt(scale))}>
+      <Text variant="caption" quiet tone={tone} style={scaledType("caption", Math.sqrt(Math.max(1, scale)))}>
         {caption}
       </Text>
     </Column>

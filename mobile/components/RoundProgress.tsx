@@ -11,10 +11,12 @@ import { tableTones } from "./tableLook";
 interface Props {
   matches: Match[];
   scale?: number;
+  /** Leaves out the counts, where filters show them. */
+  compact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function RoundProgress({ matches, scale = 1, style }: Props) {
+export function RoundProgress({ matches, scale = 1, compact, style }: Props) {
   const total = countTables(matches, "all");
   const finished = countTables(matches, "finished");
   const unconfirmed = countTables(matches, "unconfirmed");
@@ -34,9 +36,9 @@ export function RoundProgress({ matches, scale = 1, style }: Props) {
           { value: inPlay, tone: tableTones.inPlay },
         ]}
       />
-      <Text variant="caption" quiet tabular numberOfLines={1} style={scaledType("caption", scale)}>
+      {!compact && <Text variant="caption" quiet tabular numberOfLines={1} style={scaledType("caption", scale)}>
         {t("live.progress.rest", { inPlay, waiting: total - finished - inPlay })}
-      </Text>
+      </Text>}
     </Column>
   );
 }

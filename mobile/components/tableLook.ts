@@ -1,5 +1,6 @@
 import type { Match } from "../../core/contracts/matches";
 import { isCutShort } from "../../core/live/cutShort";
+import type { RunningScore } from "../../core/live/runningScores";
 import { type TableState, tableStateOf } from "../../core/live/tables";
 import { SIDES, type Side, scoreOf, seatOf, vpOf } from "../../core/matches/sides";
 import { outcomeOf } from "../../core/standings/result";
@@ -16,10 +17,12 @@ export const tableTones: Record<TableState, Tone> = {
 };
 
 /** A table's state as the props of a `Badge`. */
-export function tableBadge(match: Match): { title: string; tone: Tone } {
+export function tableBadge(match: Match, running?: RunningScore | null): { title: string; tone: Tone } {
   if (isCutShort(match)) return { title: t("live.state.cutShort"), tone: "neutral" };
   const state = tableStateOf(match);
-  return { title: t(`live.state.${state}`), tone: tableTones[state] };
+  const round = state === "inPlay" && running?.battleRound;
+  const title = round ? t("scorecard.inRound", { round }) : t(`live.state.${state}`);
+  return { title, tone: tableTones[state] };
 }
 
 /** What must be said beside a table's state for its score to be read rightly. */
@@ -41,6 +44,10 @@ export function seatLook(match: Match, side: Side) {
   };
 }
 
+/** A scorecard's totals stand in until there is a score. */
+export const shownRunning = (match: Match, running: RunningScore | null | undefined) =>
+  running && !scoreOf(match) && !isCutShort(match) ? running : null;
+
 /** "Ana 72", or "Ana" while there is no score. */
 export function nameWithScore(match: Match, side: Side) {
   const { name } = seatOf(match, side);
@@ -48,9 +55,9 @@ export function nameWithScore(match: Match, side: Side) {
 }
 
 /** The whole row in a sentence, for screen readers. */
-export function describeTable(match: Match) {
+export function describeTable(match: Match, running?: RunningScore | null) {
   if (match.playerBId === null) return t("live.row.byeLabel", { name: match.nameA });
   const [a = "", b = ""] = SIDES.map((side) => nameWithScore(match, side));
-  const state = [tableBadge(match).title, scoreCaveat(match)].filter(Boolean).join(", ");
+  const state = [tableBadge(match).title, scoreCaveat(match), running?.battleRound && t("scorecard.battleRound", { round: running.battleRound }), running && t("scorecard.running", { vpA: running.vpA, vpB: running.vpB })].filter(Boolean).join(", ");
   return t("live.row.label", { table: match.table, a, b, state });
 }

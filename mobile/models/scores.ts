@@ -12,6 +12,7 @@ import { seenIn } from "../../core/matches/seen";
 import type { CallOptions } from "../utils/api";
 import { type OutboxEntry, createOutbox } from "../utils/outbox";
 import { byId } from "./cache";
+import { sendWaitingCells } from "./scorecards";
 import { write } from "./write";
 
 /** It names the table and its players itself, since the match may be gone when it is refused. */
@@ -48,6 +49,8 @@ const outbox = createOutbox({
   schema: queuedScoreSchema,
   subjectOf: ({ matchId }) => matchId,
   async send(entry, options) {
+    // The report may confirm the result, which closes the scorecard.
+    await sendWaitingCells();
     await deliver(entry, options);
     deliveryListeners.forEach((listener) => listener(entry));
   },

@@ -36,7 +36,6 @@ export const live = {
   minutes: "%{minutes} min",
   hoursAndMinutes: "%{hours} h %{minutes} min",
   hours: "%{hours} h",
-  justNow: "now",
   roundState: {
     draft: "Draft",
     published: "Being played",
@@ -68,6 +67,7 @@ export const live = {
     waiting: "Waiting",
     inPlay: "In play",
     finished: "Finished",
+    behind: "Behind",
     unconfirmed: "Unconfirmed",
     mismatch: "Mismatch",
   },
@@ -83,16 +83,6 @@ export const live = {
   },
   search: { open: "Search tables", close: "Close search", label: "Name, faction or table" },
   sections: { followed: "Following", others: "Other tables" },
-  feed: {
-    title: "Latest",
-    empty: "Games appear here as they start and finish.",
-    started: "Table %{table} started:",
-    finished: "Table %{table} finished:",
-    reported: "Table %{table} reported:",
-    mismatch: "Table %{table} mismatch:",
-    final: "Table %{table} final:",
-    forfeited: "Table %{table} forfeited:",
-  },
   empty: {
     noRoundsTitle: "No rounds yet",
     noRoundsMessage: "The first pairings will appear here by themselves.",

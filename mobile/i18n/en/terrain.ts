@@ -3,6 +3,7 @@ export const terrain = {
   size: "%{width} × %{depth}",
   inches: "%{inches}″",
   hint: "Tap a piece for its measurements.",
+  sample: "A sample layout. The organizer hasn't set this event's terrain.",
   empty: "The organizer hasn't placed any terrain.",
   shape: { label: "Shape", rect: "Rectangle", L: "L shape" },
   piece: "%{shape}, %{width} by %{depth} inches, %{left} from the left, %{top} from the top",

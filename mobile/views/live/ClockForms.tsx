@@ -3,11 +3,11 @@ import { Controller, useForm } from "react-hook-form";
 import { api } from "../../../core/contracts/api";
 import { clockStartSchema } from "../../../core/contracts/roundClock";
 import type { RoundSummary } from "../../../core/contracts/rounds";
-import { DEFAULT_ROUND_MINUTES, MINUTE_MS } from "../../../core/rounds/clock";
-import { Button, Chip, ChipBar, NumberField } from "../../components";
+import { DEFAULT_ROUND_MINUTES } from "../../../core/rounds/clock";
+import { Button } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
-import { formatDuration } from "../../utils/durations";
+import { MinutesField } from "./MinutesField";
 import { ActionError } from "../shared/ActionError";
 
 interface Props {
@@ -18,37 +18,6 @@ interface Props {
 const useMinutesForm = (minutes: number) =>
   useForm({ resolver: zodResolver(clockStartSchema), defaultValues: { minutes } });
 
-interface MinutesFieldProps {
-  control: ReturnType<typeof useMinutesForm>["control"];
-  label: string;
-  hint?: string;
-  presets: number[];
-}
-
-function MinutesField({ control, presets, ...words }: MinutesFieldProps) {
-  return (
-    <Controller
-      control={control}
-      name="minutes"
-      render={({ field, fieldState }) => (
-        <>
-          <ChipBar wrap>
-            {presets.map((minutes) => (
-              <Chip
-                key={minutes}
-                title={formatDuration(minutes * MINUTE_MS)}
-                selected={field.value === minutes}
-                onPress={() => field.onChange(minutes)}
-              />
-            ))}
-          </ChipBar>
-          <NumberField {...words} {...field} error={fieldState.error?.message} />
-        </>
-      )}
-    />
-  );
-}
-
 export function StartClockForm({ round, onDone }: Props) {
   const { control, handleSubmit } = useMinutesForm(DEFAULT_ROUND_MINUTES);
   const start = useAction(api.startClock);
@@ -57,12 +26,11 @@ export function StartClockForm({ round, onDone }: Props) {
   );
   return (
     <>
-      <MinutesField
-        control={control}
+      <Controller control={control} name="minutes" render={(input) => <MinutesField {...input}
         label={t("live.clock.length")}
         hint={t("live.clock.startHint")}
         presets={[120, 150, 180, 210]}
-      />
+      />} />
       <ActionError error={start.error} />
       <Button title={t("live.clock.start")} loading={start.isPending} onPress={submit} />
     </>
@@ -81,7 +49,7 @@ export function ChangeTimeForm({ round: { id, version }, onDone }: Props) {
     );
   return (
     <>
-      <MinutesField control={control} label={t("live.clock.minutes")} presets={[5, 10, 15, 30]} />
+      <Controller control={control} name="minutes" render={(input) => <MinutesField {...input} label={t("live.clock.minutes")} presets={[5, 10, 15, 30]} />} />
       <ActionError error={extend.error} />
       <Button title={t("live.clock.add")} loading={extend.isPending} onPress={submit(1)} />
       <Button

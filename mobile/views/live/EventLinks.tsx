@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import Monitor from "lucide-react-native/icons/monitor";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Trophy from "lucide-react-native/icons/trophy";
-import { memo } from "react";
+import { type ReactNode, memo } from "react";
 import { screenPaths } from "../../../core/screenPaths";
 import { PillBar, PillButton } from "../../components";
 import { t } from "../../i18n";
@@ -11,9 +11,11 @@ import { openStandings } from "./openStandings";
 interface Props {
   tournamentId: string;
   organizing: boolean;
+  /** Further pills, after the first. */
+  children?: ReactNode;
 }
 
-export const EventLinks = memo(function EventLinks({ tournamentId, organizing }: Props) {
+export const EventLinks = memo(function EventLinks({ tournamentId, organizing, children }: Props) {
   return (
     <PillBar>
       {organizing && (
@@ -23,6 +25,7 @@ export const EventLinks = memo(function EventLinks({ tournamentId, organizing }:
           onPress={() => router.navigate(screenPaths.eventPage(tournamentId, "control"))}
         />
       )}
+      {children}
       <PillButton
         icon={Monitor}
         title={t("live.links.board")}

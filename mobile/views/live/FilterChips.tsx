@@ -4,13 +4,14 @@ import { type TableFilter, countTables } from "../../../core/live/tables";
 import { Chip, ChipBar, type Tone, tableTones } from "../../components";
 import { t } from "../../i18n";
 
-const dots: Partial<Record<TableFilter, Tone>> = { ...tableTones, finished: tableTones.confirmed };
+const dots: Partial<Record<TableFilter, Tone>> = { ...tableTones, finished: tableTones.confirmed, behind: "attention" };
 
 const everyonesFilters: TableFilter[] = ["all", "waiting", "inPlay", "finished"];
 /** What holds the round up comes first. */
 const organizersFilters: TableFilter[] = [
   "all",
   "mismatch",
+  "behind",
   "waiting",
   "inPlay",
   "unconfirmed",
@@ -19,6 +20,7 @@ const organizersFilters: TableFilter[] = [
 
 interface Props {
   matches: Match[];
+  behindIds: string[];
   organizing: boolean;
   value: TableFilter;
   onChange(filter: TableFilter): void;
@@ -41,14 +43,14 @@ const FilterChip = memo(function FilterChip({ filter, onChange, ...chip }: Filte
   );
 });
 
-export function FilterChips({ matches, organizing, value, onChange }: Props) {
+export function FilterChips({ matches, behindIds, organizing, value, onChange }: Props) {
   return (
     <ChipBar>
       {(organizing ? organizersFilters : everyonesFilters).map((filter) => (
         <FilterChip
           key={filter}
           filter={filter}
-          count={countTables(matches, filter)}
+          count={countTables(matches, filter, behindIds)}
           selected={filter === value}
           onChange={onChange}
         />

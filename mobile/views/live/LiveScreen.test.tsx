@@ -4,6 +4,7 @@ import { api } from "../../../core/contracts/api";
 import type { Match } from "../../../core/contracts/matches";
 import type { Round } from "../../../core/contracts/rounds";
 import { asStaff, tournamentWith } from "../../../core/events/testing";
+import { asRunningScores } from "../../../core/live/runningScores";
 import { aMatch } from "../../../core/testing/aMatch";
 import { FadingTint } from "../../components";
 import { hear, useConnection } from "../../models/live";
@@ -12,7 +13,7 @@ import { aRound } from "../../testing/aRound";
 import { answer, goOffline, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
 import { LiveScreen } from "./LiveScreen";
-import { SETTLE_MS } from "./useSteadyOrder";
+import { SETTLE_MS } from "./useTouchHold";
 
 const seated = (table: number, nameA: string, nameB: string) =>
   aMatch({ id: `match-${table}`, table, nameA, nameB, playerAId: nameA, playerBId: nameB });
@@ -96,8 +97,22 @@ test("a changed table is highlighted, and its score is unconfirmed until it is f
   expect(screen.UNSAFE_queryAllByType(FadingTint)).toHaveLength(1);
 
   await change(two, { ...reported, state: "confirmed", version: 2 });
-  expect(screen.getByText("Table 2 final: Di 72, Cy 60")).toBeTruthy();
+  expect(button("Table 2, Cy 60 against Di 72, Final")).toBeTruthy();
   expect(screen.getByRole("progressbar", { name: "1 of 3 finished" })).toBeTruthy();
+});
+
+test("a row tells its battle round and running score, until there is a report", async () => {
+  answer(api.getRunningScores, () => ({ tournamentId: "event-1", scores: {} }));
+  await openAs(null);
+  await change(two, { state: "inPlay" });
+  await wait();
+  const scores = asRunningScores([{ matchId: two.id, battleRound: 3, vpA: 41, vpB: 28, version: 9 }]);
+  act(() => hear({ type: "runningScores", roundId: first.id, scores }));
+  await wait();
+  expect(button(/^Table 2, Cy against Di, In play, Battle round 3, running score 41 to 28$/)).toBeTruthy();
+
+  await change(two, { state: "reported", vpA: 60, vpB: 72, version: 2 });
+  expect(button("Table 2, Cy 60 against Di 72, Finished, unconfirmed")).toBeTruthy();
 });
 
 test("a filtered list keeps its rows while a finger is on it", async () => {

@@ -5,7 +5,7 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import { type TableFilter, findOwnMatch } from "../../../core/live/tables";
 import { sideOf } from "../../../core/matches/sides";
 import { may } from "../../../core/rights";
-import { Column, useAnnounce } from "../../components";
+import { Column, space, useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useSession } from "../../utils/session";
 import { EventLinks } from "./EventLinks";
@@ -16,7 +16,12 @@ import { RoundStatus } from "./RoundStatus";
 import { RoundStrip } from "./RoundStrip";
 import type { RowPlace } from "./SteadyList";
 import { TableList } from "./TableList";
-import { useCardOutOfSight } from "./useCardOutOfSight";
+import { useSteadyTop } from "./useSteadyTop";
+import { StyleSheet } from "react-native";
+import { useBehindIds } from "../../models/runningScores";
+import { PinnedAnnouncement } from "../desk/Announcement";
+import { DeskTools } from "../desk/DeskTools";
+import { JudgeCalls } from "../desk/JudgeCalls";
 import { useRoundArrival } from "./useRoundArrival";
 import type { ShownRound } from "./useShownRound";
 
@@ -37,10 +42,11 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
   const organizing = may(tournament, "results");
   const { round, latest } = shown;
   const beingPlayed = round?.state === "published" && tournament.state === "running";
-  const card = useCardOutOfSight();
+  const top = useSteadyTop();
+  const behindIds = useBehindIds(organizing && beingPlayed ? round : undefined);
   const own = latest && findOwnMatch(latest.matches, user?.id);
   const ownSide = own?.playerBId && sideOf(own, user?.id);
-  const pinned = card.outOfSight && search === null && tournament.state === "running";
+  const pinned = top.outOfSight && search === null && tournament.state === "running";
 
   function showAll() {
     setFilter("all");
@@ -57,44 +63,40 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
   });
 
   const header = search === null && (
-    <>
-      {latest && (
-        <OwnPlace
-          tournament={tournament}
-          round={latest}
-          justPaired={latest.id === arrivedId}
-          slot={card.slot}
-        />
-      )}
-      {organizing && <EventLinks tournamentId={tournament.id} organizing />}
-      <RoundStrip
-        tournament={tournament}
-        rounds={shown.rounds}
-        shownId={shown.shownId}
-        show={shown.show}
-      />
-      {beingPlayed && (
-        <>
-          <RoundStatus round={round} organizing={organizing} />
-          <FilterChips
-            matches={round.matches}
-            organizing={organizing}
-            value={filter}
-            onChange={setFilter}
-          />
-        </>
-      )}
-    </>
+    <Column>
+      <Column {...top.slot}>
+        <Column gap="small">
+          <PinnedAnnouncement tournamentId={tournament.id} />
+          {organizing && <JudgeCalls tournamentId={tournament.id} />}
+          {latest && <OwnPlace tournament={tournament} round={latest} justPaired={latest.id === arrivedId} />}
+        </Column>
+      </Column>
+      <Column gap={organizing ? "small" : "none"} style={styles.tools}>
+        {organizing && (
+          <EventLinks tournamentId={tournament.id} organizing>
+            <DeskTools tournamentId={tournament.id} round={beingPlayed ? round : undefined} />
+          </EventLinks>
+        )}
+        <RoundStrip compact tournament={tournament} rounds={shown.rounds} shownId={shown.shownId} show={shown.show} />
+        {beingPlayed && (
+          <>
+            <RoundStatus round={round} event={tournament} organizing={organizing} />
+            <FilterChips matches={round.matches} behindIds={behindIds} organizing={organizing} value={filter} onChange={setFilter} />
+          </>
+        )}
+      </Column>
+    </Column>
   );
 
   return (
-    <Column flex>
+    <Column flex {...top.frame}>
       <TableList
-        onScroll={card.onScroll}
+        onScroll={top.onScroll}
         ref={list}
         tournament={tournament}
         shown={shown}
         filter={beingPlayed && search === null ? filter : "all"}
+        behindIds={behindIds}
         search={search ?? ""}
         onShowAll={showAll}
         header={header}
@@ -106,3 +108,5 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ tools: { marginTop: space.small, marginBottom: -space.small } });

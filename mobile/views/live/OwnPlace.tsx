@@ -1,6 +1,5 @@
 import Coffee from "lucide-react-native/icons/coffee";
 import Trophy from "lucide-react-native/icons/trophy";
-import { View, type ViewProps } from "react-native";
 import type { Round } from "../../../core/contracts/rounds";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { findOwnMatch } from "../../../core/live/tables";
@@ -16,12 +15,10 @@ interface Props {
   /** The latest round, whichever is on show. */
   round: Round;
   justPaired: boolean;
-  /** For the view that holds the table's card. */
-  slot: ViewProps;
 }
 
 /** What the reader is doing now: their table, or why they have none. */
-export function OwnPlace({ tournament, round, justPaired, slot }: Props) {
+export function OwnPlace({ tournament, round, justPaired }: Props) {
   const { user } = useSession();
   if (tournament.state === "cancelled") return <Notice tone="bad" message={t("live.cancelled")} />;
   if (tournament.state === "completed") {
@@ -33,11 +30,7 @@ export function OwnPlace({ tournament, round, justPaired, slot }: Props) {
   const match = findOwnMatch(round.matches, user?.id);
   const side = match && sideOf(match, user?.id);
   if (match?.playerBId && side) {
-    return (
-      <View {...slot}>
-        <OwnTable match={match} side={side} justPaired={justPaired} />
-      </View>
-    );
+    return <OwnTable match={match} side={side} layout={round.layout} justPaired={justPaired} />;
   }
   if (match) {
     const title = t("live.mine.byeTitle", { round: round.number });

@@ -3,7 +3,8 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import type { Match } from "../../../core/contracts/matches";
-import { type Side, otherSide, seatOf } from "../../../core/matches/sides";
+import type { RoundSummary } from "../../../core/contracts/rounds";
+import { type Side, otherSide, seatOf, vpOf } from "../../../core/matches/sides";
 import { screenPaths } from "../../../core/screenPaths";
 import {
   Badge,
@@ -16,26 +17,33 @@ import {
   Text,
   TimeInPlay,
   Touchable,
+  dotted,
   space,
   tableBadge,
   useTheme,
 } from "../../components";
 import { t } from "../../i18n";
+import { useScorecard } from "../../models/scorecards";
+import { TablesCall } from "../desk/TablesCall";
+import { MissionLine } from "../match/Missions";
 import { NextAction } from "../match/NextAction";
 import { TableNumber } from "./TableNumber";
 
 interface Props {
   match: Match;
   side: Side;
+  layout: RoundSummary["layout"];
   /** The round came in while the reader was looking. */
   justPaired: boolean;
 }
 
 /** Where to go, against whom, and the one thing to do next. */
-export const OwnTable = memo(function OwnTable({ match, side, justPaired }: Props) {
+export const OwnTable = memo(function OwnTable({ match, side, layout, justPaired }: Props) {
   const opponent = seatOf(match, otherSide(side));
   const { tones } = useTheme();
   const badge = tableBadge(match);
+  const card = useScorecard(match);
+  const running = card.isKept && match.vpA === null;
   return (
     <RowFrame first last mine>
       {justPaired && <FadingTint key={match.id} color={tones.accent.tint} />}
@@ -46,7 +54,7 @@ export const OwnTable = memo(function OwnTable({ match, side, justPaired }: Prop
         style={styles.top}
       >
         <TableNumber caption={t("live.mine.title")} table={match.table} />
-        <Column flex gap="tiny">
+        <Column flex>
           <Text variant="title">
             <Text quiet style={styles.against}>
               {t("live.mine.against")}{" "}
@@ -54,18 +62,30 @@ export const OwnTable = memo(function OwnTable({ match, side, justPaired }: Prop
             {opponent.name}
           </Text>
           {!!opponent.faction && <Text numberOfLines={1}>{opponent.faction}</Text>}
-          <Row gap="small">
+          <Row wrap style={styles.facts}>
             {justPaired && match.state === "waiting" ? (
               <Badge tone="good" title={t("live.mine.isNew", { round: match.roundNumber })} />
             ) : (
               <Badge {...badge} />
             )}
-            <TimeInPlay match={match} variant="caption" quiet />
+            {match.extraMinutes > 0 && <Badge tone="attention" title={t("desk.extraTime.badge", { minutes: match.extraMinutes })} />}
+            {running ? (
+              <Text variant="caption" bold tabular tone="accent">
+                {dotted(
+                  card.battleRound > 0 && t("scorecard.inRound", { round: card.battleRound }),
+                  t("scorecard.own", { own: vpOf(card, side), other: vpOf(card, otherSide(side)) }),
+                )}
+              </Text>
+            ) : (
+              <TimeInPlay match={match} variant="caption" quiet />
+            )}
           </Row>
         </Column>
         <Icon icon={ChevronRight} size={18} />
       </Touchable>
-      <Column style={styles.action}>
+      <Column gap="small" style={styles.action}>
+        {match.state !== "confirmed" && <MissionLine match={match} side={side} layout={layout} />}
+        <TablesCall match={match} />
         <NextAction match={match} />
       </Column>
     </RowFrame>
@@ -76,10 +96,11 @@ const styles = StyleSheet.create({
   top: {
     flexDirection: "row",
     alignItems: "center",
-    gap: space.large,
-    padding: space.medium,
+    gap: space.medium,
+    padding: space.small,
     paddingLeft: space.large,
   },
+  facts: { columnGap: space.small, marginTop: 2 },
   against: { fontWeight: "400" },
-  action: { padding: space.medium, paddingTop: 0, paddingLeft: space.large },
+  action: { padding: space.small, paddingTop: 0, paddingLeft: space.medium },
 });

@@ -1,22 +1,34 @@
 import { StyleSheet } from "react-native";
 import type { Round } from "../../../core/contracts/rounds";
-import { asOnlookersSee } from "../../../core/live/tables";
-import { ClockFace, Group, RoundProgress, Row } from "../../components";
+import { ClockFace, Group, type PlacedEvent, RoundProgress, Row, Text, space, useStartNote } from "../../components";
 import { ClockControls } from "./ClockControls";
-import { Feed } from "./Feed";
 
-/** How the open round stands: its clock, its progress and what has just happened. */
-export function RoundStatus({ round, organizing }: { round: Round; organizing: boolean }) {
+interface Props {
+  round: Round;
+  event: PlacedEvent;
+  organizing: boolean;
+}
+
+/** How the open round stands: its clock or its start time, and its progress. */
+export function RoundStatus({ round, event, organizing }: Props) {
+  const start = useStartNote(round, event);
+  const standing = (
+    <Row gap="large" style={!organizing && styles.bare}>
+      {!!start && <Text variant="heading" tone="accent">{start}</Text>}
+      {!organizing && round.clock && <ClockFace clock={round.clock} scale={0.8} />}
+      <RoundProgress compact matches={round.matches} style={styles.progress} />
+    </Row>
+  );
+  if (!organizing) return standing;
   return (
     <Group padded>
-      {organizing && <ClockControls round={round} />}
-      <Row gap="large">
-        {!organizing && round.clock && <ClockFace clock={round.clock} />}
-        <RoundProgress matches={round.matches} style={styles.progress} />
-      </Row>
-      <Feed matches={organizing ? round.matches : round.matches.map(asOnlookersSee)} />
+      <ClockControls round={round} />
+      {standing}
     </Group>
   );
 }
 
-const styles = StyleSheet.create({ progress: { flex: 1 } });
+const styles = StyleSheet.create({
+  bare: { paddingHorizontal: space.tiny },
+  progress: { flex: 1 },
+});

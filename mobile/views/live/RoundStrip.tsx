@@ -1,8 +1,8 @@
-import { memo } from "react";
+import { type ComponentProps, memo } from "react";
 import type { Ledger } from "../../../core/contracts/standings";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { gamesOf } from "../../../core/standings";
-import { CardStrip, RoundCard } from "../../components";
+import { CardStrip, Chip, RoundCard, dotted, useRoundLook } from "../../components";
 import { t } from "../../i18n";
 import { useLedger } from "../../models/standings";
 import type { ShownRound } from "./useShownRound";
@@ -18,13 +18,22 @@ function describeGames(ledger: Ledger, playerId: string) {
   );
 }
 
+function RoundChip({ round, event, note, ...press }: ComponentProps<typeof RoundCard>) {
+  const { title: state, tone } = useRoundLook(round, event);
+  const title = t("live.round", { number: round.number });
+  return <Chip {...press} dot={tone} title={dotted(title, note)} label={dotted(title, state, note)} />;
+}
+
 interface Props extends Pick<ShownRound, "rounds" | "shownId" | "show"> {
   tournament: Tournament;
+  /** Chips in place of cards, which leaves the room to the tables. */
+  compact?: boolean;
 }
 
 /** The latest round comes first, so that it needs no scrolling. A player sees their own results. */
 export const RoundStrip = memo(function RoundStrip(props: Props) {
-  const { tournament, rounds = [], shownId, show } = props;
+  const { tournament, rounds = [], shownId, show, compact } = props;
+  const Choice = compact ? RoundChip : RoundCard;
   const playerId = tournament.myRegistration?.userId;
   const ledger = useLedger(playerId && rounds.length > 1 ? tournament.id : null).data;
   if (rounds.length < 2) return null;
@@ -32,7 +41,8 @@ export const RoundStrip = memo(function RoundStrip(props: Props) {
   return (
     <CardStrip>
       {[...rounds].reverse().map((round) => (
-        <RoundCard
+        <Choice
+          event={tournament}
           key={round.id}
           round={round}
           note={results?.get(round.number)}

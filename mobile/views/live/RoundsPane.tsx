@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import type { Tournament } from "../../../core/contracts/tournaments";
-import { SectionTitle, Text } from "../../components";
+import { Badge, SectionTitle, Text, useStartNote } from "../../components";
 import { t } from "../../i18n";
 import { useDataAge } from "../shared/useDataAge";
 import { RoundStrip } from "./RoundStrip";
@@ -11,6 +11,7 @@ import { useShownRound } from "./useShownRound";
 export function RoundsPane({ tournament, header }: { tournament: Tournament; header: ReactNode }) {
   const shown = useShownRound(tournament.id);
   const age = useDataAge(shown.query);
+  const start = useStartNote(shown.round, tournament);
   return (
     <TableList
       tournament={tournament}
@@ -24,7 +25,7 @@ export function RoundsPane({ tournament, header }: { tournament: Tournament; hea
             shownId={shown.shownId}
             show={shown.show}
           />
-          {shown.rounds?.length === 1 && <SectionTitle title={t("live.round", { number: 1 })} />}
+          {shown.rounds?.length === 1 && <SectionTitle title={t("live.round", { number: 1 })} trailing={start && <Badge tone="accent" title={start} />} />}
           {!!age && (
             <Text variant="caption" quiet>
               {age}

@@ -1,9 +1,10 @@
 import { router } from "expo-router";
+import { useWindowDimensions } from "react-native";
 import type { RunningEvent } from "../../../core/contracts/running";
 import { findOwnMatch } from "../../../core/live/tables";
 import { otherSide, seatOf, sideOf } from "../../../core/matches/sides";
 import { screenPaths } from "../../../core/screenPaths";
-import { Badge, Card, CardStrip, ListRow, Section, tableBadge } from "../../components";
+import { Badge, Card, CardStrip, ListRow, Section, tableBadge, useRoundLook, useStartNote } from "../../components";
 import { t } from "../../i18n";
 import { useRunningEvents } from "../../models/rounds";
 import { useTournament } from "../../models/tournaments";
@@ -19,18 +20,18 @@ interface Props {
 function useOwnPlace(event: RunningEvent) {
   const userId = useSession().user?.id;
   // Loading these now keeps the card live, and lets the match group open with no connection.
-  useTournament(event.id);
+  const tournament = useTournament(event.id).data;
   const { latest } = useShownRound(event.id);
   const round = latest ?? event.round;
   const match = latest ? findOwnMatch(latest.matches, userId) : event.match;
   const open = round.state === "published";
+  const roundLook = useRoundLook(round, tournament);
+  const isAhead = !!useStartNote(round, tournament) && (match?.state ?? "waiting") === "waiting";
   const side = match && sideOf(match, userId);
   return {
     roundName: t("live.round", { number: round.number }),
     badge:
-      match && open
-        ? tableBadge(match)
-        : ({ title: t(`live.roundState.${round.state}`), tone: open ? "accent" : "good" } as const),
+      match && open && !isAhead ? tableBadge(match) : roundLook,
     seat:
       open && side && match.playerBId
         ? { table: match.table, name: seatOf(match, otherSide(side)).name }
@@ -68,14 +69,17 @@ function RunningEventRow({ event }: Props) {
   );
 }
 
+/** A card cuts its lines short, and from this size of text on that would take a name. */
+const LARGE_TEXT = 1.15;
+
 function RunningNow() {
+  const { fontScale } = useWindowDimensions();
   const events = useRunningEvents().data?.items ?? [];
-  const [first] = events;
-  if (!first) return null;
+  if (events.length === 0) return null;
   return (
     <Section title={t("live.running.title")}>
-      {events.length === 1 ? (
-        <RunningEventRow event={first} />
+      {events.length === 1 || fontScale >= LARGE_TEXT ? (
+        events.map((event) => <RunningEventRow key={event.id} event={event} />)
       ) : (
         <CardStrip>
           {events.map((event) => (

@@ -1,35 +1,32 @@
 import Star from "lucide-react-native/icons/star";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import type { Match } from "../../../core/contracts/matches";
-import type { Side } from "../../../core/matches/sides";
-import { Row, Text, seatLook, useTheme } from "../../components";
+import type { Match, Score } from "../../../core/contracts/matches";
+import { type Side, vpOf } from "../../../core/matches/sides";
+import { NameFirst, Row, Text, seatLook, useTheme } from "../../components";
+import { RunningVp } from "./RunningVp";
 
 interface Props {
   match: Match;
   side: Side;
+  running?: Score | null;
   followedIds?: string[];
 }
 
 /** A player's name, faction and score on one line. The faction gives way first. */
-export function SeatLine({ match, side, followedIds }: Props) {
-  const { width, fontScale } = useWindowDimensions();
-  const roomy = width / fontScale >= 375;
+export function SeatLine({ match, side, running, followedIds }: Props) {
+  const { fontScale } = useWindowDimensions();
   const { mark } = useTheme().tones.attention;
   const { playerId, name, faction, vp, vpTone, lost } = seatLook(match, side);
   return (
     <Row style={styles.line}>
       {!!playerId && followedIds?.includes(playerId) && <Star size={12} color={mark} fill={mark} />}
-      <Text bold={!lost} quiet={lost} numberOfLines={1}>
-        {name}
-      </Text>
-      <Text
-        variant="caption"
-        quiet
-        numberOfLines={1}
-        style={[styles.faction, roomy && styles.keepsRoom]}
-      >
-        {faction}
-      </Text>
+      <NameFirst
+        lineHeight={24 * fontScale}
+        leastRoom={48 * fontScale}
+        name={<Text bold={!lost} quiet={lost} numberOfLines={1}>{name}</Text>}
+        detail={<Text variant="caption" quiet numberOfLines={1}>{faction}</Text>}
+      />
+      {running && <RunningVp vp={vpOf(running, side)} />}
       {vp !== null && (
         <Text variant="figure" tabular tone={vpTone} quiet={lost} style={styles.vp}>
           {vp}
@@ -40,8 +37,6 @@ export function SeatLine({ match, side, followedIds }: Props) {
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: 24, gap: 6 },
-  faction: { flex: 1 },
-  keepsRoom: { minWidth: 44 },
+  line: { gap: 6 },
   vp: { flexShrink: 0, fontSize: 16, lineHeight: 22 },
 });

@@ -26,6 +26,7 @@ interface Props {
   tournament: Tournament;
   shown: ShownRound;
   filter?: TableFilter;
+  behindIds?: string[];
   search?: string;
   onShowAll?(): void;
   onScroll?(offset: number): void;
@@ -38,13 +39,13 @@ const holdsRoundUp = (match: Match) => match.mismatch || match.state === "waitin
 
 /** The tables of the round on show, with the sheets that their rows open. */
 export function TableList(props: Props) {
-  const { tournament, shown, filter = "all", search = "", onShowAll, ...list } = props;
+  const { tournament, shown, filter = "all", behindIds, search = "", onShowAll, ...list } = props;
   const { user } = useSession();
   const organizing = may(tournament, "results");
   const followedIds = useFollowedIds();
   const matches = shown.round?.matches ?? [];
   const { items, touchHandlers } = useSteadyOrder(
-    arrangeTables(matches, { filter, search, followedIds }),
+    arrangeTables(matches, { filter, search, followedIds, behindIds }),
     matches,
     JSON.stringify([shown.round?.id, filter, search, followedIds]),
   );

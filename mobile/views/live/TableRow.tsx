@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import type { Match } from "../../../core/contracts/matches";
+import type { RunningScore } from "../../../core/live/runningScores";
 import { asOnlookersSee } from "../../../core/live/tables";
 import {
   Badge,
@@ -13,6 +14,7 @@ import {
   Touchable,
   describeTable,
   scoreCaveat,
+  shownRunning,
   size,
   space,
   tableBadge,
@@ -22,6 +24,7 @@ import { SeatLine } from "./SeatLine";
 
 interface Props extends RowFrameProps {
   match: Match;
+  running?: RunningScore | null;
   followedIds?: string[];
   /** The reader neither plays here nor organizes. */
   onlooker?: boolean;
@@ -42,14 +45,15 @@ function StateNote({ match }: { match: Match }) {
 
 /** Its height is the same in every state. Keep the props stable, and one update redraws one row. */
 export const TableRow = memo(function TableRow(props: Props) {
-  const { match: given, followedIds, onlooker, onPress, onSettle, ...frame } = props;
+  const { match: given, running: card, followedIds, onlooker, onPress, onSettle, ...frame } = props;
   const match = onlooker ? asOnlookersSee(given) : given;
-  const badge = tableBadge(match);
+  const running = shownRunning(match, card);
+  const badge = tableBadge(match, running);
   const isBye = match.playerBId === null;
   return (
     <ListRow
       {...frame}
-      label={describeTable(match)}
+      label={describeTable(match, running)}
       onPress={() => onPress(match)}
       backdrop={<ChangeHighlight subject={match.id} version={match.version} tone={badge.tone} />}
       leading={
@@ -59,13 +63,13 @@ export const TableRow = memo(function TableRow(props: Props) {
       }
       title={
         <Column>
-          <SeatLine match={match} side="a" followedIds={followedIds} />
+          <SeatLine match={match} side="a" running={running} followedIds={followedIds} />
           {isBye ? (
             <Text variant="caption" quiet numberOfLines={1}>
               {t("live.row.byeLine")}
             </Text>
           ) : (
-            <SeatLine match={match} side="b" followedIds={followedIds} />
+            <SeatLine match={match} side="b" running={running} followedIds={followedIds} />
           )}
         </Column>
       }

@@ -14,24 +14,26 @@ import {
   Sheet,
   Text,
   TimeInPlay,
+  dotted,
   scoreCaveat,
   seatLook,
   tableBadge,
 } from "../../components";
 import { t } from "../../i18n";
 import { toggleFollowed, useFollowedIds } from "../../models/followedPlayers";
+import { Scorecard } from "../scorecard/Scorecard";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
 
 function PlayerRow({ match, side }: { match: Match; side: Side }) {
   const write = useDeviceWriter();
   const followedIds = useFollowedIds();
-  const { playerId, name, faction, vp, vpTone, lost } = seatLook(match, side);
+  const { playerId, name, faction, mission, vp, vpTone, lost } = seatLook(match, side);
   if (!playerId) return null;
   const followed = followedIds.includes(playerId);
   return (
     <ListRow
       title={name}
-      subtitle={faction ?? undefined}
+      subtitle={dotted(faction, mission)}
       badges={followed && <Badge tone="attention" icon={Star} title={t("live.row.followed")} />}
       trailing={
         <Text variant="display" tone={vpTone} quiet={lost} style={{ flexShrink: 0 }}>
@@ -78,6 +80,7 @@ function TableDetails({ match, onClose, onSettle }: Props & { match: Match }) {
       <Text variant="caption" quiet>
         {t("live.sheet.followHint")}
       </Text>
+      {isGame && match.state !== "waiting" && <Scorecard match={match} />}
       {isGame && onSettle && (
         <Button
           title={t(match.state === "confirmed" ? "live.sheet.correct" : "live.sheet.enter")}

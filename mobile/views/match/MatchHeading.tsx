@@ -1,24 +1,31 @@
 import type { Match } from "../../../core/contracts/matches";
-import type { RoundClock } from "../../../core/contracts/roundClock";
+import type { RoundSummary } from "../../../core/contracts/rounds";
+import { withExtraMinutes } from "../../../core/rounds/clock";
 import {
   Badge,
   ClockFace,
   Column,
+  type PlacedEvent,
   Row,
   Text,
   TimeInPlay,
   scoreCaveat,
   tableBadge,
+  useStartNote,
 } from "../../components";
 import { t } from "../../i18n";
 
 interface Props {
   match: Match;
-  clock: RoundClock | null;
+  round: RoundSummary;
+  event: PlacedEvent | undefined;
 }
 
 /** Where the game is, how it stands, and how long is left. */
-export function MatchHeading({ match, clock }: Props) {
+export function MatchHeading({ match, round, event }: Props) {
+  const { extraMinutes: minutes } = match;
+  const clock = round.clock && withExtraMinutes(round.clock, minutes);
+  const start = useStartNote(round, event);
   const caveat = scoreCaveat(match);
   return (
     <Row wrap gap="small" justify="space-between">
@@ -28,6 +35,7 @@ export function MatchHeading({ match, clock }: Props) {
         </Text>
         <Row gap="small">
           <Badge {...tableBadge(match)} />
+          {minutes > 0 && <Badge tone="attention" title={t("desk.extraTime.badge", { minutes })} />}
           {caveat ? (
             <Text variant="caption" quiet>
               {caveat}
@@ -37,6 +45,7 @@ export function MatchHeading({ match, clock }: Props) {
           )}
         </Row>
       </Column>
+      {!!start && match.state === "waiting" && <Text variant="heading" tone="accent">{start}</Text>}
       {clock && match.state !== "confirmed" && <ClockFace clock={clock} />}
     </Row>
   );

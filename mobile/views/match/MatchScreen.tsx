@@ -12,6 +12,10 @@ import { ConnectionBadge } from "../shared/ConnectionBadge";
 import { Pending, usableData } from "../shared/Loaded";
 import { useDataAge } from "../shared/useDataAge";
 import { Battlefield } from "../terrain/Battlefield";
+import { PinnedAnnouncement } from "../desk/Announcement";
+import { TablesCall } from "../desk/TablesCall";
+import { Scorecard } from "../scorecard/Scorecard";
+import { Missions } from "./Missions";
 import { GoneMatch } from "./GoneMatch";
 import { MatchHeading } from "./MatchHeading";
 import { MatchTools } from "./MatchTools";
@@ -36,6 +40,11 @@ function LoadedMatch({
   const closure =
     (tournament?.state === "cancelled" && t("match.cancelled")) ||
     (round.state === "draft" && t("match.draft"));
+  const isGame = match.playerBId !== null;
+  const isOpen = !closure && match.state !== "confirmed";
+  // A player has their card at hand for the whole game. Everybody else reads the score first.
+  const isPlaying = !!side && isOpen;
+  const scoreboard = <Scoreboard match={match} reviewsLists={may(tournament, "listReview")} />;
 
   return (
     <Screen
@@ -50,19 +59,22 @@ function LoadedMatch({
       parent={screenPaths.eventPage(tournamentId, "live")}
       onRefresh={query.refetch}
       footer={
-        side &&
-        !closure &&
-        match.state !== "confirmed" && <PlayerActions match={match} side={side} withNumbers />
+        isPlaying && <PlayerActions match={match} side={side} onMatchScreen />
       }
     >
       {closure && <Notice tone="attention" message={closure} />}
-      <MatchHeading match={match} clock={round.clock} />
+      {round.state === "published" && <PinnedAnnouncement tournamentId={tournamentId} />}
+<MatchHeading match={match} round={round} event={tournament} />
       {side && !closure && <ScoreStatus match={match} side={side} />}
       {!side && pending && <PendingScore entry={pending} />}
-      <Scoreboard match={match} reviewsLists={may(tournament, "listReview")} />
+      {side && <TablesCall match={match} />}
+      {!isPlaying && scoreboard}
+      {isGame && <Missions match={match} side={side} layout={round.layout} />}
       {!side && match.mismatch && <ReportCards match={match} />}
-      {tournament && <MatchTools match={match} tournament={tournament} isOpen={!closure} />}
-      {match.playerBId !== null && (
+      {tournament && <MatchTools match={match} tournament={tournament} isOpen={!closure} isBeingPlayed={!closure && round.state === "published"} />}
+      {isGame && <Scorecard match={match} side={side} editable={isOpen && (!!side || may(tournament, "results"))} />}
+      {isPlaying && scoreboard}
+      {isGame && (
         <Section title={t("terrain.title")}>
           <Battlefield tournamentId={tournamentId} table={table} />
         </Section>

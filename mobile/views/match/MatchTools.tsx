@@ -10,6 +10,8 @@ import { screenPaths } from "../../../core/screenPaths";
 import { PillBar, PillButton } from "../../components";
 import { t } from "../../i18n";
 import { useSession } from "../../utils/session";
+import { ExtraTimeButton } from "../desk/ExtraTimeButton";
+import { CallJudgeButton } from "../desk/TablesCall";
 import { SettleSheet } from "./SettleSheet";
 
 interface Props {
@@ -17,6 +19,8 @@ interface Props {
   tournament: Tournament;
   /** Whether the match can still take a result. */
   isOpen: boolean;
+  /** Whether its round is. */
+  isBeingPlayed: boolean;
 }
 
 function settleTitle(match: Match, plays: boolean) {
@@ -24,7 +28,7 @@ function settleTitle(match: Match, plays: boolean) {
   return t(plays ? "match.settle.override" : "match.settle.enter");
 }
 
-export function MatchTools({ match, tournament, isOpen }: Props) {
+export function MatchTools({ match, tournament, isOpen, isBeingPlayed }: Props) {
   const { user } = useSession();
   const [settling, setSettling] = useState(false);
   const plays = sideOf(match, user?.id) !== null;
@@ -33,6 +37,7 @@ export function MatchTools({ match, tournament, isOpen }: Props) {
   return (
     <>
       <PillBar wrap>
+        {plays && isBeingPlayed && match.playerBId !== null && <CallJudgeButton match={match} />}
         {canSettle && (
           <PillButton
             icon={Gavel}
@@ -40,6 +45,7 @@ export function MatchTools({ match, tournament, isOpen }: Props) {
             onPress={() => setSettling(true)}
           />
         )}
+        {canSettle && match.state !== "confirmed" && <ExtraTimeButton match={match} />}
         <PillButton
           icon={Rows3}
           title={t("match.wholeRound")}

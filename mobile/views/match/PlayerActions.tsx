@@ -1,9 +1,13 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { api } from "../../../core/contracts/api";
 import type { Match } from "../../../core/contracts/matches";
-import { type Side, otherSide, seatOf } from "../../../core/matches/sides";
+import { type Side, otherSide, seatOf, vpOf } from "../../../core/matches/sides";
 import { type Step, nextStep } from "../../../core/matches/step";
+import { BATTLE_ROUNDS } from "../../../core/matches/scorecard";
+import { screenPaths } from "../../../core/screenPaths";
+import { useScorecard } from "../../models/scorecards";
 import { Button, type ButtonProps, Column, Row, Text } from "../../components";
 import { type TextKey, t } from "../../i18n";
 import { useAction } from "../../models/action";
@@ -19,12 +23,12 @@ import { describeScore } from "./wording";
 interface Props {
   match: Match;
   side: Side;
-  /** Repeats the numbers to confirm, where they may have scrolled out of sight. */
-  withNumbers?: boolean;
+  /** There they stand under the scorecard, and the numbers to confirm may be out of sight. */
+  onMatchScreen?: boolean;
 }
 
 /** A player's buttons for a match that is not yet confirmed. */
-export function PlayerActions({ match, side, withNumbers }: Props) {
+export function PlayerActions({ match, side, onMatchScreen }: Props) {
   const { playerId: opponentId, report: theirs } = seatOf(match, otherSide(side));
   usePrefetchOpponent(match.tournamentId, opponentId);
   const { gated } = useSignInGate();
@@ -32,6 +36,8 @@ export function PlayerActions({ match, side, withNumbers }: Props) {
   const finish = useAction(api.finishMatch);
   const sendScore = useSendScore();
   const pending = usePendingScore(match.id);
+  const card = useScorecard(match);
+  const totals = card.isKept ? { vpA: card.vpA, vpB: card.vpB } : null;
   const [reporting, setReporting] = useState(false);
 
   const step = nextStep(match, side);
@@ -60,25 +66,47 @@ export function PlayerActions({ match, side, withNumbers }: Props) {
     disagree: { main: enter("match.action.changeMine"), other: agree("match.action.accept") },
     done: {},
   };
-  const { main, other } = buttons[pending ? "await" : step];
+  const toCard = (title: string) => ({ title, onPress: () => router.push(screenPaths.match(match.id)) });
+  const isAtEnd = step === "report" || (step === "play" && card.battleRound === BATTLE_ROUNDS.length);
+  function choose(): (typeof buttons)[Step] {
+    if (pending) return buttons.await;
+    const { length: count } = card.clashes;
+    if (count > 0 && !onMatchScreen) {
+      return { main: toCard(t("scorecard.clash.count", { count })), other: buttons[step].main };
+    }
+    if (totals && isAtEnd && count === 0) {
+      const report: ButtonProps = {
+        title: t("scorecard.report", { own: vpOf(totals, side), other: vpOf(totals, otherSide(side)) }),
+        label: t("scorecard.reportLabel", { score: describeScore(match, totals) }),
+        agreesTo: JSON.stringify(totals),
+        onPress: () => sendScore(match, totals, "report"),
+      };
+      return { main: report, other: enter("match.action.differ") };
+    }
+    if (totals && step === "play" && !onMatchScreen) {
+      return { main: toCard(t("scorecard.open")), other: buttons.play.main };
+    }
+    return buttons[step];
+  }
+  const { main, other } = choose();
   const failure = (step === "start" && start.error) || (step === "play" && finish.error) || null;
 
   return (
     <Column gap="small">
-      {withNumbers && theirs && !pending && (
+      {onMatchScreen && theirs && !pending && (
         <Text center bold>
           {t("match.report.theirs", { score: describeScore(match, theirs) })}
         </Text>
       )}
       {!pending && <ActionError error={failure} />}
       <Row wrap gap="small">
-        {main && <Button {...main} style={styles.button} />}
-        {other && <Button variant="tinted" {...other} style={styles.button} />}
+        {main && <Button compact={!onMatchScreen} {...main} style={styles.button} />}
+        {other && <Button compact={!onMatchScreen} {...other} variant="tinted" style={styles.button} />}
       </Row>
       <ScoreSheet
         match={match}
         side={side}
-        entered={scoreIn(pending?.item.score) ?? seatOf(match, side).report}
+        entered={scoreIn(pending?.item.score) ?? seatOf(match, side).report ?? totals}
         visible={reporting}
         onClose={() => setReporting(false)}
       />

@@ -3,8 +3,10 @@ import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import type { Round } from "../../../core/contracts/rounds";
 import { countTables } from "../../../core/live/tables";
-import { Button, Group, Notice, ProgressBar, Text, size } from "../../components";
+import { Button, Group, Notice, PillBar, ProgressBar, Text, size } from "../../components";
 import { t } from "../../i18n";
+import { DeskTools } from "../desk/DeskTools";
+import { JudgeCalls } from "../desk/JudgeCalls";
 import { ClockControls } from "../live/ClockControls";
 import { SlipEntry } from "./SlipEntry";
 
@@ -24,6 +26,7 @@ export function ResultsStatus({ round, isOpen }: Props) {
   const progress = t("rounds.results.progress", { number: round.number, confirmed, count: total });
   return (
     <>
+      <JudgeCalls tournamentId={round.tournamentId} />
       <Group padded>
         <Text variant="heading" tabular>
           {progress}
@@ -35,6 +38,9 @@ export function ResultsStatus({ round, isOpen }: Props) {
         />
         <ClockControls round={round} />
       </Group>
+      <PillBar>
+<DeskTools tournamentId={round.tournamentId} round={round} />
+</PillBar>
       {onLaptop || typing ? (
         <SlipEntry round={round} autoFocus={typing} />
       ) : (

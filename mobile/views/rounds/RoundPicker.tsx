@@ -55,6 +55,7 @@ export function RoundPicker({ tournament, rounds, shownId, onShow }: RoundPicker
         <RoundCard
           key={choice.round.id}
           {...choice}
+          event={tournament}
           note={choice.round.state === "draft" ? t("rounds.draft.private") : undefined}
         />
       ))}

@@ -7,6 +7,7 @@ import { useFreshUser } from "../../models/account";
 import { useThemePreference } from "../../models/theme";
 import { keepAppOnDevice } from "../../utils/keepAppOnDevice";
 import { useServerAddress } from "../../utils/serverAddress";
+import { LostCells } from "../scorecard/LostCells";
 import { ScoreDelivery } from "../match/ScoreDelivery";
 import { StuckScores } from "../match/StuckScores";
 import { NotificationDelivery } from "../notifications/NotificationDelivery";
@@ -25,6 +26,7 @@ function Content() {
       {hasServer && (
         <>
           <ScoreDelivery />
+<LostCells />
           <StuckScores />
           <UnseenFailures />
           <NotificationDelivery />

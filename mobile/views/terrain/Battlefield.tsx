@@ -2,7 +2,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
 import type { TerrainPiece } from "../../../core/contracts/terrain";
 import { BOARD } from "../../../core/terrain/geometry";
-import { piecesOnTable } from "../../../core/terrain/layout";
+import { isSample, piecesOnTable } from "../../../core/terrain/layout";
 import { Button, Column, Row, Sheet, Text } from "../../components";
 import { t } from "../../i18n";
 import { useTerrain } from "../../models/tournaments";
@@ -45,6 +45,7 @@ export function Battlefield({ tournamentId, table = null, onEdit }: Props) {
     <Loaded query={terrain}>
       {() => (
         <Column gap="small">
+          {isSample(terrain.data ?? []) && <Text variant="caption" tone="attention">{t("terrain.sample")}</Text>}
           <BoardMap pieces={pieces} measured={chosen} onPress={choose} />
           <Row gap="small" justify="space-between">
             <Text variant="caption" quiet>

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { BOARD, type Placement, centreOf, edgeDistances } from "../../../core/terrain/geometry";
+import { BOARD, type Placement, centreOf, edgeDistances, partsOf } from "../../../core/terrain/geometry";
 import { oncePerDoubleTap, radius, size, useTheme } from "../../components";
 import { t } from "../../i18n";
 import { BoardDrawing } from "./BoardDrawing";
@@ -28,6 +28,8 @@ function areaOf(piece: Placement, minInches = 0): ViewStyle {
     transform: [{ rotate: `${piece.rotationDeg}deg` }],
   };
 }
+
+const unannounced = { "aria-hidden": true, accessible: false, tabIndex: -1 } as const;
 
 function describe(piece: Placement) {
   const { shape, width, depth } = piece;
@@ -61,25 +63,24 @@ export function BoardMap<Piece extends Placement & { id: string }>({
           {smallestOnTop.map((piece) => (
             <Pressable
               key={piece.id}
-              aria-hidden
-              accessible={false}
-              tabIndex={-1}
+{...unannounced}
               style={areaOf(piece, thumbInches)}
               onPress={oncePerDoubleTap(() => onPress(piece))}
             />
           ))}
-          {smallestOnTop.map((piece) => (
+          {/* An L is its two arms, so that a piece inside its corner gets its own taps. */}
+          {smallestOnTop.flatMap((piece) =>
+            partsOf(piece).map((part, index) => (
             <Pressable
-              key={piece.id}
-              role="button"
-              aria-label={describe(piece)}
+              key={piece.id + index}
+              {...(index === 0 ? { role: "button", "aria-label": describe(piece) } : unannounced)}
               style={({ pressed }) => [
-                areaOf(piece),
+                areaOf(part),
                 pressed && { backgroundColor: pressedColor, opacity: 0.4 },
               ]}
-              onPress={oncePerDoubleTap(() => onPress(piece))}
+              onPress={() => onPress(piece)}
             />
-          ))}
+          )))}
         </>
       )}
     </View>

@@ -1,0 +1,79 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import { type RefObject, useRef, useState } from "react";
+import { Controller, useForm } from "react-hook-form";
+import { api } from "../../../core/contracts/api";
+import { announcementSchema } from "../../../core/contracts/desk";
+import { Button, Notice, PillButton, Sheet, TextField } from "../../components";
+import { t } from "../../i18n";
+import { useAction } from "../../models/action";
+import { byId } from "../../models/cache";
+import { useAnnouncement } from "../../models/desk";
+import { ActionError } from "../shared/ActionError";
+
+interface Props {
+  tournamentId: string;
+}
+
+export function PinnedAnnouncement({ tournamentId }: Props) {
+  const text = useAnnouncement(tournamentId);
+  return text ? <Notice tone="attention" icon={Megaphone} message={text} /> : null;
+}
+
+interface FormProps extends Props {
+  /** What was typed before the sheet last closed. */
+  draft: RefObject<string | null>;
+  onDone(): void;
+}
+
+function AnnouncementForm({ tournamentId, draft, onDone }: FormProps) {
+  const text = useAnnouncement(tournamentId);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(announcementSchema),
+    defaultValues: { text: draft.current ?? text },
+  });
+  const pin = useAction(api.setAnnouncement, {
+    replaces: { text },
+    onSuccess: () => (draft.current = null),
+  });
+  const save = (body: { text: string }) =>
+    pin.mutate({ ...byId(tournamentId), body }, { onSuccess: onDone });
+  return (
+    <>
+      <Controller
+        control={control}
+        name="text"
+        rules={{ onChange: ({ target }) => (draft.current = target.value) }}
+        render={({ field, fieldState }) => (
+          <TextField
+            {...field}
+            autoFocus
+            label={t("desk.announcement.label")}
+            hint={t("desk.announcement.hint")}
+            error={fieldState.error?.message}
+            onSubmitEditing={() => handleSubmit(save)()}
+          />
+        )}
+      />
+      <ActionError error={pin.error} />
+      <Button title={t("desk.announcement.pin")} loading={pin.isPending} onPress={() => handleSubmit(save)()} />
+      {!!text && (
+        <Button variant="plain" title={t("desk.announcement.takeDown")} disabled={pin.isPending} onPress={() => save({ text: "" })} />
+      )}
+    </>
+  );
+}
+
+export function AnnounceButton({ tournamentId }: Props) {
+  const [visible, setVisible] = useState(false);
+  const draft = useRef<string>(null);
+  const close = () => setVisible(false);
+  return (
+    <>
+      <PillButton icon={Megaphone} title={t("desk.announcement.action")} onPress={() => setVisible(true)} />
+      <Sheet visible={visible} onClose={close} title={t("desk.announcement.title")}>
+        <AnnouncementForm tournamentId={tournamentId} draft={draft} onDone={close} />
+      </Sheet>
+    </>
+  );
+}

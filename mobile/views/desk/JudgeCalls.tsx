@@ -1,0 +1,70 @@
+import { StyleSheet } from "react-native";
+import { api } from "../../../core/contracts/api";
+import type { JudgeCall } from "../../../core/contracts/desk";
+import { MINUTE_MS } from "../../../core/rounds/clock";
+import { Button, Group, ListRow, Section, Text, useAnnounce } from "../../components";
+import { t } from "../../i18n";
+import { useAction } from "../../models/action";
+import { byId } from "../../models/cache";
+import { useJudgeCalls } from "../../models/desk";
+import { formatDuration } from "../../utils/durations";
+import { useServerTime } from "../../utils/serverClock";
+import { useSession } from "../../utils/session";
+
+function useStanding({ calledAt, judgeId, judgeName }: JudgeCall) {
+  const { user } = useSession();
+  const calledMs = Date.parse(calledAt);
+  const waitedMs = useServerTime(MINUTE_MS, calledMs) - calledMs;
+  if (judgeId === user?.id) return t("desk.call.youAreComing");
+  if (judgeId) return t("desk.call.coming", { name: judgeName || t("desk.call.someone") });
+  if (waitedMs < MINUTE_MS) return t("desk.call.justNow");
+  return t("desk.call.since", { time: formatDuration(waitedMs) });
+}
+
+function CallRow({ call }: { call: JudgeCall }) {
+  const { matchId, table, nameA, nameB, judgeId } = call;
+  const announce = useAnnounce();
+  const take = useAction(api.takeJudgeCall);
+  const end = useAction(api.endJudgeCall);
+  const [action, word] = judgeId ? ([end, "done"] as const) : ([take, "take"] as const);
+  const onError = ({ message }: Error) => announce({ tone: "bad", message });
+  return (
+    <ListRow
+      leading={
+        <Text variant="figure" center tone={judgeId ? "good" : "attention"} style={styles.number}>
+          {table}
+        </Text>
+      }
+      title={<Text bold>{useStanding(call)}</Text>}
+      subtitle={t("desk.call.players", { nameA, nameB })}
+      actions={
+        <Button
+          compact
+          variant={judgeId ? "tinted" : "filled"}
+          title={t(`desk.call.${word}`)}
+          label={t(`desk.call.${word}Label`, { table })}
+          agreesTo={word}
+          loading={action.isPending}
+          onPress={() => action.mutate(byId(matchId), { onError })}
+        />
+      }
+    />
+  );
+}
+
+/** For staff: the tables that are calling, oldest first. */
+export function JudgeCalls({ tournamentId }: { tournamentId: string }) {
+  const calls = useJudgeCalls(tournamentId);
+  if (calls.length === 0) return null;
+  return (
+    <Section title={t("desk.call.title")}>
+      <Group>
+        {calls.map((call) => (
+          <CallRow key={call.matchId} call={call} />
+        ))}
+      </Group>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ number: { flexShrink: 0, minWidth: 28 } });

@@ -1,0 +1,17 @@
+import type { Match } from "../../../core/contracts/matches";
+import type { Cell } from "../../../core/contracts/scorecards";
+import type { Place } from "../../../core/matches/scorecard";
+import { seatOf } from "../../../core/matches/sides";
+import { t } from "../../i18n";
+
+export function describeCell(cell: Cell) {
+  if (cell === "primaryEnd" || cell === "battleReady") return t(`scorecard.cell.${cell}`);
+  const objective = cell.startsWith("primary") ? "primary" : "secondary";
+  return t(`scorecard.cell.${objective}`, { round: cell.slice(-1) });
+}
+
+/** "Ana: primary, battle round 2". */
+export const describePlace = (match: Match, { side, cell }: Place) =>
+  t("scorecard.place", { name: seatOf(match, side).name, cell: describeCell(cell) });
+
+export const describeValue = (vp: number | null) => (vp === null ? t("scorecard.empty") : `${vp}`);

@@ -22,7 +22,10 @@ async function expectTotals(page: Page, ana: number, bo: number) {
   await expect(field(page, `Bo: ${bo} VP on the scorecard`)).toBeVisible();
 }
 
-test("two phones keep one card, though one is offline for a battle round", async ({ server, device }) => {
+test("two phones keep one card, though one is offline for a battle round", async ({
+  server,
+  device,
+}) => {
   const { tournament, match, ana, bo, reload } = await matchAtTableOne(server);
   const anas = await device(ana, screenPaths.match(match.id));
   const bos = await device(bo, screenPaths.match(match.id));
@@ -53,7 +56,10 @@ test("two phones keep one card, though one is offline for a battle round", async
   await expect(field(hall, "Bo: primary, battle round 2: 10")).toBeVisible();
 });
 
-test("a call waits on an offline phone, and its table sees the judge coming", async ({ server, device }) => {
+test("a call waits on an offline phone, and its table sees the judge coming", async ({
+  server,
+  device,
+}) => {
   const { tournament, match, ana, organizer } = await matchAtTableOne(server);
   const anas = await device(ana, screenPaths.match(match.id));
   const desk = await device(organizer, screenPaths.eventPage(tournament.id, "live"));
@@ -69,7 +75,10 @@ test("a call waits on an offline phone, and its table sees the judge coming", as
   await expect(button(anas, "Call a judge")).toBeEnabled();
 });
 
-test("the desk's word, its clock and running scores reach a visitor", async ({ server, device }) => {
+test("the desk's word, its clock and running scores reach a visitor", async ({
+  server,
+  device,
+}) => {
   const event = await matchAtTableOne(server);
   const { tournament, round, match, ana, organizer, score, reload } = event;
   const live = screenPaths.eventPage(tournament.id, "live");

@@ -35,9 +35,9 @@ export const partsOf = (piece: Placement): Placement[] =>
   piece.shape === "rect"
     ? [piece]
     : [
-{ ...piece, shape: "rect", depth: armOf(piece) },
-{ ...piece, shape: "rect", width: armOf(piece) },
-];
+        { ...piece, shape: "rect", depth: armOf(piece) },
+        { ...piece, shape: "rect", width: armOf(piece) },
+      ];
 
 /** The corners, from the anchor on. The arms of an L meet at the anchor. */
 export function outlineOf(piece: Placement): Point[] {

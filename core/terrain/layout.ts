@@ -27,7 +27,10 @@ const keyOf = ({ shape, x, y, width, depth, rotationDeg }: Placement) =>
 /** Whether nobody has changed the pieces that every event starts with. */
 export function isSample(pieces: (Placement & { table: number | null })[]) {
   const shared = new Set(piecesOnTable(pieces, null).map(keyOf));
-  return pieces.length === startingLayout.length && startingLayout.every((piece) => shared.has(keyOf(piece)));
+  return (
+    pieces.length === startingLayout.length &&
+    startingLayout.every((piece) => shared.has(keyOf(piece)))
+  );
 }
 
 /** The pieces shared by all tables, with those of this table if one is given. */

@@ -34,7 +34,12 @@ export const ClockFace = memo(function ClockFace({ clock, scale = 1, style }: Pr
       <Text variant="display" tabular tone={tone} style={scaledType("display", scale)}>
         {formatCountdown(leftMs)}
       </Text>
-      <Text variant="caption" quiet tone={tone} style={scaledType("caption", Math.sqrt(Math.max(1, scale)))}>
+      <Text
+        variant="caption"
+        quiet
+        tone={tone}
+        style={scaledType("caption", Math.sqrt(Math.max(1, scale)))}
+      >
         {caption}
       </Text>
     </Column>

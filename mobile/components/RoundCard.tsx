@@ -15,6 +15,11 @@ interface Props {
 export function RoundCard({ round, event, note, ...press }: Props) {
   const { title: state, tone } = useRoundLook(round, event);
   return (
-    <Card {...press} title={t("live.round", { number: round.number })} tone={tone} lines={note ? [state, note] : [state]} />
+    <Card
+      {...press}
+      title={t("live.round", { number: round.number })}
+      tone={tone}
+      lines={note ? [state, note] : [state]}
+    />
   );
 }

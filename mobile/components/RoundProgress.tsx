@@ -36,9 +36,17 @@ export function RoundProgress({ matches, scale = 1, compact, style }: Props) {
           { value: inPlay, tone: tableTones.inPlay },
         ]}
       />
-      {!compact && <Text variant="caption" quiet tabular numberOfLines={1} style={scaledType("caption", scale)}>
-        {t("live.progress.rest", { inPlay, waiting: total - finished - inPlay })}
-      </Text>}
+      {!compact && (
+        <Text
+          variant="caption"
+          quiet
+          tabular
+          numberOfLines={1}
+          style={scaledType("caption", scale)}
+        >
+          {t("live.progress.rest", { inPlay, waiting: total - finished - inPlay })}
+        </Text>
+      )}
     </Column>
   );
 }

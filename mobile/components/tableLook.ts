@@ -17,7 +17,10 @@ export const tableTones: Record<TableState, Tone> = {
 };
 
 /** A table's state as the props of a `Badge`. */
-export function tableBadge(match: Match, running?: RunningScore | null): { title: string; tone: Tone } {
+export function tableBadge(
+  match: Match,
+  running?: RunningScore | null,
+): { title: string; tone: Tone } {
   if (isCutShort(match)) return { title: t("live.state.cutShort"), tone: "neutral" };
   const state = tableStateOf(match);
   const round = state === "inPlay" && running?.battleRound;
@@ -58,6 +61,13 @@ export function nameWithScore(match: Match, side: Side) {
 export function describeTable(match: Match, running?: RunningScore | null) {
   if (match.playerBId === null) return t("live.row.byeLabel", { name: match.nameA });
   const [a = "", b = ""] = SIDES.map((side) => nameWithScore(match, side));
-  const state = [tableBadge(match).title, scoreCaveat(match), running?.battleRound && t("scorecard.battleRound", { round: running.battleRound }), running && t("scorecard.running", { vpA: running.vpA, vpB: running.vpB })].filter(Boolean).join(", ");
+  const state = [
+    tableBadge(match).title,
+    scoreCaveat(match),
+    running?.battleRound && t("scorecard.battleRound", { round: running.battleRound }),
+    running && t("scorecard.running", { vpA: running.vpA, vpB: running.vpB }),
+  ]
+    .filter(Boolean)
+    .join(", ");
   return t("live.row.label", { table: match.table, a, b, state });
 }

@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { api } from "../../core/contracts/api";
 import type { Match } from "../../core/contracts/matches";
-import { isTemporary } from "../utils/api";
 import { createOutbox } from "../utils/outbox";
 import { byId } from "./cache";
 import { useApi } from "./query";
@@ -19,13 +18,12 @@ const outbox = createOutbox({
   schema: z.object({ matchId: z.string(), calling: z.boolean() }),
   subjectOf: ({ matchId }) => matchId,
   async send({ item: { matchId, calling } }, options) {
-    try {
-      const endpoint = calling ? api.callJudge : api.endJudgeCall;
-      await (await write(endpoint, byId(matchId), options)).shown;
-    } catch (error) {
-      if (isTemporary(error)) throw error;
-      // Otherwise the round is over or the table is gone, and the call with it.
-    }
+    const { shown } = await write(
+      calling ? api.callJudge : api.endJudgeCall,
+      byId(matchId),
+      options,
+    );
+    await shown;
   },
 });
 
@@ -36,6 +34,10 @@ export const setCalling = (matchId: string, calling: boolean) =>
 /** The call that the desk has from this table, and what this device has yet to tell it. */
 export function useTablesCall({ id, tournamentId }: Match) {
   const call = useJudgeCalls(tournamentId).find(({ matchId }) => matchId === id);
-  const unsent = outbox.useOwn().find(({ item }) => item.matchId === id)?.item;
+  const unsent = outbox.useOwn().find(({ item, refusal }) => item.matchId === id && !refusal)?.item;
   return { call, isUnsent: unsent?.calling === true, isWithdrawn: unsent?.calling === false };
 }
+
+/** One that came after its round had ended, or its table had gone. */
+export const useRefusedCall = () => outbox.useOwn().find(({ refusal }) => refusal);
+export const discardCall = outbox.remove;

@@ -3,7 +3,13 @@ import { z } from "zod";
 import { api } from "../../core/contracts/api";
 import type { Match } from "../../core/contracts/matches";
 import { type CellEntry, type Sheet, cellSchema } from "../../core/contracts/scorecards";
-import { type Place, blankSheet, valueAt, withTotals, withValue } from "../../core/matches/scorecard";
+import {
+  type Place,
+  blankSheet,
+  valueAt,
+  withTotals,
+  withValue,
+} from "../../core/matches/scorecard";
 import { type OutboxEntry, createOutbox } from "../utils/outbox";
 import { byId } from "./cache";
 import { useApi } from "./query";
@@ -65,7 +71,12 @@ function clashesIn(sheet: Sheet, entries: CellInOutbox[]): Clash[] {
   const latest = new Map(entries.map((entry) => [entry.item.side + entry.item.cell, entry]));
   return [...latest.values()]
     .filter(({ item, refusal }) => refusal?.code === "stale" && item.vp !== valueAt(sheet, item))
-    .map(({ item: { side, cell, vp } }) => ({ side, cell, mine: vp, theirs: valueAt(sheet, { side, cell }) }));
+    .map(({ item: { side, cell, vp } }) => ({
+      side,
+      cell,
+      mine: vp,
+      theirs: valueAt(sheet, { side, cell }),
+    }));
 }
 
 /** The server's card, with this device's waiting entries written on it. */
@@ -91,7 +102,8 @@ export function useScorecard(match: Match) {
       waiting,
       clashes: isClosed ? [] : clashesIn(known, entries),
       settled: entries.filter(
-        ({ item, refusal }) => refusal?.code === "stale" && (isClosed || item.vp === valueAt(known, item)),
+        ({ item, refusal }) =>
+          refusal?.code === "stale" && (isClosed || item.vp === valueAt(known, item)),
       ),
     };
   }, [card, queued, match.id, isClosed]);

@@ -4,6 +4,7 @@ import { listActions } from "./lists";
 import { lookActions } from "./looking";
 import { roundActions } from "./rounds";
 import { scoreActions } from "./scores";
+import { tableActions } from "./table";
 
 export const actions = [
   ...lookActions,
@@ -12,4 +13,5 @@ export const actions = [
   ...listActions,
   ...roundActions,
   ...scoreActions,
+  ...tableActions,
 ];

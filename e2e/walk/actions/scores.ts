@@ -12,7 +12,7 @@ const games = ({ round }: Situation) => round?.matches.filter(({ playerBId }) =>
 const unsettledGames = (now: Situation) => games(now).filter(({ state }) => state !== "confirmed");
 const settledGames = (now: Situation) => games(now).filter(({ state }) => state === "confirmed");
 
-function ownGame(now: Situation) {
+export function ownGame(now: Situation) {
   const match = isInPlay(now) && findOwnMatch(unsettledGames(now), now.user!.id);
   const side = match && sideOf(match, now.user!.id);
   return match && side ? ({ match, side } as const) : undefined;

@@ -3,6 +3,7 @@ export const desk = {
     action: "Call a judge",
     unsent: "Your call hasn't left this phone",
     unsentHint: "It's sent as soon as there's a connection. If it can't wait, go to the desk.",
+    refused: "A judge wasn't called. %{reason}",
     waiting: "A judge has been called",
     coming: "%{name} is on the way",
     youAreComing: "You're on the way",
@@ -49,7 +50,14 @@ export const desk = {
     hint: "One player has reported at each of these tables, and the other hasn't answered.",
     by: "Table %{table}, reported by %{name}",
     confirm: { one: "Accept 1 report", other: "Accept %{count} reports" },
-    done: { zero: "No report was accepted.", one: "1 report accepted.", other: "%{count} reports accepted." },
-    changed: { one: "1 table had changed, and is left as it is.", other: "%{count} tables had changed, and are left as they are." },
+    done: {
+      zero: "No report was accepted.",
+      one: "1 report accepted.",
+      other: "%{count} reports accepted.",
+    },
+    changed: {
+      one: "1 table had changed, and is left as it is.",
+      other: "%{count} tables had changed, and are left as they are.",
+    },
   },
 };

@@ -25,7 +25,8 @@ export const scorecard = {
   clear: "Empty this cell",
   waiting: {
     one: "1 entry is saved on this device, and is sent as soon as there's a connection.",
-    other: "%{count} entries are saved on this device, and are sent as soon as there's a connection.",
+    other:
+      "%{count} entries are saved on this device, and are sent as soon as there's a connection.",
   },
   clash: {
     title: "Two entries for one cell",

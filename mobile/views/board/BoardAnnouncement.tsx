@@ -11,7 +11,10 @@ export function BoardAnnouncement({ tournamentId }: { tournamentId: string }) {
   if (!text) return null;
   const gap = space.small * scale;
   return (
-    <Row role="status" style={{ gap, padding: gap, borderRadius: radius.medium, backgroundColor: tint }}>
+    <Row
+      role="status"
+      style={{ gap, padding: gap, borderRadius: radius.medium, backgroundColor: tint }}
+    >
       <Icon icon={Megaphone} size={20 * scale} color={color} />
       <BoardText variant="heading" tone="attention" numberOfLines={undefined}>
         {text}

@@ -3,7 +3,15 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import type { Round } from "../../../core/contracts/rounds";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { screenPaths } from "../../../core/screenPaths";
-import { ClockFace, Column, QrCode, RoundProgress, Row, space, useStartNote } from "../../components";
+import {
+  ClockFace,
+  Column,
+  QrCode,
+  RoundProgress,
+  Row,
+  space,
+  useStartNote,
+} from "../../components";
 import { t } from "../../i18n";
 import { useServerInfo } from "../../models/server";
 import { BoardText } from "./BoardText";
@@ -48,27 +56,38 @@ export function BoardPanel({ tournament, round, beside }: Props) {
         </BoardText>
         {running && round?.state === "published" && (
           <>
-            {!!start && <BoardText variant="figure" numberOfLines={2}>{start}</BoardText>}
+            {!!start && (
+              <BoardText variant="figure" numberOfLines={2}>
+                {start}
+              </BoardText>
+            )}
             {round.clock && <ClockFace clock={round.clock} scale={(isLow ? 1 : 1.45) * scale} />}
             <RoundProgress matches={round.matches} scale={scale} />
           </>
         )}
       </Column>
-        <Column flex={beside} gap="small" justify="flex-end" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
-      {!!publicUrl && size >= LEAST_CODE && (<>
-          <QrCode
-            value={publicUrl + path}
-            label={t("live.board.qrLabel")}
-            size={size}
-            style={{ padding }}
-          />
-          {captioned && (
-            <BoardText variant="caption" quiet center numberOfLines={2}>
-              {t("live.board.scan")}
-            </BoardText>
-          )}
-</>)}
-        </Column>
+      <Column
+        flex={beside}
+        gap="small"
+        justify="flex-end"
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+      >
+        {!!publicUrl && size >= LEAST_CODE && (
+          <>
+            <QrCode
+              value={publicUrl + path}
+              label={t("live.board.qrLabel")}
+              size={size}
+              style={{ padding }}
+            />
+            {captioned && (
+              <BoardText variant="caption" quiet center numberOfLines={2}>
+                {t("live.board.scan")}
+              </BoardText>
+            )}
+          </>
+        )}
+      </Column>
     </Frame>
   );
 }

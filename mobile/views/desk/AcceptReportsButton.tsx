@@ -15,19 +15,41 @@ import { useSession } from "../../utils/session";
 import { describeScore } from "../match/wording";
 import { ActionError } from "../shared/ActionError";
 
-const reportOf = (match: Match) => ({ matchId: match.id, vpA: vpOf(match, "a"), vpB: vpOf(match, "b") });
+const reportOf = (match: Match) => ({
+  matchId: match.id,
+  vpA: vpOf(match, "a"),
+  vpB: vpOf(match, "b"),
+});
 
-function Preview({ roundId, tables, onDone }: { roundId: string; tables: Match[]; onDone(): void }) {
+function Preview({
+  roundId,
+  tables,
+  onDone,
+}: {
+  roundId: string;
+  tables: Match[];
+  onDone(): void;
+}) {
   const announce = useAnnounce();
   const reports = tables.map(reportOf);
   const accept = useAction(api.acceptReports, {
     onSuccess({ matches }) {
-      const results = new Map(matches.filter(({ state }) => state === "confirmed").map((match) => [match.id, reportOf(match)]));
-      const count = reports.filter((each) => isSameScore(each, results.get(each.matchId) ?? null)).length;
+      const results = new Map(
+        matches
+          .filter(({ state }) => state === "confirmed")
+          .map((match) => [match.id, reportOf(match)]),
+      );
+      const count = reports.filter((each) =>
+        isSameScore(each, results.get(each.matchId) ?? null),
+      ).length;
       const left = reports.length - count;
       const done = t("desk.accept.done", { count });
       if (left === 0) announce({ tone: "good", message: done });
-      else announce({ tone: "attention", message: `${done} ${t("desk.accept.changed", { count: left })}` });
+      else
+        announce({
+          tone: "attention",
+          message: `${done} ${t("desk.accept.changed", { count: left })}`,
+        });
     },
   });
   return (
@@ -38,7 +60,10 @@ function Preview({ roundId, tables, onDone }: { roundId: string; tables: Match[]
           <ListRow
             key={match.id}
             title={<Text bold>{describeScore(match, reportOf(match))}</Text>}
-            subtitle={t("desk.accept.by", { table: match.table, name: (match.reportA ? match.nameA : match.nameB) ?? "" })}
+            subtitle={t("desk.accept.by", {
+              table: match.table,
+              name: (match.reportA ? match.nameA : match.nameB) ?? "",
+            })}
           />
         ))}
       </Group>
@@ -46,7 +71,9 @@ function Preview({ roundId, tables, onDone }: { roundId: string; tables: Match[]
       <Button
         title={t("desk.accept.confirm", { count: tables.length })}
         loading={accept.isPending}
-        onPress={() => accept.mutate({ ...byId(roundId), body: { reports } }, { onSuccess: onDone })}
+        onPress={() =>
+          accept.mutate({ ...byId(roundId), body: { reports } }, { onSuccess: onDone })
+        }
       />
     </>
   );
@@ -58,11 +85,18 @@ export function AcceptReportsButton({ round }: { round: Round }) {
   const mayOwnCase = may(useTournament(round.tournamentId).data, "ownCase");
   const [previewed, setPreviewed] = useState<Match[]>();
   const close = () => setPreviewed(undefined);
-  const tables = round.matches.filter((match) => isUnopposed(match) && (mayOwnCase || !sideOf(match, user?.id)));
+  const tables = round.matches.filter(
+    (match) => isUnopposed(match) && (mayOwnCase || !sideOf(match, user?.id)),
+  );
   return (
     <>
       {tables.length > 0 && (
-        <PillButton icon={CheckCheck} title={t("desk.accept.action")} count={tables.length} onPress={() => setPreviewed(tables)} />
+        <PillButton
+          icon={CheckCheck}
+          title={t("desk.accept.action")}
+          count={tables.length}
+          onPress={() => setPreviewed(tables)}
+        />
       )}
       <Sheet visible={!!previewed} onClose={close} title={t("desk.accept.title")}>
         {previewed && <Preview roundId={round.id} tables={previewed} onDone={close} />}

@@ -56,9 +56,18 @@ function AnnouncementForm({ tournamentId, draft, onDone }: FormProps) {
         )}
       />
       <ActionError error={pin.error} />
-      <Button title={t("desk.announcement.pin")} loading={pin.isPending} onPress={() => handleSubmit(save)()} />
+      <Button
+        title={t("desk.announcement.pin")}
+        loading={pin.isPending}
+        onPress={() => handleSubmit(save)()}
+      />
       {!!text && (
-        <Button variant="plain" title={t("desk.announcement.takeDown")} disabled={pin.isPending} onPress={() => save({ text: "" })} />
+        <Button
+          variant="plain"
+          title={t("desk.announcement.takeDown")}
+          disabled={pin.isPending}
+          onPress={() => save({ text: "" })}
+        />
       )}
     </>
   );
@@ -70,7 +79,11 @@ export function AnnounceButton({ tournamentId }: Props) {
   const close = () => setVisible(false);
   return (
     <>
-      <PillButton icon={Megaphone} title={t("desk.announcement.action")} onPress={() => setVisible(true)} />
+      <PillButton
+        icon={Megaphone}
+        title={t("desk.announcement.action")}
+        onPress={() => setVisible(true)}
+      />
       <Sheet visible={visible} onClose={close} title={t("desk.announcement.title")}>
         <AnnouncementForm tournamentId={tournamentId} draft={draft} onDone={close} />
       </Sheet>

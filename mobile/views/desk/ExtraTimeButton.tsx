@@ -17,13 +17,17 @@ function ExtraTimeForm({ match, onDone }: { match: Match; onDone(): void }) {
     defaultValues: { extraMinutes: match.extraMinutes || 10 },
   });
   const give = useAction(api.setExtraTime, { replaces: match });
-  const submit = handleSubmit((body) => give.mutate({ ...byId(match.id), body }, { onSuccess: onDone }));
+  const submit = handleSubmit((body) =>
+    give.mutate({ ...byId(match.id), body }, { onSuccess: onDone }),
+  );
   return (
     <>
       <Controller
         control={control}
         name="extraMinutes"
-        render={(input) => <MinutesField {...input} label={t("desk.extraTime.label")} presets={[0, 5, 10, 15, 30]} />}
+        render={(input) => (
+          <MinutesField {...input} label={t("desk.extraTime.label")} presets={[0, 5, 10, 15, 30]} />
+        )}
       />
       <ActionError error={give.error} />
       <Button title={t("desk.extraTime.save")} loading={give.isPending} onPress={submit} />
@@ -36,8 +40,16 @@ export function ExtraTimeButton({ match }: { match: Match }) {
   const close = () => setVisible(false);
   return (
     <>
-      <PillButton icon={AlarmClockPlus} title={t("desk.extraTime.action")} onPress={() => setVisible(true)} />
-      <Sheet visible={visible} onClose={close} title={t("desk.extraTime.title", { table: match.table })}>
+      <PillButton
+        icon={AlarmClockPlus}
+        title={t("desk.extraTime.action")}
+        onPress={() => setVisible(true)}
+      />
+      <Sheet
+        visible={visible}
+        onClose={close}
+        title={t("desk.extraTime.title", { table: match.table })}
+      >
         <ExtraTimeForm match={match} onDone={close} />
       </Sheet>
     </>

@@ -36,7 +36,9 @@ function PlanForm({ round, timeZone, onDone }: FormProps) {
           {[null, ...layoutSchema.options].map((option) => (
             <Chip
               key={option ?? ""}
-              title={option ? t("scorecard.mission.layout", { layout: option }) : t("desk.plan.noLayout")}
+              title={
+                option ? t("scorecard.mission.layout", { layout: option }) : t("desk.plan.noLayout")
+              }
               selected={option === layout}
               onPress={() => setChanges({ ...changes, layout: option })}
             />
@@ -61,8 +63,16 @@ export function RoundPlanButton({ round }: { round: RoundSummary }) {
   if (!tournament || !may(tournament, "pairing")) return null;
   return (
     <>
-      <PillButton icon={CalendarClock} title={t("desk.plan.action")} onPress={() => setVisible(true)} />
-      <Sheet visible={visible} onClose={close} title={t("desk.plan.title", { number: round.number })}>
+      <PillButton
+        icon={CalendarClock}
+        title={t("desk.plan.action")}
+        onPress={() => setVisible(true)}
+      />
+      <Sheet
+        visible={visible}
+        onClose={close}
+        title={t("desk.plan.title", { number: round.number })}
+      >
         <PlanForm round={round} timeZone={tournament.timeZone} onDone={close} />
       </Sheet>
     </>

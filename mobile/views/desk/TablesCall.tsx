@@ -34,5 +34,12 @@ export function TablesCall({ match }: { match: Match }) {
   }
   if (!call.judgeId) return <Notice icon={Hand} title={t("desk.call.waiting")} actions={actions} />;
   const name = call.judgeName || t("desk.call.someone");
-  return <Notice tone="good" icon={Footprints} title={t("desk.call.coming", { name })} actions={actions} />;
+  return (
+    <Notice
+      tone="good"
+      icon={Footprints}
+      title={t("desk.call.coming", { name })}
+      actions={actions}
+    />
+  );
 }

@@ -7,8 +7,8 @@ import { DEFAULT_ROUND_MINUTES } from "../../../core/rounds/clock";
 import { Button } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
-import { MinutesField } from "./MinutesField";
 import { ActionError } from "../shared/ActionError";
+import { MinutesField } from "./MinutesField";
 
 interface Props {
   round: RoundSummary;
@@ -26,11 +26,18 @@ export function StartClockForm({ round, onDone }: Props) {
   );
   return (
     <>
-      <Controller control={control} name="minutes" render={(input) => <MinutesField {...input}
-        label={t("live.clock.length")}
-        hint={t("live.clock.startHint")}
-        presets={[120, 150, 180, 210]}
-      />} />
+      <Controller
+        control={control}
+        name="minutes"
+        render={(input) => (
+          <MinutesField
+            {...input}
+            label={t("live.clock.length")}
+            hint={t("live.clock.startHint")}
+            presets={[120, 150, 180, 210]}
+          />
+        )}
+      />
       <ActionError error={start.error} />
       <Button title={t("live.clock.start")} loading={start.isPending} onPress={submit} />
     </>
@@ -49,7 +56,13 @@ export function ChangeTimeForm({ round: { id, version }, onDone }: Props) {
     );
   return (
     <>
-      <Controller control={control} name="minutes" render={(input) => <MinutesField {...input} label={t("live.clock.minutes")} presets={[5, 10, 15, 30]} />} />
+      <Controller
+        control={control}
+        name="minutes"
+        render={(input) => (
+          <MinutesField {...input} label={t("live.clock.minutes")} presets={[5, 10, 15, 30]} />
+        )}
+      />
       <ActionError error={extend.error} />
       <Button title={t("live.clock.add")} loading={extend.isPending} onPress={submit(1)} />
       <Button

@@ -4,7 +4,11 @@ import { type TableFilter, countTables } from "../../../core/live/tables";
 import { Chip, ChipBar, type Tone, tableTones } from "../../components";
 import { t } from "../../i18n";
 
-const dots: Partial<Record<TableFilter, Tone>> = { ...tableTones, finished: tableTones.confirmed, behind: "attention" };
+const dots: Partial<Record<TableFilter, Tone>> = {
+  ...tableTones,
+  finished: tableTones.confirmed,
+  behind: "attention",
+};
 
 const everyonesFilters: TableFilter[] = ["all", "waiting", "inPlay", "finished"];
 /** What holds the round up comes first. */

@@ -106,10 +106,14 @@ test("a row tells its battle round and running score, until there is a report", 
   await openAs(null);
   await change(two, { state: "inPlay" });
   await wait();
-  const scores = asRunningScores([{ matchId: two.id, battleRound: 3, vpA: 41, vpB: 28, version: 9 }]);
+  const scores = asRunningScores([
+    { matchId: two.id, battleRound: 3, vpA: 41, vpB: 28, version: 9 },
+  ]);
   act(() => hear({ type: "runningScores", roundId: first.id, scores }));
   await wait();
-  expect(button(/^Table 2, Cy against Di, In play, Battle round 3, running score 41 to 28$/)).toBeTruthy();
+  expect(
+    button(/^Table 2, Cy against Di, In play, Battle round 3, running score 41 to 28$/),
+  ).toBeTruthy();
 
   await change(two, { state: "reported", vpA: 60, vpB: 72, version: 2 });
   expect(button("Table 2, Cy 60 against Di 72, Finished, unconfirmed")).toBeTruthy();

@@ -1,13 +1,18 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useIsFocused } from "expo-router";
 import { useRef, useState } from "react";
+import { StyleSheet } from "react-native";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { type TableFilter, findOwnMatch } from "../../../core/live/tables";
 import { sideOf } from "../../../core/matches/sides";
 import { may } from "../../../core/rights";
 import { Column, space, useAnnounce } from "../../components";
 import { t } from "../../i18n";
+import { useBehindIds } from "../../models/runningScores";
 import { useSession } from "../../utils/session";
+import { PinnedAnnouncement } from "../desk/Announcement";
+import { DeskTools } from "../desk/DeskTools";
+import { JudgeCalls } from "../desk/JudgeCalls";
 import { EventLinks } from "./EventLinks";
 import { FilterChips } from "./FilterChips";
 import { OwnPlace } from "./OwnPlace";
@@ -16,14 +21,9 @@ import { RoundStatus } from "./RoundStatus";
 import { RoundStrip } from "./RoundStrip";
 import type { RowPlace } from "./SteadyList";
 import { TableList } from "./TableList";
-import { useSteadyTop } from "./useSteadyTop";
-import { StyleSheet } from "react-native";
-import { useBehindIds } from "../../models/runningScores";
-import { PinnedAnnouncement } from "../desk/Announcement";
-import { DeskTools } from "../desk/DeskTools";
-import { JudgeCalls } from "../desk/JudgeCalls";
 import { useRoundArrival } from "./useRoundArrival";
 import type { ShownRound } from "./useShownRound";
+import { useSteadyTop } from "./useSteadyTop";
 
 interface Props {
   tournament: Tournament;
@@ -68,7 +68,9 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
         <Column gap="small">
           <PinnedAnnouncement tournamentId={tournament.id} />
           {organizing && <JudgeCalls tournamentId={tournament.id} />}
-          {latest && <OwnPlace tournament={tournament} round={latest} justPaired={latest.id === arrivedId} />}
+          {latest && (
+            <OwnPlace tournament={tournament} round={latest} justPaired={latest.id === arrivedId} />
+          )}
         </Column>
       </Column>
       <Column gap={organizing ? "small" : "none"} style={styles.tools}>
@@ -77,11 +79,23 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
             <DeskTools tournamentId={tournament.id} round={beingPlayed ? round : undefined} />
           </EventLinks>
         )}
-        <RoundStrip compact tournament={tournament} rounds={shown.rounds} shownId={shown.shownId} show={shown.show} />
+        <RoundStrip
+          compact
+          tournament={tournament}
+          rounds={shown.rounds}
+          shownId={shown.shownId}
+          show={shown.show}
+        />
         {beingPlayed && (
           <>
             <RoundStatus round={round} event={tournament} organizing={organizing} />
-            <FilterChips matches={round.matches} behindIds={behindIds} organizing={organizing} value={filter} onChange={setFilter} />
+            <FilterChips
+              matches={round.matches}
+              behindIds={behindIds}
+              organizing={organizing}
+              value={filter}
+              onChange={setFilter}
+            />
           </>
         )}
       </Column>

@@ -68,7 +68,12 @@ export const OwnTable = memo(function OwnTable({ match, side, layout, justPaired
             ) : (
               <Badge {...badge} />
             )}
-            {match.extraMinutes > 0 && <Badge tone="attention" title={t("desk.extraTime.badge", { minutes: match.extraMinutes })} />}
+            {match.extraMinutes > 0 && (
+              <Badge
+                tone="attention"
+                title={t("desk.extraTime.badge", { minutes: match.extraMinutes })}
+              />
+            )}
             {running ? (
               <Text variant="caption" bold tabular tone="accent">
                 {dotted(

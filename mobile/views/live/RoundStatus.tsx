@@ -1,6 +1,15 @@
 import { StyleSheet } from "react-native";
 import type { Round } from "../../../core/contracts/rounds";
-import { ClockFace, Group, type PlacedEvent, RoundProgress, Row, Text, space, useStartNote } from "../../components";
+import {
+  ClockFace,
+  Group,
+  type PlacedEvent,
+  RoundProgress,
+  Row,
+  Text,
+  space,
+  useStartNote,
+} from "../../components";
 import { ClockControls } from "./ClockControls";
 
 interface Props {
@@ -14,7 +23,11 @@ export function RoundStatus({ round, event, organizing }: Props) {
   const start = useStartNote(round, event);
   const standing = (
     <Row gap="large" style={!organizing && styles.bare}>
-      {!!start && <Text variant="heading" tone="accent">{start}</Text>}
+      {!!start && (
+        <Text variant="heading" tone="accent">
+          {start}
+        </Text>
+      )}
       {!organizing && round.clock && <ClockFace clock={round.clock} scale={0.8} />}
       <RoundProgress compact matches={round.matches} style={styles.progress} />
     </Row>

@@ -21,7 +21,9 @@ function describeGames(ledger: Ledger, playerId: string) {
 function RoundChip({ round, event, note, ...press }: ComponentProps<typeof RoundCard>) {
   const { title: state, tone } = useRoundLook(round, event);
   const title = t("live.round", { number: round.number });
-  return <Chip {...press} dot={tone} title={dotted(title, note)} label={dotted(title, state, note)} />;
+  return (
+    <Chip {...press} dot={tone} title={dotted(title, note)} label={dotted(title, state, note)} />
+  );
 }
 
 interface Props extends Pick<ShownRound, "rounds" | "shownId" | "show"> {

@@ -25,7 +25,12 @@ export function RoundsPane({ tournament, header }: { tournament: Tournament; hea
             shownId={shown.shownId}
             show={shown.show}
           />
-          {shown.rounds?.length === 1 && <SectionTitle title={t("live.round", { number: 1 })} trailing={start && <Badge tone="accent" title={start} />} />}
+          {shown.rounds?.length === 1 && (
+            <SectionTitle
+              title={t("live.round", { number: 1 })}
+              trailing={start && <Badge tone="accent" title={start} />}
+            />
+          )}
           {!!age && (
             <Text variant="caption" quiet>
               {age}

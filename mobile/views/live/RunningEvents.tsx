@@ -4,7 +4,16 @@ import type { RunningEvent } from "../../../core/contracts/running";
 import { findOwnMatch } from "../../../core/live/tables";
 import { otherSide, seatOf, sideOf } from "../../../core/matches/sides";
 import { screenPaths } from "../../../core/screenPaths";
-import { Badge, Card, CardStrip, ListRow, Section, tableBadge, useRoundLook, useStartNote } from "../../components";
+import {
+  Badge,
+  Card,
+  CardStrip,
+  ListRow,
+  Section,
+  tableBadge,
+  useRoundLook,
+  useStartNote,
+} from "../../components";
 import { t } from "../../i18n";
 import { useRunningEvents } from "../../models/rounds";
 import { useTournament } from "../../models/tournaments";
@@ -30,8 +39,7 @@ function useOwnPlace(event: RunningEvent) {
   const side = match && sideOf(match, userId);
   return {
     roundName: t("live.round", { number: round.number }),
-    badge:
-      match && open && !isAhead ? tableBadge(match) : roundLook,
+    badge: match && open && !isAhead ? tableBadge(match) : roundLook,
     seat:
       open && side && match.playerBId
         ? { table: match.table, name: seatOf(match, otherSide(side)).name }

@@ -6,7 +6,15 @@ export function RunningVp({ vp, scale }: { vp: number; scale?: number }) {
   const borderColor = useTheme().tones.accent.mark;
   return (
     <View style={[styles.outline, { borderColor, minWidth: 30 * (scale ?? 1) }]}>
-      <Text variant="caption" bold tabular center tone="accent" allowFontScaling={!scale} style={scaledType("caption", scale ?? 1.1)}>
+      <Text
+        variant="caption"
+        bold
+        tabular
+        center
+        tone="accent"
+        allowFontScaling={!scale}
+        style={scaledType("caption", scale ?? 1.1)}
+      >
         {vp}
       </Text>
     </View>

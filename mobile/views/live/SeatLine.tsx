@@ -23,8 +23,16 @@ export function SeatLine({ match, side, running, followedIds }: Props) {
       <NameFirst
         lineHeight={24 * fontScale}
         leastRoom={48 * fontScale}
-        name={<Text bold={!lost} quiet={lost} numberOfLines={1}>{name}</Text>}
-        detail={<Text variant="caption" quiet numberOfLines={1}>{faction}</Text>}
+        name={
+          <Text bold={!lost} quiet={lost} numberOfLines={1}>
+            {name}
+          </Text>
+        }
+        detail={
+          <Text variant="caption" quiet numberOfLines={1}>
+            {faction}
+          </Text>
+        }
       />
       {running && <RunningVp vp={vpOf(running, side)} />}
       {vp !== null && (

@@ -10,7 +10,9 @@ export function useSteadyTop() {
   const height = useRef(Infinity);
   const isTouchInSlot = useRef(false);
   const [hiddenHeight, setHiddenHeight] = useState<number>();
-  const { held, touchHandlers } = useTouchHold(() => (isTouchInSlot.current ? undefined : height.current));
+  const { held, touchHandlers } = useTouchHold(() =>
+    isTouchInSlot.current ? undefined : height.current,
+  );
   const kept = hiddenHeight ?? held;
 
   const slot: ViewProps = {

@@ -45,7 +45,11 @@ export function MatchHeading({ match, round, event }: Props) {
           )}
         </Row>
       </Column>
-      {!!start && match.state === "waiting" && <Text variant="heading" tone="accent">{start}</Text>}
+      {!!start && match.state === "waiting" && (
+        <Text variant="heading" tone="accent">
+          {start}
+        </Text>
+      )}
       {clock && match.state !== "confirmed" && <ClockFace clock={clock} />}
     </Row>
   );

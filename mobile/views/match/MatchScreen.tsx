@@ -8,17 +8,17 @@ import { useMatch } from "../../models/matches";
 import { usePendingScore } from "../../models/scores";
 import { useTournament } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
+import { PinnedAnnouncement } from "../desk/Announcement";
+import { TablesCall } from "../desk/TablesCall";
+import { Scorecard } from "../scorecard/Scorecard";
 import { ConnectionBadge } from "../shared/ConnectionBadge";
 import { Pending, usableData } from "../shared/Loaded";
 import { useDataAge } from "../shared/useDataAge";
 import { Battlefield } from "../terrain/Battlefield";
-import { PinnedAnnouncement } from "../desk/Announcement";
-import { TablesCall } from "../desk/TablesCall";
-import { Scorecard } from "../scorecard/Scorecard";
-import { Missions } from "./Missions";
 import { GoneMatch } from "./GoneMatch";
 import { MatchHeading } from "./MatchHeading";
 import { MatchTools } from "./MatchTools";
+import { Missions } from "./Missions";
 import { PendingScore } from "./PendingScore";
 import { PlayerActions } from "./PlayerActions";
 import { ReportCards } from "./ReportCards";
@@ -58,21 +58,32 @@ function LoadedMatch({
       }
       parent={screenPaths.eventPage(tournamentId, "live")}
       onRefresh={query.refetch}
-      footer={
-        isPlaying && <PlayerActions match={match} side={side} onMatchScreen />
-      }
+      footer={isPlaying && <PlayerActions match={match} side={side} onMatchScreen />}
     >
       {closure && <Notice tone="attention" message={closure} />}
       {round.state === "published" && <PinnedAnnouncement tournamentId={tournamentId} />}
-<MatchHeading match={match} round={round} event={tournament} />
+      <MatchHeading match={match} round={round} event={tournament} />
       {side && !closure && <ScoreStatus match={match} side={side} />}
       {!side && pending && <PendingScore entry={pending} />}
       {side && <TablesCall match={match} />}
       {!isPlaying && scoreboard}
       {isGame && <Missions match={match} side={side} layout={round.layout} />}
       {!side && match.mismatch && <ReportCards match={match} />}
-      {tournament && <MatchTools match={match} tournament={tournament} isOpen={!closure} isBeingPlayed={!closure && round.state === "published"} />}
-      {isGame && <Scorecard match={match} side={side} editable={isOpen && (!!side || may(tournament, "results"))} />}
+      {tournament && (
+        <MatchTools
+          match={match}
+          tournament={tournament}
+          isOpen={!closure}
+          isBeingPlayed={!closure && round.state === "published"}
+        />
+      )}
+      {isGame && (
+        <Scorecard
+          match={match}
+          side={side}
+          editable={isOpen && (!!side || may(tournament, "results"))}
+        />
+      )}
       {isPlaying && scoreboard}
       {isGame && (
         <Section title={t("terrain.title")}>

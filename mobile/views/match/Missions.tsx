@@ -26,14 +26,21 @@ export function Missions({ match, side, layout }: Props) {
           return (
             <Column key={each} flex>
               <Text variant="caption" quiet numberOfLines={1}>
-                {side ? t(each === side ? "scorecard.mission.yours" : "scorecard.mission.theirs") : name}
+                {side
+                  ? t(each === side ? "scorecard.mission.yours" : "scorecard.mission.theirs")
+                  : name}
               </Text>
               <Text bold>{mission}</Text>
             </Column>
           );
         })}
         {layout && (
-          <Column align="center" accessible role="group" aria-label={t("scorecard.mission.layout", { layout })}>
+          <Column
+            align="center"
+            accessible
+            role="group"
+            aria-label={t("scorecard.mission.layout", { layout })}
+          >
             <Text variant="caption" quiet>
               {t("desk.plan.layout")}
             </Text>
@@ -52,7 +59,9 @@ export function MissionLine({ match, side, layout }: Props & { side: Side }) {
     <Row gap="small" justify="space-between">
       <Text variant="caption" quiet>
         {t("scorecard.mission.you")}
-        <Text variant="caption" bold>{seatOf(match, side).mission}</Text>
+        <Text variant="caption" bold>
+          {seatOf(match, side).mission}
+        </Text>
         {" · "}
         {t("scorecard.mission.they")}
         <Text variant="caption">{seatOf(match, otherSide(side)).mission}</Text>

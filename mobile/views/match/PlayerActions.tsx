@@ -3,15 +3,15 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { api } from "../../../core/contracts/api";
 import type { Match } from "../../../core/contracts/matches";
+import { BATTLE_ROUNDS } from "../../../core/matches/scorecard";
 import { type Side, otherSide, seatOf, vpOf } from "../../../core/matches/sides";
 import { type Step, nextStep } from "../../../core/matches/step";
-import { BATTLE_ROUNDS } from "../../../core/matches/scorecard";
 import { screenPaths } from "../../../core/screenPaths";
-import { useScorecard } from "../../models/scorecards";
 import { Button, type ButtonProps, Column, Row, Text } from "../../components";
 import { type TextKey, t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { usePrefetchOpponent } from "../../models/matches";
+import { useScorecard } from "../../models/scorecards";
 import { usePendingScore } from "../../models/scores";
 import { ActionError } from "../shared/ActionError";
 import { useSignInGate } from "../shared/useSignInGate";
@@ -66,8 +66,12 @@ export function PlayerActions({ match, side, onMatchScreen }: Props) {
     disagree: { main: enter("match.action.changeMine"), other: agree("match.action.accept") },
     done: {},
   };
-  const toCard = (title: string) => ({ title, onPress: () => router.push(screenPaths.match(match.id)) });
-  const isAtEnd = step === "report" || (step === "play" && card.battleRound === BATTLE_ROUNDS.length);
+  const toCard = (title: string) => ({
+    title,
+    onPress: () => router.push(screenPaths.match(match.id)),
+  });
+  const isAtEnd =
+    step === "report" || (step === "play" && card.battleRound === BATTLE_ROUNDS.length);
   function choose(): (typeof buttons)[Step] {
     if (pending) return buttons.await;
     const { length: count } = card.clashes;
@@ -76,7 +80,10 @@ export function PlayerActions({ match, side, onMatchScreen }: Props) {
     }
     if (totals && isAtEnd && count === 0) {
       const report: ButtonProps = {
-        title: t("scorecard.report", { own: vpOf(totals, side), other: vpOf(totals, otherSide(side)) }),
+        title: t("scorecard.report", {
+          own: vpOf(totals, side),
+          other: vpOf(totals, otherSide(side)),
+        }),
         label: t("scorecard.reportLabel", { score: describeScore(match, totals) }),
         agreesTo: JSON.stringify(totals),
         onPress: () => sendScore(match, totals, "report"),
@@ -101,7 +108,9 @@ export function PlayerActions({ match, side, onMatchScreen }: Props) {
       {!pending && <ActionError error={failure} />}
       <Row wrap gap="small">
         {main && <Button compact={!onMatchScreen} {...main} style={styles.button} />}
-        {other && <Button compact={!onMatchScreen} {...other} variant="tinted" style={styles.button} />}
+        {other && (
+          <Button compact={!onMatchScreen} {...other} variant="tinted" style={styles.button} />
+        )}
       </Row>
       <ScoreSheet
         match={match}

@@ -39,8 +39,8 @@ export function ResultsStatus({ round, isOpen }: Props) {
         <ClockControls round={round} />
       </Group>
       <PillBar>
-<DeskTools tournamentId={round.tournamentId} round={round} />
-</PillBar>
+        <DeskTools tournamentId={round.tournamentId} round={round} />
+      </PillBar>
       {onLaptop || typing ? (
         <SlipEntry round={round} autoFocus={typing} />
       ) : (

@@ -2,7 +2,14 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { Match } from "../../../core/contracts/matches";
 import type { Cell } from "../../../core/contracts/scorecards";
-import { BATTLE_ROUNDS, OBJECTIVES, OBJECTIVE_CAP, type Place, scoredFor, valueAt } from "../../../core/matches/scorecard";
+import {
+  BATTLE_ROUNDS,
+  OBJECTIVES,
+  OBJECTIVE_CAP,
+  type Place,
+  scoredFor,
+  valueAt,
+} from "../../../core/matches/scorecard";
 import { type Side, otherSide, seatOf, vpOf } from "../../../core/matches/sides";
 import { Column, Group, Row, Text, dotted, space } from "../../components";
 import { t } from "../../i18n";
@@ -24,7 +31,8 @@ interface Props {
 function currentRound({ a, b, battleRound }: ShownCard) {
   const round = BATTLE_ROUNDS[battleRound - 1];
   const isOpen =
-    round && [a, b].some((cells) => OBJECTIVES.some((each) => cells[`${each}${round}`] === undefined));
+    round &&
+    [a, b].some((cells) => OBJECTIVES.some((each) => cells[`${each}${round}`] === undefined));
   return isOpen ? round : battleRound + 1;
 }
 
@@ -34,7 +42,14 @@ export function CardGrid({ match, card, first = "a", showsUnsent, onPress }: Pro
   const line = (title: string, half: (side: Side) => ReactNode, isCurrent = false) => (
     <Row key={title} gap="small" align="stretch">
       <Column justify="center" style={styles.title}>
-        <Text variant="caption" center bold={isCurrent} tone={isCurrent ? "accent" : undefined} quiet maxFontSizeMultiplier={1.2}>
+        <Text
+          variant="caption"
+          center
+          bold={isCurrent}
+          tone={isCurrent ? "accent" : undefined}
+          quiet
+          maxFontSizeMultiplier={1.2}
+        >
           {title}
         </Text>
       </Column>
@@ -51,7 +66,10 @@ export function CardGrid({ match, card, first = "a", showsUnsent, onPress }: Pro
     const isHere = (other: Place) => other.side === side && other.cell === cell;
     const vp = valueAt(card, place);
     const unsent = showsUnsent && card.waiting.some(({ item }) => isHere(item));
-    const holds = t("scorecard.holds", { place: describePlace(match, place), vp: describeValue(vp) });
+    const holds = t("scorecard.holds", {
+      place: describePlace(match, place),
+      vp: describeValue(vp),
+    });
     return (
       <CardCell
         key={cell}
@@ -71,7 +89,13 @@ export function CardGrid({ match, card, first = "a", showsUnsent, onPress }: Pro
         <Text bold center numberOfLines={2}>
           {facts.name}
         </Text>
-        <Text variant="numeral" tabular center quiet={!card.isKept} aria-label={t("scorecard.total", facts)}>
+        <Text
+          variant="numeral"
+          tabular
+          center
+          quiet={!card.isKept}
+          aria-label={t("scorecard.total", facts)}
+        >
           {facts.vp}
         </Text>
       </Column>
@@ -86,7 +110,14 @@ export function CardGrid({ match, card, first = "a", showsUnsent, onPress }: Pro
           <Text variant="caption" quiet center numberOfLines={1} maxFontSizeMultiplier={1.2}>
             {t(`scorecard.${objective}`)}
           </Text>
-          <Text variant="caption" quiet center tabular tone={vp > OBJECTIVE_CAP ? "attention" : undefined} maxFontSizeMultiplier={1.2}>
+          <Text
+            variant="caption"
+            quiet
+            center
+            tabular
+            tone={vp > OBJECTIVE_CAP ? "attention" : undefined}
+            maxFontSizeMultiplier={1.2}
+          >
             {t("scorecard.capped", { vp, cap: OBJECTIVE_CAP })}
           </Text>
         </Column>

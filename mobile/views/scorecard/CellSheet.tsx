@@ -32,7 +32,12 @@ function CellPad({ card, place, onEnter, onMove }: Props & { place: Place }) {
     <>
       <VpPad values={valuesOf(place.cell)} held={was} onPick={enter} />
       {was !== null && place.cell !== "battleReady" && (
-        <Button variant="plain" title={t("scorecard.clear")} agreesTo={`${was}`} onPress={() => enter(null)} />
+        <Button
+          variant="plain"
+          title={t("scorecard.clear")}
+          agreesTo={`${was}`}
+          onPress={() => enter(null)}
+        />
       )}
     </>
   );
@@ -41,7 +46,11 @@ function CellPad({ card, place, onEnter, onMove }: Props & { place: Place }) {
 export function CellSheet(props: Props) {
   const { match, place, onMove } = props;
   return (
-    <Sheet visible={!!place} onClose={() => onMove()} title={place ? describePlace(match, place) : ""}>
+    <Sheet
+      visible={!!place}
+      onClose={() => onMove()}
+      title={place ? describePlace(match, place) : ""}
+    >
       {place && <CellPad key={place.side + place.cell} {...props} place={place} />}
     </Sheet>
   );

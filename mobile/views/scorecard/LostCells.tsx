@@ -16,7 +16,11 @@ export function LostCells() {
     if (!first) return;
     const timer = setTimeout(() => {
       const alike = lost.filter(({ item }) => item.matchId === first.item.matchId);
-      const facts = { table: first.item.table, count: alike.length, reason: first.refusal?.message ?? "" };
+      const facts = {
+        table: first.item.table,
+        count: alike.length,
+        reason: first.refusal?.message ?? "",
+      };
       announce({ tone: "attention", message: t("scorecard.lost", facts) });
       alike.forEach(({ id }) => told.current.add(id));
       discardCells(alike).catch(() => {});

@@ -22,7 +22,15 @@ interface Props {
   editable?: boolean;
 }
 
-function ClashChoice({ match, clash, onEnter }: { match: Match; clash: Clash; onEnter(entry: CellEntry): void }) {
+function ClashChoice({
+  match,
+  clash,
+  onEnter,
+}: {
+  match: Match;
+  clash: Clash;
+  onEnter(entry: CellEntry): void;
+}) {
   const { side, cell, theirs: was } = clash;
   const [mine, theirs] = [describeValue(clash.mine), describeValue(was)];
   return (
@@ -32,8 +40,14 @@ function ClashChoice({ match, clash, onEnter }: { match: Match; clash: Clash; on
       title={t("scorecard.clash.title")}
       message={t("scorecard.clash.message", { place: describePlace(match, clash), mine, theirs })}
       actions={[
-        { title: t("scorecard.clash.keep", { vp: theirs }), onPress: () => onEnter({ side, cell, vp: was, was }) },
-        { title: t("scorecard.clash.useMine", { vp: mine }), onPress: () => onEnter({ side, cell, vp: clash.mine, was }) },
+        {
+          title: t("scorecard.clash.keep", { vp: theirs }),
+          onPress: () => onEnter({ side, cell, vp: was, was }),
+        },
+        {
+          title: t("scorecard.clash.useMine", { vp: mine }),
+          onPress: () => onEnter({ side, cell, vp: clash.mine, was }),
+        },
       ]}
     />
   );
@@ -52,16 +66,32 @@ export function Scorecard({ match, side, editable }: Props) {
       {card.clashes.map((clash) => (
         <ClashChoice key={clash.side + clash.cell} match={match} clash={clash} onEnter={enter} />
       ))}
-      <CardGrid match={match} card={card} first={side ?? "a"} showsUnsent={isWaiting} onPress={editable ? setPlace : undefined} />
+      <CardGrid
+        match={match}
+        card={card}
+        first={side ?? "a"}
+        showsUnsent={isWaiting}
+        onPress={editable ? setPlace : undefined}
+      />
       {isWaiting && (
-        <Notice tone="attention" icon={CloudUpload} message={t("scorecard.waiting", { count: card.waiting.length })} />
+        <Notice
+          tone="attention"
+          icon={CloudUpload}
+          message={t("scorecard.waiting", { count: card.waiting.length })}
+        />
       )}
       {!card.isKept && (
         <Text variant="caption" quiet>
           {t("scorecard.hint")}
         </Text>
       )}
-      <CellSheet match={match} card={card} place={editable ? place : undefined} onEnter={enter} onMove={setPlace} />
+      <CellSheet
+        match={match}
+        card={card}
+        place={editable ? place : undefined}
+        onEnter={enter}
+        onMove={setPlace}
+      />
     </Column>
   );
 }

@@ -31,7 +31,11 @@ export function VpPad({ values, held, onPick }: Props) {
               { backgroundColor: vp === held ? tones.accent.text : colors.surface },
             ]}
           >
-            <Text variant={isLarge ? "display" : "figure"} center color={vp === held ? colors.onFill : undefined}>
+            <Text
+              variant={isLarge ? "display" : "figure"}
+              center
+              color={vp === held ? colors.onFill : undefined}
+            >
               {vp}
             </Text>
           </Touchable>

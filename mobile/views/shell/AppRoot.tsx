@@ -7,10 +7,11 @@ import { useFreshUser } from "../../models/account";
 import { useThemePreference } from "../../models/theme";
 import { keepAppOnDevice } from "../../utils/keepAppOnDevice";
 import { useServerAddress } from "../../utils/serverAddress";
-import { LostCells } from "../scorecard/LostCells";
+import { RefusedCall } from "../desk/RefusedCall";
 import { ScoreDelivery } from "../match/ScoreDelivery";
 import { StuckScores } from "../match/StuckScores";
 import { NotificationDelivery } from "../notifications/NotificationDelivery";
+import { LostCells } from "../scorecard/LostCells";
 import { UnseenFailures } from "../shared/UnseenFailures";
 import { AppOffer } from "./AppOffer";
 import { CrashScreen } from "./CrashScreen";
@@ -26,7 +27,8 @@ function Content() {
       {hasServer && (
         <>
           <ScoreDelivery />
-<LostCells />
+          <LostCells />
+          <RefusedCall />
           <StuckScores />
           <UnseenFailures />
           <NotificationDelivery />

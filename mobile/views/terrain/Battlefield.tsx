@@ -45,7 +45,11 @@ export function Battlefield({ tournamentId, table = null, onEdit }: Props) {
     <Loaded query={terrain}>
       {() => (
         <Column gap="small">
-          {isSample(terrain.data ?? []) && <Text variant="caption" tone="attention">{t("terrain.sample")}</Text>}
+          {isSample(terrain.data ?? []) && (
+            <Text variant="caption" tone="attention">
+              {t("terrain.sample")}
+            </Text>
+          )}
           <BoardMap pieces={pieces} measured={chosen} onPress={choose} />
           <Row gap="small" justify="space-between">
             <Text variant="caption" quiet>

@@ -1,6 +1,12 @@
 import { useState } from "react";
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { BOARD, type Placement, centreOf, edgeDistances, partsOf } from "../../../core/terrain/geometry";
+import {
+  BOARD,
+  type Placement,
+  centreOf,
+  edgeDistances,
+  partsOf,
+} from "../../../core/terrain/geometry";
 import { oncePerDoubleTap, radius, size, useTheme } from "../../components";
 import { t } from "../../i18n";
 import { BoardDrawing } from "./BoardDrawing";
@@ -63,7 +69,7 @@ export function BoardMap<Piece extends Placement & { id: string }>({
           {smallestOnTop.map((piece) => (
             <Pressable
               key={piece.id}
-{...unannounced}
+              {...unannounced}
               style={areaOf(piece, thumbInches)}
               onPress={oncePerDoubleTap(() => onPress(piece))}
             />
@@ -71,16 +77,17 @@ export function BoardMap<Piece extends Placement & { id: string }>({
           {/* An L is its two arms, so that a piece inside its corner gets its own taps. */}
           {smallestOnTop.flatMap((piece) =>
             partsOf(piece).map((part, index) => (
-            <Pressable
-              key={piece.id + index}
-              {...(index === 0 ? { role: "button", "aria-label": describe(piece) } : unannounced)}
-              style={({ pressed }) => [
-                areaOf(part),
-                pressed && { backgroundColor: pressedColor, opacity: 0.4 },
-              ]}
-              onPress={() => onPress(piece)}
-            />
-          )))}
+              <Pressable
+                key={piece.id + index}
+                {...(index === 0 ? { role: "button", "aria-label": describe(piece) } : unannounced)}
+                style={({ pressed }) => [
+                  areaOf(part),
+                  pressed && { backgroundColor: pressedColor, opacity: 0.4 },
+                ]}
+                onPress={() => onPress(piece)}
+              />
+            )),
+          )}
         </>
       )}
     </View>

@@ -5,7 +5,7 @@ export const scorecard = {
   secondary: "Secondary",
   round: "Round",
   end: "End",
-  ready: "Ready",
+  ready: "Battle Ready",
   capped: "%{vp} of %{cap}",
   battleRound: "Battle round %{round}",
   inRound: "Battle rd %{round}",
@@ -22,6 +22,7 @@ export const scorecard = {
   notSent: "not sent yet",
   total: "%{name}: %{vp} VP on the scorecard",
   vp: "%{vp} VP",
+  afterPrimary: "The primary has %{vp} VP.",
   clear: "Empty this cell",
   waiting: {
     one: "1 entry is saved on this device, and is sent as soon as there's a connection.",

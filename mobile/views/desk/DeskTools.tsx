@@ -7,9 +7,9 @@ import { RoundPlanButton } from "./RoundPlanButton";
 export function DeskTools({ tournamentId, round }: { tournamentId: string; round?: Round }) {
   return (
     <>
+      {round && <AcceptReportsButton round={round} />}
       <AnnounceButton tournamentId={tournamentId} />
       {round && <RoundPlanButton round={round} />}
-      {round && <AcceptReportsButton round={round} />}
     </>
   );
 }

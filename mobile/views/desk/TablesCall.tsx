@@ -2,7 +2,9 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import Footprints from "lucide-react-native/icons/footprints";
 import Hand from "lucide-react-native/icons/hand";
 import type { Match } from "../../../core/contracts/matches";
-import { Notice, PillButton } from "../../components";
+import { StyleSheet } from "react-native";
+import type { JudgeCall } from "../../../core/contracts/desk";
+import { Button, Column, Icon, PillButton, Row, Text, radius, space, useTheme } from "../../components";
 import { t } from "../../i18n";
 import { setCalling, useTablesCall } from "../../models/desk";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
@@ -20,26 +22,40 @@ export function CallJudgeButton({ match }: { match: Match }) {
   );
 }
 
+function lookOf(call: JudgeCall | undefined) {
+  if (!call) return { tone: "attention", icon: CloudOff, title: t("desk.call.unsent") } as const;
+  if (!call.judgeId) return { tone: "accent", icon: Hand, title: t("desk.call.waiting") } as const;
+  const name = call.judgeName || t("desk.call.someone");
+  return { tone: "good", icon: Footprints, title: t("desk.call.coming", { name }) } as const;
+}
+
 /** How the call of a player's own table stands. */
 export function TablesCall({ match }: { match: Match }) {
   const { call, isUnsent, isWithdrawn } = useTablesCall(match);
   const write = useDeviceWriter();
+  const { tones } = useTheme();
   if (isWithdrawn || !(call || isUnsent)) return null;
 
-  const title = t(call?.judgeId ? "desk.call.done" : "desk.call.withdraw");
-  const actions = [{ title, onPress: () => write(() => setCalling(match.id, false)) }];
-  if (!call) {
-    const words = { title: t("desk.call.unsent"), message: t("desk.call.unsentHint") };
-    return <Notice tone="attention" icon={CloudOff} {...words} actions={actions} />;
-  }
-  if (!call.judgeId) return <Notice icon={Hand} title={t("desk.call.waiting")} actions={actions} />;
-  const name = call.judgeName || t("desk.call.someone");
+  const { tone, icon, title } = lookOf(call);
   return (
-    <Notice
-      tone="good"
-      icon={Footprints}
-      title={t("desk.call.coming", { name })}
-      actions={actions}
-    />
+    <Row gap="small" style={[styles.call, { backgroundColor: tones[tone].tint }]}>
+      <Icon icon={icon} color={tones[tone].text} />
+      <Column flex accessible role="status" style={styles.words}>
+        <Text bold tone={tone}>{title}</Text>
+        {!call && <Text variant="caption">{t("desk.call.unsentHint")}</Text>}
+      </Column>
+      <Button
+        compact
+        variant="plain"
+        tone={tone}
+        title={t(call?.judgeId ? "desk.call.done" : "desk.call.withdraw")}
+        onPress={() => write(() => setCalling(match.id, false))}
+      />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  call: { paddingLeft: space.medium, borderRadius: radius.medium },
+  words: { paddingVertical: space.small },
+});

@@ -1,36 +1,17 @@
 import Activity from "lucide-react-native/icons/activity";
-import { Notice, SwitchRow } from "../../components";
+import { Notice, SwitchRow, space } from "../../components";
 import { t } from "../../i18n";
 
-interface Props {
-  value: boolean;
-  onChange(value: boolean): void;
-  /** How many unfinished games the standings count. Undefined while those aren't at hand. */
-  counted: number | undefined;
-}
+export const AsItStandsSwitch = (toggle: { value: boolean; onChange(value: boolean): void }) => (
+  <SwitchRow first last {...toggle} title={t("live.asItStands.title")} subtitle={t("live.asItStands.hint")} />
+);
 
-/** The switch on the standings, with the warning that goes with it. */
-export function AsItStands({ counted, ...toggle }: Props) {
-  return (
-    <>
-      <SwitchRow
-        first
-        last
-        {...toggle}
-        title={t("live.asItStands.title")}
-        subtitle={t("live.asItStands.hint")}
-      />
-      {toggle.value && (
-        <Notice
-          tone="attention"
-          icon={Activity}
-          message={
-            counted === undefined
-              ? t("live.asItStands.waiting")
-              : t("live.asItStands.counted", { count: counted })
-          }
-        />
-      )}
-    </>
-  );
-}
+/** It stays in sight while the standings scroll. `counted` is undefined until the scores are at hand. */
+export const AsItStandsMark = ({ counted }: { counted: number | undefined }) => (
+  <Notice
+    tone="attention"
+    icon={Activity}
+    style={{ marginBottom: space.small }}
+    message={counted === undefined ? t("live.asItStands.waiting") : t("live.asItStands.counted", { count: counted })}
+  />
+);

@@ -73,7 +73,7 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
           )}
         </Column>
       </Column>
-      <Column gap={organizing ? "small" : "none"} style={styles.tools}>
+      <Column gap={organizing ? "small" : "tiny"} style={styles.tools}>
         {organizing && (
           <EventLinks tournamentId={tournament.id} organizing>
             <DeskTools tournamentId={tournament.id} round={beingPlayed ? round : undefined} />

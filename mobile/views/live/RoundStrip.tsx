@@ -7,13 +7,13 @@ import { t } from "../../i18n";
 import { useLedger } from "../../models/standings";
 import type { ShownRound } from "./useShownRound";
 
-/** "Win against Bo", by the round's number. */
-function describeGames(ledger: Ledger, playerId: string) {
+/** "Win against Bo", or briefly "Win", by the round's number. */
+function describeGames(ledger: Ledger, playerId: string, briefly?: boolean) {
   return new Map(
     gamesOf(ledger, playerId).map(({ roundNumber, outcome, opponentId }) => {
       const name = ledger.players.find((each) => each.playerId === opponentId)?.displayName;
       const result = t(opponentId === null ? "live.state.bye" : `common.outcome.${outcome}`);
-      return [roundNumber, name ? t("live.mine.result", { result, name }) : result];
+      return [roundNumber, name && !briefly ? t("live.mine.result", { result, name }) : result];
     }),
   );
 }
@@ -39,7 +39,7 @@ export const RoundStrip = memo(function RoundStrip(props: Props) {
   const playerId = tournament.myRegistration?.userId;
   const ledger = useLedger(playerId && rounds.length > 1 ? tournament.id : null).data;
   if (rounds.length < 2) return null;
-  const results = ledger && playerId ? describeGames(ledger, playerId) : undefined;
+  const results = ledger && playerId ? describeGames(ledger, playerId, compact) : undefined;
   return (
     <CardStrip>
       {[...rounds].reverse().map((round) => (

@@ -13,7 +13,7 @@ export function RunningVp({ vp, scale }: { vp: number; scale?: number }) {
         center
         tone="accent"
         allowFontScaling={!scale}
-        style={scaledType("caption", scale ?? 1.1)}
+        style={scaledType("caption", 1.1 * (scale ?? 1))}
       >
         {vp}
       </Text>

@@ -43,12 +43,20 @@ function CellPad({ card, place, onEnter, onMove }: Props & { place: Place }) {
   );
 }
 
+/** Shows that the first tap has counted, as the pad turns to the secondary. */
+function noteOn(card: Cells, { side, cell }: Place) {
+  const round = BATTLE_ROUNDS.find((each) => cell === `secondary${each}`);
+  const vp = round && card[side][`primary${round}`];
+  return vp === undefined ? undefined : t("scorecard.afterPrimary", { vp });
+}
+
 export function CellSheet(props: Props) {
-  const { match, place, onMove } = props;
+  const { match, card, place, onMove } = props;
   return (
     <Sheet
       visible={!!place}
       onClose={() => onMove()}
+      subtitle={place && noteOn(card, place)}
       title={place ? describePlace(match, place) : ""}
     >
       {place && <CellPad key={place.side + place.cell} {...props} place={place} />}

@@ -1,10 +1,20 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Footprints from "lucide-react-native/icons/footprints";
 import Hand from "lucide-react-native/icons/hand";
-import type { Match } from "../../../core/contracts/matches";
 import { StyleSheet } from "react-native";
 import type { JudgeCall } from "../../../core/contracts/desk";
-import { Button, Column, Icon, PillButton, Row, Text, radius, space, useTheme } from "../../components";
+import type { Match } from "../../../core/contracts/matches";
+import {
+  Button,
+  Column,
+  Icon,
+  PillButton,
+  Row,
+  Text,
+  radius,
+  space,
+  useTheme,
+} from "../../components";
 import { t } from "../../i18n";
 import { setCalling, useTablesCall } from "../../models/desk";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
@@ -41,7 +51,9 @@ export function TablesCall({ match }: { match: Match }) {
     <Row gap="small" style={[styles.call, { backgroundColor: tones[tone].tint }]}>
       <Icon icon={icon} color={tones[tone].text} />
       <Column flex accessible role="status" style={styles.words}>
-        <Text bold tone={tone}>{title}</Text>
+        <Text bold tone={tone}>
+          {title}
+        </Text>
         {!call && <Text variant="caption">{t("desk.call.unsentHint")}</Text>}
       </Column>
       <Button

@@ -194,8 +194,11 @@ test("only the organizer can settle, and only tables that hold the round up", as
   expect(screen.queryByLabelText("Settle table 1")).toBeNull();
   expect(button("Settle table 3")).toBeTruthy();
   expect(button(/^Table 2,.*Mismatch$/)).toBeTruthy();
+});
 
-  await act(() => signInAs({ id: "Ana" }));
+test("another table's player can't settle, and sees no mismatch", async () => {
+  await openAs("Ana");
+  await change(two, { state: "reported", mismatch: true });
   expect(screen.queryByLabelText(/^Settle/)).toBeNull();
   expect(screen.queryByText("Mismatch")).toBeNull();
 });

@@ -136,7 +136,7 @@ test("a running event appears on the Events tab, and each new round arrives by i
     new RegExp(`table ${own?.table} against`, "i"),
   );
 
-  await button(page, /^Round 1.*against/).click();
+  await button(page, /^Round 1 · Finished · (Win|Loss)$/).click();
   await expect(row(page, 1)).toContainText("Final");
 });
 
@@ -198,13 +198,13 @@ test("your table stays pinned as you scroll, and a report on it moves no row", a
   await row(page, 1).hover();
   await page.mouse.wheel(0, 700);
   await expect(pinned).toContainText("Waiting");
-  await row(page, 8).hover();
-  const before = await row(page, 8).boundingBox();
+  await row(page, 12).hover();
+  const before = await row(page, 12).boundingBox();
 
   await report(event, own, own.playerBId);
   await expect(pinned).toContainText("Confirm score");
-  await row(page, 8).hover();
-  expect(await row(page, 8).boundingBox()).toEqual(before);
+  await row(page, 12).hover();
+  expect(await row(page, 12).boundingBox()).toEqual(before);
 
   await page.mouse.wheel(0, -2000);
   await expect(pinned).toBeHidden();
@@ -212,6 +212,26 @@ test("your table stays pinned as you scroll, and a report on it moves no row", a
   await page.mouse.wheel(0, 900);
   await pinned.click();
   await expect(page).toHaveURL(screenPaths.match(own.id));
+});
+
+test("seven tables show beside your own, and stay under a finger as its card grows", async ({
+  server,
+  device,
+}) => {
+  const { event, table, path } = await openRound(server, 20);
+  const own = table(1);
+  const page = await device(event.player(own.playerAId), path);
+  await expectConnection(page, /Live/);
+  await expect(row(page, 7)).toBeInViewport({ ratio: 1 });
+  const before = await row(page, 5).boundingBox();
+
+  const finger = [{ identifier: 1, pageX: 200, pageY: 600 }];
+  await row(page, 5).dispatchEvent("touchstart", { touches: finger, changedTouches: finger });
+  await report(event, own, own.playerBId);
+  await expect(row(page, 1)).toContainText("Finished");
+  expect(await row(page, 5).boundingBox()).toEqual(before);
+  await row(page, 5).dispatchEvent("touchcancel", { changedTouches: finger });
+  await expect(button(page, "Confirm score")).toBeInViewport({ ratio: 1 });
 });
 
 for (const reducedMotion of ["no-preference", "reduce"] as const) {

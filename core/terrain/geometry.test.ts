@@ -1,7 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { type Placement, type Point, describeOverhang, edgeDistances, outlineOf } from "./geometry";
-import { piecesOnTable, startingLayout } from "./layout";
+import {
+  type Placement,
+  type Point,
+  describeOverhang,
+  edgeDistances,
+  outlineOf,
+  partsOf,
+} from "./geometry";
+import { isSample, piecesOnTable, startingLayout } from "./layout";
 
 const piece = (changes: Partial<Placement> = {}): Placement => ({
   shape: "rect",
@@ -15,6 +22,25 @@ const piece = (changes: Partial<Placement> = {}): Placement => ({
 
 const written = (points: Point[]) =>
   points.map(({ x, y }) => `${Number(x.toFixed(3))},${Number(y.toFixed(3))}`).join(" ");
+
+test("the corner of an L is not part of it", () => {
+  const parts = partsOf({ shape: "L", x: 10, y: 6, width: 11.5, depth: 7, rotationDeg: 0 });
+  assert.deepEqual(
+    parts.map(({ width, depth }) => [width, depth]),
+    [
+      [11.5, 2.5],
+      [2.5, 7],
+    ],
+  );
+});
+
+test("the starting layout is a sample until a piece is moved, added or removed", () => {
+  const [first, ...rest] = startingLayout.map((piece) => ({ ...piece, table: null }));
+  assert.equal(isSample([...rest, first!]), true);
+  assert.equal(isSample(rest), false);
+  assert.equal(isSample([...rest, { ...first!, x: 11 }]), false);
+  assert.equal(isSample([...rest, first!, { ...first!, table: 3 }]), false);
+});
 
 test("distances run from each edge to the anchor, to half an inch", () => {
   assert.deepEqual(edgeDistances(piece()), { left: 10, right: 50, top: 6, bottom: 38 });

@@ -11,12 +11,10 @@ import { tableTones } from "./tableLook";
 interface Props {
   matches: Match[];
   scale?: number;
-  /** Leaves out the counts, where filters show them. */
-  compact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function RoundProgress({ matches, scale = 1, compact, style }: Props) {
+export function RoundProgress({ matches, scale = 1, style }: Props) {
   const total = countTables(matches, "all");
   const finished = countTables(matches, "finished");
   const unconfirmed = countTables(matches, "unconfirmed");
@@ -36,17 +34,9 @@ export function RoundProgress({ matches, scale = 1, compact, style }: Props) {
           { value: inPlay, tone: tableTones.inPlay },
         ]}
       />
-      {!compact && (
-        <Text
-          variant="caption"
-          quiet
-          tabular
-          numberOfLines={1}
-          style={scaledType("caption", scale)}
-        >
-          {t("live.progress.rest", { inPlay, waiting: total - finished - inPlay })}
-        </Text>
-      )}
+      <Text variant="caption" quiet tabular numberOfLines={1} style={scaledType("caption", scale)}>
+        {t("live.progress.rest", { inPlay, waiting: total - finished - inPlay })}
+      </Text>
     </Column>
   );
 }

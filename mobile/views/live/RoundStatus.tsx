@@ -29,7 +29,7 @@ export function RoundStatus({ round, event, organizing }: Props) {
         </Text>
       )}
       {!organizing && round.clock && <ClockFace clock={round.clock} scale={0.8} />}
-      <RoundProgress compact matches={round.matches} style={styles.progress} />
+      <RoundProgress matches={round.matches} style={styles.progress} />
     </Row>
   );
   if (!organizing) return standing;

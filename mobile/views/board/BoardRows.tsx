@@ -1,21 +1,25 @@
 import { StyleSheet } from "react-native";
 import type { Measure } from "../../../core/contracts/formats";
-import type { Match } from "../../../core/contracts/matches";
+import type { Match, Score } from "../../../core/contracts/matches";
 import type { Standing } from "../../../core/contracts/standings";
 import type { Seat } from "../../../core/live/board";
-import type { Side } from "../../../core/matches/sides";
+import { type Side, vpOf } from "../../../core/matches/sides";
 import { formatRecord, leadingFigure } from "../../../core/standings/figures";
 import {
   ChangeHighlight,
   Column,
+  NameFirst,
   Row,
   type Tone,
   groupScore,
   scoreCaveat,
   seatLook,
+  shownRunning,
   tableBadge,
 } from "../../components";
 import { t } from "../../i18n";
+import { useRunningScore } from "../../models/runningScores";
+import { RunningVp } from "../live/RunningVp";
 import { BoardText } from "./BoardText";
 import { useBoardScale } from "./boardScale";
 
@@ -28,33 +32,43 @@ function Figure({ tone, children }: { tone?: Tone; children: string | number }) 
   );
 }
 
-function PlayerLine({ match, side }: { match: Match; side: Side }) {
+function Name({ name, detail, faded }: { name: string; detail: string | null; faded: boolean }) {
+  const scale = useBoardScale();
+  return (
+    <NameFirst
+      lineHeight={20 * scale}
+      leastRoom={56 * scale}
+      name={<BoardText bold={!faded} quiet={faded}>{name}</BoardText>}
+      detail={<BoardText variant="caption" quiet>{detail}</BoardText>}
+    />
+  );
+}
+
+function PlayerLine({ match, side, running }: { match: Match; side: Side; running: Score | null }) {
+  const scale = useBoardScale();
   const { name, faction, vp, vpTone, lost } = seatLook(match, side);
   return (
     <Row gap="small">
-      <BoardText bold={!lost} quiet={lost}>
-        {name}
-      </BoardText>
-      <BoardText variant="caption" quiet style={styles.fill}>
-        {faction}
-      </BoardText>
-      <BoardText bold tabular tone={vpTone} quiet={lost} style={styles.fixed}>
+      <Name name={name} detail={faction} faded={lost} />
+      {running && <RunningVp vp={vpOf(running, side)} scale={scale} />}
+      {vp !== null && <BoardText bold tabular tone={vpTone} quiet={lost} style={styles.fixed}>
         {vp}
-      </BoardText>
+      </BoardText>}
     </Row>
   );
 }
 
 export function BoardTable({ match }: { match: Match }) {
-  const { title, tone } = tableBadge(match);
+  const running = shownRunning(match, useRunningScore(match));
+  const { title, tone } = tableBadge(match, running);
   const width = 72 * useBoardScale();
   return (
     <>
       <ChangeHighlight subject={match.id} version={match.version} tone={tone} />
       <Figure tone={tone}>{match.playerBId ? match.table : "–"}</Figure>
       <Column flex>
-        <PlayerLine match={match} side="a" />
-        {!!match.playerBId && <PlayerLine match={match} side="b" />}
+        <PlayerLine match={match} side="a" running={running} />
+        {!!match.playerBId && <PlayerLine match={match} side="b" running={running} />}
       </Column>
       <Column align="flex-end" style={{ width }}>
         <BoardText variant="caption" bold tone={tone}>
@@ -86,12 +100,7 @@ export function BoardStanding({ standing, ranking }: { standing: Standing; ranki
   return (
     <>
       <Figure tone={rank <= 3 ? "accent" : "neutral"}>{rank}</Figure>
-      <BoardText bold={!dropped} quiet={dropped}>
-        {displayName}
-      </BoardText>
-      <BoardText variant="caption" quiet style={styles.fill}>
-        {dropped ? t("live.board.dropped") : faction}
-      </BoardText>
+      <Name name={displayName} detail={dropped ? t("live.board.dropped") : faction} faded={dropped} />
       <BoardText variant="caption" quiet tabular style={styles.fixed}>
         {formatRecord(standing)}
       </BoardText>
@@ -103,7 +112,6 @@ export function BoardStanding({ standing, ranking }: { standing: Standing; ranki
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   fixed: { flexShrink: 0 },
   right: { textAlign: "right" },
 });

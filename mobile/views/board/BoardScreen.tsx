@@ -11,6 +11,8 @@ import { type ShownRound, useShownRound } from "../live/useShownRound";
 import { ConnectionBadge } from "../shared/ConnectionBadge";
 import { Loaded, Pending } from "../shared/Loaded";
 import { useDataAge } from "../shared/useDataAge";
+import { useScreenAwake } from "../../utils/useScreenAwake";
+import { BoardAnnouncement } from "./BoardAnnouncement";
 import { BoardPages } from "./BoardPages";
 import { BoardPanel } from "./BoardPanel";
 import { BoardScale, scaleFor } from "./boardScale";
@@ -36,12 +38,14 @@ function Board({ tournament, shown }: { tournament: Tournament; shown: ShownRoun
         }}
       >
         <BoardPanel tournament={tournament} round={round} beside={beside} />
-        <BoardPages
+        <Column flex gap="small">
+<BoardAnnouncement tournamentId={tournament.id} />
+<BoardPages
           round={round}
           standings={standings}
           ranking={tournament.ranking}
           completed={tournament.state === "completed"}
-        />
+        /></Column>
       </Column>
     </BoardScale>
   );
@@ -53,6 +57,7 @@ export function BoardScreen() {
   const query = useTournament(id);
   const shown = useShownRound(id);
   const age = useDataAge(shown.query);
+  useScreenAwake();
   return (
     <Screen
       wide

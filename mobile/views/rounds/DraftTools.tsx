@@ -3,6 +3,7 @@ import type { Preview } from "../../../core/contracts/drafts";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import type { DraftReview, ReviewedTable } from "../../../core/rounds/review";
 import { Button, Chip, Column, Row, Text, useAnnounce } from "../../components";
+import { RoundPlanButton } from "../desk/RoundPlanButton";
 import { t } from "../../i18n";
 import type { Generate } from "./useGenerate";
 import { usePairAgain } from "./usePairAgain";
@@ -53,9 +54,12 @@ export function DraftTools(props: Props) {
           onPress={again.ask}
         />
       </Row>
-      <Text variant="caption" quiet>
+      <Row gap="small" justify="space-between">
+<Text variant="caption" quiet>
         {t("rounds.draft.hint")}
       </Text>
+<RoundPlanButton round={round} />
+</Row>
       {again.question}
     </Column>
   );

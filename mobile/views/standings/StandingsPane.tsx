@@ -18,7 +18,7 @@ import { t } from "../../i18n";
 import { useAsItStands } from "../../models/runningScores";
 import { useStandings } from "../../models/standings";
 import { useSession } from "../../utils/session";
-import { AsItStands } from "../live/AsItStands";
+import { AsItStandsMark, AsItStandsSwitch } from "../live/AsItStands";
 import { Pending, usableData } from "../shared/Loaded";
 import { useDataAge } from "../shared/useDataAge";
 import { ExportTools } from "./ExportTools";
@@ -78,13 +78,7 @@ export function StandingsPane({ tournament, header }: Props) {
               <>
                 {completed && <Podium tournament={tournament} />}
                 <StandingsStatus round={standings.round} completed={completed} age={age} />
-                {isPlaying && (
-                  <AsItStands
-                    value={projecting}
-                    onChange={setProjecting}
-                    counted={projected?.counted}
-                  />
-                )}
+                {isPlaying && <AsItStandsSwitch value={projecting} onChange={setProjecting} />}
                 <SearchField label={t("standings.search")} value={search} onChange={setSearch} />
               </>
             )}
@@ -113,6 +107,7 @@ export function StandingsPane({ tournament, header }: Props) {
           />
         )}
       />
+      {projecting && isPlaying && <AsItStandsMark counted={projected?.counted} />}
       {own && shown.length > GLANCE && (
         <OwnStanding
           standing={own}

@@ -24,7 +24,7 @@ export function tableBadge(
   if (isCutShort(match)) return { title: t("live.state.cutShort"), tone: "neutral" };
   const state = tableStateOf(match);
   const round = state === "inPlay" && running?.battleRound;
-  const title = round ? t("scorecard.inRound", { round }) : t(`live.state.${state}`);
+  const title = round ? t("match.scorecard.inRound", { round }) : t(`live.state.${state}`);
   return { title, tone: tableTones[state] };
 }
 
@@ -64,8 +64,8 @@ export function describeTable(match: Match, running?: RunningScore | null) {
   const state = [
     tableBadge(match).title,
     scoreCaveat(match),
-    running?.battleRound && t("scorecard.battleRound", { round: running.battleRound }),
-    running && t("scorecard.running", { vpA: running.vpA, vpB: running.vpB }),
+    running?.battleRound && t("match.scorecard.battleRound", { round: running.battleRound }),
+    running && t("match.scorecard.running", { vpA: running.vpA, vpB: running.vpB }),
   ]
     .filter(Boolean)
     .join(", ");

@@ -23,8 +23,8 @@ export function useStartNote(round: RoundSummary | undefined, event = here) {
   const at = (options: Intl.DateTimeFormatOptions) =>
     formatInEventZone(round.startsAt ?? "", event, options);
   const time = at({ hour: "numeric", minute: "2-digit" });
-  if (aheadMs <= NEEDS_A_DAY_MS) return t("desk.plan.starts", { time });
-  return t("desk.plan.startsOn", { day: at({ day: "numeric", month: "short" }), time });
+  if (aheadMs <= NEEDS_A_DAY_MS) return t("live.desk.plan.starts", { time });
+  return t("live.desk.plan.startsOn", { day: at({ day: "numeric", month: "short" }), time });
 }
 
 const tones: Record<RoundSummary["state"], Tone> = {

@@ -1,4 +1,7 @@
+import { desk } from "./desk";
+
 export const live = {
+  desk,
   title: "Match group",
   round: "Round %{number}",
   roundOf: "Round %{number} of %{total}",

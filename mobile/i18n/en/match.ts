@@ -1,4 +1,7 @@
+import { scorecard } from "./scorecard";
+
 export const match = {
+  scorecard,
   title: "Match",
   table: "Table %{table}",
   round: "Round %{round}",

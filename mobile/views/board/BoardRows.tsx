@@ -38,8 +38,16 @@ function Name({ name, detail, faded }: { name: string; detail: string | null; fa
     <NameFirst
       lineHeight={20 * scale}
       leastRoom={56 * scale}
-      name={<BoardText bold={!faded} quiet={faded}>{name}</BoardText>}
-      detail={<BoardText variant="caption" quiet>{detail}</BoardText>}
+      name={
+        <BoardText bold={!faded} quiet={faded}>
+          {name}
+        </BoardText>
+      }
+      detail={
+        <BoardText variant="caption" quiet>
+          {detail}
+        </BoardText>
+      }
     />
   );
 }
@@ -51,9 +59,11 @@ function PlayerLine({ match, side, running }: { match: Match; side: Side; runnin
     <Row gap="small">
       <Name name={name} detail={faction} faded={lost} />
       {running && <RunningVp vp={vpOf(running, side)} scale={scale} />}
-      {vp !== null && <BoardText bold tabular tone={vpTone} quiet={lost} style={styles.fixed}>
-        {vp}
-      </BoardText>}
+      {vp !== null && (
+        <BoardText bold tabular tone={vpTone} quiet={lost} style={styles.fixed}>
+          {vp}
+        </BoardText>
+      )}
     </Row>
   );
 }
@@ -100,7 +110,11 @@ export function BoardStanding({ standing, ranking }: { standing: Standing; ranki
   return (
     <>
       <Figure tone={rank <= 3 ? "accent" : "neutral"}>{rank}</Figure>
-      <Name name={displayName} detail={dropped ? t("live.board.dropped") : faction} faded={dropped} />
+      <Name
+        name={displayName}
+        detail={dropped ? t("live.board.dropped") : faction}
+        faded={dropped}
+      />
       <BoardText variant="caption" quiet tabular style={styles.fixed}>
         {formatRecord(standing)}
       </BoardText>

@@ -7,11 +7,11 @@ import { Column, EmptyState, Screen, space } from "../../components";
 import { t } from "../../i18n";
 import { useStandings } from "../../models/standings";
 import { useTournament } from "../../models/tournaments";
+import { useScreenAwake } from "../../utils/useScreenAwake";
 import { type ShownRound, useShownRound } from "../live/useShownRound";
 import { ConnectionBadge } from "../shared/ConnectionBadge";
 import { Loaded, Pending } from "../shared/Loaded";
 import { useDataAge } from "../shared/useDataAge";
-import { useScreenAwake } from "../../utils/useScreenAwake";
 import { BoardAnnouncement } from "./BoardAnnouncement";
 import { BoardPages } from "./BoardPages";
 import { BoardPanel } from "./BoardPanel";
@@ -39,13 +39,14 @@ function Board({ tournament, shown }: { tournament: Tournament; shown: ShownRoun
       >
         <BoardPanel tournament={tournament} round={round} beside={beside} />
         <Column flex gap="small">
-<BoardAnnouncement tournamentId={tournament.id} />
-<BoardPages
-          round={round}
-          standings={standings}
-          ranking={tournament.ranking}
-          completed={tournament.state === "completed"}
-        /></Column>
+          <BoardAnnouncement tournamentId={tournament.id} />
+          <BoardPages
+            round={round}
+            standings={standings}
+            ranking={tournament.ranking}
+            completed={tournament.state === "completed"}
+          />
+        </Column>
       </Column>
     </BoardScale>
   );

@@ -43,24 +43,24 @@ function Preview({
         isSameScore(each, results.get(each.matchId) ?? null),
       ).length;
       const left = reports.length - count;
-      const done = t("desk.accept.done", { count });
+      const done = t("live.desk.accept.done", { count });
       if (left === 0) announce({ tone: "good", message: done });
       else
         announce({
           tone: "attention",
-          message: `${done} ${t("desk.accept.changed", { count: left })}`,
+          message: `${done} ${t("live.desk.accept.changed", { count: left })}`,
         });
     },
   });
   return (
     <>
-      <Text quiet>{t("desk.accept.hint")}</Text>
+      <Text quiet>{t("live.desk.accept.hint")}</Text>
       <Group>
         {tables.map((match) => (
           <ListRow
             key={match.id}
             title={<Text bold>{describeScore(match, reportOf(match))}</Text>}
-            subtitle={t("desk.accept.by", {
+            subtitle={t("live.desk.accept.by", {
               table: match.table,
               name: (match.reportA ? match.nameA : match.nameB) ?? "",
             })}
@@ -69,7 +69,7 @@ function Preview({
       </Group>
       <ActionError error={accept.error} />
       <Button
-        title={t("desk.accept.confirm", { count: tables.length })}
+        title={t("live.desk.accept.confirm", { count: tables.length })}
         loading={accept.isPending}
         onPress={() =>
           accept.mutate({ ...byId(roundId), body: { reports } }, { onSuccess: onDone })
@@ -93,12 +93,12 @@ export function AcceptReportsButton({ round }: { round: Round }) {
       {tables.length > 0 && (
         <PillButton
           icon={CheckCheck}
-          title={t("desk.accept.action")}
+          title={t("live.desk.accept.action")}
           count={tables.length}
           onPress={() => setPreviewed(tables)}
         />
       )}
-      <Sheet visible={!!previewed} onClose={close} title={t("desk.accept.title")}>
+      <Sheet visible={!!previewed} onClose={close} title={t("live.desk.accept.title")}>
         {previewed && <Preview roundId={round.id} tables={previewed} onDone={close} />}
       </Sheet>
     </>

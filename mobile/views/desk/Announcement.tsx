@@ -48,8 +48,8 @@ function AnnouncementForm({ tournamentId, draft, onDone }: FormProps) {
           <TextField
             {...field}
             autoFocus
-            label={t("desk.announcement.label")}
-            hint={t("desk.announcement.hint")}
+            label={t("live.desk.announcement.label")}
+            hint={t("live.desk.announcement.hint")}
             error={fieldState.error?.message}
             onSubmitEditing={() => handleSubmit(save)()}
           />
@@ -57,14 +57,14 @@ function AnnouncementForm({ tournamentId, draft, onDone }: FormProps) {
       />
       <ActionError error={pin.error} />
       <Button
-        title={t("desk.announcement.pin")}
+        title={t("live.desk.announcement.pin")}
         loading={pin.isPending}
         onPress={() => handleSubmit(save)()}
       />
       {!!text && (
         <Button
           variant="plain"
-          title={t("desk.announcement.takeDown")}
+          title={t("live.desk.announcement.takeDown")}
           disabled={pin.isPending}
           onPress={() => save({ text: "" })}
         />
@@ -81,10 +81,10 @@ export function AnnounceButton({ tournamentId }: Props) {
     <>
       <PillButton
         icon={Megaphone}
-        title={t("desk.announcement.action")}
+        title={t("live.desk.announcement.action")}
         onPress={() => setVisible(true)}
       />
-      <Sheet visible={visible} onClose={close} title={t("desk.announcement.title")}>
+      <Sheet visible={visible} onClose={close} title={t("live.desk.announcement.title")}>
         <AnnouncementForm tournamentId={tournamentId} draft={draft} onDone={close} />
       </Sheet>
     </>

@@ -26,11 +26,15 @@ function ExtraTimeForm({ match, onDone }: { match: Match; onDone(): void }) {
         control={control}
         name="extraMinutes"
         render={(input) => (
-          <MinutesField {...input} label={t("desk.extraTime.label")} presets={[0, 5, 10, 15, 30]} />
+          <MinutesField
+            {...input}
+            label={t("live.desk.extraTime.label")}
+            presets={[0, 5, 10, 15, 30]}
+          />
         )}
       />
       <ActionError error={give.error} />
-      <Button title={t("desk.extraTime.save")} loading={give.isPending} onPress={submit} />
+      <Button title={t("live.desk.extraTime.save")} loading={give.isPending} onPress={submit} />
     </>
   );
 }
@@ -42,13 +46,13 @@ export function ExtraTimeButton({ match }: { match: Match }) {
     <>
       <PillButton
         icon={AlarmClockPlus}
-        title={t("desk.extraTime.action")}
+        title={t("live.desk.extraTime.action")}
         onPress={() => setVisible(true)}
       />
       <Sheet
         visible={visible}
         onClose={close}
-        title={t("desk.extraTime.title", { table: match.table })}
+        title={t("live.desk.extraTime.title", { table: match.table })}
       >
         <ExtraTimeForm match={match} onDone={close} />
       </Sheet>

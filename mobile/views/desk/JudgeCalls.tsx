@@ -15,10 +15,11 @@ function useStanding({ calledAt, judgeId, judgeName }: JudgeCall) {
   const { user } = useSession();
   const calledMs = Date.parse(calledAt);
   const waitedMs = useServerTime(MINUTE_MS, calledMs) - calledMs;
-  if (judgeId === user?.id) return t("desk.call.youAreComing");
-  if (judgeId) return t("desk.call.coming", { name: judgeName || t("desk.call.someone") });
-  if (waitedMs < MINUTE_MS) return t("desk.call.justNow");
-  return t("desk.call.since", { time: formatDuration(waitedMs) });
+  if (judgeId === user?.id) return t("live.desk.call.youAreComing");
+  if (judgeId)
+    return t("live.desk.call.coming", { name: judgeName || t("live.desk.call.someone") });
+  if (waitedMs < MINUTE_MS) return t("live.desk.call.justNow");
+  return t("live.desk.call.since", { time: formatDuration(waitedMs) });
 }
 
 function CallRow({ call }: { call: JudgeCall }) {
@@ -36,13 +37,13 @@ function CallRow({ call }: { call: JudgeCall }) {
         </Text>
       }
       title={<Text bold>{useStanding(call)}</Text>}
-      subtitle={t("desk.call.players", { nameA, nameB })}
+      subtitle={t("live.desk.call.players", { nameA, nameB })}
       actions={
         <Button
           compact
           variant={judgeId ? "tinted" : "filled"}
-          title={t(`desk.call.${word}`)}
-          label={t(`desk.call.${word}Label`, { table })}
+          title={t(`live.desk.call.${word}`)}
+          label={t(`live.desk.call.${word}Label`, { table })}
           agreesTo={word}
           loading={action.isPending}
           onPress={() => action.mutate(byId(matchId), { onError })}
@@ -57,7 +58,7 @@ export function JudgeCalls({ tournamentId }: { tournamentId: string }) {
   const calls = useJudgeCalls(tournamentId);
   if (calls.length === 0) return null;
   return (
-    <Section title={t("desk.call.title")}>
+    <Section title={t("live.desk.call.title")}>
       <Group>
         {calls.map((call) => (
           <CallRow key={call.matchId} call={call} />

@@ -9,7 +9,7 @@ export function RefusedCall() {
   const { id, item, refusal } = useRefusedCall() ?? {};
   const reason = item?.calling && refusal?.message;
   useEffect(() => {
-    if (reason) announce({ tone: "attention", message: t("desk.call.refused", { reason }) });
+    if (reason) announce({ tone: "attention", message: t("live.desk.call.refused", { reason }) });
     if (id) discardCall(id).catch(() => {});
   }, [id, reason, announce]);
   return null;

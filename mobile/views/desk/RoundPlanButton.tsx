@@ -25,19 +25,21 @@ function PlanForm({ round, timeZone, onDone }: FormProps) {
     <>
       <DateTimeField
         clearable
-        label={t("desk.plan.startsAt")}
-        hint={t("desk.plan.startsAtHint")}
+        label={t("live.desk.plan.startsAt")}
+        hint={t("live.desk.plan.startsAtHint")}
         timeZone={timeZone}
         value={startsAt}
         onChange={(chosen) => setChanges({ ...changes, startsAt: chosen })}
       />
-      <Field label={t("desk.plan.layout")}>
+      <Field label={t("live.desk.plan.layout")}>
         <ChipBar wrap>
           {[null, ...layoutSchema.options].map((option) => (
             <Chip
               key={option ?? ""}
               title={
-                option ? t("scorecard.mission.layout", { layout: option }) : t("desk.plan.noLayout")
+                option
+                  ? t("match.scorecard.mission.layout", { layout: option })
+                  : t("live.desk.plan.noLayout")
               }
               selected={option === layout}
               onPress={() => setChanges({ ...changes, layout: option })}
@@ -47,7 +49,7 @@ function PlanForm({ round, timeZone, onDone }: FormProps) {
       </Field>
       <ActionError error={plan.error} />
       <Button
-        title={t("desk.plan.save")}
+        title={t("live.desk.plan.save")}
         loading={plan.isPending}
         onPress={() => plan.mutate({ ...byId(round.id), body: changes }, { onSuccess: onDone })}
       />
@@ -65,13 +67,13 @@ export function RoundPlanButton({ round }: { round: RoundSummary }) {
     <>
       <PillButton
         icon={CalendarClock}
-        title={t("desk.plan.action")}
+        title={t("live.desk.plan.action")}
         onPress={() => setVisible(true)}
       />
       <Sheet
         visible={visible}
         onClose={close}
-        title={t("desk.plan.title", { number: round.number })}
+        title={t("live.desk.plan.title", { number: round.number })}
       >
         <PlanForm round={round} timeZone={tournament.timeZone} onDone={close} />
       </Sheet>

@@ -25,7 +25,7 @@ export function CallJudgeButton({ match }: { match: Match }) {
   return (
     <PillButton
       icon={Hand}
-      title={t("desk.call.action")}
+      title={t("live.desk.call.action")}
       disabled={isUnsent || (!!call && !isWithdrawn)}
       onPress={() => write(() => setCalling(match.id, true))}
     />
@@ -33,10 +33,12 @@ export function CallJudgeButton({ match }: { match: Match }) {
 }
 
 function lookOf(call: JudgeCall | undefined) {
-  if (!call) return { tone: "attention", icon: CloudOff, title: t("desk.call.unsent") } as const;
-  if (!call.judgeId) return { tone: "accent", icon: Hand, title: t("desk.call.waiting") } as const;
-  const name = call.judgeName || t("desk.call.someone");
-  return { tone: "good", icon: Footprints, title: t("desk.call.coming", { name }) } as const;
+  if (!call)
+    return { tone: "attention", icon: CloudOff, title: t("live.desk.call.unsent") } as const;
+  if (!call.judgeId)
+    return { tone: "accent", icon: Hand, title: t("live.desk.call.waiting") } as const;
+  const name = call.judgeName || t("live.desk.call.someone");
+  return { tone: "good", icon: Footprints, title: t("live.desk.call.coming", { name }) } as const;
 }
 
 /** How the call of a player's own table stands. */
@@ -54,13 +56,13 @@ export function TablesCall({ match }: { match: Match }) {
         <Text bold tone={tone}>
           {title}
         </Text>
-        {!call && <Text variant="caption">{t("desk.call.unsentHint")}</Text>}
+        {!call && <Text variant="caption">{t("live.desk.call.unsentHint")}</Text>}
       </Column>
       <Button
         compact
         variant="plain"
         tone={tone}
-        title={t(call?.judgeId ? "desk.call.done" : "desk.call.withdraw")}
+        title={t(call?.judgeId ? "live.desk.call.done" : "live.desk.call.withdraw")}
         onPress={() => write(() => setCalling(match.id, false))}
       />
     </Row>

@@ -71,14 +71,17 @@ export const OwnTable = memo(function OwnTable({ match, side, layout, justPaired
             {match.extraMinutes > 0 && (
               <Badge
                 tone="attention"
-                title={t("desk.extraTime.badge", { minutes: match.extraMinutes })}
+                title={t("live.desk.extraTime.badge", { minutes: match.extraMinutes })}
               />
             )}
             {running ? (
               <Text variant="caption" bold tabular tone="accent">
                 {dotted(
-                  card.battleRound > 0 && t("scorecard.inRound", { round: card.battleRound }),
-                  t("scorecard.own", { own: vpOf(card, side), other: vpOf(card, otherSide(side)) }),
+                  card.battleRound > 0 && t("match.scorecard.inRound", { round: card.battleRound }),
+                  t("match.scorecard.own", {
+                    own: vpOf(card, side),
+                    other: vpOf(card, otherSide(side)),
+                  }),
                 )}
               </Text>
             ) : (

@@ -35,7 +35,9 @@ export function MatchHeading({ match, round, event }: Props) {
         </Text>
         <Row gap="small">
           <Badge {...tableBadge(match)} />
-          {minutes > 0 && <Badge tone="attention" title={t("desk.extraTime.badge", { minutes })} />}
+          {minutes > 0 && (
+            <Badge tone="attention" title={t("live.desk.extraTime.badge", { minutes })} />
+          )}
           {caveat ? (
             <Text variant="caption" quiet>
               {caveat}

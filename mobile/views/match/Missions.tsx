@@ -12,7 +12,7 @@ interface Props {
 }
 
 const LayoutBadge = ({ layout }: Pick<Props, "layout">) =>
-  layout && <Badge title={t("scorecard.mission.layout", { layout })} />;
+  layout && <Badge title={t("match.scorecard.mission.layout", { layout })} />;
 
 /** Both primary missions, the reader's first, and the round's layout. */
 export function Missions({ match, side, layout }: Props) {
@@ -27,7 +27,11 @@ export function Missions({ match, side, layout }: Props) {
             <Column key={each} flex>
               <Text variant="caption" quiet numberOfLines={1}>
                 {side
-                  ? t(each === side ? "scorecard.mission.yours" : "scorecard.mission.theirs")
+                  ? t(
+                      each === side
+                        ? "match.scorecard.mission.yours"
+                        : "match.scorecard.mission.theirs",
+                    )
                   : name}
               </Text>
               <Text bold>{mission}</Text>
@@ -39,10 +43,10 @@ export function Missions({ match, side, layout }: Props) {
             align="center"
             accessible
             role="group"
-            aria-label={t("scorecard.mission.layout", { layout })}
+            aria-label={t("match.scorecard.mission.layout", { layout })}
           >
             <Text variant="caption" quiet>
-              {t("desk.plan.layout")}
+              {t("live.desk.plan.layout")}
             </Text>
             <Text bold>{layout}</Text>
           </Column>
@@ -58,17 +62,17 @@ export function MissionLine({ match, side, layout }: Props & { side: Side }) {
   return (
     <Row gap="small" justify="space-between">
       <Text variant="caption" quiet>
-        {t("scorecard.mission.you")}
+        {t("match.scorecard.mission.you")}
         <Text variant="caption" bold>
           {seatOf(match, side).mission}
         </Text>
         {" · "}
-        {t("scorecard.mission.they")}
+        {t("match.scorecard.mission.they")}
         <Text variant="caption">{seatOf(match, otherSide(side)).mission}</Text>
       </Text>
       {layout && (
         <Text variant="caption" bold style={{ flexShrink: 0 }}>
-          {t("scorecard.mission.layout", { layout })}
+          {t("match.scorecard.mission.layout", { layout })}
         </Text>
       )}
     </Row>

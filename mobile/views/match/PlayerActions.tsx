@@ -76,22 +76,25 @@ export function PlayerActions({ match, side, onMatchScreen }: Props) {
     if (pending) return buttons.await;
     const { length: count } = card.clashes;
     if (count > 0 && !onMatchScreen) {
-      return { main: toCard(t("scorecard.clash.count", { count })), other: buttons[step].main };
+      return {
+        main: toCard(t("match.scorecard.clash.count", { count })),
+        other: buttons[step].main,
+      };
     }
     if (totals && isAtEnd && count === 0) {
       const report: ButtonProps = {
-        title: t("scorecard.report", {
+        title: t("match.scorecard.report", {
           own: vpOf(totals, side),
           other: vpOf(totals, otherSide(side)),
         }),
-        label: t("scorecard.reportLabel", { score: describeScore(match, totals) }),
+        label: t("match.scorecard.reportLabel", { score: describeScore(match, totals) }),
         agreesTo: JSON.stringify(totals),
         onPress: () => sendScore(match, totals, "report"),
       };
       return { main: report, other: enter("match.action.differ") };
     }
     if (totals && step === "play" && !onMatchScreen) {
-      return { main: toCard(t("scorecard.open")), other: buttons.play.main };
+      return { main: toCard(t("match.scorecard.open")), other: buttons.play.main };
     }
     return buttons[step];
   }

@@ -3,8 +3,8 @@ import type { Preview } from "../../../core/contracts/drafts";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import type { DraftReview, ReviewedTable } from "../../../core/rounds/review";
 import { Button, Chip, Column, Row, Text, useAnnounce } from "../../components";
-import { RoundPlanButton } from "../desk/RoundPlanButton";
 import { t } from "../../i18n";
+import { RoundPlanButton } from "../desk/RoundPlanButton";
 import type { Generate } from "./useGenerate";
 import { usePairAgain } from "./usePairAgain";
 
@@ -55,11 +55,11 @@ export function DraftTools(props: Props) {
         />
       </Row>
       <Row gap="small" justify="space-between">
-<Text variant="caption" quiet>
-        {t("rounds.draft.hint")}
-      </Text>
-<RoundPlanButton round={round} />
-</Row>
+        <Text variant="caption" quiet>
+          {t("rounds.draft.hint")}
+        </Text>
+        <RoundPlanButton round={round} />
+      </Row>
       {again.question}
     </Column>
   );

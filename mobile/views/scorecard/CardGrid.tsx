@@ -66,14 +66,14 @@ export function CardGrid({ match, card, first = "a", showsUnsent, onPress }: Pro
     const isHere = (other: Place) => other.side === side && other.cell === cell;
     const vp = valueAt(card, place);
     const unsent = showsUnsent && card.waiting.some(({ item }) => isHere(item));
-    const holds = t("scorecard.holds", {
+    const holds = t("match.scorecard.holds", {
       place: describePlace(match, place),
       vp: describeValue(vp),
     });
     return (
       <CardCell
         key={cell}
-        label={dotted(holds, unsent && t("scorecard.notSent"))}
+        label={dotted(holds, unsent && t("match.scorecard.notSent"))}
         vp={vp}
         unsent={unsent}
         tone={card.clashes.some(isHere) ? "bad" : isCurrent && vp === null ? "accent" : undefined}
@@ -94,7 +94,7 @@ export function CardGrid({ match, card, first = "a", showsUnsent, onPress }: Pro
           tabular
           center
           quiet={!card.isKept}
-          aria-label={t("scorecard.total", facts)}
+          aria-label={t("match.scorecard.total", facts)}
         >
           {facts.vp}
         </Text>
@@ -108,7 +108,7 @@ export function CardGrid({ match, card, first = "a", showsUnsent, onPress }: Pro
       return (
         <Column key={objective} flex>
           <Text variant="caption" quiet center numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {t(`scorecard.${objective}`)}
+            {t(`match.scorecard.${objective}`)}
           </Text>
           <Text
             variant="caption"
@@ -118,17 +118,17 @@ export function CardGrid({ match, card, first = "a", showsUnsent, onPress }: Pro
             tone={vp > OBJECTIVE_CAP ? "attention" : undefined}
             maxFontSizeMultiplier={1.2}
           >
-            {t("scorecard.capped", { vp, cap: OBJECTIVE_CAP })}
+            {t("match.scorecard.capped", { vp, cap: OBJECTIVE_CAP })}
           </Text>
         </Column>
       );
     });
 
   return (
-    <Group role="group" aria-label={t("scorecard.title")}>
+    <Group role="group" aria-label={t("match.scorecard.title")}>
       <Column gap="tiny" style={styles.grid}>
         {line("", total)}
-        {line(t("scorecard.round"), headings)}
+        {line(t("match.scorecard.round"), headings)}
         {BATTLE_ROUNDS.map((round) =>
           line(
             `${round}`,
@@ -136,13 +136,13 @@ export function CardGrid({ match, card, first = "a", showsUnsent, onPress }: Pro
             round === current,
           ),
         )}
-        {line(t("scorecard.end"), (side) => (
+        {line(t("match.scorecard.end"), (side) => (
           <>
             {cellAt(side, "primaryEnd")}
             <Column flex />
           </>
         ))}
-        {line(t("scorecard.ready"), (side) => cellAt(side, "battleReady"))}
+        {line(t("match.scorecard.ready"), (side) => cellAt(side, "battleReady"))}
       </Column>
     </Group>
   );

@@ -34,7 +34,7 @@ function CellPad({ card, place, onEnter, onMove }: Props & { place: Place }) {
       {was !== null && place.cell !== "battleReady" && (
         <Button
           variant="plain"
-          title={t("scorecard.clear")}
+          title={t("match.scorecard.clear")}
           agreesTo={`${was}`}
           onPress={() => enter(null)}
         />
@@ -47,7 +47,7 @@ function CellPad({ card, place, onEnter, onMove }: Props & { place: Place }) {
 function noteOn(card: Cells, { side, cell }: Place) {
   const round = BATTLE_ROUNDS.find((each) => cell === `secondary${each}`);
   const vp = round && card[side][`primary${round}`];
-  return vp === undefined ? undefined : t("scorecard.afterPrimary", { vp });
+  return vp === undefined ? undefined : t("match.scorecard.afterPrimary", { vp });
 }
 
 export function CellSheet(props: Props) {

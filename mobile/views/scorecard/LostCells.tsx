@@ -21,7 +21,7 @@ export function LostCells() {
         count: alike.length,
         reason: first.refusal?.message ?? "",
       };
-      announce({ tone: "attention", message: t("scorecard.lost", facts) });
+      announce({ tone: "attention", message: t("match.scorecard.lost", facts) });
       alike.forEach(({ id }) => told.current.add(id));
       discardCells(alike).catch(() => {});
     }, GATHER_MS);

@@ -37,15 +37,19 @@ function ClashChoice({
     <Notice
       tone="bad"
       icon={GitCompareArrows}
-      title={t("scorecard.clash.title")}
-      message={t("scorecard.clash.message", { place: describePlace(match, clash), mine, theirs })}
+      title={t("match.scorecard.clash.title")}
+      message={t("match.scorecard.clash.message", {
+        place: describePlace(match, clash),
+        mine,
+        theirs,
+      })}
       actions={[
         {
-          title: t("scorecard.clash.keep", { vp: theirs }),
+          title: t("match.scorecard.clash.keep", { vp: theirs }),
           onPress: () => onEnter({ side, cell, vp: was, was }),
         },
         {
-          title: t("scorecard.clash.useMine", { vp: mine }),
+          title: t("match.scorecard.clash.useMine", { vp: mine }),
           onPress: () => onEnter({ side, cell, vp: clash.mine, was }),
         },
       ]}
@@ -77,12 +81,12 @@ export function Scorecard({ match, side, editable }: Props) {
         <Notice
           tone="attention"
           icon={CloudUpload}
-          message={t("scorecard.waiting", { count: card.waiting.length })}
+          message={t("match.scorecard.waiting", { count: card.waiting.length })}
         />
       )}
       {!card.isKept && (
         <Text variant="caption" quiet>
-          {t("scorecard.hint")}
+          {t("match.scorecard.hint")}
         </Text>
       )}
       <CellSheet

@@ -21,7 +21,7 @@ export function VpPad({ values, held, onPick }: Props) {
       {values.map((vp) => (
         <View key={vp} style={[styles.slot, { width }]}>
           <Touchable
-            label={t("scorecard.vp", { vp })}
+            label={t("match.scorecard.vp", { vp })}
             selected={vp === held}
             agreesTo={`${held}`}
             onPress={() => onPick(vp)}

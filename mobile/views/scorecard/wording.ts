@@ -5,13 +5,14 @@ import { seatOf } from "../../../core/matches/sides";
 import { t } from "../../i18n";
 
 export function describeCell(cell: Cell) {
-  if (cell === "primaryEnd" || cell === "battleReady") return t(`scorecard.cell.${cell}`);
+  if (cell === "primaryEnd" || cell === "battleReady") return t(`match.scorecard.cell.${cell}`);
   const objective = cell.startsWith("primary") ? "primary" : "secondary";
-  return t(`scorecard.cell.${objective}`, { round: cell.slice(-1) });
+  return t(`match.scorecard.cell.${objective}`, { round: cell.slice(-1) });
 }
 
 /** "Ana: primary, battle round 2". */
 export const describePlace = (match: Match, { side, cell }: Place) =>
-  t("scorecard.place", { name: seatOf(match, side).name, cell: describeCell(cell) });
+  t("match.scorecard.place", { name: seatOf(match, side).name, cell: describeCell(cell) });
 
-export const describeValue = (vp: number | null) => (vp === null ? t("scorecard.empty") : `${vp}`);
+export const describeValue = (vp: number | null) =>
+  vp === null ? t("match.scorecard.empty") : `${vp}`;

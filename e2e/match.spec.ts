@@ -76,7 +76,8 @@ test("scenario 14: an offline score survives a restart and a lost reply, and cou
   await expect(button(page, /10 from the left, 6 from the top/)).toBeVisible();
 
   wifi(page).heal();
-  wifi(page).cut({ only: /^(GET|SOCKET) / });
+  // A device checks the server's identity before it sends its token.
+  wifi(page).cut({ only: /^(GET|SOCKET) (?!\/api\/identity)/ });
   wifi(page).loseReplies({ ...SCORES, times: 1 });
   await expect(text(page, "Waiting for Bo")).toBeVisible({ timeout: 30_000 });
   const reportIds = wifi(page)

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { MAX_LIST_TEXT_BYTES, isListTextTooLarge } from "../lists/limits";
 import { defineEndpoints } from "./endpoint";
-import { id, idParams, line, optionalLine, pageOf, pageQuery, wholeNumber } from "./fields";
+import { id, idParams, line, optionalLine, pageOf, pageQuery, text, wholeNumber } from "./fields";
 
 export const listLimits = {
   listsPerAccount: 200,
@@ -11,6 +11,8 @@ export const listLimits = {
   units: 500,
   detachments: 20,
   nameLength: 200,
+  linesPerUnit: 200,
+  lineLength: 1000,
   models: 1000,
   points: 100_000,
 };
@@ -33,6 +35,11 @@ export const unitInputSchema = z.object({
   name: line(listLimits.nameLength),
   count: wholeNumber(1, listLimits.models).describe("Its models"),
   points: wholeNumber(0, listLimits.points).describe("The cost of the whole unit"),
+  lines: z
+    .array(text(listLimits.lineLength))
+    .max(listLimits.linesPerUnit)
+    .optional()
+    .describe("Its wargear and the like. If no unit has any, they are read from `rawText`"),
 });
 
 /** A text may state no faction or disposition, and null says so as well as "" does. */
@@ -64,7 +71,14 @@ export const listContentSchema = z.object({
   detachments: z.array(z.string()),
   disposition: z.string(),
   pointsLimit: z.number(),
-  units: z.array(z.object({ name: z.string(), count: z.number(), points: z.number() })),
+  units: z.array(
+    z.object({
+      name: z.string(),
+      count: z.number(),
+      points: z.number(),
+      lines: z.array(z.string()).optional(),
+    }),
+  ),
   rawText: z.string(),
 });
 

@@ -49,7 +49,7 @@ test("a pasted list shows its original while nothing contradicts it", () => {
   }
 });
 
-test("an edit that contradicts the original replaces it", () => {
+test("an edit that contradicts the original replaces it, and keeps the wargear", () => {
   const edits: Partial<ListContent>[] = [
     { units: UNITS.slice(1) },
     { units: UNITS.map((unit) => ({ ...unit, count: 5 })) },
@@ -59,9 +59,10 @@ test("an edit that contradicts the original replaces it", () => {
     { disposition: "Disruption" },
   ];
   for (const edit of edits) {
-    assert.deepEqual(listAsText(listWith({ rawText, ...edit })), {
-      text: listAsText(listWith(edit)).text,
-      originalOutdated: true,
-    });
+    const list = listWith({ rawText, ...edit });
+    const { text, originalOutdated } = listAsText(list);
+    const { warnings, ...readBack } = parseArmyList(text);
+    assert.deepEqual([{ ...readBack, rawText }, originalOutdated], [list, true]);
+    assert.match(text, /Rust Raiders .*\n.*Gaffer\n.*Big wrench/);
   }
 });

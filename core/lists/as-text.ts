@@ -1,11 +1,12 @@
 import { type ListContent, type ListUnit, totalPoints } from "./content";
 import { canonicalFaction, nameKey } from "./names";
 import { parseArmyList } from "./parse/parse-army-list";
+import { withUnitLines } from "./unit-lines";
 
 export type ListText = {
   /** What an organizer or opponent should read as the list. */
   text: string;
-  /** The list was pasted and has since been edited, so `text` is written from its fields. */
+  /** The list was pasted and has since been edited, so `text` is written from its fields and its units' lines. */
   originalOutdated: boolean;
 };
 
@@ -18,7 +19,10 @@ function writeList(list: ListContent): string {
     ["Points limit", String(list.pointsLimit)],
     ["Total", `${totalPoints(list)} points`],
   ].flatMap(([label, value]) => (value ? [`${label}: ${value}`] : []));
-  const units = list.units.map((unit) => `${unit.count}x ${unit.name} (${unit.points} points)`);
+  const units = withUnitLines(list).units.flatMap(({ count, name, points, lines = [] }) => [
+    `${count}x ${name} (${points} points)`,
+    ...lines.map((line) => `  ${line}`),
+  ]);
   return [...header, "", ...units].join("\n").trimEnd();
 }
 
@@ -32,6 +36,7 @@ function contradictsOriginal(list: ListContent): boolean {
   const original = parseArmyList(list.rawText);
   const contradicts = (stated: string | null, now: string) => !!stated && stated !== now;
   return (
+    list.units.some(({ lines }) => lines) ||
     unitsKey(original.units) !== unitsKey(list.units) ||
     contradicts(nameKey(original.faction ?? ""), nameKey(canonicalFaction(list.faction))) ||
     contradicts(detachmentsKey(original.detachments), detachmentsKey(list.detachments)) ||

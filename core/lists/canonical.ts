@@ -2,7 +2,7 @@ import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import type { ListContent } from "./content";
 
-/** Stored hashes depend on this form, so any change to it needs a new number. */
+/** Stored hashes depend on this form, so a change to how any stored list is written needs a new number. */
 const FORM_VERSION = 1;
 
 const LINE_END = /\r\n?|\n/;
@@ -34,10 +34,11 @@ export function canonicalContent(list: ListContent): ListContent {
     detachments: list.detachments.map(canonicalString),
     disposition: canonicalString(list.disposition),
     pointsLimit: list.pointsLimit,
-    units: list.units.map(({ name, count, points }) => ({
+    units: list.units.map(({ name, count, points, lines }) => ({
       name: canonicalString(name),
       count,
       points,
+      ...(lines && { lines: lines.map(canonicalString) }),
     })),
     rawText: canonicalString(list.rawText),
   };
@@ -58,7 +59,12 @@ export function canonicalListText(content: ListContent): string {
     list.detachments,
     list.disposition,
     list.pointsLimit,
-    list.units.map((unit) => [unit.name, unit.count, unit.points]),
+    list.units.map((unit) => [
+      unit.name,
+      unit.count,
+      unit.points,
+      ...(unit.lines ? [unit.lines] : []),
+    ]),
     list.rawText,
   ]);
 }

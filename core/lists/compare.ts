@@ -1,5 +1,8 @@
 import { canonicalContent } from "./canonical";
 import { type ListContent, type ListUnit, totalPoints } from "./content";
+import { matchUnits } from "./match-units";
+import { withUnitLines } from "./unit-lines";
+import { type Gear, compareGear, isWarlord } from "./wargear";
 
 const HEADER_FIELDS = ["name", "faction", "detachments", "disposition", "pointsLimit"] as const;
 export type ListHeaderField = (typeof HEADER_FIELDS)[number];
@@ -12,7 +15,7 @@ export type ListFieldChange = {
   };
 }[ListHeaderField];
 
-export type ListUnitChange = { before: ListUnit; after: ListUnit };
+export type ListUnitChange = { before: ListUnit; after: ListUnit; lost: Gear[]; gained: Gear[] };
 
 export type ListComparison = {
   /** True exactly when the two lists have the same hash. */
@@ -20,42 +23,16 @@ export type ListComparison = {
   fields: ListFieldChange[];
   added: ListUnit[];
   removed: ListUnit[];
-  /** Units that kept their name and changed their models or points. */
+  /** Units that kept their name and changed their models, points or wargear. */
   changed: ListUnitChange[];
+  /** By name, where the title went to another unit. Empty for none. */
+  warlord: { before: string; after: string } | null;
   /** Whether the units that both versions have stand in another order. */
   reordered: boolean;
   /** The later total minus the earlier one. */
   pointsDifference: number;
   textChanged: boolean;
 };
-
-/** What makes two units the same entry, from the closest match to the loosest. */
-const LIKENESSES: ((unit: ListUnit) => string)[] = [
-  (unit) => `${unit.count} ${unit.points} ${unit.name}`,
-  (unit) => `${unit.count} ${unit.name}`,
-  (unit) => unit.name,
-];
-
-/** For each later unit that has one, the earlier unit that it continues. */
-function matchUnits(before: ListUnit[], after: ListUnit[]): Map<ListUnit, ListUnit> {
-  const earlierOf = new Map<ListUnit, ListUnit>();
-  const unmatched = new Set([...before].reverse());
-  for (const likeness of LIKENESSES) {
-    const candidates = new Map<string, ListUnit[]>();
-    for (const unit of unmatched) {
-      const alike = candidates.get(likeness(unit));
-      if (alike) alike.push(unit);
-      else candidates.set(likeness(unit), [unit]);
-    }
-    for (const unit of after) {
-      const earlier = earlierOf.has(unit) ? undefined : candidates.get(likeness(unit))?.pop();
-      if (!earlier) continue;
-      earlierOf.set(unit, earlier);
-      unmatched.delete(earlier);
-    }
-  }
-  return earlierOf;
-}
 
 /** Whether `part` appears within `whole` in order, so that twins never look swapped. */
 function isSubsequence(part: ListUnit[], whole: ListUnit[]): boolean {
@@ -66,6 +43,8 @@ function isSubsequence(part: ListUnit[], whole: ListUnit[]): boolean {
 
 const differ = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(b);
 
+const withoutLines = ({ lines, ...unit }: ListUnit) => unit;
+
 function compareUnits(before: ListUnit[], after: ListUnit[]) {
   const earlierOf = matchUnits(before, after);
   const continued = new Set(earlierOf.values());
@@ -73,28 +52,40 @@ function compareUnits(before: ListUnit[], after: ListUnit[]) {
   const removed = before.filter((unit) => !continued.has(unit));
   const changed = after.flatMap((unit) => {
     const earlier = earlierOf.get(unit);
-    return earlier && differ(earlier, unit) ? [{ before: earlier, after: unit }] : [];
+    if (!earlier || !differ(earlier, unit)) return [];
+    const { lost, gained } = compareGear(earlier, unit);
+    const isChanged =
+      lost.length + gained.length > 0 || differ(withoutLines(earlier), withoutLines(unit));
+    return isChanged ? [{ before: earlier, after: unit, lost, gained }] : [];
   });
+
+  const [former, warlord] = [before.find(isWarlord), after.find(isWarlord)];
+  const keepsTitle = warlord ? !!former && earlierOf.get(warlord) === former : !former;
 
   const stayed = before.filter((unit) => continued.has(unit));
   const arrived = after.filter((unit) => earlierOf.has(unit));
   const reordered =
     added.length + removed.length + changed.length === 0
-      ? differ(before, after)
+      ? differ(before.map(withoutLines), after.map(withoutLines))
       : !isSubsequence(stayed, after) && !isSubsequence(arrived, before);
-  return { added, removed, changed, reordered };
+  const names = { before: former?.name ?? "", after: warlord?.name ?? "" };
+  return { added, removed, changed, reordered, warlord: keepsTitle ? null : names };
 }
 
 export function compareLists(earlier: ListContent, later: ListContent): ListComparison {
   const before = canonicalContent(earlier);
   const after = canonicalContent(later);
+  const units = compareUnits(withUnitLines(before).units, withUnitLines(after).units);
+  const onlyLinesDiffer =
+    differ(before.units, after.units) &&
+    !differ(before.units.map(withoutLines), after.units.map(withoutLines));
   return {
     same: !differ(before, after),
     fields: HEADER_FIELDS.filter((field) => differ(before[field], after[field])).map(
       (field) => ({ field, before: before[field], after: after[field] }) as ListFieldChange,
     ),
-    ...compareUnits(before.units, after.units),
+    ...units,
     pointsDifference: totalPoints(after) - totalPoints(before),
-    textChanged: before.rawText !== after.rawText,
+    textChanged: before.rawText !== after.rawText || onlyLinesDiffer,
   };
 }

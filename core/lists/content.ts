@@ -1,5 +1,11 @@
 /** One datasheet entry: `count` is its models and `points` the cost of the whole unit. */
-export type ListUnit = { name: string; count: number; points: number };
+export type ListUnit = {
+  name: string;
+  count: number;
+  points: number;
+  /** Its wargear, enhancement and the like. Read them through `withUnitLines`. */
+  lines?: string[];
+};
 
 /** Everything that a submitted list is judged on. An empty faction or disposition means none. */
 export type ListContent = {

@@ -1,5 +1,5 @@
 import { listLimits } from "../contracts/lists";
-import type { ListContent } from "./content";
+import type { ListContent, ListUnit } from "./content";
 import type { ParsedList } from "./parse/result";
 
 export const USUAL_POINTS_LIMIT = 2000;
@@ -13,6 +13,20 @@ const asLine = (text: string | null) =>
     .replace(/[\p{Cc}\p{Surrogate}]+/gu, " ")
     .trim();
 
+/** Within the limits of a stored list. */
+export const unitsFromText = (units: ListUnit[], unitLines: string[][] = []): ListUnit[] =>
+  units.slice(0, listLimits.units).map((unit, index) => {
+    const lines = (unitLines[index] ?? [])
+      .slice(0, listLimits.linesPerUnit)
+      .map((line) => line.slice(0, listLimits.lineLength).replace(/[\0\p{Surrogate}]/gu, ""));
+    return {
+      name: asLine(unit.name) || "?",
+      count: within(unit.count, 1, listLimits.models),
+      points: within(unit.points, 0, listLimits.points),
+      ...(lines.length > 0 && { lines }),
+    };
+  });
+
 /** What was read from a text of acceptable size, as a list that can always be saved. */
 export function listFromText(text: string, read: ParsedList, untitled: string): ListContent {
   const faction = asLine(read.faction);
@@ -22,11 +36,7 @@ export function listFromText(text: string, read: ParsedList, untitled: string): 
     detachments: read.detachments.map(asLine).filter(Boolean).slice(0, listLimits.detachments),
     disposition: asLine(read.disposition),
     pointsLimit: within(read.pointsLimit || USUAL_POINTS_LIMIT, 1, listLimits.points),
-    units: read.units.slice(0, listLimits.units).map((unit) => ({
-      name: asLine(unit.name) || "?",
-      count: within(unit.count, 1, listLimits.models),
-      points: within(unit.points, 0, listLimits.points),
-    })),
+    units: unitsFromText(read.units),
     rawText: text,
   };
 }

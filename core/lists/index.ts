@@ -23,3 +23,6 @@ export { isListTextTooLarge, MAX_LIST_TEXT_BYTES } from "./limits";
 export { canonicalFaction, findFaction, nameKey } from "./names";
 export { parseArmyList } from "./parse/parse-army-list";
 export type { ListWarning, ParsedList } from "./parse/result";
+export { asStored, withUnitLines } from "./unit-lines";
+export { findEarlierVersion, newVersionOf } from "./new-version";
+export type { Gear } from "./wargear";

@@ -32,3 +32,9 @@ export function isDispositionText(text: string): boolean {
 export function readDispositions(value: string): string[] {
   return [...new Set(choicesIn(value).map((choice) => englishName(choice) ?? choice))];
 }
+
+/** A line that names one disposition states the choice, and outranks a line that offers several. */
+export function statedChoice(offers: string[][]): string[] {
+  const chosen = offers.filter((offer) => offer.length === 1);
+  return [...new Set((chosen.length > 0 ? chosen : offers).flat())];
+}

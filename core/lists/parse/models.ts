@@ -1,4 +1,3 @@
-import type { ListUnit } from "../content";
 import { nameKey } from "../names";
 import type { Layout } from "./layout";
 import { type Entry, type Nesting, nestingOf, outline, readEntries } from "./outline";
@@ -41,7 +40,18 @@ function modelsByPlace(entries: Entry[], known: Set<Entry>): Entry[] {
   return [leader, troopers].filter((entry) => entry !== undefined);
 }
 
-function countModels(unitName: string, entries: Entry[], nesting: Nesting): number {
+const isPlural = (name: string) => /[sz]$/i.test(withoutBrackets(name));
+
+/** `3x Nurgling Swarm` opens Nurglings, above as many of its weapon. `2x Wagon cannon` is no model. */
+function opensSquad(unitName: string, [first, second]: Entry[]): Entry[] {
+  if (!first || !isSeveral(first) || first.count !== second?.count || !isPlural(unitName))
+    return [];
+  return nouns(unitName).some((noun) => nouns(first.name).includes(noun)) ? [first] : [];
+}
+
+type ModelCount = { count: number; isGuess: boolean };
+
+function countModels(unitName: string, entries: Entry[], nesting: Nesting): ModelCount {
   const isNamedAsModel = nameTestFor(unitName);
   // BattleScribe and ListForge may group models under an option's name.
   const modelsUnder = (entry: Entry) =>
@@ -56,24 +66,36 @@ function countModels(unitName: string, entries: Entry[], nesting: Nesting): numb
         modelsUnder(entry).length > 0,
     ),
   );
-  if (sure.size === 0) return 1;
+  const isFlat = nesting === "none";
+  if (sure.size === 0) {
+    const count = (isFlat && sum(opensSquad(unitName, top))) || 1;
+    return { count, isGuess: isFlat && count === 1 && isPlural(unitName) && top.some(isSeveral) };
+  }
 
   // An entry with no count may be a weapon with parts, so it is a model only beside sure ones.
   const likely = top.filter((entry) => hasWargear(entry) || isVariant(entry));
-  const placed = nesting === "none" && likely.length === 0 ? modelsByPlace(top, sure) : [];
-  const models = [...new Set([...sure, ...likely, ...placed])];
-  return sum(models, (entry) => entry.count ?? (sum(modelsUnder(entry)) || 1));
+  // `9x Fire Warriors` follow a `Fire Warrior Shas'ui`.
+  const leadersNouns = new Set([...sure].flatMap(({ name }) => nouns(name)));
+  const troopers = top.filter(
+    (entry) => isSeveral(entry) && leadersNouns.has(nouns(entry.name).at(-1) ?? ""),
+  );
+  const placed = isFlat && likely.length === 0 ? modelsByPlace(top, sure) : [];
+  const models = [...new Set([...sure, ...likely, ...troopers, ...placed])];
+  return {
+    count: sum(models, (entry) => entry.count ?? (sum(modelsUnder(entry)) || 1)),
+    isGuess: placed.some((entry) => isSeveral(entry) && !troopers.includes(entry)),
+  };
 }
 
-/** Gives each unit its number of models, from its own line or from the lines under it. */
-export function withModelCounts(units: Layout["units"]): ListUnit[] {
+/** Each unit's number of models, from its own line or from the lines under it. */
+export function modelCounts(units: Layout["units"]): ModelCount[] {
   const entriesByUnit = units.map((unit) => readEntries(unit.details));
   const nesting = nestingOf(entriesByUnit);
-  return units.map(({ name, count, points, details }, index) => {
+  return units.map(({ name, count, details }, index) => {
     const entries = entriesByUnit[index] ?? [];
     // Ironbuilt keeps all wargear on a `Weapons:` line, which leaves only models.
     const onlyModels = details.some((line) => !line.bullet && line.field?.key === "weapons");
-    const models = count ?? (onlyModels ? sum(entries) : countModels(name, entries, nesting));
-    return { name, count: Math.max(models, 1), points };
+    if (count === null && !onlyModels) return countModels(name, entries, nesting);
+    return { count: count ?? sum(entries), isGuess: false };
   });
 }

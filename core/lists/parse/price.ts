@@ -9,11 +9,15 @@ const BRACKETED = new RegExp(
   String.raw`[([] ?(?:-?\d{1,3} ?[a-z]{2}, ){0,2}(${NUMBER}) ?${POINTS_WORD}\.?(?:, [^()[\]]{1,40}| limit)? ?[)\]]`,
   "i",
 );
-/** As people type it: `Boyz - 85 pts`, `Boyz 85pts` or `Boyz (85)`. */
+/** As people type it: `Boyz - 85 pts`, `Boyz 85pts (+5)` or `Boyz (85)`; or `Boyz85 Points`, off a web page. */
 const HANDWRITTEN = new RegExp(
-  String.raw`(?: ?[-–—:=,] | |^)(\d{1,2}[,.]\d{3}|\d{1,4}) ?${POINTS_WORD}\.?$| ?[([](\d{2,4})[)\]]$`,
+  String.raw`(?: ?[-–—:=,] | |^|(?<=[a-zà-ÿ)]))(\d{1,2}[,.]\d{3}|\d{1,4}) ?${POINTS_WORD}\.?(?= ?[([][^()[\]]{1,60}[)\]]$| [-–—] |: |$)| ?[([](\d{2,4})[)\]]$`,
   "i",
 );
+
+/** With no word for points: `Boyz - 85`, or only `Boyz 85`. */
+const SET_OFF_NUMBER = / ?[-–—:=] ?(\d{2,4})$/;
+const LAST_NUMBER = / (\d{2,4})$/;
 
 /** A price below this is never taken for a whole army's by its size alone. */
 export const SMALLEST_ARMY = 500;
@@ -40,6 +44,9 @@ export const bracketedPrice = priceReader(BRACKETED);
 const handwrittenPrice = priceReader(HANDWRITTEN);
 
 export const anyPrice = (text: string) => bracketedPrice(text) ?? handwrittenPrice(text);
+
+export const setOffNumber = priceReader(SET_OFF_NUMBER);
+export const lastNumber = priceReader(LAST_NUMBER);
 
 export function withoutBrackets(text: string): string {
   return text.replace(/ ?(?:\([^()]*\)|\[[^[\]]*\])/g, "").trim();

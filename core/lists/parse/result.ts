@@ -13,6 +13,10 @@ export type ListWarning =
   | { code: "chooseDisposition"; options: string[] }
   /** Kept as written, though it is not a disposition that the app knows. */
   | { code: "unknownDisposition"; disposition: string }
+  /** The text doesn't show which of these units' lines are models. */
+  | { code: "unsureModels"; units: string[] }
+  /** Lines with a price that were not counted as units, where no total vouches for the rest. */
+  | { code: "uncountedPrices"; lines: string[] }
   | { code: "totalMismatch"; stated: number; counted: number };
 
 /** What the text states. Whatever it leaves out is null or empty. */

@@ -65,7 +65,7 @@ export function readCombinedTitle(header: Line[]): HeaderFacts {
   );
   // Above a labelled header, a plain line is more likely a chat message than the list's name.
   const title = isLabelled
-    ? (priced ?? lines.find((line) => line.framed && line.price))
+    ? (priced ?? lines.find((line) => line.price && (line.framed || withFaction.includes(line))))
     : (priced ?? withFaction.at(-1) ?? findPricedTitle(lines, (line) => !!line.price));
   if (!title) return {};
   return { ...readSegments(wordsOf(title)), statedTotal: anyPrice(title.text)?.points };

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { parseArmyList } from "../index";
+import { type ParsedList, parseArmyList } from "../index";
 
 /** Lines divided by `|`, and their units as `count name points`. */
 const LISTS: Record<string, [string, string[]]> = {
@@ -52,6 +52,32 @@ const LISTS: Record<string, [string, string[]]> = {
     "Baron (95 pts)|Wagon (70 pts)|Idol (800 pts)",
     ["1 Baron 95", "1 Wagon 70", "1 Idol 800"],
   ],
+  "a unit nested under its leader": [
+    "Baron [95 pts]:|• Leading: Raiders [80 pts]:|• 1x Gaffer: Wrench|• 4x Raider: Bar|Wagon [70 pts]",
+    ["1 Baron 95", "5 Raiders 80", "1 Wagon 70"],
+  ],
+  "a leader that only points to a unit": [
+    "Baron [95 pts]|• Leading: Raiders [80 pts]|Raiders [80 pts]",
+    ["1 Baron 95", "1 Raiders 80"],
+  ],
+  "flat models that share only part of a name": [
+    "Mites (40 pts)|• 3x Mite Swarm|• 3x Fangs|Gun Team (90 pts)|• 1x Gun Trooper Chief: Flag|• 9x Gun Troopers",
+    ["3 Mites 40", "10 Gun Team 90"],
+  ],
+  "a total with no colon": [
+    "Baron - 95 pts|Idol - 800 pts|TOTAL = 895",
+    ["1 Baron 95", "1 Idol 800"],
+  ],
+  "no word for points": ["Orks|Baron - 95|10x Raiders: 80 pts", ["1 Baron 95", "10 Raiders 80"]],
+  "bare numbers": ["Orks|Baron 95|10 Raiders 80", ["1 Baron 95", "10 Raiders 80"]],
+  "copied from a web page": [
+    "Orks|Baron95 Points|• 1x Wrench|Wagon|70 Points",
+    ["1 Baron 95", "1 Wagon 70"],
+  ],
+  "sizes in brackets, and text after the price": [
+    "Raiders (10) : 80 pts(+5)|Looters [5 models] 60 pts - painted",
+    ["10 Raiders 80", "5 Looters 60"],
+  ],
   prose: ["See you at 10, table 12.|I have about 2000 points painted", []],
 };
 
@@ -67,3 +93,54 @@ test("text with no list in it says what is missing", () => {
   const codes = parseArmyList("").warnings.map(({ code }) => code);
   assert.deepEqual(codes, ["noUnits", "noFaction", "noDetachment"]);
 });
+
+test("a priced line that isn't counted is named, unless the stated total vouches for the rest", () => {
+  const warningsOf = (lines: string) =>
+    parseArmyList(`Orks|Speed Mob|${lines}`.replaceAll("|", "\n")).warnings;
+  const units = "Baron (95 pts)|• Raiders (80 pts)|Enhancement: Bolt (20 pts)|Wagon - 70 pts";
+  assert.deepEqual(warningsOf(units), [
+    { code: "uncountedPrices", lines: ["Raiders (80 pts)", "Wagon - 70 pts"] },
+  ]);
+  assert.deepEqual(warningsOf(`${units}|Total: 95`), []);
+  assert.deepEqual(warningsOf("Raiders (80 pts)|• 9x Looter|• 1x Flag"), [
+    { code: "unsureModels", units: ["Raiders"] },
+  ]);
+});
+
+const HEADERS: Record<string, [string, Partial<ParsedList>]> = {
+  "a small army's title that wraps": [
+    "Xenos - Orks - Tin Parade|- [95 pts]|# ++ Army Roster ++ [95 pts]|Detachment: Speed Mob",
+    { name: "Tin Parade", faction: "Orks" },
+  ],
+  "an event's own labels": [
+    "Main faction: Orks|Allied faction: Necrons|Chosen detachment: Speed Mob|My disposition: Disruption",
+    { faction: "Orks", detachments: ["Speed Mob"], disposition: "Disruption" },
+  ],
+  "a detachment's rule beside the detachment": [
+    "Faction: Orks|Detachment: Speed Mob|Detachment Rule: Go Faster",
+    { detachments: ["Speed Mob"] },
+  ],
+  "values under their labels": [
+    "Faction:|Orks|Detachments:|- Speed Mob|- Loot Mob|Disposition:|Disruption",
+    { faction: "Orks", detachments: ["Speed Mob", "Loot Mob"], disposition: "Disruption" },
+  ],
+  "a choice beside the offer": [
+    "Orks|Speed Mob (2 Detachment Points)|Force Dispositions: Disruption, Take and Hold|Disposition: Disruption",
+    { disposition: "Disruption", warnings: [] },
+  ],
+  Spanish: [
+    "Mi lista (95 puntos)|Mil Hijos|Gran Cábala (2 puntos de destacamento)|Activos prioritarios|Fuerza de Choque (2000 puntos)|PERSONAJES",
+    { faction: "Thousand Sons", disposition: "Priority Assets", pointsLimit: 2000, warnings: [] },
+  ],
+};
+
+for (const [title, [lines, expected]] of Object.entries(HEADERS)) {
+  test(`the header above the units: ${title}`, () => {
+    const read = parseArmyList(`${lines}|Baron (95 pts)`.replaceAll("|", "\n"));
+    assert.deepEqual(read, {
+      ...read,
+      ...expected,
+      units: [{ name: "Baron", count: 1, points: 95 }],
+    });
+  });
+}

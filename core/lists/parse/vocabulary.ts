@@ -11,15 +11,18 @@ export const DETACHMENT_POINTS =
 const LABELS = {
   name: "listname rostername armyname nomdelaliste",
   faction: `faction factions factionkeyword factionkeywords factionused factionsused army armyfaction
-    subfaction chapter factiondarmee factionsutilisees motcledefaction fraktion`,
+    subfaction chapter factiondarmee factionsutilisees motcledefaction fraktion
+    faccion fazione`,
   detachments: `detachment detachments detachmentchoice detachmentchoices detachmentused
-    detachmentsused detachement detachements kontingent kontingente`,
+    detachmentsused detachement detachements kontingent kontingente destacamento destacamentos
+    distaccamento distaccamenti`,
   disposition: `disposition dispositions forcedisposition forcedispositions dispositiondesforces
     dispositionsdesforces dispositiondeforce streitmachtdisposition streitmachtdispositionen`,
   limit: "battlesize pointslimit pointlimit formatdebataille tailledebataille",
   total: "total totalpoints totalarmypoints armypoints points totaldespointsdarmee gesamtpunkte",
   /** Says something about a unit or the player, and may carry a price without being a unit. */
   note: `enhancement enhancements e optimisation optimisations verbesserung verbesserungen upgrade
+    mejora mejoras potenziamento potenziamenti
     upgrades warlord weapons wargear selections categories rules abilities note notes secondary
     attachedas attachedto leading ledby supporting player playername team teamname`,
 };
@@ -31,6 +34,26 @@ export const LABEL_BY_KEY = new Map(
   ),
 );
 
+/** Events hand out templates with labels of their own, which are told by a part of a word. */
+export const LABEL_STEMS: [Label | null, RegExp][] = [
+  [null, /allie|secondar|detachmentpoints|^dp/],
+  ["detachments", /detach|kontingent|destacament|distaccament/],
+  ["disposition", /disposi/],
+  ["faction", /faction|fraktion|faccion|fazione|codex/],
+  ["limit", /limit|size/],
+  ["total", /total|^(?:army|list|roster)(?:points|pts|cost|value)/],
+];
+
+/** Notes that name another unit. With a price, they are that unit's own entry. */
+export const ATTACHMENT_KEY = /^(?:leading|ledby|supporting|attachedto)$/;
+
+export const ENHANCEMENT_KEY =
+  /^(?:e|(?:enhancement|optimisation|upgrade|mejora)s?|verbesserung(?:en)?|potenziament[oi])$/;
+
+/** How a unit is marked as the army's Warlord. */
+export const WARLORD_KEY =
+  /^(?:warlord|seigneurdeguerre|kriegsherr|senordelaguerra|generale|signoredellaguerra)$/;
+
 const SECTIONS = words(`
   characters? epichero(?:es)? battleline dedicatedtransports? transports? otherdatasheets? others?
   allied(?:units?)? allies (?:un)?attached(?:units?|characters?)[a-z]? units? infantry vehicles?
@@ -40,6 +63,9 @@ const SECTIONS = words(`
   unites?attachees? infanterie vehicules? erreurs?
   charaktermodelle linientruppen angeschlossene(?:einheit(?:en)?|transportfahrzeuge)
   weiteredatenblatter verbundeteeinheiten fehler
+  personajes? heroesepicos lineadebatalla transportesdedicados otrashojasdedatos unidadesaliadas
+  unidad(?:es)?adjuntas? errores
+  personaggi battaglia trasportiappositi altreschedetecniche unitaalleate
 `);
 /** Tested against a key without its digits, so `Attached unit 2` matches. */
 export const SECTION_KEY = new RegExp(`^(?:${SECTIONS.join("|")})$`);
@@ -49,7 +75,8 @@ export const PLACEHOLDER = /^(?:[-–—?]|none|n\/a|unknown|aucune?|keine?)$/i;
 
 export const ROSTER_HEADING = /^army roster\b/i;
 
-export const FOOTER = /^(?:exported with|created with|export[ée] avec|exportiert mit|https?:)/i;
+export const FOOTER =
+  /^(?:exported with|created with|export[ée] avec|exportiert mit|exportad[oa] con|esportat[oa] con|https?:)/i;
 
 /** Ranks that mark a line as a model even when no wargear is listed under it. */
 export const RANKS =

@@ -4,6 +4,7 @@ import { createTestListSource } from "../server/testing/listSource";
 import { editList, submit } from "../server/testing/lists";
 import { matchAtTableOne } from "../server/testing/matches";
 import { test as base, button, expect, goTo, text } from "./support";
+import { addUnit, saveList } from "./support/lists";
 
 const test = base.extend<{ source: ReturnType<typeof createTestListSource> }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -33,6 +34,10 @@ test("an import fills in lists, and the next raises the alert and keeps edits", 
   await expect(button(page, /Court of Dust.*Updated/)).toBeVisible();
   await expect(button(page, /Scrap Run.*Your edits kept/)).toBeVisible();
 
+  await button(page, /Scrap Run.*Your edits kept/).click();
+  await addUnit(page, "Grots", 10, 40);
+  await saveList(page);
+  await expect.poll(async () => JSON.stringify(await ana.call(api.listLists))).toContain("Grots");
   await button(page, "Replace my edits").click();
   await button(page, "Replace").click();
   await expect(button(page, /Scrap Run.*Updated/)).toBeVisible();

@@ -1,8 +1,9 @@
 import { api } from "../../core/contracts/api";
 import type { ImportChoices, ImportedList } from "../../core/contracts/imports";
 import { useAction } from "./action";
-import { useDrafts } from "./listDrafts";
+import { discardDraft, useDrafts } from "./listDrafts";
 import { listIdOf, listOutbox } from "./listOutbox";
+import { useLists } from "./lists";
 import { useApi } from "./query";
 
 const PENDING_POLL_MS = 3000;
@@ -12,13 +13,27 @@ export const useListAccount = () => useApi(api.getListAccount);
 /** Tells the server which lists this device has edits of, so that it leaves them alone. */
 export function useImportLists(onImported: (report: ImportedList[]) => void) {
   const drafts = useDrafts();
-  const action = useAction(api.importLists, { onSuccess: ({ items }) => onImported(items) });
+  const lists = useLists().data;
+  const action = useAction(api.importLists, {
+    async onSuccess({ items }) {
+      onImported(items);
+      for (const { outcome, list } of items)
+        if (outcome === "updated" && list) await discardDraft(list.id);
+    },
+  });
   function run(replace: ImportChoices["replace"] = []) {
     const queued = listOutbox.own().map(({ item }) => listIdOf(item));
-    const unsent = [...new Set([...queued, ...drafts.map(({ listId }) => listId)])];
-    action.mutate({ body: { unsent, replace } });
+    const unsaved = drafts
+      .map(({ listId }) => listId)
+      .filter((id) => !replace.some(({ listId }) => listId === id));
+    action.mutate({ body: { unsent: [...new Set([...queued, ...unsaved])], replace } });
   }
-  return { ...action, run };
+  /** The edits that go are those on this device now, which may be later than the report's. */
+  function replaceEdits(reported: { id: string; contentHash: string }) {
+    const { id: listId, contentHash } = lists?.find(({ id }) => id === reported.id) ?? reported;
+    run([{ listId, contentHash }]);
+  }
+  return { ...action, run, replaceEdits };
 }
 
 export const useSyncedResults = () =>

@@ -10,7 +10,14 @@ const valuesSchema = armyListSchema
   .extend({
     source: armyListSchema.shape.source,
     pointsLimit: typedNumber,
-    units: z.array(z.object({ name: z.string(), count: typedNumber, points: typedNumber })),
+    units: z.array(
+      z.object({
+        name: z.string(),
+        count: typedNumber,
+        points: typedNumber,
+        lines: z.array(z.string()).optional(),
+      }),
+    ),
   });
 
 /** What the builder's fields hold, valid or not. */

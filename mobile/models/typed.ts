@@ -13,6 +13,7 @@ function createTyped<Value>(name: string, schema: z.ZodType<Value>) {
   return {
     get,
     use: (place: string) => stored.useOwn().find(isAt(place))?.text,
+    usePlaces: () => stored.useOwn().map(({ place }) => place),
     /** Nothing, or an empty text, forgets the place. */
     keep: (place: string, text: Value | undefined) =>
       text ? stored.add({ place, text }, isAt(place)) : stored.removeOwn(isAt(place)),

@@ -12,7 +12,7 @@ import {
 import { Column, Emblem, FactRow, Group, ListRow, Section, Text } from "../../components";
 import { t } from "../../i18n";
 import { TextDifferences } from "./TextDifferences";
-import { describeUnit, figure, fromTo, signed } from "./wording";
+import { describeGear, describeUnit, describeWarlord, figure, fromTo, signed } from "./wording";
 
 const looks = {
   added: { icon: Plus, tone: "good" },
@@ -29,9 +29,11 @@ interface UnitProps {
   kind: keyof typeof looks;
   unit: ListUnit;
   later?: ListUnit;
+  /** What it has lost and gained, in words. */
+  gear?: string;
 }
 
-function UnitDifference({ kind, unit, later = unit }: UnitProps) {
+function UnitDifference({ kind, unit, later = unit, gear }: UnitProps) {
   const difference = {
     added: unit.points,
     removed: -unit.points,
@@ -49,7 +51,9 @@ function UnitDifference({ kind, unit, later = unit }: UnitProps) {
           </Text>
         )
       }
-    />
+    >
+      {!!gear && <Text bold>{gear}</Text>}
+    </ListRow>
   );
 }
 
@@ -71,6 +75,7 @@ export function ListDifferences({ before, after, withoutText }: Props) {
       kind: "changed" as const,
       unit: pair.before,
       later: pair.after,
+      gear: describeGear(pair),
     })),
   ];
   const total = (list: ListContent) => figure(totalPoints(list));
@@ -85,6 +90,12 @@ export function ListDifferences({ before, after, withoutText }: Props) {
               value={fromTo(wordsFor(change.before), wordsFor(change.after))}
             />
           ))}
+          {comparison.warlord && (
+            <FactRow
+              label={t("lists.compare.warlord")}
+              value={describeWarlord(comparison.warlord)}
+            />
+          )}
           {comparison.reordered && (
             <FactRow label={t("lists.field.units")} value={t("lists.compare.reordered")} />
           )}

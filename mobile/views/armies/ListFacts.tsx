@@ -6,13 +6,15 @@ import { figure } from "./wording";
 
 interface Props {
   list: ListContent;
+  /** For a text that states no limit. */
+  withoutLimit?: boolean;
   /** Rows that come before the list's own. */
   children?: ReactNode;
 }
 
-export function ListFacts({ list, children }: Props) {
-  const over = pointsOver(list);
-  const total = t("lists.points.total", {
+export function ListFacts({ list, withoutLimit, children }: Props) {
+  const over = withoutLimit ? 0 : pointsOver(list);
+  const total = t(withoutLimit ? "lists.points.alone" : "lists.points.total", {
     total: figure(totalPoints(list)),
     limit: figure(list.pointsLimit),
   });

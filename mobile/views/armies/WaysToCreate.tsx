@@ -6,13 +6,18 @@ import { Emblem, Group, ListRow } from "../../components";
 import { t } from "../../i18n";
 import { listPaths } from "./listPaths";
 
-const ways = [
-  { name: "build", icon: Hammer, path: listPaths.build },
-  { name: "paste", icon: ClipboardPaste, path: () => listPaths.paste },
-  { name: "import", icon: CloudDownload, path: () => listPaths.import },
-] as const;
+interface Props {
+  /** The tournament that the list is wanted for. */
+  event?: string;
+  onLeave?: () => void;
+}
 
-export function WaysToCreate({ onLeave }: { onLeave?: () => void }) {
+export function WaysToCreate({ event, onLeave }: Props) {
+  const ways = [
+    { name: "paste", icon: ClipboardPaste, path: () => listPaths.paste(event ? { event } : {}) },
+    { name: "build", icon: Hammer, path: listPaths.build },
+    { name: "import", icon: CloudDownload, path: () => listPaths.import },
+  ] as const;
   return (
     <Group>
       {ways.map(({ name, icon, path }) => (

@@ -1,5 +1,5 @@
 import { type ListContent, compareLists } from "../../../core/lists";
-import { UNITS } from "../../../core/lists/testing/exports";
+import { EXPORTS, UNITS } from "../../../core/lists/testing/exports";
 import { listWith } from "../../../core/lists/testing/lists";
 import { describeChange } from "./wording";
 
@@ -17,4 +17,14 @@ test.each<[Partial<ListContent>, string]>([
   [{ rawText: "With a bigger wrench" }, "text edited"],
 ])("sums up change %#", (edit, words) => {
   expect(describeChange(compareLists(listWith(), listWith(edit)))).toBe(words);
+});
+
+test("names a swapped weapon and a new Warlord", () => {
+  const rawText = EXPORTS["official app"].text;
+  const edited = rawText
+    .replace("  • Warlord\n", "")
+    .replace("1x Spiked wheels", "1x Ram\n  • Warlord");
+  expect(describeChange(compareLists(listWith({ rawText }), listWith({ rawText: edited })))).toBe(
+    "Gun Wagon: Spiked wheels → Ram; Warlord: Scrap Baron → Gun Wagon",
+  );
 });

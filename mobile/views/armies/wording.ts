@@ -1,7 +1,13 @@
 import dayjs from "dayjs";
 import relativeTime from "dayjs/plugin/relativeTime";
 import { listLimits } from "../../../core/contracts/lists";
-import type { ListComparison, ListContent, ListUnit } from "../../../core/lists";
+import type {
+  Gear,
+  ListComparison,
+  ListContent,
+  ListUnit,
+  ListUnitChange,
+} from "../../../core/lists";
 import { dotted } from "../../components";
 import { t } from "../../i18n";
 import { serverNow } from "../../utils/serverClock";
@@ -47,26 +53,62 @@ export const describeUnit = (unit: ListUnit, later = unit) =>
     points: fromTo(figure(unit.points), figure(later.points)),
   });
 
-/** "2 units added, 1 removed, +35 points" */
+const listGear = (gear: Gear[]) =>
+  gear.map(({ name, count }) => (count > 1 ? `${count}× ${name}` : name)).join(", ");
+
+/** "Killkannon → Zzap gun", or nothing where a unit's wargear is as it was. */
+export function describeGear({ lost, gained }: Pick<ListUnitChange, "lost" | "gained">) {
+  const [before, after] = [listGear(lost), listGear(gained)];
+  if (before && after) return fromTo(before, after);
+  return before
+    ? t("lists.change.lost", { gear: before })
+    : after && t("lists.change.gained", { gear: after });
+}
+
+export const describeWarlord = ({ before, after }: NonNullable<ListComparison["warlord"]>) =>
+  t("lists.compare.beforeAfter", {
+    before: before || t("lists.compare.noWarlord"),
+    after: after || t("lists.compare.noWarlord"),
+  });
+
+const MOST_UNITS_NAMED = 2;
+
+/** "Battlewagon: Killkannon → Zzap gun; 2 units added, 1 removed, +35 points" */
 export function describeChange(comparison: ListComparison) {
-  const { fields, pointsDifference, reordered, textChanged } = comparison;
+  const { fields, pointsDifference, reordered, textChanged, warlord } = comparison;
+  // More models bring more wargear, which is no news.
+  const rearmed = comparison.changed.filter(
+    (unit) => unit.before.count === unit.after.count && describeGear(unit),
+  );
+  const counts = {
+    added: comparison.added.length,
+    removed: comparison.removed.length,
+    changed: comparison.changed.length - rearmed.length,
+  };
   const units = (["added", "removed", "changed"] as const)
-    .filter((kind) => comparison[kind].length > 0)
+    .filter((kind) => counts[kind] > 0)
     .map((kind, index) =>
       t(index === 0 ? "lists.change.firstUnits" : "lists.change.moreUnits", {
-        count: comparison[kind].length,
+        count: counts[kind],
         verb: t(`lists.change.${kind}`),
       }),
     );
-  return [
+  const named = [
+    ...rearmed
+      .slice(0, MOST_UNITS_NAMED)
+      .map((unit) => t("lists.change.gear", { unit: unit.after.name, change: describeGear(unit) })),
+    ...(warlord ? [t("lists.change.warlord", { change: describeWarlord(warlord) })] : []),
+  ];
+  const unnamed = rearmed.length - MOST_UNITS_NAMED;
+  const summed = [
+    unnamed > 0 && t("lists.change.moreGear", { count: unnamed }),
     ...units,
     pointsDifference !== 0 && t("lists.change.points", { difference: signed(pointsDifference) }),
     ...fields.map(({ field }) =>
       t("lists.change.field", { field: t(`lists.field.${field}`).toLowerCase() }),
     ),
     reordered && t("lists.change.reordered"),
-    textChanged && units.length === 0 && t("lists.change.text"),
-  ]
-    .filter(Boolean)
-    .join(", ");
+    textChanged && units.length + named.length === 0 && t("lists.change.text"),
+  ];
+  return [...named, summed.filter(Boolean).join(", ")].filter(Boolean).join("; ");
 }

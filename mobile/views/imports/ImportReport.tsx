@@ -1,14 +1,14 @@
 import Replace from "lucide-react-native/icons/replace";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import { useState } from "react";
-import type { ImportChoices, ImportedList } from "../../../core/contracts/imports";
+import type { ImportedList } from "../../../core/contracts/imports";
 import { ConfirmSheet, EmptyState, Group, Section } from "../../components";
 import { t } from "../../i18n";
 import { ImportedListRow } from "./ImportedListRow";
 
 interface Props {
   report: ImportedList[];
-  onReplace: (version: ImportChoices["replace"][number]) => void;
+  onReplace: (list: { id: string; contentHash: string }) => void;
 }
 
 const wasTaken = ({ outcome }: ImportedList) =>
@@ -26,7 +26,7 @@ export function ImportReport({ report, onReplace }: Props) {
 
   function replace() {
     const list = replacing?.list;
-    if (list) onReplace({ listId: list.id, contentHash: list.contentHash });
+    if (list) onReplace(list);
     setReplacing(undefined);
   }
 

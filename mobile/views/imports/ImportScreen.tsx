@@ -19,7 +19,7 @@ function Importer() {
   const connect = useAction(api.connectListAccount);
   // Kept apart from the call, so that it stays in view while the next one runs or fails.
   const [report, setReport] = useState<ImportedList[]>();
-  const { run, ...importing } = useImportLists(setReport);
+  const { run, replaceEdits, ...importing } = useImportLists(setReport);
 
   const footer = (
     <>
@@ -57,7 +57,7 @@ function Importer() {
     >
       {account?.sample && <Notice message={t("imports.sampleNotice")} />}
       {report ? (
-        <ImportReport report={report} onReplace={(version) => run([version])} />
+        <ImportReport report={report} onReplace={replaceEdits} />
       ) : (
         <EmptyState
           icon={Download}

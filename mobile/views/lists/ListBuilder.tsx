@@ -11,6 +11,7 @@ import { useDeviceWriter } from "../shared/useDeviceWriter";
 import { ChangedListAlerts } from "../submissions/ChangedListAlerts";
 import { HeaderFields } from "./HeaderFields";
 import { ListTools } from "./ListTools";
+import { PasteNewVersion } from "./PasteNewVersion";
 import { PastedText } from "./PastedText";
 import { RunningTotal } from "./RunningTotal";
 import { UnitFields } from "./UnitFields";
@@ -22,6 +23,7 @@ export function ListBuilder({ listId, list }: { listId: string; list?: DeviceLis
   const { form, save, discard } = useListForm(listId, list);
   const unsaved = useHasDraft(listId);
   const [discarding, setDiscarding] = useState(false);
+  const [discards, setDiscards] = useState(0);
   const [saving, setSaving] = useState(false);
 
   async function saveAndLeave() {
@@ -36,6 +38,7 @@ export function ListBuilder({ listId, list }: { listId: string; list?: DeviceLis
   function discardEdits() {
     setDiscarding(false);
     discard();
+    setDiscards(discards + 1);
     if (!list) goBack(screenPaths.lists);
   }
 
@@ -71,9 +74,11 @@ export function ListBuilder({ listId, list }: { listId: string; list?: DeviceLis
         }
       >
         <ChangedListAlerts listId={listId} disabled={unsaved} />
+        {list && <PasteNewVersion listId={listId} />}
         <HeaderFields />
-        <UnitFields />
-        {(list || form.getValues("rawText") !== "") && <PastedText listId={listId} />}
+        {/* What was removed belongs to the edits, and goes when they are discarded. */}
+        <UnitFields key={discards} />
+        <PastedText listId={list && !unsaved ? listId : undefined} />
       </Screen>
       <ConfirmSheet
         danger

@@ -10,6 +10,7 @@ import { type DeviceList, useLists } from "../../models/lists";
 import { useConnection } from "../../models/live";
 import { refresh } from "../../models/refresh";
 import { useListAlerts } from "../../models/submissions";
+import { pastedText } from "../../models/typed";
 import { useSession } from "../../utils/session";
 import { ExpiredSignIn } from "../account/ExpiredSignIn";
 import { WaysToCreate } from "../armies/WaysToCreate";
@@ -22,6 +23,7 @@ import { SyncNotices, originalOf } from "./SyncNotices";
 /** Drafts that were never saved come first, the latest on top, then the lists. */
 function useArmies(lists: DeviceList[]): Army[] {
   const drafts = useDrafts();
+  const pastedPlaces = pastedText.usePlaces();
   const alerts = useListAlerts();
   const { data: entries = [] } = useEventEntries();
   const neverSaved = drafts
@@ -43,7 +45,7 @@ function useArmies(lists: DeviceList[]): Army[] {
       marks: {
         changed: own.length > waiting.length,
         pending: waiting.length > 0,
-        unsaved: drafts.some(({ listId }) => listId === list.id),
+        unsaved: drafts.some(({ listId }) => listId === list.id) || pastedPlaces.includes(list.id),
         unsynced: list.unsent !== undefined && waiting.length === 0,
         copy: originalOf(list, lists) !== undefined,
       },

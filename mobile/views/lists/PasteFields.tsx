@@ -22,6 +22,14 @@ import { ListFacts } from "../armies/ListFacts";
 import { figure } from "../armies/wording";
 import type { PastedList } from "./usePastedList";
 
+const MOST_QUOTED = 5;
+
+const quote = (lines: string[]) =>
+  [
+    ...lines.slice(0, MOST_QUOTED).map((line) => `“${line}”`),
+    ...(lines[MOST_QUOTED] ? ["…"] : []),
+  ].join(", ");
+
 function wordsFor(warning: ListWarning) {
   switch (warning.code) {
     case "tooLarge":
@@ -32,12 +40,17 @@ function wordsFor(warning: ListWarning) {
         stated: figure(warning.stated),
         counted: figure(warning.counted),
       });
+    case "uncountedPrices":
+      return t("lists.paste.warning.uncountedPrices", { lines: quote(warning.lines) });
+    case "unsureModels":
+      return t("lists.paste.warning.unsureModels", { units: quote(warning.units) });
     default:
       return t(`lists.paste.warning.${warning.code}`, warning);
   }
 }
 
-function Understood({ pasted: { list, read, setDisposition } }: { pasted: PastedList }) {
+/** What the player should check in the text, or still has to choose. */
+function Doubts({ pasted: { list, read, setDisposition } }: { pasted: PastedList }) {
   if (!list || !read) return null;
   const doubts = read.warnings.flatMap(wordsFor);
   const choice = read.warnings.find((warning) => warning.code === "chooseDisposition");
@@ -60,8 +73,16 @@ function Understood({ pasted: { list, read, setDisposition } }: { pasted: Pasted
           </ChipBar>
         </Section>
       )}
+    </>
+  );
+}
+
+export function Understood({ pasted: { list, read } }: { pasted: PastedList }) {
+  if (!list || !read) return null;
+  return (
+    <>
       <Section title={t("lists.paste.understood")}>
-        <ListFacts list={list}>
+        <ListFacts list={list} withoutLimit={read.pointsLimit === null}>
           <FactRow label={t("lists.field.name")} value={list.name} />
         </ListFacts>
       </Section>
@@ -130,7 +151,7 @@ export function PasteFields({ pasted }: { pasted: PastedList }) {
           />
         )}
       </Column>
-      <Understood pasted={pasted} />
+      <Doubts pasted={pasted} />
     </>
   );
 }

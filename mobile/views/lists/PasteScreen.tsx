@@ -1,78 +1,55 @@
-import { router } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import { screenPaths } from "../../../core/screenPaths";
-import { Button, Row, Screen, goBack, useAnnounce } from "../../components";
+import { Screen } from "../../components";
 import { t } from "../../i18n";
-import { keepDraft } from "../../models/listDrafts";
-import { saveList } from "../../models/lists";
+import { useLists } from "../../models/lists";
 import { randomId } from "../../utils/randomId";
 import { useSession } from "../../utils/session";
-import { listPaths } from "../armies/listPaths";
+import { ListProblems } from "../armies/ListProblems";
+import type { PasteParams } from "../armies/listPaths";
 import { SignInPrompt } from "../shared/SignInPrompt";
-import { useDeviceWriter } from "../shared/useDeviceWriter";
-import { PasteFields } from "./PasteFields";
+import { PasteButtons } from "./PasteButtons";
+import { PasteFields, Understood } from "./PasteFields";
+import { VersionPreview } from "./VersionPreview";
+import { usePasteOutcome } from "./usePasteOutcome";
 import { usePastedList } from "./usePastedList";
 
 function PasteForm() {
-  const announce = useAnnounce();
-  const write = useDeviceWriter();
-  const pasted = usePastedList("new");
+  const params = useLocalSearchParams<PasteParams>();
+  const edited = useLists().data?.find(({ id }) => params.edit && id === params.list);
+  const pasted = usePastedList(params.list ?? "new", edited?.rawText);
   // Made once, so that a second tap saves the same list.
-  const [listId] = useState(randomId);
-  const values = pasted.list && { ...pasted.list, source: "paste" as const };
-
-  async function save() {
-    if (!values) return;
-    await saveList(listId, values, null);
-    await pasted.forget();
-    announce({ tone: "good", message: t("lists.builder.saved", { list: values.name }) });
-    goBack(screenPaths.lists);
-  }
-
-  async function correct() {
-    if (!values) return;
-    await keepDraft({ listId, values, baseHash: null });
-    await pasted.forget();
-    router.replace(listPaths.build(listId));
-  }
+  const [newId] = useState(randomId);
+  const outcome = usePasteOutcome(pasted, params, newId);
+  const { list, earlier, events } = outcome;
+  const limits = new Set(events.map(({ tournament }) => tournament.pointsLimit));
 
   return (
     <Screen
       scroll
-      title={t("lists.paste.title")}
+      title={t(earlier ? "lists.paste.newVersion" : "lists.paste.title")}
+      subtitle={earlier?.name}
       parent={screenPaths.lists}
-      footer={
-        <Row gap="small">
-          <Button
-            variant="tinted"
-            title={t("lists.paste.correct")}
-            disabled={!values}
-            onPress={() => write(correct)}
-            style={styles.half}
-          />
-          <Button
-            title={t("common.save")}
-            disabled={!values}
-            onPress={() => write(save)}
-            style={styles.half}
-          />
-        </Row>
-      }
+      footer={<PasteButtons outcome={outcome} newId={newId} onTaken={pasted.forget} />}
     >
       <PasteFields pasted={pasted} />
+      {list &&
+        [...limits].map((limit) => <ListProblems key={limit} own list={list} eventLimit={limit} />)}
+      {earlier ? (
+        <VersionPreview outcome={outcome} earlier={earlier} />
+      ) : (
+        <Understood pasted={pasted} />
+      )}
     </Screen>
   );
 }
 
 export function PasteScreen() {
-  const { user } = useSession();
-  if (user) return <PasteForm key={user.id} />;
+  if (useSession().user) return <PasteForm />;
   return (
     <Screen title={t("lists.paste.title")} parent={screenPaths.lists}>
       <SignInPrompt message={t("lists.signIn")} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -1,54 +1,24 @@
-import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
+import { router } from "expo-router";
+import Pencil from "lucide-react-native/icons/pencil";
 import { useDeferredValue, useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { type ListContent, listAsText } from "../../../core/lists";
-import { Button, Group, Notice, Section, Sheet, Text } from "../../components";
+import { type ListContent, asStored, listAsText } from "../../../core/lists";
+import { Button, Group, Notice, Section, Text } from "../../components";
 import { t } from "../../i18n";
-import { useDeviceWriter } from "../shared/useDeviceWriter";
-import { PasteFields } from "./PasteFields";
+import { listPaths } from "../armies/listPaths";
 import { useListFields } from "./useListForm";
-import { usePastedList } from "./usePastedList";
 
-function PasteOver({ listId, onDone }: { listId: string; onDone: () => void }) {
-  const { getValues, reset } = useListFields();
-  const write = useDeviceWriter();
-  const pasted = usePastedList(listId, getValues("rawText"));
-
-  function replaceList() {
-    const { list, read } = pasted;
-    if (!list || !read) return;
-    // What the text leaves out stays as the player had it.
-    const earlier = getValues();
-    reset(
-      {
-        ...list,
-        source: earlier.source === "import" ? "import" : "paste",
-        name: earlier.name || list.name,
-        faction: list.faction || earlier.faction,
-        detachments: list.detachments.length > 0 ? list.detachments : earlier.detachments,
-        disposition: list.disposition || earlier.disposition,
-        pointsLimit: read.pointsLimit ? list.pointsLimit : earlier.pointsLimit,
-      },
-      { keepDefaultValues: true },
-    );
-    void write(pasted.forget);
-    onDone();
-  }
-
-  return (
-    <>
-      <PasteFields pasted={pasted} />
-      <Button title={t("lists.paste.use")} disabled={!pasted.list} onPress={replaceList} />
-    </>
-  );
-}
-
-function Original() {
+/** The original of a pasted list. It can be edited once the list is saved, and has a `listId`. */
+export function PastedText({ listId }: { listId: string | undefined }) {
   const { control } = useListFields();
   // Comparing reads the whole text again, which must not hold up typing.
   const values = useDeferredValue(useWatch({ control }) as ListContent);
   const [shown, setShown] = useState(false);
-  const outdated = useMemo(() => listAsText(values).originalOutdated, [values]);
+  const outdated = useMemo(
+    () => !!values.rawText && listAsText(asStored(values)).originalOutdated,
+    [values],
+  );
+  if (!values.rawText) return null;
   return (
     <Section
       title={t("lists.builder.pastedText")}
@@ -67,29 +37,15 @@ function Original() {
           {values.rawText.trim()}
         </Text>
       </Group>
+      {listId && (
+        <Button
+          variant="tinted"
+          tone="neutral"
+          icon={Pencil}
+          title={t("lists.builder.editText")}
+          onPress={() => router.push(listPaths.paste({ list: listId, edit: "1" }))}
+        />
+      )}
     </Section>
-  );
-}
-
-/** The original of a pasted list, and the way to replace the list with a newer export. */
-export function PastedText({ listId }: { listId: string }) {
-  const { control } = useListFields();
-  const rawText = useWatch({ control, name: "rawText" });
-  const [pasting, setPasting] = useState(false);
-  const title = t(rawText === "" ? "lists.builder.pasteOver" : "lists.builder.editText");
-  return (
-    <>
-      {rawText !== "" && <Original />}
-      <Button
-        variant="tinted"
-        tone="neutral"
-        icon={ClipboardPaste}
-        title={title}
-        onPress={() => setPasting(true)}
-      />
-      <Sheet tall visible={pasting} onClose={() => setPasting(false)} title={title}>
-        <PasteOver listId={listId} onDone={() => setPasting(false)} />
-      </Sheet>
-    </>
   );
 }

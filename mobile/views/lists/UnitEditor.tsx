@@ -118,7 +118,14 @@ export function UnitEditor({ index, open, onOpenChange, onDuplicate, onRemove, o
       }
     >
       {(open || atFault) && (
-        <UnitInputs index={index} onOpenChange={onOpenChange} onNext={onNext} />
+        <>
+          <UnitInputs index={index} onOpenChange={onOpenChange} onNext={onNext} />
+          {!!values?.lines?.length && (
+            <Text variant="caption" quiet>
+              {values.lines.join("\n")}
+            </Text>
+          )}
+        </>
       )}
     </ListRow>
   );

@@ -2,16 +2,17 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useFieldArray } from "react-hook-form";
 import { listLimits } from "../../../core/contracts/lists";
-import { Button, Group, Section, Text, useAnnounce } from "../../components";
+import { Button, Group, Notice, Section, Text } from "../../components";
 import { t } from "../../i18n";
+import type { ListValues } from "../../models/listDrafts";
 import { UnitEditor } from "./UnitEditor";
 import { isBlankUnit, useListFields } from "./useListForm";
 
 export function UnitFields() {
-  const announce = useAnnounce();
   const { control, getValues } = useListFields();
   const { fields, append, insert, remove } = useFieldArray({ control, name: "units" });
   const [openIndex, setOpenIndex] = useState<number>();
+  const [removed, setRemoved] = useState<{ index: number; unit: ListValues["units"][number] }>();
   const hasRoom = fields.length < listLimits.units;
   const unitAt = (index: number) => ({ ...getValues(`units.${index}`) });
 
@@ -31,14 +32,13 @@ export function UnitFields() {
     const unit = unitAt(index);
     remove(index);
     setOpenIndex(undefined);
-    if (isBlankUnit(unit)) return;
-    announce({
-      message: t("lists.builder.unitRemoved", { unit: unit.name }),
-      action: {
-        title: t("lists.alert.undo"),
-        onPress: () => insert(index, unit, { shouldFocus: false }),
-      },
-    });
+    setRemoved(isBlankUnit(unit) ? undefined : { index, unit });
+  }
+
+  function undo() {
+    if (removed)
+      insert(Math.min(removed.index, fields.length), removed.unit, { shouldFocus: false });
+    setRemoved(undefined);
   }
 
   return (
@@ -57,6 +57,13 @@ export function UnitFields() {
             />
           ))}
         </Group>
+      )}
+      {removed && (
+        <Notice
+          tone="neutral"
+          message={t("lists.builder.unitRemoved", { unit: removed.unit.name })}
+          actions={[{ title: t("lists.alert.undo"), onPress: undo }]}
+        />
       )}
       <Button
         variant="tinted"

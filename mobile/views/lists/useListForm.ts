@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useMemo } from "react";
 import { type Resolver, useForm, useFormContext } from "react-hook-form";
 import { type ListInput, listInputSchema } from "../../../core/contracts/lists";
-import { USUAL_POINTS_LIMIT } from "../../../core/lists";
+import { USUAL_POINTS_LIMIT, asStored, withUnitLines } from "../../../core/lists";
 import { type ListValues, discardDraft, findDraft, keepDraft } from "../../models/listDrafts";
 import { type DeviceList, saveList } from "../../models/lists";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
@@ -30,7 +30,7 @@ const filledIn = (list: ListValues): ListValues => ({
   pointsLimit: list.pointsLimit,
   units: list.units
     .filter((unit) => !isBlankUnit(unit))
-    .map(({ name, count, points }) => ({ name, count, points })),
+    .map(({ name, count, points, lines }) => ({ name, count, points, ...(lines && { lines }) })),
   rawText: list.rawText,
   source: list.source,
 });
@@ -42,7 +42,7 @@ export function useListForm(listId: string, list: DeviceList | undefined) {
   const write = useDeviceWriter();
   const savedHash = list?.contentHash ?? null;
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the hash stands for the content
-  const saved = useMemo(() => (list ? filledIn(list) : blankList), [savedHash]);
+  const saved = useMemo(() => (list ? filledIn(withUnitLines(list)) : blankList), [savedHash]);
   const form = useForm({ resolver, defaultValues: findDraft(listId)?.values ?? saved });
 
   useEffect(() => {
@@ -71,7 +71,11 @@ export function useListForm(listId: string, list: DeviceList | undefined) {
     await form.handleSubmit((valid) => void (input = valid))();
     if (!input) return undefined;
     const draft = findDraft(listId);
-    const version = await saveList(listId, input, draft ? draft.baseHash : savedHash);
+    const version = await saveList(
+      listId,
+      asStored({ ...input, rawText: input.rawText ?? "" }),
+      draft ? draft.baseHash : savedHash,
+    );
     await discardDraft(listId);
     return version;
   }

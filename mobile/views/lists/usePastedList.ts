@@ -26,6 +26,7 @@ export function usePastedList(place: string, startingText = "") {
     error: reading.error,
     read: reading.read,
     list: reading.list && { ...reading.list, disposition: disposition ?? reading.list.disposition },
+    chosenDisposition: disposition,
     setDisposition,
     setText(typed: string) {
       setText(typed);

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Button, ConfirmSheet } from "../../components";
 import { t } from "../../i18n";
 import { useDeleteAccount } from "../../models/signOut";
-import { UnsentWarning } from "./UnsentWarning";
+import { UnsentWarning } from "../shared/UnsentWarning";
 import { useLeaveAccount } from "./useLeaveAccount";
 
 export function DeleteAccountButton() {

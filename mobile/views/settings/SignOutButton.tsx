@@ -4,7 +4,7 @@ import { Button, ConfirmSheet } from "../../components";
 import { t } from "../../i18n";
 import { signOut } from "../../models/signOut";
 import { useUnsentCount } from "../../utils/unsent";
-import { UnsentWarning } from "./UnsentWarning";
+import { UnsentWarning } from "../shared/UnsentWarning";
 import { useLeaveAccount } from "./useLeaveAccount";
 
 export function SignOutButton() {

@@ -5,7 +5,7 @@ import { BannerProvider, RootView, ThemeProvider } from "../../components";
 import { DataProvider } from "../../models/DataProvider";
 import { useFreshUser } from "../../models/account";
 import { useThemePreference } from "../../models/theme";
-import { keepAppOnDevice } from "../../utils/keepAppOnDevice";
+import { registerServiceWorker } from "../../utils/registerServiceWorker";
 import { useServerAddress } from "../../utils/serverAddress";
 import { RefusedCall } from "../desk/RefusedCall";
 import { ScoreDelivery } from "../match/ScoreDelivery";
@@ -40,7 +40,7 @@ function Content() {
 
 export function AppRoot() {
   const theme = useThemePreference();
-  useEffect(keepAppOnDevice, []);
+  useEffect(registerServiceWorker, []);
   return (
     <SafeAreaProvider>
       <ThemeProvider preference={theme}>

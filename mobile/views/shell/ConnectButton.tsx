@@ -1,7 +1,7 @@
 import { Button, Notice } from "../../components";
 import { t } from "../../i18n";
 import type { useConnectToServer } from "../../models/server";
-import { UnsentWarning } from "../settings/UnsentWarning";
+import { UnsentWarning } from "../shared/UnsentWarning";
 
 interface Props {
   address: string;

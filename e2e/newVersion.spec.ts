@@ -55,7 +55,7 @@ test("any paste of a known list asks, and a new footer changes nothing", async (
   await button(phone, "Update").click();
   await expect(text(phone, /^This is the same as Tin Parade/)).toBeVisible();
 
-  await field(phone, "List text").fill("Tin Parade (0 points)\nOrks\nlost in the post");
+  await field(phone, "List text").fill("Tin Parade (995 points)\nOrks\nlost in the post");
   await expect(text(phone, /so it can't replace Tin Parade/)).toBeVisible();
   await expect(button(phone, "Save")).toBeDisabled();
 

@@ -39,7 +39,7 @@ export function PasteButtons({ outcome, newId, onTaken }: Props) {
   async function save(content: ListContent, submits: boolean) {
     const saved = await store(content);
     // Queued before the screen goes, so that the list never shows as changed in between.
-    const submitted = submits && submitTo(events, saved, resubmits);
+    const submitted = submits && submitTo(events.map((event) => ({ ...event, list: saved })));
     await onTaken();
     goBack(screenPaths.lists);
     if (submitted) return submitted;

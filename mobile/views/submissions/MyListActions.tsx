@@ -1,4 +1,5 @@
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
+import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import Pencil from "lucide-react-native/icons/pencil";
 import Repeat from "lucide-react-native/icons/repeat";
 import Send from "lucide-react-native/icons/send";
@@ -32,12 +33,16 @@ export function MyListActions({ tournament, registration, onSubmit, onAsk, onLea
     listStatus === "none"
       ? [{ title: t("lists.submit.open"), icon: Send, onPress: onSubmit }]
       : [{ title: t("lists.submit.another"), icon: Repeat, onPress: onSubmit }];
+  const go = (path: Href) => () => {
+    onLeave();
+    router.push(path);
+  };
   if (list) {
-    const onPress = () => {
-      onLeave();
-      router.push(listPaths.edit(list.id));
-    };
-    whileOpen.unshift({ title: t("lists.mine.edit"), icon: Pencil, onPress });
+    const paste = listPaths.paste({ list: list.id, event: tournament.id });
+    whileOpen.unshift(
+      { title: t("lists.paste.newVersion"), icon: ClipboardPaste, onPress: go(paste) },
+      { title: t("lists.mine.edit"), icon: Pencil, onPress: go(listPaths.edit(list.id)) },
+    );
   }
   return (
     <Column gap="small">

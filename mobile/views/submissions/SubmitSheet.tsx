@@ -1,4 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import Send from "lucide-react-native/icons/send";
 import { useState } from "react";
 import type { Registration } from "../../../core/contracts/registrations";
@@ -14,6 +16,7 @@ import { submitList } from "../../models/submissions";
 import { ListFacts } from "../armies/ListFacts";
 import { ListProblems } from "../armies/ListProblems";
 import { WaysToCreate } from "../armies/WaysToCreate";
+import { listPaths } from "../armies/listPaths";
 import { ActionError } from "../shared/ActionError";
 import { Pending } from "../shared/Loaded";
 import { ListChoice, chosenAmong } from "./ListChoice";
@@ -52,7 +55,7 @@ function SubmitForm({ tournament, registration, onClose }: Props) {
     return (
       <>
         <Text quiet>{t("lists.submit.noLists")}</Text>
-        <WaysToCreate onLeave={onClose} />
+        <WaysToCreate event={tournament.id} onLeave={onClose} />
       </>
     );
   }
@@ -61,6 +64,16 @@ function SubmitForm({ tournament, registration, onClose }: Props) {
   return (
     <>
       <ListChoice lists={lists} chosen={chosen} eventLimit={eventLimit} onChoose={setChosenId} />
+      <Button
+        compact
+        variant="plain"
+        icon={ClipboardPaste}
+        title={t("lists.ways.paste")}
+        onPress={() => {
+          onClose();
+          router.push(listPaths.paste({ event: tournament.id }));
+        }}
+      />
       {chosen && (
         <Section title={t("lists.submit.fillsIn")}>
           <ListFacts

@@ -2,8 +2,9 @@ import { useState } from "react";
 import { useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useEventEntries } from "../../models/listQueries";
-import { type ListAlert, restoreSubmitted, submitList } from "../../models/submissions";
+import { type ListAlert, restoreSubmitted } from "../../models/submissions";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
+import { useSubmitToEvents } from "./useSubmitToEvents";
 
 export function useAlertActions() {
   const announce = useAnnounce();
@@ -11,23 +12,7 @@ export function useAlertActions() {
   const { data: entries = [] } = useEventEntries();
   const [sending, setSending] = useState<ListAlert[]>([]);
 
-  async function resubmit(alerts: ListAlert[]) {
-    const outcomes = await Promise.all(
-      alerts.map(({ tournament, registration, list }) =>
-        submitList(tournament.name, registration, list),
-      ),
-    );
-    const refused = outcomes.find((outcome) => outcome.state === "refused");
-    if (refused) return announce({ tone: "bad", message: refused.message });
-    if (outcomes.some(({ state }) => state === "queued")) {
-      return announce({ tone: "attention", message: t("lists.alert.queued") });
-    }
-    const event = alerts[0]?.tournament.name ?? "";
-    announce({
-      tone: "good",
-      message: t("lists.alert.resubmitted", { count: alerts.length, event }),
-    });
-  }
+  const submitToEvents = useSubmitToEvents();
 
   async function restore(alert: ListAlert) {
     const undo = await restoreSubmitted(alert, entries);
@@ -43,7 +28,7 @@ export function useAlertActions() {
       sending.some(({ registration }) => registration.id === registrationId),
     async resubmit(alerts: ListAlert[]) {
       setSending((earlier) => [...earlier, ...alerts]);
-      await write(() => resubmit(alerts));
+      await write(() => submitToEvents(alerts));
       setSending((earlier) => earlier.filter((alert) => !alerts.includes(alert)));
     },
     restore: (alert: ListAlert) => write(() => restore(alert)),

@@ -13,6 +13,7 @@ import { StuckScores } from "../match/StuckScores";
 import { NotificationDelivery } from "../notifications/NotificationDelivery";
 import { LostCells } from "../scorecard/LostCells";
 import { UnseenFailures } from "../shared/UnseenFailures";
+import { SubmissionDelivery } from "../submissions/SubmissionDelivery";
 import { AppOffer } from "./AppOffer";
 import { CrashScreen } from "./CrashScreen";
 import { Navigator } from "./Navigator";
@@ -27,6 +28,7 @@ function Content() {
       {hasServer && (
         <>
           <ScoreDelivery />
+          <SubmissionDelivery />
           <LostCells />
           <RefusedCall />
           <StuckScores />

@@ -27,6 +27,10 @@ interface Props {
   onClose: () => void;
 }
 
+/** Only an open sheet shows a refusal itself. Otherwise it stays on the device, as a notice. */
+const forgetRefused = ({ cause }: Error) =>
+  void (typeof cause === "string" && listOutbox.remove(cause).catch(() => {}));
+
 function SubmitForm({ tournament, registration, onClose }: Props) {
   const { name: eventName, pointsLimit: eventLimit } = tournament;
   const announce = useAnnounce();
@@ -36,8 +40,7 @@ function SubmitForm({ tournament, registration, onClose }: Props) {
     async mutationFn(list: DeviceList) {
       const outcome = await submitList(eventName, registration, list);
       if (outcome.state !== "refused") return outcome.state;
-      await listOutbox.remove(outcome.attempt.id);
-      throw new Error(outcome.message);
+      throw new Error(outcome.message, { cause: outcome.attempt.id });
     },
     onSuccess(state) {
       onClose();
@@ -92,7 +95,7 @@ function SubmitForm({ tournament, registration, onClose }: Props) {
         icon={Send}
         disabled={!chosen}
         loading={submit.isPending}
-        onPress={() => chosen && submit.mutate(chosen)}
+        onPress={() => chosen && submit.mutate(chosen, { onError: forgetRefused })}
       />
     </>
   );

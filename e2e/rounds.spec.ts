@@ -172,6 +172,7 @@ test("paper slips are typed without a pause, and the last round ends on the podi
   await page.keyboard.type("1\n55\n55\n2\n55\n55\n");
   await expect(text(page, /^Table 1 is confirmed as A 72, B 60/)).toBeVisible();
   await button(page, "Close round 1 and finish").click();
+  await button(page, "Finish tournament").click();
   await expect(text(page, "Tournament complete")).toBeVisible();
   await expect(button(page, /^Rank 1, F, 3 points/)).toBeVisible();
   const { matches } = await latestRound(event);
@@ -195,8 +196,9 @@ test("pasted walk-ins are paired, and a round taken back stays in the log", asyn
   await publish(page, 1);
   const [match] = (await latestRound(event)).matches;
   await event.organizer.call(api.scoreMatch, { ...byId(match!.id), body: { vpA: 91, vpB: 19 } });
-  await button(page, "Take back").click();
-  await button(page, "Take back round 1").click();
+  await button(page, "More").click();
+  await button(page, /^Take back round 1/).click();
+  await button(page, "Take it back").click();
   await expect(button(page, "Generate pairings")).toBeVisible();
   await button(page, "Log").click();
   await expect(button(page, /^Round 1 taken back.*91.*19/)).toBeVisible();

@@ -91,6 +91,7 @@ test("a private event's standings and pairings print and export, with names as t
 
   const downloading = page.waitForEvent("download");
   await button(page, "Export CSV").click();
+  await button(page, /^Standings As they are/).click();
   const download = await downloading;
   expect(download.suggestedFilename()).toBe("winter-open-standings-after-round-1.csv");
   const rows = parse(await readFile(await download.path()), { bom: true });

@@ -107,6 +107,7 @@ for (const [place, host] of [
         await expect(button(spectator, new RegExp(`, ${name}, ${total} points`))).toBeVisible();
       await button(desk, new RegExp(`^Close round ${round}`)).click();
     }
+    await button(desk, "Finish tournament").click();
     await expect(text(spectator, "Completed")).toBeVisible();
     await expect(text(spectator, /^Final$/)).toBeVisible();
   });

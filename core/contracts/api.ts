@@ -1,6 +1,5 @@
 import { accountEndpoints } from "./accounts";
 import { deskEndpoints } from "./desk";
-import { scorecardEndpoints } from "./scorecards";
 import { importEndpoints } from "./imports";
 import { invitationEndpoints } from "./invitations";
 import { listEndpoints } from "./lists";
@@ -9,10 +8,12 @@ import { notificationEndpoints } from "./notifications";
 import { playerNoteEndpoints } from "./playerNotes";
 import { profileEndpoints } from "./profile";
 import { registrationEndpoints } from "./registrations";
+import { repairEndpoints } from "./repairs";
 import { reviewEndpoints } from "./review";
 import { rosterEndpoints } from "./roster";
 import { roundEndpoints } from "./rounds";
 import { runningEndpoints } from "./running";
+import { scorecardEndpoints } from "./scorecards";
 import { staffEndpoints } from "./staff";
 import { standingsEndpoints } from "./standings";
 import { statsEndpoints } from "./stats";
@@ -41,6 +42,7 @@ export const api = {
   ...rosterEndpoints,
   ...playerNoteEndpoints,
   ...roundEndpoints,
+  ...repairEndpoints,
   ...runningEndpoints,
   ...matchEndpoints,
   ...scorecardEndpoints,

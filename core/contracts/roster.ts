@@ -74,6 +74,14 @@ export const rosterEndpoints = defineEndpoints({
     allowed: ["pairing"],
     body: z.object({ table: tableNumber.nullable(), was }),
   },
+  setClub: {
+    ...onRegistration,
+    method: "PUT",
+    path: "/registrations/:id/club",
+    summary: "Name the club that a player is in, or none with null",
+    allowed: ["player", "roster"],
+    body: z.object({ club: clubName, was }),
+  },
   requestLateEntry: {
     ...onRegistration,
     path: "/tournaments/:id/late-entries",

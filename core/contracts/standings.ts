@@ -61,7 +61,13 @@ const ledgerSchema = z.object({
 });
 export type Ledger = z.output<typeof ledgerSchema>;
 
-export const printoutKindSchema = z.enum(["pairingsByName", "pairingsByTable", "standings"]);
+export const printoutKindSchema = z.enum([
+  "pairingsByName",
+  "pairingsByTable",
+  "slips",
+  "standings",
+  "games",
+]);
 export type PrintoutKind = z.output<typeof printoutKindSchema>;
 
 const printoutFormatSchema = z.enum(["html", "csv"]);
@@ -90,12 +96,14 @@ export const standingsEndpoints = defineEndpoints({
   getPrintout: {
     ...ofTournament,
     path: "/tournaments/:id/printout",
-    summary: "Pairings or standings, as a page to print or as CSV",
+    summary: "Pairings, result slips, standings or every game, as a page to print or as CSV",
     allowed: ["viewer"],
     query: z.object({
       kind: printoutKindSchema,
       format: printoutFormatSchema,
-      roundId: id.optional().describe("For pairings. The latest published round if left out"),
+      roundId: id
+        .optional()
+        .describe("For pairings and slips. The latest published round if left out"),
     }),
     reply: textFileSchema,
   },

@@ -83,3 +83,50 @@ test("points out what may be a title or half a name, and keeps it", () => {
     "unknownFaction",
   ]);
 });
+
+const factionsIn = (text: string) => playersIn(text).map(({ faction }) => faction);
+
+test("knows a faction by a ranking site's name, a sub-faction, a nickname or its singular", () => {
+  const spoken = {
+    "Space Marines (Astartes)": "Space Marines",
+    "Night Lords": "Chaos Space Marines",
+    "Space Marines - Blood Angels": "Blood Angels",
+    "Dark Angels (Space Marines)": "Dark Angels",
+    "Imperium - Adeptus Astartes - Ultramarines": "Space Marines",
+    "Orks (War Horde)": "Orks",
+    "the Nids": "Tyranids",
+    "Grey Knight": "Grey Knights",
+  };
+  for (const separator of ["\t", ", ", " - "]) {
+    const lines = Object.keys(spoken).map(
+      (cell, index) => `Player ${"I".repeat(index + 1)}${separator}${cell}`,
+    );
+    assert.deepEqual(factionsIn(lines.join("\n")), Object.values(spoken));
+  }
+  assert.deepEqual(findings("Ann, Orks, Necrons"), ["1 unplaced Necrons"]);
+});
+
+test("a name that is also an army's nickname stays a name", () => {
+  assert.deepEqual(playersIn("Eldar, Orks\nTom Guard\nCustodes, Jo Li"), [
+    { displayName: "Eldar", faction: "Orks", nationality: null },
+    { displayName: "Tom Guard", faction: null, nationality: null },
+    { displayName: "Jo Li", faction: "Adeptus Custodes", nationality: null },
+  ]);
+});
+
+test("under a header, only the header's separator parts cells", () => {
+  assert.deepEqual(playersIn("Name,Club,Army\nJo Li,Bears: A - Team,Xenos - Necrons"), [
+    { displayName: "Jo Li", faction: "Necrons", nationality: null, club: "Bears: A - Team" },
+  ]);
+});
+
+test("reads a club after a faction and a country, and a disposition anywhere", () => {
+  assert.deepEqual(playersIn("Ann Weber, Orks, take and hold, DE, Bears"), [
+    { ...ANN, club: "Bears", disposition: "Take and Hold" },
+  ]);
+});
+
+test("asks whether a word is a first name or a country, and skips ways to reach somebody", () => {
+  assert.deepEqual(findings("Miller, Chad\nJo Li, Chad"), ["1 nameOrCountry Chad", "ok"]);
+  assert.deepEqual(playersIn("Ann Weber <ann@example.test>, +49 30 1234567, Orks, DE"), [ANN]);
+});

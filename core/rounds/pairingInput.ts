@@ -1,12 +1,13 @@
 import type { Basis, Contender } from "../contracts/drafts";
-import { canonicalFaction, nameKey } from "../lists/names";
+import { nameKey } from "../lists/names";
 import type { PairingInput, PairingPlayer } from "../pairing";
+import { factionName } from "../roster/guessFaction";
 
 /** Equal for two spellings of one club. */
 export const clubKey = (club?: string | null) => (club ? nameKey(club) || club : null);
 
 /** Equal for two spellings of one faction. */
-export const factionKey = (faction: string | null) => clubKey(faction && canonicalFaction(faction));
+export const factionKey = (faction: string | null) => clubKey(faction && factionName(faction));
 
 export const byesOf = ({ games }: Contender) =>
   games.filter(({ opponentId }) => opponentId === null).length;

@@ -69,3 +69,15 @@ test("a fixed table follows its player through a swap", () => {
     "7 DF",
   ]);
 });
+
+test("a bye swapped to somebody who has had one is named as their second", () => {
+  const { basis } = aPreview();
+  const players = basis.players
+    .slice(0, 5)
+    .map((player) =>
+      player.id === "D" ? { ...player, games: [{ round: 1, opponentId: null }] } : player,
+    );
+  const draft = aPreview({ basis: { ...basis, players }, swaps: [["B", "D"]] });
+  assert.deepEqual(reviewDraft(draft).extraBye, { name: "Dev", count: 2 });
+  assert.equal(reviewDraft({ ...draft, swaps: [] }).extraBye, null);
+});

@@ -35,3 +35,11 @@ export function planMatches(
 
 export const playersAt = ({ playerAId, playerBId }: Omit<PlannedMatch, "table">) =>
   playerBId ? [playerAId, playerBId] : [playerAId];
+
+/** The matches whose table and players none of the others has. */
+export function matchesNotIn<Seats extends PlannedMatch>(others: PlannedMatch[], matches: Seats[]) {
+  const seats = ({ table, playerAId, playerBId }: PlannedMatch) =>
+    [table, playerAId, playerBId].join();
+  const known = new Set(others.map(seats));
+  return matches.filter((match) => !known.has(seats(match)));
+}

@@ -7,12 +7,18 @@ import { useApi } from "./query";
 import { refresh } from "./refresh";
 import { write } from "./write";
 
+const JUST_MADE_MS = 2000;
+
 /**
  * A draft that shows each swap at once and saves it behind the scenes, one call at a time.
  * Swaps that fail to save leave the screen again, so what it shows is what would be published.
  */
-export function useDraft(roundId: string) {
-  const query = useApi(api.getPreview, byId(roundId));
+export function useDraft(roundId: string, isBeingGenerated: boolean) {
+  // Generating replies with the preview, so a fetch beside it would only delay the screen.
+  const query = useApi(api.getPreview, byId(roundId), {
+    enabled: !isBeingGenerated,
+    staleTime: JUST_MADE_MS,
+  });
   const stored = query.data?.preview;
   const [unsaved, setUnsaved] = useState<Swap[] | null>(null);
   const wanted = useRef(unsaved);

@@ -2,12 +2,13 @@ import { api } from "../../core/contracts/api";
 import { byId } from "../../server/testing/events";
 import { submitNewList } from "../../server/testing/lists";
 import { takeBack } from "../../server/testing/rounds";
-import { type SimulatedEvent, drawRules } from "./event";
+import { type SimulatedEvent, drawFormat, drawRules } from "./event";
 import type { RecordedGame } from "./record";
 
 // Few of each, and one far commoner, so that the rules can't always be kept.
 const FACTIONS = ["Orks", "Orks", "Orks", "Necrons", "Aeldari", "Tyranids", null];
 const NATIONS = ["GB", "GB", "GB", "GB", "DE", "PL", "US"];
+const CLUBS = ["Owls", "OWLS", "Owls", "Wolves", "Wolves", null];
 
 export async function addWalkIns(event: SimulatedEvent, count: number) {
   const { organizer, tournament, record, pick } = event;
@@ -15,6 +16,7 @@ export async function addWalkIns(event: SimulatedEvent, count: number) {
     displayName: `Walk-in ${record.players.length + index}`,
     faction: pick(FACTIONS) ?? null,
     nationality: pick([...NATIONS, null]) ?? null,
+    club: pick(CLUBS) ?? null,
   }));
   const { items } = await organizer.call(api.addWalkIns, {
     ...byId(tournament.id),
@@ -38,8 +40,17 @@ export async function addAccount(event: SimulatedEvent) {
   if (isLate) await organizer.call(api.admitLateEntry, byId(registrationId));
   const faction = pick(FACTIONS) ?? null;
   if (faction) await submitNewList(Object.assign(person, { registrationId }), { faction });
+  const club = pick(CLUBS) ?? null;
+  await person.call(api.setClub, { ...byId(registrationId), body: { club } });
   event.accounts.set(person.id, person);
-  record.players.push({ id: person.id, registrationId, faction, nationality, dropped: false });
+  record.players.push({
+    id: person.id,
+    registrationId,
+    faction,
+    nationality,
+    club,
+    dropped: false,
+  });
   await event.did(isLate ? "late entry" : "join");
 }
 
@@ -69,11 +80,22 @@ async function changeRules(event: SimulatedEvent) {
   await event.did("rule change");
 }
 
+async function changeFormat(event: SimulatedEvent) {
+  const body = {
+    ...drawFormat(event.draw),
+    scoring: { ...event.record.scoring, byeVp: event.draw(101) },
+  };
+  await event.organizer.call(api.editTournament, { ...byId(event.tournament.id), body });
+  Object.assign(event.record, body);
+  await event.did("format change");
+}
+
 async function fixTable(event: SimulatedEvent) {
   const player = event.pick(event.active);
   if (!player) return;
   const body = { table: 1 + event.draw(6) };
   await event.organizer.call(api.fixTable, { ...byId(player.registrationId), body });
+  player.fixedTable = body.table;
   await event.did("fixed table");
 }
 
@@ -124,6 +146,7 @@ export async function incident(event: SimulatedEvent) {
     addOne,
     addAccount,
     changeRules,
+    changeFormat,
     fixTable,
   ];
   await event.pick(kinds)?.(event);

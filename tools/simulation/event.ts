@@ -1,5 +1,11 @@
 import assert from "node:assert/strict";
 import { api } from "../../core/contracts/api";
+import {
+  type Format,
+  measureSchema,
+  pairingOrderSchema,
+  presets,
+} from "../../core/contracts/formats";
 import type { Tournament } from "../../core/contracts/tournaments";
 import { RULES } from "../../core/pairing/testing/events";
 import { type Draw, seededDraw, shuffled } from "../../core/pairing/testing/random";
@@ -11,6 +17,22 @@ import type { EventRecord } from "./record";
 
 export const drawRules = (draw: Draw) =>
   shuffled(RULES, draw).map((rule) => ({ rule, enabled: draw(4) > 0 }));
+
+/** One of the presets, or a custom format. */
+export function drawFormat(draw: Draw) {
+  const first = draw(2) ? "points" : "battlePoints";
+  const tieBreaks = shuffled(
+    measureSchema.options.filter((measure) => measure !== first),
+    draw,
+  );
+  const custom: Format = {
+    ranking: [first, ...tieBreaks.slice(0, draw(5))],
+    pairingOrder: pairingOrderSchema.options[draw(3)]!,
+  };
+  const format: Format = Object.values(presets)[draw(5)] ?? custom;
+  const battleScale = { drawWithin: draw(25), step: 1 + draw(10), bye: draw(21) };
+  return { ...format, battleScale, rotateTables: draw(2) > 0 };
+}
 
 /** One event on a real server, with the simulation's own record of it. */
 export class SimulatedEvent {
@@ -24,8 +46,7 @@ export class SimulatedEvent {
     readonly organizer: Person,
     readonly tournament: Tournament,
   ) {
-    const { scoring, pairingRules: rules } = tournament;
-    this.record = { scoring, rules, players: [], rounds: [] };
+    this.record = { ...tournament, rules: tournament.pairingRules, players: [], rounds: [] };
   }
 
   static async create(server: TestServer, seed: number) {
@@ -35,6 +56,7 @@ export class SimulatedEvent {
       roundCount: 1 + draw(7),
       scoring: { win: 3 + draw(3), draw: 1 + draw(2), loss: draw(2), byeVp: draw(101) },
       pairingRules: drawRules(draw),
+      ...drawFormat(draw),
     });
     return new SimulatedEvent(server, draw, organizer, tournament);
   }

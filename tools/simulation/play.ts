@@ -1,13 +1,15 @@
 import assert from "node:assert/strict";
 import { api } from "../../core/contracts/api";
+import { presetOf } from "../../core/contracts/formats";
 import type { Round } from "../../core/contracts/rounds";
 import { shuffled } from "../../core/pairing/testing/random";
 import { assertRefused } from "../../server/testing/client";
 import { byId } from "../../server/testing/events";
-import { bare, generateNextRound } from "../../server/testing/rounds";
+import { bare, generateNextRound, previewOf } from "../../server/testing/rounds";
 import { addAccount, addWalkIns, correct, drop, incident, settle, takeBackLatest } from "./actions";
-import { checkPairing, checkSeating } from "./checks";
+import { checkPairing, checkRotation, checkSeating, toRecordedGames } from "./checks";
 import type { SimulatedEvent } from "./event";
+import { exchange, repair } from "./repairs";
 
 /** Most fields are small enough for an exhaustive search. Seats stay free for late entries. */
 function drawFieldSize({ chance, draw }: SimulatedEvent) {
@@ -33,7 +35,9 @@ async function openRound(event: SimulatedEvent) {
     body: { replaces: version },
   });
   checkSeating(record, draft);
-  await event.did(`pairing: ${checkPairing(record, await event.standings(), draft)}`);
+  const order = (await previewOf(event, id)).basis.players.map((player) => player.id);
+  event.steps.push(`format: ${presetOf(record)}`);
+  await event.did(`pairing: ${checkPairing(record, order, draft)}`);
   if (chance(10)) await swapTwo(event, draft);
   if (chance(8)) {
     await (chance(50) ? drop(event) : addWalkIns(event, 1));
@@ -43,10 +47,11 @@ async function openRound(event: SimulatedEvent) {
 
   const round = await organizer.call(api.publishRound, bare(draft.id));
   checkSeating(record, round);
-  const games = round.matches.map(({ id, playerAId: a, playerBId: b }) =>
-    b ? { id, a, b } : { id, a, b, result: "bye" as const },
-  );
-  record.rounds.push({ id: round.id, games });
+  if (record.rotateTables) {
+    checkRotation(record, round);
+    event.steps.push("rotation");
+  }
+  record.rounds.push({ id: round.id, games: toRecordedGames(round) });
   await event.did("publish");
   return record.rounds.at(-1);
 }
@@ -55,12 +60,18 @@ async function playRound(event: SimulatedEvent) {
   const { organizer, chance, draw } = event;
   const round = await openRound(event);
   if (!round) return;
-  const games = shuffled(round.games, draw).filter(({ b }) => b);
-  const mishapAt = chance(6) ? draw(games.length) : -1;
-  const incidentAt = draw(games.length * 3);
-  for (const [index, game] of games.entries()) {
-    if (index === mishapAt) return takeBackLatest(event);
-    if (index === incidentAt) await incident(event);
+  const mishapAt = chance(6) ? draw(round.games.length) : -1;
+  const incidentAt = draw(round.games.length * 2);
+  for (let step = 0; ; step++) {
+    if (step === mishapAt) return takeBackLatest(event);
+    if (step === incidentAt) {
+      await incident(event);
+      if (chance(40)) await drop(event);
+      if (chance(70)) await repair(event);
+      if (chance(25)) await exchange(event);
+    }
+    const game = event.pick(round.games.filter(({ result }) => !result));
+    if (!game) break;
     await event.did(await settle(event, game));
   }
   await organizer.call(api.closeRound, byId(round.id));

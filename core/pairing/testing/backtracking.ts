@@ -1,4 +1,4 @@
-import type { Pairing, PairingInput, PairingPlayer, PairingRule } from "..";
+import type { Pairing, PairingInput, PairingPlayer, PairingRule, Seating, Seats } from "..";
 
 const BREACHES: Record<PairingRule, (a: PairingPlayer, b: PairingPlayer) => number> = {
   repeat: (a, b) => a.opponents.filter((id) => id === b.id).length,
@@ -6,10 +6,55 @@ const BREACHES: Record<PairingRule, (a: PairingPlayer, b: PairingPlayer) => numb
   nationality: (a, b) => Number(a.nationality !== null && a.nationality === b.nationality),
 };
 
+const withFewestByes = (players: readonly PairingPlayer[]) =>
+  players.filter(({ byes }) => players.every((other) => other.byes >= byes));
+
+/** The players once these tables are played and this bye is had. */
+const afterRound = (players: readonly PairingPlayer[], { tables, bye }: Seating) =>
+  players.map((player) => ({
+    ...player,
+    byes: player.byes + Number(player.id === bye),
+    opponents: [
+      ...player.opponents,
+      ...tables.flatMap(({ a, b }) => (a === player.id ? b : b === player.id ? a : [])),
+    ],
+  }));
+
+/** Tries every round after every other, and remembers the histories that led nowhere. */
+function canPlay(players: PairingPlayer[], rounds: number, failed: Set<string>): boolean {
+  if (rounds === 0) return true;
+  const history = players.map(({ opponents, byes }) => [byes, opponents.toSorted()]).join(";");
+  if (failed.has(history)) return false;
+  const hasTooFewLeft = ({ id, opponents }: PairingPlayer) =>
+    players.filter((other) => other.id !== id && !opponents.includes(other.id)).length < rounds;
+  if (players.length % 2 === 0 && players.some(hasTooFewLeft)) return false;
+
+  const seat = (tables: Seats[], bye: string | null, [a, ...rest]: PairingPlayer[]): boolean =>
+    a
+      ? rest.some(
+          (b, at) =>
+            !a.opponents.includes(b.id) &&
+            seat([...tables, { a: a.id, b: b.id }], bye, rest.toSpliced(at, 1)),
+        )
+      : canPlay(afterRound(players, { tables, bye }), rounds - 1, failed);
+  const byes = players.length % 2 ? withFewestByes(players).map(({ id }) => id) : [null];
+  if (
+    byes.some((bye) =>
+      seat(
+        [],
+        bye,
+        players.filter(({ id }) => id !== bye),
+      ),
+    )
+  )
+    return true;
+  failed.add(history);
+  return false;
+}
+
 /** The right pairing by its definition: tries every one from the top. Shares no engine code. */
-export function pairByBacktracking({ players, rules }: PairingInput): Pairing {
-  const fewestByes = Math.min(...players.map(({ byes }) => byes));
-  const bye = players.length % 2 ? players.findLast(({ byes }) => byes === fewestByes)!.id : null;
+export function pairByBacktracking({ players, rules, lookAhead }: PairingInput): Pairing {
+  const bye = players.length % 2 ? withFewestByes(players).at(-1)!.id : null;
   const seated = players.filter(({ id }) => id !== bye);
   const totals = [...new Set(seated.map(({ points }) => points))].sort((a, b) => b - a);
 
@@ -25,12 +70,35 @@ export function pairByBacktracking({ players, rules }: PairingInput): Pairing {
     };
   };
 
-  let best: Pairing = { tables: [], bye, penalty: Infinity, movement: Infinity };
-  const search = (pairing: Pairing, [a, ...rest]: PairingPlayer[]) => {
-    if ((pairing.penalty - best.penalty || pairing.movement - best.movement) >= 0) return;
-    if (!a) best = pairing;
-    else rest.forEach((b, at) => search(withTable(pairing, a, b), rest.toSpliced(at, 1)));
+  const everyone = [...players, ...(lookAhead?.seatedElsewhere ?? [])];
+  const avoidsRepeats = rules.some(({ rule, enabled }) => enabled && rule === "repeat");
+  const laterRounds = avoidsRepeats && everyone.length <= 12 ? (lookAhead?.rounds ?? 0) : 0;
+  const failed = new Set<string>();
+
+  let best: Pairing = { tables: [], bye, penalty: 0, movement: 0 };
+  let bestCosts = [Infinity];
+  const beatsBest = (costs: number[]) =>
+    (costs.map((cost, at) => cost - bestCosts[at]!).find((gap) => gap !== 0) ?? 0) < 0;
+  const search = (pairing: Pairing, clubmates: number, [a, ...rest]: PairingPlayer[]) => {
+    const costs = (deadEnd: boolean) => [
+      pairing.penalty,
+      Number(deadEnd),
+      clubmates,
+      pairing.movement,
+    ];
+    if (!beatsBest(costs(false))) return;
+    if (a) {
+      return rest.forEach((b, at) =>
+        search(
+          withTable(pairing, a, b),
+          clubmates + Number(!!a.club && a.club === b.club),
+          rest.toSpliced(at, 1),
+        ),
+      );
+    }
+    const final = costs(!canPlay(afterRound(everyone, pairing), laterRounds, failed));
+    if (beatsBest(final)) [best, bestCosts] = [pairing, final];
   };
-  search({ tables: [], bye, penalty: 0, movement: 0 }, seated);
+  search(best, 0, seated);
   return best;
 }

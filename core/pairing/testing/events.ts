@@ -15,6 +15,7 @@ export interface EventShape {
   topFaction: number;
   /** Score by victory points, which leaves nearly everybody on a total of their own. */
   fineScoring?: boolean;
+  looksAhead?: boolean;
 }
 
 /** Plays an event with random results, and returns what each round was paired from. */
@@ -35,9 +36,13 @@ export function playEvent(shape: EventShape, draw: Draw): PairingInput[] {
     return draw(2) ? [3, 0] : [0, 3];
   };
 
-  return Array.from({ length: shape.rounds }, () => {
+  return Array.from({ length: shape.rounds }, (_, played) => {
     const standings = shuffled(players, draw).sort((a, b) => b.points - a.points);
-    const input = { players: standings.map((player) => ({ ...player })), rules: shape.rules };
+    const input = {
+      players: standings.map((player) => ({ ...player })),
+      rules: shape.rules,
+      ...(shape.looksAhead && { lookAhead: { rounds: shape.rounds - played - 1 } }),
+    };
     const { tables, bye } = pairPlayers(input);
     for (const { a, b } of tables) {
       const points = score();

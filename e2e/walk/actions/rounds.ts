@@ -129,9 +129,11 @@ export const roundActions: Action[] = [
     by: ["organizer"],
     weight: (now) =>
       isInPlay(now) && now.round!.matches.every(({ state }) => state === "confirmed") && 10,
-    async run({ hand, world, round }) {
+    async run({ hand, world, round, tournament }) {
       await hand.goTo(world.path("control"));
-      await hand.commit(hand.button(/^Close round/), {
+      const isLast = round!.number >= tournament.roundCount;
+      if (isLast) await hand.tap(/^Close round/);
+      await hand.commit(isLast ? hand.inSheet("Finish tournament") : hand.button(/^Close round/), {
         subject: "play/state",
         via: [api.closeRound],
         async count() {
@@ -152,8 +154,9 @@ export const roundActions: Action[] = [
     async run(turn) {
       const { hand, world } = turn;
       await hand.goTo(world.path("control"));
-      await hand.tap("Take back");
-      await hand.commit(hand.inSheet(/^Take back round/), {
+      await hand.tap("More");
+      await hand.tap(/^Take back round/);
+      await hand.commit(hand.inSheet("Take it back"), {
         subject: "",
         via: [api.takeBackRound],
         count: await logged(turn, "roundTakenBack"),

@@ -10,6 +10,7 @@ import { live } from "./live";
 import { log } from "./log";
 import { match } from "./match";
 import { notifications } from "./notifications";
+import { repair } from "./repair";
 import { review } from "./review";
 import { roster } from "./roster";
 import { rounds } from "./rounds";
@@ -33,6 +34,7 @@ export const en = {
   log,
   match,
   notifications,
+  repair,
   review,
   roster,
   rounds,

@@ -8,6 +8,14 @@ export const rounds = {
   liveTables: "Live view",
   close: "Close round %{number}",
   closeLast: "Close round %{number} and finish",
+  finish: {
+    question: "Finish the tournament?",
+    message:
+      "The standings after round %{number} become final. You can still correct a result, or add a round.",
+    confirm: "Finish tournament",
+  },
+  oneMore: "Play one more round",
+  more: "More",
   complete: "Tournament complete",
   completeHint: "To correct a result, open its round above.",
   cancelled: "This tournament was cancelled.",
@@ -137,6 +145,7 @@ export const rounds = {
     fixedElsewhere: "%{name} is fixed to table %{table}, but another fixed table came first.",
   },
   results: {
+    abandoned: "A player has dropped",
     mismatch: "Reports differ",
     missing: "Still missing",
     confirmed: "Confirmed",
@@ -169,7 +178,8 @@ export const rounds = {
     discard: "Discard it",
   },
   takeBack: {
-    open: "Take back",
+    open: "Take back round %{number}",
+    hint: "Removes every table and result. For a few tables, use Repair.",
     question: "Take back round %{number}?",
     message: "Its pairings and results leave the standings. The scores stay in the log.",
     messageFirst:
@@ -178,10 +188,11 @@ export const rounds = {
     confirmed: "Confirmed results",
     begun: "Games begun or reported",
     draft: "Draft that goes with it",
-    confirm: "Take back round %{number}",
+    confirm: "Take it back",
   },
   endEarly: {
     open: "End early",
+    hint: "Makes the standings final as they are.",
     question: "End the tournament now?",
     message: "The standings after round %{played} of %{total} become final.",
     confirm: "End tournament",

@@ -8,6 +8,7 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import { type EntryStatus, entryStatus, isOver } from "../../../core/events/entry";
 import { Button, Emblem, type Glyph, Group, ListRow } from "../../components";
 import { t } from "../../i18n";
+import { OwnClub } from "../roster/OwnClub";
 import { wayOut } from "./LeaveSheet";
 import { entryKey, entryTones, explainEntry } from "./labels";
 
@@ -50,6 +51,9 @@ export function MyEntry({ tournament, now, onLeave }: Props) {
           )
         }
       />
+      {status === "registered" && tournament.state === "published" && tournament.myRegistration && (
+        <OwnClub registration={tournament.myRegistration} />
+      )}
     </Group>
   );
 }

@@ -1,5 +1,6 @@
 import { type RefObject, useDeferredValue, useMemo, useRef, useState } from "react";
 import { api } from "../../../core/contracts/api";
+import { MAX_PLAYERS } from "../../../core/contracts/tournaments";
 import { MAX_PASTE_CHARACTERS, parseWalkIns } from "../../../core/roster/parseWalkIns";
 import { Button, Sheet, TextField, useAnnounce } from "../../components";
 import { t } from "../../i18n";
@@ -32,6 +33,8 @@ function PasteForm({
   );
   const walkIns = lines.flatMap((line) => (line.kind === "player" ? line.walkIn : []));
   const count = walkIns.length;
+  const tooMany =
+    count > MAX_PLAYERS ? t("roster.paste.tooMany", { count, limit: MAX_PLAYERS }) : undefined;
 
   function finish() {
     kept.current = "";
@@ -49,7 +52,7 @@ function PasteForm({
         label={t("roster.paste.label")}
         hint={t("roster.paste.hint")}
         placeholder={t("roster.paste.example")}
-        error={tooLong ? t("roster.paste.tooLong") : undefined}
+        error={tooLong ? t("roster.paste.tooLong") : tooMany}
         value={text}
         onChange={(typed) => setText((kept.current = typed))}
         inputStyle={{ maxHeight: 180 }}
@@ -57,7 +60,12 @@ function PasteForm({
       <ActionError error={add.error} />
       <Button
         title={count > 0 ? t("roster.paste.add", { count }) : t("roster.paste.addNone")}
-        disabled={count === 0 || text !== settled || lines.some(({ kind }) => kind === "problem")}
+        disabled={
+          count === 0 ||
+          !!tooMany ||
+          text !== settled ||
+          lines.some(({ kind }) => kind === "problem")
+        }
         loading={add.isPending}
         onPress={() =>
           add.mutate({ params: { id: tournamentId }, body: { walkIns } }, { onSuccess: finish })

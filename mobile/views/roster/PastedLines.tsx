@@ -1,5 +1,5 @@
 import type { PastedLine } from "../../../core/roster/parseWalkIns";
-import { Badge, Group, ListRow, Section, Text, describeEntrant } from "../../components";
+import { Badge, Group, ListRow, Section, Text, describeEntrant, dotted } from "../../components";
 import { t } from "../../i18n";
 
 /** Enough to see that the columns were understood. Lines that need a look come first. */
@@ -26,7 +26,7 @@ function Line({ line }: { line: PastedLine }) {
       return (
         <ListRow
           title={line.walkIn.displayName}
-          subtitle={describeEntrant(line.walkIn)}
+          subtitle={dotted(describeEntrant(line.walkIn), line.walkIn.disposition, line.walkIn.club)}
           badges={
             line.doubt && <Badge tone="attention" title={t(`roster.paste.doubt.${line.doubt}`)} />
           }

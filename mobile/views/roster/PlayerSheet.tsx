@@ -5,9 +5,10 @@ import type { RosterPlayer } from "../../../core/contracts/roster";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { isOver } from "../../../core/events/entry";
 import { may } from "../../../core/rights";
-import { Button, Notice, Sheet, describeEntrant } from "../../components";
+import { Button, Notice, Sheet, describeEntrant, dotted } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
+import { ClubForm } from "./ClubForm";
 import { DropButton } from "./DropButton";
 import { FixedTableForm } from "./FixedTableForm";
 import { PlayerNotes } from "./PlayerNotes";
@@ -46,6 +47,9 @@ function PlayerTools({ player, tournament, onClose }: Props) {
         mayErase={!isOwnSeat || may(tournament, "ownCase")}
       />
       {!over && may(tournament, "pairing") && <FixedTableForm player={player} onDone={onClose} />}
+      {tournament.state === "published" && !player.walkIn && (
+        <ClubForm registrationId={player.registrationId} club={player.club} onDone={onClose} />
+      )}
       {player.walkIn && (
         <Button
           variant="tinted"
@@ -72,7 +76,7 @@ export function PlayerSheet({
       visible={!!player}
       onClose={props.onClose}
       title={player?.displayName ?? ""}
-      subtitle={player && describeEntrant(player)}
+      subtitle={player && dotted(describeEntrant(player), player.club)}
     >
       {player && <PlayerTools {...props} player={player} />}
     </Sheet>

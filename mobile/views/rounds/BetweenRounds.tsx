@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { api } from "../../../core/contracts/api";
 import type { RoundSummary } from "../../../core/contracts/rounds";
-import type { Tournament } from "../../../core/contracts/tournaments";
+import { MAX_ROUNDS, type Tournament } from "../../../core/contracts/tournaments";
 import { may } from "../../../core/rights";
-import { Notice } from "../../components";
+import { Button, Notice } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { ListReadiness } from "../review/ListReadiness";
@@ -22,8 +22,25 @@ export interface BetweenRoundsProps {
 
 function Completion({ tournament, played }: { tournament: Tournament; played: number }) {
   const resume = useAction(api.resumeTournament);
+  const extend = useAction(api.editTournament);
   if (played >= tournament.roundCount) {
-    return <Notice tone="good" title={t("rounds.complete")} message={t("rounds.completeHint")} />;
+    return (
+      <>
+        <Notice tone="good" title={t("rounds.complete")} message={t("rounds.completeHint")} />
+        {played < MAX_ROUNDS && may(tournament, "settings") && (
+          <Button
+            compact
+            variant="plain"
+            title={t("rounds.oneMore")}
+            loading={extend.isPending}
+            onPress={() =>
+              extend.mutate({ params: { id: tournament.id }, body: { roundCount: played + 1 } })
+            }
+          />
+        )}
+        <ActionError error={extend.error} />
+      </>
+    );
   }
   const action = {
     title: t("rounds.endEarly.resume"),

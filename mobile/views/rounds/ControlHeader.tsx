@@ -1,10 +1,10 @@
 import { router } from "expo-router";
-import Flag from "lucide-react-native/icons/flag";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
 import Logs from "lucide-react-native/icons/logs";
 import Radio from "lucide-react-native/icons/radio";
-import Undo2 from "lucide-react-native/icons/undo-2";
 import Users from "lucide-react-native/icons/users";
+import Wrench from "lucide-react-native/icons/wrench";
 import { isOver } from "../../../core/events/entry";
 import { may } from "../../../core/rights";
 import { type EventPage, screenPaths } from "../../../core/screenPaths";
@@ -15,9 +15,9 @@ import { ExportTools } from "../standings/ExportTools";
 import { RoundPicker, type RoundPickerProps } from "./RoundPicker";
 
 export type ControlSheet =
-  | { kind: "rules" | "endEarly" }
+  | { kind: "rules" | "more" | "endEarly" }
   // The round is fixed when the sheet opens, so that another device can't change what goes.
-  | { kind: "takeBack"; roundId: string };
+  | { kind: "takeBack" | "repair"; roundId: string };
 
 interface Props extends RoundPickerProps {
   onOpen: (sheet: ControlSheet) => void;
@@ -38,6 +38,13 @@ export function ControlHeader({ onOpen, ...props }: Props) {
       <RoundPicker {...props} />
       <PillBar>
         <PillButton icon={Users} title={t("roster.title")} count={waiting} onPress={go("roster")} />
+        {pairs && shown?.state === "published" && state === "running" && (
+          <PillButton
+            icon={Wrench}
+            title={t("repair.short")}
+            onPress={() => onOpen({ kind: "repair", roundId: shown.id })}
+          />
+        )}
         {pairs && !isOver(tournament) && (
           <PillButton
             icon={ListOrdered}
@@ -52,18 +59,9 @@ export function ControlHeader({ onOpen, ...props }: Props) {
         <PillButton icon={Logs} title={t("log.title")} onPress={go("log")} />
         {pairs && latest && state !== "cancelled" && (
           <PillButton
-            icon={Undo2}
-            tone="bad"
-            title={t("rounds.takeBack.open")}
-            onPress={() => onOpen({ kind: "takeBack", roundId: latest.id })}
-          />
-        )}
-        {pairs && state === "running" && latest?.state === "closed" && (
-          <PillButton
-            icon={Flag}
-            tone="bad"
-            title={t("rounds.endEarly.open")}
-            onPress={() => onOpen({ kind: "endEarly" })}
+            icon={Ellipsis}
+            title={t("rounds.more")}
+            onPress={() => onOpen({ kind: "more" })}
           />
         )}
       </PillBar>

@@ -10,6 +10,7 @@ import { ControlFrame } from "./ControlFrame";
 import { ControlHeader, type ControlSheet } from "./ControlHeader";
 import { DraftStage } from "./DraftStage";
 import { EndEarlySheet } from "./EndEarlySheet";
+import { MoreSheet } from "./MoreSheet";
 import { ResultsStage } from "./ResultsStage";
 import { RulesSheet } from "./RulesSheet";
 import { TakeBackSheet } from "./TakeBackSheet";
@@ -51,8 +52,22 @@ function Control({ tournament }: { tournament: Tournament }) {
       {!shown && <BetweenRounds {...next} />}
       {shown?.state === "draft" && <DraftStage key={shown.id} {...next} round={shown} />}
       {shown && shown.state !== "draft" && (
-        <ResultsStage key={shown.id} tournament={tournament} header={header} round={shown} />
+        <ResultsStage
+          key={shown.id}
+          tournament={tournament}
+          header={header}
+          round={shown}
+          repairing={sheet?.kind === "repair" && sheet.roundId === shown.id}
+          onRepairing={(open) => setSheet(open ? { kind: "repair", roundId: shown.id } : null)}
+        />
       )}
+      <MoreSheet
+        tournament={tournament}
+        rounds={rounds}
+        visible={sheet?.kind === "more"}
+        onOpen={setSheet}
+        onClose={close}
+      />
       <RulesSheet tournament={tournament} visible={sheet?.kind === "rules"} onClose={close} />
       <EndEarlySheet
         tournament={tournament}

@@ -117,7 +117,7 @@ function DraftTables(props: Props & { editor: DraftEditor; preview: Preview }) {
 
 /** A round that only organizers can see. It may still be waiting for its pairings. */
 export function DraftStage(props: Props) {
-  const editor = useDraft(props.round.id);
+  const editor = useDraft(props.round.id, props.generate.isPending);
   const known = usableData(editor.query) !== undefined;
   if (known && editor.preview) {
     return <DraftTables {...props} editor={editor} preview={editor.preview} />;

@@ -1,12 +1,15 @@
 import type { ComponentProps } from "react";
 import { SIDES, seatOf } from "../../../core/matches/sides";
+import { listInWords } from "../../../core/rounds/wording";
 import { Column, Text } from "../../components";
 import { t } from "../../i18n";
 import { LiveTableRow } from "../live/LiveTableRow";
 import { describeScore } from "../match/wording";
 
-/** A table, with both reports where they differ. */
-export function ResultRow(props: ComponentProps<typeof LiveTableRow>) {
+type Props = ComponentProps<typeof LiveTableRow> & { dropped?: string[] };
+
+/** A table, with who has dropped from it, or both reports where they differ. */
+export function ResultRow({ dropped, ...props }: Props) {
   const { match } = props;
   const reports = SIDES.flatMap((side) => {
     const { name, report } = seatOf(match, side);
@@ -15,14 +18,20 @@ export function ResultRow(props: ComponentProps<typeof LiveTableRow>) {
   });
   return (
     <LiveTableRow {...props}>
-      {reports.length > 0 && (
-        <Column>
-          {reports.map((report, index) => (
-            <Text key={index} variant="caption" tone="bad">
-              {report}
-            </Text>
-          ))}
-        </Column>
+      {dropped ? (
+        <Text variant="caption" bold tone="attention">
+          {t("repair.mark", { names: listInWords(dropped) })}
+        </Text>
+      ) : (
+        reports.length > 0 && (
+          <Column>
+            {reports.map((report, index) => (
+              <Text key={index} variant="caption" tone="bad">
+                {report}
+              </Text>
+            ))}
+          </Column>
+        )
       )}
     </LiveTableRow>
   );

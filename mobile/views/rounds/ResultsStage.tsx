@@ -13,25 +13,34 @@ import { SettleSheet } from "../match/SettleSheet";
 import { Pending, usableData } from "../shared/Loaded";
 import { CloseButton } from "./CloseButton";
 import { ControlFrame } from "./ControlFrame";
+import { RepairNotice } from "./RepairNotice";
+import { RepairSheet } from "./RepairSheet";
 import { ResultRow } from "./ResultRow";
 import { ResultsStatus } from "./ResultsStatus";
 import { SetAsideSlips } from "./SetAsideSlips";
+import { type Disruptions, useDisruptions } from "./useDisruptions";
 
 interface Props {
   tournament: Tournament;
   round: RoundSummary;
   header: ReactNode;
+  repairing: boolean;
+  onRepairing: (repairing: boolean) => void;
 }
 
-const SECTIONS = ["mismatch", "missing", "confirmed"] as const;
+const SECTIONS = ["abandoned", "mismatch", "missing", "confirmed"] as const;
 
-function sectionOf({ mismatch, state }: Match): (typeof SECTIONS)[number] {
+function sectionOf(
+  { id, mismatch, state }: Match,
+  { droppedAt }: Disruptions,
+): (typeof SECTIONS)[number] {
+  if (droppedAt.has(id)) return "abandoned";
   if (mismatch) return "mismatch";
   return state === "confirmed" ? "confirmed" : "missing";
 }
 
 /** A published or closed round, with whatever needs the organizer at the top. */
-export function ResultsStage({ tournament, round, header }: Props) {
+export function ResultsStage({ tournament, round, header, repairing, onRepairing }: Props) {
   const { user } = useSession();
   const query = useRound(round.id);
   const loaded = usableData(query);
@@ -40,9 +49,13 @@ export function ResultsStage({ tournament, round, header }: Props) {
   const [settlingId, setSettlingId] = useState<string>();
   const settle = useCallback(({ id }: Match) => setSettlingId(id), []);
   const isOpen = round.state === "published" && tournament.state !== "cancelled";
+  const disruptions = useDisruptions(tournament.id, isOpen ? loaded : undefined);
+  const pairs = may(tournament, "pairing");
 
   const found = matches.filter(searchFor(search ?? ""));
-  const items = SECTIONS.flatMap((name) => found.filter((match) => sectionOf(match) === name));
+  const items = SECTIONS.flatMap((name) =>
+    found.filter((match) => sectionOf(match, disruptions) === name),
+  );
 
   return (
     <ControlFrame
@@ -52,18 +65,20 @@ export function ResultsStage({ tournament, round, header }: Props) {
       footer={
         isOpen &&
         loaded &&
-        may(tournament, "pairing") && (
-          <CloseButton round={loaded} roundCount={tournament.roundCount} />
-        )
+        pairs && <CloseButton round={loaded} roundCount={tournament.roundCount} />
       }
     >
       <GroupedList
         items={items}
         keyOf={({ id }) => id}
-        sectionOf={(match) => t(`rounds.results.${sectionOf(match)}`)}
+        sectionOf={(match) => t(`rounds.results.${sectionOf(match, disruptions)}`)}
         onRefresh={query.refetch}
         header={
           <>
+            <RepairNotice
+              disruptions={disruptions}
+              onRepair={pairs ? () => onRepairing(true) : undefined}
+            />
             {search === null && header}
             {search === null && loaded && <ResultsStatus round={loaded} isOpen={isOpen} />}
             {loaded && <SetAsideSlips round={loaded} />}
@@ -75,10 +90,19 @@ export function ResultsStage({ tournament, round, header }: Props) {
             {...position}
             match={match}
             mine={sideOf(match, user?.id) !== null}
+            dropped={disruptions.droppedAt.get(match.id)}
             onPress={settle}
           />
         )}
       />
+      {loaded && (
+        <RepairSheet
+          visible={repairing && isOpen && pairs}
+          round={loaded}
+          disruptions={disruptions}
+          onClose={() => onRepairing(false)}
+        />
+      )}
       <SettleSheet
         match={matches.find(({ id }) => id === settlingId) ?? null}
         tournament={tournament}

@@ -1,10 +1,11 @@
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { api } from "../../../core/contracts/api";
-import type { RoundSummary } from "../../../core/contracts/rounds";
+import type { Round, RoundSummary } from "../../../core/contracts/rounds";
 import { Column, ConfirmSheet, FactRow, Group } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { useRound } from "../../models/rounds";
+import { Pending, usableData } from "../shared/Loaded";
 
 interface Props {
   /** Undefined while the sheet is closed, and once any device has taken the round back. */
@@ -13,9 +14,8 @@ interface Props {
   onClose: () => void;
 }
 
-function WhatGoes({ roundId, draft }: { roundId: string; draft: RoundSummary | undefined }) {
-  const games = useRound(roundId).data?.matches.filter(({ playerBId }) => playerBId);
-  if (!games) return null;
+function WhatGoes({ round, draft }: { round: Round; draft: RoundSummary | undefined }) {
+  const games = round.matches.filter(({ playerBId }) => playerBId);
   const confirmed = games.filter(({ state }) => state === "confirmed").length;
   const begun = games.filter(({ state }) => state === "inPlay" || state === "reported").length;
   return (
@@ -37,6 +37,8 @@ function WhatGoes({ roundId, draft }: { roundId: string; draft: RoundSummary | u
 
 export function TakeBackSheet({ round, rounds, onClose }: Props) {
   const takeBack = useAction(api.takeBackRound);
+  const query = useRound(round?.id);
+  const counted = usableData(query);
   const number = round?.number ?? 0;
   const close = () => {
     takeBack.reset();
@@ -52,6 +54,7 @@ export function TakeBackSheet({ round, rounds, onClose }: Props) {
       message={t(number === 1 ? "rounds.takeBack.messageFirst" : "rounds.takeBack.message")}
       confirmTitle={t("rounds.takeBack.confirm", { number })}
       loading={takeBack.isPending}
+      disabled={!counted}
       error={takeBack.error?.message}
       onConfirm={() =>
         round &&
@@ -61,8 +64,10 @@ export function TakeBackSheet({ round, rounds, onClose }: Props) {
         )
       }
     >
-      {round && (
-        <WhatGoes roundId={round.id} draft={rounds.find(({ state }) => state === "draft")} />
+      {counted ? (
+        <WhatGoes round={counted} draft={rounds.find(({ state }) => state === "draft")} />
+      ) : (
+        <Pending query={query} />
       )}
     </ConfirmSheet>
   );

@@ -32,10 +32,12 @@ test("a round's pairings go to the printer", async () => {
 test("an export says when it is offline, and reaches the share sheet once it is not", async () => {
   renderScreen(<ExportTools tournament={{ id: "open" }} />);
   await press("Export CSV");
+  await press(/^Standings/);
   await screen.findByText("You're offline.");
 
   answer(api.getPrintout, () => ({ fileName: "standings.csv", content: "Rank" }));
   await press("Export CSV");
+  await press(/^Standings/);
   await waitFor(() =>
     expect(shareAsync).toHaveBeenCalledWith("file:///cache/standings.csv", expect.anything()),
   );

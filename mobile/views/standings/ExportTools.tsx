@@ -2,11 +2,7 @@ import FileDown from "lucide-react-native/icons/file-down";
 import Printer from "lucide-react-native/icons/printer";
 import { useState } from "react";
 import type { RoundSummary } from "../../../core/contracts/rounds";
-import {
-  type PrintoutFormat,
-  type PrintoutKind,
-  printoutKindSchema,
-} from "../../../core/contracts/standings";
+import type { PrintoutFormat, PrintoutKind } from "../../../core/contracts/standings";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { Group, Icon, ListRow, PillButton, Sheet, useAnnounce } from "../../components";
 import { t } from "../../i18n";
@@ -14,11 +10,16 @@ import { usePrintout } from "../../models/standings";
 
 interface Props {
   tournament: Pick<Tournament, "id">;
-  /** Without one, the pills go straight to the standings. */
+  /** Without one, only what concerns the whole event is offered. */
   round?: Pick<RoundSummary, "id" | "number"> | null;
 }
 
 const icons = { html: Printer, csv: FileDown };
+
+const offers: Record<PrintoutFormat, Record<"round" | "event", PrintoutKind[]>> = {
+  html: { round: ["pairingsByName", "pairingsByTable", "slips"], event: ["standings"] },
+  csv: { round: ["pairingsByName", "pairingsByTable"], event: ["standings", "games"] },
+};
 
 /** The Print and Export CSV pills, to stand in a `PillBar`. */
 export function ExportTools(props: Props) {
@@ -35,6 +36,7 @@ function ExportPill({ tournament, round, format }: Props & { format: PrintoutFor
   const announce = useAnnounce();
   const printout = usePrintout(tournament.id, ({ message }) => announce({ tone: "bad", message }));
   const title = t(`standings.printouts.${format}`);
+  const kinds = [...(round ? offers[format].round : []), ...offers[format].event];
 
   function make(kind: PrintoutKind) {
     setChoosing(false);
@@ -47,17 +49,17 @@ function ExportPill({ tournament, round, format }: Props & { format: PrintoutFor
         title={title}
         icon={icons[format]}
         loading={printout.isPending}
-        onPress={() => (round ? setChoosing(true) : make("standings"))}
+        onPress={() => (kinds.length > 1 ? setChoosing(true) : make("standings"))}
       />
-      {round && (
+      {kinds.length > 1 && (
         <Sheet
           visible={choosing}
           onClose={() => setChoosing(false)}
           title={title}
-          subtitle={t("standings.games.round", { number: round.number })}
+          subtitle={round ? t("standings.games.round", { number: round.number }) : undefined}
         >
           <Group>
-            {printoutKindSchema.options.map((kind) => (
+            {kinds.map((kind) => (
               <ListRow
                 key={kind}
                 title={t(`standings.printouts.${kind}`)}

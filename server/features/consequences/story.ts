@@ -8,6 +8,9 @@ import { loadStaff } from "../access/people";
 
 export type HappeningOf<Type> = Extract<EventHappening, { type: Type }>;
 
+export const isRepair = ({ action }: HappeningOf<"round">) =>
+  action === "roundRepaired" || action === "playersExchanged";
+
 /** All that one transaction did to one tournament. What is recorded later still joins it. */
 export class Story implements EventChange {
   readonly tournament: TournamentRecord;
@@ -44,10 +47,11 @@ export class Story implements EventChange {
     return netChanges(this.of("round"), ({ id }) => id);
   }
 
-  /** Whether a round was published, closed or taken back. */
+  /** Whether a round was published, repaired, closed or taken back. */
   get roundsMoved() {
     return this.rounds.some(
-      ({ before, after }) => (before?.state ?? "draft") !== (after?.state ?? "draft"),
+      (round) =>
+        isRepair(round) || (round.before?.state ?? "draft") !== (round.after?.state ?? "draft"),
     );
   }
 

@@ -2,6 +2,7 @@ import { parse } from "csv-parse/sync";
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { api } from "../../../core/contracts/api";
+import { presets } from "../../../core/contracts/formats";
 import type { PrintoutKind } from "../../../core/contracts/standings";
 import { type Client, assertRefused } from "../../testing/client";
 import { byId, eventWithPlayers } from "../../testing/events";
@@ -70,4 +71,35 @@ test("a draft prints for the organizer alone, and only through its own tournamen
   await assertRefused(csv(event.player("A"), id, "pairingsByName"), "conflict", /No round/);
   const elsewhere = other.tournament.id;
   await assertRefused(csv(event.organizer, elsewhere, "pairingsByName", draft.id), "notFound");
+});
+
+test("a forfeit prints as one, and every game exports with armies and the event's measures", async (t) => {
+  const server = await useServer(t);
+  const event = await eventWithPlayers(server, 0, presets.twentyNil);
+  const { organizer, tournament } = event;
+  const walkIns = [
+    { displayName: "Ann", faction: "Orks", disposition: "Take and Hold" },
+    { displayName: "<b>Bo", faction: "Necrons", disposition: "Disruption" },
+  ];
+  await organizer.call(api.addWalkIns, { ...byId(tournament.id), body: { walkIns } });
+  await playGames(event, [["Ann", "<b>Bo", 72, 60]]);
+  const { matches } = await publishSeating(event, [["Ann", "<b>Bo"]]);
+  const print = async (kind: PrintoutKind) => {
+    const query = { kind, format: "html" } as const;
+    return (await organizer.call(api.getPrintout, { ...byId(tournament.id), query })).content;
+  };
+  const slips = await print("slips");
+  assert.match(slips, /Table 1.*Orks · Mission: Determined Acquisition.*Mission: Death Trap/s);
+  assert.match(slips, /&#60;b&#62;Bo/);
+
+  await organizer.call(api.forfeitMatch, { ...byId(matches[0]!.id), body: { forfeit: "b" } });
+  const rowsOf = async (kind: PrintoutKind) =>
+    (await csv(server.visitor, tournament.id, kind)).rows.map((row) => row.join());
+  assert.deepEqual(await rowsOf("pairingsByTable"), ["1,Ann,Orks,Won,<b>Bo,Necrons,Forfeit"]);
+  assert.deepEqual(await rowsOf("games"), [
+    "1,1,Ann,Orks,,Take and Hold,Win,72,12,<b>Bo,Necrons,,Disruption,Loss,60,8",
+    "2,1,Ann,Orks,,Take and Hold,Win by forfeit,,20,<b>Bo,Necrons,,Disruption,Forfeit,,0",
+  ]);
+  assert.equal((await rowsOf("standings"))[0], "1,Ann,Orks,32,2,0,0,0,132,");
+  assert.doesNotMatch(await print("standings"), /Schedule|Average/);
 });

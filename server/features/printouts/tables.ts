@@ -3,6 +3,7 @@ import type { Match } from "../../../core/contracts/matches";
 import type { Round } from "../../../core/contracts/rounds";
 import type { Standings } from "../../../core/contracts/standings";
 import { SIDES, type Side, otherSide, seatOf, vpOf } from "../../../core/matches/sides";
+import { outcomeOf } from "../../../core/standings";
 import { roundAverage } from "../../../core/standings/figures";
 
 export type Cell = string | number | null;
@@ -20,16 +21,19 @@ const alphabet = new Intl.Collator("en", { numeric: true });
 const titleOf = ({ number, state }: Round, order: string) =>
   `Round ${number} ${state === "draft" ? "draft " : ""}pairings by ${order}`;
 
-const tableOf = (match: Match) => (match.playerBId === null ? null : match.table);
+export const tableOf = (match: Match) => (match.playerBId === null ? null : match.table);
 
 function nameAndFaction(match: Match, side: Side): Cell[] {
   const { playerId, name, faction } = seatOf(match, side);
   return playerId === null ? [BYE, null] : [name, faction];
 }
 
-/** Left empty until it is confirmed, which on paper is room to write it in. */
-const finalVp = (match: Match, side: Side) =>
-  match.state === "confirmed" && seatOf(match, side).playerId !== null ? vpOf(match, side) : null;
+/** Left empty until it is confirmed, which on paper is room to write it in. A forfeit has no score. */
+function finalVp(match: Match, side: Side): Cell {
+  if (match.state !== "confirmed" || seatOf(match, side).playerId === null) return null;
+  if (!match.forfeit) return vpOf(match, side);
+  return outcomeOf(match, side) === "win" ? "Won" : "Forfeit";
+}
 
 export const pairingsByTable = (round: Round): Printout => ({
   title: titleOf(round, "table"),

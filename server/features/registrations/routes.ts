@@ -8,6 +8,7 @@ import {
   afterWithdrawal,
 } from "../../../core/registrations/transitions";
 import { read, write } from "../access/calls";
+import { setClub } from "./club";
 import { findListRights } from "./listRights";
 import { addNote, loadNotes, removeNote } from "./notes";
 import { findRegistration, loadField, theRegistration } from "./queries";
@@ -25,6 +26,7 @@ export const registrationRoutes = [
   write(api.dropPlayer, applying(afterDrop, "playerDropped"), theRegistration),
   write(api.reinstatePlayer, reinstatePlayer, theRegistration),
   write(api.removePlayer, removePlayer, theRegistration),
+  write(api.setClub, setClub, theRegistration),
   write(api.addWalkIns, addWalkIns),
   write(api.editWalkIn, editWalkIn, theRegistration),
   write(api.addPlayerNote, addNote),

@@ -5,9 +5,9 @@ import { Refusal } from "../../../core/contracts/errors";
 import type { Registration } from "../../../core/contracts/registrations";
 import type { WalkIn } from "../../../core/contracts/roster";
 import { assertNotCancelled, assertNotOver } from "../../../core/events/entry";
-import { canonicalFaction } from "../../../core/lists";
 import { findDisposition } from "../../../core/lists/names";
 import { assertInField, assertRoom, walkInSeat } from "../../../core/registrations/transitions";
+import { factionName } from "../../../core/roster/guessFaction";
 import { personKey } from "../../../core/roster/names";
 import { countOf } from "../../db/countOf";
 import { type EventChange, record } from "../../happenings";
@@ -18,7 +18,7 @@ import { createRegistration, situationOf } from "./save";
 
 /** What a walk-in's registration holds. */
 const detailsOf = ({ faction, club, disposition }: WalkIn) => ({
-  faction: faction ? canonicalFaction(faction) : null,
+  faction: faction ? factionName(faction) : null,
   club: club || null,
   disposition: disposition ? (findDisposition(disposition)?.name ?? disposition) : null,
 });

@@ -2,11 +2,10 @@ import type { api } from "../../../core/contracts/api";
 import { type Draft, draftSchema } from "../../../core/contracts/drafts";
 import { Refusal } from "../../../core/contracts/errors";
 import type { LogAction } from "../../../core/contracts/log";
-import type { Match } from "../../../core/contracts/matches";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import { assertNotOver } from "../../../core/events/entry";
 import { assertInField } from "../../../core/registrations/transitions";
-import { planMatches } from "../../../core/rounds/seating";
+import { matchesNotIn, planMatches } from "../../../core/rounds/seating";
 import { whyStale } from "../../../core/rounds/staleness";
 import type { Db } from "../../db/database";
 import type { TournamentRecord } from "../../db/tables/tournaments";
@@ -60,12 +59,6 @@ export async function checkDraft(
   ]);
   const names = await loadNames(db, mentioned);
   return { current, names, staleReason: whyStale(basis, current, (id) => names.get(id) ?? "") };
-}
-
-function matchesNotIn(others: Match[], matches: Match[]) {
-  const seats = ({ table, playerAId, playerBId }: Match) => [table, playerAId, playerBId].join();
-  const known = new Set(others.map(seats));
-  return matches.filter((match) => !known.has(seats(match)));
 }
 
 /** Stores a draft, and rewrites the round's matches to agree with it. */

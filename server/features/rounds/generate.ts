@@ -41,7 +41,7 @@ export async function openNextRound(change: EventChange) {
 }
 
 /** Each pairing goes into the log whole, so this bounds the log's growth. */
-const pairingsPerOrganizer: Allowance = {
+export const pairingsPerOrganizer: Allowance = {
   name: "pairings",
   limit: 2000,
   periodMs: HOUR_MS,

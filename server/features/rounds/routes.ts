@@ -10,6 +10,7 @@ import { openNextRound, pairNextRound, pairRound } from "./generate";
 import { loadPreview, setSwaps } from "./preview";
 import { closeRound, publishRound } from "./publish";
 import { findRound, loadRounds, readRound, withMatches } from "./queries";
+import { previewRepair, repairRound } from "./repair";
 import { findChangeableRound } from "./save";
 import { takeBackRound } from "./takeBack";
 
@@ -33,6 +34,8 @@ export const roundRoutes = [
   write(api.setSwaps, setSwaps),
   write(api.fixTable, fixTable, theRegistration),
   write(api.publishRound, publishRound),
+  read(api.previewRepair, previewRepair),
+  write(api.repairRound, repairRound),
   write(api.closeRound, closeRound),
   write(api.takeBackRound, takeBackRound),
   write(api.endEarly, endEarly, theTournament),

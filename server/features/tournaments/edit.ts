@@ -29,11 +29,11 @@ const contradictions = {
     if (playerLimit < taken) return `${taken} seats are taken, so the limit can't be lower.`;
   },
   async roundCount({ db }, { id, state, roundCount }) {
-    if (state === "completed") return "The tournament is over, so its rounds are settled.";
     const closed = await countOf(
       db.selectFrom("rounds").where("tournamentId", "=", id).where("state", "=", "closed"),
     );
     if (roundCount <= closed) {
+      if (state === "completed") return "The tournament is over. It can only be given more rounds.";
       return `Round ${closed} has been played. To stop here, end the tournament in Round control.`;
     }
   },
@@ -51,6 +51,19 @@ const movesPerTournament: Allowance = {
   periodMs: DAY_MS,
   refusal: "An event's dates and venue can change 30 times a day. Go on tomorrow.",
 };
+
+/** A round shows a bye or a forfeit at the value that the standings give it. */
+async function revalueUnplayedWins({ db }: Work, { id, scoring: { byeVp } }: TournamentRecord) {
+  const matches = db
+    .updateTable("matches")
+    .set((eb) => ({ version: eb("version", "+", 1) }))
+    .where("tournamentId", "=", id);
+  await matches
+    .set({ vpA: byeVp })
+    .where((eb) => eb("playerBId", "is", null).or("forfeit", "=", "b"))
+    .execute();
+  await matches.set({ vpB: byeVp }).where("forfeit", "=", "a").execute();
+}
 
 export async function editTournament(
   change: CallerChange & { body: TournamentChange & { was?: Was } },
@@ -78,7 +91,12 @@ export async function editTournament(
     await spendAllowance(work, movesPerTournament, before.id);
 
   const isLogged = before.state !== "draft" && differs(...Object.keys(loggedSettingsSchema.shape));
-  const columns = await toSettingColumns(work.db, edited);
+  const playsOn = before.state === "completed" && edited.roundCount > before.roundCount;
+  const columns = {
+    ...(await toSettingColumns(work.db, edited)),
+    state: playsOn ? "running" : before.state,
+  };
+  if (edited.scoring.byeVp !== before.scoring.byeVp) await revalueUnplayedWins(work, edited);
   const saved = await saveTournament(change, columns, isLogged ? "settingsChanged" : undefined);
   if (ticketPrice(before) && !ticketPrice(edited)) await moveEverySeat(saved, afterPriceRemoval);
 }

@@ -60,7 +60,7 @@ test("an edit can't contradict what has happened, and new scoring moves the stan
   );
 
   await playRound(event);
-  await assertRefused(edit({ roundCount: 3 }), "conflict");
+  await assertRefused(edit({ roundCount: 1 }), "conflict", /is over/);
   await assertRefused(event.organizer.call(api.cancelTournament, at), "conflict");
 });
 

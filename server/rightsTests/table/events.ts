@@ -106,6 +106,7 @@ export const eventRows = {
   dropPlayer: onRegistration(playerAndStaff, "playing"),
   reinstatePlayer: after(drop, onRegistration(staff, "playing")),
   fixTable: onRegistration(organizers, "paired", { body: { table: 7 } }),
+  setClub: onRegistration(playerAndStaff, "joined", { body: { club: "Owls" } }),
   requestLateEntry: after(closeRegistration, onEvent(signedInOnlookers, "published")),
   admitLateEntry: { may: organizers, at: "playing", request: requestedSeat },
   addWalkIns: onEvent(staff, "joined", { body: { walkIns: [walkIn] } }),

@@ -2,7 +2,15 @@ import { api } from "../../../core/contracts/api";
 import { defaultPairingRules } from "../../../core/contracts/tournaments";
 import { byId } from "../../testing/events";
 import { bare, previewOf } from "../../testing/rounds";
-import { onlookers, only, organizers, signedIn, signedInOnlookers, staff, tableAndStaff } from "../roles";
+import {
+  onlookers,
+  only,
+  organizers,
+  signedIn,
+  signedInOnlookers,
+  staff,
+  tableAndStaff,
+} from "../roles";
 import type { Scene } from "../scene";
 import { type Rows, after, onEvent, onMatch, onRound, plain } from "./row";
 
@@ -18,6 +26,12 @@ async function confirmResults({ organizer, roundId }: Scene) {
 const startClock = ({ organizer, roundId }: Scene) => organizer.call(api.startClock, bare(roundId));
 
 const callJudge = ({ cast, matchId }: Scene) => cast.player.call(api.callJudge, byId(matchId));
+
+const addLatecomer = ({ organizer, tournament }: Scene) =>
+  organizer.call(api.addWalkIns, {
+    ...byId(tournament.id),
+    body: { walkIns: [{ displayName: "Latecomer" }] },
+  });
 
 const end = ({ organizer, tournament }: Scene) => organizer.call(api.endEarly, byId(tournament.id));
 
@@ -48,6 +62,8 @@ export const playRows = {
     },
   },
   publishRound: onRound(organizers, "paired", { body: {} }),
+  previewRepair: onRound(organizers, "playing", { query: {} }),
+  repairRound: after(addLatecomer, onRound(organizers, "playing", { body: {} })),
   closeRound: after(confirmResults, onRound(organizers, "playing")),
   takeBackRound: {
     may: organizers,

@@ -4,6 +4,7 @@ import type { Person } from "../../server/testing/client";
 import { WRITES, button, field, signIn } from "../support";
 import { type Devices, deviceOf } from "../support/devices";
 import { pathOf } from "../support/taps";
+import type { Call } from "../support/wifi";
 
 /** Tall, so that a list draws all its rows. */
 export const SCREEN = { viewport: { width: 390, height: 1500 } };
@@ -27,6 +28,12 @@ const ACKNOWLEDGEMENTS =
 export const FAILURES = ["No answer came", "taking too long", "had a problem"];
 
 const FORMS = /^\/(events\/new|events\/[^/]+\/edit|lists\/[^/]+|sign-in)$/;
+
+/** The server's words for the writes that it refused. */
+export const refusalsOf = (calls: Call[]) =>
+  calls
+    .filter(({ line, reply }) => WRITES.test(line) && reply && reply.status >= 400)
+    .map(({ reply }) => errorReplySchema.parse(JSON.parse(reply!.body)).error.message);
 
 /** A person with a device. */
 export class Actor {
@@ -61,10 +68,7 @@ export class Actor {
 
   /** What may rightly stay on screen after a tap. "You're offline." may not, once the line is back. */
   get answers() {
-    const refusals = this.wifi.calls
-      .filter(({ line, reply }) => WRITES.test(line) && reply && reply.status >= 400)
-      .map(({ reply }) => errorReplySchema.parse(JSON.parse(reply!.body)).error.message);
-    return [...refusals, ...(this.hasFailedWrite ? FAILURES : [])];
+    return [...refusalsOf(this.wifi.calls), ...(this.hasFailedWrite ? FAILURES : [])];
   }
 
   /** How long a control may take to appear. Behind a fault it may never do. */

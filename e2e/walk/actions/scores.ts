@@ -37,21 +37,24 @@ async function typeScore({ hand }: Turn, score: Score, within = hand.sheet) {
 const openOwnGame = ({ hand, world, dice }: Turn, { id }: Match) =>
   hand.goTo(dice.pick([world.path("live"), screenPaths.match(id)]));
 
+type Way = "sheet" | "correction" | "slip";
+
 /** The log keeps every result of the organizer's, also one that was replaced or taken back. */
-function organizersResult({ world }: Turn, score: Score, isCorrection: boolean): Intent {
+function organizersResult({ world }: Turn, match: Match, score: Score, way: Way): Intent {
   const entries = async () =>
     (await world.log()).filter(
       ({ action, after }) =>
         action.startsWith("result") && isSameScore(after.matches?.map(scoreOf)[0] ?? null, score),
     );
   return {
-    subject: `result/${score.vpA}–${score.vpB}.`,
+    // The sheet shows a pending result before it replaces it. A slip must replace nothing.
+    subject: `result/${match.id}/${way === "slip" ? `${score.vpA}–${score.vpB}.` : ""}`,
     via: [api.scoreMatch, api.overrideResult],
     count: async () => (await entries()).length,
     async findHarm() {
       const replaced = (await entries())[0]?.before.matches?.[0];
       const wasAgreed = replaced?.reportA && isSameScore(replaced.reportA, replaced.reportB);
-      return wasAgreed && !isCorrection ? "replaced an agreed result unseen" : undefined;
+      return wasAgreed && way !== "correction" ? "replaced an agreed result unseen" : undefined;
     },
     kept: keptScore(score),
   };
@@ -64,8 +67,8 @@ async function settle(turn: Turn, match: Match) {
   await hand.tap(new RegExp(`^Table ${match.table},`));
   await typeScore(turn, score);
   const save = hand.inSheet(/^(Confirm result|Save correction)$/);
-  const isCorrection = (await save.innerText()) === "Save correction";
-  await hand.commit(save, organizersResult(turn, score, isCorrection));
+  const way = (await save.innerText()) === "Save correction" ? "correction" : "sheet";
+  await hand.commit(save, organizersResult(turn, match, score, way));
 }
 
 export const scoreActions: Action[] = [
@@ -151,17 +154,17 @@ export const scoreActions: Action[] = [
     weight: (now) => isInPlay(now) && unsettledGames(now).length > 0 && 2.5,
     async run(turn) {
       const { hand, world, dice } = turn;
-      const { table } = dice.pick(dice.chance(0.8) ? unsettledGames(turn) : games(turn));
+      const match = dice.pick(dice.chance(0.8) ? unsettledGames(turn) : games(turn));
       const score = world.unique.score();
       const [opener, tableField] = [hand.button("Type in paper slips"), field(hand.page, "Table")];
       await hand.goTo(world.path("control"));
       await opener.or(tableField).first().waitFor();
       if (await tableField.isHidden()) await opener.click();
-      await hand.type("Table", table);
+      await hand.type("Table", match.table);
       await typeScore(turn, score, hand.page.getByRole("main"));
       await hand.commit(
         hand.button("Save slip"),
-        organizersResult(turn, score, false),
+        organizersResult(turn, match, score, "slip"),
         async () => (await tableField.inputValue()) === "",
       );
     },

@@ -108,6 +108,6 @@ test("a private event's standings and pairings print and export, with names as t
   await printing;
   await expect(page.locator("#printout")).toBeHidden();
   await page.emulateMedia({ media: "print" });
-  await expect(page.locator("bdi:visible")).toHaveText([formula, markup]);
+  await expect(page.locator("bdi:visible")).toHaveText([event.tournament.name, formula, markup]);
   await expect(page.getByRole("button")).toHaveCount(0);
 });

@@ -29,6 +29,7 @@ export async function causeEveryNotification(people: Awaited<ReturnType<typeof s
     body: { submissionId: registration.submissionId ?? "", verdict: "approved" },
   });
   await editList(ana, list, { pointsLimit: 1000 });
+  await organizer.call(api.remindOfLists, event);
 
   await organizer.call(api.editTournament, { ...event, body: { venue: "Town Hall" } });
   await takeBack({ organizer, tournament }, await publishNextRound({ organizer, tournament }));
@@ -36,6 +37,7 @@ export async function causeEveryNotification(people: Awaited<ReturnType<typeof s
   await organizer.call(api.startClock, bare(round.id));
   const match = byId(round.matches[0]?.id ?? "");
   await bo.call(api.startMatch, match);
+  await bo.call(api.callJudge, match);
   await bo.call(api.finishMatch, match);
   await bo.call(api.dropPlayer, byId(request.id));
   for (const player of [bo, ana]) {

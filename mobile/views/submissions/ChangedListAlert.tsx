@@ -92,7 +92,8 @@ export function ChangedListAlert({ alert, sending, disabled, onResubmit, onResto
       </Notice>
       <Sheet
         visible={sheet === "compare"}
-        onClose={close}
+        // It may report its closing after another sheet has taken its place.
+        onClose={() => setSheet((open) => (open === "compare" ? undefined : open))}
         title={t("lists.compare.title")}
         subtitle={t("lists.compare.sinceSubmitted", { event: tournament.name })}
       >

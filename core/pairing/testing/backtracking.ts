@@ -25,9 +25,13 @@ function canPlay(players: PairingPlayer[], rounds: number, failed: Set<string>):
   if (rounds === 0) return true;
   const history = players.map(({ opponents, byes }) => [byes, opponents.toSorted()]).join(";");
   if (failed.has(history)) return false;
-  const hasTooFewLeft = ({ id, opponents }: PairingPlayer) =>
-    players.filter((other) => other.id !== id && !opponents.includes(other.id)).length < rounds;
-  if (players.length % 2 === 0 && players.some(hasTooFewLeft)) return false;
+  const left = players.map(
+    ({ id, opponents }) =>
+      players.filter((other) => other.id !== id && !opponents.includes(other.id)).length,
+  );
+  const seatsPerRound = players.length - (players.length % 2);
+  if (left.reduce((sum, count) => sum + Math.min(count, rounds), 0) < rounds * seatsPerRound)
+    return false;
 
   const seat = (tables: Seats[], bye: string | null, [a, ...rest]: PairingPlayer[]): boolean =>
     a

@@ -13,6 +13,7 @@ import { scratchFolder } from "../../testing/serverProcess";
 import { freshLocation } from "../../testing/testStore";
 import { watchedGateway } from "../../testing/tickets";
 import { useServer } from "../../testing/useServer";
+import { DAY_MS } from "../../time";
 import { findRegistration } from "../registrations/queries";
 
 test("payments, refunds and mail that the first release left unfinished are taken up", async (t) => {
@@ -33,6 +34,7 @@ test("payments, refunds and mail that the first release left unfinished are take
       id: "ann",
       kind: "account",
       displayName: "Ann",
+      email: "ann@example.com",
       named: 1,
       theme: "system",
       createdAt,
@@ -114,4 +116,10 @@ test("payments, refunds and mail that the first release left unfinished are take
   assert.deepEqual(await server.context.db.selectFrom("invitations").select("mail").execute(), [
     { mail: "failed" },
   ]);
+
+  // Its event was published before there were list reminders, and gets them all the same.
+  server.advanceClock(4 * DAY_MS);
+  await server.settle();
+  const sent = await server.context.db.selectFrom("notifications").select("type").execute();
+  assert.equal(sent.filter(({ type }) => type === "listReminder").length, 1);
 });

@@ -135,7 +135,6 @@ export const live = {
     standings: "Standings",
     finalStandings: "Final standings",
     page: "%{page} / %{total}",
-    points: { one: "1 pt", other: "%{count} pts" },
     dropped: "Dropped",
     scan: "Scan to follow on your phone",
     qrLabel: "QR code that opens this event",

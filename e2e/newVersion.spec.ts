@@ -10,8 +10,8 @@ import { listRow, saveList } from "./support/lists";
 import { pressBack } from "./support/taps";
 
 const ORIGINAL = EXPORTS["official app"].text;
-const SWAPPED = ORIGINAL.replace("2x Wagon cannon", "2x Zzap gun");
-const SWAP = "2× Wagon cannon → 2× Zzap gun";
+const SWAPPED = ORIGINAL.replace("2x Wagon cannon", "2x Zzap lobba");
+const SWAP = "2× Wagon cannon → 2× Zzap lobba";
 
 async function eventWithPastedList(server: TestServer) {
   const event = await eventWithPlayers(server, ["Ada"]);

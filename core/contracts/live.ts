@@ -1,6 +1,5 @@
 import { z } from "zod";
 import { deskMessages } from "./desk";
-import { scorecardMessages } from "./scorecards";
 import { errorDetailSchema } from "./errors";
 import { id } from "./fields";
 import { listMessages } from "./lists";
@@ -11,6 +10,7 @@ import { playerNoteMessages } from "./playerNotes";
 import { profileMessages } from "./profile";
 import { registrationMessages } from "./registrations";
 import { roundMessages } from "./rounds";
+import { scorecardMessages } from "./scorecards";
 import { staffMessages } from "./staff";
 import { standingsMessages } from "./standings";
 import { submissionMessages } from "./submissions";

@@ -4,9 +4,18 @@ import { defineEndpoints } from "./endpoint";
 import { idParams } from "./fields";
 
 export const cellSchema = z.enum([
-  "primary1", "primary2", "primary3", "primary4", "primary5",
-  "secondary1", "secondary2", "secondary3", "secondary4", "secondary5",
-  "primaryEnd", "battleReady",
+  "primary1",
+  "primary2",
+  "primary3",
+  "primary4",
+  "primary5",
+  "secondary1",
+  "secondary2",
+  "secondary3",
+  "secondary4",
+  "secondary5",
+  "primaryEnd",
+  "battleReady",
 ]);
 export type Cell = z.output<typeof cellSchema>;
 
@@ -53,7 +62,11 @@ const runningScoresSchema = z
   .describe("[battleRound, vpA, vpB, version], by the last 12 characters of the match's id");
 export type RunningScores = z.output<typeof runningScoresSchema>;
 
-const onCard = { path: "/matches/:id/scorecard", params: idParams, reply: scorecardSchema } as const;
+const onCard = {
+  path: "/matches/:id/scorecard",
+  params: idParams,
+  reply: scorecardSchema,
+} as const;
 
 export const scorecardEndpoints = defineEndpoints({
   getScorecard: {

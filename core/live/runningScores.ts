@@ -1,7 +1,7 @@
-import type { Ledger } from "../contracts/standings";
 import type { Match, Score } from "../contracts/matches";
 import type { RoundClock } from "../contracts/roundClock";
 import type { RunningScores, Scorecard } from "../contracts/scorecards";
+import type { Ledger } from "../contracts/standings";
 import { BATTLE_ROUNDS } from "../matches/scorecard";
 import { scoreOf } from "../matches/sides";
 import { MINUTE_MS, lengthOf, timeLeftMs } from "../rounds/clock";

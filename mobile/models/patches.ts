@@ -8,7 +8,11 @@ import {
   roundSchema,
   roundSummarySchema,
 } from "../../core/contracts/rounds";
-import { type RunningScores, type Scorecard, scorecardSchema } from "../../core/contracts/scorecards";
+import {
+  type RunningScores,
+  type Scorecard,
+  scorecardSchema,
+} from "../../core/contracts/scorecards";
 import { asRunningScores, mergeRunningScores } from "../../core/live/runningScores";
 import { withResult } from "../../core/standings";
 import type { HeardMessage } from "../utils/liveChannel";

@@ -12,7 +12,9 @@ test("a server stops with mail stuck in its queue, and the next one sends all of
   const settings = { ...(await useStorage(t)), SMTP_URL: smtp.url, LOG_LEVEL: "info" };
   const first = await useProcess(t, settings);
   const emails = Array.from({ length: 20 }, (_, seat) => `seat${seat}@example.com`);
-  await Promise.all(emails.map((email) => first.visitor.call(api.requestCode, { body: { email } })));
+  await Promise.all(
+    emails.map((email) => first.visitor.call(api.requestCode, { body: { email } })),
+  );
   await eventually(() => assert.equal(smtp.received.length, MAIL_CONNECTIONS));
   assert.equal(await first.stop(), 0);
 

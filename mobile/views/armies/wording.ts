@@ -76,9 +76,9 @@ const MOST_UNITS_NAMED = 2;
 /** "Battlewagon: Killkannon → Zzap gun; 2 units added, 1 removed, +35 points" */
 export function describeChange(comparison: ListComparison) {
   const { fields, pointsDifference, reordered, textChanged, warlord } = comparison;
-  // More models bring more wargear, which is no news.
-  const rearmed = comparison.changed.filter(
-    (unit) => unit.before.count === unit.after.count && describeGear(unit),
+  // More models bring more wargear, which is no news. A swap always is.
+  const rearmed = comparison.changed.filter(({ before, after, lost, gained }) =>
+    before.count === after.count ? lost.length + gained.length > 0 : lost[0] && gained[0],
   );
   const counts = {
     added: comparison.added.length,

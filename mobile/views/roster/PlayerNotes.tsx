@@ -117,7 +117,7 @@ export function PlayerNotes(notes: Props) {
               label={t("staff.notes.label")}
               hint={t("staff.notes.hint")}
               onChange={(text) => {
-                keep(text);
+                void keep(text);
                 field.onChange(text);
               }}
               onSubmitEditing={() => void submit()}

@@ -46,7 +46,8 @@ async function takeCall(change: CallerChange) {
   const { work, params, user } = change;
   const call = await findCall(change);
   if (call.judgeId === user.id) return call;
-  if (call.judgeId) throw new Refusal("conflict", `${call.judgeName || "A judge"} is already on the way.`);
+  if (call.judgeId)
+    throw new Refusal("conflict", `${call.judgeName || "A judge"} is already on the way.`);
   await work.db
     .updateTable("judgeCalls")
     .set({ judgeId: user.id })

@@ -4,12 +4,12 @@ import type { RunningEvent } from "../../../core/contracts/running";
 import type { Db } from "../../db/database";
 import { handle } from "../../http/route";
 import { write } from "../access/calls";
-import { announcementRoutes } from "./announcement";
-import { judgeCallRoutes } from "./judgeCalls";
-import { acceptReports } from "./unopposedReports";
 import { isRunBy } from "../access/people";
 import { findMatch } from "../matches/queries";
 import { toRoundSummary } from "../rounds/queries";
+import { announcementRoutes } from "./announcement";
+import { judgeCallRoutes } from "./judgeCalls";
+import { acceptReports } from "./unopposedReports";
 
 /** The app follows each of them, and events that nobody finished would otherwise pile up. */
 const MOST_EVENTS = 10;

@@ -4,7 +4,7 @@ import { editList, registrationOf, submit, submitNewList } from "../server/testi
 import { button, expect, field, test, text } from "./support";
 import { eventWithSubmittedList } from "./support/lists";
 
-test("the organizer approves one list and rejects the next, and its player reads why", async ({
+test("the organizer rejects one list and approves the next, and the player reads why", async ({
   server,
   device,
 }) => {
@@ -17,8 +17,7 @@ test("the organizer approves one list and rejects the next, and its player reads
   const desk = await device(organizer, screenPaths.eventPage(tournament.id, "review"));
 
   await button(desk, "Review 2 lists").click();
-  await expect(text(desk, "20x Necron Warriors")).toBeVisible();
-  await button(desk, "Approve").click();
+  // A list that fails a check comes first.
   await expect(text(desk, "675 / 500 points, 175 over")).toBeVisible();
   await expect(text(desk, "Gun Wagon")).toBeHidden();
   await button(desk, "Reject").click();
@@ -26,6 +25,8 @@ test("the organizer approves one list and rejects the next, and its player reads
   await expect(text(desk, "Say what the player has to fix.")).toBeVisible();
   await field(desk, "Note to the player").fill("Drop the raiders");
   await button(desk, "Reject list").click();
+  await expect(text(desk, "20x Necron Warriors")).toBeVisible();
+  await button(desk, "Approve").click();
 
   await expect(text(desk, "1 of 2 approved")).toBeVisible();
   await expect(text(phone, /^Drop the raiders$/)).toBeVisible();

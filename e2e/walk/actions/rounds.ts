@@ -63,7 +63,12 @@ export const roundActions: Action[] = [
       await publish.waitFor();
       if (await again.isVisible()) {
         hand.notes.push("out of date, pairs again");
-        const intent = { subject: "pairing", via: [api.pairNextRound], count: async () => true };
+        const intent = {
+          subject: "pairing",
+          via: [api.pairNextRound],
+          redoes: api.pairNextRound,
+          count: async () => true,
+        };
         return hand.commit(again, intent);
       }
       await hand.commit(publish, {

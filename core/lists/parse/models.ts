@@ -58,11 +58,15 @@ function countModels(unitName: string, entries: Entry[], nesting: Nesting): Mode
     entry.children.filter((child) => isNamedAsModel(child) || isVariant(child));
 
   const top = outline(entries, nesting);
+  // Where the list nests wargear under models, `2x Zzap gun` in a bare Gun Wagon is its weapon.
+  const isBare = nesting === "bullets" && !top.some(hasWargear);
+  const isStranger = ({ name }: Entry) =>
+    isBare && !nouns(unitName).includes(nouns(name)[0] ?? "") && !isPlural(unitName);
   const sure = new Set(
     top.filter(
       (entry) =>
         (entry.count !== null && hasWargear(entry)) ||
-        isNamedAsModel(entry) ||
+        (isNamedAsModel(entry) && !(isSeveral(entry) && isStranger(entry))) ||
         modelsUnder(entry).length > 0,
     ),
   );

@@ -78,6 +78,10 @@ const LISTS: Record<string, [string, string[]]> = {
     "Raiders (10) : 80 pts(+5)|Looters [5 models] 60 pts - painted",
     ["10 Raiders 80", "5 Looters 60"],
   ],
+  "a weapon that shares a word with its vehicle": [
+    "Raiders (80 pts)|• 9x Raider|◦ 9x Crowbar|Gun Wagon (70 pts)|• 2x Zap gun|• 1x Ram",
+    ["9 Raiders 80", "1 Gun Wagon 70"],
+  ],
   prose: ["See you at 10, table 12.|I have about 2000 points painted", []],
 };
 

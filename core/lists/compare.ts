@@ -1,7 +1,7 @@
 import { canonicalContent } from "./canonical";
 import { type ListContent, type ListUnit, totalPoints } from "./content";
-import { matchUnits } from "./match-units";
-import { withUnitLines } from "./unit-lines";
+import { matchUnits } from "./matchUnits";
+import { withUnitLines } from "./unitLines";
 import { type Gear, compareGear, isWarlord } from "./wargear";
 
 const HEADER_FIELDS = ["name", "faction", "detachments", "disposition", "pointsLimit"] as const;

@@ -1,4 +1,4 @@
-export { listAsText, type ListText } from "./as-text";
+export { listAsText, type ListText } from "./asText";
 export { canonicalListText, hashList } from "./canonical";
 export {
   compareLists,
@@ -7,7 +7,7 @@ export {
   type ListHeaderField,
   type ListUnitChange,
 } from "./compare";
-export { compareListText, type ListTextLine } from "./compare-text";
+export { compareListText, type ListTextLine } from "./compareText";
 export { pointsOver, totalPoints, type ListContent, type ListUnit } from "./content";
 export {
   BATTLE_SIZES,
@@ -18,11 +18,11 @@ export {
   type Faction,
   type FactionGroup,
 } from "./facts";
-export { listFromText, USUAL_POINTS_LIMIT } from "./from-text";
+export { listFromText, USUAL_POINTS_LIMIT } from "./fromText";
 export { isListTextTooLarge, MAX_LIST_TEXT_BYTES } from "./limits";
 export { canonicalFaction, findFaction, nameKey } from "./names";
-export { parseArmyList } from "./parse/parse-army-list";
+export { parseArmyList } from "./parse/parseArmyList";
 export type { ListWarning, ParsedList } from "./parse/result";
-export { asStored, withUnitLines } from "./unit-lines";
-export { findEarlierVersion, newVersionOf } from "./new-version";
+export { asStored, withUnitLines } from "./unitLines";
+export { findEarlierVersion, newVersionOf } from "./newVersion";
 export type { Gear } from "./wargear";

@@ -3,7 +3,7 @@ import { findBattleSize, findFaction } from "../names";
 import { splitAtFaction } from "./faction";
 import { type Line, untilDivider } from "./lines";
 import { SMALLEST_ARMY } from "./price";
-import { type UnitLine, unitLineReadings } from "./unit-line";
+import { type UnitLine, unitLineReadings } from "./unitLine";
 import { DETACHMENT_POINTS } from "./vocabulary";
 
 /** A list cut into the lines above its first unit, and each unit with the lines under it. */

@@ -2,7 +2,7 @@ import { findFaction } from "../names";
 import { readDetachments } from "./detachments";
 import { isDispositionText, readDispositions } from "./dispositions";
 import { splitAtFaction } from "./faction";
-import type { HeaderFacts } from "./header-facts";
+import type { HeaderFacts } from "./headerFacts";
 import type { Line } from "./lines";
 import { SMALLEST_ARMY, anyPrice } from "./price";
 import { ROSTER_HEADING } from "./vocabulary";

@@ -1,5 +1,5 @@
 import { findBattleSize } from "../names";
-import type { HeaderFacts } from "./header-facts";
+import type { HeaderFacts } from "./headerFacts";
 import type { Layout } from "./layout";
 import type { Line } from "./lines";
 import { anyPrice, setOffNumber } from "./price";

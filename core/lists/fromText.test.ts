@@ -2,8 +2,8 @@ import fc from "fast-check";
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { listInputSchema } from "../contracts/lists";
-import { listFromText } from "./from-text";
-import { parseArmyList } from "./parse/parse-army-list";
+import { listFromText } from "./fromText";
+import { parseArmyList } from "./parse/parseArmyList";
 import { EXPORTS, UNITS } from "./testing/exports";
 import { SEEDED } from "./testing/lists";
 

@@ -1,7 +1,7 @@
 import { type ListContent, type ListUnit, totalPoints } from "./content";
 import { canonicalFaction, nameKey } from "./names";
-import { parseArmyList } from "./parse/parse-army-list";
-import { withUnitLines } from "./unit-lines";
+import { parseArmyList } from "./parse/parseArmyList";
+import { withUnitLines } from "./unitLines";
 
 export type ListText = {
   /** What an organizer or opponent should read as the list. */

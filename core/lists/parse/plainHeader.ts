@@ -2,7 +2,7 @@ import { findBattleSize, findFaction } from "../names";
 import { endsWithJoiner, readDetachments } from "./detachments";
 import { isDispositionText, readDispositions } from "./dispositions";
 import { factionsIn, mostSpecific, splitAtFaction } from "./faction";
-import { type HeaderFacts, mergeFacts } from "./header-facts";
+import { type HeaderFacts, mergeFacts } from "./headerFacts";
 import { type Line, untilDivider } from "./lines";
 import { SMALLEST_ARMY, anyPrice, withoutBrackets } from "./price";
 import { readCombinedTitle, readTitleAboveFaction } from "./title";

@@ -1,11 +1,11 @@
 import type { ListContent, ListUnit } from "./content";
-import { listFromText } from "./from-text";
-import { EVEN_IF_RENAMED, matchUnits } from "./match-units";
+import { listFromText } from "./fromText";
+import { EVEN_IF_RENAMED, matchUnits } from "./matchUnits";
 import { canonicalFaction, nameKey } from "./names";
 import { readLines } from "./parse/lines";
-import { parseArmyList } from "./parse/parse-army-list";
+import { parseArmyList } from "./parse/parseArmyList";
 import { FOOTER } from "./parse/vocabulary";
-import { asStored, readUnits, withUnitLines } from "./unit-lines";
+import { asStored, readUnits, withUnitLines } from "./unitLines";
 
 const same = (one: unknown, other: unknown) => JSON.stringify(one) === JSON.stringify(other);
 

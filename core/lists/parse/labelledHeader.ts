@@ -2,7 +2,7 @@ import { findBattleSize, findFaction, nameKey } from "../names";
 import { readDetachments } from "./detachments";
 import { isDispositionText, readDispositions, statedChoice } from "./dispositions";
 import { factionsIn, mostSpecific, splitAtFaction } from "./faction";
-import type { HeaderFacts } from "./header-facts";
+import type { HeaderFacts } from "./headerFacts";
 import type { Line } from "./lines";
 import { numbersIn, withoutBrackets } from "./price";
 import { LABEL_STEMS, type Label, PLACEHOLDER, ROSTER_HEADING } from "./vocabulary";

@@ -1,7 +1,7 @@
 import type { ListContent, ListUnit } from "./content";
-import { unitsFromText } from "./from-text";
-import { figuresOf, matchUnits } from "./match-units";
-import { readArmyList } from "./parse/parse-army-list";
+import { unitsFromText } from "./fromText";
+import { figuresOf, matchUnits } from "./matchUnits";
+import { readArmyList } from "./parse/parseArmyList";
 
 // A unit's lines are stored only once an edit leaves the pasted text unable to tell whose they are,
 // as when one of two twins is removed. So a list that is put back as it was gets its old hash back,

@@ -3,11 +3,16 @@ import { OperatorError } from "../operatorError";
 import type { Db } from "./database";
 import { firstTables } from "./migrations/001";
 import { staffAndJobs } from "./migrations/002";
+import { doorAndPaying } from "./migrations/003";
 
 export type Migrations = Record<string, Migration>;
 
 /** In order. A released migration never changes: add another. */
-export const migrations: Migrations = { "001": firstTables, "002": staffAndJobs };
+export const migrations: Migrations = {
+  "001": firstTables,
+  "002": staffAndJobs,
+  "003": doorAndPaying,
+};
 
 const migratorFor = (db: Db, known: Migrations) =>
   new Migrator({ db, provider: { getMigrations: async () => known } });

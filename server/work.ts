@@ -1,6 +1,7 @@
 import type { LiveMessage } from "../core/contracts/live";
 import type { Context } from "./context";
 import type { Db } from "./db/database";
+import { prepared } from "./db/prepared";
 import type { Happening } from "./happenings";
 import type { Envelope, Insiders } from "./live/bus";
 import type { ScoresMessage } from "./live/gathering";
@@ -32,16 +33,21 @@ export interface Work {
   afterCommit(task: Task): void;
 }
 
+const raiseSequence = prepared((db, tournamentId: string, by: number) =>
+  db
+    .updateTable("tournaments")
+    .set((eb) => ({ sequence: eb("sequence", "+", by) }))
+    .where("id", "=", tournamentId)
+    .returning("sequence"),
+);
+
 async function numberBroadcasts(db: Db, envelopes: Envelope[]) {
   const broadcasts = envelopes.filter((envelope) => envelope.kind === "broadcast");
   for (const tournamentId of new Set(broadcasts.map((envelope) => envelope.tournamentId))) {
     const own = broadcasts.filter((envelope) => envelope.tournamentId === tournamentId);
-    const { sequence } = await db
-      .updateTable("tournaments")
-      .set((eb) => ({ sequence: eb("sequence", "+", own.length) }))
-      .where("id", "=", tournamentId)
-      .returning("sequence")
-      .executeTakeFirstOrThrow();
+    const [raised] = await raiseSequence(db, tournamentId, own.length);
+    if (!raised) throw new Error("A deleted tournament can't broadcast.");
+    const { sequence } = raised;
     own.forEach((envelope, index) => (envelope.sequence = sequence - own.length + index + 1));
   }
 }

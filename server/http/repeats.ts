@@ -2,7 +2,8 @@ import { createHash } from "node:crypto";
 import type { Endpoint } from "../../core/contracts/endpoint";
 import { Refusal } from "../../core/contracts/errors";
 import type { Context } from "../context";
-import type { Db } from "../db/database";
+import type { Db, Row } from "../db/database";
+import { prepared } from "../db/prepared";
 import { invalidInput } from "./errors";
 
 /** A repeat follows its original closely, so an account's latest keys are enough. */
@@ -28,12 +29,15 @@ function replyText({ reply }: Endpoint, result: unknown) {
   return parsed.success ? JSON.stringify(parsed.data) : null;
 }
 
-async function earlierReply(db: Db, write: KeyedWrite) {
-  const row = await db
+const selectKey = prepared((db, key: ReturnType<typeof rowOf>) =>
+  db
     .selectFrom("idempotencyKeys")
     .selectAll()
-    .where((eb) => eb.and(rowOf(write)))
-    .executeTakeFirst();
+    .where((eb) => eb.and(key)),
+);
+
+async function earlierReply(db: Db, write: KeyedWrite) {
+  const [row] = await selectKey(db, rowOf(write));
   if (!row) return undefined;
   if (row.requestHash !== hashOf(write)) {
     throw invalidInput("Idempotency-Key", "This key was used for a different call.");
@@ -44,24 +48,28 @@ async function earlierReply(db: Db, write: KeyedWrite) {
   return { reply: JSON.parse(row.reply) as unknown };
 }
 
-/** Fails, and takes the transaction with it, if a twin of this call has committed first. */
-async function claimKey(db: Db, write: KeyedWrite, reply: string | null, createdAt: string) {
+const deleteOldKeys = prepared((db, userId: string) => {
   const oldestKept = db
     .selectFrom("idempotencyKeys")
     .select("createdAt")
-    .where("userId", "=", write.userId)
+    .where("userId", "=", userId)
     .orderBy("createdAt", "desc")
     .limit(1)
     .offset(KEYS_PER_ACCOUNT - 1);
-  await db
+  return db
     .deleteFrom("idempotencyKeys")
-    .where("userId", "=", write.userId)
-    .where("createdAt", "<", oldestKept)
-    .execute();
-  await db
-    .insertInto("idempotencyKeys")
-    .values({ ...rowOf(write), requestHash: hashOf(write), reply, createdAt })
-    .execute();
+    .where("userId", "=", userId)
+    .where("createdAt", "<", oldestKept);
+});
+
+const insertKey = prepared((db, row: Row<"idempotencyKeys">) =>
+  db.insertInto("idempotencyKeys").values(row),
+);
+
+/** Fails, and takes the transaction with it, if a twin of this call has committed first. */
+async function claimKey(db: Db, write: KeyedWrite, reply: string | null, createdAt: string) {
+  await deleteOldKeys(db, write.userId);
+  await insertKey(db, { ...rowOf(write), requestHash: hashOf(write), reply, createdAt });
 }
 
 /**

@@ -2,6 +2,7 @@ import { expressionBuilder, sql } from "kysely";
 import type { User } from "../../../core/contracts/accounts";
 import type { Role } from "../../../core/rights";
 import type { Db, Tables } from "../../db/database";
+import { prepared } from "../../db/prepared";
 import type { TournamentRecord } from "../../db/tables/tournaments";
 
 /** Selects the tournaments to which the user's address has an invitation that wasn't revoked. */
@@ -25,14 +26,17 @@ export const roleOf = (user: User | null) =>
     ? sql<Role | null>`case when tournaments."organizerId" = ${user.id} then 'owner' else (select role from staff where staff."tournamentId" = tournaments.id and staff.email = ${user.email}) end`
     : sql<null>`null`;
 
-/** The owner, and the staff who have an account. */
-export async function loadStaff(db: Db, { id, organizerId }: TournamentRecord) {
-  const named: { userId: string; role: Role }[] = await db
+const selectStaff = prepared((db, tournamentId: string) =>
+  db
     .selectFrom("staff")
     .innerJoin("users", "users.email", "staff.email")
     .select(["users.id as userId", "role"])
-    .where("tournamentId", "=", id)
-    .execute();
+    .where("tournamentId", "=", tournamentId),
+);
+
+/** The owner, and the staff who have an account. */
+export async function loadStaff(db: Db, { id, organizerId }: TournamentRecord) {
+  const named: { userId: string; role: Role }[] = await selectStaff(db, id);
   return [{ userId: organizerId, role: "owner" as const }, ...named];
 }
 

@@ -2,6 +2,7 @@ import { Refusal } from "../../../core/contracts/errors";
 import type { BattleScale, Measure } from "../../../core/contracts/formats";
 import type { PairingRules, Scoring } from "../../../core/contracts/tournaments";
 import type { Db, Row } from "../../db/database";
+import { prepared } from "../../db/prepared";
 import type { TournamentRecord } from "../../db/tables/tournaments";
 import type { Work } from "../../work";
 
@@ -28,17 +29,21 @@ export const findTournament = async (db: Db, id: string) =>
       .executeTakeFirstOrThrow(noSuchTournament),
   );
 
+const raiseVersion = prepared((db, id: string, by: number) =>
+  db
+    .updateTable("tournaments")
+    .set((eb) => ({ version: eb("version", "+", by) }))
+    .where("id", "=", id)
+    .returningAll(),
+);
+
 /**
  * Makes every other writer of this tournament wait for the transaction. Call it before reading
  * anything that the change depends on; take several in the order of their ids. It voids the
  * shared replies, unless the change lies `aside` from all that they hold.
  */
-export const lockTournament = async ({ db }: Work, id: string, { aside = false } = {}) =>
-  toTournamentRecord(
-    await db
-      .updateTable("tournaments")
-      .set((eb) => ({ version: eb("version", "+", aside ? 0 : 1) }))
-      .where("id", "=", id)
-      .returningAll()
-      .executeTakeFirstOrThrow(noSuchTournament),
-  );
+export async function lockTournament({ db }: Work, id: string, { aside = false } = {}) {
+  const [row] = await raiseVersion(db, id, aside ? 0 : 1);
+  if (!row) throw noSuchTournament();
+  return toTournamentRecord(row);
+}

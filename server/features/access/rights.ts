@@ -3,6 +3,7 @@ import { Refusal } from "../../../core/contracts/errors";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { type Allowed, type Role, capabilities, grants } from "../../../core/rights";
 import type { Db } from "../../db/database";
+import { prepared } from "../../db/prepared";
 import type { TournamentRecord } from "../../db/tables/tournaments";
 import type { Work } from "../../work";
 import { lockAccount } from "../accounts/users";
@@ -76,6 +77,10 @@ async function assertAllowed(
   if (!allowed.includes("viewer")) throw new Refusal("forbidden", whoMay(kind, allowed));
 }
 
+const selectWithRole = prepared((db, id: string, user: User | null) =>
+  db.selectFrom("tournaments").selectAll().select(roleOf(user).as("role")).where("id", "=", id),
+);
+
 /** Refuses whoever isn't allowed. */
 export async function findAccess(
   db: Db,
@@ -84,18 +89,19 @@ export async function findAccess(
   allowed: readonly Allowed[],
 ): Promise<Access> {
   const place = await findPlace(db, subject);
-  const { role, ...row } = await db
-    .selectFrom("tournaments")
-    .selectAll()
-    .select(roleOf(user).as("role"))
-    .where("id", "=", place.tournamentId)
-    .executeTakeFirstOrThrow(noSuchTournament);
+  const [found] = await selectWithRole(db, place.tournamentId, user);
+  if (!found) throw noSuchTournament();
+  const { role, ...row } = found;
   const access = { tournament: toTournamentRecord(row), role };
   if (!entersAsPlayer(place, user, allowed)) {
     await assertAllowed(db, access, { ...subject, ...place }, user, allowed);
   }
   return access;
 }
+
+const selectRole = prepared((db, id: string, user: User) =>
+  db.selectFrom("tournaments").select(roleOf(user).as("role")).where("id", "=", id),
+);
 
 /** The same for a writer, who takes the locks first: a role can't end while it is being used. */
 export async function lockAccess(
@@ -111,11 +117,7 @@ export async function lockAccess(
   const tournament = await lockTournament(work, place.tournamentId, lock);
   if (entersAsPlayer(place, user, allowed)) return { tournament, role: null };
 
-  const { role } = await db
-    .selectFrom("tournaments")
-    .select(roleOf(user).as("role"))
-    .where("id", "=", tournament.id)
-    .executeTakeFirstOrThrow();
+  const role = (await selectRole(db, tournament.id, user))[0]?.role ?? null;
   await assertAllowed(db, { tournament, role }, { ...subject, ...place }, user, allowed);
   return { tournament, role };
 }

@@ -1,5 +1,7 @@
+import { sql } from "kysely";
 import { instantAfter } from "../../context";
-import type { Db } from "../../db/database";
+import type { Db, Row } from "../../db/database";
+import { prepared } from "../../db/prepared";
 import { RateRefusal } from "../../http/errors";
 
 /** Counted in the database, so that a limit holds across processes and restarts. */
@@ -20,18 +22,29 @@ export interface Moment {
 
 const keyOf = ({ name }: Quota, holder: string) => `${name}:${holder}`;
 
+/** A period that is over begins anew with this use. */
+const addUse = prepared((db, use: Row<"allowances">, now: string) => {
+  const isOver = sql`allowances."resetsAt" <= ${now}`;
+  return db
+    .insertInto("allowances")
+    .values(use)
+    .onConflict((conflict) =>
+      conflict.column("key").doUpdateSet({
+        used: sql`excluded.used + case when ${isOver} then 0 else allowances.used end`,
+        resetsAt: sql`case when ${isOver} then excluded."resetsAt" else allowances."resetsAt" end`,
+      }),
+    )
+    .returning(["used", "resetsAt"]);
+});
+
 /** Counts a use, also past the limit. */
 export async function countUse({ db, now }: Moment, quota: Quota, holder: string, amount = 1) {
-  const key = keyOf(quota, holder);
-  await db.deleteFrom("allowances").where("key", "=", key).where("resetsAt", "<=", now).execute();
-  const { used, resetsAt } = await db
-    .insertInto("allowances")
-    .values({ key, used: amount, resetsAt: instantAfter(now, quota.periodMs) })
-    .onConflict((conflict) =>
-      conflict.column("key").doUpdateSet((eb) => ({ used: eb("allowances.used", "+", amount) })),
-    )
-    .returning(["used", "resetsAt"])
-    .executeTakeFirstOrThrow();
+  const use = {
+    key: keyOf(quota, holder),
+    used: amount,
+    resetsAt: instantAfter(now, quota.periodMs),
+  };
+  const [{ used, resetsAt } = use] = await addUse(db, use, now);
   return { left: quota.limit - used, resetsInMs: Date.parse(resetsAt) - Date.parse(now) };
 }
 

@@ -2,6 +2,7 @@ import { createHash, randomBytes } from "node:crypto";
 import type { Session, User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
 import { type Context, instantAfter } from "../../context";
+import { prepared } from "../../db/prepared";
 import { DAY_MS } from "../../time";
 import { type Work, transact } from "../../work";
 import { findOrCreateAccount, toUser } from "./users";
@@ -33,16 +34,19 @@ export async function openSession(work: Work, email: string): Promise<Session> {
   return { token, user };
 }
 
-export async function authenticate({ db, clock }: Context, token: string): Promise<Caller> {
-  const now = clock.now().toISOString();
-  const tokenHash = sha256(token);
-  const found = await db
+const selectSession = prepared((db, tokenHash: string) =>
+  db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
     .selectAll("users")
     .select("expiresAt")
-    .where("tokenHash", "=", tokenHash)
-    .executeTakeFirst();
+    .where("tokenHash", "=", tokenHash),
+);
+
+export async function authenticate({ db, clock }: Context, token: string): Promise<Caller> {
+  const now = clock.now().toISOString();
+  const tokenHash = sha256(token);
+  const [found] = await selectSession(db, tokenHash);
   if (!found || found.expiresAt <= now) {
     throw new Refusal("unauthorized", "Your sign-in has ended. Sign in again.");
   }

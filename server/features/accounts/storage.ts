@@ -1,6 +1,6 @@
-import { InsertQueryNode, type KyselyPlugin, type RootOperationNode } from "kysely";
 import type { Context } from "../../context";
-import type { Db, Tables } from "../../db/database";
+import type { Tables } from "../../db/database";
+import { InsertWatch } from "../../db/prepared";
 import type { Call, Route } from "../../http/route";
 import { limits } from "../../limits";
 import { DAY_MS } from "../../time";
@@ -24,22 +24,13 @@ const selfLimiting = new Set<string | undefined>([
   "playerTallies",
 ] satisfies (keyof Tables)[]);
 
-function bytesAddedBy(db: Db, query: RootOperationNode) {
-  if (!InsertQueryNode.is(query) || selfLimiting.has(query.into?.table.identifier.name)) return 0;
-  const { parameters } = db.getExecutor().compileQuery(query, { queryId: "" });
-  return parameters.reduce<number>((sum, value) => sum + Buffer.byteLength(String(value)), 0);
-}
-
 /** Charges each transaction's new rows to the account, in that transaction. */
 function chargingTo(context: Context, userId: string): Context {
   let bytes = 0;
-  const meter: KyselyPlugin = {
-    transformQuery({ node }) {
-      bytes += bytesAddedBy(context.db, node);
-      return node;
-    },
-    transformResult: async ({ result }) => result,
-  };
+  const meter = new InsertWatch(context.db, (table, values) => {
+    if (selfLimiting.has(table)) return;
+    for (const value of values) bytes += Buffer.byteLength(String(value));
+  });
   return {
     ...context,
     db: context.db.withPlugin(meter),

@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from "node:crypto";
 import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Db, Row } from "../../db/database";
+import { prepared } from "../../db/prepared";
 import type { Work } from "../../work";
 
 export const toUser = (row: Row<"users">): User => ({
@@ -35,18 +36,21 @@ export async function findOrCreateAccount({ db, now }: Work, email: string) {
 
 const accountDeleted = () => new Refusal("unauthorized", "This account was deleted.");
 
+const touchAccount = prepared((db, userId: string) =>
+  db
+    .updateTable("users")
+    .set({ kind: "account" })
+    .where("id", "=", userId)
+    .where("kind", "=", "account")
+    .returning("id"),
+);
+
 /**
  * Makes every other writer of what this account owns wait for the transaction, its deletion
  * included. Take it before any tournament's lock.
  */
 export async function lockAccount({ db }: Work, userId: string) {
-  await db
-    .updateTable("users")
-    .set({ kind: "account" })
-    .where("id", "=", userId)
-    .where("kind", "=", "account")
-    .returning("id")
-    .executeTakeFirstOrThrow(accountDeleted);
+  if ((await touchAccount(db, userId)).length === 0) throw accountDeleted();
 }
 
 export type ProfileChange = Partial<Pick<User, "displayName" | "nationality" | "theme">>;

@@ -1,8 +1,10 @@
 import type { Match } from "../../../core/contracts/matches";
 import { type Side, otherSide, seatOf, vpOf } from "../../../core/matches/sides";
+import { playersAt } from "../../../core/rounds/seating";
 import { outcomeOf } from "../../../core/standings/result";
 import type { Context } from "../../context";
 import type { Row } from "../../db/database";
+import { prepared } from "../../db/prepared";
 import type { ExternalResult } from "../../gateways/listImport";
 import { enqueue } from "../../jobs/enqueue";
 import { defineJob } from "../../jobs/job";
@@ -58,18 +60,13 @@ const resultJob = defineJob<ResultKey>({
 const queueResult = (work: Work, { userId, matchId }: ResultKey) =>
   enqueue(work, resultJob, { userId, matchId }, { key: `${userId} ${matchId}`, about: userId });
 
+const selectConnected = prepared((db, userIds: string[]) =>
+  db.selectFrom("listAccounts").select("userId").where("userId", "in", userIds),
+);
+
 /** Sends a confirmed match to its players' connected accounts: once, and again if it is corrected. */
 export async function syncResult(work: Work, match: Match) {
-  const accounts = await work.db
-    .selectFrom("listAccounts")
-    .selectAll()
-    .where(
-      "userId",
-      "in",
-      [match.playerAId, match.playerBId].filter((id) => id !== null),
-    )
-    .execute();
-  for (const { userId } of accounts) {
+  for (const { userId } of await selectConnected(work.db, playersAt(match))) {
     const result = JSON.stringify(resultFor(match, userId === match.playerAId ? "a" : "b"));
     const attempt = { result, state: "pending", attemptedAt: work.now } as const;
     const due = await work.db

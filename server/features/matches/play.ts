@@ -12,6 +12,7 @@ import {
   afterRuling,
   assertNotOverruled,
 } from "../../../core/matches/transitions";
+import { prepared } from "../../db/prepared";
 import { assertSeen } from "../../http/unseenChanges";
 import type { CallerChange, Write } from "../access/calls";
 import { assertNotOwnCase } from "../access/rights";
@@ -69,16 +70,17 @@ export async function setExtraTime(change: Write<typeof api.setExtraTime>) {
   return saveMatch(change, match, { ...match, extraMinutes });
 }
 
-/** A refusal later in the transaction takes the receipt back with it. */
-async function isFirstDelivery({ work, user, params }: CallerChange, reportId: string) {
-  const receipt = await work.db
+const insertReceipt = prepared((db, matchId: string, userId: string, reportId: string) =>
+  db
     .insertInto("scoreReceipts")
-    .values({ matchId: params.id, userId: user.id, reportId })
+    .values({ matchId, userId, reportId })
     .onConflict((conflict) => conflict.doNothing())
-    .returning("reportId")
-    .executeTakeFirst();
-  return receipt !== undefined;
-}
+    .returning("reportId"),
+);
+
+/** A refusal later in the transaction takes the receipt back with it. */
+const isFirstDelivery = async ({ work, user, params }: CallerChange, reportId: string) =>
+  (await insertReceipt(work.db, params.id, user.id, reportId)).length > 0;
 
 /** A report from one of the match's players; the confirmed result from other staff. */
 export async function scoreMatch(change: Write<typeof api.scoreMatch>) {

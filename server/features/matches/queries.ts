@@ -2,6 +2,7 @@ import type { Contender } from "../../../core/contracts/drafts";
 import type { Match, Score } from "../../../core/contracts/matches";
 import { missionOf } from "../../../core/matches/missions";
 import type { Db } from "../../db/database";
+import { prepared } from "../../db/prepared";
 import { noSuchPart } from "../access/subjects";
 
 const selectMatches = (db: Db) =>
@@ -44,12 +45,13 @@ function toMatch({ declaredA, declaredB, dispositionA, dispositionB, ...row }: M
   };
 }
 
+const selectMatch = prepared((db, id: string) =>
+  selectMatches(db).select("rounds.state as roundState").where("matches.id", "=", id),
+);
+
 /** Checks no right. */
 export async function findMatchInRound(db: Db, id: string) {
-  const row = await selectMatches(db)
-    .select("rounds.state as roundState")
-    .where("matches.id", "=", id)
-    .executeTakeFirst();
+  const [row] = await selectMatch(db, id);
   if (!row) throw noSuchPart("matches");
   const { roundState, ...match } = row;
   return { match: toMatch(match), roundState };

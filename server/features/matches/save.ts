@@ -1,8 +1,14 @@
 import type { LogAction } from "../../../core/contracts/log";
 import type { Match, Score } from "../../../core/contracts/matches";
+import type { Row } from "../../db/database";
+import { prepared } from "../../db/prepared";
 import { type EventChange, record } from "../../happenings";
 
 const writeReport = (report: Score | null) => report && JSON.stringify(report);
+
+const updateMatch = prepared((db, id: string, values: Partial<Row<"matches">>) =>
+  db.updateTable("matches").set(values).where("id", "=", id),
+);
 
 /** Stores what a rule of `core/matches` made of the match. */
 export async function saveMatch(
@@ -14,13 +20,12 @@ export async function saveMatch(
   if (changed === before) return before;
   const after = { ...changed, version: before.version + 1 };
   const { state, vpA, vpB, forfeit, factionA, factionB, startedAt, finishedAt, version } = after;
-  await change.work.db
-    .updateTable("matches")
-    .set({ state, vpA, vpB, forfeit, factionA, factionB, startedAt, finishedAt, version })
-    .set({ extraMinutes: after.extraMinutes })
-    .set({ reportA: writeReport(after.reportA), reportB: writeReport(after.reportB) })
-    .where("id", "=", after.id)
-    .execute();
+  await updateMatch(change.work.db, after.id, {
+    ...{ state, vpA, vpB, forfeit, factionA, factionB, startedAt, finishedAt, version },
+    extraMinutes: after.extraMinutes,
+    reportA: writeReport(after.reportA),
+    reportB: writeReport(after.reportB),
+  });
   record(change, { type: "match", before, after, reason: ruling?.reason }, ruling?.action);
   return after;
 }

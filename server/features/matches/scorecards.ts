@@ -6,6 +6,7 @@ import { asRunningScores } from "../../../core/live/runningScores";
 import { afterEntry, blankSheet, valueAt, withTotals } from "../../../core/matches/scorecard";
 import { afterStart, assertHasOpponent } from "../../../core/matches/transitions";
 import type { Db } from "../../db/database";
+import { prepared } from "../../db/prepared";
 import { record } from "../../happenings";
 import { type Write, read, writeAside } from "../access/calls";
 import { lockTournament } from "../access/records";
@@ -15,13 +16,20 @@ import { saveMatch } from "./save";
 
 const readSheet = (cells: string) => withTotals(JSON.parse(cells) as Sheet);
 
+const selectScorecard = prepared((db, matchId: string) =>
+  db.selectFrom("scorecards").selectAll().where("matchId", "=", matchId),
+);
+
+const saveScorecard = prepared((db, matchId: string, row: { cells: string; version: number }) =>
+  db
+    .insertInto("scorecards")
+    .values({ ...row, matchId })
+    .onConflict((conflict) => conflict.column("matchId").doUpdateSet(row)),
+);
+
 async function loadScorecard(db: Db, match: Match): Promise<Scorecard> {
   const { id: matchId, roundId, tournamentId } = match;
-  const row = await db
-    .selectFrom("scorecards")
-    .selectAll()
-    .where("matchId", "=", matchId)
-    .executeTakeFirst();
+  const [row] = await selectScorecard(db, matchId);
   const sheet = row ? readSheet(row.cells) : withTotals(blankSheet);
   return { matchId, roundId, tournamentId, ...sheet, version: row?.version ?? 0 };
 }
@@ -48,11 +56,7 @@ async function enterCell(change: Write<typeof api.enterCell>) {
 
   const { a, b } = afterEntry(before, entry);
   const row = { cells: JSON.stringify({ a, b }), version: before.version + 1 };
-  await work.db
-    .insertInto("scorecards")
-    .values({ ...row, matchId: match.id })
-    .onConflict((conflict) => conflict.column("matchId").doUpdateSet(row))
-    .execute();
+  await saveScorecard(work.db, match.id, row);
   if (match.state === "waiting") {
     // The one entry that changes what the hall's shared replies hold.
     await lockTournament(work, match.tournamentId);

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { NotificationType } from "../../../core/contracts/notifications";
+import type { Row } from "../../db/database";
+import { prepared } from "../../db/prepared";
 import type { Work } from "../../work";
 import { loadListeners } from "./prefs";
 
@@ -12,6 +14,13 @@ export interface Notice {
   /** The users whom the text names. The entry goes when one of them deletes their account. */
   mentions?: (string | null)[];
 }
+
+const insertEntries = prepared((db, rows: Row<"notifications">[]) =>
+  db.insertInto("notifications").values(rows),
+);
+const insertMentions = prepared((db, rows: Row<"notificationMentions">[]) =>
+  db.insertInto("notificationMentions").values(rows),
+);
 
 /** Logs and pushes each notice, unless its user has switched the type off or has no account. */
 export async function notify(work: Work, type: NotificationType, notices: Notice[]) {
@@ -33,10 +42,8 @@ export async function notify(work: Work, type: NotificationType, notices: Notice
   const mentions = wanted.flatMap(({ id, mentions }) =>
     [...new Set(mentions)].flatMap((userId) => (userId ? { notificationId: id, userId } : [])),
   );
-  await work.db.insertInto("notifications").values(entries).execute();
-  if (mentions.length > 0) {
-    await work.db.insertInto("notificationMentions").values(mentions).execute();
-  }
+  await insertEntries(work.db, entries);
+  if (mentions.length > 0) await insertMentions(work.db, mentions);
   work.afterCommit(({ push }) =>
     Promise.all(entries.map(({ userId, type, ...payload }) => push.send(userId, type, payload))),
   );

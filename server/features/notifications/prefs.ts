@@ -4,6 +4,7 @@ import {
   notificationSwitchSchema,
 } from "../../../core/contracts/notifications";
 import type { Db } from "../../db/database";
+import { prepared } from "../../db/prepared";
 import { flag } from "../../db/tables/columns";
 import type { Work } from "../../work";
 
@@ -34,17 +35,20 @@ export async function setPref(work: Work, userId: string, pref: NotificationPref
   return pref;
 }
 
-/** The addresses, by user id, of those among these users who have an account and the switch on. */
-export async function loadListeners(db: Db, type: NotificationSwitch, userIds: string[]) {
-  if (userIds.length === 0) return new Map<string, string>();
-  const rows = await db
+const selectSwitches = prepared((db, type: NotificationSwitch, userIds: string[]) =>
+  db
     .selectFrom("users")
     .leftJoin("notificationPrefs as pref", (join) =>
       join.onRef("pref.userId", "=", "users.id").on("pref.type", "=", type),
     )
     .select(["users.id", "email", "enabled"])
-    .where("users.id", "in", userIds)
-    .execute();
+    .where("users.id", "in", userIds),
+);
+
+/** The addresses, by user id, of those among these users who have an account and the switch on. */
+export async function loadListeners(db: Db, type: NotificationSwitch, userIds: string[]) {
+  if (userIds.length === 0) return new Map<string, string>();
+  const rows = await selectSwitches(db, type, userIds);
   return new Map(
     rows.flatMap(({ id, email, enabled }) =>
       email && (enabled ?? startsOn(type)) ? [[id, email] as const] : [],

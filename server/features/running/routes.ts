@@ -2,6 +2,7 @@ import type { User } from "../../../core/contracts/accounts";
 import { api } from "../../../core/contracts/api";
 import type { RunningEvent } from "../../../core/contracts/running";
 import type { Db } from "../../db/database";
+import { prepared } from "../../db/prepared";
 import { handle } from "../../http/route";
 import { write } from "../access/calls";
 import { isRunBy } from "../access/people";
@@ -14,14 +15,14 @@ import { acceptReports } from "./unopposedReports";
 /** The app follows each of them, and events that nobody finished would otherwise pile up. */
 const MOST_EVENTS = 10;
 
-async function loadRunningEvents(db: Db, user: User): Promise<RunningEvent[]> {
+const selectLatestRounds = prepared((db, user: User) => {
   const userId = user.id;
   const playedIn = db
     .selectFrom("registrations")
     .select("tournamentId")
     .where("userId", "=", userId)
     .where("status", "=", "registered");
-  const rows = await db
+  return db
     .selectFrom("tournaments")
     .innerJoin("rounds", "rounds.tournamentId", "tournaments.id")
     .leftJoin("matches", (join) =>
@@ -42,8 +43,11 @@ async function loadRunningEvents(db: Db, user: User): Promise<RunningEvent[]> {
     )
     .orderBy("tournaments.startAt", "desc")
     .orderBy("tournaments.id")
-    .limit(MOST_EVENTS)
-    .execute();
+    .limit(MOST_EVENTS);
+});
+
+async function loadRunningEvents(db: Db, user: User): Promise<RunningEvent[]> {
+  const rows = await selectLatestRounds(db, user);
   return Promise.all(
     rows.map(async ({ name, matchId, ...round }) => ({
       id: round.tournamentId,

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
-import { counters, countsOf, negated, sumBy } from "../../../core/stats/counts";
+import { type Counts, counters, countsOf, negated, sumBy } from "../../../core/stats/counts";
 import type { Db, Row } from "../../db/database";
+import { prepared } from "../../db/prepared";
 import type { TournamentRecord } from "../../db/tables/tournaments";
 import { selectResults } from "../standings/queries";
 
@@ -27,23 +28,34 @@ const sumsOfCounters = counters.map((counter) => sql<number>`sum(${sql.ref(count
  * Events share players and factions, so on PostgreSQL their writers could each hold a row that the
  * other needs. They queue here instead. Take every tournament's lock before this one.
  */
-const lockTallies = (db: Db) => db.updateTable("tallyLock").set({ taken: 1 }).execute();
+const lockTallies = prepared((db) => db.updateTable("tallyLock").set({ taken: 1 }));
 
-async function addTo(db: Db, table: TallyTable, changes: EventTally[]) {
-  const keys = keysOf[table];
-  const rows = sumBy(changes, keys);
+function adderTo(table: TallyTable) {
   const added = Object.fromEntries(
     counters.map((counter) => [
       counter,
       sql<number>`${sql.ref(`${table}.${counter}`)} + ${sql.ref(`excluded.${counter}`)}`,
     ]),
   );
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await db
+  return prepared((db, rows: Counts[]) =>
+    db
       .insertInto(table)
-      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
-      .onConflict((conflict) => conflict.columns(keys).doUpdateSet(added))
-      .execute();
+      .values(rows as EventTally[])
+      .onConflict((conflict) => conflict.columns(keysOf[table]).doUpdateSet(added)),
+  );
+}
+
+const adders = {
+  eventTallies: adderTo("eventTallies"),
+  playerTallies: adderTo("playerTallies"),
+  factionTallies: adderTo("factionTallies"),
+};
+
+async function addTo(db: Db, table: TallyTable, changes: EventTally[]) {
+  const keys = keysOf[table];
+  const rows = sumBy(changes, keys);
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    await adders[table](db, rows.slice(start, start + ROWS_PER_STATEMENT));
   }
   for (const row of rows.filter(({ games }) => games < 0)) {
     await db
@@ -54,25 +66,25 @@ async function addTo(db: Db, table: TallyTable, changes: EventTally[]) {
   }
 }
 
+const loadGamesOf = prepared((db, tournamentId: string, playerIds?: string[]) => {
+  const all = selectResults(db, tournamentId).select(["factionA", "factionB"]);
+  if (!playerIds) return all;
+  return all.where((eb) => eb("playerAId", "in", playerIds).or("playerBId", "in", playerIds));
+});
+
 async function countAfresh(db: Db, tournament: TournamentRecord, playerIds?: string[]) {
   const { id: tournamentId, seasonId, state, scoring } = tournament;
   if (state !== "running" && state !== "completed") return [];
-  let results = selectResults(db, tournamentId).select(["factionA", "factionB"]);
-  if (playerIds) {
-    results = results.where((eb) =>
-      eb("playerAId", "in", playerIds).or("playerBId", "in", playerIds),
-    );
-  }
-  return (await results.execute())
+  return (await loadGamesOf(db, tournamentId, playerIds))
     .flatMap((result) => countsOf(result, scoring))
     .filter(({ playerId }) => !playerIds || playerIds.includes(playerId))
     .map((counts): EventTally => Object.assign(counts, { tournamentId, seasonId }));
 }
 
-function loadCounted(db: Db, tournamentId: string, playerIds?: string[]) {
+const loadCounted = prepared((db, tournamentId: string, playerIds?: string[]) => {
   const all = db.selectFrom("eventTallies").selectAll().where("tournamentId", "=", tournamentId);
-  return (playerIds ? all.where("playerId", "in", playerIds) : all).execute();
-}
+  return playerIds ? all.where("playerId", "in", playerIds) : all;
+});
 
 /** Brings the stats in line with a locked tournament's results: these players', or everyone's. */
 export async function updateTallies(db: Db, tournament: TournamentRecord, playerIds?: string[]) {

@@ -13,6 +13,7 @@ export const playerSchema = z.object({
   disposition: z.string().nullable(),
   dropped: z.boolean(),
   walkIn: z.boolean(),
+  hasList: z.boolean().optional().describe("A faction can also be named without one"),
 });
 export type Player = z.output<typeof playerSchema>;
 
@@ -35,6 +36,7 @@ export const registrationSchema = z.object({
     .default(null)
     .describe("Why it is withdrawn, unless by the player's own choice"),
   dropped: z.boolean(),
+  checkedIn: z.boolean().default(false),
   fixedTable: z.number().nullable(),
   club: z.string().nullable().default(null),
   listId: z.string().nullable(),

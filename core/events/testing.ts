@@ -53,6 +53,7 @@ export const registrationWith = (overrides: Partial<Registration> = {}): Registr
   seatLoss: null,
   dropped: false,
   fixedTable: null,
+  checkedIn: false,
   club: null,
   listId: null,
   submissionId: null,

@@ -39,8 +39,9 @@ export function useMatch(id: string) {
   };
 }
 
-/** A walk-in has a faction without one. */
-export const hasList = (player: Player | undefined) => !!player?.faction && !player.walkIn;
+/** A reply that release 0.1.0 saved doesn't say, but there only walk-ins had a faction and no list. */
+export const hasList = (player: Player | undefined) =>
+  player?.hasList ?? (!!player?.faction && !player.walkIn);
 
 /** Loads the opponent's list while there is a connection: the table may have none. */
 export function usePrefetchOpponent(tournamentId: string, opponentId: string | null) {

@@ -1,5 +1,6 @@
 import type { Kysely, Selectable } from "kysely";
 import type { AccountTables } from "./tables/accounts";
+import type { DoorTables } from "./tables/door";
 import type { ImportTables } from "./tables/imports";
 import type { InstallationTables } from "./tables/installation";
 import type { JobTables } from "./tables/jobs";
@@ -21,6 +22,7 @@ export interface Tables
     ScoreTables,
     ListTables,
     TicketTables,
+    DoorTables,
     TerrainTables,
     StatsTables,
     ImportTables,

@@ -20,6 +20,7 @@ import {
   dotted,
 } from "../../components";
 import { t } from "../../i18n";
+import { hasList } from "../../models/matches";
 import { refresh } from "../../models/refresh";
 import { usePlayers } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
@@ -42,8 +43,8 @@ export function PlayersPane({ tournament, header }: { tournament: Tournament; he
     reviewsLists: may(tournament, "listReview"),
     plays: !!own && hasSeat(own),
   });
-  const hasReadableList = ({ playerId, faction, walkIn }: Player) =>
-    faction !== null && !walkIn && (readsLists || playerId === user?.id);
+  const hasReadableList = (player: Player) =>
+    hasList(player) && (readsLists || player.playerId === user?.id);
 
   const renderEmpty = () => {
     if (!players) return <Pending query={query} />;

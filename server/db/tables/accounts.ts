@@ -8,6 +8,8 @@ export interface AccountTables {
     id: string;
     kind: "account" | "walkIn" | "deleted";
     email: string | null;
+    /** The one event of a walk-in who has signed in with a pass. */
+    guestOf: string | null;
     displayName: string;
     named: Flag;
     nationality: string | null;

@@ -2,7 +2,7 @@ import type { Generated } from "kysely";
 import type { LogAction } from "../../../core/contracts/log";
 import type { Match } from "../../../core/contracts/matches";
 import type { Round } from "../../../core/contracts/rounds";
-import type { Instant, JsonText } from "./columns";
+import type { Flag, Instant, JsonText } from "./columns";
 
 export interface RoundTables {
   rounds: {
@@ -15,6 +15,8 @@ export interface RoundTables {
     clockLengthMs: number | null;
     layout: Round["layout"];
     startsAt: Instant | null;
+    /** It leaves out whoever is not checked in. */
+    presentOnly: Generated<Flag>;
     version: Generated<number>;
   };
   /** Exists from generating a round until publishing it. */

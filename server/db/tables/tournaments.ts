@@ -49,6 +49,7 @@ export interface TournamentTables {
     holdExpiresAt: Instant | null;
     seatLoss: Registration["seatLoss"];
     dropped: Generated<Flag>;
+    checkedIn: Generated<Flag>;
     fixedTable: number | null;
     club: string | null;
     /** Drawn at random once; it orders players who are level on every measure. */

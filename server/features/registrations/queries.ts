@@ -15,6 +15,7 @@ export const isActive = sql<SqlBool>`(${isInField} and registrations.dropped = 0
 export const toRegistration = (row: Row<"registrations">): Registration => ({
   ...row,
   dropped: row.dropped === 1,
+  checkedIn: row.checkedIn === 1,
   listChanged: row.listChanged === 1,
   listReopened: row.listReopened === 1,
   listLate: row.listLate === 1,
@@ -77,6 +78,7 @@ export const findPerson = (db: Db, userId: string) =>
 
 export interface Entrant extends Player {
   lot: number;
+  checkedIn: boolean;
   fixedTable: number | null;
   club: string | null;
 }
@@ -96,6 +98,8 @@ export async function loadField(db: Db, tournamentId: string): Promise<Entrant[]
       "detachments",
       "disposition",
       "dropped",
+      "checkedIn",
+      "submissionId",
       "fixedTable",
       "club",
       "lot",
@@ -105,10 +109,12 @@ export async function loadField(db: Db, tournamentId: string): Promise<Entrant[]
     .orderBy("lot")
     .orderBy("registrations.id")
     .execute();
-  return rows.map(({ kind, ...row }) => ({
+  return rows.map(({ kind, submissionId, ...row }) => ({
     ...row,
     detachments: JSON.parse(row.detachments) as string[],
     dropped: row.dropped === 1,
+    checkedIn: row.checkedIn === 1,
+    hasList: submissionId !== null,
     walkIn: kind === "walkIn",
   }));
 }

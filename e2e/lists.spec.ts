@@ -49,7 +49,7 @@ test("acceptance 1: the empty state, and a total over the limit in red", async (
     .toMatchObject([{ faction: "Orks", detachments: ["War Horde", "Bully Boyz"] }]);
 });
 
-test("a draft outlives the app, and a fault in it is shown at its field", async ({
+test("an unsaved list outlives the app, and a fault in it is shown at its field", async ({
   server,
   device,
 }) => {
@@ -60,7 +60,7 @@ test("a draft outlives the app, and a fault in it is shown at its field", async 
   await expect(text(page, "65 / 2,000")).toBeVisible();
 
   await goTo(page, "/lists");
-  await listRow(page, "Untitled list Draft").click();
+  await listRow(page, "Untitled list Not saved").click();
   await button(page, "Save").click();
   await expect(text(page, "Fill this in.")).toBeVisible();
   await expect(text(page, "Enter a whole number from 1 to 1,000.")).toBeVisible();
@@ -70,7 +70,7 @@ test("a draft outlives the app, and a fault in it is shown at its field", async 
   await expect(text(page, "10 models")).toBeVisible();
   await saveList(page);
   await expect(listRow(page, "Mended")).toBeVisible();
-  await expect(text(page, "Draft")).toBeHidden();
+  await expect(text(page, "Not saved")).toBeHidden();
 });
 
 test("lists are made, edited and deleted offline, and sync later", async ({ server, device }) => {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { BOARD, describeOverhang } from "../terrain/geometry";
+import { BATTLEFIELD, describeOverhang } from "../terrain/geometry";
 import { defineEndpoints } from "./endpoint";
 import { id, idParams, itemsOf, was, wholeNumber } from "./fields";
 
@@ -16,10 +16,10 @@ const shapeSchema = z.enum(["rect", "L"]);
 export const terrainFieldsSchema = z.object({
   table: wholeNumber(1, 999).nullable().default(null).describe("Null for every table"),
   shape: shapeSchema,
-  x: inches(0, BOARD.width).describe("From the left edge to the anchor corner"),
-  y: inches(0, BOARD.depth).describe("From the top edge to the anchor corner"),
-  width: inches(0.5, BOARD.width),
-  depth: inches(0.5, BOARD.width),
+  x: inches(0, BATTLEFIELD.width).describe("From the left edge to the anchor corner"),
+  y: inches(0, BATTLEFIELD.depth).describe("From the top edge to the anchor corner"),
+  width: inches(0.5, BATTLEFIELD.width),
+  depth: inches(0.5, BATTLEFIELD.width),
   rotationDeg: wholeNumber(-360, 360)
     .overwrite((degrees) => (degrees + 360) % 360)
     .default(0)

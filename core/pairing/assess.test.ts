@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { assessPairing, pairPlayers } from ".";
-import { RULES, enabled, tangledField } from "./testing/events";
+import { RULES, enabled, tangledPool } from "./testing/events";
 import { afterTwoRounds, seating } from "./testing/players";
 import { seededDraw } from "./testing/random";
 
@@ -9,7 +9,7 @@ const rules = enabled(...RULES);
 
 test("the engine's own pairing is assessed as the engine reported it", () => {
   for (let seed = 0; seed < 50; seed++) {
-    const input = tangledField(2 + seed, seededDraw(seed));
+    const input = tangledPool(2 + seed, seededDraw(seed));
     const pairing = pairPlayers(input);
     assert.deepEqual(assessPairing(input, pairing), { ...pairing, byeFollowsRules: true });
   }
@@ -38,5 +38,5 @@ test("a swapped bye is noticed, and its player leaves the score groups", () => {
 
 test("a seating with a stranger is refused by name", () => {
   const input = { players: afterTwoRounds(), rules };
-  assert.throws(() => assessPairing(input, seating("AE CF DZ")), /Z is not in the field/);
+  assert.throws(() => assessPairing(input, seating("AE CF DZ")), /Z is not in the pool/);
 });

@@ -1,5 +1,5 @@
 import { chooseBye } from "./bye";
-import { Field } from "./field";
+import { Pool } from "./pool";
 import type { AssessedPairing, Pairing, PairingInput, Seating } from "./types";
 
 /**
@@ -8,30 +8,30 @@ import type { AssessedPairing, Pairing, PairingInput, Seating } from "./types";
  */
 export function assessPairing(input: PairingInput, seating: Seating): AssessedPairing {
   return {
-    ...assessSeating(fieldWithout(seating.bye, input), seating),
+    ...assessSeating(poolWithout(seating.bye, input), seating),
     byeFollowsRules: seating.bye === chooseBye(input.players),
   };
 }
 
-export function fieldWithout(bye: string | null, { players, rules }: PairingInput): Field {
-  return new Field(
+export function poolWithout(bye: string | null, { players, rules }: PairingInput): Pool {
+  return new Pool(
     players.filter(({ id }) => id !== bye),
     rules,
   );
 }
 
-export function assessSeating(field: Field, { tables, bye }: Seating): Pairing {
+export function assessSeating(pool: Pool, { tables, bye }: Seating): Pairing {
   const pairing: Pairing = { tables: [], bye, penalty: 0, movement: 0 };
   for (const { a, b } of tables) {
-    const first = field.indexOf(a);
-    const second = field.indexOf(b);
-    pairing.penalty += field.penalty(first, second);
-    pairing.movement += field.movement(first, second);
+    const first = pool.indexOf(a);
+    const second = pool.indexOf(b);
+    pairing.penalty += pool.penalty(first, second);
+    pairing.movement += pool.movement(first, second);
     pairing.tables.push({
       a,
       b,
-      violations: field.violations(first, second),
-      groupGap: field.groupGap(first, second),
+      violations: pool.violations(first, second),
+      groupGap: pool.groupGap(first, second),
     });
   }
   return pairing;

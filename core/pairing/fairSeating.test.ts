@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { type PairingInput, numberTables, pairPlayers } from ".";
 import { pairByBacktracking } from "./testing/backtracking";
-import { enabled, playEvent, tangledField } from "./testing/events";
+import { enabled, playEvent, tangledPool } from "./testing/events";
 import { seededDraw, shuffled } from "./testing/random";
 
 const smallEvent = (size: number, rounds: number, seed: number, rules = enabled("repeat")) =>
@@ -11,7 +11,7 @@ const smallEvent = (size: number, rounds: number, seed: number, rules = enabled(
     seededDraw(seed),
   );
 
-test("a small field plays everybody once before anybody twice", () => {
+test("a small pool plays everybody once before anybody twice", () => {
   for (const [size, rounds] of [
     [5, 5],
     [6, 5],
@@ -48,7 +48,7 @@ test("looking ahead equals an exhaustive search, also once somebody has dropped"
 test("clubmates are parted after the penalty and before movement, as an exhaustive search parts them", () => {
   const draw = seededDraw(1);
   for (let tries = 0; tries < 200; tries++) {
-    const { players, rules } = tangledField(2 + draw(8), draw);
+    const { players, rules } = tangledPool(2 + draw(8), draw);
     const input: PairingInput = {
       rules,
       players: players.map((player) => ({ ...player, club: [null, "a", "a", "b"][draw(4)] })),

@@ -1,13 +1,13 @@
-import type { Field } from "./field";
+import type { Pool } from "./pool";
 import { RemainingRounds } from "./remainingRounds";
 import type { PairingInput, Seating, Seats } from "./types";
 
-/** A larger field has too many opponents to run out of. */
+/** A larger pool has too many opponents to run out of. */
 export const LOOK_AHEAD_PLAYERS = 12;
 
 type Pairs = [number, number][];
 
-/** The rounds after this one, if the input asks to look at them and the field is small enough. */
+/** The rounds after this one, if the input asks to look at them and the pool is small enough. */
 function futureOf({ players, rules, lookAhead }: PairingInput, bye: string | null) {
   if (!lookAhead || lookAhead.rounds < 1) return undefined;
   const everyone = [...players, ...(lookAhead.seatedElsewhere ?? [])];
@@ -44,37 +44,37 @@ export function isDeadEnd(input: PairingInput, { tables, bye }: Seating) {
   return !future.isOpenAfter(tables.map(toPair));
 }
 
-/** Every way to seat the field at no more than this penalty: the cheapest first, then from the top. */
-function pairingsWithin(field: Field, costs: Float64Array, penalty: number) {
+/** Every way to seat the pool at no more than this penalty: the cheapest first, then from the top. */
+function pairingsWithin(pool: Pool, costs: Float64Array, penalty: number) {
   const found: { pairs: Pairs; cost: number }[] = [];
   const pairs: Pairs = [];
   const extend = (unseated: number, cost: number, allowance: number) => {
     if (unseated === 0) return void found.push({ pairs: [...pairs], cost });
     const a = 31 - Math.clz32(unseated & -unseated);
-    for (let b = a + 1; b < field.size; b++) {
-      if (!(unseated & (1 << b)) || field.penalty(a, b) > allowance) continue;
+    for (let b = a + 1; b < pool.size; b++) {
+      if (!(unseated & (1 << b)) || pool.penalty(a, b) > allowance) continue;
       pairs.push([a, b]);
       const rest = unseated & ~(1 << a) & ~(1 << b);
-      extend(rest, cost + costs[a * field.size + b]!, allowance - field.penalty(a, b));
+      extend(rest, cost + costs[a * pool.size + b]!, allowance - pool.penalty(a, b));
       pairs.pop();
     }
   };
-  extend(2 ** field.size - 1, 0, penalty);
+  extend(2 ** pool.size - 1, 0, penalty);
   return found.sort((one, other) => one.cost - other.cost).map((each) => each.pairs);
 }
 
 /** `best`, unless it is a dead end and another pairing of the same penalty is not. */
 export function avoidDeadEnd(
   input: PairingInput,
-  { field, costs, bye }: { field: Field; costs: Float64Array; bye: string | null },
+  { pool, costs, bye }: { pool: Pool; costs: Float64Array; bye: string | null },
   best: Pairs,
 ): Pairs {
   const future = futureOf(input, bye);
   if (!future) return best;
-  const places = field.players.map(({ id }) => future.indexOf(id));
+  const places = pool.players.map(({ id }) => future.indexOf(id));
   const isOpen = (pairs: Pairs) =>
     future.isOpenAfter(pairs.map(([a, b]) => [places[a]!, places[b]!]));
   if (isOpen(best) || !future.isOpenAfter([])) return best;
-  const penalty = best.reduce((sum, [a, b]) => sum + field.penalty(a, b), 0);
-  return pairingsWithin(field, costs, penalty).find(isOpen) ?? best;
+  const penalty = best.reduce((sum, [a, b]) => sum + pool.penalty(a, b), 0);
+  return pairingsWithin(pool, costs, penalty).find(isOpen) ?? best;
 }

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { pairPlayers } from ".";
 import { pairByBacktracking } from "./testing/backtracking";
-import { RULES, enabled, playEvent, tangledField } from "./testing/events";
+import { RULES, enabled, playEvent, tangledPool } from "./testing/events";
 import { afterTwoRounds, player, tablesOf } from "./testing/players";
 import { seededDraw, shuffled } from "./testing/random";
 
@@ -64,7 +64,7 @@ test("a game that only one of its players lists is still a repeat", () => {
   assert.equal(tablesOf(pairPlayers({ players, rules })), "AC BD");
 });
 
-test("a field too small for a table gives none, and a player listed twice is refused", () => {
+test("a pool too small for a table gives none, and a player listed twice is refused", () => {
   assert.deepEqual(pairPlayers({ players: [], rules }).tables, []);
   assert.equal(pairPlayers({ players: [player("A")], rules }).bye, "A");
   assert.throws(() => pairPlayers({ players: [player("A"), player("A")], rules }), /A .* twice/);
@@ -100,9 +100,9 @@ test("every round of small events equals exhaustive backtracking", () => {
   }
 });
 
-test("fields with tangled histories equal exhaustive backtracking", () => {
+test("pools with tangled histories equal exhaustive backtracking", () => {
   for (let seed = 0; seed < 600; seed++) {
-    const input = tangledField(2 + (seed % 11), seededDraw(seed));
+    const input = tangledPool(2 + (seed % 11), seededDraw(seed));
     assert.deepEqual(pairPlayers(input), pairByBacktracking(input), `seed ${seed}`);
   }
 });

@@ -1,8 +1,8 @@
-import { assessSeating, fieldWithout } from "./assess";
+import { assessSeating, poolWithout } from "./assess";
 import { chooseBye } from "./bye";
-import type { Field } from "./field";
 import { avoidDeadEnd } from "./lookAhead";
 import { firstCheapestMatching } from "./matching";
+import type { Pool } from "./pool";
 import type { Pairing, PairingInput } from "./types";
 
 /**
@@ -12,28 +12,26 @@ import type { Pairing, PairingInput } from "./types";
  */
 export function pairPlayers(input: PairingInput): Pairing {
   const bye = chooseBye(input.players);
-  const field = fieldWithout(bye, input);
-  const costs = tableCosts(field);
-  const cheapest = firstCheapestMatching(field.size, costs);
-  const tables = avoidDeadEnd(input, { field, costs, bye }, cheapest).map(([a, b]) => ({
-    a: field.players[a]!.id,
-    b: field.players[b]!.id,
+  const pool = poolWithout(bye, input);
+  const costs = tableCosts(pool);
+  const cheapest = firstCheapestMatching(pool.size, costs);
+  const tables = avoidDeadEnd(input, { pool, costs, bye }, cheapest).map(([a, b]) => ({
+    a: pool.players[a]!.id,
+    b: pool.players[b]!.id,
   }));
-  return assessSeating(field, { tables, bye });
+  return assessSeating(pool, { tables, bye });
 }
 
 /** One cost per possible table, in which each aim outweighs a whole round of those after it. */
-function tableCosts(field: Field): Float64Array {
-  const { size, groupCount } = field;
+function tableCosts(pool: Pool): Float64Array {
+  const { size, groupCount } = pool;
   const clubScale = (size / 2) * (groupCount - 1) ** 2 + 1;
-  const penaltyScale = clubScale * (field.players.some(({ club }) => club) ? size / 2 + 1 : 1);
+  const penaltyScale = clubScale * (pool.players.some(({ club }) => club) ? size / 2 + 1 : 1);
   const costs = new Float64Array(size * size);
   for (let a = 0; a < size; a++) {
     for (let b = 0; b < a; b++) {
       const cost =
-        field.penalty(a, b) * penaltyScale +
-        field.clubmates(a, b) * clubScale +
-        field.movement(a, b);
+        pool.penalty(a, b) * penaltyScale + pool.clubmates(a, b) * clubScale + pool.movement(a, b);
       costs[a * size + b] = costs[b * size + a] = cost;
     }
   }

@@ -22,11 +22,11 @@ export interface PairingInput {
   players: readonly PairingPlayer[];
   /** In priority order. A rule that is off keeps its position. */
   rules: readonly RuleSetting[];
-  /** Keeps a small field from a pairing that forces a repeat later. */
+  /** Keeps a small pool from a pairing that forces a repeat later. */
   lookAhead?: {
     /** How many follow this one. */
     rounds: number;
-    /** The rest of the field where only a part is paired, with this round among their games. */
+    /** The rest of the pool where only a part is paired, with this round among their games. */
     seatedElsewhere?: readonly PairingPlayer[];
   };
 }

@@ -76,7 +76,7 @@ test("a piece may touch an edge at any right angle", () => {
 test("an overhang names each edge and how far to move", () => {
   assert.equal(
     describeOverhang(piece({ x: 57, y: 40.2 })),
-    "This piece leaves the board: 3″ over the right edge and 0.5″ over the bottom edge.",
+    "This piece leaves the battlefield: 3″ over the right edge and 0.5″ over the bottom edge.",
   );
   assert.match(describeOverhang(piece({ x: 2, rotationDeg: 90 })) ?? "", /2″ over the left edge/);
 });

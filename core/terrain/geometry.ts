@@ -1,6 +1,6 @@
-// Inches, from the board's top-left corner, with y downwards.
+// Inches, from the battlefield's top-left corner, with y downwards.
 
-export const BOARD = { width: 60, depth: 44 } as const;
+export const BATTLEFIELD = { width: 60, depth: 44 } as const;
 
 const L_ARM_THICKNESS = 2.5;
 // Sines and cosines of right angles are not exact, and a piece may touch an edge.
@@ -22,7 +22,7 @@ export interface Placement extends Point {
 export const EDGES = ["left", "right", "top", "bottom"] as const;
 export type Edge = (typeof EDGES)[number];
 
-function onBoard({ x, y, rotationDeg }: Placement, across: number, down: number): Point {
+function onBattlefield({ x, y, rotationDeg }: Placement, across: number, down: number): Point {
   const angle = (rotationDeg * Math.PI) / 180;
   const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
   return { x: x + across * cos - down * sin, y: y + across * sin + down * cos };
@@ -42,24 +42,25 @@ export const partsOf = (piece: Placement): Placement[] =>
 /** The corners, from the anchor on. The arms of an L meet at the anchor. */
 export function outlineOf(piece: Placement): Point[] {
   const { width, depth } = piece;
-  const at = (across: number, down: number) => onBoard(piece, across, down);
+  const at = (across: number, down: number) => onBattlefield(piece, across, down);
   if (piece.shape === "rect") return [at(0, 0), at(width, 0), at(width, depth), at(0, depth)];
   const arm = armOf(piece);
   return [at(0, 0), at(width, 0), at(width, arm), at(arm, arm), at(arm, depth), at(0, depth)];
 }
 
-export const centreOf = (piece: Placement) => onBoard(piece, piece.width / 2, piece.depth / 2);
+export const centreOf = (piece: Placement) =>
+  onBattlefield(piece, piece.width / 2, piece.depth / 2);
 
 const distancesOf = ({ x, y }: Point): Record<Edge, number> => ({
   left: x,
-  right: BOARD.width - x,
+  right: BATTLEFIELD.width - x,
   top: y,
-  bottom: BOARD.depth - y,
+  bottom: BATTLEFIELD.depth - y,
 });
 
 export const toHalfInch = (inches: number) => Math.round(inches * 2) / 2;
 
-/** From each edge to the anchor, to half an inch. Opposite distances add up to the board's size. */
+/** From each edge to the anchor, to half an inch. Opposite distances add up to the battlefield's size. */
 export const edgeDistances = ({ x, y }: Point) =>
   distancesOf({ x: toHalfInch(x), y: toHalfInch(y) });
 
@@ -72,12 +73,14 @@ export function overhangsOf(piece: Placement) {
   })).filter(({ inches }) => inches > ROUNDING_SLACK);
 }
 
-/** Why the piece doesn't fit on the board, or null if it does. */
+/** Why the piece doesn't fit on the battlefield, or null if it does. */
 export function describeOverhang(piece: Placement) {
   const crossings = overhangsOf(piece).map(({ edge, inches }) => {
     // Rounded up, so that moving the piece by this much is enough.
     const move = Math.ceil((inches - ROUNDING_SLACK) * 2) / 2;
     return `${move}″ over the ${edge} edge`;
   });
-  return crossings.length > 0 ? `This piece leaves the board: ${crossings.join(" and ")}.` : null;
+  return crossings.length > 0
+    ? `This piece leaves the battlefield: ${crossings.join(" and ")}.`
+    : null;
 }

@@ -1,4 +1,4 @@
-import { BOARD, type Placement } from "./geometry";
+import { BATTLEFIELD, type Placement } from "./geometry";
 
 const upperHalf: Placement[] = [
   { shape: "L", x: 10, y: 6, width: 11.5, depth: 7, rotationDeg: 0 },
@@ -13,12 +13,12 @@ const upperHalf: Placement[] = [
 
 const turnedAboutCentre = (piece: Placement): Placement => ({
   ...piece,
-  x: BOARD.width - piece.x,
-  y: BOARD.depth - piece.y,
+  x: BATTLEFIELD.width - piece.x,
+  y: BATTLEFIELD.depth - piece.y,
   rotationDeg: (piece.rotationDeg + 180) % 360,
 });
 
-/** The sixteen usual tournament footprints, placed so that both players see the same board. */
+/** The sixteen usual tournament footprints, placed so that both players see the same battlefield. */
 export const startingLayout = [...upperHalf, ...upperHalf.map(turnedAboutCentre)];
 
 const keyOf = ({ shape, x, y, width, depth, rotationDeg }: Placement) =>

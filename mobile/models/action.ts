@@ -5,7 +5,7 @@ import { t } from "../i18n";
 import { type LooseRequest, Unreachable } from "../utils/api";
 import { useConnection } from "../utils/socket";
 import { scopeOf } from "./cache";
-import { onNews, refresh } from "./refresh";
+import { bearsOn, onNews, refresh } from "./refresh";
 import { closeForm, writeOnce } from "./unanswered";
 
 /** A button keeps spinning until the screen shows its write, but no longer than this. */
@@ -67,8 +67,7 @@ const dependsOnState = (error: Error) =>
 
 function onNewsOf(tournamentId: string | undefined, listener: () => void) {
   return onNews((news) => {
-    if (tournamentId && news.tournamentId && news.tournamentId !== tournamentId) return;
-    if (!news.changes?.includes("otherEvents")) listener();
+    if (bearsOn(news, tournamentId) && !news.changes?.includes("otherEvents")) listener();
   });
 }
 
@@ -152,7 +151,6 @@ export function useAction<E extends Endpoint>(endpoint: E, options: ActionOption
     ...state,
     // "You're offline." never stands beside "Live".
     error: wentUnanswered ? new Error(t("writes.noAnswer")) : error,
-    isError: error !== null,
     mutate: (request: RequestOf<E>, callbacks: Callbacks<E> = {}) => void run(request, callbacks),
     /** For a sheet that closes while the screen behind it stays. */
     reset: useCallback(() => {
@@ -161,5 +159,3 @@ export function useAction<E extends Endpoint>(endpoint: E, options: ActionOption
     }, [leave]),
   };
 }
-
-export type Action<E extends Endpoint> = ReturnType<typeof useAction<E>>;

@@ -54,19 +54,25 @@ export function seedCache<E extends Endpoint>(
   );
 }
 
-export type Page = { items: unknown[]; nextCursor: string | null };
+export interface Page {
+  items: unknown[];
+  nextCursor: string | null;
+}
 
-export function fetchPage(
+const hasMore = (reply: unknown): reply is Page => !!(reply as Partial<Page> | null)?.nextCursor;
+
+function fetchFrom(
   endpoint: Endpoint,
   request: LooseRequest | undefined,
   cursor: string | null,
   signal: AbortSignal,
-) {
+): Promise<unknown> {
   const query = { ...request?.query, cursor: cursor ?? undefined };
-  return call(endpoint, { ...request, query } as RequestOf<Endpoint>, {
-    signal,
-  }) as Promise<unknown> as Promise<Page>;
+  return call(endpoint, { ...request, query } as RequestOf<Endpoint>, { signal });
 }
+
+export const fetchPage = (...from: Parameters<typeof fetchFrom>) =>
+  fetchFrom(...from) as Promise<Page>;
 
 /** A reply that comes in pages is read to its end. */
 async function fetchWhole(
@@ -74,8 +80,8 @@ async function fetchWhole(
   request: LooseRequest | undefined,
   signal: AbortSignal,
 ) {
-  let reply = await fetchPage(endpoint, request, null, signal);
-  while (reply.nextCursor) {
+  let reply = await fetchFrom(endpoint, request, null, signal);
+  while (hasMore(reply)) {
     const next = await fetchPage(endpoint, request, reply.nextCursor, signal);
     reply = { ...next, items: [...reply.items, ...next.items] };
   }

@@ -1,10 +1,10 @@
 import { api } from "../../core/contracts/api";
 import type { ImportChoices, ImportedList } from "../../core/contracts/imports";
 import { useAction } from "./action";
-import { discardDraft, useDrafts } from "./listDrafts";
 import { listIdOf, listOutbox } from "./listOutbox";
 import { useLists } from "./lists";
 import { useApi } from "./query";
+import { discardUnsaved, useUnsavedLists } from "./unsavedLists";
 
 const PENDING_POLL_MS = 3000;
 
@@ -12,18 +12,18 @@ export const useListAccount = () => useApi(api.getListAccount);
 
 /** Tells the server which lists this device has edits of, so that it leaves them alone. */
 export function useImportLists(onImported: (report: ImportedList[]) => void) {
-  const drafts = useDrafts();
+  const unsavedLists = useUnsavedLists();
   const lists = useLists().data;
   const action = useAction(api.importLists, {
     async onSuccess({ items }) {
       onImported(items);
       for (const { outcome, list } of items)
-        if (outcome === "updated" && list) await discardDraft(list.id);
+        if (outcome === "updated" && list) await discardUnsaved(list.id);
     },
   });
   function run(replace: ImportChoices["replace"] = []) {
     const queued = listOutbox.own().map(({ item }) => listIdOf(item));
-    const unsaved = drafts
+    const unsaved = unsavedLists
       .map(({ listId }) => listId)
       .filter((id) => !replace.some(({ listId }) => listId === id));
     action.mutate({ body: { unsent: [...new Set([...queued, ...unsaved])], replace } });

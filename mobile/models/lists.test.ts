@@ -6,10 +6,10 @@ import { answer, signInAs } from "../testing/calls";
 import { serveLists } from "../testing/lists";
 import { followAccountChanges } from "./accountChanges";
 import { queryClient } from "./cache";
-import { findDraft, keepDraft } from "./listDrafts";
 import { listOutbox } from "./listOutbox";
 import { listsQuery } from "./listQueries";
 import { saveList } from "./lists";
+import { findUnsaved, keepUnsaved } from "./unsavedLists";
 
 test("the hash made by expo-crypto is the one that the server makes of what was sent", async () => {
   await signInAs();
@@ -24,19 +24,23 @@ test("the hash made by expo-crypto is the one that the server makes of what was 
   );
 });
 
-test("one account's lists, drafts and unsent edits never reach another", async () => {
+test("one account's lists, unsaved or unsent ones too, never reach another", async () => {
   const cachedLists = () => queryClient.getQueryData(listsQuery.queryKey)?.items;
   const stop = followAccountChanges();
   await signInAs({ id: "ada" });
   await saveList("tin", listWith(), null);
-  await keepDraft({ listId: "tin", baseHash: null, values: { ...listWith(), source: "builder" } });
+  await keepUnsaved({
+    listId: "tin",
+    baseHash: null,
+    values: { ...listWith(), source: "builder" },
+  });
   await listOutbox.flush();
 
   await signInAs({ id: "ben" });
   const { create } = serveLists([]);
   await listOutbox.flush();
   expect(create).not.toHaveBeenCalled();
-  expect(findDraft("tin")).toBeUndefined();
+  expect(findUnsaved("tin")).toBeUndefined();
 
   await signInAs({ id: "ada" });
   await listOutbox.flush();

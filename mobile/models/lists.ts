@@ -2,10 +2,10 @@ import { useMemo } from "react";
 import { type ArmyList, type ListInput, listInputSchema } from "../../core/contracts/lists";
 import { hashOnDevice } from "../utils/listHash";
 import { queryClient } from "./cache";
-import { discardDraft } from "./listDrafts";
 import { type ListChange, type ListVersion, listOutbox, ofKind } from "./listOutbox";
 import { listsQuery, useSyncedLists } from "./listQueries";
 import { pastedText } from "./typed";
+import { discardUnsaved } from "./unsavedLists";
 
 /** A list as this device knows it: the server's, with the edits that have yet to reach it. */
 export interface DeviceList extends ListVersion, Pick<ArmyList, "copyOf"> {
@@ -73,5 +73,5 @@ export async function deleteList({ id, contentHash }: ListVersion) {
     { kind: "delete", listId: id, baseHash: refused.baseHash ?? contentHash },
     refused.includes,
   );
-  await Promise.all([discardDraft(id), pastedText.keep(id, "")]);
+  await Promise.all([discardUnsaved(id), pastedText.keep(id, "")]);
 }

@@ -15,6 +15,10 @@ export interface News {
   tournamentId?: string;
 }
 
+/** What belongs to no tournament may be touched by news of any. */
+export const bearsOn = (news: News, tournamentId: string | undefined) =>
+  !news.tournamentId || !tournamentId || news.tournamentId === tournamentId;
+
 const listeners = new Set<(news: News) => void>();
 
 export function onNews(listener: (news: News) => void) {
@@ -28,8 +32,7 @@ function outdatedBy(news: News) {
   listeners.forEach((listener) => listener(news));
   return queryClient.getQueryCache().findAll({
     predicate(query) {
-      const scope = scopeOfQuery(query);
-      if (tournamentId && scope && scope !== tournamentId) return false;
+      if (!bearsOn(news, scopeOfQuery(query))) return false;
       const path = pathOf(query);
       // The account's own replies hear of a tournament on the account's topic.
       if (!changes) return !tournamentId || path.includes(":id");

@@ -2,10 +2,10 @@ import { useMemo } from "react";
 import type { Registration } from "../../core/contracts/registrations";
 import type { EventEntry, Submission } from "../../core/contracts/submissions";
 import { hasListChanged } from "../../core/submissions/rules";
-import { discardDraft, findDraft, keepDraft } from "./listDrafts";
 import { type ListChange, type ListVersion, listOutbox, ofKind } from "./listOutbox";
 import { useEventEntries } from "./listQueries";
 import { type DeviceList, saveList, useLists } from "./lists";
+import { discardUnsaved, findUnsaved, keepUnsaved } from "./unsavedLists";
 
 export interface ListAlert extends EventEntry {
   tournamentId: string;
@@ -127,11 +127,11 @@ export async function restoreSubmitted({ list, submission }: ListAlert, entries:
       attempt.list.id === list.id &&
       seatIn(entries, attempt.registrationId)?.submittedHash === submission.contentHash,
   );
-  const draft = findDraft(list.id);
+  const unsaved = findUnsaved(list.id);
   const restored = await saveList(list.id, submission, list.contentHash);
-  await discardDraft(list.id);
+  await discardUnsaved(list.id);
   return async () => {
     await saveList(list.id, list, restored.contentHash);
-    if (draft) await keepDraft(draft);
+    if (unsaved) await keepUnsaved(unsaved);
   };
 }

@@ -53,7 +53,7 @@ function subscribeToAll(listener: () => void) {
   return () => stops.forEach((stop) => stop());
 }
 
-/** How many scores, list changes, drafts and typed texts the current account has waiting. */
+/** How many scores, list changes, unsaved lists and typed texts the current account has waiting. */
 export const countUnsent = () => kinds.flatMap((kind) => kind.own()).length;
 export const useUnsentCount = () => useSyncExternalStore(subscribeToAll, countUnsent);
 

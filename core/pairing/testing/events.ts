@@ -60,8 +60,8 @@ export function playEvent(shape: EventShape, draw: Draw): PairingInput[] {
   });
 }
 
-/** A field that no real event need reach: any history, few factions and nations, any rules. */
-export function tangledField(size: number, draw: Draw): PairingInput {
+/** A pool that no real event need reach: any history, few factions and nations, any rules. */
+export function tangledPool(size: number, draw: Draw): PairingInput {
   const [totals, factions, nations] = [1 + draw(size), 1 + draw(5), 1 + draw(5)];
   const trait = (kinds: number) => (draw(8) === 0 ? null : String(draw(kinds)));
   const players = Array.from({ length: size }, (_, index) => ({

@@ -62,8 +62,8 @@ export const account = {
     changeServer: "Change server",
   },
   unsent: {
-    one: "1 score, list or draft is only on this device, and will be lost.",
-    other: "%{count} scores, lists or drafts are only on this device, and will be lost.",
+    one: "1 score, list or edit is only on this device, and will be lost.",
+    other: "%{count} scores, lists or edits are only on this device, and will be lost.",
   },
   signOut: {
     action: "Sign out",

@@ -66,7 +66,7 @@ export const review = {
   restore: {
     title: "Go back to the submitted version?",
     message: "This undoes your edits to %{list}: %{change}.",
-    draft: "Its unsaved edits go too.",
+    unsaved: "Its unsaved edits go too.",
     others: "It will differ from what you submitted to %{events}.",
     confirm: "Undo my edits",
   },

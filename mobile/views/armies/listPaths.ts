@@ -14,6 +14,6 @@ export const listPaths = {
   paste: (params: PasteParams = {}) => ({ pathname: "/lists/paste", params }),
   import: "/lists/import",
   edit: (listId: string) => `/lists/${listId}`,
-  /** The id is in the address from the start, so that a reload finds the draft. */
+  /** The id is in the address from the start, so that a reload finds what was typed. */
   build: (listId = randomId()) => `/lists/${listId}?fresh=1`,
 };

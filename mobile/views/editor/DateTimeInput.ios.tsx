@@ -7,28 +7,28 @@ import type { DateTimeInputProps } from "./DateTimeField";
 
 export function DateTimeInput({ onChange, ...button }: DateTimeInputProps) {
   const { scheme, tones } = useTheme();
-  const [draft, setDraft] = useState<Date>();
-  const close = () => setDraft(undefined);
+  const [picked, setPicked] = useState<Date>();
+  const close = () => setPicked(undefined);
   return (
     <>
-      <DateTimeButton {...button} onPress={setDraft} />
-      <Sheet visible={!!draft} onClose={close} title={button.label}>
-        {draft && (
+      <DateTimeButton {...button} onPress={setPicked} />
+      <Sheet visible={!!picked} onClose={close} title={button.label}>
+        {picked && (
           <>
             <DateTimePicker
               mode="datetime"
               display="inline"
-              value={draft}
+              value={picked}
               timeZoneName={PICKER_ZONE}
               themeVariant={scheme}
               accentColor={tones.accent.text}
-              onValueChange={(_event, picked) => setDraft(picked)}
+              onValueChange={(_event, date) => setPicked(date)}
               style={{ alignSelf: "center" }}
             />
             <Button
               title={t("common.done")}
               onPress={() => {
-                onChange(pickedClock(draft));
+                onChange(pickedClock(picked));
                 close();
               }}
             />

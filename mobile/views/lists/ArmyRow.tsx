@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { EventEntry } from "../../../core/contracts/submissions";
 import { Badge, Column, Dot, ListRow, Row, Text, type Tone } from "../../components";
 import { t } from "../../i18n";
-import type { ListValues } from "../../models/listDrafts";
+import type { ListValues } from "../../models/unsavedLists";
 import { listStatusTones } from "../armies/ListStatusBadge";
 import { PointsFigure } from "../armies/PointsFigure";
 import { listPaths } from "../armies/listPaths";
@@ -12,7 +12,7 @@ import { typedTotal } from "./RunningTotal";
 const markTones = {
   changed: "attention",
   pending: "accent",
-  draft: "neutral",
+  neverSaved: "neutral",
   unsaved: "neutral",
   unsynced: "neutral",
   copy: "accent",
@@ -59,7 +59,7 @@ export function ArmyRow({ army: { id, list, marks, entries }, ...position }: Pro
         </Column>
       }
       trailing={<PointsFigure total={typedTotal(list.units)} limit={list.pointsLimit || 0} />}
-      onPress={() => router.push(marks.draft ? listPaths.build(id) : listPaths.edit(id))}
+      onPress={() => router.push(marks.neverSaved ? listPaths.build(id) : listPaths.edit(id))}
     />
   );
 }

@@ -5,8 +5,8 @@ import { StyleSheet } from "react-native";
 import { screenPaths } from "../../../core/screenPaths";
 import { Button, ConfirmSheet, Row, Screen, goBack, useAnnounce } from "../../components";
 import { t } from "../../i18n";
-import { useHasDraft } from "../../models/listDrafts";
 import type { DeviceList } from "../../models/lists";
+import { useHasUnsaved } from "../../models/unsavedLists";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
 import { ChangedListAlerts } from "../submissions/ChangedListAlerts";
 import { HeaderFields } from "./HeaderFields";
@@ -21,7 +21,7 @@ export function ListBuilder({ listId, list }: { listId: string; list?: DeviceLis
   const announce = useAnnounce();
   const write = useDeviceWriter();
   const { form, save, discard } = useListForm(listId, list);
-  const unsaved = useHasDraft(listId);
+  const unsaved = useHasUnsaved(listId);
   const [discarding, setDiscarding] = useState(false);
   const [discards, setDiscards] = useState(0);
   const [saving, setSaving] = useState(false);
@@ -47,7 +47,7 @@ export function ListBuilder({ listId, list }: { listId: string; list?: DeviceLis
       <Screen
         scroll
         title={t(list ? "lists.builder.editTitle" : "lists.builder.newTitle")}
-        subtitle={unsaved ? t("lists.builder.draftKept") : undefined}
+        subtitle={unsaved ? t("lists.builder.unsavedKept") : undefined}
         parent={screenPaths.lists}
         actions={
           unsaved ? (

@@ -3,8 +3,8 @@ import { getStringAsync } from "expo-clipboard";
 import { router } from "expo-router";
 import { EXPORTS, UNITS } from "../../../core/lists/testing/exports";
 import { palettes } from "../../components";
-import { findDraft } from "../../models/listDrafts";
 import { refresh } from "../../models/refresh";
+import { findUnsaved } from "../../models/unsavedLists";
 import { signInAs } from "../../testing/calls";
 import { aList, anEntry, press, serveLists } from "../../testing/lists";
 import { renderScreen } from "../../testing/renderScreen";
@@ -28,7 +28,7 @@ test("a list over its limit turns red, and is saved without its empty rows", asy
   await press("Save");
   await waitFor(() => expect(held.lists[0]?.units).toEqual([...UNITS, UNITS[2]]));
   await waitFor(() => expect(router.back).toHaveBeenCalled());
-  expect(findDraft("tin")).toBeUndefined();
+  expect(findUnsaved("tin")).toBeUndefined();
 });
 
 test("an untouched form follows another device; an edited one keeps the version it began on", async () => {
@@ -41,7 +41,7 @@ test("an untouched form follows another device; an edited one keeps the version 
   await screen.findByDisplayValue("Tin Parade");
   await editElsewhere("Second");
   await screen.findByDisplayValue("Second");
-  expect(findDraft("tin")).toBeUndefined();
+  expect(findUnsaved("tin")).toBeUndefined();
 
   await type("List name", "Mine");
   await editElsewhere("Third");

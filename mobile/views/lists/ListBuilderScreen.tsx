@@ -3,8 +3,8 @@ import ScrollText from "lucide-react-native/icons/scroll-text";
 import { screenPaths } from "../../../core/screenPaths";
 import { EmptyState, Screen } from "../../components";
 import { t } from "../../i18n";
-import { useHasDraft } from "../../models/listDrafts";
 import { useLists } from "../../models/lists";
+import { useHasUnsaved } from "../../models/unsavedLists";
 import { useSession } from "../../utils/session";
 import { Loaded } from "../shared/Loaded";
 import { SignInPrompt } from "../shared/SignInPrompt";
@@ -14,9 +14,9 @@ export function ListBuilderScreen() {
   const { id, fresh } = useLocalSearchParams<{ id: string; fresh?: string }>();
   const { user } = useSession();
   const query = useLists();
-  const hasDraft = useHasDraft(id);
+  const hasUnsaved = useHasUnsaved(id);
   const list = query.data?.find((each) => each.id === id);
-  if (user && (list || hasDraft || fresh)) {
+  if (user && (list || hasUnsaved || fresh)) {
     return <ListBuilder key={`${user.id}/${id}`} listId={id} list={list} />;
   }
 

@@ -7,8 +7,8 @@ import { listAsText } from "../../../core/lists";
 import { screenPaths } from "../../../core/screenPaths";
 import { ConfirmSheet, IconButton, goBack, useAnnounce } from "../../components";
 import { t } from "../../i18n";
-import { keepDraft } from "../../models/listDrafts";
 import { type DeviceList, deleteList } from "../../models/lists";
+import { keepUnsaved } from "../../models/unsavedLists";
 import { copyText } from "../../utils/clipboard";
 import { randomId } from "../../utils/randomId";
 import { listPaths } from "../armies/listPaths";
@@ -33,7 +33,11 @@ export function ListTools({ list }: { list: DeviceList }) {
   async function duplicate() {
     const listId = randomId();
     const source = list.rawText === "" ? "builder" : "paste";
-    await keepDraft({ listId, baseHash: null, values: { ...list, source, name: copyName(list) } });
+    await keepUnsaved({
+      listId,
+      baseHash: null,
+      values: { ...list, source, name: copyName(list) },
+    });
     router.replace(listPaths.build(listId));
   }
 

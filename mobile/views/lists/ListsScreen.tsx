@@ -3,7 +3,6 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useState } from "react";
 import { CreateButton, EmptyState, GroupedList, Notice, Screen, Sheet } from "../../components";
 import { t } from "../../i18n";
-import { useDrafts } from "../../models/listDrafts";
 import { listOutbox } from "../../models/listOutbox";
 import { useEventEntries } from "../../models/listQueries";
 import { type DeviceList, useLists } from "../../models/lists";
@@ -11,6 +10,7 @@ import { useConnection } from "../../models/live";
 import { refresh } from "../../models/refresh";
 import { useListAlerts } from "../../models/submissions";
 import { pastedText } from "../../models/typed";
+import { useUnsavedLists } from "../../models/unsavedLists";
 import { useSession } from "../../utils/session";
 import { ExpiredSignIn } from "../account/ExpiredSignIn";
 import { WaysToCreate } from "../armies/WaysToCreate";
@@ -20,18 +20,18 @@ import { ChangedListAlerts } from "../submissions/ChangedListAlerts";
 import { type Army, ArmyRow } from "./ArmyRow";
 import { SyncNotices, originalOf } from "./SyncNotices";
 
-/** Drafts that were never saved come first, the latest on top, then the lists. */
+/** Lists that were never saved come first, the latest on top, then the saved ones. */
 function useArmies(lists: DeviceList[]): Army[] {
-  const drafts = useDrafts();
+  const unsaved = useUnsavedLists();
   const pastedPlaces = pastedText.usePlaces();
   const alerts = useListAlerts();
   const { data: entries = [] } = useEventEntries();
-  const neverSaved = drafts
+  const neverSaved = unsaved
     .filter(({ listId }) => !lists.some(({ id }) => id === listId))
     .map(({ listId, values }) => ({
       id: listId,
       list: values,
-      marks: { draft: true },
+      marks: { neverSaved: true },
       entries: [],
     }))
     .reverse();
@@ -45,7 +45,7 @@ function useArmies(lists: DeviceList[]): Army[] {
       marks: {
         changed: own.length > waiting.length,
         pending: waiting.length > 0,
-        unsaved: drafts.some(({ listId }) => listId === list.id) || pastedPlaces.includes(list.id),
+        unsaved: unsaved.some(({ listId }) => listId === list.id) || pastedPlaces.includes(list.id),
         unsynced: list.unsent !== undefined && waiting.length === 0,
         copy: originalOf(list, lists) !== undefined,
       },

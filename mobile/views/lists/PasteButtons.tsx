@@ -5,8 +5,8 @@ import { type ListContent, withUnitLines } from "../../../core/lists";
 import { screenPaths } from "../../../core/screenPaths";
 import { Button, type ButtonProps, Row, Text, goBack, useAnnounce } from "../../components";
 import { t } from "../../i18n";
-import { discardDraft, keepDraft } from "../../models/listDrafts";
 import { saveList } from "../../models/lists";
+import { discardUnsaved, keepUnsaved } from "../../models/unsavedLists";
 import { listPaths } from "../armies/listPaths";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
 import { useSubmitToEvents } from "../submissions/useSubmitToEvents";
@@ -16,7 +16,7 @@ interface Props {
   outcome: PasteOutcome;
   /** For a list that the paste makes. */
   newId: string;
-  /** The text has become a list or a draft. */
+  /** The text has become a list, saved or not. */
   onTaken(): Promise<unknown>;
 }
 
@@ -32,7 +32,7 @@ export function PasteButtons({ outcome, newId, onTaken }: Props) {
     const source = earlier?.source === "import" ? "import" : "paste";
     const id = earlier?.id ?? newId;
     const saved = await saveList(id, { ...content, source }, earlier?.contentHash ?? null);
-    await discardDraft(id);
+    await discardUnsaved(id);
     return saved;
   }
 
@@ -49,7 +49,7 @@ export function PasteButtons({ outcome, newId, onTaken }: Props) {
 
   async function correct(content: ListContent) {
     const values = { ...withUnitLines(content), source: "paste" as const };
-    await keepDraft({ listId: newId, values, baseHash: null });
+    await keepUnsaved({ listId: newId, values, baseHash: null });
     await onTaken();
     router.replace(listPaths.build(newId));
   }

@@ -4,7 +4,7 @@ import { useFieldArray } from "react-hook-form";
 import { listLimits } from "../../../core/contracts/lists";
 import { Button, Group, Notice, Section, Text } from "../../components";
 import { t } from "../../i18n";
-import type { ListValues } from "../../models/listDrafts";
+import type { ListValues } from "../../models/unsavedLists";
 import { UnitEditor } from "./UnitEditor";
 import { isBlankUnit, useListFields } from "./useListForm";
 

@@ -1,7 +1,7 @@
 import { Notice, Section, SwitchRow } from "../../components";
 import { t } from "../../i18n";
-import { useHasDraft } from "../../models/listDrafts";
 import type { DeviceList } from "../../models/lists";
+import { useHasUnsaved } from "../../models/unsavedLists";
 import { ListDifferences } from "../armies/ListDifferences";
 import type { PasteOutcome } from "./usePasteOutcome";
 
@@ -14,7 +14,7 @@ export function VersionPreview({
   earlier: DeviceList;
 }) {
   const { list, isSame, wouldEmpty, corrections, events } = outcome;
-  const hasDraft = useHasDraft(earlier.id);
+  const hasUnsaved = useHasUnsaved(earlier.id);
   const names = { list: earlier.name };
   if (wouldEmpty) return <Notice tone="bad" message={t("lists.paste.noUnits", names)} />;
   if (isSame) return <Notice tone="good" message={t("lists.paste.same", names)} />;
@@ -27,7 +27,7 @@ export function VersionPreview({
     : t("lists.compare.title");
   return (
     <>
-      {hasDraft && <Notice tone="attention" message={t("lists.paste.replacesDraft")} />}
+      {hasUnsaved && <Notice tone="attention" message={t("lists.paste.replacesUnsaved")} />}
       {corrections && (
         <SwitchRow
           first

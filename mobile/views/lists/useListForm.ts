@@ -3,8 +3,13 @@ import { useEffect, useMemo } from "react";
 import { type Resolver, useForm, useFormContext } from "react-hook-form";
 import { type ListInput, listInputSchema } from "../../../core/contracts/lists";
 import { USUAL_POINTS_LIMIT, asStored, withUnitLines } from "../../../core/lists";
-import { type ListValues, discardDraft, findDraft, keepDraft } from "../../models/listDrafts";
 import { type DeviceList, saveList } from "../../models/lists";
+import {
+  type ListValues,
+  discardUnsaved,
+  findUnsaved,
+  keepUnsaved,
+} from "../../models/unsavedLists";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
 
 const blankList: ListValues = {
@@ -37,13 +42,13 @@ const filledIn = (list: ListValues): ListValues => ({
 
 const resolver = zodResolver(listInputSchema) as Resolver<ListValues, unknown, ListInput>;
 
-/** The builder's form. Whatever differs from the saved list is kept as a draft while it is typed. */
+/** The builder's form. Whatever differs from the saved list is kept on the device while it is typed. */
 export function useListForm(listId: string, list: DeviceList | undefined) {
   const write = useDeviceWriter();
   const savedHash = list?.contentHash ?? null;
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the hash stands for the content
   const saved = useMemo(() => (list ? filledIn(withUnitLines(list)) : blankList), [savedHash]);
-  const form = useForm({ resolver, defaultValues: findDraft(listId)?.values ?? saved });
+  const form = useForm({ resolver, defaultValues: findUnsaved(listId)?.values ?? saved });
 
   useEffect(() => {
     const savedText = JSON.stringify(filledIn(saved));
@@ -51,16 +56,16 @@ export function useListForm(listId: string, list: DeviceList | undefined) {
       formState: { values: true },
       callback() {
         const values = filledIn(form.getValues());
-        const draft = findDraft(listId);
+        const unsaved = findUnsaved(listId);
         if (JSON.stringify(values) !== savedText) {
           void write(() =>
-            keepDraft({ listId, values, baseHash: draft ? draft.baseHash : savedHash }),
+            keepUnsaved({ listId, values, baseHash: unsaved ? unsaved.baseHash : savedHash }),
           );
-        } else if (draft) void write(() => discardDraft(listId));
+        } else if (unsaved) void write(() => discardUnsaved(listId));
       },
     });
     // An untouched form follows the list, which a restore or another device may change.
-    if (!findDraft(listId)) form.reset(saved);
+    if (!findUnsaved(listId)) form.reset(saved);
     return stop;
   }, [form, listId, saved, savedHash, write]);
 
@@ -70,13 +75,13 @@ export function useListForm(listId: string, list: DeviceList | undefined) {
     let input: ListInput | undefined;
     await form.handleSubmit((valid) => void (input = valid))();
     if (!input) return undefined;
-    const draft = findDraft(listId);
+    const unsaved = findUnsaved(listId);
     const version = await saveList(
       listId,
       asStored({ ...input, rawText: input.rawText ?? "" }),
-      draft ? draft.baseHash : savedHash,
+      unsaved ? unsaved.baseHash : savedHash,
     );
-    await discardDraft(listId);
+    await discardUnsaved(listId);
     return version;
   }
 

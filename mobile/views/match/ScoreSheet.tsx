@@ -17,25 +17,25 @@ interface Props {
   onClose: () => void;
 }
 
-type FormProps = Omit<Props, "visible"> & { draft: RefObject<TypedScore | null> };
+type FormProps = Omit<Props, "visible"> & { typed: RefObject<TypedScore | null> };
 
-function ReportForm({ match, side, entered, draft, onClose }: FormProps) {
-  const form = useScoreForm(entered, draft.current);
+function ReportForm({ match, side, entered, typed, onClose }: FormProps) {
+  const form = useScoreForm(entered, typed.current);
   const { subscribe } = form;
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values, type }) => type === "change" && (draft.current = values),
+        callback: ({ values, type }) => type === "change" && (typed.current = values),
       }),
-    [subscribe, draft],
+    [subscribe, typed],
   );
   const sendScore = useSendScore();
   const opponent = seatOf(match, otherSide(side));
   const differs = !!form.score && !!opponent.report && !isSameScore(opponent.report, form.score);
   const send = form.handleSubmit((score) => {
     sendScore(match, score, "report");
-    draft.current = null;
+    typed.current = null;
     onClose();
   });
   return (
@@ -52,7 +52,7 @@ function ReportForm({ match, side, entered, draft, onClose }: FormProps) {
 /** Where a player reports their own match. */
 export function ScoreSheet({ visible, ...props }: Props) {
   // A tap meant to put the keyboard away may close the sheet. The numbers are there when it reopens.
-  const draft = useRef<TypedScore>(null);
+  const typed = useRef<TypedScore>(null);
   return (
     <Sheet
       visible={visible}
@@ -60,7 +60,7 @@ export function ScoreSheet({ visible, ...props }: Props) {
       title={t("match.report.title")}
       subtitle={describePlace(props.match)}
     >
-      <ReportForm {...props} draft={draft} />
+      <ReportForm {...props} typed={typed} />
     </Sheet>
   );
 }

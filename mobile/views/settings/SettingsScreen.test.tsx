@@ -84,7 +84,7 @@ test("signing out offline warns of unsent work, then leaves nothing of the accou
   await openSignedIn();
   goOffline();
   await press("Sign out");
-  await screen.findByText(/1 score, list or draft is only on this device/);
+  await screen.findByText(/1 score, list or edit is only on this device/);
   await press("Sign out and lose unsent work");
   await screen.findByText("Signed out");
   const keys = await AsyncStorage.getAllKeys();
@@ -98,7 +98,7 @@ test("signing out counts pasted text, and keeps what an earlier account left uns
   await openSignedIn();
   await act(() => pastedText.keep("new", "Ada's army"));
   await press("Sign out");
-  await screen.findByText(/1 score, list or draft is only on this device/);
+  await screen.findByText(/1 score, list or edit is only on this device/);
   await press("Sign out and lose unsent work");
   await screen.findByText("Signed out");
 

@@ -1,6 +1,6 @@
 import { Notice } from "../../components";
 
 /** A refusal or "You're offline.", shown inline. */
-export function ActionError({ error }: { error: Error | null | undefined }) {
+export function ActionError({ error }: { error: { message: string } | null | undefined }) {
   return error ? <Notice tone="bad" message={error.message} /> : null;
 }

@@ -6,8 +6,8 @@ import { StyleSheet } from "react-native";
 import { compareLists } from "../../../core/lists";
 import { Button, Column, Notice, Row, Sheet, Text } from "../../components";
 import { t } from "../../i18n";
-import { useHasDraft } from "../../models/listDrafts";
 import type { ListAlert } from "../../models/submissions";
+import { useHasUnsaved } from "../../models/unsavedLists";
 import { ListDifferences } from "../armies/ListDifferences";
 import { describeProblem, useListProblems } from "../armies/ListProblems";
 import { useListDeadline } from "../armies/useListDeadline";
@@ -31,7 +31,7 @@ export function ChangedListAlert({ alert, sending, disabled, onResubmit, onResto
   const change = useMemo(() => describeChange(compareLists(submission, list)), [submission, list]);
   const deadline = useListDeadline(tournament, registration);
   const lateRequest = useLateRequestAction(registration, () => setSheet("ask"));
-  const hasDraft = useHasDraft(list.id);
+  const hasUnsaved = useHasUnsaved(list.id);
   const problems = useListProblems(list, tournament.pointsLimit);
 
   const resubmit = { title: t("lists.alert.resubmit"), icon: Send, loading: sending, disabled };
@@ -50,7 +50,7 @@ export function ChangedListAlert({ alert, sending, disabled, onResubmit, onResto
     deadline.sentence,
     deadline.closed && t("lists.alert.stands", { when: ago(submission.submittedAt) }),
     deadline.closed && describeLateRequest(registration),
-    hasDraft && !disabled && t("lists.alert.unsaved"),
+    hasUnsaved && !disabled && t("lists.alert.unsaved"),
   );
   const closingFirst = (action: () => void) => () => {
     close();

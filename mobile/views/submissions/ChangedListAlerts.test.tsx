@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { api } from "../../../core/contracts/api";
 import { UNITS } from "../../../core/lists/testing/exports";
-import { findDraft, keepDraft } from "../../models/listDrafts";
 import { listOutbox, ofKind } from "../../models/listOutbox";
 import { saveList } from "../../models/lists";
 import { refresh } from "../../models/refresh";
+import { findUnsaved, keepUnsaved } from "../../models/unsavedLists";
 import { answer, goOffline, signInAs } from "../../testing/calls";
 import { aList, anEntry, press, serveLists } from "../../testing/lists";
 import { renderScreen } from "../../testing/renderScreen";
@@ -87,12 +87,12 @@ test("Restore takes back a waiting submission of the edits that it discards", as
 test("Restore drops unsaved edits, and its Undo brings both kinds back", async () => {
   const { held } = serveLists([edited], [anEntry(submitted)]);
   const values = { ...edited, name: "Half typed" };
-  await keepDraft({ listId: edited.id, baseHash: edited.contentHash, values });
+  await keepUnsaved({ listId: edited.id, baseHash: edited.contentHash, values });
   show();
   await restore();
-  expect(findDraft(edited.id)).toBeUndefined();
+  expect(findUnsaved(edited.id)).toBeUndefined();
   await press("Undo");
-  await waitFor(() => expect(findDraft(edited.id)?.values.name).toBe("Half typed"));
+  await waitFor(() => expect(findUnsaved(edited.id)?.values.name).toBe("Half typed"));
   await waitFor(() => expect(listOutbox.own()).toEqual([]));
   expect(held.lists.map(({ contentHash }) => contentHash)).toEqual([edited.contentHash]);
 });

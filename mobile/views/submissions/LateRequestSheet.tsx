@@ -9,11 +9,11 @@ import { isNewVersion } from "../../../core/submissions/rules";
 import { Button, Notice, Sheet, Text, TextField, useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
-import { findDraft } from "../../models/listDrafts";
 import { listOutbox } from "../../models/listOutbox";
 import { useLists } from "../../models/lists";
 import { takeBackSubmissions } from "../../models/submissions";
 import { lateReasons } from "../../models/typed";
+import { findUnsaved } from "../../models/unsavedLists";
 import { ListProblems } from "../armies/ListProblems";
 import { WaysToCreate } from "../armies/WaysToCreate";
 import { ActionError } from "../shared/ActionError";
@@ -75,7 +75,7 @@ function RequestForm({ tournament, registration, listId, onClose }: Props) {
       <ListChoice lists={lists} chosen={chosen} eventLimit={eventLimit} onChoose={setChosenId} />
       {chosen && !wanted && <Notice message={t("review.ask.same")} />}
       {wanted && <ListProblems own list={wanted} eventLimit={eventLimit} />}
-      {chosen && findDraft(chosen.id) && (
+      {chosen && findUnsaved(chosen.id) && (
         <Notice tone="attention" message={t("lists.submit.unsaved")} />
       )}
       <Controller

@@ -2,9 +2,9 @@ import History from "lucide-react-native/icons/history";
 import { listInWords } from "../../../core/rounds/wording";
 import { ConfirmSheet } from "../../components";
 import { t } from "../../i18n";
-import { useHasDraft } from "../../models/listDrafts";
 import { useEventEntries } from "../../models/listQueries";
 import type { ListAlert } from "../../models/submissions";
+import { useHasUnsaved } from "../../models/unsavedLists";
 import { sentences } from "../armies/wording";
 
 const MOST_NAMED = 3;
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function RestoreSheet({ alert: { list, submission }, change, onRestore, ...sheet }: Props) {
-  const hasDraft = useHasDraft(list.id);
+  const hasUnsaved = useHasUnsaved(list.id);
   const { data: entries = [] } = useEventEntries();
   const leftBehind = entries
     .filter(({ registration }) => registration.listId === list.id)
@@ -33,7 +33,7 @@ export function RestoreSheet({ alert: { list, submission }, change, onRestore, .
       title={t("review.restore.title")}
       message={sentences(
         t("review.restore.message", { list: list.name, change }),
-        hasDraft && t("review.restore.draft"),
+        hasUnsaved && t("review.restore.unsaved"),
         leftBehind.length > 0 &&
           t("review.restore.others", { events: listInWords(leftBehind, MOST_NAMED) }),
       )}

@@ -9,10 +9,9 @@ import { canonicalFaction } from "../../../core/lists";
 import { withEventLimit } from "../../../core/submissions/checks";
 import { Button, Notice, Section, Sheet, Text, useAnnounce } from "../../components";
 import { t } from "../../i18n";
-import { findDraft } from "../../models/listDrafts";
 import { listOutbox } from "../../models/listOutbox";
 import { type DeviceList, useLists } from "../../models/lists";
-import { submitList } from "../../models/submissions";
+import { findUnsaved } from "../../models/unsavedLists";
 import { ListFacts } from "../armies/ListFacts";
 import { ListProblems } from "../armies/ListProblems";
 import { WaysToCreate } from "../armies/WaysToCreate";
@@ -20,6 +19,7 @@ import { listPaths } from "../armies/listPaths";
 import { ActionError } from "../shared/ActionError";
 import { Pending } from "../shared/Loaded";
 import { ListChoice, chosenAmong } from "./ListChoice";
+import { submitToEvents } from "./useSubmitToEvents";
 
 interface Props {
   tournament: Tournament;
@@ -27,30 +27,24 @@ interface Props {
   onClose: () => void;
 }
 
-/** Only an open sheet shows a refusal itself. Otherwise it stays on the device, as a notice. */
-const forgetRefused = ({ cause }: Error) =>
-  void (typeof cause === "string" && listOutbox.remove(cause).catch(() => {}));
-
 function SubmitForm({ tournament, registration, onClose }: Props) {
-  const { name: eventName, pointsLimit: eventLimit } = tournament;
+  const eventLimit = tournament.pointsLimit;
   const announce = useAnnounce();
   const query = useLists();
   const [chosenId, setChosenId] = useState<string | null>(null);
   const submit = useMutation({
-    async mutationFn(list: DeviceList) {
-      const outcome = await submitList(eventName, registration, list);
-      if (outcome.state !== "refused") return outcome.state;
-      throw new Error(outcome.message, { cause: outcome.attempt.id });
-    },
-    onSuccess(state) {
+    mutationFn: (list: DeviceList) => submitToEvents([{ tournament, registration, list }]),
+    onSuccess({ refused, banner }) {
+      if (refused) return;
       onClose();
-      announce(
-        state === "sent"
-          ? { tone: "good", message: t("lists.submit.done", { event: eventName }) }
-          : { tone: "attention", message: t("lists.alert.queued") },
-      );
+      announce(banner);
     },
   });
+  const send = (list: DeviceList) =>
+    submit.mutate(list, {
+      // Only an open sheet shows a refusal itself. Otherwise it stays on the device, as a notice.
+      onSuccess: ({ refused }) => refused && listOutbox.remove(refused.attempt.id).catch(() => {}),
+    });
 
   const lists = query.data;
   if (!lists) return <Pending query={query} />;
@@ -86,16 +80,18 @@ function SubmitForm({ tournament, registration, onClose }: Props) {
             }}
           />
           <ListProblems own list={chosen} eventLimit={eventLimit} />
-          {findDraft(chosen.id) && <Notice tone="attention" message={t("lists.submit.unsaved")} />}
+          {findUnsaved(chosen.id) && (
+            <Notice tone="attention" message={t("lists.submit.unsaved")} />
+          )}
         </Section>
       )}
-      <ActionError error={submit.error} />
+      <ActionError error={submit.error ?? submit.data?.refused} />
       <Button
         title={t("lists.submit.confirm")}
         icon={Send}
         disabled={!chosen}
         loading={submit.isPending}
-        onPress={() => chosen && submit.mutate(chosen, { onError: forgetRefused })}
+        onPress={() => chosen && send(chosen)}
       />
     </>
   );

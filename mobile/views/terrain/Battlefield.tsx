@@ -1,13 +1,13 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
 import type { TerrainPiece } from "../../../core/contracts/terrain";
-import { BOARD } from "../../../core/terrain/geometry";
+import { BATTLEFIELD } from "../../../core/terrain/geometry";
 import { isSample, piecesOnTable } from "../../../core/terrain/layout";
 import { Button, Column, Row, Sheet, Text } from "../../components";
 import { t } from "../../i18n";
 import { useTerrain } from "../../models/tournaments";
 import { Loaded } from "../shared/Loaded";
-import { BoardMap } from "./BoardMap";
+import { BattlefieldMap } from "./BattlefieldMap";
 import { PieceFacts } from "./PieceFacts";
 import { formatInches } from "./inches";
 
@@ -18,8 +18,11 @@ interface Props {
   onEdit?: (piece: TerrainPiece) => void;
 }
 
-const boardSize = () =>
-  t("terrain.size", { width: formatInches(BOARD.width), depth: formatInches(BOARD.depth) });
+const battlefieldSize = () =>
+  t("terrain.size", {
+    width: formatInches(BATTLEFIELD.width),
+    depth: formatInches(BATTLEFIELD.depth),
+  });
 
 const scopeOf = ({ table }: TerrainPiece) =>
   table === null ? t("terrain.allTables") : t("terrain.onlyTable", { table });
@@ -50,13 +53,13 @@ export function Battlefield({ tournamentId, table = null, onEdit }: Props) {
               {t("terrain.sample")}
             </Text>
           )}
-          <BoardMap pieces={pieces} measured={chosen} onPress={choose} />
+          <BattlefieldMap pieces={pieces} measured={chosen} onPress={choose} />
           <Row gap="small" justify="space-between">
             <Text variant="caption" quiet>
               {t(pieces.length > 0 ? "terrain.hint" : "terrain.empty")}
             </Text>
             <Text variant="caption" quiet>
-              {boardSize()}
+              {battlefieldSize()}
             </Text>
           </Row>
           {chosen && (
@@ -66,7 +69,7 @@ export function Battlefield({ tournamentId, table = null, onEdit }: Props) {
               title={t(`terrain.shape.${chosen.shape}`)}
               subtitle={`${scopeOf(chosen)}. ${t("terrain.measuredTo")}`}
             >
-              <BoardMap pieces={pieces} measured={chosen} />
+              <BattlefieldMap pieces={pieces} measured={chosen} />
               <PieceFacts piece={chosen} />
               {onEdit && (
                 <Button

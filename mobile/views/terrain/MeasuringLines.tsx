@@ -1,6 +1,12 @@
 import { Platform } from "react-native";
 import { Circle, G, Path, Rect, Text } from "react-native-svg";
-import { BOARD, EDGES, type Edge, type Point, edgeDistances } from "../../../core/terrain/geometry";
+import {
+  BATTLEFIELD,
+  EDGES,
+  type Edge,
+  type Point,
+  edgeDistances,
+} from "../../../core/terrain/geometry";
 import { useTheme } from "../../components";
 import { formatInches } from "./inches";
 
@@ -15,15 +21,15 @@ const within = (value: number, margin: number, length: number) =>
 function tagCentre({ x, y }: Point, edge: Edge) {
   const middle = {
     left: { x: x / 2, y },
-    right: { x: (x + BOARD.width) / 2, y },
+    right: { x: (x + BATTLEFIELD.width) / 2, y },
     top: { x, y: y / 2 },
-    bottom: { x, y: (y + BOARD.depth) / 2 },
+    bottom: { x, y: (y + BATTLEFIELD.depth) / 2 },
   }[edge];
   const isClear = Math.abs(middle.x - x) > TAG.width / 2 || Math.abs(middle.y - y) > TAG.height / 2;
   if (!isClear) return null;
   return {
-    x: within(middle.x, TAG.width / 2, BOARD.width),
-    y: within(middle.y, TAG.height / 2, BOARD.depth),
+    x: within(middle.x, TAG.width / 2, BATTLEFIELD.width),
+    y: within(middle.y, TAG.height / 2, BATTLEFIELD.depth),
   };
 }
 
@@ -34,7 +40,7 @@ export function MeasuringLines({ anchor }: { anchor: Point }) {
   return (
     <>
       <Path
-        d={`M0 ${anchor.y}H${BOARD.width}M${anchor.x} 0V${BOARD.depth}`}
+        d={`M0 ${anchor.y}H${BATTLEFIELD.width}M${anchor.x} 0V${BATTLEFIELD.depth}`}
         stroke={ink}
         strokeWidth={0.25}
         strokeDasharray="0.8 0.6"

@@ -16,15 +16,15 @@ import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { useTerrain } from "../../models/tournaments";
 import { ActionError } from "../shared/ActionError";
-import { BoardMap } from "./BoardMap";
+import { BattlefieldMap } from "./BattlefieldMap";
 import { RemovePieceButton } from "./RemovePieceButton";
 
 /** A new piece has no id. */
-export type PieceDraft = TerrainInput & { id?: string };
+export type EditedPiece = TerrainInput & { id?: string };
 
 interface Props {
   tournamentId: string;
-  piece: PieceDraft;
+  piece: EditedPiece;
   onEdited: (edited: boolean) => void;
   onDone: (saved?: TerrainPiece) => void;
 }
@@ -73,7 +73,7 @@ export function PieceForm({ tournamentId: id, piece, onEdited, onDone }: Props) 
 
   return (
     <>
-      <BoardMap
+      <BattlefieldMap
         pieces={piecesOnTable(others, typed?.table ?? null)}
         measured={typed}
         style={styles.preview}

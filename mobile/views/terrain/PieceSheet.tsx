@@ -3,12 +3,12 @@ import { useState } from "react";
 import type { TerrainPiece } from "../../../core/contracts/terrain";
 import { ConfirmSheet, Sheet } from "../../components";
 import { t } from "../../i18n";
-import { type PieceDraft, PieceForm } from "./PieceForm";
+import { type EditedPiece, PieceForm } from "./PieceForm";
 
 interface Props {
   tournamentId: string;
   /** Null while the sheet is closed. */
-  piece: PieceDraft | null;
+  piece: EditedPiece | null;
   onClose: (saved?: TerrainPiece) => void;
 }
 

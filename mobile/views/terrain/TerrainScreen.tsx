@@ -6,7 +6,7 @@ import { Chip, ChipBar, CreateButton, Screen } from "../../components";
 import { t } from "../../i18n";
 import { useTerrain, useTournament } from "../../models/tournaments";
 import { Battlefield } from "./Battlefield";
-import type { PieceDraft } from "./PieceForm";
+import type { EditedPiece } from "./PieceForm";
 import { PieceSheet } from "./PieceSheet";
 
 const newPiece = { shape: "rect", x: 27, y: 20, width: 6, depth: 4, rotationDeg: 0 } as const;
@@ -16,7 +16,7 @@ export function TerrainScreen() {
   const tournament = useTournament(id).data;
   const terrain = useTerrain(id);
   const [chosenTable, setChosenTable] = useState<number | null>(null);
-  const [editing, setEditing] = useState<PieceDraft | null>(null);
+  const [editing, setEditing] = useState<EditedPiece | null>(null);
 
   const mayEdit = may(tournament, "terrain");
   const ownLayouts = [...new Set(terrain.data?.flatMap(({ table }) => table ?? []))].sort(

@@ -35,7 +35,7 @@ test("the organizer adds, changes and removes pieces, and followers are told", a
   await assertRefused(organizer.call(api.updateTerrainPiece, { params, body }), "notFound");
 });
 
-test("a piece that leaves the board is refused with the reason", async (t) => {
+test("a piece that leaves the battlefield is refused with the reason", async (t) => {
   const { organizer, tournament } = await eventWithPlayers(await useServer(t), 0);
   const body = { ...crate, x: 59, rotationDeg: 0 };
   await assertRefused(

@@ -23,21 +23,23 @@ const valuesSchema = armyListSchema
 /** What the builder's fields hold, valid or not. */
 export type ListValues = z.output<typeof valuesSchema>;
 
-const draftSchema = z.object({
+const unsavedSchema = z.object({
   userId: z.string(),
   listId: z.string(),
   baseHash: z.string().nullable(),
   values: valuesSchema,
 });
-export type ListDraft = z.output<typeof draftSchema>;
+export type UnsavedList = z.output<typeof unsavedSchema>;
 
-const drafts = createUnsent("listDrafts", draftSchema);
+// Devices have stored them under this name since 0.1.0.
+const unsaved = createUnsent("listDrafts", unsavedSchema);
 
-const isOf = (listId: string) => (draft: ListDraft) => draft.listId === listId;
+const isOf = (listId: string) => (list: UnsavedList) => list.listId === listId;
 
-export const findDraft = (listId: string) => drafts.own().find(isOf(listId));
-export const keepDraft = (draft: Omit<ListDraft, "userId">) =>
-  drafts.add(draft, isOf(draft.listId));
-export const discardDraft = (listId: string) => drafts.removeOwn(isOf(listId));
-export const useHasDraft = (listId: string) => drafts.use(() => findDraft(listId) !== undefined);
-export const useDrafts = drafts.useOwn;
+export const findUnsaved = (listId: string) => unsaved.own().find(isOf(listId));
+export const keepUnsaved = (list: Omit<UnsavedList, "userId">) =>
+  unsaved.add(list, isOf(list.listId));
+export const discardUnsaved = (listId: string) => unsaved.removeOwn(isOf(listId));
+export const useHasUnsaved = (listId: string) =>
+  unsaved.use(() => findUnsaved(listId) !== undefined);
+export const useUnsavedLists = unsaved.useOwn;

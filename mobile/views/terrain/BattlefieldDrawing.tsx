@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import Svg, { Path, Polygon, Rect } from "react-native-svg";
-import { BOARD, type Placement, outlineOf } from "../../../core/terrain/geometry";
+import { BATTLEFIELD, type Placement, outlineOf } from "../../../core/terrain/geometry";
 import { useTheme } from "../../components";
 import { MeasuringLines } from "./MeasuringLines";
 
@@ -13,8 +13,8 @@ const gridSteps = (length: number) =>
   );
 
 const grid = [
-  ...gridSteps(BOARD.width).map((x) => `M${x} 0V${BOARD.depth}`),
-  ...gridSteps(BOARD.depth).map((y) => `M0 ${y}H${BOARD.width}`),
+  ...gridSteps(BATTLEFIELD.width).map((x) => `M${x} 0V${BATTLEFIELD.depth}`),
+  ...gridSteps(BATTLEFIELD.depth).map((y) => `M0 ${y}H${BATTLEFIELD.width}`),
 ].join("");
 
 const pointsOf = (piece: Placement) =>
@@ -29,7 +29,7 @@ interface Props {
 }
 
 /** One unit is one inch. It fills its parent. */
-export function BoardDrawing({ pieces, measured }: Props) {
+export function BattlefieldDrawing({ pieces, measured }: Props) {
   const { colors, tones } = useTheme();
   const edge = { strokeWidth: 0.25, strokeLinejoin: "round" } as const;
   return (
@@ -37,10 +37,10 @@ export function BoardDrawing({ pieces, measured }: Props) {
       aria-hidden
       width="100%"
       height="100%"
-      viewBox={`0 0 ${BOARD.width} ${BOARD.depth}`}
+      viewBox={`0 0 ${BATTLEFIELD.width} ${BATTLEFIELD.depth}`}
       style={StyleSheet.absoluteFill}
     >
-      <Rect width={BOARD.width} height={BOARD.depth} fill={colors.surface} />
+      <Rect width={BATTLEFIELD.width} height={BATTLEFIELD.depth} fill={colors.surface} />
       <Path d={grid} stroke={colors.line} strokeWidth={0.12} />
       {pieces.map((piece, index) => (
         <Polygon

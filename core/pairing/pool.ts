@@ -3,7 +3,7 @@ import type { PairingPlayer, PairingRule, RuleSetting } from "./types";
 const PENALTY_BY_POSITION = [10_000, 100, 1];
 
 /** The players to be seated, known by their index, and what a table of any two of them costs. */
-export class Field {
+export class Pool {
   readonly size: number;
   readonly groupCount: number;
   private readonly indexes = new Map<string, number>();
@@ -21,7 +21,7 @@ export class Field {
   ) {
     this.size = players.length;
     players.forEach(({ id }, index) => {
-      if (this.indexes.has(id)) throw new Error(`Player ${id} is in the field twice.`);
+      if (this.indexes.has(id)) throw new Error(`Player ${id} is in the pool twice.`);
       this.indexes.set(id, index);
     });
     rules.forEach(({ rule, enabled }, position) => {
@@ -42,7 +42,7 @@ export class Field {
 
   indexOf(id: string): number {
     const index = this.indexes.get(id);
-    if (index === undefined) throw new Error(`Player ${id} is not in the field.`);
+    if (index === undefined) throw new Error(`Player ${id} is not in the pool.`);
     return index;
   }
 

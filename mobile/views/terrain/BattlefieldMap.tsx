@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import {
-  BOARD,
+  BATTLEFIELD,
   type Placement,
   centreOf,
   edgeDistances,
@@ -9,7 +9,7 @@ import {
 } from "../../../core/terrain/geometry";
 import { oncePerDoubleTap, radius, size, useTheme } from "../../components";
 import { t } from "../../i18n";
-import { BoardDrawing } from "./BoardDrawing";
+import { BattlefieldDrawing } from "./BattlefieldDrawing";
 
 interface Props<Piece> {
   pieces: Piece[];
@@ -27,10 +27,10 @@ function areaOf(piece: Placement, minInches = 0): ViewStyle {
   const depth = Math.max(piece.depth, minInches);
   return {
     position: "absolute",
-    left: share(x - width / 2, BOARD.width),
-    top: share(y - depth / 2, BOARD.depth),
-    width: share(width, BOARD.width),
-    height: share(depth, BOARD.depth),
+    left: share(x - width / 2, BATTLEFIELD.width),
+    top: share(y - depth / 2, BATTLEFIELD.depth),
+    width: share(width, BATTLEFIELD.width),
+    height: share(depth, BATTLEFIELD.depth),
     transform: [{ rotate: `${piece.rotationDeg}deg` }],
   };
 }
@@ -47,22 +47,22 @@ function describe(piece: Placement) {
   });
 }
 
-export function BoardMap<Piece extends Placement & { id: string }>({
+export function BattlefieldMap<Piece extends Placement & { id: string }>({
   pieces,
   measured,
   onPress,
   style,
 }: Props<Piece>) {
   const pressedColor = useTheme().tones.accent.mark;
-  const [boardWidth, setBoardWidth] = useState(0);
-  const thumbInches = boardWidth && (size.touch / boardWidth) * BOARD.width;
+  const [mapWidth, setMapWidth] = useState(0);
+  const thumbInches = mapWidth && (size.touch / mapWidth) * BATTLEFIELD.width;
   const smallestOnTop = [...pieces].sort((a, b) => b.width * b.depth - a.width * a.depth);
   return (
     <View
-      style={[styles.board, style]}
-      onLayout={({ nativeEvent }) => setBoardWidth(nativeEvent.layout.width)}
+      style={[styles.map, style]}
+      onLayout={({ nativeEvent }) => setMapWidth(nativeEvent.layout.width)}
     >
-      <BoardDrawing pieces={pieces} measured={measured} />
+      <BattlefieldDrawing pieces={pieces} measured={measured} />
       {onPress && (
         <>
           {/* Thumb-sized margins lie under every footprint, so they never take a neighbour's tap. */}
@@ -95,9 +95,9 @@ export function BoardMap<Piece extends Placement & { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  board: {
+  map: {
     width: "100%",
-    aspectRatio: BOARD.width / BOARD.depth,
+    aspectRatio: BATTLEFIELD.width / BATTLEFIELD.depth,
     overflow: "hidden",
     borderRadius: radius.medium,
   },

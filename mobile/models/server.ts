@@ -2,14 +2,17 @@ import { useMutation } from "@tanstack/react-query";
 import { api } from "../../core/contracts/api";
 import { t } from "../i18n";
 import { Unreachable } from "../utils/request";
-import { chooseServer, serverAddress } from "../utils/serverAddress";
+import { chooseServer, serverAddress, useServerAddress } from "../utils/serverAddress";
 import { type Finding, examineServer, rememberServer } from "../utils/serverTrust";
 import { session } from "../utils/session";
 import { forgetReplies } from "./accountChanges";
 import { useApi } from "./query";
 import { signOut } from "./signOut";
 
-export const useServerInfo = () => useApi(api.getHealth, undefined, { staleTime: 60_000 });
+export function useServerInfo() {
+  const enabled = useServerAddress() !== null;
+  return useApi(api.getHealth, undefined, { enabled, staleTime: 60_000 });
+}
 
 /** People type a bare host, or paste the link to an event. */
 function addressesToTry(typed: string) {

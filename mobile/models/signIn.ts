@@ -2,7 +2,6 @@ import { useMutation } from "@tanstack/react-query";
 import { z } from "zod";
 import type { Session } from "../../core/contracts/accounts";
 import { api } from "../../core/contracts/api";
-import { demoApi } from "../../core/contracts/demo";
 import { LONG_CODE_MINUTES } from "../../core/signInCode";
 import { call } from "../utils/api";
 import { session } from "../utils/session";
@@ -33,7 +32,7 @@ async function requestCode(email: string) {
   await awaitCode(email, true);
 }
 
-async function begin(opened: Session) {
+export async function begin(opened: Session) {
   await session.update(() => opened);
   await stopAwaitingCode();
 }
@@ -43,4 +42,3 @@ export const useCodesArePrinted = () => useApi(api.getCodeDelivery).data?.mailed
 
 export const useRequestCode = () => useMutation({ mutationFn: requestCode });
 export const useSignIn = () => useAction(api.signIn, { onSuccess: begin });
-export const useDemoSignIn = () => useAction(demoApi.signIn, { onSuccess: begin });

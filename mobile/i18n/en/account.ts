@@ -40,9 +40,6 @@ export const account = {
     welcomeTitle: "What should we call you?",
     welcomeMessage: "Other players see your name in pairings and standings.",
     continue: "Continue",
-    demoTitle: "Or try the demo",
-    demoOrganizer: "Sign in as an organizer",
-    demoPlayer: "Sign in as a player",
   },
   profile: {
     displayName: "Display name",

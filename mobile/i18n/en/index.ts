@@ -2,6 +2,7 @@ import { account } from "./account";
 import { appLink } from "./appLink";
 import { common } from "./common";
 import { connection } from "./connection";
+import { demo } from "./demo";
 import { events } from "./events";
 import { formats } from "./formats";
 import { imports } from "./imports";
@@ -26,6 +27,7 @@ export const en = {
   appLink,
   common,
   connection,
+  demo,
   events,
   formats,
   imports,

@@ -8,7 +8,6 @@ import { t } from "../../i18n";
 import { awaitCode, useRequestCode } from "../../models/signIn";
 import { useSession } from "../../utils/session";
 import { ActionError } from "../shared/ActionError";
-import { DemoSignIn } from "./DemoSignIn";
 import { StepIntro } from "./StepIntro";
 
 export function EmailStep({ suggested = "" }: { suggested?: string }) {
@@ -60,7 +59,6 @@ export function EmailStep({ suggested = "" }: { suggested?: string }) {
         title={t("account.signIn.haveCode")}
         onPress={handleSubmit(({ email }) => awaitCode(email, false))}
       />
-      <DemoSignIn />
     </>
   );
 }

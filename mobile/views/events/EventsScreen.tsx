@@ -8,6 +8,7 @@ import { t } from "../../i18n";
 import { useListAlerts } from "../../models/submissions";
 import { useTournaments } from "../../models/tournaments";
 import { ExpiredSignIn } from "../account/ExpiredSignIn";
+import { WhatToTry } from "../demo/WhatToTry";
 import { RunningEvents } from "../live/RunningEvents";
 import { Pending, usableData } from "../shared/Loaded";
 import { SignInPrompt } from "../shared/SignInPrompt";
@@ -82,6 +83,7 @@ export function EventsScreen() {
         header={
           <>
             <ExpiredSignIn />
+            <WhatToTry />
             <RunningEvents />
             <ChangedListAlerts />
             <Segments

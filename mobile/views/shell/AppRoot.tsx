@@ -7,6 +7,7 @@ import { useFreshUser } from "../../models/account";
 import { useThemePreference } from "../../models/theme";
 import { registerServiceWorker } from "../../utils/registerServiceWorker";
 import { useServerAddress } from "../../utils/serverAddress";
+import { DemoBar } from "../demo/DemoBar";
 import { RefusedCall } from "../desk/RefusedCall";
 import { ScoreDelivery } from "../match/ScoreDelivery";
 import { StuckScores } from "../match/StuckScores";
@@ -24,7 +25,9 @@ function Content() {
   return (
     <>
       <AppOffer />
-      <Navigator />
+      <DemoBar>
+        <Navigator />
+      </DemoBar>
       {hasServer && (
         <>
           <ScoreDelivery />

@@ -1,6 +1,6 @@
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
+import { addSecurityHeaders } from "./http/securityHeaders";
 import Fastify, { type FastifyServerOptions } from "fastify";
 import { type Clock, systemClock } from "./context";
 import type { Store } from "./db/store";
@@ -71,13 +71,7 @@ export async function buildApp(options: AppOptions) {
   });
 
   app.setErrorHandler(answerWithRefusal);
-  await app.register(helmet, {
-    // At a venue, phones reach a laptop over plain http.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-    crossOriginOpenerPolicy: false,
-    originAgentCluster: false,
-    strictTransportSecurity: false,
-  });
+  addSecurityHeaders(app);
   // Rights come from bearer tokens and never from cookies, so any origin may call.
   await app.register(cors, { methods: ["GET", "POST", "PUT", "PATCH", "DELETE"] });
   await app.register(compress, {

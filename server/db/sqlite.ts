@@ -31,6 +31,10 @@ type Handle = SqliteDatabase & { readonly inTransaction: boolean };
 
 /** SQLite's own wait for a lock would stop the event loop, so this driver waits in its place. */
 class PatientDriver extends SqliteDriver {
+  private connection!: DatabaseConnection;
+  private inUse = false;
+  private readonly waiting: (() => void)[] = [];
+
   constructor(
     private readonly database: Handle,
     private readonly supervisor?: Supervisor,
@@ -38,12 +42,26 @@ class PatientDriver extends SqliteDriver {
     super({ database });
   }
 
-  override async acquireConnection(): Promise<DatabaseConnection> {
+  override async init() {
+    await super.init();
     const connection = await super.acquireConnection();
-    return {
+    this.connection = {
       executeQuery: (query) => this.execute(connection, query),
       streamQuery: (query, size) => connection.streamQuery(query, size),
     };
+  }
+
+  /** Kysely's own lock wakes all who wait at each release, which takes seconds for a hall's sockets. */
+  override async acquireConnection() {
+    if (this.inUse) await new Promise<void>((resolve) => this.waiting.push(resolve));
+    this.inUse = true;
+    return this.connection;
+  }
+
+  override async releaseConnection() {
+    const next = this.waiting.shift();
+    if (next) next();
+    else this.inUse = false;
   }
 
   /** Takes the write lock at once, so that a command in another process can't fail us midway. */
@@ -62,9 +80,9 @@ class PatientDriver extends SqliteDriver {
         if (!alone || !isBusy(error) || performance.now() > giveUpAt) throw error;
       }
       // Reads need no lock, and have the connection meanwhile.
-      await super.releaseConnection();
+      await this.releaseConnection();
       await pause(LOCK_RETRY_MS);
-      await super.acquireConnection();
+      await this.acquireConnection();
     }
   }
 }

@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { FastifyInstance, FastifyRequest, onRequestHookHandler } from "fastify";
 import { limits } from "../limits";
 import { invalidInput, notJson } from "./errors";
 
@@ -6,11 +6,12 @@ import { invalidInput, notJson } from "./errors";
 const DEEPEST_FIELD = 4;
 
 /** Clients label a missing body in all sorts of ways, and mean the same by each. */
-async function ignoreTypeOfEmptyBody({ headers }: FastifyRequest) {
+const ignoreTypeOfEmptyBody: onRequestHookHandler = ({ headers }, _reply, done) => {
   if (!headers["transfer-encoding"] && !Number(headers["content-length"])) {
     delete headers["content-type"];
   }
-}
+  done();
+};
 
 /** A body of another type is refused, unless it is empty or the call reads none. */
 export function acceptJsonBodies(app: FastifyInstance) {

@@ -1,8 +1,9 @@
 import { type LiveMessage, type Topic, parseServerFrame } from "../../core/contracts/live";
 import type { Envelope } from "./bus";
 import { gatherScores } from "./gathering";
-import type { Subscription } from "./subscription";
-import { type Follower } from "./subscription";
+import { Pacing } from "./pacing";
+import type { Follower, Subscription } from "./subscription";
+import type { Delivery } from "./wire";
 
 export const encodeFrame = (frame: unknown) => Buffer.from(JSON.stringify(parseServerFrame(frame)));
 
@@ -23,12 +24,12 @@ class Index {
 }
 
 /** Encodes the frame once, and gives a socket one copy however many of its topics it concerns. */
-function sendOnce(audience: Iterable<Subscription>, frame: unknown, served = new Set<Follower>()) {
+function sendOnce(audience: Iterable<Subscription>, frame: unknown, served = new Set<Follower>(), delivery?: Delivery) {
   let encoded: Buffer | undefined;
   for (const subscription of audience) {
     if (served.has(subscription.follower)) continue;
     served.add(subscription.follower);
-    subscription.send((encoded ??= encodeFrame(frame)));
+    subscription.send((encoded ??= encodeFrame(frame)), delivery);
   }
 }
 
@@ -38,6 +39,9 @@ function concerns({ roundId }: Topic, message: LiveMessage) {
   return !roundId || !("match" in message) || message.match.roundId === roundId;
 }
 
+/** Most of a hall's traffic. Rounds, clocks and announcements are rare, and everybody waits for them. */
+const isNewsOfTables = (message: LiveMessage) => "match" in message || message.type === "standingsUpdated";
+
 /** Knows who follows what in this process, and hands each envelope to its audience. */
 export class Hub {
   /** Grows whenever a right may have been taken away. */
@@ -45,6 +49,7 @@ export class Hub {
   private readonly all = new Set<Subscription>();
   private readonly byTournament = new Index();
   private readonly byUser = new Index();
+  private readonly pacing = new Pacing();
   private readonly gather = gatherScores((tournamentId, message) =>
     sendOnce(this.followersOf(tournamentId, message), { ...message, tournamentId }),
   );
@@ -74,7 +79,10 @@ export class Hub {
           );
           sendOnce(own, { ...insiders.message, tournamentId, sequence }, served);
         }
-        return sendOnce(audience, { ...message, tournamentId, sequence }, served);
+        const delivery = isNewsOfTables(message)
+          ? this.pacing.deliveryFor(this.byTournament.get(tournamentId), audience.length)
+          : undefined;
+        return sendOnce(audience, { ...message, tournamentId, sequence }, served, delivery);
       }
       case "direct": {
         const { tournamentId, userIds, message, wasBroadcast } = envelope;

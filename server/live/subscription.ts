@@ -1,8 +1,9 @@
 import type { Topic } from "../../core/contracts/live";
+import type { Delivery } from "./wire";
 import type { Admission } from "./admission";
 
 export interface Follower {
-  send(frame: Buffer): void;
+  send(frame: Buffer, delivery?: Delivery): void;
   /** Ends the subscription if its right is gone. */
   recheck(subscription: Subscription): Promise<void>;
 }
@@ -20,9 +21,9 @@ export class Subscription {
     readonly admitted: Admission,
   ) {}
 
-  send(frame: Buffer) {
+  send(frame: Buffer, delivery?: Delivery) {
     if (this.checksUnderWay > 0) this.held.push(frame);
-    else if (!this.ended) this.follower.send(frame);
+    else if (!this.ended) this.follower.send(frame, delivery);
   }
 
   /** Frames wait for the verdict, so that none reaches someone who has just lost the right. */

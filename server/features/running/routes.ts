@@ -1,7 +1,8 @@
+import { expressionBuilder } from "kysely";
 import type { User } from "../../../core/contracts/accounts";
 import { api } from "../../../core/contracts/api";
 import type { RunningEvent } from "../../../core/contracts/running";
-import type { Db } from "../../db/database";
+import type { Db, Tables } from "../../db/database";
 import { prepared } from "../../db/prepared";
 import { handle } from "../../http/route";
 import { write } from "../access/calls";
@@ -22,16 +23,18 @@ const selectLatestRounds = prepared((db, user: User) => {
     .select("tournamentId")
     .where("userId", "=", userId)
     .where("status", "=", "registered");
+  const matchAs = (seat: "playerAId" | "playerBId") =>
+    expressionBuilder<Tables, "rounds">()
+      .selectFrom("matches")
+      .select("matches.id")
+      .where(seat, "=", userId)
+      .whereRef("matches.tournamentId", "=", "rounds.tournamentId")
+      .whereRef("matches.roundId", "=", "rounds.id");
   return db
     .selectFrom("tournaments")
     .innerJoin("rounds", "rounds.tournamentId", "tournaments.id")
-    .leftJoin("matches", (join) =>
-      join
-        .onRef("matches.roundId", "=", "rounds.id")
-        .on((eb) => eb("playerAId", "=", userId).or("playerBId", "=", userId)),
-    )
     .selectAll("rounds")
-    .select(["tournaments.name", "matches.id as matchId"])
+    .select((eb) => ["tournaments.name", eb.fn.coalesce(matchAs("playerAId"), matchAs("playerBId")).as("matchId")])
     .where("tournaments.state", "=", "running")
     .where(isRunBy(db, user).or("tournaments.id", "in", playedIn))
     .where("rounds.number", "=", (eb) =>

@@ -69,7 +69,8 @@ async function addTo(db: Db, table: TallyTable, changes: EventTally[]) {
 const loadGamesOf = prepared((db, tournamentId: string, playerIds?: string[]) => {
   const all = selectResults(db, tournamentId).select(["factionA", "factionB"]);
   if (!playerIds) return all;
-  return all.where((eb) => eb("playerAId", "in", playerIds).or("playerBId", "in", playerIds));
+  // With `or`, SQLite would read every match of the event.
+  return all.where("playerAId", "in", playerIds).union(all.where("playerBId", "in", playerIds));
 });
 
 async function countAfresh(db: Db, tournament: TournamentRecord, playerIds?: string[]) {

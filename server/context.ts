@@ -14,7 +14,8 @@ export interface Clock {
 
 export const systemClock: Clock = { now: () => new Date() };
 
-export type Chore = (context: Context) => Promise<unknown>;
+/** The signal is aborted when the server stops. */
+export type Chore = (context: Context, signal: AbortSignal) => Promise<unknown>;
 
 export interface Jobs {
   /** Looks at the jobs table now, not within the next second. */

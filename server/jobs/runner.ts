@@ -26,6 +26,7 @@ export class JobRunner implements Jobs {
   private readonly timers: NodeJS.Timeout[] = [];
   /** Emits a job's id, with the promise of its failure, as an attempt begins. */
   private readonly beginnings = new EventEmitter().setMaxListeners(0);
+  private readonly stopping = new AbortController();
   private looking: "no" | "yes" | "again" = "no";
   private tableInReach = true;
   private state: "new" | "started" | "stopped" = "new";
@@ -67,7 +68,11 @@ export class JobRunner implements Jobs {
     const run = () => {
       if (running || this.state === "stopped") return;
       running = true;
-      this.track(chore(this.context).finally(() => (running = false)));
+      const { signal } = this.stopping;
+      const done = chore(this.context, signal).catch((error: Error) => {
+        if (!signal.aborted || error.name !== "AbortError") throw error;
+      });
+      this.track(done.finally(() => (running = false)));
     };
     this.timers.push(setInterval(run, periodMs).unref());
     run();
@@ -81,6 +86,7 @@ export class JobRunner implements Jobs {
   async stop() {
     this.state = "stopped";
     this.timers.forEach(clearInterval);
+    this.stopping.abort();
     await this.idleOrGraceOver();
     for (const { abort } of this.attempts) abort.abort(new Error("The server is stopping."));
     await this.idleOrGraceOver();

@@ -1,5 +1,6 @@
 import { type Context, instantAfter } from "../../context";
 import type { Db } from "../../db/database";
+import { ROWS_PER_STEP, rest, stretchesOf } from "../../db/inSteps";
 import { readCursor, toPage } from "../../db/paging";
 import { DAY_MS } from "../../time";
 
@@ -25,28 +26,28 @@ export async function pageOfNotifications(
   return toPage(rows, limit, ({ createdAt }) => createdAt);
 }
 
-export async function trimNotifications({ db, clock }: Context) {
+export async function trimNotifications({ db, clock }: Context, signal?: AbortSignal) {
   const oldest = instantAfter(clock.now().toISOString(), -logLimits.ageMs);
-  await db.deleteFrom("notifications").where("createdAt", "<", oldest).execute();
+  const entries = db.selectFrom("notifications").select("id");
 
-  const overfull = await db
-    .selectFrom("notifications")
-    .select("userId")
-    .groupBy("userId")
-    .having((eb) => eb.fn.countAll(), ">", logLimits.entriesPerUser)
-    .execute();
-  for (const { userId } of overfull) {
-    const latest = db
+  async function deleteAll(doomed: typeof entries) {
+    const step = db.deleteFrom("notifications").where("id", "in", doomed.limit(ROWS_PER_STEP));
+    while ((await step.executeTakeFirstOrThrow()).numDeletedRows > 0) await rest(signal);
+  }
+
+  for await (const stretch of stretchesOf(db, "notifications", "userId", signal)) {
+    await deleteAll(entries.where(stretch).where("createdAt", "<", oldest));
+    const overfull = await db
       .selectFrom("notifications")
-      .select("id")
-      .where("userId", "=", userId)
-      .orderBy("createdAt", "desc")
-      .limit(logLimits.entriesPerUser);
-    await db
-      .deleteFrom("notifications")
-      .where("userId", "=", userId)
-      .where("id", "not in", latest)
+      .select("userId")
+      .where(stretch)
+      .groupBy("userId")
+      .having((eb) => eb.fn.countAll(), ">", logLimits.entriesPerUser)
       .execute();
+    for (const { userId } of overfull) {
+      const own = entries.where("userId", "=", userId);
+      await deleteAll(own.orderBy("createdAt", "desc").offset(logLimits.entriesPerUser));
+    }
   }
 }
 

@@ -5,6 +5,8 @@ import {
   type NotificationType,
   notificationTypeSchema,
 } from "../../../core/contracts/notifications";
+import { countOf } from "../../db/countOf";
+import { ROWS_PER_STEP } from "../../db/inSteps";
 import type { Person } from "../../testing/client";
 import { assertRefused } from "../../testing/client";
 import { causeEveryNotification, logOf, setPref, signUpThree } from "../../testing/notifications";
@@ -114,6 +116,23 @@ test("the log keeps each user's latest entries, for a limited time", async (t) =
   assert.deepEqual(await titles(), new Set(["Bo's", "Ana's latest"]));
   server.advanceClock(logLimits.ageMs + 1000);
   assert.deepEqual(await titles(), new Set());
+});
+
+test("a large log is trimmed in small steps, and a stop ends the work after one", async (t) => {
+  const server = await useServer(t);
+  const { db } = server.context;
+  const people = Object.values(await signUpThree(server));
+  const count = () => countOf(db.selectFrom("notifications"));
+  for (const person of people) await sendMany(server, person, ROWS_PER_STEP * 2, "Old");
+  server.advanceClock(logLimits.ageMs + 1000);
+  for (const person of people) await sendMany(server, person, logLimits.entriesPerUser + 1, "New");
+  const before = await count();
+
+  await assert.rejects(trimNotifications(server.context, AbortSignal.abort()));
+  assert.equal(await count(), before - ROWS_PER_STEP);
+  await trimNotifications(server.context);
+  assert.equal(await count(), people.length * logLimits.entriesPerUser);
+  assert.equal(await countOf(db.selectFrom("notifications").where("title", "=", "Old")), 0);
 });
 
 test("a device is named to the gateway with its user, and visitors are refused", async (t) => {

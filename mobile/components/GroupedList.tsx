@@ -29,6 +29,8 @@ interface Props<Item> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** As on phones. The web's default is twice that, and news redraws rows that are out of sight too. */
+const DRAWN_AHEAD = 250;
 // Rows that arrive at the top must show, not push the list down out of sight.
 const keepOffset = { disabled: true };
 const mostlyInView = { itemVisiblePercentThreshold: 60, minimumViewTime: 0 };
@@ -71,6 +73,7 @@ export function GroupedList<Item>({
       <FlashList<Item>
         ref={ref}
         tabIndex={0}
+        drawDistance={DRAWN_AHEAD}
         data={items}
         keyExtractor={keyOf}
         renderItem={renderRow}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { styleWith } from "./styleWith";
 import { radius, space, useTheme } from "./theme";
 
 export interface RowPosition {
@@ -18,13 +19,11 @@ export interface RowFrameProps extends RowPosition {
 /** The surface of one row in a group: rounded at the group's ends, with a hairline between rows. */
 export function RowFrame({ first, last, mine, selected, style, children }: RowFrameProps) {
   const { colors, tones } = useTheme();
-  const backgroundColor = selected ? tones.accent.tint : colors.surface;
+  const ground = styleWith("backgroundColor", selected ? tones.accent.tint : colors.surface);
   return (
-    <View
-      style={[styles.frame, { backgroundColor }, first && styles.first, last && styles.last, style]}
-    >
+    <View style={[styles.frame, ground, first && styles.first, last && styles.last, style]}>
       {children}
-      {!last && <View style={[styles.line, { backgroundColor: colors.line }]} />}
+      {!last && <View style={[styles.line, styleWith("backgroundColor", colors.line)]} />}
       {mine && <View style={[styles.strip, { backgroundColor: tones.accent.mark }]} />}
     </View>
   );

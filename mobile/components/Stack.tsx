@@ -1,4 +1,5 @@
 import { View, type ViewProps, type ViewStyle } from "react-native";
+import { styleWith } from "./styleWith";
 import { type Space, space } from "./theme";
 
 export interface StackProps extends ViewProps {
@@ -10,21 +11,24 @@ export interface StackProps extends ViewProps {
   wrap?: boolean;
 }
 
-export function Column({ gap, align, justify, flex, wrap, style, ...rest }: StackProps) {
-  return (
-    <View
-      {...rest}
-      style={[
-        { alignItems: align, justifyContent: justify },
-        gap && { gap: space[gap] },
-        flex && { flex: 1 },
-        wrap && { flexWrap: "wrap" },
-        style,
-      ]}
-    />
-  );
+function stack(direction: ViewStyle["flexDirection"], usualAlign?: StackProps["align"]) {
+  return function Stack({ gap, align, justify, flex, wrap, style, ...rest }: StackProps) {
+    return (
+      <View
+        {...rest}
+        style={[
+          styleWith("flexDirection", direction),
+          styleWith("alignItems", align ?? usualAlign),
+          styleWith("justifyContent", justify),
+          gap && styleWith("gap", space[gap]),
+          flex && styleWith("flex", 1),
+          wrap && styleWith("flexWrap", "wrap"),
+          style,
+        ]}
+      />
+    );
+  };
 }
 
-export function Row({ align = "center", style, ...rest }: StackProps) {
-  return <Column {...rest} align={align} style={[{ flexDirection: "row" }, style]} />;
-}
+export const Column = stack(undefined);
+export const Row = stack("row", "center");

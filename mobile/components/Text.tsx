@@ -1,4 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
+import { styleWith } from "./styleWith";
 import { type TextVariant, type Tone, typeScale, useTheme } from "./theme";
 
 export interface TextProps extends NativeTextProps {
@@ -38,7 +39,7 @@ export function Text({
         tabular && styles.tabular,
         center && styles.center,
         rounded && roundedFont,
-        { color: color ?? (tone ? tones[tone].text : plainColor) },
+        styleWith("color", color ?? (tone ? tones[tone].text : plainColor)),
         style,
       ]}
     />

@@ -22,19 +22,19 @@ export function PinnedAnnouncement({ tournamentId }: Props) {
 
 interface FormProps extends Props {
   /** What was typed before the sheet last closed. */
-  draft: RefObject<string | null>;
+  typed: RefObject<string | null>;
   onDone(): void;
 }
 
-function AnnouncementForm({ tournamentId, draft, onDone }: FormProps) {
+function AnnouncementForm({ tournamentId, typed, onDone }: FormProps) {
   const text = useAnnouncement(tournamentId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(announcementSchema),
-    defaultValues: { text: draft.current ?? text },
+    defaultValues: { text: typed.current ?? text },
   });
   const pin = useAction(api.setAnnouncement, {
     replaces: { text },
-    onSuccess: () => (draft.current = null),
+    onSuccess: () => (typed.current = null),
   });
   const save = (body: { text: string }) =>
     pin.mutate({ ...byId(tournamentId), body }, { onSuccess: onDone });
@@ -43,7 +43,7 @@ function AnnouncementForm({ tournamentId, draft, onDone }: FormProps) {
       <Controller
         control={control}
         name="text"
-        rules={{ onChange: ({ target }) => (draft.current = target.value) }}
+        rules={{ onChange: ({ target }) => (typed.current = target.value) }}
         render={({ field, fieldState }) => (
           <TextField
             {...field}
@@ -75,7 +75,7 @@ function AnnouncementForm({ tournamentId, draft, onDone }: FormProps) {
 
 export function AnnounceButton({ tournamentId }: Props) {
   const [visible, setVisible] = useState(false);
-  const draft = useRef<string>(null);
+  const typed = useRef<string>(null);
   const close = () => setVisible(false);
   return (
     <>
@@ -85,7 +85,7 @@ export function AnnounceButton({ tournamentId }: Props) {
         onPress={() => setVisible(true)}
       />
       <Sheet visible={visible} onClose={close} title={t("live.desk.announcement.title")}>
-        <AnnouncementForm tournamentId={tournamentId} draft={draft} onDone={close} />
+        <AnnouncementForm tournamentId={tournamentId} typed={typed} onDone={close} />
       </Sheet>
     </>
   );

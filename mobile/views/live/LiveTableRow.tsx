@@ -1,4 +1,4 @@
-import type { ComponentProps } from "react";
+import { type ComponentProps, memo } from "react";
 import { Text } from "../../components";
 import { t } from "../../i18n";
 import { useRunningScore } from "../../models/runningScores";
@@ -7,7 +7,7 @@ import { describeEntry } from "../match/wording";
 import { TableRow } from "./TableRow";
 
 /** A table, with its running score and the score that this device has yet to deliver for it. */
-export function LiveTableRow(props: ComponentProps<typeof TableRow>) {
+export const LiveTableRow = memo(function LiveTableRow(props: ComponentProps<typeof TableRow>) {
   const { match } = props;
   const pending = usePendingScore(match.id)?.item.score;
   return (
@@ -21,4 +21,4 @@ export function LiveTableRow(props: ComponentProps<typeof TableRow>) {
       )}
     </TableRow>
   );
-}
+});

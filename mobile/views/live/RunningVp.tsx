@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, radius, scaledType, useTheme } from "../../components";
 
 /** A score that is still moving: small, in an outline, where a result stands bare and heavy. */
-export function RunningVp({ vp, scale }: { vp: number; scale?: number }) {
+export const RunningVp = memo(function RunningVp({ vp, scale }: { vp: number; scale?: number }) {
   const borderColor = useTheme().tones.accent.mark;
   return (
     <View style={[styles.outline, { borderColor, minWidth: 30 * (scale ?? 1) }]}>
@@ -19,7 +20,7 @@ export function RunningVp({ vp, scale }: { vp: number; scale?: number }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   outline: { paddingHorizontal: 4, borderWidth: 1, borderRadius: radius.pill },

@@ -1,4 +1,5 @@
 import Star from "lucide-react-native/icons/star";
+import { memo } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import type { Match, Score } from "../../../core/contracts/matches";
 import { type Side, vpOf } from "../../../core/matches/sides";
@@ -12,28 +13,37 @@ interface Props {
   followedIds?: string[];
 }
 
+/** It stays as it is while the scores beside it move. */
+const SeatName = memo(function SeatName(
+  seat: Pick<ReturnType<typeof seatLook>, "name" | "faction" | "lost">,
+) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <NameFirst
+      lineHeight={24 * fontScale}
+      leastRoom={48 * fontScale}
+      name={
+        <Text bold={!seat.lost} quiet={seat.lost} numberOfLines={1}>
+          {seat.name}
+        </Text>
+      }
+      detail={
+        <Text variant="caption" quiet numberOfLines={1}>
+          {seat.faction}
+        </Text>
+      }
+    />
+  );
+});
+
 /** A player's name, faction and score on one line. The faction gives way first. */
 export function SeatLine({ match, side, running, followedIds }: Props) {
-  const { fontScale } = useWindowDimensions();
   const { mark } = useTheme().tones.attention;
   const { playerId, name, faction, vp, vpTone, lost } = seatLook(match, side);
   return (
     <Row style={styles.line}>
       {!!playerId && followedIds?.includes(playerId) && <Star size={12} color={mark} fill={mark} />}
-      <NameFirst
-        lineHeight={24 * fontScale}
-        leastRoom={48 * fontScale}
-        name={
-          <Text bold={!lost} quiet={lost} numberOfLines={1}>
-            {name}
-          </Text>
-        }
-        detail={
-          <Text variant="caption" quiet numberOfLines={1}>
-            {faction}
-          </Text>
-        }
-      />
+      <SeatName name={name} faction={faction} lost={lost} />
       {running && <RunningVp vp={vpOf(running, side)} />}
       {vp !== null && (
         <Text variant="figure" tabular tone={vpTone} quiet={lost} style={styles.vp}>

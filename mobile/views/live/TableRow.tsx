@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import type { Match } from "../../../core/contracts/matches";
 import type { RunningScore } from "../../../core/live/runningScores";
@@ -33,7 +33,7 @@ interface Props extends RowFrameProps {
   onSettle?: (match: Match) => void;
 }
 
-function StateNote({ match }: { match: Match }) {
+const StateNote = memo(function StateNote({ match }: { match: Match }) {
   const caveat = scoreCaveat(match);
   if (!caveat) return <TimeInPlay match={match} variant="caption" quiet />;
   return (
@@ -41,12 +41,12 @@ function StateNote({ match }: { match: Match }) {
       {caveat}
     </Text>
   );
-}
+});
 
 /** Its height is the same in every state. Keep the props stable, and one update redraws one row. */
 export const TableRow = memo(function TableRow(props: Props) {
   const { match: given, running: card, followedIds, onlooker, onPress, onSettle, ...frame } = props;
-  const match = onlooker ? asOnlookersSee(given) : given;
+  const match = useMemo(() => (onlooker ? asOnlookersSee(given) : given), [onlooker, given]);
   const running = shownRunning(match, card);
   const badge = tableBadge(match, running);
   const isBye = match.playerBId === null;

@@ -1,33 +1,99 @@
 // Runs the core and server tests. With --postgres, the server's run on a throw-away PostgreSQL.
-// Files named *.postgres.test.ts are about PostgreSQL itself, and run only then.
-// Any other arguments name the test files to run.
+// Files named *.postgres.test.ts or *.sqlite.test.ts are about that engine, and run only with it.
+// Other arguments name the files to run. --name picks tests by title, and --verbose lists each.
+import { type Plugin, build } from "esbuild";
 import { spawnSync } from "node:child_process";
-import { readdirSync } from "node:fs";
-import { join } from "node:path";
+import { mkdirSync, mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync } from "node:fs";
+import { join, relative, sep } from "node:path";
+import { pathToFileURL } from "node:url";
 import { parseArgs } from "node:util";
 import { startPostgres } from "../server/testing/postgresServer";
 
 const { values, positionals } = parseArgs({
-  options: { postgres: { type: "boolean" } },
+  options: {
+    postgres: { type: "boolean" },
+    name: { type: "string" },
+    verbose: { type: "boolean" },
+    workers: { type: "string" },
+  },
   allowPositionals: true,
 });
 
+const otherEngine = values.postgres ? "sqlite" : "postgres";
 const testsIn = (folder: string) =>
   readdirSync(folder, { recursive: true, encoding: "utf8" })
-    .filter((file) => file.endsWith(".test.ts"))
-    .filter((file) => values.postgres || !file.endsWith(".postgres.test.ts"))
+    .filter((file) => file.endsWith(".test.ts") && !file.endsWith(`.${otherEngine}.test.ts`))
     .map((file) => join(folder, file));
 
 const folders = values.postgres ? ["server"] : ["core", "server"];
 const files = positionals.length > 0 ? positionals : folders.flatMap(testsIn);
-const postgres = values.postgres ? await startPostgres() : undefined;
+
+/** A module goes on finding the files beside its source. */
+const keepOwnAddress: Plugin = {
+  name: "keep own address",
+  setup: (bundler) =>
+    bundler.onLoad({ filter: /\.ts$/ }, ({ path }) => ({
+      loader: "ts",
+      contents: readFileSync(path, "utf8").replaceAll(
+        "import.meta.url",
+        JSON.stringify(pathToFileURL(path)),
+      ),
+    })),
+};
+
+/** A bundle loads in a quarter of the time of tsx, and gives its file modules of its own. */
+const bundleInto = (outdir: string) =>
+  build({
+    entryPoints: files,
+    outdir,
+    outbase: ".",
+    outExtension: { ".js": ".mjs" },
+    bundle: true,
+    packages: "external",
+    platform: "node",
+    format: "esm",
+    sourcemap: true,
+    sourcesContent: false,
+    plugins: [keepOwnAddress],
+  });
+
+/** Loading and warming up the packages costs more than most files' tests, so several share that. */
+const FILES_PER_PROCESS = 8;
+
+function writeBatches(folder: string) {
+  const count = Math.ceil(files.length / FILES_PER_PROCESS);
+  return Array.from({ length: count }, (_, batch) => {
+    const suites = files
+      .filter((_, index) => index % count === batch)
+      .map((file) => relative(".", file).replaceAll(sep, "/"))
+      .map((file) => `describe("${file}", () => import("./${file.replace(/ts$/, "mjs")}"));`);
+    const path = join(folder, `batch${batch}.mjs`);
+    writeFileSync(path, ['import { describe } from "node:test";', ...suites].join("\n"));
+    return path;
+  });
+}
+
+// From here the bundles find their packages.
+mkdirSync("node_modules/.cache", { recursive: true });
+const scratch = mkdtempSync("node_modules/.cache/tests-");
+const postgres = values.postgres ? await startPostgres({ durable: false }) : undefined;
 try {
-  const { status } = spawnSync(
-    process.execPath,
-    ["--import", "tsx", "--test", "--test-reporter=spec", ...files],
-    { stdio: "inherit", env: { ...process.env, TEST_DATABASE_URL: postgres?.url } },
-  );
+  await bundleInto(scratch);
+  const options = [
+    "--enable-source-maps",
+    "--min-semi-space-size=32",
+    "--single-threaded-gc",
+    "--test",
+    `--test-reporter=${values.verbose ? "spec" : "./tools/testReporter.mjs"}`,
+    ...(values.name ? [`--test-name-pattern=${values.name}`] : []),
+    ...(values.workers ? [`--test-concurrency=${values.workers}`] : []),
+  ];
+  const { status } = spawnSync(process.execPath, [...options, ...writeBatches(scratch)], {
+    stdio: "inherit",
+    env: { ...process.env, TEST_DATABASE_URL: postgres?.url },
+  });
   process.exitCode = status ?? 1;
 } finally {
   postgres?.remove();
+  rmSync(scratch, { recursive: true, force: true });
 }

@@ -18,7 +18,9 @@ function clocksOfAYear(timeZone: string) {
     }));
 }
 
-test("every weekend hour of a year converts both ways, wherever the device is", () => {
+test("every weekend hour of a year converts both ways, wherever the device is", (t) => {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  t.after(() => void (process.env.TZ = timeZone));
   for (const zone of eventZones) {
     const hours = clocksOfAYear(zone);
     for (const device of deviceZones) {

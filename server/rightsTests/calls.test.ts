@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import type { Endpoint } from "../../core/contracts/endpoint";
 import { dumpOf } from "../testing/dump";
+import { tableNames } from "../testing/testStore";
 import { type Role, accesses, roles } from "./roles";
 import { type Scene, useScenes } from "./scene";
 import { leakCheck } from "./secrets";
@@ -9,7 +10,7 @@ import { calls, make } from "./table";
 
 /** Allowances are left out: they count attempts, refused ones too. */
 const storedData = async ({ server }: Scene) => ({
-  ...(await dumpOf(server.context.db)),
+  ...(await dumpOf(server.context.db, await tableNames())),
   allowances: [],
 });
 

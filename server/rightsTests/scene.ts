@@ -14,6 +14,7 @@ import type { TestServer } from "../testing/testServer";
 import { useServer } from "../testing/useServer";
 import { transact } from "../work";
 import type { Access, Role } from "./roles";
+import { emptyTablesOf, readRows, replaceRows, withNewIds } from "./rows";
 
 /** An event's life, in order. */
 export const stages = [
@@ -193,16 +194,42 @@ const signUpCast = ({ context, url }: TestServer) =>
     return cast as Cast;
   });
 
-/** Gives a function that sets a scene on one server, in place of the scene before it. */
+/** The scene as it stands now, to be set again in place of whatever came after it. */
+async function keep({ server, access, cast, ...subjects }: Scene, tables: string[]) {
+  const sessions = Object.values(cast).map(({ session }) => session);
+  const rows = await readRows(server.context.db, tables);
+
+  return async () => {
+    const tokens = sessions.map(({ token }) => token);
+    const copy = withNewIds({ rows, sessions, subjects }, tokens);
+    await replaceRows(server.context.db, copy.rows);
+    const people = copy.sessions.map((session) => [
+      session.user.displayName,
+      new Person(server.url, session),
+    ]);
+    return Object.assign(new Scene(server, access, Object.fromEntries(people)), copy.subjects);
+  };
+}
+
+/**
+ * Gives a function that sets a scene on one server, in place of the scene before it. Each stage is
+ * played through the API once, and copied from then on.
+ */
 export async function useScenes(test: TestContext, access: Access) {
   const server = await useServer(test);
-  let scene: Scene | undefined;
-  return async (stage: Stage) => {
-    await scene?.settled();
-    for (const table of ["tournaments", "users", "allowances", "jobs"] as const) {
-      await server.context.db.deleteFrom(table).execute();
-    }
-    scene = new Scene(server, access, await signUpCast(server));
-    return scene.advanceTo(stage);
-  };
+  const tables = await emptyTablesOf(server.context.db);
+  const kept = new Map<Stage, () => Promise<Scene>>();
+
+  async function setScene(stage: Stage): Promise<Scene> {
+    await server.settle();
+    const setAgain = kept.get(stage);
+    if (setAgain) return setAgain();
+    const earlier = stages[stages.indexOf(stage) - 1];
+    const scene = earlier
+      ? await setScene(earlier)
+      : new Scene(server, access, await signUpCast(server));
+    kept.set(stage, await keep(await scene.advanceTo(stage), tables));
+    return scene;
+  }
+  return setScene;
 }

@@ -26,8 +26,11 @@ export async function freePort() {
   return port;
 }
 
+/** For a server that never has to outlast a power cut, or its hundreds of small databases. */
+const HASTY = ["fsync=off", "full_page_writes=off", "autovacuum=off", "jit=off"];
+
 /** A throw-away PostgreSQL on loopback. */
-export async function startPostgres() {
+export async function startPostgres({ durable = true } = {}) {
   const programs = findPrograms();
   const folder = mkdtempSync(join(tmpdir(), "tournament-postgres-"));
   const port = await freePort();
@@ -43,8 +46,8 @@ export async function startPostgres() {
   const data = join(folder, "data");
   const control = (...args: string[]) =>
     run("pg_ctl", "-D", data, "-l", join(folder, "log"), "-w", ...args);
-  const start = () =>
-    control("-o", `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300`, "start");
+  const settings = ["max_connections=300", ...(durable ? [] : HASTY)].join(" -c ");
+  const start = () => control("-o", `-p ${port} -h 127.0.0.1 -k ${folder} -c ${settings}`, "start");
   const crash = () => control("-m", "immediate", "stop");
 
   run("initdb", "-D", data, "-U", "postgres", "-A", "trust", "-E", "UTF8", "--no-sync");

@@ -3,10 +3,12 @@ import {
   CompiledQuery,
   type DatabaseConnection,
   Kysely,
+  type LimitNode,
   SqliteAdapter,
   type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
+  SqliteQueryCompiler,
   sql,
 } from "kysely";
 import { LRUCache } from "lru-cache";
@@ -94,6 +96,14 @@ class TransactionalDdlAdapter extends SqliteAdapter {
   }
 }
 
+/** SQLite plans a statement anew at each run if its limit is a bare parameter. */
+class PlanKeepingCompiler extends SqliteQueryCompiler {
+  protected override visitLimit(node: LimitNode) {
+    super.visitLimit(node);
+    this.append(" + 0");
+  }
+}
+
 class DurableDialect extends SqliteDialect {
   constructor(
     private readonly database: Handle,
@@ -103,6 +113,9 @@ class DurableDialect extends SqliteDialect {
   }
   override createDriver() {
     return new PatientDriver(this.database, this.supervisor);
+  }
+  override createQueryCompiler() {
+    return new PlanKeepingCompiler();
   }
   override createAdapter() {
     return new TransactionalDdlAdapter();

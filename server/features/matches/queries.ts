@@ -29,19 +29,37 @@ type MatchRow = Awaited<ReturnType<ReturnType<typeof selectMatches>["execute"]>>
 
 const readReport = (text: string | null) => (text ? (JSON.parse(text) as Score) : null);
 
-function toMatch({ declaredA, declaredB, dispositionA, dispositionB, ...row }: MatchRow): Match {
-  const [a, b] = [dispositionA ?? declaredA, dispositionB ?? declaredB];
+/** Field by field, since copying a row of this width with `...` takes ten times as long. */
+function toMatch(row: MatchRow): Match {
+  const [a, b] = [row.dispositionA ?? row.declaredA, row.dispositionB ?? row.declaredB];
   const reportA = readReport(row.reportA);
   const reportB = readReport(row.reportB);
-  // Two reports that agree confirm the match, so two on an open match differ.
-  const mismatch = row.state !== "confirmed" && reportA !== null && reportB !== null;
   return {
-    ...row,
-    reportA,
-    reportB,
-    mismatch,
+    id: row.id,
+    tournamentId: row.tournamentId,
+    roundId: row.roundId,
+    roundNumber: row.roundNumber,
+    table: row.table,
+    playerAId: row.playerAId,
+    playerBId: row.playerBId,
+    nameA: row.nameA,
+    nameB: row.nameB,
+    factionA: row.factionA,
+    factionB: row.factionB,
     missionA: missionOf(a, b),
     missionB: missionOf(b, a),
+    extraMinutes: row.extraMinutes,
+    state: row.state,
+    vpA: row.vpA,
+    vpB: row.vpB,
+    reportA,
+    reportB,
+    // Two reports that agree confirm the match, so two on an open match differ.
+    mismatch: row.state !== "confirmed" && reportA !== null && reportB !== null,
+    forfeit: row.forfeit,
+    startedAt: row.startedAt,
+    finishedAt: row.finishedAt,
+    version: row.version,
   };
 }
 
@@ -53,8 +71,7 @@ const selectMatch = prepared((db, id: string) =>
 export async function findMatchInRound(db: Db, id: string) {
   const [row] = await selectMatch(db, id);
   if (!row) throw noSuchPart("matches");
-  const { roundState, ...match } = row;
-  return { match: toMatch(match), roundState };
+  return { match: toMatch(row), roundState: row.roundState };
 }
 
 /** Checks no right. */

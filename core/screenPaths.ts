@@ -11,6 +11,7 @@ export type EventPage =
   | "board"
   | "checkout"
   | "control"
+  | "duplicate"
   | "edit"
   | "invite"
   | "live"

@@ -2,7 +2,7 @@ import { api } from "../core/contracts/api";
 import { byId, eventWithPlayers, publishEvent } from "../server/testing/events";
 import { button, expect, test, text } from "./support";
 
-const twentyDollars = { priceMinor: 2000, currency: "USD" };
+const twentyDollars = { priceMinor: 2000, currency: "USD", payment: "gateway" } as const;
 
 test("acceptance 9: a 50% coupon halves a 20.00 ticket, and paying takes the seat", async ({
   server,

@@ -24,14 +24,25 @@ export const registrationSchema = z.object({
   id: z.string(),
   tournamentId: z.string(),
   userId: z.string(),
-  status: z.enum(["invited", "requested", "registered", "rejected", "withdrawn"]),
-  paymentStatus: z.enum(["none", "pending", "paid", "refunded"]),
+  status: z.enum(["invited", "requested", "registered", "rejected", "withdrawn", "waitlisted"]),
+  paymentStatus: z
+    .enum(["none", "pending", "paid", "refunded"])
+    .describe(
+      "What was paid to the organizer stays paid, seat or not, until they mark it refunded",
+    ),
+  paidVia: z
+    .enum(["direct", "gateway", "test", "coupon"])
+    .nullable()
+    .default(null)
+    .describe("Of a paid or refunded ticket. A test payment moved no money"),
   holdExpiresAt: z
     .string()
     .nullable()
-    .describe("Until when an unpaid seat is held. Null for one that is paid at the door"),
+    .describe(
+      "Until when an unpaid or offered seat is held; in the year 9999 for until round 1. Null for one that is paid at the door",
+    ),
   seatLoss: z
-    .enum(["removed", "refunded", "lapsed"])
+    .enum(["removed", "refunded", "lapsed", "passed"])
     .nullable()
     .default(null)
     .describe("Why it is withdrawn, unless by the player's own choice"),
@@ -59,11 +70,20 @@ export const registrationSchema = z.object({
 });
 export type Registration = z.output<typeof registrationSchema>;
 
+export const waitlistPlace = z
+  .number()
+  .nullable()
+  .default(null)
+  .describe("From 1, among those who are still to be offered a seat");
+
 const joinRequestSchema = z.object({
   registrationId: z.string(),
   displayName: z.string(),
   nationality: z.string().nullable(),
   rejected: z.boolean(),
+  waitlisted: z.boolean().default(false),
+  waitlistPlace,
+  holdExpiresAt: z.string().nullable().default(null).describe("Of a seat that is held for them"),
 });
 export type JoinRequest = z.output<typeof joinRequestSchema>;
 
@@ -71,11 +91,20 @@ export const registrationEndpoints = defineEndpoints({
   join: {
     method: "POST",
     path: "/tournaments/:id/registrations",
-    summary: "Join a tournament, or ask to",
+    summary: "Join a tournament, ask to, or take the seat that the waitlist offers",
     allowed: ["anyone"],
     auth: "required",
     params: idParams,
     reply: registrationSchema,
+  },
+  joinWaitlist: {
+    method: "POST",
+    path: "/tournaments/:id/waitlist",
+    summary: "Wait in line for a full tournament. With a seat free, this is the same as joining",
+    allowed: ["anyone"],
+    auth: "required",
+    params: idParams,
+    reply: registrationSchema.extend({ waitlistPlace }),
   },
   getRegistration: {
     method: "GET",
@@ -89,7 +118,7 @@ export const registrationEndpoints = defineEndpoints({
   withdraw: {
     method: "POST",
     path: "/registrations/:id/withdraw",
-    summary: "Give up your seat or request before the start; a ticket is refunded",
+    summary: "Give up your seat, request or place in line. What the gateway took is refunded",
     allowed: ["player"],
     auth: "required",
     params: idParams,
@@ -98,7 +127,7 @@ export const registrationEndpoints = defineEndpoints({
   listJoinRequests: {
     method: "GET",
     path: "/tournaments/:id/requests",
-    summary: "Requests to join that wait or were rejected, oldest first",
+    summary: "Open requests to join, the waitlist and rejected requests, each oldest first",
     allowed: ["requests"],
     auth: "required",
     params: idParams,

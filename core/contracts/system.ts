@@ -16,6 +16,10 @@ export const systemEndpoints = defineEndpoints({
       status: z.literal("ok"),
       publicUrl: z.string().describe("The address to share with others"),
       demo: z.boolean(),
+      testPayments: z
+        .boolean()
+        .default(true)
+        .describe("Whether its payment gateway moves no money"),
     }),
   },
 });

@@ -18,7 +18,7 @@ const couponSchema = z.object({
   code: z.string(),
   percentOff: z.number(),
   maxUses: z.number(),
-  uses: z.number().describe("By paid tickets, and by pending payments while their seat is held"),
+  uses: z.number().describe("By paid tickets, and by unpaid ones while their seat is held"),
 });
 export type Coupon = z.output<typeof couponSchema>;
 
@@ -29,6 +29,7 @@ const quoteSchema = z.object({
   couponCode: z.string().nullable(),
   percentOff: z.number(),
 });
+export type Quote = z.output<typeof quoteSchema>;
 
 export const paymentOutcomeSchema = z.enum(["succeed", "fail", "pending"]);
 export type PaymentOutcome = z.output<typeof paymentOutcomeSchema>;
@@ -48,10 +49,14 @@ const paymentSchema = z.object({
   id: z.string(),
   amountMinor: z.number(),
   currency: z.string(),
-  method: z.enum([...payerMethodSchema.options, "door", "coupon"]),
+  method: z
+    .enum([...payerMethodSchema.options, "door", "coupon"])
+    .describe("`door` is any payment to the organizer"),
   couponCode: z.string().nullable(),
   status: z.enum(["pending", "succeeded", "failed"]),
   refunded: z.boolean(),
+  refundPending: z.boolean().default(false).describe("The gateway has yet to confirm the refund"),
+  test: z.boolean().default(false).describe("It moved no money"),
 });
 export type Payment = z.output<typeof paymentSchema>;
 
@@ -59,6 +64,11 @@ const ticketSchema = z.object({
   registration: registrationSchema,
   displayName: z.string(),
   payment: paymentSchema.nullable().describe("The one that paid for the seat, or else the latest"),
+  reference: z.string().default("").describe("To quote when paying the organizer"),
+  due: quoteSchema
+    .nullable()
+    .default(null)
+    .describe("What Mark paid would record, after the coupon that the player has applied"),
 });
 export type Ticket = z.output<typeof ticketSchema>;
 
@@ -76,7 +86,8 @@ export const ticketEndpoints = defineEndpoints({
   payTicket: {
     method: "POST",
     path: "/registrations/:id/pay",
-    summary: "Pay for your seat, or ask again about a payment that is pending",
+    summary:
+      "Pay for your seat, or ask again about a pending payment. Where the organizer is paid directly, only apply a coupon",
     allowed: ["player"],
     auth: "required",
     params: idParams,
@@ -104,7 +115,7 @@ export const ticketEndpoints = defineEndpoints({
   markTicketPaid: {
     method: "POST",
     path: "/registrations/:id/mark-paid",
-    summary: "Record that a ticket was paid at the door",
+    summary: "Record that a ticket was paid to the organizer",
     allowed: ["tickets"],
     auth: "required",
     params: idParams,
@@ -113,7 +124,8 @@ export const ticketEndpoints = defineEndpoints({
   refundTicket: {
     method: "POST",
     path: "/registrations/:id/refund",
-    summary: "Refund a ticket; before the start this frees its seat",
+    summary:
+      "Refund a ticket, or record that the organizer has. Before the start this frees its seat",
     allowed: ["tickets"],
     auth: "required",
     params: idParams,

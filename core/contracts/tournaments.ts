@@ -15,7 +15,7 @@ import {
   wholeNumber,
 } from "./fields";
 import { battleScaleSchema, formatFields, pairingOrderSchema, rankingSchema } from "./formats";
-import { registrationSchema } from "./registrations";
+import { registrationSchema, waitlistPlace } from "./registrations";
 
 export const MAX_PLAYERS = 256;
 export const MAX_ROUNDS = 10;
@@ -53,6 +53,10 @@ export const defaultPairingRules: PairingRules = [
 
 export const listAudienceSchema = z.enum(["players", "everyone"]);
 
+export const paymentSchema = z
+  .enum(["direct", "gateway"])
+  .describe("Whether tickets are paid to the organizer, or by card or wallet");
+
 const stateSchema = z.enum(["draft", "published", "running", "completed", "cancelled"]);
 
 /** Without defaults, so that an edit leaves alone what it doesn't name. */
@@ -82,7 +86,14 @@ const settings = {
     .toUpperCase()
     .refine(isCurrencyCode, "Choose a currency, such as EUR.")
     .nullable(),
+  payment: paymentSchema,
+  paymentInstructions: text(1000).describe("How to pay the organizer"),
+  payBy: instant
+    .nullable()
+    .describe("Ends the seats not yet paid to the organizer. Null for round 1"),
 };
+
+export const settingNames = Object.keys(settings) as (keyof typeof settings)[];
 
 export const currencyRule = {
   holds: (price: { priceMinor: number | null; currency: string | null }) =>
@@ -103,6 +114,9 @@ export const tournamentInputSchema = z
     pointsLimit: settings.pointsLimit.default(null),
     priceMinor: settings.priceMinor.default(null),
     currency: settings.currency.default(null),
+    payment: settings.payment.default("direct"),
+    paymentInstructions: settings.paymentInstructions.default(""),
+    payBy: settings.payBy.default(null),
   })
   .refine(currencyRule.holds, { path: ["currency"], error: currencyRule.message });
 export type TournamentInput = z.output<typeof tournamentInputSchema>;
@@ -137,8 +151,17 @@ export const tournamentSchema = z.object({
     .describe("The organizer's choice. From round 1, the players read lists whatever it is"),
   priceMinor: z.number().nullable(),
   currency: z.string().nullable(),
+  payment: paymentSchema.default("direct"),
+  paymentInstructions: z
+    .string()
+    .default("")
+    .describe("Empty for all but organizers and players who owe for a ticket"),
+  payBy: z.string().nullable().default(null),
   state: stateSchema,
   playerCount: z.number().describe("Players in the field who have not dropped"),
+  heldCount: z.number().default(0).describe("Seats that are kept for somebody to pay for or take"),
+  waitingCount: z.number().default(0).describe("On the waitlist, and still to be offered a seat"),
+  myWaitlistPlace: waitlistPlace,
   myRegistration: registrationSchema.nullable(),
   invited: z.boolean().optional().describe("Whether the caller's address was invited"),
   invitationWaits: z.boolean().optional().describe("Whether they have yet to accept it"),
@@ -195,6 +218,20 @@ export const tournamentEndpoints = defineEndpoints({
     body: tournamentInputSchema,
     reply: tournamentSchema,
   },
+  duplicateTournament: {
+    method: "POST",
+    path: "/tournaments/:id/duplicate",
+    summary: "Create your own draft with this one's settings and terrain, on new dates",
+    allowed: ["settings"],
+    auth: "required",
+    params: idParams,
+    body: tournamentChangeSchema.required({
+      startAt: true,
+      registrationDeadline: true,
+      listDeadline: true,
+    }),
+    reply: tournamentSchema,
+  },
   getTournament: {
     method: "GET",
     path: "/tournaments/:id",
@@ -225,7 +262,7 @@ export const tournamentEndpoints = defineEndpoints({
   cancelTournament: {
     method: "POST",
     path: "/tournaments/:id/cancel",
-    summary: "Call a tournament off, tell its players and refund their tickets",
+    summary: "Call a tournament off, tell its players and refund what the gateway took",
     allowed: ["cancel"],
     auth: "required",
     params: idParams,

@@ -8,7 +8,10 @@ import { registrationWith, tournamentWith } from "./testing";
 const now = "2050-01-01T00:00:00.000Z";
 const closed = { registrationDeadline: "2049-12-31T00:00:00.000Z" };
 const own = (overrides: Partial<Registration>) => ({ myRegistration: registrationWith(overrides) });
-const unpaid = own({ paymentStatus: "pending", holdExpiresAt: now });
+const unreserved = own({ paymentStatus: "pending", holdExpiresAt: now });
+const unpaid = { ...unreserved, payment: "gateway" } as const;
+const inLine = own({ status: "waitlisted" });
+const offered = own({ status: "waitlisted", holdExpiresAt: "2050-01-02T00:00:00.000Z" });
 
 const cases: [situation: string, Partial<Tournament>, EntryStep | null][] = [
   ["an open event", {}, "join"],
@@ -23,6 +26,11 @@ const cases: [situation: string, Partial<Tournament>, EntryStep | null][] = [
   ["a hold that ran out", unpaid, "pay"],
   ["a hold that ran out after the deadline", { ...unpaid, ...closed }, "lateEntry"],
   ["an approval after the deadline", { ...unpaid, ...closed, access: "request" }, "pay"],
+  ["a reservation that ran out", unreserved, "join"],
+  ["a hold that went to the waitlist", { ...unpaid, playerCount: 15, heldCount: 1 }, "waitlist"],
+  ["a place in line", { ...inLine, ...closed }, null],
+  ["a place in line once play has begun", { ...inLine, state: "running" }, "lateEntry"],
+  ["an offer after the deadline", { ...offered, ...closed }, "takeSeat"],
   ["a running event", { state: "running" }, "lateEntry"],
   ["a draft", { state: "draft", invited: true }, null],
   ["a cancelled event", { state: "cancelled", ...unpaid }, null],

@@ -44,7 +44,15 @@ export function mayPay(
 }
 
 export type EntryStatus =
-  "invited" | "requested" | "rejected" | "unpaid" | "registered" | "dropped" | "lost";
+  | "invited"
+  | "requested"
+  | "rejected"
+  | "waitlisted"
+  | "offered"
+  | "unpaid"
+  | "registered"
+  | "dropped"
+  | "lost";
 
 /** Where the viewer stands with a tournament, if anywhere. */
 export function entryStatus({
@@ -57,12 +65,17 @@ export function entryStatus({
     return own.dropped ? "dropped" : "registered";
   }
   if (own?.status === "requested") return "requested";
+  if (own?.status === "waitlisted") return own.holdExpiresAt ? "offered" : "waitlisted";
   if (invited && (invitationWaits || !own)) return "invited";
   if (own?.status === "rejected") return "rejected";
   return own?.seatLoss ? "lost" : null;
 }
 
-export type EntryStep = "join" | "request" | "pay" | "lateEntry";
+/** Those who wait have first claim on any seat that looks free. */
+export const isFull = ({ playerCount, heldCount, waitingCount, playerLimit }: Tournament) =>
+  playerCount + heldCount + waitingCount >= playerLimit;
+
+export type EntryStep = "join" | "request" | "waitlist" | "takeSeat" | "pay" | "lateEntry";
 
 /** What the viewer can do next to get a seat. The server has the last word, as on a full event. */
 export function nextEntryStep(
@@ -74,10 +87,21 @@ export function nextEntryStep(
   const status = entryStatus(tournament);
   if (tournament.state === "draft" || isOver(tournament)) return null;
   if (status === "registered" || status === "dropped") return null;
-  if (own && status === "unpaid") return mayPay(tournament, own, now) ? "pay" : "lateEntry";
+  if (status === "offered") return "takeSeat";
+  if (status === "waitlisted") return isUnstarted(tournament) ? null : "lateEntry";
+
+  const isOpen = isRegistrationOpen(tournament, now);
+  const isHeld = !!own && holdsSeat(own, now);
+  const isUnheld = !isHeld && (status === "unpaid" || status === "requested");
+  if (isUnheld && isOpen && isFull(tournament)) return "waitlist";
+  if (own && status === "unpaid") {
+    // Nobody should send the organizer money for a seat that isn't reserved.
+    if (!isHeld && tournament.payment === "direct") return isOpen ? "join" : "lateEntry";
+    return mayPay(tournament, own, now) ? "pay" : "lateEntry";
+  }
 
   const answered = status === "requested" || status === "rejected";
-  if (!isRegistrationOpen(tournament, now)) return answered ? null : "lateEntry";
+  if (!isOpen) return answered ? null : "lateEntry";
   if (invited || organizerId === viewerId || may(tournament, "requests")) return "join";
   if (access === "request") return answered ? null : "request";
   return status === "rejected" ? null : "join";

@@ -6,26 +6,31 @@ import { isOver } from "../events/entry";
 import { tournamentWith } from "../events/testing";
 import { awaitsPayment, hasSeat, holdsSeat } from "../tickets/price";
 import {
+  afterCheckout,
+  afterDirectPayment,
+  afterNewTerms,
+  afterPayment,
+  afterPriceRemoval,
+  afterRefund,
+} from "./paying";
+import {
   type Seat,
   type Situation,
   type Transition,
   afterAccountDeletion,
   afterAdmission,
   afterCancellation,
-  afterCheckout,
-  afterDoorPayment,
+  afterDoorEntry,
   afterDrop,
   afterJoin,
   afterLateRequest,
-  afterPayment,
-  afterPriceRemoval,
-  afterRefund,
   afterReinstatement,
   afterRejection,
   afterRemoval,
   afterWithdrawal,
   noSeat,
 } from "./transitions";
+import { afterEntryClosed, afterHoldEnd, afterOffer, afterWaitlisting } from "./waitlist";
 
 const guest = { email: "ada@example.com", decidesRequests: false };
 
@@ -40,16 +45,23 @@ const rules: Record<string, Transition> = {
   drop: afterDrop,
   reinstate: (seat, situation) => afterReinstatement(seat, situation, false),
   checkOut: afterCheckout,
-  pay: (seat, situation) => afterPayment(seat, situation, true),
-  payAtDoor: afterDoorPayment,
+  pay: (seat, situation) => afterPayment(seat, situation, { via: "gateway", priceStands: true }),
+  markPaid: afterDirectPayment,
+  comeIn: afterDoorEntry,
+  wait: (seat, situation) => afterWaitlisting(seat, situation, guest),
+  offer: afterOffer,
+  endHold: afterHoldEnd,
+  closeEntry: afterEntryClosed,
+  changeTerms: afterNewTerms,
   refund: afterRefund,
   removePrice: afterPriceRemoval,
   cancel: afterCancellation,
   deleteAccount: afterAccountDeletion,
 };
 
-/** Ten minutes pass with each step, and registration closes after the fourth. */
-const timeOf = (step: number) => new Date(Date.UTC(2099, 0, 8, 8, 20 + 10 * step)).toISOString();
+/** Registration closes after the fourth step, whether each takes ten minutes or two days. */
+const timeOf = (step: number, minutes: number) =>
+  new Date(Date.UTC(2099, 0, 8, 9, minutes * (step - 4))).toISOString();
 
 const steps = fc.array(
   fc.record({
@@ -63,6 +75,8 @@ const steps = fc.array(
       "cancelled",
     ),
     seatsTaken: fc.constantFrom(0, 0, 15, 16),
+    waiting: fc.constantFrom(0, 0, 1),
+    payment: fc.constantFrom("direct", "gateway"),
   }),
   { minLength: 8, maxLength: 20 },
 );
@@ -84,17 +98,19 @@ test("whatever happens to a seat, the limit, the price and the money hold", () =
   const lives = fc.property(
     fc.constantFrom("open", "request", "invite"),
     fc.boolean(),
+    fc.constantFrom(10, 3000),
     steps,
-    (access, priced, life) => {
+    (access, priced, pace, life) => {
       let seat = noSeat;
-      for (const [step, { name, state, seatsTaken }] of life.entries()) {
+      for (const [step, { name, state, seatsTaken, waiting, payment }] of life.entries()) {
         const tournament = tournamentWith({
           access,
           state,
+          payment,
           priceMinor: priced ? 2000 : null,
           currency: "EUR",
         });
-        const situation = { tournament, now: timeOf(step), seatsTaken };
+        const situation = { tournament, now: timeOf(step, pace), seatsTaken, waiting };
         const rule = rules[name] as Transition;
         const after = attempt(rule, seat, situation);
         if (after !== seat) seen.add(name);
@@ -105,19 +121,33 @@ test("whatever happens to a seat, the limit, the price and the money hold", () =
           !takesSeat(seat, situation.now) &&
           name !== "removePrice"
         ) {
-          assert.ok(seatsTaken < tournament.playerLimit && !isOver(tournament), "there was room");
+          const ahead = name === "offer" ? 0 : waiting;
+          assert.ok(
+            seatsTaken + ahead < tournament.playerLimit && !isOver(tournament),
+            "there was room",
+          );
         }
         if (priced && after.status === "registered" && seat.status !== "registered") {
-          assert.equal(after.paymentStatus, "pending", "every way in owes the ticket");
+          assert.equal(
+            after.paymentStatus,
+            seat.paymentStatus === "paid" ? "paid" : "pending",
+            "every way in owes the ticket",
+          );
         }
         if (seat.paymentStatus === "paid") assert.match(after.paymentStatus, /paid|refunded/);
-        if (after.status !== "registered") assert.match(after.paymentStatus, /none|refunded/);
+        if (after.status !== "registered" && after.paidVia !== "direct") {
+          assert.match(after.paymentStatus, /none|refunded/);
+        }
+        if (seat.paidVia === "direct" && seat.paymentStatus === "paid" && name !== "refund") {
+          assert.equal(after.paymentStatus, "paid", "only the organizer returns their money");
+        }
         if (after.seatLoss) assert.equal(after.status, "withdrawn");
-        if (after.holdExpiresAt) assert.ok(awaitsPayment(after));
+        if (after.holdExpiresAt)
+          assert.ok(awaitsPayment(after) || /waitlisted|requested/.test(after.status));
         seat = after;
       }
     },
   );
-  fc.assert(lives, { seed: 1, numRuns: 2000 });
+  fc.assert(lives, { seed: 1, numRuns: 6000 });
   assert.deepEqual([...seen].sort(), Object.keys(rules).sort());
 });

@@ -3,40 +3,40 @@ import type { Invitation } from "../contracts/invitations";
 import type { Registration } from "../contracts/registrations";
 import type { Tournament } from "../contracts/tournaments";
 import {
-  assertNotCancelled,
   assertNotOver,
   isCheckoutOpen,
   isOver,
   isRegistrationOpen,
   isUnstarted,
-  mayPay,
 } from "../events/entry";
-import {
-  HOLD_MINUTES,
-  awaitsPayment,
-  hasSeat,
-  holdsSeat,
-  owesTicket,
-  paysAtDoor,
-  ticketPrice,
-} from "../tickets/price";
+import { awaitsPayment, hasSeat, holdsSeat, paysAtDoor, ticketPrice } from "../tickets/price";
+import { checkoutEnd, offerEnd, reservationEnd } from "./holds";
 
-// Every way in which a player gets, pays for or leaves a seat. Each rule returns the seat that it
-// was given when there is nothing to change, so that a repeated or late tap is harmless.
+// Every way in which a player gets or leaves a seat; `paying.ts` and `waitlist.ts` have the rest. Each
+// rule returns the seat that it was given when there is nothing to change, so a repeat is harmless.
 
 export type Seat = Pick<
   Registration,
-  "status" | "paymentStatus" | "holdExpiresAt" | "seatLoss" | "dropped" | "fixedTable"
+  "status" | "paymentStatus" | "paidVia" | "holdExpiresAt" | "seatLoss" | "dropped" | "fixedTable"
 >;
 
 export interface Situation {
   tournament: Pick<
     Tournament,
-    "state" | "access" | "registrationDeadline" | "playerLimit" | "priceMinor" | "currency"
+    | "state"
+    | "access"
+    | "registrationDeadline"
+    | "playerLimit"
+    | "priceMinor"
+    | "currency"
+    | "payment"
+    | "payBy"
   >;
   now: string;
   /** Taken or held by everybody else. */
   seatsTaken: number;
+  /** Others on the waitlist who are still to be offered a seat. They come first. */
+  waiting: number;
 }
 
 export type Transition = (seat: Seat, situation: Situation) => Seat;
@@ -45,6 +45,7 @@ export type Transition = (seat: Seat, situation: Situation) => Seat;
 export const noSeat: Seat = {
   status: "withdrawn",
   paymentStatus: "none",
+  paidVia: null,
   holdExpiresAt: null,
   seatLoss: null,
   dropped: false,
@@ -53,19 +54,23 @@ export const noSeat: Seat = {
 
 export const walkInSeat: Seat = { ...noSeat, status: "registered" };
 
-const conflict = (message: string) => new Refusal("conflict", message);
-const notEntered = () => conflict("This player is not in the tournament.");
+export const conflict = (message: string) => new Refusal("conflict", message);
+export const notEntered = () => conflict("This player is not in the tournament.");
 const notPublished = () => conflict("Registration opens when the tournament is published.");
 const requestWithdrawn = () => conflict("The player has withdrawn this request.");
 const declined = () => new Refusal("forbidden", "The organizer declined your request.");
 
-const registrationClosed = ({ tournament: { state } }: Situation) =>
+export const registrationClosed = ({ tournament: { state } }: Situation) =>
   new Refusal(
     "deadline",
     state === "cancelled" ? "This tournament was cancelled." : "Registration has closed.",
   );
 
-const freeSeats = ({ tournament, seatsTaken }: Situation) => tournament.playerLimit - seatsTaken;
+const freeSeats = ({ tournament, seatsTaken, waiting }: Situation) =>
+  tournament.playerLimit - seatsTaken - waiting;
+
+export const hasRoomFor = (seat: Seat, situation: Situation) =>
+  holdsSeat(seat, situation.now) || freeSeats(situation) > 0;
 
 export function assertRoom(situation: Situation, wanted = 1) {
   const free = freeSeats(situation);
@@ -75,45 +80,58 @@ export function assertRoom(situation: Situation, wanted = 1) {
   }
 }
 
+export function assertRoomFor(seat: Seat, situation: Situation) {
+  if (!holdsSeat(seat, situation.now)) assertRoom(situation);
+}
+
 export function assertInField(seat: Seat) {
   if (!hasSeat(seat)) throw notEntered();
 }
 
-/** With a ticket to pay, the seat is only held, unless it is to be paid at the door. */
-function seated(seat: Seat, situation: Situation, paidAt: "checkout" | "door" = "checkout"): Seat {
-  assertRoom(situation);
-  const priced = ticketPrice(situation.tournament) !== null;
-  const holdEnd = new Date(Date.parse(situation.now) + HOLD_MINUTES * 60_000).toISOString();
-  return {
+/** With a ticket to pay, the seat is held until `atLeast` or longer. With null it is paid at the door. */
+export function seated(seat: Seat, situation: Situation, atLeast: string | null): Seat {
+  assertRoomFor(seat, situation);
+  const { tournament, now } = situation;
+  const taken: Seat = {
     ...seat,
     status: "registered",
-    paymentStatus: priced ? "pending" : "none",
-    holdExpiresAt: priced && paidAt === "checkout" ? holdEnd : null,
+    holdExpiresAt: null,
     seatLoss: null,
     dropped: false,
   };
+  // They left and came back before the organizer had returned their money.
+  if (seat.paymentStatus === "paid") return taken;
+  if (!ticketPrice(tournament)) return { ...taken, paymentStatus: "none", paidVia: null };
+
+  const reserved = tournament.payment === "direct" ? reservationEnd(tournament, now) : null;
+  const holdExpiresAt =
+    atLeast &&
+    [seat.holdExpiresAt, reserved].reduce<string>(
+      (latest, end) => (end && end > latest ? end : latest),
+      atLeast,
+    );
+  return { ...taken, paymentStatus: "pending", paidVia: null, holdExpiresAt };
 }
 
-const paid = (seat: Seat): Seat => ({ ...seat, paymentStatus: "paid", holdExpiresAt: null });
-
-/** Nothing is owed any more, and what was paid goes back. */
-const settled = (seat: Seat): Seat => ({
-  ...seat,
-  paymentStatus:
-    seat.paymentStatus === "paid" || seat.paymentStatus === "refunded" ? "refunded" : "none",
-  holdExpiresAt: null,
-});
+/** Nothing is owed any more, and what the gateway took goes back. Only the organizer can return the rest. */
+export function settled(seat: Seat): Seat {
+  const unheld = { ...seat, holdExpiresAt: null };
+  if (seat.paymentStatus === "refunded" || seat.paidVia === "direct") return unheld;
+  return seat.paymentStatus === "paid" && seat.paidVia !== "coupon"
+    ? { ...unheld, paymentStatus: "refunded" }
+    : { ...unheld, paymentStatus: "none", paidVia: null };
+}
 
 const requested = (seat: Seat): Seat => ({ ...settled(seat), status: "requested", seatLoss: null });
 
-const released = (seat: Seat, seatLoss: Seat["seatLoss"]): Seat => ({
+export const released = (seat: Seat, seatLoss: Seat["seatLoss"]): Seat => ({
   ...settled(seat),
   status: "withdrawn",
   seatLoss,
   fixedTable: null,
 });
 
-interface Guest {
+export interface Guest {
   email: string;
   /** Unless it was revoked. */
   invitation?: Invitation["status"];
@@ -121,31 +139,51 @@ interface Guest {
   decidesRequests: boolean;
 }
 
-/** Takes a seat, or asks for one where the organizer decides. */
-export function afterJoin(seat: Seat, situation: Situation, guest: Guest): Seat {
-  const { tournament, now } = situation;
-  if (tournament.state === "draft") throw notPublished();
-  if (hasSeat(seat) || holdsSeat(seat, now)) return seat;
+const isWelcome = (seat: Seat, guest: Guest) =>
+  guest.invitation !== undefined || guest.decidesRequests || awaitsPayment(seat);
 
-  const welcome = guest.invitation !== undefined || guest.decidesRequests || awaitsPayment(seat);
-  if (tournament.access === "invite" && !welcome) {
+/** Refuses those for whom the event has no place, however much room it has. */
+export function assertMayEnter(seat: Seat, { tournament }: Situation, guest: Guest) {
+  if (tournament.state === "draft") throw notPublished();
+  if (tournament.access === "invite" && !isWelcome(seat, guest) && seat.status !== "waitlisted") {
     const message = `This tournament is invite-only, and ${guest.email} has no invitation.`;
     throw new Refusal("invalidInvite", message);
   }
   if (seat.status === "rejected" && guest.invitation !== "sent") throw declined();
-  const mustAsk = tournament.access === "request" && !welcome;
-  if (mustAsk && seat.status === "requested") return seat;
-  if (!isRegistrationOpen(tournament, now)) throw registrationClosed(situation);
-  if (!mustAsk) return seated(seat, situation);
-  assertRoom(situation);
-  return requested(seat);
 }
+
+/** Takes a seat, or asks for one where the organizer decides. An offered seat outlasts the deadline. */
+export function afterJoin(seat: Seat, situation: Situation, guest: Guest): Seat {
+  const { tournament, now } = situation;
+  const isHeld = holdsSeat(seat, now);
+  if (hasSeat(seat) || (isHeld && awaitsPayment(seat))) return seat;
+  assertMayEnter(seat, situation, guest);
+
+  const mustAsk = tournament.access === "request" && !isWelcome(seat, guest);
+  if (mustAsk && seat.status === "requested") return seat;
+  const isOpen = isHeld ? tournament.state === "published" : isRegistrationOpen(tournament, now);
+  if (!isOpen) throw registrationClosed(situation);
+  if (!mustAsk) return seated(seat, situation, checkoutEnd(now));
+  assertRoomFor(seat, situation);
+  // An offered seat waits for the organizer's answer.
+  return { ...requested(seat), holdExpiresAt: isHeld ? offerEnd(now) : null };
+}
+
+/** Somebody who stands at the open door plays, and owes the organizer for any ticket. */
+export const afterDoorEntry: Transition = (seat, situation) => {
+  if (hasSeat(seat)) return seat;
+  if (situation.tournament.state === "draft") throw notPublished();
+  assertNotOver(situation.tournament);
+  if (seat.status === "rejected") throw declined();
+  return seated(seat, situation, null);
+};
 
 /** The player asks and an organizer admits, so nobody is entered against their will. */
 export function afterLateRequest(seat: Seat, { tournament, now }: Situation, guest: Guest): Seat {
   if (tournament.state === "draft") throw notPublished();
   assertNotOver(tournament);
   if (hasSeat(seat) || seat.status === "requested") return seat;
+  if (seat.status === "waitlisted" && isUnstarted(tournament)) return seat;
   if (seat.status === "rejected" && guest.invitation !== "sent") throw declined();
   if (isRegistrationOpen(tournament, now)) throw conflict("Registration has not closed yet.");
   return requested(seat);
@@ -157,7 +195,7 @@ export const afterAdmission: Transition = (seat, situation) => {
   if (seat.status === "withdrawn") throw requestWithdrawn();
   const { tournament, now } = situation;
   assertNotOver(tournament);
-  return seated(seat, situation, isCheckoutOpen(tournament, now) ? "checkout" : "door");
+  return seated(seat, situation, isCheckoutOpen(tournament, now) ? offerEnd(now) : null);
 };
 
 export const afterRejection: Transition = (seat) => {
@@ -166,7 +204,7 @@ export const afterRejection: Transition = (seat) => {
   if (seat.status === "registered") {
     throw conflict("This player already has a seat. Remove them in Roster.");
   }
-  return { ...seat, status: "rejected" };
+  return { ...seat, status: "rejected", holdExpiresAt: null };
 };
 
 export const afterWithdrawal: Transition = (seat, { tournament }) => {
@@ -182,7 +220,7 @@ export const afterWithdrawal: Transition = (seat, { tournament }) => {
 
 export function afterRemoval(seat: Seat, { tournament }: Situation, wasPaired: boolean): Seat {
   if (seat.status === "withdrawn") return seat;
-  if (seat.status !== "registered") throw notEntered();
+  if (seat.status !== "registered" && seat.status !== "waitlisted") throw notEntered();
   assertNotOver(tournament);
   if (wasPaired) throw conflict("This player is in a published round. Drop them instead.");
   return released(seat, "removed");
@@ -204,50 +242,10 @@ export function afterReinstatement(seat: Seat, situation: Situation, isDeleted: 
   return { ...seat, dropped: false };
 }
 
-/** Each attempt to pay holds the seat afresh. */
-export const afterCheckout: Transition = (seat, situation) => {
-  if (!awaitsPayment(seat)) throw conflict("Get a seat before you pay.");
-  if (!mayPay(situation.tournament, seat, situation.now)) throw registrationClosed(situation);
-  return seated(seat, situation);
-};
-
-/** Money can arrive at any time. Unless this makes the seat paid, it has to go back. */
-export function afterPayment(seat: Seat, situation: Situation, priceStands: boolean): Seat {
-  const { state } = situation.tournament;
-  if (paysAtDoor(seat)) return priceStands && state !== "cancelled" ? paid(seat) : seat;
-  if (!awaitsPayment(seat)) return seat;
-  const honoured = priceStands && state === "published" && freeSeats(situation) > 0;
-  return honoured ? paid(seat) : released(paid(seat), "lapsed");
-}
-
-/** Once play has begun, a player who still owed joins as a late entry. */
-export const afterDoorPayment: Transition = (seat, situation) => {
-  if (seat.paymentStatus === "paid") return seat;
-  assertNotCancelled(situation.tournament);
-  if (seat.status !== "registered") throw notEntered();
-  if (awaitsPayment(seat)) {
-    if (isOver(situation.tournament)) throw registrationClosed(situation);
-    assertRoom(situation);
-  }
-  return paid(seat);
-};
-
-/** Before the start a refund frees the seat. Later, the player keeps their place and results. */
-export const afterRefund: Transition = (seat, { tournament }) => {
-  if (seat.paymentStatus === "refunded") return seat;
-  if (seat.paymentStatus !== "paid") throw conflict("This ticket hasn't been paid.");
-  return isUnstarted(tournament) ? released(seat, "refunded") : settled(seat);
-};
-
-/** When an event becomes free, held seats are kept. A hold that ran out has no seat to keep. */
-export const afterPriceRemoval: Transition = (seat, { tournament, now }) => {
-  if (!owesTicket(seat)) return seat;
-  const keeps = paysAtDoor(seat) || (tournament.state === "published" && holdsSeat(seat, now));
-  return keeps ? settled(seat) : released(seat, "lapsed");
-};
-
 export const afterCancellation: Transition = (seat) =>
-  seat.paymentStatus === "paid" || paysAtDoor(seat) ? settled(seat) : seat;
+  (seat.paymentStatus === "paid" && seat.paidVia !== "direct") || paysAtDoor(seat)
+    ? settled(seat)
+    : seat;
 
 /** Leaves an event that hasn't started, and drops from a running one. */
 export const afterAccountDeletion: Transition = (seat, situation) => {

@@ -3,8 +3,6 @@ import type { Coupon } from "../contracts/tickets";
 import type { Tournament } from "../contracts/tournaments";
 import type { Money } from "./money";
 
-export const HOLD_MINUTES = 15;
-
 /** Null for a free event. */
 export const ticketPrice = ({
   priceMinor,
@@ -23,14 +21,27 @@ type Seat = Pick<Registration, "status" | "paymentStatus" | "holdExpiresAt">;
 export const owesTicket = (seat: Seat) =>
   seat.status === "registered" && seat.paymentStatus === "pending";
 
-/** A late entrant can't use the checkout any more. They play, and owe the organizer. */
+/** Let in late or at the door. They play, and owe the organizer. */
 export const paysAtDoor = (seat: Seat) => owesTicket(seat) && seat.holdExpiresAt === null;
 
 /** Outside the field until the ticket is paid. */
 export const awaitsPayment = (seat: Seat) => owesTicket(seat) && !paysAtDoor(seat);
 
+/** A seat is kept for them: to pay for, to take from the waitlist, or to be approved for. */
 export const holdsSeat = (seat: Seat, now: string) =>
-  awaitsPayment(seat) && seat.holdExpiresAt !== null && seat.holdExpiresAt > now;
+  seat.holdExpiresAt !== null && seat.holdExpiresAt > now;
 
 /** In the field: admitted, and not waiting for a checkout. */
 export const hasSeat = (seat: Seat) => seat.status === "registered" && !awaitsPayment(seat);
+
+/** The app can't return what was paid to the organizer, so that ticket stays paid until they do. */
+export const isOwedRefund = (
+  { state }: Pick<Tournament, "state">,
+  seat: Pick<Registration, "status" | "paymentStatus" | "paidVia">,
+) =>
+  seat.paymentStatus === "paid" &&
+  seat.paidVia === "direct" &&
+  (seat.status !== "registered" || state === "cancelled");
+
+/** What a player quotes with a transfer, so that the organizer can tell whose it is. */
+export const referenceOf = ({ id }: Pick<Registration, "id">) => id.slice(0, 8).toUpperCase();

@@ -9,6 +9,8 @@ export interface Confirmation {
 
 /** `confirm` and `refund` may be repeated for an intent, and must move its money at most once. */
 export interface PaymentGateway {
+  /** Set where no money moves. Its payments then say so, and are never counted as takings. */
+  test?: boolean;
   /** Moves no money yet. Returns the intent's id. */
   createIntent(
     registrationId: string,
@@ -24,6 +26,7 @@ const statusOf = { succeed: "succeeded", fail: "failed", pending: "pending" } as
 
 /** Moves no money: every payment ends as `outcome` says. */
 export const createLocalPayments = (outcome: PaymentOutcome = "succeed"): PaymentGateway => ({
+  test: true,
   createIntent: async () => `local-${randomUUID()}`,
   confirm: async (_intentId, { demoOutcome }) => statusOf[demoOutcome ?? outcome],
   refund: async () => {},

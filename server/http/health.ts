@@ -5,5 +5,10 @@ import { handle } from "./route";
 export const healthRoute = handle(api.getHealth, async ({ context }) => {
   context.assertStoreWorks();
   await sql`select 1`.execute(context.db);
-  return { status: "ok" as const, publicUrl: context.publicUrl(), demo: context.demo };
+  return {
+    status: "ok" as const,
+    publicUrl: context.publicUrl(),
+    demo: context.demo,
+    testPayments: context.payments.test ?? false,
+  };
 });

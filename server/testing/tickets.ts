@@ -38,12 +38,15 @@ export async function paidEvent(
   test: TestContext,
   field: Parameters<typeof eventWithPlayers>[1],
   playerLimit = 32,
+  settings: Parameters<typeof eventWithPlayers>[2] = {},
 ) {
   const { bank, payments } = watchedGateway();
   const server = await useServer(test, { payments });
   const event = await eventWithPlayers(server, field, {
     priceMinor: 2000,
     currency: "EUR",
+    payment: "gateway",
+    ...settings,
     playerLimit,
   });
   const at = byId(event.tournament.id);

@@ -75,6 +75,7 @@ export const log = {
   status: {
     invited: "Invited",
     requested: "Asking for a seat",
+    waitlisted: "On the waitlist",
     registered: "Playing",
     rejected: "Declined",
     withdrawn: "Not taking part",

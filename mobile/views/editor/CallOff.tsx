@@ -3,11 +3,16 @@ import Ban from "lucide-react-native/icons/ban";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { api } from "../../../core/contracts/api";
+import type { Ticket } from "../../../core/contracts/tickets";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { screenPaths } from "../../../core/screenPaths";
+import { formatMoney } from "../../../core/tickets/money";
+import { countTakings } from "../../../core/tickets/takings";
 import { Button, ConfirmSheet, goBack } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
+import { byId } from "../../models/cache";
+import { useApi } from "../../models/query";
 
 interface Props {
   tournament: Tournament;
@@ -15,9 +20,23 @@ interface Props {
   leave: (go: () => void) => void;
 }
 
+function describeRefunds(tournament: Tournament, tickets: Ticket[]) {
+  const owed = countTakings({ ...tournament, state: "cancelled" }, tickets)?.owed;
+  const throughGateway = tickets.some(
+    ({ registration }) =>
+      registration.paymentStatus === "paid" && registration.paidVia === "gateway",
+  );
+  return [
+    throughGateway ? t("events.editor.cancelRefunds") : [],
+    owed?.amountMinor ? t("events.editor.cancelOwes", { amount: formatMoney(owed) }) : [],
+  ].flat();
+}
+
 /** Deletes a draft, or cancels a tournament that was announced. */
-export function CallOff({ tournament: { id, state }, leave }: Props) {
+export function CallOff({ tournament, leave }: Props) {
+  const { id, state } = tournament;
   const [asking, setAsking] = useState(false);
+  const tickets = useApi(api.listTickets, byId(id), { enabled: asking && state !== "draft" });
   const ways = {
     delete: {
       icon: Trash,
@@ -50,7 +69,10 @@ export function CallOff({ tournament: { id, state }, leave }: Props) {
         visible={asking}
         icon={icon}
         title={t(`events.editor.${way}Title`)}
-        message={t(`events.editor.${way}Message`)}
+        message={[
+          t(`events.editor.${way}Message`),
+          ...describeRefunds(tournament, tickets.data?.items ?? []),
+        ].join(" ")}
         confirmTitle={t(`events.editor.${way}`)}
         cancelTitle={t("events.editor.keep")}
         loading={action.isPending}

@@ -23,11 +23,18 @@ import { useLeaveGuard } from "./useLeaveGuard";
 
 const labelOf = (name: Setting) => t(`events.editor.${name}`);
 
-/** The form for a new tournament, or for this one. */
-export function Editor({ tournament }: { tournament?: Tournament }) {
-  const { form, changes, wasRestored, forget } = useSettingsForm(tournament);
+interface Props {
+  /** The one to edit. Without it, the form makes a new one. */
+  tournament?: Tournament;
+  /** What the new one is a duplicate of. */
+  original?: Tournament;
+}
+
+export function Editor({ tournament, original }: Props) {
+  const { form, changes, wasRestored, forget } = useSettingsForm(tournament, original);
   const { errors } = form.formState;
   const create = useAction(api.createTournament);
+  const duplicate = useAction(api.duplicateTournament);
   const edit = useAction(api.editTournament, { replaces: tournament });
   const guard = useLeaveGuard(!!changes, forget);
   const scroller = useRef<ScrollView>(null);
@@ -43,7 +50,9 @@ export function Editor({ tournament }: { tournament?: Tournament }) {
     if (!tournament) {
       const onSuccess = ({ id }: Tournament) =>
         guard.leave(() => router.replace(screenPaths.event(id)));
-      return create.mutate({ body: settings }, { onSuccess, onError });
+      return original
+        ? duplicate.mutate({ params: { id: original.id }, body: settings }, { onSuccess, onError })
+        : create.mutate({ body: settings }, { onSuccess, onError });
     }
     // Only what was changed here, so that a change made meanwhile on another device stays.
     const body = Object.fromEntries(
@@ -64,7 +73,8 @@ export function Editor({ tournament }: { tournament?: Tournament }) {
     if (name ?? description ?? venue) scroller.current?.scrollTo({ y: 0 });
   }
 
-  const saving = tournament ? edit : create;
+  const saving = tournament ? edit : original ? duplicate : create;
+  const subject = tournament ?? original;
   const faulty = (Object.keys(errors) as Setting[]).map(labelOf).join(", ");
   const isAboutField = saving.error instanceof Refusal && !!saving.error.field;
   const problem = faulty
@@ -75,8 +85,8 @@ export function Editor({ tournament }: { tournament?: Tournament }) {
     <Screen
       scroll
       scrollRef={scroller}
-      {...(tournament
-        ? pageHeader(tournament, t("events.editor.editTitle"))
+      {...(subject
+        ? pageHeader(subject, t(`events.editor.${original ? "duplicateTitle" : "editTitle"}`))
         : { title: t("events.editor.newTitle") })}
       footer={
         <>
@@ -90,6 +100,7 @@ export function Editor({ tournament }: { tournament?: Tournament }) {
       }
     >
       {wasRestored && <Notice message={t("events.editor.restored")} />}
+      {original && <Notice message={t("events.editor.duplicateHint")} />}
       <BasicFields form={form} />
       <ScheduleFields form={form} />
       <PlayFields form={form} />

@@ -21,3 +21,11 @@ export function EditEventScreen() {
     </EventFrame>
   );
 }
+
+export function DuplicateEventScreen() {
+  return (
+    <EventFrame audience="settings" title={t("events.editor.duplicateTitle")}>
+      {(tournament) => <Editor original={tournament} />}
+    </EventFrame>
+  );
+}

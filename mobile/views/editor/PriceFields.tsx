@@ -6,11 +6,13 @@ import { toMajor, toMinor } from "../../../core/tickets/money";
 import { ticketPrice } from "../../../core/tickets/price";
 import { NumberField, Row, Section, SelectField } from "../../components";
 import { t } from "../../i18n";
+import { PaymentFields } from "./PaymentFields";
 import type { SettingsForm } from "./settingsForm";
 
 const currencyOptions = currencyCodes.map((value) => ({ value, label: value }));
 
-export function PriceFields({ form: { control, getValues } }: { form: SettingsForm }) {
+export function PriceFields({ form }: { form: SettingsForm }) {
+  const { control, getValues } = form;
   const price = useController({ control, name: "priceMinor" });
   const currency = useController({ control, name: "currency" });
   // The typed amount is kept, so that 20 dollars becomes 20 yen and not 2,000.
@@ -46,6 +48,7 @@ export function PriceFields({ form: { control, getValues } }: { form: SettingsFo
           style={styles.currency}
         />
       </Row>
+      {!!amount && <PaymentFields form={form} />}
     </Section>
   );
 }

@@ -12,6 +12,7 @@ import {
   tournamentInputSchema,
 } from "../../../core/contracts/tournaments";
 import { thisDevice } from "../../../core/events/eventTime";
+import { keepClockTime } from "../../../core/events/timeZones";
 import { isCurrencyCode } from "../../../core/tickets/currencies";
 import { unsavedSettings } from "../../models/typed";
 
@@ -49,6 +50,21 @@ function startingSettings(): TournamentInput {
     pointsLimit: 2000,
     priceMinor: null,
     currency: localCurrency(),
+    payment: "direct",
+    paymentInstructions: "",
+    payBy: null,
+  };
+}
+
+/** Its dates start as a new event's do, on the clock of its own zone. */
+function copiedSettings(original: Tournament): TournamentInput {
+  const start = keepClockTime(startingSettings().startAt, thisDevice.timeZone, original.timeZone);
+  return {
+    ...original,
+    startAt: start,
+    registrationDeadline: start,
+    listDeadline: start,
+    payBy: null,
   };
 }
 
@@ -64,9 +80,11 @@ function keep(key: string, changes: [string, unknown][]) {
 }
 
 /** The editor's form. Its changes stay on the device until `forget` is called. */
-export function useSettingsForm(tournament?: Tournament) {
-  const key = tournament?.id ?? "new";
-  const [saved] = useState<TournamentInput>(() => tournament ?? startingSettings());
+export function useSettingsForm(tournament?: Tournament, original?: Tournament) {
+  const key = tournament?.id ?? (original ? `copy of ${original.id}` : "new");
+  const [saved] = useState<TournamentInput>(
+    () => tournament ?? (original ? copiedSettings(original) : startingSettings()),
+  );
   const [restored] = useState(() => unsavedSettings.get(key));
   const changes = unsavedSettings.use(key);
   const form = useForm<TournamentInput>({

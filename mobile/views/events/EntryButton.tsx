@@ -1,12 +1,13 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { api } from "../../../core/contracts/api";
+import { Refusal } from "../../../core/contracts/errors";
 import type { Registration } from "../../../core/contracts/registrations";
 import type { Tournament } from "../../../core/contracts/tournaments";
-import type { EntryStep } from "../../../core/events/entry";
+import { type EntryStep, isFull } from "../../../core/events/entry";
 import { screenPaths } from "../../../core/screenPaths";
 import { awaitsPayment } from "../../../core/tickets/price";
-import { Button, Row } from "../../components";
+import { Button, Notice, Row } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { ActionError } from "../shared/ActionError";
@@ -19,14 +20,34 @@ interface Props {
   beside?: ReactNode;
 }
 
-/** Join, Request, Pay or Ask for late entry, under the reason if it was refused. */
-export function EntryButton({ tournament: { id }, step, beside }: Props) {
+/** The next step to a seat, under the reason if it was refused. "Tournament full." leads on to the waitlist. */
+export function EntryButton({ tournament, step: first, beside }: Props) {
+  const { id } = tournament;
   const { gated } = useSignInGate();
-  const enter = useAction(step === "lateEntry" ? api.requestLateEntry : api.join);
+  const [wasFull, setWasFull] = useState(false);
+  const ask = useAction(first === "lateEntry" ? api.requestLateEntry : api.join);
+  const wait = useAction(api.joinWaitlist);
+  const isTurnedAway =
+    wasFull && (first === "join" || first === "request") && (isFull(tournament) || !!ask.error);
+  const step = isTurnedAway ? "waitlist" : first;
+  const enter = step === "waitlist" ? wait : ask;
+
   const checkOut = () => router.push(screenPaths.eventPage(id, "checkout"));
-  const onSuccess = (registration: Registration) => awaitsPayment(registration) && checkOut();
+  const callbacks = {
+    onSuccess: (registration: Registration) => awaitsPayment(registration) && checkOut(),
+    onError(error: Error) {
+      if (error instanceof Refusal && error.code === "full") setWasFull(true);
+    },
+  };
   return (
     <>
+      {step === "waitlist" && !wait.error && (
+        <Notice
+          tone="bad"
+          title={t("events.entry.full")}
+          message={t("events.entry.waitlistHint")}
+        />
+      )}
       <ActionError error={enter.error} />
       <Row wrap gap="small">
         <Button
@@ -35,7 +56,7 @@ export function EntryButton({ tournament: { id }, step, beside }: Props) {
           variant={beside ? "tinted" : "filled"}
           loading={enter.isPending}
           onPress={gated(
-            step === "pay" ? checkOut : () => enter.mutate({ params: { id } }, { onSuccess }),
+            step === "pay" ? checkOut : () => enter.mutate({ params: { id } }, callbacks),
           )}
         />
         {beside}

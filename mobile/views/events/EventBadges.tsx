@@ -1,15 +1,15 @@
 import Lock from "lucide-react-native/icons/lock";
 import type { Tournament } from "../../../core/contracts/tournaments";
-import { isRegistrationOpen } from "../../../core/events/entry";
+import { isFull, isRegistrationOpen } from "../../../core/events/entry";
 import { Badge } from "../../components";
 import { t } from "../../i18n";
 import { stateTones } from "./labels";
 
 /** The reader's place on the staff, and the tournament's state or, while it takes players, who can get in. */
 export function EventBadges({ tournament, now }: { tournament: Tournament; now: string }) {
-  const { state, access, playerCount, playerLimit, myRole } = tournament;
+  const { state, access, myRole } = tournament;
   const open = isRegistrationOpen(tournament, now);
-  const full = playerCount >= playerLimit;
+  const full = isFull(tournament);
   return (
     <>
       {myRole && myRole !== "owner" && (

@@ -17,6 +17,7 @@ import {
 } from "../../components";
 import { t } from "../../i18n";
 import { rememberTournament } from "../../models/tournaments";
+import { ticketNote } from "../tickets/ticketNote";
 import { EventBadges } from "./EventBadges";
 import { EventDate } from "./EventDate";
 import { entryKey, entryTones, explainEntry, placeOf, priceOf } from "./labels";
@@ -31,9 +32,18 @@ interface Props extends RowPosition {
 }
 
 export function EventRow({ tournament, now, listChanged, ...position }: Props) {
-  const { id, name, startAt, playerCount, playerLimit, myRegistration: own } = tournament;
+  const {
+    id,
+    name,
+    startAt,
+    playerCount,
+    heldCount,
+    playerLimit,
+    myRegistration: own,
+  } = tournament;
   const status = entryStatus(tournament);
   const isOut = status === "lost" || status === "rejected";
+  const note = own && ticketNote(tournament, own);
   const near = Math.abs(Date.parse(startAt) - Date.parse(now)) < NEAR_MS;
   const when = near
     ? formatInEventZone(startAt, tournament, weekdayAndTime)
@@ -61,10 +71,17 @@ export function EventRow({ tournament, now, listChanged, ...position }: Props) {
               />
             )}
             {own && paysAtDoor(own) && <Badge tone="attention" title={t("events.status.unpaid")} />}
+            {(note === "owed" || (note === "refunded" && tournament.state === "cancelled")) && (
+              <Badge
+                tone={note === "owed" ? "attention" : "neutral"}
+                title={t(`tickets.status.${note}`)}
+              />
+            )}
             {listChanged && <Badge tone="attention" title={t("events.listChanged")} />}
             {(!status || tournament.state !== "published") && (
               <EventBadges tournament={tournament} now={now} />
             )}
+            {heldCount > 0 && <Badge title={t("events.heldCount", { count: heldCount })} />}
             {isUnstarted(tournament) && ticketPrice(tournament) && (
               <Badge title={priceOf(tournament)} />
             )}

@@ -36,7 +36,7 @@ test("a refusal shows inline", async () => {
 
 test("joining a paid event leads to checkout", async () => {
   await signInAs();
-  const price = { priceMinor: 2000, currency: "USD" };
+  const price = { priceMinor: 2000, currency: "USD", payment: "gateway" } as const;
   const held = registrationWith({
     paymentStatus: "pending",
     holdExpiresAt: "2100-01-01T00:00:00Z",

@@ -60,7 +60,7 @@ function Detail({ tournament }: { tournament: Tournament }) {
   });
 
   // Once play has begun, tables and standings come first: what is settled moves under Players.
-  const settledIn = !isUnstarted(tournament) && !!own && hasSeat(own);
+  const settledIn = !isUnstarted(tournament) && state !== "cancelled" && !!own && hasSeat(own);
   const listSettled =
     settledIn && (own.listStatus === "submitted" || own.listStatus === "approved");
   const entry = <MyEntry tournament={tournament} now={now} onLeave={() => setSheet("leave")} />;

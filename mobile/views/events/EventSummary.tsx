@@ -20,7 +20,7 @@ import {
 import { t } from "../../i18n";
 import { EventBadges } from "./EventBadges";
 import { EventDate } from "./EventDate";
-import { placeOf, priceOf, stateTones } from "./labels";
+import { describeClaims, placeOf, priceOf, stateTones } from "./labels";
 
 interface Props {
   tournament: Tournament;
@@ -30,8 +30,9 @@ interface Props {
 
 /** When, where and how full. */
 export function EventSummary({ tournament, now, onOpenDetails }: Props) {
-  const { playerCount, playerLimit, roundCount, description, state } = tournament;
+  const { playerCount, heldCount, playerLimit, roundCount, description, state } = tournament;
   const seats = t("events.seats", { count: playerCount, limit: playerLimit });
+  const claims = describeClaims(tournament);
   return (
     <Group>
       <Column gap="medium" style={styles.facts}>
@@ -67,9 +68,13 @@ export function EventSummary({ tournament, now, onOpenDetails }: Props) {
             <ProgressBar
               label={seats}
               total={playerLimit}
-              segments={[{ value: playerCount, tone: stateTones[state] }]}
+              segments={[
+                { value: playerCount, tone: stateTones[state] },
+                { value: heldCount, tone: "attention" },
+              ]}
             />
           )}
+          {claims !== "" && <Text quiet>{claims}</Text>}
         </Column>
       </Column>
       <Touchable label={t("events.detail.about")} onPress={onOpenDetails} style={styles.more}>

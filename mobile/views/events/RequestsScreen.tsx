@@ -4,6 +4,7 @@ import { api } from "../../../core/contracts/api";
 import type { JoinRequest } from "../../../core/contracts/registrations";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { countryName } from "../../../core/countries";
+import { formatEventTime } from "../../../core/events/eventTime";
 import {
   Button,
   EmptyState,
@@ -12,6 +13,7 @@ import {
   ListRow,
   Screen,
   Text,
+  dotted,
 } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
@@ -20,6 +22,7 @@ import { useAdmit } from "../roster/useAdmit";
 import { ActionError } from "../shared/ActionError";
 import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
+import { describeClaims } from "./labels";
 
 export function RequestsScreen() {
   return (
@@ -57,10 +60,25 @@ function Requests({ tournament }: { tournament: Tournament }) {
     );
   }
 
+  const describe = ({ nationality, waitlistPlace: place, holdExpiresAt: end }: JoinRequest) =>
+    dotted(
+      place !== null && t("events.requests.place", { place }),
+      end && t("events.requests.held", { time: formatEventTime(end, tournament) }),
+      nationality && countryName(nationality),
+    );
+  // Before round 1, those in line get their seats in turn.
+  const mayApprove = ({ rejected, waitlistPlace }: JoinRequest) =>
+    tournament.state === "published" ? waitlistPlace === null : !rejected;
+
   const error = answers.approve.error ?? answers.reject.error;
   return (
     <Screen
-      {...pageHeader(tournament, t("events.tools.requests"))}
+      {...pageHeader(
+        tournament,
+        t(
+          `events.tools.${query.data?.items.some(({ waitlisted }) => waitlisted) ? "waitlist" : "requests"}`,
+        ),
+      )}
       pinned={error && <ActionError error={error} />}
     >
       <Loaded query={query}>
@@ -68,15 +86,18 @@ function Requests({ tournament }: { tournament: Tournament }) {
           <GroupedList
             items={items}
             keyOf={({ registrationId }) => registrationId}
-            sectionOf={({ rejected }) =>
-              t(rejected ? "events.requests.declined" : "events.requests.waiting")
+            sectionOf={({ rejected, waitlisted }) =>
+              t(`events.requests.${rejected ? "declined" : waitlisted ? "waitlist" : "waiting"}`)
             }
             header={
               <Text quiet>
-                {t("events.seats", {
-                  count: tournament.playerCount,
-                  limit: tournament.playerLimit,
-                })}
+                {dotted(
+                  t("events.seats", {
+                    count: tournament.playerCount,
+                    limit: tournament.playerLimit,
+                  }),
+                  describeClaims(tournament),
+                )}
               </Text>
             }
             empty={
@@ -91,12 +112,11 @@ function Requests({ tournament }: { tournament: Tournament }) {
               <ListRow
                 {...position}
                 title={request.displayName}
-                subtitle={request.nationality && countryName(request.nationality)}
+                subtitle={describe(request)}
                 actions={
                   <>
                     {!request.rejected && renderButton(request, "reject")}
-                    {(!request.rejected || tournament.state === "published") &&
-                      renderButton(request, "approve")}
+                    {mayApprove(request) && renderButton(request, "approve")}
                   </>
                 }
               />

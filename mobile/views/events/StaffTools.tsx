@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import Copy from "lucide-react-native/icons/copy";
 import Logs from "lucide-react-native/icons/logs";
 import Mail from "lucide-react-native/icons/mail";
 import MapIcon from "lucide-react-native/icons/map";
@@ -33,13 +34,14 @@ const tools = {
   terrain: { icon: MapIcon, needs: "terrain" },
   board: { icon: Monitor, needs: "results" },
   staff: { icon: ShieldUser, needs: "staff" },
+  duplicate: { icon: Copy, needs: "settings" },
   log: { icon: Logs, needs: "log" },
 } satisfies Record<string, { icon: Glyph; needs: Capability }>;
 type Tool = keyof typeof tools;
 
 /** What staff reach for most at each stage comes first. */
 const toolsByState: Record<Tournament["state"], Tool[]> = {
-  draft: ["edit", "invite", "tickets", "terrain", "staff"],
+  draft: ["edit", "invite", "tickets", "terrain", "staff", "duplicate"],
   published: [
     "requests",
     "invite",
@@ -52,6 +54,7 @@ const toolsByState: Record<Tournament["state"], Tool[]> = {
     "board",
     "staff",
     "log",
+    "duplicate",
   ],
   running: [
     "control",
@@ -65,9 +68,20 @@ const toolsByState: Record<Tournament["state"], Tool[]> = {
     "edit",
     "staff",
     "log",
+    "duplicate",
   ],
-  completed: ["control", "board", "review", "roster", "tickets", "edit", "staff", "log"],
-  cancelled: ["tickets", "staff", "log"],
+  completed: [
+    "control",
+    "board",
+    "review",
+    "roster",
+    "tickets",
+    "duplicate",
+    "edit",
+    "staff",
+    "log",
+  ],
+  cancelled: ["tickets", "duplicate", "staff", "log"],
 };
 
 export function StaffTools({ tournament }: { tournament: Tournament }) {
@@ -77,13 +91,14 @@ export function StaffTools({ tournament }: { tournament: Tournament }) {
     [];
   const lists = useReviewQueue(id).data ?? [];
   const waiting: Partial<Record<Tool, number>> = {
-    requests: requests.filter(({ rejected }) => !rejected).length,
+    requests: requests.filter(({ rejected, waitlisted }) => !rejected && !waitlisted).length,
     review: filterQueue(lists, "toReview").length,
   };
   const hasWork: Partial<Record<Tool, boolean>> = {
     requests: access === "request" || requests.length > 0,
     control: state !== "published" || may(tournament, "pairing"),
   };
+  const hasWaitlist = requests.some(({ waitlisted }) => waitlisted);
   const shown = toolsByState[state].filter(
     (tool) => may(tournament, tools[tool].needs) && hasWork[tool] !== false,
   );
@@ -94,7 +109,7 @@ export function StaffTools({ tournament }: { tournament: Tournament }) {
         <PillButton
           key={tool}
           icon={tools[tool].icon}
-          title={t(`events.tools.${tool}`)}
+          title={t(`events.tools.${tool === "requests" && hasWaitlist ? "waitlist" : tool}`)}
           count={isOver({ state }) ? undefined : waiting[tool]}
           onPress={() => router.navigate(screenPaths.eventPage(id, tool))}
         />

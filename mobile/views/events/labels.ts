@@ -2,7 +2,7 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import type { EntryStatus } from "../../../core/events/entry";
 import { formatMoney } from "../../../core/tickets/money";
 import { paysAtDoor, ticketPrice } from "../../../core/tickets/price";
-import type { Tone } from "../../components";
+import { type Tone, dotted } from "../../components";
 import { t } from "../../i18n";
 import { holdMessage } from "../tickets/holdMessage";
 
@@ -18,6 +18,8 @@ export const entryTones: Record<EntryStatus, Tone> = {
   invited: "accent",
   requested: "attention",
   rejected: "bad",
+  waitlisted: "attention",
+  offered: "good",
   unpaid: "attention",
   registered: "good",
   dropped: "neutral",
@@ -29,15 +31,29 @@ export const entryKey = ({ myRegistration: own }: Tournament, status: EntryStatu
   status === "lost" ? (own?.seatLoss ?? "removed") : status;
 
 export function explainEntry(tournament: Tournament, status: EntryStatus, now: string) {
-  const own = tournament.myRegistration;
+  const { myRegistration: own, myWaitlistPlace: place, state } = tournament;
   const key = entryKey(tournament, status);
-  if (key === "unpaid") return own && holdMessage(own, now);
-  if (key === "invited" && tournament.state === "draft") return t("events.entry.invitedToDraft");
+  if (key === "unpaid" || key === "offered") return own && holdMessage(tournament, own, now);
+  if (key === "invited" && state === "draft") return t("events.entry.invitedToDraft");
+  if (key === "waitlisted") {
+    return state === "published"
+      ? t("events.entry.waitlisted", { place: place ?? 1 })
+      : t("events.entry.waitedToStart");
+  }
   if (key !== "registered") return t(`events.entry.${key}`);
-  if (own && paysAtDoor(own)) return t("events.entry.owes", { price: priceOf(tournament) });
+  if (own && paysAtDoor(own)) return t("events.entry.owes");
   const payment = own?.paymentStatus;
   return (payment === "paid" || payment === "refunded") && t(`events.entry.ticket.${payment}`);
 }
+
+/** Who has a claim on a seat without being in the field. */
+export const describeClaims = ({ state, heldCount, waitingCount }: Tournament) =>
+  state === "published"
+    ? dotted(
+        heldCount > 0 && t("events.heldCount", { count: heldCount }),
+        waitingCount > 0 && t("events.waitingCount", { count: waitingCount }),
+      )
+    : "";
 
 export const placeOf = ({ format, venue }: Tournament) =>
   (format === "inPerson" && venue) || t(`events.format.${format}`);

@@ -14,8 +14,16 @@ async function checkOutWith(code: string) {
     paymentStatus: "pending",
     holdExpiresAt: "2100-01-01T00:00:00Z",
   });
-  const ticket = () => ({ registration, displayName: "Ada", payment: null });
-  answer(api.getTournament, () => tournamentWith({ ...price, myRegistration: registration }));
+  const ticket = () => ({
+    registration,
+    displayName: "Ada",
+    payment: null,
+    reference: "ADA-SEAT",
+    due: null,
+  });
+  answer(api.getTournament, () =>
+    tournamentWith({ ...price, payment: "gateway", myRegistration: registration }),
+  );
   answer(api.getTicket, ticket);
   const pay = answer(api.payTicket, () => {
     registration = registrationWith({ paymentStatus: "paid" });

@@ -2,15 +2,19 @@ import { useState } from "react";
 import { api } from "../../../core/contracts/api";
 import type { Registration } from "../../../core/contracts/registrations";
 import type { Tournament } from "../../../core/contracts/tournaments";
-import { awaitsPayment, ticketPrice } from "../../../core/tickets/price";
+import { nextEntryStep } from "../../../core/events/entry";
+import { owesTicket, paysAtDoor, ticketPrice } from "../../../core/tickets/price";
 import { Screen } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { useTicket } from "../../models/tickets";
 import { EventFrame, pageHeader } from "../shared/EventFrame";
-import { Loaded } from "../shared/Loaded";
+import { Loaded, Pending } from "../shared/Loaded";
+import { useNow } from "../shared/useNow";
+import { DirectPayment } from "./DirectPayment";
 import { OrderForm } from "./OrderForm";
 import { PaymentResult } from "./PaymentResult";
+import { ticketNote } from "./ticketNote";
 
 export function CheckoutScreen() {
   const title = t("tickets.checkout.title");
@@ -37,6 +41,7 @@ function Checkout({
   registration: Registration;
 }) {
   const query = useTicket(registration.id);
+  const now = useNow();
   const pay = useAction(api.payTicket);
   const [retriedPaymentId, setRetried] = useState<string>();
   const price = ticketPrice(tournament);
@@ -44,12 +49,21 @@ function Checkout({
 
   return (
     <Loaded query={query}>
-      {({ payment }) => {
-        const { paymentStatus } = registration;
-        if (paymentStatus === "paid" || paymentStatus === "refunded") {
-          return <PaymentResult result={paymentStatus} tournamentId={tournamentId} />;
+      {({ payment, due }) => {
+        const note = ticketNote(tournament, registration);
+        if (note) {
+          return (
+            <PaymentResult
+              result={note}
+              tournamentId={tournamentId}
+              paidVia={registration.paidVia}
+            />
+          );
         }
-        if (!price || !awaitsPayment(registration)) {
+        if (tournament.state === "cancelled") {
+          return <PaymentResult result="cancelled" tournamentId={tournamentId} />;
+        }
+        if (!price || !owesTicket(registration)) {
           return <PaymentResult result="nothingDue" tournamentId={tournamentId} />;
         }
         if (payment?.status === "pending") {
@@ -62,21 +76,39 @@ function Checkout({
           return (
             <PaymentResult
               result="pending"
+              paidVia={payment.test ? "test" : null}
               tournamentId={tournamentId}
               action={action}
               error={pay.error}
             />
           );
         }
+        if (
+          !paysAtDoor(registration) &&
+          nextEntryStep(tournament, registration.userId, now) !== "pay"
+        ) {
+          return <PaymentResult result="notHeld" tournamentId={tournamentId} />;
+        }
+        const seat = { tournament, registration, now };
+        if (tournament.payment === "direct" || paysAtDoor(registration)) {
+          return due ? <DirectPayment {...seat} due={due} /> : <Pending query={query} />;
+        }
         if (payment?.status === "failed" && payment.id !== retriedPaymentId) {
           const action = {
             title: t("tickets.checkout.tryAgain"),
             onPress: () => setRetried(payment.id),
           };
-          return <PaymentResult result="failed" tournamentId={tournamentId} action={action} />;
+          return (
+            <PaymentResult
+              result="failed"
+              paidVia={payment.test ? "test" : null}
+              tournamentId={tournamentId}
+              action={action}
+            />
+          );
         }
         const earlierCode = payment?.status === "failed" ? payment.couponCode : null;
-        return <OrderForm registration={registration} price={price} earlierCode={earlierCode} />;
+        return <OrderForm {...seat} price={price} earlierCode={earlierCode} />;
       }}
     </Loaded>
   );

@@ -5,129 +5,115 @@ import type { Ticket } from "../../../core/contracts/tickets";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { isUnstarted } from "../../../core/events/entry";
 import { searchFor } from "../../../core/search";
-import { formatMoney } from "../../../core/tickets/money";
-import { ticketPrice } from "../../../core/tickets/price";
-import {
-  Column,
-  ConfirmSheet,
-  EmptyState,
-  FactRow,
-  Group,
-  GroupedList,
-  NoMatches,
-  SearchField,
-} from "../../components";
+import { isOwedRefund, ticketPrice } from "../../../core/tickets/price";
+import { ConfirmSheet, EmptyState, GroupedList, NoMatches, SearchField } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { useTickets } from "../../models/tickets";
 import { Loaded } from "../shared/Loaded";
-import { type DoorAction, TicketRow } from "./TicketRow";
+import { useNow } from "../shared/useNow";
+import { Takings } from "./Takings";
+import { type TicketAction, TicketRow, amountOf } from "./TicketRow";
 
-const isPaid = ({ registration }: Ticket) => registration.paymentStatus === "paid";
-
-function Takings({ tickets, currency }: { tickets: Ticket[]; currency: string }) {
-  const paid = tickets.filter(isPaid);
-  const amountMinor = paid.reduce((sum, { payment }) => sum + (payment?.amountMinor ?? 0), 0);
-  return (
-    <Group padded>
-      <Column>
-        <FactRow label={t("tickets.paidCount")} value={paid.length} />
-        <FactRow label={t("tickets.taken")} value={formatMoney({ amountMinor, currency })} />
-      </Column>
-    </Group>
-  );
+interface Question {
+  ticket: Ticket;
+  action: TicketAction;
 }
 
-/** Who has paid, with the door's two actions: mark as paid, and refund. */
+function explain(tournament: Tournament, { ticket, action }: Question) {
+  const amount = amountOf(ticket);
+  if (action === "markPaid") return t("tickets.markPaidMessage", { amount });
+  const money = t(`tickets.refundMessage.${ticket.registration.paidVia ?? "gateway"}`, { amount });
+  if (isOwedRefund(tournament, ticket.registration)) return money;
+  return `${money} ${t(isUnstarted(tournament) ? "tickets.refundFreesSeat" : "tickets.refundKeepsSeat")}`;
+}
+
+/** Who has paid and who hasn't, below those whom the organizer has to pay back. */
 export function SalesList({ tournament }: { tournament: Tournament }) {
   const query = useTickets(tournament.id);
-  const actions = { markPaid: useAction(api.markTicketPaid), refund: useAction(api.refundTicket) };
-  const [asking, setAsking] = useState<{ ticket: Ticket; action: DoorAction }>();
+  const now = useNow();
+  const markPaid = useAction(api.markTicketPaid);
+  const refund = useAction(api.refundTicket);
+  const [asking, setAsking] = useState<Question>();
   const [search, setSearch] = useState("");
   const price = ticketPrice(tournament);
 
-  function actionFor(ticket: Ticket) {
-    if (isPaid(ticket)) return "refund";
-    const canPay =
-      price && ticket.registration.status === "registered" && tournament.state !== "cancelled";
-    return canPay ? "markPaid" : null;
-  }
-
-  function ask(ticket: Ticket, action: DoorAction) {
-    actions[action].reset();
-    setAsking({ ticket, action });
+  const question = asking?.action ?? "markPaid";
+  const answer = question === "markPaid" ? markPaid : refund;
+  function close() {
+    answer.reset();
+    setAsking(undefined);
   }
 
   const matches = searchFor(search);
-  const isShown = ({ displayName, payment }: Ticket) => (price || payment) && matches(displayName);
-  const question = asking?.action ?? "markPaid";
-  const consequence = isUnstarted(tournament)
-    ? "tickets.refundFreesSeat"
-    : "tickets.refundKeepsSeat";
-  const close = () => setAsking(undefined);
+  const isOwed = ({ registration }: Ticket) => isOwedRefund(tournament, registration);
   return (
     <>
       <ConfirmSheet
         visible={!!asking}
-        danger={question === "refund"}
+        danger={question !== "markPaid"}
         icon={TicketIcon}
         title={t(`tickets.${question}Title`, { name: asking?.ticket.displayName ?? "" })}
-        message={t(question === "refund" ? consequence : "tickets.markPaidMessage")}
+        message={asking && explain(tournament, asking)}
         confirmTitle={t(`tickets.${question}`)}
-        loading={actions[question].isPending}
-        error={actions[question].error?.message}
+        loading={answer.isPending}
+        error={answer.error?.message}
         onConfirm={() =>
           asking &&
-          actions[question].mutate(
-            { params: { id: asking.ticket.registration.id } },
-            { onSuccess: close },
-          )
+          answer.mutate({ params: { id: asking.ticket.registration.id } }, { onSuccess: close })
         }
         onClose={close}
       />
       <Loaded query={query}>
-        {({ items }) => (
-          <GroupedList
-            items={items.filter(isShown)}
-            keyOf={({ registration }) => registration.id}
-            header={
-              price && (
+        {({ items }) => {
+          const tickets = items.filter(({ payment }) => price ?? payment);
+          const found = tickets.filter(({ displayName, reference }) =>
+            matches(displayName, reference),
+          );
+          const owed = found.filter(isOwed);
+          return (
+            <GroupedList
+              items={[...owed, ...found.filter((ticket) => !isOwed(ticket))]}
+              keyOf={({ registration }) => registration.id}
+              sectionOf={
+                owed.length > 0
+                  ? (ticket) => t(isOwed(ticket) ? "tickets.owedSection" : "tickets.otherSection")
+                  : undefined
+              }
+              header={
                 <>
-                  <Takings tickets={items} currency={price.currency} />
-                  {items.length > 0 && (
-                    <SearchField
-                      label={t("events.detail.findPlayer")}
-                      value={search}
-                      onChange={setSearch}
-                    />
+                  {(price ?? tickets[0]) && <Takings tournament={tournament} tickets={tickets} />}
+                  {tickets.length > 0 && (
+                    <SearchField label={t("tickets.find")} value={search} onChange={setSearch} />
                   )}
                 </>
-              )
-            }
-            empty={
-              search ? (
-                <NoMatches />
-              ) : (
-                price && (
-                  <EmptyState
-                    icon={TicketIcon}
-                    title={t("tickets.noTickets")}
-                    message={t("tickets.noTicketsMessage")}
-                  />
+              }
+              empty={
+                search ? (
+                  <NoMatches />
+                ) : (
+                  price && (
+                    <EmptyState
+                      icon={TicketIcon}
+                      title={t("tickets.noTickets")}
+                      message={t("tickets.noTicketsMessage")}
+                    />
+                  )
                 )
-              )
-            }
-            onRefresh={query.refetch}
-            renderItem={(ticket, position) => (
-              <TicketRow
-                {...position}
-                ticket={ticket}
-                action={actionFor(ticket)}
-                onAction={(action) => ask(ticket, action)}
-              />
-            )}
-          />
-        )}
+              }
+              onRefresh={query.refetch}
+              renderItem={(ticket, position) => (
+                <TicketRow
+                  {...position}
+                  tournament={tournament}
+                  ticket={ticket}
+                  now={now}
+                  onAction={(action) => setAsking({ ticket, action })}
+                />
+              )}
+            />
+          );
+        }}
       </Loaded>
     </>
   );

@@ -1,9 +1,19 @@
 import type { Registration } from "../../../core/contracts/registrations";
-import { HOLD_MINUTES, holdsSeat } from "../../../core/tickets/price";
+import type { Tournament } from "../../../core/contracts/tournaments";
+import { formatEventTime } from "../../../core/events/eventTime";
+import { CHECKOUT_MINUTES, UNTIL_ROUND_ONE } from "../../../core/registrations/holds";
 import { t } from "../../i18n";
 
-export function holdMessage(registration: Registration, now: string) {
-  if (!holdsSeat(registration, now)) return t("events.entry.holdOver");
-  const leftMs = Date.parse(registration.holdExpiresAt ?? now) - Date.parse(now);
-  return t("events.entry.held", { count: Math.min(Math.ceil(leftMs / 60_000), HOLD_MINUTES) });
+export function holdMessage(
+  tournament: Tournament,
+  { holdExpiresAt: end }: Registration,
+  now: string,
+) {
+  if (end === null || end <= now) return t("events.entry.holdOver");
+  if (end === UNTIL_ROUND_ONE) return t("events.entry.heldToStart");
+  const minutes = Math.ceil((Date.parse(end) - Date.parse(now)) / 60_000);
+  // The clock that is read here can be a few seconds old.
+  return minutes <= CHECKOUT_MINUTES + 1
+    ? t("events.entry.held", { count: Math.min(minutes, CHECKOUT_MINUTES) })
+    : t("events.entry.heldUntil", { time: formatEventTime(end, tournament) });
 }

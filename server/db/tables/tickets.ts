@@ -1,6 +1,6 @@
 import type { Generated } from "kysely";
 import type { Payment } from "../../../core/contracts/tickets";
-import type { Instant } from "./columns";
+import type { Flag, Instant } from "./columns";
 
 export interface TicketTables {
   coupons: {
@@ -10,6 +10,14 @@ export interface TicketTables {
     percentOff: number;
     maxUses: number;
     createdAt: Instant;
+  };
+  /** The coupon of a ticket that is still to be paid to the organizer. */
+  couponClaims: {
+    registrationId: string;
+    couponId: string | null;
+    /** These stay when the coupon is removed: the player may have sent the money already. */
+    couponCode: string;
+    percentOff: number;
   };
   payments: {
     id: string;
@@ -25,6 +33,8 @@ export interface TicketTables {
     /** The gateway's id. None for a payment that never reached it. */
     providerRef: string | null;
     status: Payment["status"];
+    /** It went to a gateway that moves no money. */
+    test: Generated<Flag>;
     /** `due` until the gateway has confirmed it. */
     refund: Generated<"none" | "due" | "done">;
     /** Until when it holds its coupon use while it is pending. */

@@ -30,6 +30,9 @@ export interface TournamentTables {
     listsPublishedTo: Tournament["listsPublishedTo"];
     priceMinor: number | null;
     currency: string | null;
+    payment: Generated<Tournament["payment"]>;
+    paymentInstructions: Generated<string>;
+    payBy: Instant | null;
     state: Tournament["state"];
     /** Grows with every transaction on the tournament. */
     version: Generated<number>;
@@ -46,7 +49,10 @@ export interface TournamentTables {
     userId: string;
     status: Registration["status"];
     paymentStatus: Generated<Registration["paymentStatus"]>;
+    paidVia: Registration["paidVia"];
     holdExpiresAt: Instant | null;
+    /** Orders the waitlist. */
+    waitTurn: number | null;
     seatLoss: Registration["seatLoss"];
     dropped: Generated<Flag>;
     checkedIn: Generated<Flag>;

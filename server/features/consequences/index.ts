@@ -14,6 +14,7 @@ import {
   flagChangedLists,
   followListDeadline,
   followSeats,
+  followWaitlist,
   keepPlayedMissions,
 } from "./seats";
 import { Story } from "./story";
@@ -21,6 +22,7 @@ import { Story } from "./story";
 // Writers record what happened, and this derives the rest before their transaction commits. The
 // steps run in order, since the first ones record changes of their own.
 const steps = [
+  followWaitlist,
   followSeats,
   flagChangedLists,
   followListDeadline,

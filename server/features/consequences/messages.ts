@@ -5,6 +5,7 @@ import { isUnstarted } from "../../../core/events/entry";
 import { asRunningScores } from "../../../core/live/runningScores";
 import { isDisputed, withoutDispute } from "../../../core/matches/disputes";
 import { noSeat } from "../../../core/registrations/transitions";
+import { isWaiting } from "../../../core/registrations/waitlist";
 import type { Capability } from "../../../core/rights";
 import { playersAt } from "../../../core/rounds/seating";
 import { hasSeat } from "../../../core/tickets/price";
@@ -37,7 +38,10 @@ async function recheckFollowers(story: Story) {
     return work.recheckFollowers({ tournamentId: tournament.id });
   }
   const unseated = story.seats.filter(
-    ({ before, after }) => before?.status === "registered" && after.status !== "registered",
+    ({ before, after }) =>
+      (before?.status === "registered" || before?.status === "waitlisted") &&
+      after.status !== before.status &&
+      after.status !== "registered",
   );
   const addresses = [
     ...addressesOf(story, "revoked"),
@@ -151,6 +155,14 @@ function changedInField(story: Story) {
     .map(({ after }) => after.userId);
 }
 
+/** Everybody sees how many seats are held and how many wait, and each of those sees their place. */
+const changesHoldsOrLine = (story: Story) =>
+  story.of("holdEnded").length > 0 ||
+  story.seats.some(
+    ({ before = noSeat, after }) =>
+      before.holdExpiresAt !== after.holdExpiresAt || isWaiting(before) !== isWaiting(after),
+  );
+
 /** More ids than this would crowd a message between processes, and phones don't need them. */
 const MOST_PLAYERS_NAMED = 50;
 
@@ -158,7 +170,8 @@ function ofStandings(story: Story) {
   const { work, tournament } = story;
   const renamed = story.of("profile").filter(({ hasEntered }) => hasEntered);
   const players = [...changedInField(story), ...renamed.map(({ userId }) => userId)];
-  if (players.length > 0) work.broadcast(tournament.id, { type: "playersChanged" });
+  if (players.length > 0 || changesHoldsOrLine(story))
+    work.broadcast(tournament.id, { type: "playersChanged" });
 
   const moved = [...new Set([...players, ...confirmedMatches(story).flatMap(playersAt)])];
   if (movesAllResults(story)) work.broadcast(tournament.id, { type: "standingsUpdated" });

@@ -1,30 +1,60 @@
 import type { Registration } from "../../../core/contracts/registrations";
 import { isOver } from "../../../core/events/entry";
 import { seatOf, sideOf } from "../../../core/matches/sides";
+import { afterEntryClosed } from "../../../core/registrations/waitlist";
 import { hasListChanged } from "../../../core/submissions/rules";
+import { awaitsPayment, holdsSeat, owesTicket, paysAtDoor } from "../../../core/tickets/price";
 import { flag } from "../../db/tables/columns";
+import { accountIdsOf } from "../access/people";
 import { closeInvitationsOf } from "../invitations/invite";
 import { loadOpenRoundMatchesOf } from "../matches/queries";
 import { saveMatch } from "../matches/save";
 import { toRegistration } from "../registrations/queries";
-import { saveDetails } from "../registrations/save";
+import { moveEverySeat, saveDetails } from "../registrations/save";
+import { offerFreeSeats, removeUninvited } from "../registrations/waitlist";
 import { scheduleListReminders } from "../submissions/reminders";
+import { dropCouponClaim } from "../tickets/direct";
 import { watchHold } from "../tickets/holds";
 import { returnPayments } from "../tickets/refunds";
-import type { Story } from "./story";
+import { type Story, differIn } from "./story";
+
+/** However a seat came free, it goes to the next in line. */
+export async function followWaitlist(story: Story) {
+  const { work, tournament, was } = story;
+  if (tournament.access === "invite") {
+    const revoked = story.of("invitations").flatMap(({ revoked = [] }) => revoked);
+    await removeUninvited(story, await accountIdsOf(work.db, revoked));
+  }
+  if (tournament.state !== "published") {
+    if (was.state === "published") await moveEverySeat(story, afterEntryClosed);
+  } else if (
+    story.changed("playerLimit", "state") ||
+    story.of("holdEnded").length > 0 ||
+    story.seats.some(({ before, after }) =>
+      differIn(before, after, ["status", "holdExpiresAt", "dropped"]),
+    )
+  ) {
+    await offerFreeSeats(story);
+  }
+}
 
 /** Money, holds and invitations follow the seat. */
 export async function followSeats(story: Story) {
+  const { db, now } = story.work;
   const entered: string[] = [];
   const turnedAway: string[] = [];
   for (const { before, after } of story.seats) {
     const became = (status: Registration["status"]) =>
       after.status === status && before?.status !== status;
-    if (
-      became("withdrawn") ||
-      (before?.paymentStatus === "paid" && after.paymentStatus === "refunded")
-    ) {
-      await returnPayments(story, after);
+    const isNoLongerPaid = before?.paymentStatus === "paid" && after.paymentStatus !== "paid";
+    if (became("withdrawn") || isNoLongerPaid) await returnPayments(story, after);
+    if (before && owesTicket(before)) {
+      // Since a hold ran out, its coupon use may have gone to somebody else.
+      const isRenewed =
+        awaitsPayment(before) &&
+        !holdsSeat(before, now) &&
+        (holdsSeat(after, now) || paysAtDoor(after));
+      if (!owesTicket(after) || isRenewed) await dropCouponClaim(db, after.id);
     }
     if (after.holdExpiresAt !== (before?.holdExpiresAt ?? null)) await watchHold(story.work, after);
     if (became("registered")) entered.push(after.userId);

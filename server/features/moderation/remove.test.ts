@@ -50,7 +50,13 @@ test("a removed event's buyers are told and refunded, and its text is gone", asy
     refund: async (ref: string) => void refunds.push(ref),
   };
   const server = await useServer(t, { payments });
-  const scam = { name: "Scam Cup", description: "Scam", priceMinor: 2000, currency: "EUR" };
+  const scam = {
+    name: "Scam Cup",
+    description: "Scam",
+    priceMinor: 2000,
+    currency: "EUR",
+    payment: "gateway",
+  } as const;
   const event = await eventWithPlayers(server, ["Ana"], scam);
   const ana = event.player("Ana");
   await ana.call(api.payTicket, { ...byId(ana.registrationId), body: { method: "card" } });

@@ -47,7 +47,13 @@ async function erase(change: EventChange) {
     .where("registrationId", "in", seats.select("id"))
     .where("status", "!=", "failed");
   if (await anyPayment.executeTakeFirst()) {
-    const blank = { name: REMOVED_EVENT, description: "", venue: null, searchKey: "" };
+    const blank = {
+      name: REMOVED_EVENT,
+      description: "",
+      paymentInstructions: "",
+      venue: null,
+      searchKey: "",
+    };
     await db.deleteFrom("invitations").where("tournamentId", "=", id).execute();
     return saveTournament(change, { ...blank, access: "invite" });
   }

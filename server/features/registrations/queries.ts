@@ -1,6 +1,5 @@
-import { type SqlBool, sql } from "kysely";
+import { type Expression, type SqlBool, sql } from "kysely";
 import type { Player, Registration } from "../../../core/contracts/registrations";
-import { countOf } from "../../db/countOf";
 import type { Db, Row } from "../../db/database";
 import type { Work } from "../../work";
 import type { CallerChange } from "../access/calls";
@@ -53,17 +52,27 @@ export async function loadRegistrations(db: Db, tournamentId: string) {
   return rows.map(toRegistration);
 }
 
+/** Kept for somebody who is not in the field yet. */
+export const isHeldAt = (now: string) => sql<SqlBool>`registrations."holdExpiresAt" > ${now}`;
+
+/** On the waitlist, and not offered a seat yet. */
+export const isInLine = sql<SqlBool>`(registrations.status = 'waitlisted' and registrations."holdExpiresAt" is null)`;
+
+/** Of a selection of registrations. */
+export const countWhere = (condition: Expression<SqlBool>) =>
+  sql<number>`count(case when ${condition} then 1 end)`;
+
 /** Seats are taken by active players and by holds that have not run out. */
-export const countSeatsTaken = ({ db, now }: Work, tournamentId: string, exceptUserId = "") =>
-  countOf(
-    db
-      .selectFrom("registrations")
-      .where("tournamentId", "=", tournamentId)
-      .where("userId", "!=", exceptUserId)
-      .where((eb) =>
-        eb.or([isActive, eb("status", "=", "registered").and("holdExpiresAt", ">", now)]),
-      ),
-  );
+export const countSeats = ({ db, now }: Work, tournamentId: string, exceptUserId = "") =>
+  db
+    .selectFrom("registrations")
+    .select([
+      countWhere(sql`${isActive} or ${isHeldAt(now)}`).as("seatsTaken"),
+      countWhere(isInLine).as("waiting"),
+    ])
+    .where("tournamentId", "=", tournamentId)
+    .where("userId", "!=", exceptUserId)
+    .executeTakeFirstOrThrow();
 
 /** The reply of a call that changed the registration in its path. */
 export const theRegistration = ({ work, params }: CallerChange) =>

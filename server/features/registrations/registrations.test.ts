@@ -103,6 +103,7 @@ test("a player pays only once approved, and may do so after the deadline", async
     access: "request",
     priceMinor: 1500,
     currency: "GBP",
+    payment: "gateway",
   });
   await assertRefused(pay(player("Ann")), "conflict");
   await organizer.call(api.approveJoinRequest, byId(player("Ann").registrationId));

@@ -1,24 +1,10 @@
 import { compareNames } from "../../../core/compareNames";
 import type { api } from "../../../core/contracts/api";
-import type { JoinRequest } from "../../../core/contracts/registrations";
 import { grants } from "../../../core/rights";
-import type { Db } from "../../db/database";
 import type { Read } from "../access/calls";
 import { loadGames } from "../matches/queries";
 import { loadField } from "./queries";
-
-export async function loadJoinRequests(db: Db, tournamentId: string): Promise<JoinRequest[]> {
-  const rows = await db
-    .selectFrom("registrations")
-    .innerJoin("users", "users.id", "registrations.userId")
-    .select(["registrations.id as registrationId", "displayName", "nationality", "status"])
-    .where("tournamentId", "=", tournamentId)
-    .where("status", "in", ["requested", "rejected"])
-    .orderBy("status", "desc")
-    .orderBy("registrations.createdAt")
-    .execute();
-  return rows.map(({ status, ...row }) => ({ ...row, rejected: status === "rejected" }));
-}
+import { loadJoinRequests } from "./requests";
 
 export const inOrderOfNames = <Named extends { displayName: string }>(people: Named[]) =>
   people.sort((one, other) => compareNames(one.displayName, other.displayName));
@@ -51,6 +37,6 @@ export async function loadRoster({ db, tournament: { id }, role }: Read<typeof a
   const requests = grants(role, "requests") ? await loadJoinRequests(db, id) : [];
   return {
     players: inOrderOfNames(players),
-    applicants: requests.filter(({ rejected }) => !rejected),
+    applicants: requests.filter(({ rejected, waitlisted }) => !rejected && !waitlisted),
   };
 }

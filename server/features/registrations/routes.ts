@@ -12,12 +12,15 @@ import { setClub } from "./club";
 import { findListRights } from "./listRights";
 import { addNote, loadNotes, removeNote } from "./notes";
 import { findRegistration, loadField, theRegistration } from "./queries";
-import { inOrderOfNames, loadJoinRequests, loadRoster } from "./roster";
+import { loadJoinRequests } from "./requests";
+import { inOrderOfNames, loadRoster } from "./roster";
 import { applying, enter, ownRegistration, reinstatePlayer, removePlayer } from "./seats";
+import { joinWaitlist, ownPlaceInLine } from "./waitlist";
 import { addWalkIns, editWalkIn } from "./walkIns";
 
 export const registrationRoutes = [
   write(api.join, enter(afterJoin), ownRegistration),
+  write(api.joinWaitlist, joinWaitlist, ownPlaceInLine),
   write(api.requestLateEntry, enter(afterLateRequest), ownRegistration),
   write(api.withdraw, applying(afterWithdrawal), theRegistration),
   write(api.approveJoinRequest, applying(afterAdmission, "requestApproved"), theRegistration),

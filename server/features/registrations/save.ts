@@ -2,11 +2,12 @@ import type { Updateable } from "kysely";
 import { randomInt, randomUUID } from "node:crypto";
 import type { LogAction } from "../../../core/contracts/log";
 import type { Registration } from "../../../core/contracts/registrations";
+import { isUnstarted } from "../../../core/events/entry";
 import type { Seat, Situation, Transition } from "../../../core/registrations/transitions";
 import type { Tables } from "../../db/database";
 import { flag } from "../../db/tables/columns";
 import { type EventChange, record } from "../../happenings";
-import { countSeatsTaken, loadRegistrations, toRegistration } from "./queries";
+import { countSeats, loadRegistrations, toRegistration } from "./queries";
 
 type Columns = Updateable<Tables["registrations"]>;
 
@@ -16,6 +17,7 @@ type Details = Omit<Columns, Exclude<keyof Seat, "fixedTable">>;
 const columnsOf = ({
   status,
   paymentStatus,
+  paidVia,
   holdExpiresAt,
   seatLoss,
   dropped,
@@ -23,6 +25,7 @@ const columnsOf = ({
 }: Seat) => ({
   status,
   paymentStatus,
+  paidVia,
   holdExpiresAt,
   seatLoss,
   dropped: flag(dropped),
@@ -54,14 +57,14 @@ export const saveDetails: (
   action?: LogAction,
 ) => Promise<Registration> = store;
 
-export const situationOf = async (
+export async function situationOf(
   { work, tournament }: EventChange,
   userId?: string,
-): Promise<Situation> => ({
-  tournament,
-  now: work.now,
-  seatsTaken: await countSeatsTaken(work, tournament.id, userId),
-});
+): Promise<Situation> {
+  const { seatsTaken, waiting } = await countSeats(work, tournament.id, userId);
+  // From round 1 nobody is offered a seat, and staff decide who enters late.
+  return { tournament, now: work.now, seatsTaken, waiting: isUnstarted(tournament) ? waiting : 0 };
+}
 
 /** Stores what a rule of `core/registrations` makes of the registration. */
 export async function moveSeat(

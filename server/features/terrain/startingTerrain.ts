@@ -10,3 +10,17 @@ export async function addStartingTerrain({ db }: Work, tournamentId: string) {
     )
     .execute();
 }
+
+/** For a duplicate, which starts with the terrain of its original. */
+export async function copyTerrain({ db }: Work, fromId: string, tournamentId: string) {
+  const pieces = await db
+    .selectFrom("terrainPieces")
+    .selectAll()
+    .where("tournamentId", "=", fromId)
+    .execute();
+  if (pieces.length === 0) return;
+  await db
+    .insertInto("terrainPieces")
+    .values(pieces.map((piece) => ({ ...piece, id: randomUUID(), tournamentId })))
+    .execute();
+}

@@ -163,6 +163,7 @@ test("only the demo lets the payer choose the outcome", async (t) => {
     const { player } = await eventWithPlayers(server, ["Ann"], {
       priceMinor: 500,
       currency: "JPY",
+      payment: "gateway",
     });
     statuses.push((await pay(player("Ann"), { demoOutcome: "succeed" })).payment?.status);
   }

@@ -1,35 +1,28 @@
 import type { api } from "../../../core/contracts/api";
-import { Refusal } from "../../../core/contracts/errors";
 import type { Registration } from "../../../core/contracts/registrations";
 import type { Order } from "../../../core/contracts/tickets";
-import {
-  afterCheckout,
-  afterDoorPayment,
-  afterPayment,
-} from "../../../core/registrations/transitions";
+import { afterCheckout } from "../../../core/registrations/paying";
 import { hasSeat } from "../../../core/tickets/price";
 import type { EventChange } from "../../happenings";
 import { transact } from "../../work";
-import type { CallerChange, Read } from "../access/calls";
+import type { Read } from "../access/calls";
 import { lockTournament } from "../access/records";
-import { findRegistration, theRegistration } from "../registrations/queries";
+import { findRegistration } from "../registrations/queries";
 import { moveSeat } from "../registrations/save";
-import { confirmPayment, insertPayment, openIntent } from "./payments";
+import { claimCoupon } from "./direct";
+import { confirmPayment, insertPayment, openIntent, payByCoupon } from "./payments";
 import { loadTicket } from "./queries";
-import { countCouponTry, priceTicket } from "./quote";
+import { assertTotalSeen, countCouponTry, priceTicket } from "./quote";
 
 /** Holds the seat and the coupon use afresh. Returns the payment, if there is anything to pay. */
-async function placeOrder(change: EventChange, registration: Registration, order: Order) {
-  const held = await moveSeat(change, registration, afterCheckout);
+async function placeOrder(change: EventChange, seat: Registration, order: Order, test?: boolean) {
+  const held = await moveSeat(change, seat, afterCheckout);
   const priced = await priceTicket(change.work, change.tournament, order.couponCode);
-  if (order.totalMinor !== undefined && order.totalMinor !== priced.totalMinor) {
-    throw new Refusal("stale", "The price has changed. Check the new total, then pay.");
-  }
+  assertTotalSeen(order, priced);
   if (priced.totalMinor > 0) {
-    return insertPayment(change, held, priced, { method: order.method, status: "pending" });
+    return insertPayment(change, held, priced, { method: order.method, status: "pending", test });
   }
-  await insertPayment(change, held, priced, { method: "coupon", status: "succeeded" });
-  await moveSeat(change, held, (seat, situation) => afterPayment(seat, situation, true));
+  await payByCoupon(change, held, priced);
 }
 
 /**
@@ -39,13 +32,13 @@ async function placeOrder(change: EventChange, registration: Registration, order
 export async function payTicket({
   context,
   user,
-  tournament: { id },
+  tournament,
   params,
   body: order,
 }: Read<typeof api.payTicket>) {
   await countCouponTry(context, user, order.couponCode);
   const { pending, placed } = await transact(context, async (work) => {
-    const change = { work, tournament: await lockTournament(work, id), user };
+    const change = { work, tournament: await lockTournament(work, tournament.id), user };
     const registration = await findRegistration(work.db, params.id);
     const pending = await work.db
       .selectFrom("payments")
@@ -53,17 +46,14 @@ export async function payTicket({
       .where("registrationId", "=", params.id)
       .where("status", "=", "pending")
       .executeTakeFirst();
-    if (pending || hasSeat(registration)) return { pending };
-    return { placed: await placeOrder(change, registration, order) };
+    if (pending) return { pending };
+    if (change.tournament.payment === "direct") await claimCoupon(change, registration, order);
+    else if (!hasSeat(registration)) {
+      return { placed: await placeOrder(change, registration, order, context.payments.test) };
+    }
+    return {};
   });
   const payment = placed ? await openIntent(context, placed) : pending;
   if (payment) await confirmPayment(context, payment, context.demo ? order.demoOutcome : undefined);
-  return loadTicket(context.db, params.id);
-}
-
-export async function markTicketPaid(change: CallerChange) {
-  const before = await theRegistration(change);
-  if ((await moveSeat(change, before, afterDoorPayment, "ticketMarkedPaid")) === before) return;
-  const priced = await priceTicket(change.work, change.tournament);
-  await insertPayment(change, before, priced, { method: "door", status: "succeeded" });
+  return loadTicket(context.db, tournament, params.id);
 }

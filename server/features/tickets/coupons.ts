@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { randomUUID } from "node:crypto";
 import type { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
@@ -8,27 +9,29 @@ import type { CallerChange, Write } from "../access/calls";
 
 const MAX_COUPONS = 500;
 
-/** Uses are counted from payments, so a hold that runs out or a refund gives one back by itself. */
+/** Counted afresh each time, so a hold that runs out or a refund gives a use back by itself. */
 export const selectCoupons = ({ db, now }: Pick<Work, "db" | "now">) =>
-  db.selectFrom("coupons").select((eb) => [
-    "id",
-    "code",
-    "percentOff",
-    "maxUses",
-    eb
+  db.selectFrom("coupons").select((eb) => {
+    const count = eb.fn.countAll<number>().as("count");
+    const byPayments = eb
       .selectFrom("payments")
-      .select((payments) => payments.fn.countAll<number>().as("count"))
+      .select(count)
       .whereRef("couponId", "=", "coupons.id")
       .where("refund", "=", "none")
       .where((payment) =>
         payment("status", "=", "succeeded").or(
           payment("status", "=", "pending").and("holdExpiresAt", ">", now),
         ),
-      )
-      .$asScalar()
-      .$notNull()
-      .as("uses"),
-  ]);
+      );
+    const byClaims = eb
+      .selectFrom("couponClaims")
+      .innerJoin("registrations", "registrations.id", "registrationId")
+      .select(count)
+      .whereRef("couponId", "=", "coupons.id")
+      .where((seat) => seat("holdExpiresAt", "is", null).or("holdExpiresAt", ">", now));
+    const uses = sql<number>`${byPayments} + ${byClaims}`.as("uses");
+    return ["id", "code", "percentOff", "maxUses", uses];
+  });
 
 export async function createCoupon(change: Write<typeof api.createCoupon>): Promise<Coupon> {
   const {

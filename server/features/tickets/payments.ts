@@ -2,11 +2,12 @@ import { randomUUID } from "node:crypto";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Registration } from "../../../core/contracts/registrations";
 import type { Payment } from "../../../core/contracts/tickets";
-import { afterPayment } from "../../../core/registrations/transitions";
+import { afterPayment } from "../../../core/registrations/paying";
 import { isExhausted } from "../../../core/tickets/price";
 import { type Context, instantAfter } from "../../context";
 import { countOf } from "../../db/countOf";
 import type { Db } from "../../db/database";
+import { flag } from "../../db/tables/columns";
 import type { Confirmation } from "../../gateways/payment";
 import { type EventChange, record } from "../../happenings";
 import { cancelJob, enqueue } from "../../jobs/enqueue";
@@ -48,7 +49,7 @@ export async function insertPayment(
   change: EventChange,
   registration: Registration,
   { totalMinor, currency, couponId, couponCode }: PricedTicket,
-  { method, status }: Pick<Payment, "method" | "status">,
+  { method, status, test = false }: Pick<Payment, "method" | "status"> & { test?: boolean },
 ) {
   const { work } = change;
   const { db, now } = work;
@@ -68,6 +69,7 @@ export async function insertPayment(
       attempt,
       method,
       status,
+      test: flag(test),
       amountMinor: totalMinor,
       currency,
       couponId,
@@ -83,6 +85,14 @@ export async function insertPayment(
   }
   record(change, { type: "tickets", payerId: registration.userId });
   return payment;
+}
+
+/** A total of 0 skips payment. */
+export async function payByCoupon(change: EventChange, seat: Registration, priced: PricedTicket) {
+  await insertPayment(change, seat, priced, { method: "coupon", status: "succeeded" });
+  await moveSeat(change, seat, (own, situation) =>
+    afterPayment(own, situation, { via: "coupon", priceStands: true }),
+  );
 }
 
 /** Whether the payment's coupon, if it has one, still has a use for it. */
@@ -113,7 +123,10 @@ const settle = (
     if (status === "failed") return;
 
     const after = await moveSeat(change, before, (seat, situation) =>
-      afterPayment(seat, situation, stands),
+      afterPayment(seat, situation, {
+        via: payment.test ? "test" : "gateway",
+        priceStands: stands,
+      }),
     );
     const boughtSeat = after !== before && after.paymentStatus === "paid";
     if (!boughtSeat) await refundPayment(work, payment);

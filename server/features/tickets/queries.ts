@@ -1,7 +1,10 @@
-import type { Ticket } from "../../../core/contracts/tickets";
+import type { Payment, Ticket } from "../../../core/contracts/tickets";
+import { referenceOf, ticketPrice } from "../../../core/tickets/price";
 import type { Db, Row } from "../../db/database";
+import type { TournamentRecord } from "../../db/tables/tournaments";
 import { toRegistration } from "../registrations/queries";
 import { inOrderOfNames } from "../registrations/roster";
+import { priceWith } from "./quote";
 
 export type PaymentRow = Row<"payments">;
 
@@ -9,8 +12,17 @@ export type PaymentRow = Row<"payments">;
 const leadingPayment = (attempts: PaymentRow[]) =>
   attempts.find(({ status, refund }) => status === "succeeded" && refund === "none") ?? attempts[0];
 
-async function loadTickets(db: Db, column: "id" | "tournamentId", id: string): Promise<Ticket[]> {
-  const chosen = db.selectFrom("registrations").where(`registrations.${column}`, "=", id);
+const toPayment = (row: PaymentRow): Payment => ({
+  ...row,
+  refunded: row.refund !== "none",
+  refundPending: row.refund === "due",
+  test: row.test === 1,
+});
+
+async function loadTickets(db: Db, tournament: TournamentRecord, onlyId?: string) {
+  const chosen = db
+    .selectFrom("registrations")
+    .where(onlyId ? "registrations.id" : "tournamentId", "=", onlyId ?? tournament.id);
   const rows = await chosen
     .innerJoin("users", "users.id", "registrations.userId")
     .selectAll("registrations")
@@ -21,27 +33,37 @@ async function loadTickets(db: Db, column: "id" | "tournamentId", id: string): P
     .selectAll("payments")
     .orderBy("attempt", "desc")
     .execute();
+  const claims = await chosen
+    .innerJoin("couponClaims", "couponClaims.registrationId", "registrations.id")
+    .selectAll("couponClaims")
+    .execute();
   const attempts = new Map(rows.map((row) => [row.id, [] as PaymentRow[]]));
   for (const payment of payments) attempts.get(payment.registrationId)?.push(payment);
-  return rows.map(({ displayName, ...row }) => {
+  const claimsBySeat = new Map(claims.map((claim) => [claim.registrationId, claim]));
+  const price = tournament.state === "cancelled" ? null : ticketPrice(tournament);
+
+  return rows.map(({ displayName, ...row }): Ticket => {
     const payment = leadingPayment(attempts.get(row.id) ?? []);
+    const isPayable = price && row.status === "registered" && row.paymentStatus !== "paid";
     return {
       registration: toRegistration(row),
       displayName,
-      payment: payment ? { ...payment, refunded: payment.refund !== "none" } : null,
+      reference: referenceOf(row),
+      payment: payment ? toPayment(payment) : null,
+      due: isPayable ? priceWith(price, claimsBySeat.get(row.id)) : null,
     };
   });
 }
 
-export const loadTicket = async (db: Db, registrationId: string) =>
-  (await loadTickets(db, "id", registrationId))[0] as Ticket;
+export const loadTicket = async (db: Db, tournament: TournamentRecord, registrationId: string) =>
+  (await loadTickets(db, tournament, registrationId))[0] as Ticket;
 
-/** Everyone who has a seat, owes for one, or was refunded. */
-export const loadTicketsOf = async (db: Db, tournamentId: string) =>
+/** Everyone who has a seat, owes for one, or has paid for one. */
+export const loadTicketsOf = async (db: Db, tournament: TournamentRecord) =>
   inOrderOfNames(
-    (await loadTickets(db, "tournamentId", tournamentId)).filter(
+    (await loadTickets(db, tournament)).filter(
       ({ registration }) =>
-        registration.status === "registered" || registration.paymentStatus === "refunded",
+        registration.status === "registered" || registration.paymentStatus !== "none",
     ),
   );
 

@@ -1,8 +1,11 @@
 import type { User } from "../../../core/contracts/accounts";
 import type { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
+import type { Order } from "../../../core/contracts/tickets";
+import type { Money } from "../../../core/tickets/money";
 import { discountedTotal, isExhausted, ticketPrice } from "../../../core/tickets/price";
 import type { Context } from "../../context";
+import type { Row } from "../../db/database";
 import type { TournamentRecord } from "../../db/tables/tournaments";
 import { HOUR_MS } from "../../time";
 import { type Work, transact } from "../../work";
@@ -39,25 +42,40 @@ async function findUsableCoupon(
   return coupon;
 }
 
+type Discount = Omit<Row<"couponClaims">, "registrationId">;
+
+export const priceWith = (price: Money, discount?: Discount) => ({
+  priceMinor: price.amountMinor,
+  totalMinor: discountedTotal(price.amountMinor, discount?.percentOff ?? 0),
+  currency: price.currency,
+  couponId: discount?.couponId ?? null,
+  couponCode: discount?.couponCode ?? null,
+  percentOff: discount?.percentOff ?? 0,
+});
+export type PricedTicket = ReturnType<typeof priceWith>;
+
+export function priceOf(tournament: TournamentRecord) {
+  const price = ticketPrice(tournament);
+  if (!price) throw new Refusal("conflict", "This tournament is free.");
+  return price;
+}
+
 export async function priceTicket(
   work: Pick<Work, "db" | "now">,
   tournament: TournamentRecord,
   couponCode?: string,
 ) {
-  const price = ticketPrice(tournament);
-  if (!price) throw new Refusal("conflict", "This tournament is free.");
-  const coupon = couponCode ? await findUsableCoupon(work, tournament.id, couponCode) : undefined;
-  const percentOff = coupon?.percentOff ?? 0;
-  return {
-    priceMinor: price.amountMinor,
-    totalMinor: discountedTotal(price.amountMinor, percentOff),
-    currency: price.currency,
-    couponId: coupon?.id ?? null,
-    couponCode: coupon?.code ?? null,
-    percentOff,
-  };
+  const price = priceOf(tournament);
+  if (!couponCode) return priceWith(price);
+  const { id, code, percentOff } = await findUsableCoupon(work, tournament.id, couponCode);
+  return priceWith(price, { couponId: id, couponCode: code, percentOff });
 }
-export type PricedTicket = Awaited<ReturnType<typeof priceTicket>>;
+
+export function assertTotalSeen({ totalMinor: seen }: Order, { totalMinor }: PricedTicket) {
+  if (seen !== undefined && seen !== totalMinor) {
+    throw new Refusal("stale", "The price has changed. Check the new total, then pay.");
+  }
+}
 
 export async function quoteTicket({
   context,

@@ -27,8 +27,11 @@ export async function refundPayment(work: Work, { id, providerRef }: PaymentRow)
   if (refund === "due") await enqueue(work, refundJob, { paymentId: id }, { key: id });
 }
 
-/** Refunds what a registration has paid, and lets go of the coupon use that it holds. */
-export async function returnPayments(change: EventChange, { id, userId }: Registration) {
+/** Lets go of the coupon use that a registration holds, and refunds it unless the organizer has to. */
+export async function returnPayments(
+  change: EventChange,
+  { id, userId, paymentStatus }: Registration,
+) {
   const { work } = change;
   const payments = await work.db
     .updateTable("payments")
@@ -38,7 +41,8 @@ export async function returnPayments(change: EventChange, { id, userId }: Regist
     .returningAll()
     .execute();
   for (const payment of payments) {
-    if (payment.status === "succeeded") await refundPayment(work, payment);
+    const organizerHasIt = payment.method === "door" && paymentStatus === "paid";
+    if (payment.status === "succeeded" && !organizerHasIt) await refundPayment(work, payment);
   }
   if (payments.length > 0) record(change, { type: "tickets", payerId: userId });
 }

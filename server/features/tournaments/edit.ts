@@ -5,7 +5,7 @@ import type { Was } from "../../../core/contracts/fields";
 import { loggedSettingsSchema } from "../../../core/contracts/log";
 import { type TournamentChange, currencyRule } from "../../../core/contracts/tournaments";
 import { assertNotCancelled, assertNotOver } from "../../../core/events/entry";
-import { afterPriceRemoval } from "../../../core/registrations/transitions";
+import { afterNewTerms, afterPriceRemoval } from "../../../core/registrations/paying";
 import { ticketPrice } from "../../../core/tickets/price";
 import { countOf } from "../../db/countOf";
 import type { TournamentRecord } from "../../db/tables/tournaments";
@@ -14,8 +14,9 @@ import { DAY_MS } from "../../time";
 import type { Work } from "../../work";
 import type { CallerChange, Write } from "../access/calls";
 import { type Allowance, spendAllowance } from "../accounts/allowances";
-import { countSeatsTaken } from "../registrations/queries";
+import { countSeats } from "../registrations/queries";
 import { moveEverySeat } from "../registrations/save";
+import { dropCouponClaimsOf } from "../tickets/direct";
 import { hasSoldTickets } from "../tickets/queries";
 import { describeMoves } from "./moves";
 import { saveTournament, toSettingColumns } from "./save";
@@ -25,8 +26,9 @@ type Check = (work: Work, edited: TournamentRecord) => Promise<string | undefine
 /** For each setting, why a new value would contradict what has already happened. */
 const contradictions = {
   async playerLimit(work, { id, playerLimit }) {
-    const taken = await countSeatsTaken(work, id);
-    if (playerLimit < taken) return `${taken} seats are taken, so the limit can't be lower.`;
+    const { seatsTaken: taken } = await countSeats(work, id);
+    if (playerLimit < taken)
+      return `${taken} seats are taken or held, so the limit can't be lower.`;
   },
   async roundCount({ db }, { id, state, roundCount }) {
     const closed = await countOf(
@@ -49,7 +51,7 @@ const movesPerTournament: Allowance = {
   name: "moves",
   limit: 30,
   periodMs: DAY_MS,
-  refusal: "An event's dates and venue can change 30 times a day. Go on tomorrow.",
+  refusal: "An event's dates, venue and way of paying can change 30 times a day. Go on tomorrow.",
 };
 
 /** A round shows a bye or a forfeit at the value that the standings give it. */
@@ -87,7 +89,8 @@ export async function editTournament(
     const reason = differs(field) && (await check(work, edited));
     if (reason) throw new Refusal("conflict", reason, field);
   }
-  if (describeMoves(before, edited).length > 0)
+  const hasNewTerms = differs("payment", "payBy");
+  if (describeMoves(before, edited).length > 0 || (hasNewTerms && before.state === "published"))
     await spendAllowance(work, movesPerTournament, before.id);
 
   const isLogged = before.state !== "draft" && differs(...Object.keys(loggedSettingsSchema.shape));
@@ -99,6 +102,8 @@ export async function editTournament(
   if (edited.scoring.byeVp !== before.scoring.byeVp) await revalueUnplayedWins(work, edited);
   const saved = await saveTournament(change, columns, isLogged ? "settingsChanged" : undefined);
   if (ticketPrice(before) && !ticketPrice(edited)) await moveEverySeat(saved, afterPriceRemoval);
+  else if (hasNewTerms) await moveEverySeat(saved, afterNewTerms);
+  if (differs("payment")) await dropCouponClaimsOf(work.db, before.id);
 }
 
 export async function setPairingRules(change: Write<typeof api.setPairingRules>) {

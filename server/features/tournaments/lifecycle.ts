@@ -1,20 +1,26 @@
 import { randomUUID } from "node:crypto";
 import type { User } from "../../../core/contracts/accounts";
+import type { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
-import type { TournamentInput } from "../../../core/contracts/tournaments";
+import {
+  type TournamentInput,
+  currencyRule,
+  settingNames,
+} from "../../../core/contracts/tournaments";
 import { assertNotCancelled } from "../../../core/events/entry";
 import { afterCancellation } from "../../../core/registrations/transitions";
 import type { Context } from "../../context";
 import { countOf } from "../../db/countOf";
 import type { Db } from "../../db/database";
 import { type EventChange, record } from "../../happenings";
-import { transact } from "../../work";
+import { type Work, transact } from "../../work";
+import type { Write } from "../access/calls";
 import { loadAssociates } from "../access/people";
 import { toTournamentRecord } from "../access/records";
 import { lockAccount } from "../accounts/users";
 import { renewInvitations } from "../invitations/invite";
 import { moveEverySeat } from "../registrations/save";
-import { addStartingTerrain } from "../terrain/startingTerrain";
+import { addStartingTerrain, copyTerrain } from "../terrain/startingTerrain";
 import { describeTournament } from "./queries";
 import { saveTournament, toSettingColumns } from "./save";
 
@@ -29,26 +35,42 @@ async function assertRoomForTournament(db: Db, ownerId: string) {
   }
 }
 
+async function insertDraft(work: Work, user: User, input: TournamentInput) {
+  await assertRoomForTournament(work.db, user.id);
+  const row = await work.db
+    .insertInto("tournaments")
+    .values({
+      ...(await toSettingColumns(work.db, input)),
+      id: randomUUID(),
+      organizerId: user.id,
+      state: "draft",
+      createdAt: work.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const tournament = toTournamentRecord(row);
+  record({ work, tournament, user }, { type: "draftCreated" });
+  return describeTournament(work, tournament, user);
+}
+
 export const createTournament = (context: Context, user: User, input: TournamentInput) =>
   transact(context, async (work) => {
     await lockAccount(work, user.id);
-    await assertRoomForTournament(work.db, user.id);
-    const row = await work.db
-      .insertInto("tournaments")
-      .values({
-        ...(await toSettingColumns(work.db, input)),
-        id: randomUUID(),
-        organizerId: user.id,
-        state: "draft",
-        createdAt: work.now,
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    const tournament = toTournamentRecord(row);
-    await addStartingTerrain(work, row.id);
-    record({ work, tournament, user }, { type: "draftCreated" });
-    return describeTournament(work.db, tournament, user);
+    const draft = await insertDraft(work, user, input);
+    await addStartingTerrain(work, draft.id);
+    return draft;
   });
+
+/** Coupons stay behind with the people, who know their codes. */
+export async function duplicateTournament(change: Write<typeof api.duplicateTournament>) {
+  const { work, tournament, user, body } = change;
+  const copied = Object.fromEntries(settingNames.map((name) => [name, tournament[name]]));
+  const settings = { ...(copied as TournamentInput), payBy: null, ...body };
+  if (!currencyRule.holds(settings)) throw new Refusal("invalid", currencyRule.message, "currency");
+  const draft = await insertDraft(work, user, settings);
+  await copyTerrain(work, tournament.id, draft.id);
+  return draft;
+}
 
 export async function publishTournament(change: EventChange) {
   assertNotCancelled(change.tournament);

@@ -65,8 +65,10 @@ function inScope(db: Db, scope: ListingQuery["scope"], user: User | null) {
     .select("tournamentId")
     .where("userId", "=", user.id);
   return eb.or([
-    eb("id", "in", entered.where("status", "in", ["registered", "rejected"])),
+    eb("id", "in", entered.where("status", "in", ["registered", "waitlisted", "rejected"])),
     eb("id", "in", entered.where("seatLoss", "is not", null)),
+    // Until the organizer has returned their money.
+    eb("id", "in", entered.where("paymentStatus", "=", "paid")),
     eb("id", "in", entered.where("status", "=", "requested")).and("access", "!=", "invite"),
     eb("id", "in", validInvitationsOf(db, user).where("status", "=", "sent")).and(unfinished),
   ]);
@@ -93,8 +95,9 @@ function readPlace(groups: Group[], text: string | undefined) {
 /** Somebody who lost their place in a private event keeps its row, without what is private. */
 function asListed(tournament: ListedTournament): ListedTournament {
   const { myRole, invited, myRegistration } = tournament;
-  if (isPublic(tournament) || myRole || invited || myRegistration?.status === "registered")
-    return tournament;
+  const hasPlace =
+    myRegistration?.status === "registered" || myRegistration?.status === "waitlisted";
+  if (isPublic(tournament) || myRole || invited || hasPlace) return tournament;
   return { ...tournament, shutOut: true, description: "", venue: null };
 }
 
@@ -103,12 +106,16 @@ export async function listTournaments(
   user: User | null,
   query: ListingQuery,
 ) {
-  const groups = groupsOf(query, clock.now().toISOString());
+  const now = clock.now().toISOString();
+  const groups = groupsOf(query, now);
   const place = readPlace(groups, query.cursor);
   // Sorted without their texts, of which only the page's own are read.
   const matching = db
     .selectFrom("tournaments")
-    .select(["id", sql<number>`octet_length(description)`.as("bytes")])
+    .select([
+      "id",
+      sql<number>`octet_length(description) + octet_length("paymentInstructions")`.as("bytes"),
+    ])
     .where(eb.and([inScope(db, query.scope, user), ...filtersOf(query)]));
 
   const rows = [];
@@ -142,5 +149,8 @@ export async function listTournaments(
     const record = byId.get(id);
     return record ? { ...record, group } : [];
   });
-  return { items: (await describeTournaments(db, records, user)).map(asListed), nextCursor };
+  return {
+    items: (await describeTournaments({ db, now }, records, user)).map(asListed),
+    nextCursor,
+  };
 }

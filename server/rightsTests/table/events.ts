@@ -34,7 +34,7 @@ async function walkInSeat({ organizer, tournament }: Scene) {
 }
 
 async function holdUnpaidSeat(scene: Scene) {
-  await scene.edit({ priceMinor: 2000, currency: "EUR" });
+  await scene.edit({ priceMinor: 2000, currency: "EUR", payment: "gateway" });
   scene.registrationId = (await scene.cast.player.call(api.join, byId(scene.tournament.id))).id;
 }
 
@@ -52,6 +52,7 @@ export const eventRows = {
 
   listTournaments: plain(anyone, { query: {} }),
   createTournament: plain(signedIn, { body: tournamentBody() }),
+  duplicateTournament: onEvent(organizers, "joined", { body: tournamentBody() }),
   getTournament: onEvent(onlookers, "published"),
   editTournament: onEvent(organizers, "joined", { body: { roundCount: 5 } }),
   deleteDraftTournament: onEvent(owner, "draft"),
@@ -72,6 +73,7 @@ export const eventRows = {
   },
 
   join: onEvent(entrants, "published"),
+  joinWaitlist: onEvent(entrants, "published"),
   getRegistration: onRegistration(playerAndStaff, "joined"),
   withdraw: onRegistration(player, "joined"),
   listPlayers: onEvent(onlookers, "joined"),

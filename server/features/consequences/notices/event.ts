@@ -6,8 +6,10 @@ import { isPublic } from "../../access/rights";
 import { invitationTitle, mailInvitation } from "../../invitations/mail";
 import { sendLetter } from "../../notifications/mail";
 import { notify } from "../../notifications/notify";
+import { loadRegistrations } from "../../registrations/queries";
 import { describeMoves } from "../../tournaments/moves";
 import type { Story } from "../story";
+import { describeRefund } from "./seatNews";
 import { tell, tellAhead } from "./tell";
 
 /** Those who have a seat or wait for one, as far as they can see the event. */
@@ -20,7 +22,9 @@ const loadEntrants = ({ work, tournament }: Story) =>
     .where(
       "status",
       "in",
-      isPublic(tournament) || isOver(tournament) ? ["requested", "registered"] : ["registered"],
+      isPublic(tournament) || isOver(tournament)
+        ? ["requested", "waitlisted", "registered"]
+        : ["waitlisted", "registered"],
     )
     .execute();
 
@@ -42,15 +46,17 @@ export const wasCancelled = (story: Story) =>
 /** Nobody should travel to a cancelled event, so its mail has no switch. */
 async function ofCancellation(story: Story) {
   const { work, tournament } = story;
-  const refunded = new Set(
-    story.seats
-      .filter(({ before }) => before?.paymentStatus === "paid")
-      .map(({ after }) => after.userId),
+  const seats = new Map(story.seats.map(({ before, after }) => [after.userId, before]));
+  const refunds = new Map(
+    (await loadRegistrations(work.db, tournament.id)).map((seat) => [
+      seat.userId,
+      describeRefund(tournament, seats.get(seat.userId) ?? seat, seat),
+    ]),
   );
   const noticeFor = (userId: string) => ({
     userId,
     title: `${tournament.name} is cancelled`,
-    body: `The organizer has cancelled ${tournament.name}.${refunded.has(userId) ? " Your ticket is refunded." : ""}`,
+    body: `The organizer has cancelled ${tournament.name}. ${refunds.get(userId) ?? ""}`.trim(),
     path: screenPaths.event(tournament.id),
   });
   const entrants = await loadEntrants(story);

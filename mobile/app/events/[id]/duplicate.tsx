@@ -1,0 +1,1 @@
+export { DuplicateEventScreen as default } from "../../../views/editor/EditorScreens";

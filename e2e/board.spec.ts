@@ -12,11 +12,17 @@ test("the board needs no sign-in, and follows an event from pairings to final st
 }) => {
   const event = await eventWithPlayers(server, 4, { roundCount: 1 });
   const page = await devices.add(wall);
+  await page.addInitScript(`const request = WakeLock.prototype.request;
+    WakeLock.prototype.request = function (type) {
+      window.keptAwake = type;
+      return request.call(this, type);
+    }`);
   // Before the first round, only its link leads a visitor here.
   await page.goto(screenPaths.eventPage(event.tournament.id, "board"));
   const heading = (name: string) => page.getByRole("heading", { name, exact: true });
   await expect(text(page, "No rounds yet")).toBeVisible();
   await expect(page.getByRole("img", { name: /QR code/ })).toBeVisible();
+  await expect.poll(() => page.evaluate("window.keptAwake")).toBe("screen");
 
   const round = await publishNextRound(event);
   await event.organizer.call(api.startClock, bare(round.id));

@@ -3,7 +3,7 @@ import { api } from "../core/contracts/api";
 import { screenPaths } from "../core/screenPaths";
 import { byId } from "../server/testing/events";
 import { matchAtTableOne } from "../server/testing/matches";
-import { button, expect, field, goTo, test, text, wifi } from "./support";
+import { WRITES, button, expect, field, goTo, tab, test, text, wifi } from "./support";
 
 /** Longer than a double tap, which presses nothing. */
 const BETWEEN_TAPS_MS = 550;
@@ -109,4 +109,32 @@ test("the desk's word, its clock and running scores reach a visitor", async ({
   await button(desk, /^Accept reports/).click();
   await button(desk, "Accept 1 report").click();
   await expect.poll(reload).toMatchObject({ state: "confirmed", vpA: 10, vpB: 19 });
+});
+
+test("a table gets extra minutes, and a repair warns before it gives up the card", async ({
+  server,
+  device,
+}) => {
+  const { tournament, match, ana, organizer } = await matchAtTableOne(server);
+  const body = { side: "a", cell: "primary1", vp: 9, was: null } as const;
+  await ana.call(api.enterCell, { ...byId(match.id), body });
+  const phone = await device(ana, screenPaths.eventPage(tournament.id, "live"));
+  const desk = await device(organizer, screenPaths.match(match.id));
+
+  await button(desk, "Extra minutes").click();
+  wifi(desk).loseReplies({ only: WRITES, times: 1 });
+  await button(desk, "Give extra time").click();
+  await expect(text(phone, "+10 min")).toBeVisible();
+  await expect(text(phone, /19.*10/).first()).toBeVisible();
+
+  await goTo(desk, screenPaths.eventPage(tournament.id, "control"));
+  await button(desk, "Repair").click();
+  await tab(desk, "Exchange two").click();
+  await button(desk, /^Move/).click();
+  await desk.getByText("Bo · Table 1").click();
+  await button(desk, /^To the seat of/).click();
+  await desk.getByText("Di · Table 2").last().click();
+  await expect(text(desk, /^Table 1 has started.*with its scorecard/)).toBeVisible();
+  await button(desk, "Publish the change").click();
+  await expect(button(phone, /^Table 1, Ana against Di, Waiting$/)).toBeVisible();
 });

@@ -1,4 +1,6 @@
+import { api } from "../core/contracts/api";
 import { screenPaths } from "../core/screenPaths";
+import { byId } from "../server/testing/events";
 import { matchAtTableOne } from "../server/testing/matches";
 import { button, expect, test, text } from "./support";
 
@@ -23,7 +25,7 @@ test("acceptance 10: the piece at x 10, y 6 is 10″ from the left and 6″ from
   }
 });
 
-test("the organizer adds a piece to one table, and a near miss still opens it", async ({
+test("the organizer adds a piece to one table, and a near miss or an L around it is no hindrance", async ({
   server,
   device,
 }) => {
@@ -51,6 +53,12 @@ test("the organizer adds a piece to one table, and a near miss still opens it", 
   if (!box) throw new Error("The wall isn't drawn.");
   await phone.mouse.click(box.x + box.width / 2, box.y - 15);
   await expect(phone.getByRole("dialog")).toContainText("Depth0.5″");
+  await phone.keyboard.press("Escape");
+
+  const corner = { shape: "rect", x: 15, y: 10, width: 3, depth: 2, rotationDeg: 0 } as const;
+  await organizer.call(api.addTerrainPiece, { ...byId(tournament.id), body: corner });
+  await button(phone, /3 by 2 inches, 15 from the left/).click();
+  await expect(phone.getByRole("dialog")).toContainText("Width3″");
   await phone.keyboard.press("Escape");
 
   await button(desk, "All tables").click();

@@ -29,7 +29,7 @@ const seats = { table: true, playerAId: true, playerBId: true } as const;
 const names = { nameA: true, nameB: true } as const;
 
 const repairPreviewSchema = z.object({
-  dissolved: z.array(matchSchema.pick({ ...seats, ...names })),
+  dissolved: z.array(matchSchema.pick({ ...seats, ...names, state: true })),
   tables: z.array(
     matchSchema.pick({ ...seats, ...names, factionA: true, factionB: true }).extend({
       violations: z.array(pairingRuleSchema),

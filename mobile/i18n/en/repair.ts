@@ -28,6 +28,10 @@ export const repair = {
   secondBye: "Has had a bye",
   byeGoes: "The dropped player's bye is removed.",
   emptied: { one: "Table %{tables} is left empty.", other: "Tables %{tables} are left empty." },
+  underWay: {
+    one: "Table %{tables} has started. Its game is given up, with its scorecard.",
+    other: "Tables %{tables} have started. Their games are given up, with their scorecards.",
+  },
   told: { one: "Only this player is told.", other: "Only these %{count} players are told." },
   publish: "Publish the change",
   done: "Round %{number} is repaired.",

@@ -100,6 +100,7 @@ export function RepairOutcome({ round, request, onDone }: Props) {
   const emptied = dissolved.flatMap(({ table, playerBId }) =>
     playerBId && !reused.has(table) ? table : [],
   );
+  const underWay = dissolved.flatMap(({ table, state }) => (state === "inPlay" ? table : []));
   const told = tables.length + tables.filter(({ playerBId }) => playerBId).length;
   const shown = tables.map(({ table, playerAId, playerBId }) => ({ table, playerAId, playerBId }));
   const notes = [
@@ -119,6 +120,12 @@ export function RepairOutcome({ round, request, onDone }: Props) {
         </Section>
       )}
       <Text quiet>{notes.filter(Boolean).join(" ") || t("repair.byeGoes")}</Text>
+      {underWay.length > 0 && (
+        <Notice
+          tone="attention"
+          message={t("repair.underWay", { count: underWay.length, tables: listInWords(underWay) })}
+        />
+      )}
       <ActionError error={repair.error} />
       <Button
         icon={Send}

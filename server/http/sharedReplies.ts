@@ -5,7 +5,7 @@ import type { z } from "zod";
 import type { Endpoint, ReplyOf } from "../../core/contracts/endpoint";
 
 interface Entry {
-  version: number;
+  version: number | string;
   reply: Promise<object>;
 }
 
@@ -25,7 +25,7 @@ export class SharedReplies {
   get<E extends Endpoint & { reply: z.ZodType<object> }, Reply extends ReplyOf<E> & object>(
     endpoint: E,
     id: string,
-    { version }: { version: number },
+    { version }: Pick<Entry, "version">,
     load: () => Promise<Reply>,
   ) {
     const key = `${endpoint.path} ${id}`;

@@ -40,6 +40,17 @@ test("the first entry starts the game, and later ones leave the shared replies v
   assert.deepEqual([after.version, after.sequence], [version, sequence]);
 });
 
+test("the running scores hold each entry as soon as it is answered", async (t) => {
+  const { round, match, ana, enter } = await tableWithCard(await useServer(t));
+  const vpA = async () =>
+    runningScoreOf((await ana.call(api.getRunningScores, byId(round.id))).scores, match.id)?.vpA;
+  assert.equal(await vpA(), undefined);
+  await enter(ana, "primary1", 5);
+  assert.equal(await vpA(), 15);
+  await enter(ana, "primary1", 3, 5);
+  assert.equal(await vpA(), 13);
+});
+
 test("of two entries for one cell at the same moment, one is refused as stale", async (t) => {
   const { ana, bo, enter } = await tableWithCard(await useServer(t));
   const outcomes = await Promise.allSettled([enter(ana, "primary2", 5), enter(bo, "primary2", 10)]);

@@ -8,7 +8,7 @@ import { afterStart, assertHasOpponent } from "../../../core/matches/transitions
 import type { Db } from "../../db/database";
 import { prepared } from "../../db/prepared";
 import { record } from "../../happenings";
-import { type Write, read, writeAside } from "../access/calls";
+import { type Read, type Write, read, writeAside } from "../access/calls";
 import { lockTournament } from "../access/records";
 import { findPlayableMatch } from "./play";
 import { findMatch } from "./queries";
@@ -44,6 +44,29 @@ async function loadRunningScores(db: Db, roundId: string) {
   return asRunningScores(rows.map(({ cells, ...row }) => ({ ...row, ...readSheet(cells) })));
 }
 
+const countEntries = prepared((db, roundId: string) =>
+  db
+    .selectFrom("scorecards")
+    .innerJoin("matches", "matches.id", "matchId")
+    .select((eb) => eb.fn.sum<number | null>("scorecards.version").as("entries"))
+    .where("roundId", "=", roundId),
+);
+
+/** Entries leave the tournament's version alone, so the reply is shared until the next of either. */
+async function readRunningScores({
+  context,
+  db,
+  params,
+  tournament,
+}: Read<typeof api.getRunningScores>) {
+  const [counted] = await countEntries(db, params.id);
+  const version = `${tournament.version} ${counted?.entries}`;
+  return context.shared.get(api.getRunningScores, params.id, { version }, async () => ({
+    tournamentId: tournament.id,
+    scores: await loadRunningScores(db, params.id),
+  }));
+}
+
 async function enterCell(change: Write<typeof api.enterCell>) {
   const { work, body: entry } = change;
   const match = await findPlayableMatch(change);
@@ -71,9 +94,6 @@ export const scorecardRoutes = [
   read(api.getScorecard, async ({ db, params }) =>
     loadScorecard(db, await findMatch(db, params.id)),
   ),
-  read(api.getRunningScores, async ({ db, params, tournament }) => ({
-    tournamentId: tournament.id,
-    scores: await loadRunningScores(db, params.id),
-  })),
+  read(api.getRunningScores, readRunningScores),
   writeAside(api.enterCell, enterCell),
 ];

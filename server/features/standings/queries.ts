@@ -16,7 +16,7 @@ export const selectResults = (db: Db, tournamentId: string) =>
     .where("matches.state", "=", "confirmed")
     .where("rounds.state", "!=", "draft");
 
-export const loadResults = (db: Db, tournamentId: string) =>
+const loadResults = (db: Db, tournamentId: string) =>
   selectResults(db, tournamentId).select("matches.version").execute();
 
 /** The whole field best first, dropped players included. */

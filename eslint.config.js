@@ -4,6 +4,7 @@ import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
 import { readdirSync } from "node:fs";
 import { builtinModules } from "node:module";
+import { basename } from "node:path";
 import typescript from "typescript-eslint";
 import { hermesLimits } from "./tools/hermesLint.js";
 
@@ -67,6 +68,16 @@ const featureLayers = features.slice(0, -1).map((feature, index) =>
   }),
 );
 
+const FILE_NAME = /^([a-z\d][a-zA-Z\d]*\..+|[A-Z][a-zA-Z\d]*\.(.+\.)?tsx)$/;
+const oneCase = {
+  create: (context) => ({
+    Program(node) {
+      if (FILE_NAME.test(basename(context.filename))) return;
+      context.report({ node, message: "Name a file in camelCase, or a component in PascalCase." });
+    },
+  }),
+};
+
 export default typescript.config(
   { ignores: ["**/dist/", "**/.expo/", "data/", "test-results/", "playwright-report/"] },
   js.configs.recommended,
@@ -106,6 +117,12 @@ export default typescript.config(
     },
   },
   hermesLimits,
+  {
+    // A route's file is named by its address.
+    ignores: ["mobile/app/**"],
+    plugins: { names: { rules: { "one-case": oneCase } } },
+    rules: { "names/one-case": "error" },
+  },
   { files: ["**/*.{js,mjs,cjs}"], languageOptions: { globals: globals.node } },
   {
     files: ["mobile/**"],

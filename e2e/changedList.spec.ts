@@ -16,7 +16,7 @@ import { addUnit, addUnitTo, eventWithSubmittedList, listRow, saveList } from ".
 const ALERT = "List changed for Winter Open";
 const BADGE = "Changed after submit";
 
-test("acceptance 3: a submitted list is edited, the alert shows, and Resubmit clears it", async ({
+test("a submitted list is edited, the alert shows, and Resubmit clears it", async ({
   server,
   device,
 }) => {
@@ -134,7 +134,7 @@ test("restoring the submitted version clears the alert, and can be undone", asyn
   expect((await ada.call(api.listLists, { query: {} })).items).toHaveLength(1);
 });
 
-test("scenario 16: each event has its own alert, and Resubmit all clears the rest", async ({
+test("each event has its own alert, and Resubmit all clears the rest", async ({
   server,
   device,
 }) => {

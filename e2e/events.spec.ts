@@ -13,7 +13,7 @@ import { button, expect, field, test, text } from "./support";
 const confirm = (page: Page, name: string) =>
   page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
 
-test("acceptance 2: a fifth player is refused by an event for four", async ({ server, device }) => {
+test("a fifth player is refused by an event for four", async ({ server, device }) => {
   const organizer = await device(await server.signUp("Olivia"));
   await expect(text(organizer, "No tournaments yet")).toBeVisible();
   await button(organizer, "Create").click();

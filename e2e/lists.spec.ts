@@ -11,10 +11,7 @@ const RED = "rgb(194, 31, 31)";
 
 const listsOf = async (owner: Person) => (await owner.call(api.listLists, { query: {} })).items;
 
-test("acceptance 1: the empty state, and a total over the limit in red", async ({
-  server,
-  device,
-}) => {
+test("the empty state, and a total over the limit in red", async ({ server, device }) => {
   const ada = await server.signUp("Ada");
   const page = await device(ada, "/lists");
   await expect(text(page, "Build or import your first list.")).toBeVisible();

@@ -34,10 +34,7 @@ function watchReloads(page: Page) {
   return loads;
 }
 
-test("acceptance 7: Start on one device shows the table in play on another", async ({
-  server,
-  device,
-}) => {
+test("Start on one device shows the table in play on another", async ({ server, device }) => {
   const { event, table, path } = await openRound(server, 4);
   const watcher = await device(event.player(table(2).playerAId), path);
   const player = await device(event.player(table(1).playerAId), path);

@@ -20,10 +20,7 @@ const SCORES = { only: /^POST .*\/score$/ };
 const isSavedOnDevice = (page: Page, wanted: string) =>
   expect.poll(() => page.evaluate(() => localStorage.getItem("cache"))).toContain(wanted);
 
-test("acceptance 8: 72–60, confirmed by both players, gives the first 3 points", async ({
-  server,
-  device,
-}) => {
+test("72–60, confirmed by both players, gives the first 3 points", async ({ server, device }) => {
   const { tournament, match, ana, bo } = await matchAtTableOne(server);
   const path = screenPaths.match(match.id);
   const [anasPhone, bosPhone] = [await device(ana, path), await device(bo, path)];
@@ -42,10 +39,7 @@ test("acceptance 8: 72–60, confirmed by both players, gives the first 3 points
   await expect(button(standings, /^Rank 1, Ana, 3 points/)).toBeVisible();
 });
 
-test("acceptance 12: a score entered offline is pending, then delivered", async ({
-  server,
-  device,
-}) => {
+test("a score entered offline is pending, then delivered", async ({ server, device }) => {
   const { match, ana, reload } = await matchAtTableOne(server);
   const page = await device(ana, screenPaths.match(match.id));
   await expect(button(page, "Start game")).toBeVisible();
@@ -60,7 +54,7 @@ test("acceptance 12: a score entered offline is pending, then delivered", async 
   expect((await reload()).reportA).toEqual({ vpA: 72, vpB: 60 });
 });
 
-test("scenario 14: an offline score survives a restart and a lost reply, and counts once", async ({
+test("an offline score survives a restart and a lost reply, and counts once", async ({
   server,
   device,
 }) => {
@@ -106,7 +100,7 @@ test("a match never opened before opens offline from the last known round", asyn
   await expect(button(page, /10 from the left, 6 from the top/)).toBeVisible();
 });
 
-test("scenario 15: the organizer's result stands, and the player sees both on any screen", async ({
+test("the organizer's result stands, and the player sees both on any screen", async ({
   server,
   device,
 }) => {

@@ -22,10 +22,7 @@ async function signInAndListen(page: Page, person: Person) {
   return frames;
 }
 
-test("acceptance 11: with matchStarted off, an opponent's Start sends no push", async ({
-  server,
-  device,
-}) => {
+test("with matchStarted off, an opponent's Start sends no push", async ({ server, device }) => {
   const { match, ana, bo, reload } = await matchAtTableOne(server);
   const anas = await device(null);
   const frames = await signInAndListen(anas, ana);

@@ -20,10 +20,7 @@ async function publish(page: Page, round: number) {
   await expect(button(page, new RegExp(`^Close round ${round}`))).toBeVisible();
 }
 
-test("acceptance 4: five players get two matches and a bye, which is a win", async ({
-  server,
-  device,
-}) => {
+test("five players get two matches and a bye, which is a win", async ({ server, device }) => {
   const event = await eventWithPlayers(server, 5);
   const page = await device(event.organizer, control(event));
   await button(page, "Generate pairings").click();
@@ -38,7 +35,7 @@ test("acceptance 4: five players get two matches and a bye, which is a win", asy
   ).toBeVisible();
 });
 
-test("acceptance 5: no pair of round 1 meets again in round 2", async ({ server, device }) => {
+test("no pair of round 1 meets again in round 2", async ({ server, device }) => {
   const event = await eventWithPlayers(server, 4);
   // Two draws rank each player right beside their first opponent.
   const first = await playRound(event, ({ table }) => ({ vpA: 20 * table, vpB: 20 * table }));
@@ -53,10 +50,7 @@ test("acceptance 5: no pair of round 1 meets again in round 2", async ({ server,
   expect(new Set(pairs).size).toBe(4);
 });
 
-test("acceptance 6: with the faction rule off, a mirror match is not flagged", async ({
-  server,
-  device,
-}) => {
+test("with the faction rule off, a mirror match is not flagged", async ({ server, device }) => {
   const event = await eventWithPlayers(server, 2, {
     pairingRules: [
       { rule: "repeat", enabled: true },
@@ -127,10 +121,7 @@ test("a swap is costed, undone, made again, and published as shown", async ({ se
   expect(tablesOf(await latestRound(event))).toEqual(["F–E", "C–A", "D–B"]);
 });
 
-test("scenario 11: a double tap on Generate or Publish takes one step", async ({
-  server,
-  device,
-}) => {
+test("a double tap on Generate or Publish takes one step", async ({ server, device }) => {
   const event = await eventWithPlayers(server, 8);
   const page = await device(event.organizer, control(event));
   await button(page, "Generate pairings").dblclick();

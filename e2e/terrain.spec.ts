@@ -4,7 +4,7 @@ import { byId } from "../server/testing/events";
 import { matchAtTableOne } from "../server/testing/matches";
 import { button, expect, test, text } from "./support";
 
-test("acceptance 10: the piece at x 10, y 6 is 10″ from the left and 6″ from the top", async ({
+test("the piece at x 10, y 6 is 10″ from the left and 6″ from the top", async ({
   server,
   device,
 }) => {

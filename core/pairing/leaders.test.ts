@@ -10,7 +10,7 @@ function blamed(players: PairingPlayer[], rules = enabled(...RULES)) {
 const leadersShare = (details: Partial<PairingPlayer>) =>
   afterTwoRounds({ A: details, E: details });
 
-test("scenario 10: the rule that splits the only two unbeaten players is named", () => {
+test("the rule that splits the only two unbeaten players is named", () => {
   assert.deepEqual(blamed(leadersShare({ nationality: "SE" })), ["nationality"]);
 });
 

@@ -14,7 +14,7 @@ test("tables are numbered from the top, whatever is fixed for players who aren't
   assert.deepEqual(numbers({ Z: 1 }), [1, 2, 3, 4]);
 });
 
-test("scenario 12: a fixed player keeps their table, and two who meet get the lower number", () => {
+test("a fixed player keeps their table, and two who meet get the lower number", () => {
   assert.deepEqual(numbers({ F: 1 }), [2, 3, 1, 4]);
   assert.deepEqual(numbers({ G: 10, H: 2 }), [1, 3, 4, 2]);
 });

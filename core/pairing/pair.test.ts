@@ -9,7 +9,7 @@ import { seededDraw, shuffled } from "./testing/random";
 const rules = enabled(...RULES);
 const event = { rules, homeNation: 60, topFaction: 40 };
 
-test("scenario 2: players who have met are both paired down", () => {
+test("players who have met are both paired down", () => {
   const pairing = pairPlayers({ players: afterTwoRounds(), rules });
   assert.equal(tablesOf(pairing), "AE CF DB");
   assert.deepEqual(
@@ -19,7 +19,7 @@ test("scenario 2: players who have met are both paired down", () => {
   assert.deepEqual([pairing.penalty, pairing.movement], [0, 2]);
 });
 
-test("scenario 4: a round that must repeat is paired, and its repeats are flagged", () => {
+test("a round that must repeat is paired, and its repeats are flagged", () => {
   const rounds = playEvent(
     { ...event, size: 4, rounds: 4, rules: enabled("repeat") },
     seededDraw(1),
@@ -30,7 +30,7 @@ test("scenario 4: a round that must repeat is paired, and its repeats are flagge
   );
 });
 
-test("scenario 5: byes go round evenly", () => {
+test("byes go round evenly", () => {
   const byes = (size: number, rounds: number) =>
     playEvent({ ...event, size, rounds }, seededDraw(2))
       .map((round) => pairPlayers(round).bye)
@@ -39,7 +39,7 @@ test("scenario 5: byes go round evenly", () => {
   assert.deepEqual(byes(3, 6), ["p0", "p0", "p1", "p1", "p2", "p2"]);
 });
 
-test("scenario 6: an unknown faction or nationality matches nothing", () => {
+test("an unknown faction or nationality matches nothing", () => {
   for (const unknown of [null, ""]) {
     const players = ["A", "B"].map((id) => player(id, { faction: unknown, nationality: unknown }));
     assert.deepEqual(pairPlayers({ players, rules }).tables[0]?.violations, []);

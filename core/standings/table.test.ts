@@ -24,7 +24,7 @@ const everyOrder = <Item>(items: Item[]): Item[][] =>
         everyOrder(items.filter((other) => other !== item)).map((rest) => [item, ...rest]),
       );
 
-test("scenario 1: the table comes out the same in all 720 orders of entry", () => {
+test("the table comes out the same in all 720 orders of entry", () => {
   const orders = everyOrder(historyH);
   assert.equal(orders.length, 720);
   for (const results of orders) {

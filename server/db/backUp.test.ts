@@ -1,5 +1,6 @@
+import Database from "better-sqlite3";
 import assert from "node:assert/strict";
-import { readdirSync, writeFileSync } from "node:fs";
+import { readdirSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { type TestContext, test } from "node:test";
 import { api } from "../../core/contracts/api";
@@ -115,4 +116,26 @@ test("a failed migration leaves the database as it was", async (t) => {
   t.after(close);
   assert.deepEqual(await appliedMigrations(db), Object.keys(migrations));
   assert.ok(!("later" in (await dumpOf(db))));
+});
+
+test("a backup larger than the heap is restored, and made", async (t) => {
+  const folder = useFolder(t);
+  const [large, again] = [join(folder, "large.sqlite"), join(folder, "again.sqlite")];
+  const server = await useServer(t);
+  const { id } = await server.signUp();
+  await backUp(server.context.db, large);
+  const database = new Database(large);
+  database
+    .prepare(
+      `with recursive n(i) as (select 1 union all select i + 1 from n where i < 500)
+       insert into notifications (id, userId, type, title, body, path, createdAt)
+       select i, ?, 'pairing', '', hex(randomblob(100000)), '', '2027' from n`,
+    )
+    .run(id);
+  database.close();
+
+  const storage = { ...(await useStorage(t)), NODE_OPTIONS: "--max-old-space-size=80" };
+  assert.equal((await runCommand(["restore", large], storage)).status, 0);
+  assert.equal((await runCommand(["backup", again], storage)).status, 0);
+  assert.ok(statSync(again).size > 100_000_000);
 });

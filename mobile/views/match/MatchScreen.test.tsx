@@ -51,7 +51,7 @@ async function typeScore(ana: string, bo: string) {
   fireEvent.changeText(screen.getByLabelText("VP for Bo"), bo);
 }
 
-test("scenario 13: the second-listed player's 72 goes beside their own name", async () => {
+test("the second-listed player's 72 goes beside their own name", async () => {
   const server = answer(api.scoreMatch, ({ body }) => afterReport(aMatch(), "b", body, NOW));
   await openAs("bo", aMatch());
   await typeScore("60", "72");

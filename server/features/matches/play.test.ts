@@ -47,7 +47,7 @@ test("followers hear each step of a match once, however often it is tapped", asy
   await socket.next("standingsUpdated");
 });
 
-test("scenario 13: the second-listed player's 72 to 60 is their win", async (t) => {
+test("the second-listed player's 72 to 60 is their win", async (t) => {
   const server = await useServer(t);
   const { tournament, ana, bo, score } = await matchAtTableOne(server);
   await score(bo, 60, 72);
@@ -56,7 +56,7 @@ test("scenario 13: the second-listed player's 72 to 60 is their win", async (t) 
   assert.deepEqual(await leaderOf(server, tournament.id), ["Bo", 3]);
 });
 
-test("scenario 14: a report sent again after a lost reply is applied once", async (t) => {
+test("a report sent again after a lost reply is applied once", async (t) => {
   const server = await useServer(t);
   const { ana, bo, score } = await matchAtTableOne(server);
   const first = await score(ana, 72, 60, "queued");
@@ -71,7 +71,7 @@ test("scenario 14: a report sent again after a lost reply is applied once", asyn
   assert.deepEqual(await score(ana, 72, 60, "queued"), confirmed);
 });
 
-test("scenario 15: a queued score never overwrites the organizer's result", async (t) => {
+test("a queued score never overwrites the organizer's result", async (t) => {
   const { organizer, ana, score, reload } = await matchAtTableOne(await useServer(t));
   const ruled = await score(organizer, 50, 55);
   for (const person of [ana, ana, organizer]) {

@@ -10,7 +10,7 @@ import { pay } from "../../testing/tickets";
 import { useServer } from "../../testing/useServer";
 import { DAY_MS } from "../../time";
 
-test("scenario 18: of twenty who join at once for the last seat, one gets it", async (t) => {
+test("of twenty who join at once for the last seat, one gets it", async (t) => {
   const server = await useServer(t);
   const { tournament } = await eventWithPlayers(server, 1, { playerLimit: 2 });
   const crowd = await Promise.all(Array.from({ length: 20 }, () => server.signUp()));
@@ -18,7 +18,7 @@ test("scenario 18: of twenty who join at once for the last seat, one gets it", a
   assert.deepEqual(endings, { ok: 1, full: 19 });
 });
 
-test("scenario 19: two taps on Join make one registration", async (t) => {
+test("two taps on Join make one registration", async (t) => {
   const server = await useServer(t);
   const { tournament } = await eventWithPlayers(server, 1, { playerLimit: 2 });
   const ann = await server.signUp();

@@ -67,7 +67,7 @@ test("the owner and the organizer hear of it on a round, and other players don't
   assert.ok(!(await others.drain()).some(({ type }) => type === "listChanged"));
 });
 
-test("scenario 16: one list in two events alerts in both, and each is resubmitted alone", async (t) => {
+test("one list in two events alerts in both, and each is resubmitted alone", async (t) => {
   const { p, list, organizer, isChanged } = await submittedEvent(t);
   const other = await publishEvent(organizer, { name: "Spring Open" });
   const { id } = await p.call(api.join, byId(other.id));

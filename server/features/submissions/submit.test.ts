@@ -60,7 +60,7 @@ test("only the version that the player saw is submitted, and a replay acts once"
   assert.deepEqual([replayed.submittedHash, replayed.listChanged], [second.contentHash, true]);
 });
 
-test("scenario 17: a reopened list is taken once, and only from that player", async (t) => {
+test("a reopened list is taken once, and only from that player", async (t) => {
   const server = await useServer(t);
   const { organizer, player } = await eventWithPlayers(server, ["P", "Q"]);
   const [p, q] = [player("P"), player("Q")];

@@ -73,7 +73,7 @@ test("a seat and its coupon use are held for 15 minutes, across a restart", asyn
   assert.equal((await pay(player("Bob"), { couponCode: "HALF" })).payment?.amountMinor, 1000);
 });
 
-test("scenario 18: of twenty who use the last coupon at once, one gets it", async (t) => {
+test("of twenty who use the last coupon at once, one gets it", async (t) => {
   const { players, organizer, at, addCoupon } = await paidEvent(t, 20);
   await addCoupon("LAST", 50);
   const endings = await tally(players.map((each) => pay(each, { couponCode: "LAST" })));
@@ -81,7 +81,7 @@ test("scenario 18: of twenty who use the last coupon at once, one gets it", asyn
   assert.equal((await organizer.call(api.listCoupons, at)).items[0]?.uses, 1);
 });
 
-test("scenario 19: several taps on Pay make one payment", async (t) => {
+test("several taps on Pay make one payment", async (t) => {
   const { player, bank, addCoupon } = await paidEvent(t, ["Ann"]);
   await addCoupon("HALF", 50);
   const tap = () => pay(player("Ann"), { couponCode: "HALF" });
@@ -91,7 +91,7 @@ test("scenario 19: several taps on Pay make one payment", async (t) => {
   assert.deepEqual(bank.refunds, []);
 });
 
-test("scenario 20: a payment that arrives after its seat was taken is refunded", async (t) => {
+test("a payment that arrives after its seat was taken is refunded", async (t) => {
   const { server, at, player, bank, playerCount } = await paidEvent(t, ["Ann", "Bob"], 2);
   await pay(player("Bob"));
   bank.answer = "pending";

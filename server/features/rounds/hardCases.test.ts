@@ -42,12 +42,12 @@ async function violationsOf(event: TestEvent, roundId: string) {
 const stateOf = async ({ organizer, tournament }: TestEvent) =>
   (await organizer.call(api.getTournament, byId(tournament.id))).state;
 
-test("scenario 2: two players who have met are both paired down", async (t) => {
+test("two players who have met are both paired down", async (t) => {
   const event = await afterHistory(t);
   assert.deepEqual(tablesOf(await generateNextRound(event)), ["A–E", "C–F", "D–B"]);
 });
 
-test("scenario 3: a drop survives a restart, and the lowest player gets the bye", async (t) => {
+test("a drop survives a restart, and the lowest player gets the bye", async (t) => {
   const event = await afterHistory(t);
   await event.player("C").call(api.dropPlayer, byId(event.player("C").registrationId));
   await event.server.stop();
@@ -55,7 +55,7 @@ test("scenario 3: a drop survives a restart, and the lowest player gets the bye"
   assert.deepEqual(tablesOf(await generateNextRound(event)), ["A–E", "D–B", "F"]);
 });
 
-test("scenario 4: unavoidable repeats are flagged, and the event goes on", async (t) => {
+test("unavoidable repeats are flagged, and the event goes on", async (t) => {
   const event = await eventWithPlayers(await useServer(t), 4, { roundCount: 4 });
   for (const expected of [[], [], [], ["repeat"]]) {
     const { id } = await generateNextRound(event);
@@ -69,7 +69,7 @@ for (const [count, roundCount, each] of [
   [5, 5, 1],
   [3, 6, 2],
 ] as const) {
-  test(`scenario 5: ${count} players in ${roundCount} rounds have ${each} bye each`, async (t) => {
+  test(`${count} players in ${roundCount} rounds have ${each} bye each`, async (t) => {
     const event = await eventWithPlayers(await useServer(t), count, { roundCount });
     const byes: string[] = [];
     for (let round = 0; round < roundCount; round++) {
@@ -80,14 +80,14 @@ for (const [count, roundCount, each] of [
   });
 }
 
-test("scenario 6: two players without a list are not of the same faction", async (t) => {
+test("two players without a list are not of the same faction", async (t) => {
   const event = await eventWithPlayers(await useServer(t), 2, { pairingRules: factionFirst });
   const { id, matches } = await generateNextRound(event);
   assert.equal(matches.length, 1);
   assert.deepEqual(await violationsOf(event, id), [[]]);
 });
 
-test("scenario 7: with one player left, generating is refused and the event can end", async (t) => {
+test("with one player left, generating is refused and the event can end", async (t) => {
   const event = await eventWithPlayers(await useServer(t), 4);
   await playRound(event);
   for (const { registrationId } of event.players.slice(1)) {
@@ -100,7 +100,7 @@ test("scenario 7: with one player left, generating is refused and the event can 
   assert.equal((await event.organizer.call(api.listRounds, byId(ended.id))).items.length, 1);
 });
 
-test("scenario 8: a correction moves the standings and leaves a published round", async (t) => {
+test("a correction moves the standings and leaves a published round", async (t) => {
   const event = await afterHistory(t);
   const third = await publishNextRound(event);
   const match = event.rounds[0].matches.find(({ nameA }) => nameA === "A");
@@ -112,7 +112,7 @@ test("scenario 8: a correction moves the standings and leaves a published round"
   assert.deepEqual(await event.organizer.call(api.getRound, byId(third.id)), third);
 });
 
-test("scenario 9: after round 1 is taken back, joining and generating work again", async (t) => {
+test("after round 1 is taken back, joining and generating work again", async (t) => {
   const server = await useServer(t);
   const event = await eventWithPlayers(server, 3);
   const latecomer = await server.signUp("Late");
@@ -129,7 +129,7 @@ test("scenario 9: after round 1 is taken back, joining and generating work again
   assert.ok(items.every(({ points }) => points === 0));
 });
 
-test("scenario 10: the preview names the rule that splits the unbeaten players", async (t) => {
+test("the preview names the rule that splits the unbeaten players", async (t) => {
   const event = await eventWithPlayers(await useServer(t), [..."ABCD"], {
     pairingRules: factionFirst,
   });
@@ -144,7 +144,7 @@ test("scenario 10: the preview names the rule that splits the unbeaten players",
   assert.deepEqual((await previewOf(event, round.id)).rulesSplittingLeaders, ["faction"]);
 });
 
-test("scenario 11: two taps on any step of a round act once", async (t) => {
+test("two taps on any step of a round act once", async (t) => {
   const event = await eventWithPlayers(await useServer(t), 12);
   const { organizer, tournament, players } = event;
   async function twice<Reply>(tap: () => Promise<Reply>) {
@@ -185,7 +185,7 @@ test("scenario 11: two taps on any step of a round act once", async (t) => {
   assert.equal((await organizer.call(api.listRounds, byId(tournament.id))).items.length, 1);
 });
 
-test("scenario 12: a fixed table holds every round, and the lower of two wins", async (t) => {
+test("a fixed table holds every round, and the lower of two wins", async (t) => {
   const event = await eventWithPlayers(await useServer(t), [..."ABCDEFGH"], { roundCount: 4 });
   const fix = (name: string, table: number) =>
     event.organizer.call(api.fixTable, {

@@ -34,10 +34,28 @@ function exportWebApp() {
   cpSync("mobile/dist", WEB, { recursive: true });
 }
 
+const addressesOf = (pattern: RegExp) =>
+  filesIn(WEB)
+    .map((file) => `/${relative(WEB, file).replaceAll(sep, "/")}`)
+    .filter((address) => pattern.test(address));
+
+/**
+ * Expo's page waits for the code that its chunks share before it runs any. Here the page only
+ * names the chunks, and mobile/web/chunks.ts fetches each in its turn.
+ */
+function nameChunksInPage() {
+  const chunks = { screens: /\/(__common|App)-\w+\.js$/, later: /\/laterViews-\w+\.js$/ };
+  const tags = Object.entries(chunks).map(
+    ([name, pattern]) => `<meta name="chunk-${name}" content="${addressesOf(pattern).join(" ")}">`,
+  );
+  const page = readFileSync(join(WEB, "index.html"), "utf8")
+    .replace(/<script src="[^"]*\/__common-[^>]*><\/script>/, "")
+    .replace("</head>", `${tags.join("")}</head>`);
+  writeFileSync(join(WEB, "index.html"), page);
+}
+
 function buildServiceWorker(version: string) {
-  const files = filesIn(WEB)
-    .filter((file) => /\.(js|css|ttf)$/.test(file))
-    .map((file) => `/${relative(WEB, file).replaceAll(sep, "/")}`);
+  const files = addressesOf(/\.(js|css|ttf)$/);
   buildSync({
     entryPoints: ["mobile/serviceWorker.js"],
     outfile: join(WEB, "serviceWorker.js"),
@@ -73,6 +91,7 @@ if (!existsSync(STAMP) || readFileSync(STAMP, "utf8") !== version) {
   console.log("Building the web app.");
   rmSync(STAMP, { force: true });
   exportWebApp();
+  nameChunksInPage();
   buildServiceWorker(version);
   precompress();
   writeFileSync(STAMP, version);

@@ -1,4 +1,4 @@
-import type { Match, Score } from "../contracts/matches";
+import type { Match, Result, Score } from "../contracts/matches";
 
 export type Side = "a" | "b";
 
@@ -40,3 +40,6 @@ export const scoreOf = ({ vpA, vpB }: Pick<Match, "vpA" | "vpB">): Score | null 
 
 export const isSameScore = (one: Score | null, other: Score | null) =>
   one !== null && one.vpA === other?.vpA && one.vpB === other.vpB;
+
+export const scoreIn = (result: Result | null | undefined) =>
+  result && !("forfeit" in result) ? result : undefined;

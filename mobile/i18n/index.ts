@@ -17,6 +17,9 @@ const i18n = new I18n(
   { locale: getLocales()[0]?.languageTag ?? "en", defaultLocale: "en", enableFallback: true },
 );
 
+// The library's own rule for English comes with those of 200 other languages.
+i18n.pluralization.register("default", (_i18n, count) => [count === 1 ? "one" : "other"]);
+
 // The library fills placeholders one after another, so it would expand a name such as "%{count}".
 i18n.interpolate = (_i18n, phrase, { params }) =>
   phrase.replace(/%\{(\w+)\}/g, (placeholder, name: string) => String(params[name] ?? placeholder));

@@ -33,6 +33,23 @@
       #root {
         display: flex;
       }
+      #opening {
+        display: grid;
+        gap: 16px;
+        margin: auto;
+        font: 16px system-ui;
+        text-align: center;
+      }
+      #opening a {
+        padding: 12px;
+        animation: hidden 20s steps(1);
+      }
+      @keyframes hidden {
+        from,
+        to {
+          visibility: hidden;
+        }
+      }
       :focus-visible {
         outline: 2px solid #6b84f5;
         outline-offset: -2px;
@@ -41,6 +58,11 @@
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p id="opening" role="status">
+        Loading…
+        <a href="">Try again</a>
+      </p>
+    </div>
   </body>
 </html>

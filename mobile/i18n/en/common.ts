@@ -9,6 +9,7 @@ export const common = {
   delete: "Delete",
   done: "Done",
   loading: "Loading",
+  stillLoading: "This part of the app has yet to download. It opens once your connection is back.",
   remove: "Remove",
   retry: "Retry",
   save: "Save",

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { api } from "../../../core/contracts/api";
 import type { Match } from "../../../core/contracts/matches";
 import { BATTLE_ROUNDS } from "../../../core/matches/scorecard";
-import { type Side, otherSide, seatOf, vpOf } from "../../../core/matches/sides";
+import { type Side, otherSide, scoreIn, seatOf, vpOf } from "../../../core/matches/sides";
 import { type Step, nextStep } from "../../../core/matches/step";
 import { screenPaths } from "../../../core/screenPaths";
 import { Button, type ButtonProps, Column, Row, Text } from "../../components";
@@ -16,7 +16,6 @@ import { usePendingScore } from "../../models/scores";
 import { ActionError } from "../shared/ActionError";
 import { useSignInGate } from "../shared/useSignInGate";
 import { ScoreSheet } from "./ScoreSheet";
-import { scoreIn } from "./useScoreForm";
 import { useSendScore } from "./useSendScore";
 import { describeScore } from "./wording";
 

@@ -1,5 +1,5 @@
 import type { Match, Score } from "../../../core/contracts/matches";
-import { type Side, scoreOf } from "../../../core/matches/sides";
+import { type Side, scoreIn, scoreOf } from "../../../core/matches/sides";
 import { Notice } from "../../components";
 import { t } from "../../i18n";
 import { usePendingScore } from "../../models/scores";
@@ -7,7 +7,7 @@ import { ReportCards } from "./ReportCards";
 import { RulingButton } from "./RulingButton";
 import { ScoreFields } from "./ScoreFields";
 import type { Ruling } from "./useRuling";
-import { asTyped, scoreIn, useScoreForm } from "./useScoreForm";
+import { asTyped, useScoreForm } from "./useScoreForm";
 
 interface Props {
   match: Match;

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useRef } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
-import { type Result, type Score, scoreSchema } from "../../../core/contracts/matches";
+import { type Score, scoreSchema } from "../../../core/contracts/matches";
 
 // An empty field must not count as 0.
 const typedNumber = z.string().transform((text) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN));
@@ -18,9 +18,6 @@ export const asTyped = (score: Score | null | undefined) => ({
   vpA: String(score?.vpA ?? ""),
   vpB: String(score?.vpB ?? ""),
 });
-
-export const scoreIn = (result: Result | null | undefined) =>
-  result && !("forfeit" in result) ? result : undefined;
 
 /**
  * Until something is typed, the fields follow `standing`, which another device may change.

@@ -1,11 +1,9 @@
-import { useEffect } from "react";
 import ErrorBoundary from "react-native-error-boundary";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { BannerProvider, RootView, ThemeProvider } from "../../components";
 import { DataProvider } from "../../models/DataProvider";
 import { useFreshUser } from "../../models/account";
 import { useThemePreference } from "../../models/theme";
-import { registerServiceWorker } from "../../utils/registerServiceWorker";
 import { useServerAddress } from "../../utils/serverAddress";
 import { DemoBar } from "../demo/DemoBar";
 import { RefusedCall } from "../desk/RefusedCall";
@@ -45,7 +43,6 @@ function Content() {
 
 export function AppRoot() {
   const theme = useThemePreference();
-  useEffect(registerServiceWorker, []);
   return (
     <SafeAreaProvider>
       <ThemeProvider preference={theme}>

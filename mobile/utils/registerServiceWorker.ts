@@ -1,2 +1,0 @@
-/** A phone has the app installed. */
-export function registerServiceWorker() {}

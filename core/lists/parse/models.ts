@@ -2,7 +2,7 @@ import { nameKey } from "../names";
 import type { Layout } from "./layout";
 import { type Entry, type Nesting, nestingOf, outline, readEntries } from "./outline";
 import { withoutBrackets } from "./price";
-import { RANKS } from "./vocabulary";
+import { GROUPS, RANKS } from "./vocabulary";
 
 const QUALIFIER = / (?:with|w\/|on|in|of|avec|mit) /i;
 
@@ -13,6 +13,7 @@ function nouns(name: string): string[] {
 }
 
 const RANK_NOUNS = new Set(RANKS.flatMap(nouns));
+const GROUP_NOUNS = new Set(GROUPS.flatMap(nouns));
 
 const sum = (entries: Entry[], countOf = (entry: Entry) => entry.count ?? 1) =>
   entries.reduce((total, entry) => total + countOf(entry), 0);
@@ -49,6 +50,17 @@ function opensSquad(unitName: string, [first, second]: Entry[]): Entry[] {
   return nouns(unitName).some((noun) => nouns(first.name).includes(noun)) ? [first] : [];
 }
 
+/** `Zzap gun` in a Gun Wagon: it only ends in a word of its unit, whose name is one model's. */
+function namesakeWeapons(unitName: string, entries: Entry[]): Entry[] {
+  const unitNouns = nouns(unitName);
+  const isGroup = isPlural(unitName) || unitNouns.some((noun) => GROUP_NOUNS.has(noun));
+  if (isGroup || entries.some(hasWargear)) return [];
+  return entries.filter(({ name }) => {
+    const own = nouns(name);
+    return unitNouns.includes(own.at(-1) ?? "") && !unitNouns.includes(own[0] ?? "");
+  });
+}
+
 type ModelCount = { count: number; isGuess: boolean };
 
 function countModels(unitName: string, entries: Entry[], nesting: Nesting): ModelCount {
@@ -57,23 +69,24 @@ function countModels(unitName: string, entries: Entry[], nesting: Nesting): Mode
   const modelsUnder = (entry: Entry) =>
     entry.children.filter((child) => isNamedAsModel(child) || isVariant(child));
 
-  const top = outline(entries, nesting);
-  // Where the list nests wargear under models, `2x Zzap gun` in a bare Gun Wagon is its weapon.
-  const isBare = nesting === "bullets" && !top.some(hasWargear);
-  const isStranger = ({ name }: Entry) =>
-    isBare && !nouns(unitName).includes(nouns(name)[0] ?? "") && !isPlural(unitName);
+  const outlined = outline(entries, nesting);
+  const weapons = namesakeWeapons(unitName, outlined);
+  const top = outlined.filter((entry) => !weapons.includes(entry));
   const sure = new Set(
     top.filter(
       (entry) =>
         (entry.count !== null && hasWargear(entry)) ||
-        (isNamedAsModel(entry) && !(isSeveral(entry) && isStranger(entry))) ||
+        isNamedAsModel(entry) ||
         modelsUnder(entry).length > 0,
     ),
   );
   const isFlat = nesting === "none";
+  // With no nesting left, `4x Veteran Guard` in Wolf Guard looks just like such a weapon.
+  const mayBeModels = isFlat && weapons.some(isSeveral);
   if (sure.size === 0) {
     const count = (isFlat && sum(opensSquad(unitName, top))) || 1;
-    return { count, isGuess: isFlat && count === 1 && isPlural(unitName) && top.some(isSeveral) };
+    const hidesSquad = isFlat && count === 1 && isPlural(unitName) && top.some(isSeveral);
+    return { count, isGuess: mayBeModels || hidesSquad };
   }
 
   // An entry with no count may be a weapon with parts, so it is a model only beside sure ones.
@@ -87,7 +100,7 @@ function countModels(unitName: string, entries: Entry[], nesting: Nesting): Mode
   const models = [...new Set([...sure, ...likely, ...troopers, ...placed])];
   return {
     count: sum(models, (entry) => entry.count ?? (sum(modelsUnder(entry)) || 1)),
-    isGuess: placed.some((entry) => isSeveral(entry) && !troopers.includes(entry)),
+    isGuess: mayBeModels || placed.some((entry) => isSeveral(entry) && !troopers.includes(entry)),
   };
 }
 

@@ -82,6 +82,18 @@ const LISTS: Record<string, [string, string[]]> = {
     "Raiders (80 pts)|• 9x Raider|◦ 9x Crowbar|Gun Wagon (70 pts)|• 2x Zap gun|• 1x Ram",
     ["9 Raiders 80", "1 Gun Wagon 70"],
   ],
+  "such a weapon where wargear is nested by its indent": [
+    "Raiders (80 pts)|• 9x Raider|  • 9x Crowbar|Gun Wagon (70 pts)|• 2x Zap gun|• 1x Ram",
+    ["9 Raiders 80", "1 Gun Wagon 70"],
+  ],
+  "such a weapon with no nesting left": [
+    "Gun Wagon (70 pts)|• 2x Zap gun|Gun Sled (60 pts)|• 1x Zap gun|• 1x Bolt gun|Gun Cart (50 pts)|• 1x Gun Cart|• 2x Zap gun",
+    ["1 Gun Wagon 70", "1 Gun Sled 60", "1 Gun Cart 50"],
+  ],
+  "a squad's models with a word before their name": [
+    "Scout Squad (70 pts)|• 4x Sniper Scout|Raiders (80 pts)|• 9x Desert Raider",
+    ["4 Scout Squad 70", "9 Raiders 80"],
+  ],
   prose: ["See you at 10, table 12.|I have about 2000 points painted", []],
 };
 
@@ -109,6 +121,11 @@ test("a priced line that isn't counted is named, unless the stated total vouches
   assert.deepEqual(warningsOf("Raiders (80 pts)|• 9x Looter|• 1x Flag"), [
     { code: "unsureModels", units: ["Raiders"] },
   ]);
+});
+
+test("with no nesting left, a line that may be models or a weapon is pointed out", () => {
+  const { warnings } = parseArmyList("Orks\nSpeed Mob\nGun Wagon (70 pts)\n• 2x Zap gun");
+  assert.deepEqual(warnings, [{ code: "unsureModels", units: ["Gun Wagon"] }]);
 });
 
 const HEADERS: Record<string, [string, Partial<ParsedList>]> = {

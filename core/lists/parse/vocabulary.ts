@@ -78,6 +78,10 @@ export const ROSTER_HEADING = /^army roster\b/i;
 export const FOOTER =
   /^(?:exported with|created with|export[ée] avec|exportiert mit|exportad[oa] con|esportat[oa] con|https?:)/i;
 
+/** Words that make a unit's name a group's, though it is in the singular. */
+export const GROUPS = words(`squad team mob pack brood unit battery squadron band warband
+  escouade equipe meute trupp escuadra equipo squadra`);
+
 /** Ranks that mark a line as a model even when no wargear is listed under it. */
 export const RANKS =
   words(`sergeant sergent ancient champion superior leader exarch nob alpha princeps shasui shasvre

@@ -57,7 +57,8 @@ function causeOfPairDown(draft: Reviewable, review: DraftReview, upper: Seat): R
 function isForLaterRounds({ basis }: Reviewable, { a, b }: ReviewedTable) {
   if (basis.laterRounds === 0 || basis.players.length > LOOK_AHEAD_PLAYERS) return false;
   const { tables } = pairPlayers(toPairingInput({ ...basis, laterRounds: 0 }));
-  return !tables.some((table) => table.a === a.id && table.b === b?.id);
+  const seated = [a.id, b?.id];
+  return !tables.some((table) => seated.includes(table.a) && seated.includes(table.b));
 }
 
 function causeInGroup({ basis }: Reviewable, a: Seat, b: Seat): Reason {

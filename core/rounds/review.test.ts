@@ -52,6 +52,11 @@ test("swaps apply in order, and changing sides changes no game", () => {
   assert.equal(reviewDraft(swapped(["E", "B"])).movesMore, true);
 });
 
+test("changing sides changes no reason for a table", () => {
+  const basis = { ...aPreview().basis, laterRounds: 1 };
+  assert.deepEqual(kindsAt(aPreview({ basis, swaps: [["A", "E"]] }), 0), ["level"]);
+});
+
 test("the bye can be swapped, and the review says whose it was", () => {
   assert.deepEqual(kindsAt(withoutC(), 2), ["bye"]);
   assert.deepEqual(reasonsAt(withoutC(), 1)[1], { kind: "oddGroup", players: 3, points: 3 });

@@ -60,6 +60,8 @@ test("a removed event's buyers are told and refunded, and its text is gone", asy
   const event = await eventWithPlayers(server, ["Ana"], scam);
   const ana = event.player("Ana");
   await ana.call(api.payTicket, { ...byId(ana.registrationId), body: { method: "card" } });
+  const body = { text: "Send more money" };
+  await event.organizer.call(api.setAnnouncement, { ...byId(event.tournament.id), body });
 
   for (let run = 0; run < 2; run++) await removeTournament(server.context, event.tournament.id);
   await server.settle();
@@ -67,5 +69,6 @@ test("a removed event's buyers are told and refunded, and its text is gone", asy
   assert.equal(server.mailbox.at(-1)?.subject, "Scam Cup is cancelled");
   const left = await event.organizer.call(api.getTournament, byId(event.tournament.id));
   assert.deepEqual([left.name, left.description, left.state], ["Removed event", "", "cancelled"]);
+  assert.deepEqual(await ana.call(api.getAnnouncement, byId(left.id)), { text: "" });
   await assertRefused(server.visitor.call(api.getTournament, byId(left.id)), "notFound");
 });

@@ -54,7 +54,10 @@ async function erase(change: EventChange) {
       venue: null,
       searchKey: "",
     };
-    await db.deleteFrom("invitations").where("tournamentId", "=", id).execute();
+    for (const table of ["invitations", "announcements"] as const) {
+      await db.deleteFrom(table).where("tournamentId", "=", id).execute();
+    }
+    record(change, { type: "announcement" });
     return saveTournament(change, { ...blank, access: "invite" });
   }
   record(change, { type: "draftDeleted", formerUserIds: await loadAssociates(db, tournament) });

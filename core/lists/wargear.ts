@@ -2,7 +2,7 @@ import type { ListUnit } from "./content";
 import { nameKey } from "./names";
 import { type Line, readLines } from "./parse/lines";
 import { withoutBrackets } from "./parse/price";
-import { ATTACHMENT_KEY, ENHANCEMENT_KEY, WARLORD_KEY } from "./parse/vocabulary";
+import { ATTACHMENT, ATTACHMENT_KEY, ENHANCEMENT_KEY, WARLORD_KEY } from "./parse/vocabulary";
 
 /** A model, a weapon, an enhancement or a unit that is led, with how many of it a unit has. */
 export type Gear = { name: string; count: number };
@@ -11,7 +11,6 @@ export type Gear = { name: string; count: number };
 const BETWEEN_ITEMS = /[,:;] | (?:with|w\/|avec|mit) | (?:and|et|und|&) (?=[\p{Lu}\d])/u;
 const COUNT_BEFORE = /^(\d{1,3})(?: ?[x×] ?| |$)/i;
 const COUNT_AFTER = / [x×](\d{1,3})$/i;
-const ATTACHMENT = /^(?:leading|led by|supporting|attached to)\b/i;
 
 function gearOn({ text, field }: Line): Gear[] {
   const whole = withoutBrackets(text);

@@ -50,11 +50,16 @@ function opensSquad(unitName: string, [first, second]: Entry[]): Entry[] {
   return nouns(unitName).some((noun) => nouns(first.name).includes(noun)) ? [first] : [];
 }
 
+/** `Nobz` and `Scout Squad`, but also `Motards de Guerre` and `Sisters of Battle Squad`. */
+const isGroupName = (name: string) =>
+  name
+    .split(/ (?:of|d[eu]s?) /i)
+    .some((part) => isPlural(part) || nouns(part).some((noun) => GROUP_NOUNS.has(noun)));
+
 /** `Zzap gun` in a Gun Wagon: it only ends in a word of its unit, whose name is one model's. */
 function namesakeWeapons(unitName: string, entries: Entry[]): Entry[] {
   const unitNouns = nouns(unitName);
-  const isGroup = isPlural(unitName) || unitNouns.some((noun) => GROUP_NOUNS.has(noun));
-  if (isGroup || entries.some(hasWargear)) return [];
+  if (isGroupName(unitName) || entries.some(hasWargear)) return [];
   return entries.filter(({ name }) => {
     const own = nouns(name);
     return unitNouns.includes(own.at(-1) ?? "") && !unitNouns.includes(own[0] ?? "");

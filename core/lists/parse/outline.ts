@@ -1,4 +1,5 @@
 import type { Line } from "./lines";
+import { ATTACHMENT } from "./vocabulary";
 
 /** A model or a piece of wargear under a unit. Exports rarely say which. */
 export type Entry = {
@@ -22,7 +23,7 @@ export type Nesting =
 const TIMES = /^(\d{1,3}) ?[x×] ?(?=\S)/i;
 /** WarOrgan's `9 Boyz with Choppa and Slugga`. */
 const NUMBER_WITH = /^(\d{1,3}) (?=(?:(?! and )[^,]){1,60} with )/i;
-const REMARK = /^(?:warlord$|attached to |leading |led by |supporting )/i;
+const WARLORD = /^warlord$/i;
 /** `B: 1 mauler chainblade, 7 chainblades` names a choice of models. */
 const OPTION_LETTER = /^[a-d]$/i;
 
@@ -32,7 +33,7 @@ const levelOf = (line: Line) => Math.floor(line.indent / 2);
 const isIndentedUnder = (line: Line, above: Line) => levelOf(line) > levelOf(above);
 
 function readEntry(line: Line): Entry | null {
-  if (line.field || REMARK.test(line.text)) return null;
+  if (line.field || WARLORD.test(line.text) || ATTACHMENT.test(line.text)) return null;
   const numberWith = NUMBER_WITH.exec(line.text);
   const counted = TIMES.exec(line.text) ?? numberWith;
   const [name = "", wargear] = line.text.slice(counted?.[0].length).split(":");

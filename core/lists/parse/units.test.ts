@@ -91,8 +91,8 @@ const LISTS: Record<string, [string, string[]]> = {
     ["1 Gun Wagon 70", "1 Gun Sled 60", "1 Gun Cart 50"],
   ],
   "a squad's models with a word before their name": [
-    "Scout Squad (70 pts)|• 4x Sniper Scout|Raiders (80 pts)|• 9x Desert Raider",
-    ["4 Scout Squad 70", "9 Raiders 80"],
+    "Scout Squad (70 pts)|• 4x Sniper Scout|Raiders (80 pts)|• 9x Desert Raider|Sons of Iron Squad (90 pts)|• 5x Iron Son",
+    ["4 Scout Squad 70", "9 Raiders 80", "5 Sons of Iron Squad 90"],
   ],
   prose: ["See you at 10, table 12.|I have about 2000 points painted", []],
 };

@@ -47,6 +47,9 @@ export const LABEL_STEMS: [Label | null, RegExp][] = [
 /** Notes that name another unit. With a price, they are that unit's own entry. */
 export const ATTACHMENT_KEY = /^(?:leading|ledby|supporting|attachedto)$/;
 
+/** The same, as the start of a line that may have no colon. */
+export const ATTACHMENT = /^(?:leading|led by|supporting|attached to)\b/i;
+
 export const ENHANCEMENT_KEY =
   /^(?:e|(?:enhancement|optimisation|upgrade|mejora)s?|verbesserung(?:en)?|potenziament[oi])$/;
 
@@ -80,6 +83,7 @@ export const FOOTER =
 
 /** Words that make a unit's name a group's, though it is in the singular. */
 export const GROUPS = words(`squad team mob pack brood unit battery squadron band warband
+  sodality cadre clade conclave coven council troupe
   escouade equipe meute trupp escuadra equipo squadra`);
 
 /** Ranks that mark a line as a model even when no wargear is listed under it. */

@@ -4,7 +4,7 @@ import { idParams, itemsOf, optionalLine, was } from "./fields";
 
 // What passes between the tables and the desk.
 
-export const judgeCallSchema = z.object({
+const judgeCallSchema = z.object({
   matchId: z.string(),
   tournamentId: z.string(),
   table: z.number(),

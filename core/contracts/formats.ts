@@ -62,7 +62,7 @@ export const presetOf = ({ ranking, pairingOrder }: Format) =>
       presets[name].ranking.join() === ranking.join(),
   ) ?? "custom";
 
-/** An event that sets none of these is a standard one, as all were that phones saved before them. */
+/** An event that sets none of these is a standard one, and so is a saved reply that lacks them. */
 export const formatFields = {
   ranking: rankingSchema.default(presets.standard.ranking),
   pairingOrder: pairingOrderSchema.default(presets.standard.pairingOrder),

@@ -28,14 +28,13 @@ export const rulingReason = optionalLine(200)
   .optional()
   .describe("From staff, such as a penalty. The log keeps it, and the two players are told");
 
-export const scoreReportSchema = scoreSchema.extend({
+const scoreReportSchema = scoreSchema.extend({
   seen,
   reason: rulingReason,
   reportId: id
     .optional()
     .describe("Made by the device. Applied at most once, and never over a confirmed result"),
 });
-export type ScoreReport = z.output<typeof scoreReportSchema>;
 
 export const matchSchema = z.object({
   id: z.string(),

@@ -18,7 +18,7 @@ export const reviewItemSchema = z.object({
 });
 export type ReviewItem = z.output<typeof reviewItemSchema>;
 
-export const noteToPlayer = text(1000).trim().default("");
+const noteToPlayer = text(1000).trim().default("");
 
 export const verdictSchema = z
   .object({

@@ -14,7 +14,7 @@ export const runningEventSchema = z.object({
 });
 export type RunningEvent = z.output<typeof runningEventSchema>;
 
-export const roundPlanSchema = z.object({
+const roundPlanSchema = z.object({
   layout: layoutSchema.nullable().optional(),
   startsAt: instant.nullable().optional(),
 });

@@ -1,4 +1,5 @@
 import { type ListContent, type ListUnit, totalPoints } from "./content";
+import { figuresOf } from "./matchUnits";
 import { canonicalFaction, nameKey } from "./names";
 import { parseArmyList } from "./parse/parseArmyList";
 import { withUnitLines } from "./unitLines";
@@ -27,8 +28,7 @@ function writeList(list: ListContent): string {
 }
 
 const inAnyOrder = (keys: string[]) => keys.sort().join("\n");
-const unitsKey = (units: ListUnit[]) =>
-  inAnyOrder(units.map((unit) => `${unit.count} ${unit.points} ${nameKey(unit.name)}`));
+const unitsKey = (units: ListUnit[]) => inAnyOrder(units.map(figuresOf));
 const detachmentsKey = (names: string[]) => inAnyOrder(names.map(nameKey));
 
 /** Filling in a header field that the original left open does not contradict it. */

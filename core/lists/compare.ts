@@ -1,7 +1,8 @@
+import { isSameJson } from "../isSameJson";
 import { canonicalContent } from "./canonical";
 import { type ListContent, type ListUnit, totalPoints } from "./content";
 import { matchUnits } from "./matchUnits";
-import { withUnitLines } from "./unitLines";
+import { withUnitLines, withoutLines } from "./unitLines";
 import { type Gear, compareGear, isWarlord } from "./wargear";
 
 const HEADER_FIELDS = ["name", "faction", "detachments", "disposition", "pointsLimit"] as const;
@@ -41,10 +42,6 @@ function isSubsequence(part: ListUnit[], whole: ListUnit[]): boolean {
   return found === part.length;
 }
 
-const differ = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(b);
-
-const withoutLines = ({ lines, ...unit }: ListUnit) => unit;
-
 function compareUnits(before: ListUnit[], after: ListUnit[]) {
   const earlierOf = matchUnits(before, after);
   const continued = new Set(earlierOf.values());
@@ -52,10 +49,10 @@ function compareUnits(before: ListUnit[], after: ListUnit[]) {
   const removed = before.filter((unit) => !continued.has(unit));
   const changed = after.flatMap((unit) => {
     const earlier = earlierOf.get(unit);
-    if (!earlier || !differ(earlier, unit)) return [];
+    if (!earlier || isSameJson(earlier, unit)) return [];
     const { lost, gained } = compareGear(earlier, unit);
     const isChanged =
-      lost.length + gained.length > 0 || differ(withoutLines(earlier), withoutLines(unit));
+      lost.length + gained.length > 0 || !isSameJson(withoutLines(earlier), withoutLines(unit));
     return isChanged ? [{ before: earlier, after: unit, lost, gained }] : [];
   });
 
@@ -66,7 +63,7 @@ function compareUnits(before: ListUnit[], after: ListUnit[]) {
   const arrived = after.filter((unit) => earlierOf.has(unit));
   const reordered =
     added.length + removed.length + changed.length === 0
-      ? differ(before.map(withoutLines), after.map(withoutLines))
+      ? !isSameJson(before.map(withoutLines), after.map(withoutLines))
       : !isSubsequence(stayed, after) && !isSubsequence(arrived, before);
   const names = { before: former?.name ?? "", after: warlord?.name ?? "" };
   return { added, removed, changed, reordered, warlord: keepsTitle ? null : names };
@@ -77,11 +74,11 @@ export function compareLists(earlier: ListContent, later: ListContent): ListComp
   const after = canonicalContent(later);
   const units = compareUnits(withUnitLines(before).units, withUnitLines(after).units);
   const onlyLinesDiffer =
-    differ(before.units, after.units) &&
-    !differ(before.units.map(withoutLines), after.units.map(withoutLines));
+    !isSameJson(before.units, after.units) &&
+    isSameJson(before.units.map(withoutLines), after.units.map(withoutLines));
   return {
-    same: !differ(before, after),
-    fields: HEADER_FIELDS.filter((field) => differ(before[field], after[field])).map(
+    same: isSameJson(before, after),
+    fields: HEADER_FIELDS.filter((field) => !isSameJson(before[field], after[field])).map(
       (field) => ({ field, before: before[field], after: after[field] }) as ListFieldChange,
     ),
     ...units,

@@ -1,3 +1,4 @@
+import { isSameJson } from "../isSameJson";
 import type { ListContent, ListUnit } from "./content";
 import { listFromText } from "./fromText";
 import { EVEN_IF_RENAMED, matchUnits } from "./matchUnits";
@@ -6,8 +7,6 @@ import { readLines } from "./parse/lines";
 import { parseArmyList } from "./parse/parseArmyList";
 import { FOOTER } from "./parse/vocabulary";
 import { asStored, readUnits, withUnitLines } from "./unitLines";
-
-const same = (one: unknown, other: unknown) => JSON.stringify(one) === JSON.stringify(other);
 
 /** A text's lines down to the exporter's footer, which names a version that changes by itself. */
 function bodyOf(text: string) {
@@ -19,7 +18,7 @@ function bodyOf(text: string) {
 
 /** What the new text changes is taken from it. The rest stays as the player has corrected it. */
 const merge = <Value>(read: Value, corrected: Value, reread: Value) =>
-  same(read, reread) ? corrected : reread;
+  isSameJson(read, reread) ? corrected : reread;
 
 function mergeUnits(list: ListContent, text: string): ListUnit[] {
   const [read, corrected, reread] = [
@@ -34,7 +33,7 @@ function mergeUnits(list: ListContent, text: string): ListUnit[] {
   const fromText = reread.flatMap((unit) => {
     const original = originalOf.get(unit);
     const own = original && correctionOf.get(original);
-    if (!own) return same(original, unit) ? [] : unit;
+    if (!own) return isSameJson(original, unit) ? [] : unit;
     return {
       ...unit,
       name: merge(original.name, own.name, unit.name),
@@ -62,7 +61,7 @@ export type NewVersion = {
 /** A list with a new text in place of its own. What the text leaves out stays as it was. */
 export function newVersionOf(list: ListContent, text: string): NewVersion {
   const hasText = list.rawText.trim() !== "";
-  if (hasText && same(bodyOf(list.rawText), bodyOf(text))) {
+  if (hasText && isSameJson(bodyOf(list.rawText), bodyOf(text))) {
     return { list, isSame: true, uncorrected: null };
   }
 
@@ -70,7 +69,7 @@ export function newVersionOf(list: ListContent, text: string): NewVersion {
   const pasted = listFromText(text, reread, list.name);
   function field<Field extends keyof ListContent & keyof typeof read>(name: Field) {
     const stated = reread[name];
-    const isSilent = !stated || same(stated, []) || same(stated, read[name]);
+    const isSilent = !stated || isSameJson(stated, []) || isSameJson(stated, read[name]);
     return isSilent ? list[name] : pasted[name];
   }
   const uncorrected = {
@@ -88,7 +87,7 @@ export function newVersionOf(list: ListContent, text: string): NewVersion {
   return {
     list: merged,
     isSame: false,
-    uncorrected: same(merged.units, uncorrected.units) ? null : uncorrected,
+    uncorrected: isSameJson(merged.units, uncorrected.units) ? null : uncorrected,
   };
 }
 

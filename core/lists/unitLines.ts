@@ -1,3 +1,4 @@
+import { isSameJson } from "../isSameJson";
 import type { ListContent, ListUnit } from "./content";
 import { unitsFromText } from "./fromText";
 import { figuresOf, matchUnits } from "./matchUnits";
@@ -15,8 +16,10 @@ export function readUnits(text: string): ListUnit[] {
   return unitsFromText(list.units, unitLines);
 }
 
+export const withoutLines = ({ lines, ...unit }: ListUnit) => unit;
+
 const haveSameLines = (one: ListUnit, other: ListUnit | undefined) =>
-  JSON.stringify(one.lines ?? []) === JSON.stringify(other?.lines ?? []);
+  isSameJson(one.lines ?? [], other?.lines ?? []);
 
 function withLinesOfText({ units, rawText }: WithUnits): ListUnit[] {
   const originals = readUnits(rawText);
@@ -43,7 +46,7 @@ export function withUnitLines<List extends WithUnits>(list: List): List {
 /** The inverse of `withUnitLines`: the list as it is saved. */
 export function asStored<List extends WithUnits>(list: List): List {
   if (!list.units.some(({ lines }) => lines)) return list;
-  const bare = { ...list, units: list.units.map(({ lines, ...unit }) => unit) };
+  const bare = { ...list, units: list.units.map(withoutLines) };
   const implied = withUnitLines(bare).units;
   if (list.units.every((unit, index) => haveSameLines(unit, implied[index]))) return bare;
   return { ...list, units: list.units.map((unit) => ({ ...unit, lines: unit.lines ?? [] })) };

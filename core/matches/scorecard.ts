@@ -8,7 +8,7 @@ export type BattleRound = (typeof BATTLE_ROUNDS)[number];
 export const OBJECTIVES = ["primary", "secondary"] as const;
 export type Objective = (typeof OBJECTIVES)[number];
 
-export const BATTLE_READY_VP = 10;
+const BATTLE_READY_VP = 10;
 /** The most that counts of a side's primary, and again of its secondary. */
 export const OBJECTIVE_CAP = 45;
 const MOST_IN_A_TURN = 15;

@@ -1,9 +1,6 @@
 import type { Pool } from "./pool";
-import { RemainingRounds } from "./remainingRounds";
+import { LOOK_AHEAD_PLAYERS, RemainingRounds, firstOf } from "./remainingRounds";
 import type { PairingInput, Seating, Seats } from "./types";
-
-/** A larger pool has too many opponents to run out of. */
-export const LOOK_AHEAD_PLAYERS = 12;
 
 type Pairs = [number, number][];
 
@@ -50,7 +47,7 @@ function pairingsWithin(pool: Pool, costs: Float64Array, penalty: number) {
   const pairs: Pairs = [];
   const extend = (unseated: number, cost: number, allowance: number) => {
     if (unseated === 0) return void found.push({ pairs: [...pairs], cost });
-    const a = 31 - Math.clz32(unseated & -unseated);
+    const a = firstOf(unseated);
     for (let b = a + 1; b < pool.size; b++) {
       if (!(unseated & (1 << b)) || pool.penalty(a, b) > allowance) continue;
       pairs.push([a, b]);

@@ -1,10 +1,13 @@
 // A set of players is a bit mask, and `unmet[p]` is the set that player p has yet to meet.
 
-const SIZES = new Uint8Array(1 << 12);
+/** A larger pool has too many opponents to run out of. */
+export const LOOK_AHEAD_PLAYERS = 12;
+
+const SIZES = new Uint8Array(1 << LOOK_AHEAD_PLAYERS);
 for (let set = 1; set < SIZES.length; set++) SIZES[set] = SIZES[set >> 1]! + (set & 1);
 
 const sizeOf = (set: number) => SIZES[set]!;
-const firstOf = (set: number) => 31 - Math.clz32(set & -set);
+export const firstOf = (set: number) => 31 - Math.clz32(set & -set);
 
 /** Bounds the time of a pairing. Once it is spent, whatever is still unproven counts as a dead end. */
 const MOST_STEPS = 500_000;
@@ -28,7 +31,7 @@ function planByes(had: number[], rounds: number): Byes {
   }
 }
 
-/** Decides whether up to 12 players can play a number of rounds in which nobody meets twice. */
+/** Decides whether a small pool can play a number of rounds in which nobody meets twice. */
 export class RemainingRounds {
   private readonly everyone: number;
   private readonly byes: Byes;

@@ -82,7 +82,7 @@ function pairedAgain({ players, rules, laterRounds }: Basis, matches: Match[], i
 
 /**
  * The matches that a repair dissolves, and those that it makes. `basis` is the round's own, with
- * today's field. A game or a bye that comes out as it was is in neither list.
+ * today's players. A game or a bye that comes out as it was is in neither list.
  */
 export function planRepair(
   basis: Basis,

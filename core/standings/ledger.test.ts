@@ -39,7 +39,7 @@ test("a correction replaces its result, and a late copy of the old one changes n
   assert.equal(withResult(corrected, game("A", "B", 80, 40)), corrected);
 });
 
-test("a game against someone who has left the field still counts for their opponent", () => {
+test("a game against someone who has left the event still counts for their opponent", () => {
   const [winner] = standingsOf(ledgerOf(fieldOf("B"), [game("A", "B", 10, 70)], inRound(1))).items;
   assert.deepEqual([winner?.points, winner?.vpDifference], [3, 60]);
 });

@@ -2,7 +2,7 @@ import type { Match } from "../contracts/matches";
 import type { Ledger, Standings } from "../contracts/standings";
 import { otherSide, sideOf } from "../matches/sides";
 import { type Result, battlePointsOf, countedVp, outcomeOf, playerOn } from "./result";
-import { type RankingRules, computeStandings } from "./table";
+import { type RankingRules, computeStandings, gameCount } from "./table";
 
 // A ledger holds all that the standings rest on. A phone fetches it once and enters each result
 // that it hears of, so a full hall follows the standings without asking the server again.
@@ -10,7 +10,7 @@ import { type RankingRules, computeStandings } from "./table";
 type Entry = Ledger["results"][number];
 type RoundResult = Result & Pick<Match, "roundNumber" | "version">;
 
-/** Places in the field stand in for ids, which would more than double the ledger's size. */
+/** Places in `players` stand in for ids, which would more than double the ledger's size. */
 export function toEntries(players: Ledger["players"], results: RoundResult[]): Entry[] {
   const places = new Map(players.map(({ playerId }, place) => [playerId, place]));
   const placeOf = (playerId: string) => places.get(playerId) ?? -1;
@@ -46,7 +46,7 @@ export function standingsOf(ledger: Ledger): Standings {
   // Someone who had no game yet had no place to move from.
   const earlierRanks = new Map(
     computeStandings(players, earlier, ledger)
-      .filter(({ wins, draws, losses }) => wins + draws + losses > 0)
+      .filter((row) => gameCount(row) > 0)
       .map(({ playerId, rank }) => [playerId, rank]),
   );
   const confirmedCount = results.filter(

@@ -45,7 +45,7 @@ test("the table comes out the same in all 720 orders of entry", () => {
   }
 });
 
-test("players level on all four measures share a rank, in the order of the field", () => {
+test("players level on all four measures share a rank, in the order that they came in", () => {
   const results = [game("A", "D", 90, 10), game("B", "E", 70, 60), game("C", "F", 70, 60)];
   assert.deepEqual(ranks("ABCDEF", results), ["1A", "2B", "2C", "4E", "4F", "6D"]);
   assert.deepEqual(ranks("FEDCBA", results), ["1A", "2C", "2B", "4F", "4E", "6D"]);

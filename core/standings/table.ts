@@ -44,8 +44,9 @@ function count(tally: Tally | undefined, result: Result, side: Side, rules: Rank
   if (wasPlayed(result)) tally.vpDifference += vpOf(result, side) - vpOf(result, otherSide(side));
 }
 
-const gameCount = ({ wins, draws, losses }: WinLossDraw) => wins + draws + losses;
+export const gameCount = ({ wins, draws, losses }: WinLossDraw) => wins + draws + losses;
 
+/** As `opponentWinRate` counts it, with a draw as half a win. In season stats a draw is no win. */
 export const winRateOf = (record: WinLossDraw) =>
   (record.wins + record.draws / 2) / (gameCount(record) || 1);
 
@@ -62,11 +63,11 @@ function meanWinRate(opponents: (Tally | undefined)[]) {
 
 /** Best first. Players level on every measure share a rank, and keep the order they came in. */
 export function computeStandings<Entrant extends { playerId: string }>(
-  field: Entrant[],
+  entrants: Entrant[],
   results: Result[],
   rules: RankingRules,
 ): (Entrant & Tally)[] {
-  const rows = field.map((entrant): Entrant & Tally => ({
+  const rows = entrants.map((entrant): Entrant & Tally => ({
     rank: 0,
     points: 0,
     strengthOfSchedule: 0,

@@ -65,7 +65,7 @@ export const edgeDistances = ({ x, y }: Point) =>
   distancesOf({ x: toHalfInch(x), y: toHalfInch(y) });
 
 /** The edges that a piece crosses, and by how much. */
-export function overhangsOf(piece: Placement) {
+function overhangsOf(piece: Placement) {
   const corners = outlineOf(piece).map(distancesOf);
   return EDGES.map((edge) => ({
     edge,

@@ -10,8 +10,6 @@ const WAIT_MS = 200;
 const lockFileIn = (folder: string) => join(folder, "server.lock");
 const noteFileIn = (folder: string) => join(folder, "server.txt");
 
-export type FolderLock = NonNullable<ReturnType<typeof lockFolder>>;
-
 /**
  * Returns nothing while another process has the folder. The lock is the operating system's, taken
  * through SQLite on an empty file, so it ends with its process however that ends.

@@ -7,10 +7,13 @@ export interface Cursor {
   id: string;
 }
 
+export const badCursor = () =>
+  new Refusal("invalid", "cursor: Pass nextCursor as it came.", "cursor");
+
 export function readCursor(cursor: string | undefined): Cursor | undefined {
   if (!cursor) return undefined;
   const [, key, id] = /^([\w:.-]+)~([\w-]+)$/.exec(cursor) ?? [];
-  if (!key || !id) throw new Refusal("invalid", "cursor: Pass nextCursor as it came.", "cursor");
+  if (!key || !id) throw badCursor();
   return { key, id };
 }
 

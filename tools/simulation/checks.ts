@@ -5,7 +5,7 @@ import type { Standing } from "../../core/contracts/standings";
 import { pairByBacktracking } from "../../core/pairing/testing/backtracking";
 import { type EventRecord, type RecordedGame, gamesOf, recount } from "./record";
 
-export const LARGEST_EXHAUSTIVE_FIELD = 14;
+export const LARGEST_EXHAUSTIVE_POOL = 14;
 
 export function checkStandings(record: EventRecord, standings: Standing[]) {
   const served = standings.map(
@@ -93,7 +93,7 @@ export function checkPairing(record: EventRecord, order: string[], round: Round)
   );
   const { rules } = record;
 
-  if (players.length <= LARGEST_EXHAUSTIVE_FIELD) {
+  if (players.length <= LARGEST_EXHAUSTIVE_POOL) {
     const lookAhead = { rounds: record.roundCount - round.number };
     const best = pairByBacktracking({ players, rules, lookAhead });
     assert.deepEqual(asPairs(seatsOf(round)), asPairs(best.tables), "the one right pairing");

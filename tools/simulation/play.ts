@@ -11,8 +11,8 @@ import { checkPairing, checkRotation, checkSeating, toRecordedGames } from "./ch
 import type { SimulatedEvent } from "./event";
 import { exchange, repair } from "./repairs";
 
-/** Most fields are small enough for an exhaustive search. Seats stay free for late entries. */
-function drawFieldSize({ chance, draw }: SimulatedEvent) {
+/** Most events are small enough for an exhaustive search. Seats stay free for late entries. */
+function drawPlayerCount({ chance, draw }: SimulatedEvent) {
   if (chance(1)) return 120 + draw(100);
   return chance(10) ? 13 + draw(30) : 2 + draw(11);
 }
@@ -81,7 +81,7 @@ async function playRound(event: SimulatedEvent) {
 
 export async function playEvent(event: SimulatedEvent) {
   const { organizer, tournament, record, chance } = event;
-  const size = drawFieldSize(event);
+  const size = drawPlayerCount(event);
   const accounts = event.draw(Math.min(size, 7));
   for (let joined = 0; joined < accounts; joined++) await addAccount(event);
   await addWalkIns(event, size - accounts);

@@ -5,7 +5,7 @@ import { pairByBacktracking } from "../../core/pairing/testing/backtracking";
 import { shuffled } from "../../core/pairing/testing/random";
 import { assertRefused } from "../../server/testing/client";
 import { byId } from "../../server/testing/events";
-import { LARGEST_EXHAUSTIVE_FIELD, asPairs, contenders, toRecordedGames } from "./checks";
+import { LARGEST_EXHAUSTIVE_POOL, asPairs, contenders, toRecordedGames } from "./checks";
 import type { SimulatedEvent } from "./event";
 import type { RecordedGame } from "./record";
 
@@ -65,7 +65,7 @@ export async function repair(event: SimulatedEvent) {
   );
   assert.equal(made.length, Math.ceil(players.length / 2), "one bye at most");
   const needsLot = new Set(players.map(({ place }) => place)).size < players.length;
-  if (needsLot || players.length > LARGEST_EXHAUSTIVE_FIELD) return event.did("repair");
+  if (needsLot || players.length > LARGEST_EXHAUSTIVE_POOL) return event.did("repair");
 
   const lookAhead = { rounds: record.roundCount - record.rounds.length, seatedElsewhere };
   const best = pairByBacktracking({ players, rules: record.rules, lookAhead });

@@ -2,7 +2,7 @@ import { Refusal } from "../../../core/contracts/errors";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
 
-export const lookUpAccount = (db: Db, userId: string) =>
+const lookUpAccount = (db: Db, userId: string) =>
   db.selectFrom("listAccounts").selectAll().where("userId", "=", userId).executeTakeFirst();
 
 export async function findAccount(db: Db, userId: string) {

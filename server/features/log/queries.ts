@@ -1,5 +1,4 @@
 import type { api } from "../../../core/contracts/api";
-import { Refusal } from "../../../core/contracts/errors";
 import {
   type LogAction,
   type LogEntry,
@@ -8,7 +7,7 @@ import {
 } from "../../../core/contracts/log";
 import { type Capability, grants } from "../../../core/rights";
 import type { Row } from "../../db/database";
-import { readCursor, toPage } from "../../db/paging";
+import { badCursor, readCursor, toPage } from "../../db/paging";
 import type { Read } from "../access/calls";
 import { loadNames } from "../access/people";
 
@@ -19,9 +18,7 @@ const peopleIn = ({ matches = [], registrations = [] }: Snapshot) => [
 
 function positionOf(cursor: string | undefined) {
   const key = readCursor(cursor)?.key;
-  if (key && !/^\d{1,9}$/.test(key)) {
-    throw new Refusal("invalid", "cursor: Pass nextCursor as it came.", "cursor");
-  }
+  if (key && !/^\d{1,9}$/.test(key)) throw badCursor();
   return key ? Number(key) : undefined;
 }
 

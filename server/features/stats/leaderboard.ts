@@ -1,8 +1,7 @@
-import { Refusal } from "../../../core/contracts/errors";
 import { LEADERBOARD_MIN_GAMES, type Stats } from "../../../core/contracts/stats";
 import { noCounts, withRates } from "../../../core/stats/counts";
 import type { Db } from "../../db/database";
-import { type Cursor, readCursor, toPage } from "../../db/paging";
+import { type Cursor, badCursor, readCursor, toPage } from "../../db/paging";
 
 /** Walk-ins and deleted players keep their results, but have no place here. */
 const selectRanked = (db: Db, seasonId: string) =>
@@ -26,7 +25,7 @@ async function loadRanks(db: Db, seasonId: string, fewest: number) {
 
 function placeOf({ key, id }: Cursor) {
   const [, points, games] = /^(\d{1,9}):(\d{1,9})$/.exec(key) ?? [];
-  if (!points) throw new Refusal("invalid", "cursor: Pass nextCursor as it came.", "cursor");
+  if (!points) throw badCursor();
   return { points: Number(points), games: Number(games), id };
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { startingLayout } from "../../../core/terrain/layout";
 import type { Work } from "../../work";
+import { loadTerrain } from "./pieces";
 
 export async function addStartingTerrain({ db }: Work, tournamentId: string) {
   await db
@@ -13,11 +14,7 @@ export async function addStartingTerrain({ db }: Work, tournamentId: string) {
 
 /** For a duplicate, which starts with the terrain of its original. */
 export async function copyTerrain({ db }: Work, fromId: string, tournamentId: string) {
-  const pieces = await db
-    .selectFrom("terrainPieces")
-    .selectAll()
-    .where("tournamentId", "=", fromId)
-    .execute();
+  const pieces = await loadTerrain(db, fromId);
   if (pieces.length === 0) return;
   await db
     .insertInto("terrainPieces")

@@ -4,6 +4,7 @@ import { type Glyph, Icon } from "./Icon";
 import { Row } from "./Stack";
 import { Text } from "./Text";
 import { type Tone, space } from "./theme";
+import { useIsCramped } from "./useIsCramped";
 
 interface Props {
   label: string;
@@ -15,9 +16,10 @@ interface Props {
 
 export function FactRow({ label, value, icon, tone, style }: Props) {
   const plain = typeof value === "string" || typeof value === "number";
+  const isCramped = useIsCramped();
   return (
-    <Row gap="large" justify="space-between" style={[styles.row, style]}>
-      <Row gap="small" style={styles.label}>
+    <Row wrap={isCramped} justify="space-between" style={[styles.row, style]}>
+      <Row gap="small" style={!isCramped && styles.label}>
         {icon && <Icon icon={icon} size={16} />}
         <Text quiet>{label}</Text>
       </Row>
@@ -33,7 +35,7 @@ export function FactRow({ label, value, icon, tone, style }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 32, paddingVertical: space.tiny },
+  row: { minHeight: 32, columnGap: space.large, paddingVertical: space.tiny },
   label: { maxWidth: "65%" },
-  value: { textAlign: "right" },
+  value: { flexGrow: 1, textAlign: "right" },
 });

@@ -5,14 +5,14 @@ export const demo = {
   whatToTry: "What to try",
   changedList: {
     title: "Resubmit a changed list",
-    hint: "As a player who edited theirs after submitting it",
+    hint: "As a player, in one tap",
   },
   liveRound: {
     title: "Follow a live round",
-    hint: "As a player, with your table and every running score",
+    hint: "As a player, with running scores",
   },
   pairing: {
     title: "Pair the next round",
-    hint: "As the organizer. Publish it, and watch the standings move",
+    hint: "As the organizer, with live standings",
   },
 };

@@ -4,7 +4,6 @@ export const rounds = {
   roundOf: "Round %{number} of %{total}",
   table: "Table %{table}",
   final: "Final",
-  standings: "Standings",
   liveTables: "Live view",
   close: "Close round %{number}",
   closeLast: "Close round %{number} and finish",
@@ -35,7 +34,6 @@ export const rounds = {
   },
   next: {
     byOrganizer: "An organizer pairs round %{number}. Its tables show here once it is published.",
-    notPaired: "Not paired yet",
     random: "Drawn at random. Publishing it ends registration.",
     order: {
       standings: "Paired by the standings below.",
@@ -82,7 +80,6 @@ export const rounds = {
   draft: {
     title: "Round %{number} draft",
     hint: "Tap two players to swap them, or a table's number for its reasons.",
-    private: "Only you can see it",
     flagged: "Flagged",
     noFlags: "No table is flagged.",
     why: "Why table %{table}?",

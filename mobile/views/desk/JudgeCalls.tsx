@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { api } from "../../../core/contracts/api";
 import type { JudgeCall } from "../../../core/contracts/desk";
 import { MINUTE_MS } from "../../../core/rounds/clock";
-import { Button, Group, ListRow, Section, Text, useAnnounce } from "../../components";
+import { Button, Group, ListRow, Section, Text, useAnnounce, useIsCramped } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { byId } from "../../models/cache";
@@ -29,6 +29,17 @@ function CallRow({ call }: { call: JudgeCall }) {
   const end = useAction(api.endJudgeCall);
   const [action, word] = judgeId ? ([end, "done"] as const) : ([take, "take"] as const);
   const onError = ({ message }: Error) => announce({ tone: "bad", message });
+  const button = (
+    <Button
+      compact
+      variant={judgeId ? "tinted" : "filled"}
+      title={t(`live.desk.call.${word}`)}
+      label={t(`live.desk.call.${word}Label`, { table })}
+      agreesTo={word}
+      loading={action.isPending}
+      onPress={() => action.mutate(byId(matchId), { onError })}
+    />
+  );
   return (
     <ListRow
       leading={
@@ -38,17 +49,7 @@ function CallRow({ call }: { call: JudgeCall }) {
       }
       title={<Text bold>{useStanding(call)}</Text>}
       subtitle={t("live.desk.call.players", { nameA, nameB })}
-      actions={
-        <Button
-          compact
-          variant={judgeId ? "tinted" : "filled"}
-          title={t(`live.desk.call.${word}`)}
-          label={t(`live.desk.call.${word}Label`, { table })}
-          agreesTo={word}
-          loading={action.isPending}
-          onPress={() => action.mutate(byId(matchId), { onError })}
-        />
-      }
+      {...(useIsCramped() ? { children: button } : { actions: button })}
     />
   );
 }

@@ -1,8 +1,8 @@
-import { type ComponentProps, memo } from "react";
+import { memo } from "react";
 import type { Ledger } from "../../../core/contracts/standings";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { gamesOf } from "../../../core/standings";
-import { CardStrip, Chip, RoundCard, dotted, useRoundLook } from "../../components";
+import { CardStrip, RoundCard, RoundChip } from "../../components";
 import { t } from "../../i18n";
 import { useLedger } from "../../models/standings";
 import type { ShownRound } from "./useShownRound";
@@ -15,14 +15,6 @@ function describeGames(ledger: Ledger, playerId: string, briefly?: boolean) {
       const result = t(opponentId === null ? "live.state.bye" : `common.outcome.${outcome}`);
       return [roundNumber, name && !briefly ? t("live.mine.result", { result, name }) : result];
     }),
-  );
-}
-
-function RoundChip({ round, event, note, ...press }: ComponentProps<typeof RoundCard>) {
-  const { title: state, tone } = useRoundLook(round, event);
-  const title = t("live.round", { number: round.number });
-  return (
-    <Chip {...press} dot={tone} title={dotted(title, note)} label={dotted(title, state, note)} />
   );
 }
 

@@ -8,6 +8,7 @@ import {
   ChangeHighlight,
   Column,
   ListRow,
+  Row,
   type RowFrameProps,
   Text,
   TimeInPlay,
@@ -18,6 +19,7 @@ import {
   size,
   space,
   tableBadge,
+  useIsCramped,
 } from "../../components";
 import { t } from "../../i18n";
 import { SeatLine } from "./SeatLine";
@@ -49,6 +51,13 @@ export const TableRow = memo(function TableRow(props: Props) {
   const match = useMemo(() => (onlooker ? asOnlookersSee(given) : given), [onlooker, given]);
   const running = shownRunning(match, card);
   const badge = tableBadge(match, running);
+  const isCramped = useIsCramped();
+  const state = !onSettle && (
+    <>
+      <Badge {...badge} />
+      <StateNote match={match} />
+    </>
+  );
   const isBye = match.playerBId === null;
   return (
     <ListRow
@@ -71,16 +80,10 @@ export const TableRow = memo(function TableRow(props: Props) {
           ) : (
             <SeatLine match={match} side="b" running={running} followedIds={followedIds} />
           )}
+          {state && isCramped && <Row gap="small">{state}</Row>}
         </Column>
       }
-      trailing={
-        !onSettle && (
-          <Column style={styles.state}>
-            <Badge {...badge} />
-            <StateNote match={match} />
-          </Column>
-        )
-      }
+      trailing={state && !isCramped && <Column style={styles.state}>{state}</Column>}
       actions={
         onSettle && (
           <Touchable

@@ -1,7 +1,7 @@
 import type { Match } from "../../../core/contracts/matches";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import { type Side, otherSide, seatOf } from "../../../core/matches/sides";
-import { Badge, Column, Group, Row, Text } from "../../components";
+import { Badge, Column, Group, Row, Text, useIsCramped } from "../../components";
 import { t } from "../../i18n";
 
 interface Props {
@@ -16,15 +16,17 @@ const LayoutBadge = ({ layout }: Pick<Props, "layout">) =>
 
 /** Both primary missions, the reader's first, and the round's layout. */
 export function Missions({ match, side, layout }: Props) {
+  const isCramped = useIsCramped();
   if (!match.missionA) return <LayoutBadge layout={layout} />;
+  const Line = isCramped ? Column : Row;
   const first = side ?? "a";
   return (
     <Group padded>
-      <Row gap="medium" align="flex-start">
+      <Line gap="medium" align="flex-start">
         {[first, otherSide(first)].map((each) => {
           const { name, mission } = seatOf(match, each);
           return (
-            <Column key={each} flex>
+            <Column key={each} flex={!isCramped}>
               <Text variant="caption" quiet numberOfLines={1}>
                 {side
                   ? t(
@@ -40,7 +42,7 @@ export function Missions({ match, side, layout }: Props) {
         })}
         {layout && (
           <Column
-            align="center"
+            align={isCramped ? "flex-start" : "center"}
             accessible
             role="group"
             aria-label={t("match.scorecard.mission.layout", { layout })}
@@ -51,7 +53,7 @@ export function Missions({ match, side, layout }: Props) {
             <Text bold>{layout}</Text>
           </Column>
         )}
-      </Row>
+      </Line>
     </Group>
   );
 }

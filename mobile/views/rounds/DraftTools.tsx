@@ -2,7 +2,7 @@ import Shuffle from "lucide-react-native/icons/shuffle";
 import type { Preview } from "../../../core/contracts/drafts";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import type { DraftReview, ReviewedTable } from "../../../core/rounds/review";
-import { Button, Chip, Column, Row, Text, useAnnounce } from "../../components";
+import { Button, Chip, Column, Row, Text, useAnnounce, useIsCramped } from "../../components";
 import { t } from "../../i18n";
 import { RoundPlanButton } from "../desk/RoundPlanButton";
 import type { Generate } from "./useGenerate";
@@ -24,6 +24,7 @@ export const isFlagged = ({ violations, clubmates, pairedDown, swapped }: Review
 export function DraftTools(props: Props) {
   const { round, preview, review, generate, disabled, flaggedOnly, onFlaggedOnly } = props;
   const announce = useAnnounce();
+  const isCramped = useIsCramped();
   const flagged = review.tables.filter(isFlagged).length;
   const message = t(round.number === 1 ? "rounds.again.drawn" : "rounds.again.best");
   const again = usePairAgain(preview, () =>
@@ -54,7 +55,7 @@ export function DraftTools(props: Props) {
           onPress={again.ask}
         />
       </Row>
-      <Row gap="small" justify="space-between">
+      <Row wrap={isCramped} gap="small" justify="space-between">
         <Text variant="caption" quiet>
           {t("rounds.draft.hint")}
         </Text>

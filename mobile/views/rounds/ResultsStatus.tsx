@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import type { Round } from "../../../core/contracts/rounds";
 import { countTables } from "../../../core/live/tables";
-import { Button, Group, Notice, PillBar, ProgressBar, Text, size } from "../../components";
+import { Group, Notice, PillBar, PillButton, ProgressBar, Text, size } from "../../components";
 import { t } from "../../i18n";
 import { DeskTools } from "../desk/DeskTools";
 import { JudgeCalls } from "../desk/JudgeCalls";
@@ -18,6 +18,7 @@ interface Props {
 export function ResultsStatus({ round, isOpen }: Props) {
   const onLaptop = useWindowDimensions().width > size.column;
   const [typing, setTyping] = useState(false);
+  const showsSlips = onLaptop || typing;
   if (round.state === "closed") return <Notice message={t("rounds.results.closedHint")} />;
   if (!isOpen) return <Notice tone="bad" message={t("rounds.cancelled")} />;
 
@@ -40,20 +41,15 @@ export function ResultsStatus({ round, isOpen }: Props) {
       </Group>
       <PillBar>
         <DeskTools tournamentId={round.tournamentId} round={round} />
-      </PillBar>
-      {onLaptop || typing ? (
-        <SlipEntry round={round} autoFocus={typing} />
-      ) : (
-        confirmed < total && (
-          <Button
-            compact
-            variant="tinted"
+        {!showsSlips && confirmed < total && (
+          <PillButton
             icon={Keyboard}
             title={t("rounds.slip.open")}
             onPress={() => setTyping(true)}
           />
-        )
-      )}
+        )}
+      </PillBar>
+      {showsSlips && <SlipEntry round={round} autoFocus={typing} />}
     </>
   );
 }

@@ -127,6 +127,9 @@ test("whatever happens to a seat, the limit, the price and the money hold", () =
             "there was room",
           );
         }
+        if (hasSeat(after) && !hasSeat(seat) && name !== "removePrice") {
+          assert.ok(seatsTaken < tournament.playerLimit, "not even a hold outweighs the limit");
+        }
         if (priced && after.status === "registered" && seat.status !== "registered") {
           assert.equal(
             after.paymentStatus,

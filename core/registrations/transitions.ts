@@ -69,8 +69,12 @@ export const registrationClosed = ({ tournament: { state } }: Situation) =>
 const freeSeats = ({ tournament, seatsTaken, waiting }: Situation) =>
   tournament.playerLimit - seatsTaken - waiting;
 
+/** A held seat comes before the waitlist. It is still counted, in case it passed on a moment ago. */
+const asSeenFrom = (seat: Seat, situation: Situation) =>
+  holdsSeat(seat, situation.now) ? { ...situation, waiting: 0 } : situation;
+
 export const hasRoomFor = (seat: Seat, situation: Situation) =>
-  holdsSeat(seat, situation.now) || freeSeats(situation) > 0;
+  freeSeats(asSeenFrom(seat, situation)) > 0;
 
 export function assertRoom(situation: Situation, wanted = 1) {
   const free = freeSeats(situation);
@@ -80,9 +84,8 @@ export function assertRoom(situation: Situation, wanted = 1) {
   }
 }
 
-export function assertRoomFor(seat: Seat, situation: Situation) {
-  if (!holdsSeat(seat, situation.now)) assertRoom(situation);
-}
+export const assertRoomFor = (seat: Seat, situation: Situation) =>
+  assertRoom(asSeenFrom(seat, situation));
 
 export function assertInField(seat: Seat) {
   if (!hasSeat(seat)) throw notEntered();

@@ -134,7 +134,7 @@ export const events = {
     waitedToStart: "Play has begun, so no more seats are offered.",
     passed: "You didn't take it in time, and are off the waitlist.",
     lapsed: "The ticket wasn't paid in time, so your seat was freed.",
-    owes: "You owe the organizer for your ticket.",
+    owes: "You owe %{price} for your ticket, less any coupon. Pay the organizer.",
     invited: "The organizer has invited you to play.",
     requested: "The organizer will approve or decline it.",
     rejected: "The organizer declined your request to join.",
@@ -256,6 +256,12 @@ export const events = {
     deleteTitle: "Delete this draft?",
     deleteMessage: "Its settings, invitations and coupons go with it.",
     keep: "Keep it",
+  },
+  takeOff: {
+    remove: "Remove",
+    title: "Remove %{name}?",
+    waitlist: "They lose their turn, and are told.",
+    heldSeat: "They haven't paid. Their seat is freed, and they are told.",
   },
   requests: {
     waiting: "Waiting",

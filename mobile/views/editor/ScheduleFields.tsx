@@ -30,8 +30,9 @@ export function ScheduleFields({ form }: { form: SettingsForm }) {
   /** The organizer means the times that they see, wherever the event turns out to be. */
   function changeZone(zone: string) {
     if (!isTimeZone(zone)) return setError("timeZone", { message: t("events.editor.unknownZone") });
-    for (const name of moments) {
-      if (getValues(name)) setValue(name, keepClockTime(getValues(name), timeZone, zone), asEdit);
+    for (const name of [...moments, "payBy"] as const) {
+      const instant = getValues(name);
+      if (instant) setValue(name, keepClockTime(instant, timeZone, zone), asEdit);
     }
     setValue("timeZone", zone, { shouldDirty: true, shouldValidate: true });
   }

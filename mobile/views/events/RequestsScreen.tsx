@@ -23,6 +23,7 @@ import { ActionError } from "../shared/ActionError";
 import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
 import { describeClaims } from "./labels";
+import { useTakeOff } from "./useTakeOff";
 
 export function RequestsScreen() {
   return (
@@ -34,6 +35,7 @@ export function RequestsScreen() {
 
 function Requests({ tournament }: { tournament: Tournament }) {
   const query = useJoinRequests(tournament.id);
+  const takeOff = useTakeOff("waitlist");
   const answers = {
     reject: useAction(api.rejectJoinRequest),
     approve: useAdmit(tournament.state === "running" ? api.admitLateEntry : api.approveJoinRequest),
@@ -81,6 +83,7 @@ function Requests({ tournament }: { tournament: Tournament }) {
       )}
       pinned={error && <ActionError error={error} />}
     >
+      {takeOff.sheet}
       <Loaded query={query}>
         {({ items }) => (
           <GroupedList
@@ -115,7 +118,9 @@ function Requests({ tournament }: { tournament: Tournament }) {
                 subtitle={describe(request)}
                 actions={
                   <>
-                    {!request.rejected && renderButton(request, "reject")}
+                    {request.waitlisted
+                      ? takeOff.button(request)
+                      : !request.rejected && renderButton(request, "reject")}
                     {mayApprove(request) && renderButton(request, "approve")}
                   </>
                 }

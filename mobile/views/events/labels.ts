@@ -41,7 +41,7 @@ export function explainEntry(tournament: Tournament, status: EntryStatus, now: s
       : t("events.entry.waitedToStart");
   }
   if (key !== "registered") return t(`events.entry.${key}`);
-  if (own && paysAtDoor(own)) return t("events.entry.owes");
+  if (own && paysAtDoor(own)) return t("events.entry.owes", { price: priceOf(tournament) });
   const payment = own?.paymentStatus;
   return (payment === "paid" || payment === "refunded") && t(`events.entry.ticket.${payment}`);
 }

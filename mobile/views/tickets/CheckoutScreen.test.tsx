@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import { registrationWith, tournamentWith } from "../../../core/events/testing";
@@ -70,11 +70,27 @@ test("a total of 0 offers no way to pay", async () => {
   expect(screen.queryByText("Pay by card")).toBeNull();
 });
 
-test("a coupon that is used up says so", async () => {
-  answer(api.quoteTicket, () => {
-    throw new Refusal("couponExhausted", "This coupon has been used up.");
-  });
+test("a coupon that is used up between Apply and Pay says so once", async () => {
+  const message = "This coupon has been used up.";
+  const refuse = () => {
+    throw new Refusal("couponExhausted", message, "couponCode");
+  };
+  answer(api.quoteTicket, () => ({
+    ...price,
+    totalMinor: 1000,
+    couponCode: "HALF",
+    percentOff: 50,
+  }));
   await checkOutWith("half");
   press("Apply");
-  expect(await screen.findByText("This coupon has been used up.")).toBeOnTheScreen();
+  await screen.findByText(/10\.00/);
+  answer(api.payTicket, refuse);
+  const quote = answer(api.quoteTicket, refuse);
+  press("Pay by card");
+  await screen.findByText(message);
+  expect(screen.queryByText(/10\.00/)).toBeNull();
+
+  press("Apply");
+  await waitFor(() => expect(quote).toHaveBeenCalled());
+  expect(await screen.findAllByText(message)).toHaveLength(1);
 });

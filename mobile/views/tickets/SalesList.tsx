@@ -10,6 +10,7 @@ import { ConfirmSheet, EmptyState, GroupedList, NoMatches, SearchField } from ".
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { useTickets } from "../../models/tickets";
+import { useTakeOff } from "../events/useTakeOff";
 import { Loaded } from "../shared/Loaded";
 import { useNow } from "../shared/useNow";
 import { Takings } from "./Takings";
@@ -34,6 +35,7 @@ export function SalesList({ tournament }: { tournament: Tournament }) {
   const now = useNow();
   const markPaid = useAction(api.markTicketPaid);
   const refund = useAction(api.refundTicket);
+  const takeOff = useTakeOff("heldSeat");
   const [asking, setAsking] = useState<Question>();
   const [search, setSearch] = useState("");
   const price = ticketPrice(tournament);
@@ -64,6 +66,7 @@ export function SalesList({ tournament }: { tournament: Tournament }) {
         }
         onClose={close}
       />
+      {takeOff.sheet}
       <Loaded query={query}>
         {({ items }) => {
           const tickets = items.filter(({ payment }) => price ?? payment);
@@ -108,6 +111,10 @@ export function SalesList({ tournament }: { tournament: Tournament }) {
                   tournament={tournament}
                   ticket={ticket}
                   now={now}
+                  removeButton={takeOff.button({
+                    ...ticket,
+                    registrationId: ticket.registration.id,
+                  })}
                   onAction={(action) => setAsking({ ticket, action })}
                 />
               )}

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import type { Ticket } from "../../../core/contracts/tickets";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { formatMoney } from "../../../core/tickets/money";
@@ -60,10 +61,12 @@ interface Props extends RowPosition {
   tournament: Tournament;
   ticket: Ticket;
   now: string;
+  /** For a seat that is held and unpaid. */
+  removeButton: ReactNode;
   onAction: (action: TicketAction) => void;
 }
 
-export function TicketRow({ tournament, ticket, now, onAction, ...position }: Props) {
+export function TicketRow({ tournament, ticket, now, removeButton, onAction, ...position }: Props) {
   const status = statusOf(tournament, ticket, now);
   const action = actionFor(ticket);
   return (
@@ -81,16 +84,19 @@ export function TicketRow({ tournament, ticket, now, onAction, ...position }: Pr
       subtitle={describe(ticket)}
       actions={
         action && (
-          <Button
-            compact
-            variant={status === "paid" ? "plain" : "tinted"}
-            title={t(`tickets.${action}`)}
-            label={t("common.labelled", {
-              label: t(`tickets.${action}`),
-              value: ticket.displayName,
-            })}
-            onPress={() => onAction(action)}
-          />
+          <>
+            {holdsSeat(ticket.registration, now) && removeButton}
+            <Button
+              compact
+              variant={status === "paid" ? "plain" : "tinted"}
+              title={t(`tickets.${action}`)}
+              label={t("common.labelled", {
+                label: t(`tickets.${action}`),
+                value: ticket.displayName,
+              })}
+              onPress={() => onAction(action)}
+            />
+          </>
         )
       }
     />

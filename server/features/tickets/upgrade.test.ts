@@ -4,6 +4,7 @@ import { rmSync } from "node:fs";
 import { test } from "node:test";
 import pg from "pg";
 import { defaultPairingRules, defaultScoring } from "../../../core/contracts/tournaments";
+import { countTakings } from "../../../core/tickets/takings";
 import type { Tables } from "../../db/database";
 import { sqliteFileIn } from "../../db/files";
 import { migrate, migrations } from "../../db/migrate";
@@ -14,9 +15,10 @@ import { freshLocation } from "../../testing/testStore";
 import { watchedGateway } from "../../testing/tickets";
 import { useServer } from "../../testing/useServer";
 import { DAY_MS } from "../../time";
-import { findRegistration } from "../registrations/queries";
+import { findTournament } from "../access/records";
+import { loadTicketsOf } from "./queries";
 
-test("payments, refunds and mail that the first release left unfinished are taken up", async (t) => {
+test("the first release's payments stay, and what it left unfinished is taken up", async (t) => {
   const fresh = await freshLocation();
   const location =
     fresh.kind === "memory" ? ({ kind: "sqlite", folder: scratchFolder() } as const) : fresh;
@@ -101,6 +103,21 @@ test("payments, refunds and mail that the first release left unfinished are take
       },
     ])
     .execute();
+  const paidBy = { bob: { method: "door" }, cat: { providerRef: "local-1" } } as const;
+  for (const [id, way] of Object.entries(paidBy)) {
+    await db
+      .insertInto("users")
+      .values({ id, kind: "account", displayName: id, named: 1, theme: "system", createdAt })
+      .execute();
+    await db
+      .insertInto("registrations")
+      .values({ ...inEvent, id, userId: id, status: "registered", paymentStatus: "paid", lot: 2 })
+      .execute();
+    await db
+      .insertInto("payments")
+      .values({ ...payment, ...way, id, registrationId: id, attempt: 1, status: "succeeded" })
+      .execute();
+  }
   await db
     .insertInto("invitations")
     .values({ ...inEvent, id: "cut-off", email: "bob@example.com", token: "t", status: "sent" })
@@ -112,7 +129,14 @@ test("payments, refunds and mail that the first release left unfinished are take
   t.after(() => rmSync(location.folder, { recursive: true, force: true }));
   await server.settle();
   assert.deepEqual(bank.refunds, ["to-refund"]);
-  assert.equal((await findRegistration(server.context.db, "seat")).paymentStatus, "paid");
+  const tournament = await findTournament(server.context.db, "open");
+  const tickets = await loadTicketsOf(server.context.db, tournament);
+  assert.equal(tournament.payment, "direct");
+  assert.deepEqual(
+    tickets.map(({ registration }) => `${registration.paymentStatus} ${registration.paidVia}`),
+    ["paid gateway", "paid direct", "paid test"],
+  );
+  assert.equal(countTakings(tournament, tickets)?.takings.amountMinor, 4000);
   assert.deepEqual(await server.context.db.selectFrom("invitations").select("mail").execute(), [
     { mail: "failed" },
   ]);

@@ -22,6 +22,14 @@ export async function addPaying(db: Kysely<unknown>) {
     .execute();
   await schema.createIndex("claimsByCoupon").on("couponClaims").column("couponId").execute();
 
+  // Their checkout is gone, so the seats that it was holding are reserved until round 1.
+  await sql`
+    update "registrations" set "holdExpiresAt" = '9999-12-31T00:00:00.000Z'
+    where "holdExpiresAt" > ${new Date().toISOString()}
+      and "tournamentId" in (select "id" from "tournaments" where "state" = 'published')`.execute(
+    db,
+  );
+
   // The bundled gateway has always named its intents so.
   await sql`update "payments" set "test" = 1 where "providerRef" like 'local-%'`.execute(db);
   await sql`

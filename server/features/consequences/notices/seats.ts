@@ -1,6 +1,7 @@
 import type { Registration } from "../../../../core/contracts/registrations";
 import { isRegistrationOpen } from "../../../../core/events/entry";
 import { screenPaths } from "../../../../core/screenPaths";
+import { isOwedRefund } from "../../../../core/tickets/price";
 import type { TournamentRecord } from "../../../db/tables/tournaments";
 import { isPublic } from "../../access/rights";
 import { findUser } from "../../accounts/users";
@@ -51,6 +52,18 @@ async function ofSeat(story: Story, { before, after }: SeatChange) {
     });
   }
   if (!before || wasCancelled(story)) return;
+  if (
+    user?.id === after.userId &&
+    !isOwedRefund(tournament, before) &&
+    isOwedRefund(tournament, after)
+  ) {
+    return tell(story, "seatChanged", await story.staffWith("tickets"), {
+      title: `${user.displayName} has left ${tournament.name}`,
+      body: "You owe them what they paid for their ticket.",
+      mentions: [user.id],
+      path: screenPaths.eventPage(tournament.id, "tickets"),
+    });
+  }
   if (
     after.status === "waitlisted" &&
     before.status === "waitlisted" &&

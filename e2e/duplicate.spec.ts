@@ -20,6 +20,7 @@ test("a duplicate keeps the description with its links, and is made once though 
   await button(page, "Details").click();
   const details = page.getByRole("dialog");
   await expect(details.getByRole("link")).toHaveAttribute("href", "https://example.com/pack.pdf");
+  await expect(details.getByRole("link")).toHaveAttribute("target", "_blank");
   await expect(details).toContainText(/Venue\s*To be announced/);
   const { items } = await organizer.call(api.listTournaments, { query: { scope: "organizing" } });
   expect(items.map(({ name, state }) => `${name} ${state}`)).toEqual([

@@ -13,6 +13,8 @@ import { useAction } from "../../models/action";
 import { ActionError } from "../shared/ActionError";
 import { useSignInGate } from "../shared/useSignInGate";
 
+const saysFull = (error: Error | null) => error instanceof Refusal && error.code === "full";
+
 interface Props {
   tournament: Tournament;
   step: EntryStep;
@@ -28,7 +30,9 @@ export function EntryButton({ tournament, step: first, beside }: Props) {
   const ask = useAction(first === "lateEntry" ? api.requestLateEntry : api.join);
   const wait = useAction(api.joinWaitlist);
   const isTurnedAway =
-    wasFull && (first === "join" || first === "request") && (isFull(tournament) || !!ask.error);
+    wasFull &&
+    (first === "join" || first === "request") &&
+    (isFull(tournament) || saysFull(ask.error));
   const step = isTurnedAway ? "waitlist" : first;
   const enter = step === "waitlist" ? wait : ask;
 
@@ -36,7 +40,7 @@ export function EntryButton({ tournament, step: first, beside }: Props) {
   const callbacks = {
     onSuccess: (registration: Registration) => awaitsPayment(registration) && checkOut(),
     onError(error: Error) {
-      if (error instanceof Refusal && error.code === "full") setWasFull(true);
+      if (saysFull(error)) setWasFull(true);
     },
   };
   return (

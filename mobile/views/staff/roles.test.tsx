@@ -31,6 +31,7 @@ const ofOrganizer = [
   "Tickets and coupons",
   "Invite",
   "Edit",
+  "Duplicate",
 ];
 
 test.each([

@@ -73,3 +73,15 @@ test("a list from the clipboard is saved with its original text", async () => {
   await press("Save");
   await waitFor(() => expect(held.lists).toMatchObject([{ units: UNITS, rawText: text }]));
 });
+
+test("a duplicate of a pasted list has each unit's wargear", async () => {
+  serveLists([aList({ rawText: EXPORTS["official app"].text })]);
+  openBuilder();
+  await press("Duplicate list");
+  const [, id = ""] =
+    /lists\/([^?]+)/.exec(String(jest.mocked(router.replace).mock.lastCall)) ?? [];
+  renderScreen(<ListBuilderScreen />, { params: { id } });
+  fireEvent.press(await screen.findByText("Gun Wagon"));
+  // In the unit and in the pasted text.
+  expect(screen.getAllByText(/Spiked wheels/)).toHaveLength(2);
+});

@@ -3,7 +3,7 @@ import ClipboardCopy from "lucide-react-native/icons/clipboard-copy";
 import Copy from "lucide-react-native/icons/copy";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
-import { listAsText } from "../../../core/lists";
+import { listAsText, withUnitLines } from "../../../core/lists";
 import { screenPaths } from "../../../core/screenPaths";
 import { ConfirmSheet, IconButton, goBack, useAnnounce } from "../../components";
 import { t } from "../../i18n";
@@ -36,7 +36,7 @@ export function ListTools({ list }: { list: DeviceList }) {
     await keepUnsaved({
       listId,
       baseHash: null,
-      values: { ...list, source, name: copyName(list) },
+      values: { ...withUnitLines(list), source, name: copyName(list) },
     });
     router.replace(listPaths.build(listId));
   }

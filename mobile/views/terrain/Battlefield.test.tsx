@@ -28,3 +28,12 @@ test("a table shows the shared pieces and its own, and a tap gives the measureme
     expect(await screen.findByText(value)).toBeOnTheScreen();
   }
 });
+
+test("a double tap on a piece leaves its measurements open", async () => {
+  answer(api.listTerrain, () => ({ items: [{ ...piece, id: "one", table: null, x: 10, y: 6 }] }));
+  renderScreen(<Battlefield tournamentId="event" />);
+  const tap = { nativeEvent: { pageX: 100, pageY: 300, timestamp: 1 } };
+  fireEvent.press(await screen.findByRole("button", { name: /Rectangle/ }), tap);
+  fireEvent.press(await screen.findByRole("button", { name: "Close" }), tap);
+  expect(screen.getByText("30°")).toBeOnTheScreen();
+});

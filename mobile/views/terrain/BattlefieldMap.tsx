@@ -84,7 +84,7 @@ export function BattlefieldMap<Piece extends Placement & { id: string }>({
                   areaOf(part),
                   pressed && { backgroundColor: pressedColor, opacity: 0.4 },
                 ]}
-                onPress={() => onPress(piece)}
+                onPress={oncePerDoubleTap(() => onPress(piece))}
               />
             )),
           )}

@@ -60,12 +60,14 @@ function UnitDifference({ kind, unit, later = unit, gear }: UnitProps) {
 interface Props {
   before: ListContent;
   after: ListContent;
+  /** Where there is one, the total is measured against it. */
+  eventLimit?: number | null;
   /** For a reader who must not be shown a pasted text that the list has outgrown. */
   withoutText?: boolean;
 }
 
 /** Header fields, units and text, as they differ between two versions of a list. */
-export function ListDifferences({ before, after, withoutText }: Props) {
+export function ListDifferences({ before, after, eventLimit, withoutText }: Props) {
   const comparison = useMemo(() => compareLists(before, after), [before, after]);
   if (comparison.same) return <Text quiet>{t("lists.compare.same")}</Text>;
   const units: UnitProps[] = [
@@ -102,7 +104,7 @@ export function ListDifferences({ before, after, withoutText }: Props) {
           <FactRow
             label={t("lists.field.total")}
             value={fromTo(total(before), total(after))}
-            tone={totalPoints(after) > after.pointsLimit ? "bad" : undefined}
+            tone={totalPoints(after) > (eventLimit ?? after.pointsLimit) ? "bad" : undefined}
           />
         </Column>
       </Group>

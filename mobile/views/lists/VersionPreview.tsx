@@ -38,7 +38,11 @@ export function VersionPreview({
         />
       )}
       <Section title={title}>
-        <ListDifferences before={held?.submission ?? earlier} after={list} />
+        <ListDifferences
+          before={held?.submission ?? earlier}
+          after={list}
+          eventLimit={held?.tournament.pointsLimit}
+        />
       </Section>
     </>
   );

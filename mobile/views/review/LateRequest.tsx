@@ -37,7 +37,7 @@ export function LateRequest({
         <Section title={t(submission ? "review.answer.changes" : "review.answer.firstList")}>
           <ListProblems list={wanted} eventLimit={eventPointsLimit} />
           {submission ? (
-            <ListDifferences before={submission} after={wanted} />
+            <ListDifferences before={submission} after={wanted} eventLimit={eventPointsLimit} />
           ) : (
             <>
               <ListFacts list={withEventLimit(wanted, eventPointsLimit)} />

@@ -73,6 +73,7 @@ function Snapshot({ shown }: { shown: SubmittedList }) {
           <ListDifferences
             before={lastReviewed}
             after={submission}
+            eventLimit={eventPointsLimit}
             withoutText={listAsText(submission).originalOutdated}
           />
         </Section>

@@ -1,8 +1,10 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { api } from "../../../core/contracts/api";
 import { asStaff, tournamentWith } from "../../../core/events/testing";
 import { EXPORTS, UNITS } from "../../../core/lists/testing/exports";
+import { palettes } from "../../components";
+import { rejectionNotes } from "../../models/typed";
 import { answer, signInAs } from "../../testing/calls";
 import { aList, anEntry, press } from "../../testing/lists";
 import { renderScreen } from "../../testing/renderScreen";
@@ -69,4 +71,22 @@ test("a pasted text that the units contradict is shown nowhere", async () => {
   await review(outgrown, aList({ rawText }));
   expect(screen.getByText("Removed: 1 model, 320 points")).toBeOnTheScreen();
   expect(screen.queryByText(/Spiked wheels/)).not.toBeOnTheScreen();
+});
+
+test("a sent note is forgotten, though the reviewer has left before the reply", async () => {
+  await review();
+  let reply = () => {};
+  const rejected = anEntry(aList(), { listStatus: "rejected" }).registration;
+  answer(api.reviewList, () => new Promise((resolve) => (reply = () => resolve(rejected))));
+  await press("Reject");
+  fireEvent.changeText(await screen.findByLabelText("Note to the player"), "No wagons");
+  await press("Reject list");
+  screen.unmount();
+  await act(async () => reply());
+  await waitFor(() => expect(rejectionNotes.get(rejected.id)).toBeUndefined());
+});
+
+test("a changed total is measured against the event's limit", async () => {
+  await review(aList(), aList({ units: UNITS.slice(0, 2) }));
+  expect(screen.getByText(/→ 995$/)).toHaveStyle({ color: palettes.light.tones.bad.text });
 });

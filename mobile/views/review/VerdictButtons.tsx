@@ -22,10 +22,12 @@ interface Props {
 
 export function VerdictButtons({ item, submissionId, closed, disabled, onJudged }: Props) {
   const announce = useAnnounce();
-  const review = useAction(api.reviewList);
   const [rejecting, setRejecting] = useState(false);
   const name = item.displayName;
   const { id, listStatus, reviewNote } = item.registration;
+  const review = useAction(api.reviewList, {
+    onSuccess: () => void rejectionNotes.keep(id, "").catch(() => {}),
+  });
 
   const judge = (body: Pick<Verdict, "submissionId" | "verdict">) =>
     review.mutate(
@@ -33,7 +35,6 @@ export function VerdictButtons({ item, submissionId, closed, disabled, onJudged 
       {
         onSuccess() {
           setRejecting(false);
-          rejectionNotes.keep(id, "").catch(() => {});
           announce({ tone: "good", message: t(`review.verdict.${body.verdict}`, { name }) });
           onJudged();
         },

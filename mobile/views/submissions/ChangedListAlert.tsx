@@ -97,7 +97,7 @@ export function ChangedListAlert({ alert, sending, disabled, onResubmit, onResto
         title={t("lists.compare.title")}
         subtitle={t("lists.compare.sinceSubmitted", { event: tournament.name })}
       >
-        <ListDifferences before={submission} after={list} />
+        <ListDifferences before={submission} after={list} eventLimit={tournament.pointsLimit} />
         <Column gap="small">
           <Button {...main} onPress={closingFirst(main.onPress)} />
           <Button {...restore} variant="tinted" icon={History} />

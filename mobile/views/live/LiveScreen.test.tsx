@@ -7,11 +7,13 @@ import { asStaff, tournamentWith } from "../../../core/events/testing";
 import { asRunningScores } from "../../../core/live/runningScores";
 import { aMatch } from "../../../core/testing/aMatch";
 import { FadingTint } from "../../components";
+import { t } from "../../i18n";
 import { hear, useConnection } from "../../models/live";
 import { queueScore } from "../../models/scores";
 import { aRound } from "../../testing/aRound";
 import { answer, goOffline, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
+import { useStranger } from "../../utils/serverTrust";
 import { LiveScreen } from "./LiveScreen";
 import { SETTLE_MS } from "./useTouchHold";
 
@@ -219,4 +221,12 @@ test("a result that the organizer entered offline shows on its row until it is d
   await wait();
   expect(screen.queryByText(/^Waiting to be sent/)).toBeNull();
   expect(button(/^Table 2, Cy 72 against Di 60/)).toBeTruthy();
+});
+
+test("a player is told when another server answers at the address", async () => {
+  await openAs("Di");
+  const server = { key: { id: "other", secret: "" }, ownAddress: true, epoch: "other" };
+  act(() => useStranger.setState({ verdict: "other", server }, true));
+  expect(screen.getByText(t("connection.stranger.title"))).toBeTruthy();
+  act(() => useStranger.setState(null, true));
 });

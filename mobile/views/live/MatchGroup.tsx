@@ -9,10 +9,12 @@ import { may } from "../../../core/rights";
 import { Column, space, useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useBehindIds } from "../../models/runningScores";
+import { useStranger } from "../../utils/serverTrust";
 import { useSession } from "../../utils/session";
 import { PinnedAnnouncement } from "../desk/Announcement";
 import { DeskTools } from "../desk/DeskTools";
 import { JudgeCalls } from "../desk/JudgeCalls";
+import { StrangerNotice } from "../shell/StrangerNotice";
 import { EventLinks } from "./EventLinks";
 import { FilterChips } from "./FilterChips";
 import { OwnPlace } from "./OwnPlace";
@@ -35,6 +37,7 @@ interface Props {
 
 export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
   const { user } = useSession();
+  const stranger = useStranger();
   const announce = useAnnounce();
   const focused = useIsFocused();
   const list = useRef<FlashListRef<RowPlace>>(null);
@@ -66,6 +69,7 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
     <Column>
       <Column {...top.slot}>
         <Column gap="small">
+          {stranger && <StrangerNotice stranger={stranger} />}
           <PinnedAnnouncement tournamentId={tournament.id} />
           {organizing && <JudgeCalls tournamentId={tournament.id} />}
           {latest && (

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Match } from "../../../core/contracts/matches";
+import { tournamentWith } from "../../../core/events/testing";
 import { afterReport, afterStart } from "../../../core/matches/transitions";
 import { aMatch } from "../../../core/testing/aMatch";
 import { applyMatch, applyRound } from "../../models/patches";
@@ -129,4 +130,20 @@ test("an onlooker sees both reports of a mismatch, and no action", async () => {
   expect(screen.getByText("Ana entered")).toBeOnTheScreen();
   expect(screen.getByText("Bo entered")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Change mine" })).toBeNull();
+});
+
+test.each([
+  ["everyone", 1],
+  ["players", 0],
+] as const)("with lists open to %s, an onlooker is offered %i", async (listsPublishedTo, count) => {
+  const match = aMatch();
+  answer(api.getTournament, () => tournamentWith({ id: match.tournamentId, listsPublishedTo }));
+  const ana = { playerId: "ana", registrationId: "seat", displayName: "Ana", hasList: true };
+  const army = { faction: "Necrons", detachments: [], disposition: null };
+  answer(api.listPlayers, () => ({
+    items: [{ ...ana, ...army, nationality: null, dropped: false, walkIn: false }],
+  }));
+  await openAs("onlooker", match);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(screen.queryAllByText("View list")).toHaveLength(count);
 });

@@ -7,6 +7,7 @@ import { t } from "../../i18n";
 import { useMatch } from "../../models/matches";
 import { usePendingScore } from "../../models/scores";
 import { useTournament } from "../../models/tournaments";
+import { useStranger } from "../../utils/serverTrust";
 import { useSession } from "../../utils/session";
 import { PinnedAnnouncement } from "../desk/Announcement";
 import { TablesCall } from "../desk/TablesCall";
@@ -14,6 +15,7 @@ import { Scorecard } from "../scorecard/Scorecard";
 import { ConnectionBadge } from "../shared/ConnectionBadge";
 import { Pending, usableData } from "../shared/Loaded";
 import { useDataAge } from "../shared/useDataAge";
+import { StrangerNotice } from "../shell/StrangerNotice";
 import { Battlefield } from "../terrain/Battlefield";
 import { GoneMatch } from "./GoneMatch";
 import { MatchHeading } from "./MatchHeading";
@@ -35,6 +37,7 @@ function LoadedMatch({
   const { tournamentId, table } = match;
   const tournament = useTournament(tournamentId).data;
   const side = sideOf(match, useSession().user?.id);
+  const stranger = useStranger();
   const age = useDataAge(query);
   const pending = usePendingScore(match.id);
   const closure =
@@ -44,7 +47,7 @@ function LoadedMatch({
   const isOpen = !closure && match.state !== "confirmed";
   // A player has their card at hand for the whole game. Everybody else reads the score first.
   const isPlaying = !!side && isOpen;
-  const scoreboard = <Scoreboard match={match} reviewsLists={may(tournament, "listReview")} />;
+  const scoreboard = <Scoreboard match={match} tournament={tournament} />;
 
   return (
     <Screen
@@ -60,6 +63,7 @@ function LoadedMatch({
       onRefresh={query.refetch}
       footer={isPlaying && <PlayerActions match={match} side={side} onMatchScreen />}
     >
+      {stranger && <StrangerNotice stranger={stranger} />}
       {closure && <Notice tone="attention" message={closure} />}
       {round.state === "published" && <PinnedAnnouncement tournamentId={tournamentId} />}
       <MatchHeading match={match} round={round} event={tournament} />

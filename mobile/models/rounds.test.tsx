@@ -10,7 +10,8 @@ import { getCached } from "./cache";
 import { hear as hearMessage, startLiveUpdates, useConnection } from "./live";
 import { applyMatch, applyRound } from "./patches";
 import { refresh } from "./refresh";
-import { useRound } from "./rounds";
+import { useRound, useRounds } from "./rounds";
+import { setAsideSlips } from "./typed";
 
 const waiting = aMatch();
 const inPlay = aMatch({ state: "inPlay", version: 1 });
@@ -129,4 +130,20 @@ test("signing in opens a socket for the account, and connecting fetches again", 
   }
   await waitFor(() => expect(fetches).toHaveBeenCalledTimes(2));
   stop();
+});
+
+test("set-aside slips go with a round that is taken back, and no other", async () => {
+  await signInAs();
+  const slips = [{ id: "slip", table: "9", score: { vpA: 72, vpB: 60 } }];
+  const rounds = [aRound([]), aRound([], { id: "round-2", number: 2 })];
+  for (const round of [...rounds, aRound([], { id: "elsewhere", tournamentId: "event-2" })]) {
+    applyRound(round);
+    await setAsideSlips.keep(round.id, slips);
+  }
+  answer(api.listRounds, () => ({ items: rounds.slice(0, 1) }));
+  const Control = () => void useRounds("event-1");
+  renderScreen(<Control />);
+  await settle();
+  const kept = ["round-1", "round-2", "elsewhere"].map(setAsideSlips.get);
+  expect(kept).toEqual([slips, undefined, slips]);
 });

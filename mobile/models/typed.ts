@@ -13,6 +13,7 @@ function createTyped<Value>(name: string, schema: z.ZodType<Value>) {
   return {
     get,
     use: (place: string) => stored.useOwn().find(isAt(place))?.text,
+    places: () => stored.own().map(({ place }) => place),
     usePlaces: () => stored.useOwn().map(({ place }) => place),
     /** Nothing, or an empty text, forgets the place. */
     keep: (place: string, text: Value | undefined) =>

@@ -36,6 +36,20 @@ test("an edit raises the flag, undoing it clears it, and each rise is notified o
   assert.deepEqual([await isChanged(), await notices()], [true, 2]);
 });
 
+test("the notifications leave the log once every changed list is resubmitted", async (t) => {
+  const { p, list, organizer } = await submittedEvent(t);
+  const other = await p.call(api.join, byId((await publishEvent(organizer)).id));
+  const submitToOther = () =>
+    p.call(api.submitList, { ...byId(other.id), body: { listId: list.id } });
+  await submitToOther();
+  await editList(p, list, { name: "Renamed" });
+
+  await submit(p, list);
+  assert.equal((await noticesOf(p, "listChangedAfterSubmit")).length, 2);
+  await submitToOther();
+  assert.deepEqual(await noticesOf(p, "listChangedAfterSubmit"), []);
+});
+
 test("line ends, trailing spaces and composition are not changes", async (t) => {
   const { p, list, isChanged } = await submittedEvent(t);
   await editList(p, list, { rawText: "Cafe\u0301  \r\nWarriors\r\n", name: `${list.name} ` });

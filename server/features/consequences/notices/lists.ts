@@ -2,6 +2,7 @@ import type { LogAction } from "../../../../core/contracts/log";
 import type { Registration } from "../../../../core/contracts/registrations";
 import { screenPaths } from "../../../../core/screenPaths";
 import { hasSeat } from "../../../../core/tickets/price";
+import { retractNotifications } from "../../notifications/log";
 import { mailNotices } from "../../notifications/mail";
 import { notify } from "../../notifications/notify";
 import { loadRegistrations } from "../../registrations/queries";
@@ -72,6 +73,21 @@ async function ofEdit({ work, tournament }: Story, { before, after }: SeatChange
   ]);
 }
 
+/** News of a changed list leads to the player's lists, so it stays while any has an alert. */
+async function ofResubmission({ work }: Story, { before, after }: SeatChange) {
+  if (!before?.listChanged || before.submissionId === after.submissionId) return;
+  const stillChanged = await work.db
+    .selectFrom("registrations")
+    .select("id")
+    .where("userId", "=", after.userId)
+    .where("listChanged", "=", 1)
+    .executeTakeFirst();
+  if (stillChanged) return;
+  work.sendTo(await retractNotifications(work.db, [after.userId], [screenPaths.lists]), {
+    type: "notificationsRemoved",
+  });
+}
+
 async function ofRequest(story: Story, { before, after }: SeatChange) {
   const { tournament, user } = story;
   const isNew = differIn(before, after, ["reopenRequested", "wantedSubmissionId"]);
@@ -131,6 +147,7 @@ export async function tellOfLists(story: Story) {
   for (const change of story.of("registration")) await ofDecision(story, change);
   for (const change of story.seats) {
     await ofEdit(story, change);
+    await ofResubmission(story, change);
     await ofRequest(story, change);
   }
   await ofReminders(story);

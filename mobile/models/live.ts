@@ -10,7 +10,6 @@ import { forgetReplies } from "./accountChanges";
 import { applyMessage } from "./patches";
 import { refresh, refreshSoon } from "./refresh";
 
-export { serverNow } from "../utils/serverClock";
 export { useConnection } from "../utils/socket";
 
 type Listener = (message: HeardMessage) => void;

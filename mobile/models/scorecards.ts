@@ -48,7 +48,7 @@ export const discardCells = (entries: CellInOutbox[]) =>
   Promise.all(entries.map(({ id }) => outbox.remove(id)));
 
 /** The player has made up their mind about this cell. */
-export const forgetRefusals = (place: Place & { matchId: string }): Promise<unknown> =>
+const forgetRefusals = (place: Place & { matchId: string }): Promise<unknown> =>
   discardCells(outbox.own().filter(({ item, refusal }) => refusal && isSameCell(item, place)));
 
 /** Every entry goes this way, online too. A correction follows what it corrects, and names it. */

@@ -1,12 +1,13 @@
 import FileDown from "lucide-react-native/icons/file-down";
-import { PillButton, useAnnounce } from "../../components";
+import { PillButton } from "../../components";
 import { t } from "../../i18n";
 import { useListsDownload } from "../../models/review";
+import { useAnnounceError } from "../shared/useAnnounceError";
 
 /** A pill, to stand in a `PillBar`. */
 export function DownloadLists({ tournamentId }: { tournamentId: string }) {
-  const announce = useAnnounce();
-  const download = useListsDownload(({ message }) => announce({ tone: "bad", message }));
+  const onError = useAnnounceError();
+  const download = useListsDownload(onError);
   return (
     <PillButton
       title={t("review.download")}

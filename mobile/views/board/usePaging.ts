@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-export const PAGE_MS = 10_000;
+const PAGE_MS = 10_000;
 
 /** Turns pages by itself, and starts again from the first when `subject` changes. */
 export function usePaging(count: number, subject: string | undefined) {

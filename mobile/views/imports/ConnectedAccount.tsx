@@ -8,6 +8,7 @@ import type { ListAccount } from "../../../core/contracts/imports";
 import { Button, ConfirmSheet, Emblem, Group, ListRow } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
+import { listPaths } from "../armies/listPaths";
 
 export function ConnectedAccount({ account }: { account: ListAccount }) {
   const disconnect = useAction(api.disconnectListAccount);
@@ -32,7 +33,7 @@ export function ConnectedAccount({ account }: { account: ListAccount }) {
           chevron
           leading={<Emblem icon={Download} size={40} />}
           title={t("imports.title")}
-          onPress={() => router.push("/lists/import")}
+          onPress={() => router.push(listPaths.import)}
         />
       </Group>
       <ConfirmSheet

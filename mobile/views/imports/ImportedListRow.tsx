@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ImportedList } from "../../../core/contracts/imports";
 import { Badge, Button, ListRow, type Tone } from "../../components";
 import { t } from "../../i18n";
+import { listPaths } from "../armies/listPaths";
 import { describeArmy } from "../armies/wording";
 
 const tones: Record<ImportedList["outcome"], Tone> = {
@@ -31,7 +32,7 @@ export function ImportedListRow({ entry, onReplace }: Props) {
       badges={<Badge tone={tones[outcome]} title={t(`imports.outcome.${outcome}`)} />}
       subtitle={describe(entry)}
       chevron={list !== null}
-      onPress={list ? () => router.push(`/lists/${list.id}`) : undefined}
+      onPress={list ? () => router.push(listPaths.edit(list.id)) : undefined}
     >
       {outcome === "edited" && (
         <Button compact variant="tinted" title={t("imports.replace")} onPress={onReplace} />

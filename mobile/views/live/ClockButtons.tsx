@@ -4,13 +4,14 @@ import Play from "lucide-react-native/icons/play";
 import { useState } from "react";
 import { api } from "../../../core/contracts/api";
 import type { RoundSummary } from "../../../core/contracts/rounds";
-import { Button, IconButton, Row, Sheet, useAnnounce } from "../../components";
+import { Button, IconButton, Row, Sheet } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
+import { useAnnounceError } from "../shared/useAnnounceError";
 import { ChangeTimeForm, StartClockForm } from "./ClockForms";
 
 export function ClockButtons({ round }: { round: RoundSummary }) {
-  const announce = useAnnounce();
+  const onError = useAnnounceError();
   const [sheet, setSheet] = useState<"start" | "change">();
   const close = () => setSheet(undefined);
   const pause = useAction(api.pauseClock);
@@ -19,7 +20,6 @@ export function ClockButtons({ round }: { round: RoundSummary }) {
   const running = !!round.clock?.runningSince;
   function toggle() {
     const params = { id: round.id };
-    const onError = ({ message }: Error) => announce({ tone: "bad", message });
     if (running) pause.mutate({ params }, { onError });
     else resume.mutate({ params, body: {} }, { onError });
   }

@@ -10,15 +10,15 @@ import { openStandings } from "./openStandings";
 
 interface Props {
   tournamentId: string;
-  organizing: boolean;
+  isStaff: boolean;
   /** Further pills, after the first. */
   children?: ReactNode;
 }
 
-export const EventLinks = memo(function EventLinks({ tournamentId, organizing, children }: Props) {
+export const EventLinks = memo(function EventLinks({ tournamentId, isStaff, children }: Props) {
   return (
     <PillBar>
-      {organizing && (
+      {isStaff && (
         <PillButton
           icon={SlidersHorizontal}
           title={t("live.links.control")}

@@ -12,7 +12,7 @@ const dots: Partial<Record<TableFilter, Tone>> = {
 
 const everyonesFilters: TableFilter[] = ["all", "waiting", "inPlay", "finished"];
 /** What holds the round up comes first. */
-const organizersFilters: TableFilter[] = [
+const staffFilters: TableFilter[] = [
   "all",
   "mismatch",
   "behind",
@@ -25,7 +25,7 @@ const organizersFilters: TableFilter[] = [
 interface Props {
   matches: Match[];
   behindIds: string[];
-  organizing: boolean;
+  isStaff: boolean;
   value: TableFilter;
   onChange(filter: TableFilter): void;
 }
@@ -47,10 +47,10 @@ const FilterChip = memo(function FilterChip({ filter, onChange, ...chip }: Filte
   );
 });
 
-export function FilterChips({ matches, behindIds, organizing, value, onChange }: Props) {
+export function FilterChips({ matches, behindIds, isStaff, value, onChange }: Props) {
   return (
     <ChipBar>
-      {(organizing ? organizersFilters : everyonesFilters).map((filter) => (
+      {(isStaff ? staffFilters : everyonesFilters).map((filter) => (
         <FilterChip
           key={filter}
           filter={filter}

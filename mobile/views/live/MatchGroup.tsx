@@ -42,11 +42,11 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
   const focused = useIsFocused();
   const list = useRef<FlashListRef<RowPlace>>(null);
   const [filter, setFilter] = useState<TableFilter>("all");
-  const organizing = may(tournament, "results");
+  const isStaff = may(tournament, "results");
   const { round, latest } = shown;
   const beingPlayed = round?.state === "published" && tournament.state === "running";
   const top = useSteadyTop();
-  const behindIds = useBehindIds(organizing && beingPlayed ? round : undefined);
+  const behindIds = useBehindIds(isStaff && beingPlayed ? round : undefined);
   const own = latest && findOwnMatch(latest.matches, user?.id);
   const ownSide = own?.playerBId && sideOf(own, user?.id);
   const pinned = top.outOfSight && search === null && tournament.state === "running";
@@ -71,15 +71,15 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
         <Column gap="small">
           {stranger && <StrangerNotice stranger={stranger} />}
           <PinnedAnnouncement tournamentId={tournament.id} />
-          {organizing && <JudgeCalls tournamentId={tournament.id} />}
+          {isStaff && <JudgeCalls tournamentId={tournament.id} />}
           {latest && (
             <OwnPlace tournament={tournament} round={latest} justPaired={latest.id === arrivedId} />
           )}
         </Column>
       </Column>
-      <Column gap={organizing ? "small" : "tiny"} style={styles.tools}>
-        {organizing && (
-          <EventLinks tournamentId={tournament.id} organizing>
+      <Column gap={isStaff ? "small" : "tiny"} style={styles.tools}>
+        {isStaff && (
+          <EventLinks tournamentId={tournament.id} isStaff>
             <DeskTools tournamentId={tournament.id} round={beingPlayed ? round : undefined} />
           </EventLinks>
         )}
@@ -92,11 +92,11 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
         />
         {beingPlayed && (
           <>
-            <RoundStatus round={round} event={tournament} organizing={organizing} />
+            <RoundStatus round={round} event={tournament} isStaff={isStaff} />
             <FilterChips
               matches={round.matches}
               behindIds={behindIds}
-              organizing={organizing}
+              isStaff={isStaff}
               value={filter}
               onChange={setFilter}
             />
@@ -118,9 +118,7 @@ export function MatchGroup({ tournament, shown, search, onEndSearch }: Props) {
         search={search ?? ""}
         onShowAll={showAll}
         header={header}
-        footer={
-          round && !organizing && <EventLinks tournamentId={tournament.id} organizing={false} />
-        }
+        footer={round && !isStaff && <EventLinks tournamentId={tournament.id} isStaff={false} />}
       />
       {pinned && ownSide && <PinnedTable match={own} side={ownSide} />}
     </Column>

@@ -10,21 +10,21 @@ import type { ShownRound } from "./useShownRound";
 interface Props {
   tournamentId: string;
   shown: ShownRound;
-  organizing: boolean;
+  mayPair: boolean;
   searching: boolean;
   onShowAll?(): void;
 }
 
 /** Why the list has no rows, and what to do about it. */
-export function NoTables({ tournamentId, shown, organizing, searching, onShowAll }: Props) {
+export function NoTables({ tournamentId, shown, mayPair, searching, onShowAll }: Props) {
   if (shown.rounds?.length === 0) {
     const onPress = () => router.push(screenPaths.eventPage(tournamentId, "control"));
     return (
       <EmptyState
         icon={Hourglass}
         title={t("live.empty.noRoundsTitle")}
-        message={t(organizing ? "live.empty.noRoundsOrganizer" : "live.empty.noRoundsMessage")}
-        action={organizing ? { title: t("live.links.control"), onPress } : undefined}
+        message={t(mayPair ? "live.empty.noRoundsOrganizer" : "live.empty.noRoundsMessage")}
+        action={mayPair ? { title: t("live.links.control"), onPress } : undefined}
       />
     );
   }

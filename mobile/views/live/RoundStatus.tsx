@@ -15,24 +15,24 @@ import { ClockControls } from "./ClockControls";
 interface Props {
   round: Round;
   event: PlacedEvent;
-  organizing: boolean;
+  isStaff: boolean;
 }
 
 /** How the open round stands: its clock or its start time, and its progress. */
-export function RoundStatus({ round, event, organizing }: Props) {
+export function RoundStatus({ round, event, isStaff }: Props) {
   const start = useStartNote(round, event);
   const standing = (
-    <Row gap="large" style={!organizing && styles.bare}>
+    <Row gap="large" style={!isStaff && styles.bare}>
       {!!start && (
         <Text variant="heading" tone="accent">
           {start}
         </Text>
       )}
-      {!organizing && round.clock && <ClockFace clock={round.clock} scale={0.8} />}
+      {!isStaff && round.clock && <ClockFace clock={round.clock} scale={0.8} />}
       <RoundProgress matches={round.matches} style={styles.progress} />
     </Row>
   );
-  if (!organizing) return standing;
+  if (!isStaff) return standing;
   return (
     <Group padded>
       <ClockControls round={round} />

@@ -41,7 +41,7 @@ const holdsRoundUp = (match: Match) => match.mismatch || match.state === "waitin
 export function TableList(props: Props) {
   const { tournament, shown, filter = "all", behindIds, search = "", onShowAll, ...list } = props;
   const { user } = useSession();
-  const organizing = may(tournament, "results");
+  const isStaff = may(tournament, "results");
   const followedIds = useFollowedIds();
   const matches = shown.round?.matches ?? [];
   const { items, touchHandlers } = useSteadyOrder(
@@ -57,7 +57,7 @@ export function TableList(props: Props) {
   const matchIn = (kind: "details" | "settle") =>
     sheet?.kind === kind ? matches.find(({ id }) => id === sheet.matchId) : undefined;
 
-  const isOnlooker = (match: Match) => !organizing && !sideOf(match, user?.id);
+  const isOnlooker = (match: Match) => !isStaff && !sideOf(match, user?.id);
   const detailed = matchIn("details");
   const anyFollowed = !!items[0] && involvesAny(items[0], followedIds);
   const sectionOf = (match: Match) =>
@@ -74,7 +74,7 @@ export function TableList(props: Props) {
           onlooker={isOnlooker(match)}
           followedIds={followedIds}
           onPress={open}
-          onSettle={organizing && holdsRoundUp(match) ? settle : undefined}
+          onSettle={isStaff && holdsRoundUp(match) ? settle : undefined}
         />
       )
     );
@@ -94,7 +94,7 @@ export function TableList(props: Props) {
             <NoTables
               tournamentId={tournament.id}
               shown={shown}
-              organizing={organizing}
+              mayPair={may(tournament, "pairing")}
               searching={search !== ""}
               onShowAll={onShowAll}
             />
@@ -105,9 +105,9 @@ export function TableList(props: Props) {
       <TableSheet
         match={detailed && isOnlooker(detailed) ? asOnlookersSee(detailed) : detailed}
         onClose={close}
-        onSettle={organizing ? settle : undefined}
+        onSettle={isStaff ? settle : undefined}
       />
-      {organizing && (
+      {isStaff && (
         <SettleSheet match={matchIn("settle") ?? null} tournament={tournament} onClose={close} />
       )}
     </>

@@ -6,7 +6,7 @@ import { type QueuedScore, discardScore } from "../../models/scores";
 import { usableData } from "../shared/Loaded";
 import { useDeviceWriter } from "../shared/useDeviceWriter";
 import { ReportCards } from "./ReportCards";
-import { ScoreCard } from "./ScoreCard";
+import { ScorePanel } from "./ScorePanel";
 import { useSendScore } from "./useSendScore";
 import { describeResult } from "./wording";
 
@@ -23,11 +23,11 @@ export function RefusedScore({ entry }: { entry: QueuedScore }) {
   return (
     <>
       <Notice tone="bad" message={refusal?.message} />
-      <ScoreCard title={t("match.report.yours")} names={item} score={item.score} />
+      <ScorePanel title={t("match.report.yours")} names={item} score={item.score} />
       {standing && (
-        <ScoreCard title={t("match.refused.stands")} names={match} score={standing}>
+        <ScorePanel title={t("match.refused.stands")} names={match} score={standing}>
           <Text bold>{describeResult(match, null)}</Text>
-        </ScoreCard>
+        </ScorePanel>
       )}
       {match && !standing && <ReportCards match={match} />}
       <Button title={t("match.refused.dismiss")} onPress={() => write(() => discardScore(entry))} />

@@ -2,7 +2,7 @@ import type { Match, Score } from "../../../core/contracts/matches";
 import { SIDES, seatOf } from "../../../core/matches/sides";
 import { Button, Row } from "../../components";
 import { t } from "../../i18n";
-import { ScoreCard } from "./ScoreCard";
+import { ScorePanel } from "./ScorePanel";
 
 interface Props {
   match: Match;
@@ -18,7 +18,7 @@ export function ReportCards({ match, onUse }: Props) {
         const { name, report } = seatOf(match, side);
         return (
           report && (
-            <ScoreCard
+            <ScorePanel
               key={side}
               title={t("match.report.by", { name })}
               names={match}
@@ -34,7 +34,7 @@ export function ReportCards({ match, onUse }: Props) {
                   onPress={() => onUse(report)}
                 />
               )}
-            </ScoreCard>
+            </ScorePanel>
           )
         );
       })}

@@ -3,7 +3,7 @@ import { Sheet, Text, useIsAnySheetOpen } from "../../components";
 import { t } from "../../i18n";
 import { useConnection } from "../../models/live";
 import { usePendingScores } from "../../models/scores";
-import { ScoreCard } from "./ScoreCard";
+import { ScorePanel } from "./ScorePanel";
 import { describePlace } from "./wording";
 
 /** Longer than the usual hole in a hall's Wi-Fi. */
@@ -38,7 +38,7 @@ export function StuckScores() {
     >
       <Text>{t("match.pending.stuck")}</Text>
       {entries.map(({ id, item }) => (
-        <ScoreCard key={id} title={describePlace(item)} names={item} score={item.score} />
+        <ScorePanel key={id} title={describePlace(item)} names={item} score={item.score} />
       ))}
     </Sheet>
   );

@@ -18,9 +18,9 @@ import {
 } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
-import { serverNow } from "../../utils/serverClock";
 import { fromNow } from "../armies/wording";
 import { ActionError } from "../shared/ActionError";
+import { useNow } from "../shared/useNow";
 
 /** Round 1 opens the lists to the players, whatever the organizer has chosen. */
 export const audienceOf = (tournament: Tournament) =>
@@ -28,14 +28,14 @@ export const audienceOf = (tournament: Tournament) =>
 
 function PublishForm({ tournament, onClose }: { tournament: Tournament; onClose: () => void }) {
   const announce = useAnnounce();
+  const now = useNow();
   const publish = useAction(api.publishLists);
   const current = audienceOf(tournament);
   const [chosen, setChosen] = useState<typeof current>(current === "nobody" ? "players" : current);
   const audiences = (["nobody", "players", "everyone"] as const).filter(
     (audience) => audience !== "nobody" || isUnstarted(tournament),
   );
-  const isEarly =
-    chosen !== "nobody" && takesLists(tournament, new Date(serverNow()).toISOString());
+  const isEarly = chosen !== "nobody" && takesLists(tournament, now);
 
   const save = () =>
     publish.mutate(

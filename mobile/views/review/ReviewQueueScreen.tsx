@@ -30,13 +30,13 @@ import {
 } from "../../components";
 import { t } from "../../i18n";
 import { useReviewQueue } from "../../models/review";
-import { serverNow } from "../../utils/serverClock";
 import { DownloadLists } from "../armies/DownloadLists";
 import { describeProblem } from "../armies/ListProblems";
 import { PointsFigure } from "../armies/PointsFigure";
 import { describeArmy } from "../armies/wording";
 import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
+import { useNow } from "../shared/useNow";
 import { PublishLists, audienceOf } from "./PublishLists";
 import { RemindPlayers } from "./RemindPlayers";
 import { ReviewBadges } from "./ReviewBadges";
@@ -63,10 +63,11 @@ interface Props {
 }
 
 function Overview({ tournament, queue }: Pick<Props, "tournament" | "queue">) {
+  const now = useNow();
   const approved = filterQueue(queue, "approved").length;
   const words = t("review.progress", { approved, count: queue.length });
   const unready = queue.filter(({ registration }) => isListUnready(registration)).length;
-  const mayRemind = unready > 0 && takesLists(tournament, new Date(serverNow()).toISOString());
+  const mayRemind = unready > 0 && takesLists(tournament, now);
   return (
     <>
       <Column gap="tiny">

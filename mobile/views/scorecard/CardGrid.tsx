@@ -21,9 +21,9 @@ interface Props {
   match: Match;
   card: ShownCard;
   /** Whose columns come first. */
-  first?: Side;
+  first: Side;
   /** Marks the entries that haven't left this device. */
-  showsUnsent?: boolean;
+  showsUnsent: boolean;
   onPress?(place: Place): void;
 }
 
@@ -36,7 +36,7 @@ function currentRound({ a, b, battleRound }: ShownCard) {
   return isOpen ? round : battleRound + 1;
 }
 
-export function CardGrid({ match, card, first = "a", showsUnsent, onPress }: Props) {
+export function CardGrid({ match, card, first, showsUnsent, onPress }: Props) {
   const current = onPress && currentRound(card);
 
   const line = (title: string, half: (side: Side) => ReactNode, isCurrent = false) => (

@@ -4,7 +4,7 @@ import type { Place } from "../../../core/matches/scorecard";
 import { seatOf } from "../../../core/matches/sides";
 import { t } from "../../i18n";
 
-export function describeCell(cell: Cell) {
+function describeCell(cell: Cell) {
   if (cell === "primaryEnd" || cell === "battleReady") return t(`match.scorecard.cell.${cell}`);
   const objective = cell.startsWith("primary") ? "primary" : "secondary";
   return t(`match.scorecard.cell.${objective}`, { round: cell.slice(-1) });

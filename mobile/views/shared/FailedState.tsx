@@ -1,20 +1,19 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import { View } from "react-native";
 import { EmptyState } from "../../components";
 import { t } from "../../i18n";
 
 interface Props {
-  message?: string;
-  offline?: boolean;
+  message: string;
+  offline: boolean;
   onRetry?: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function FailedState({ message, offline, onRetry, style }: Props) {
+export function FailedState({ message, offline, onRetry }: Props) {
   const action = onRetry && { title: t("common.retry"), onPress: onRetry };
   return (
-    <View role="alert" style={style}>
+    <View role="alert">
       {offline ? (
         <EmptyState
           icon={WifiOff}

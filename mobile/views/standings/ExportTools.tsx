@@ -4,9 +4,10 @@ import { useState } from "react";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import type { PrintoutFormat, PrintoutKind } from "../../../core/contracts/standings";
 import type { Tournament } from "../../../core/contracts/tournaments";
-import { Group, Icon, ListRow, PillButton, Sheet, useAnnounce } from "../../components";
+import { Group, Icon, ListRow, PillButton, Sheet } from "../../components";
 import { t } from "../../i18n";
 import { usePrintout } from "../../models/standings";
+import { useAnnounceError } from "../shared/useAnnounceError";
 
 interface Props {
   tournament: Pick<Tournament, "id">;
@@ -33,8 +34,8 @@ export function ExportTools(props: Props) {
 
 function ExportPill({ tournament, round, format }: Props & { format: PrintoutFormat }) {
   const [choosing, setChoosing] = useState(false);
-  const announce = useAnnounce();
-  const printout = usePrintout(tournament.id, ({ message }) => announce({ tone: "bad", message }));
+  const onError = useAnnounceError();
+  const printout = usePrintout(tournament.id, onError);
   const title = t(`standings.printouts.${format}`);
   const kinds = [...(round ? offers[format].round : []), ...offers[format].event];
 

@@ -33,9 +33,10 @@ type NumberName = Exclude<keyof TerrainInput, "shape">;
 
 export function PieceForm({ tournamentId: id, piece, onEdited, onDone }: Props) {
   const add = useAction(api.addTerrainPiece);
-  const stored = useTerrain(id).data?.find((each) => each.id === piece.id);
+  const pieces = useTerrain(id).data ?? [];
+  const stored = pieces.find((each) => each.id === piece.id);
   const update = useAction(api.updateTerrainPiece, { replaces: stored });
-  const others = useTerrain(id).data?.filter((other) => other.id !== piece.id) ?? [];
+  const others = pieces.filter((other) => other.id !== piece.id);
   const { control, handleSubmit, formState } = useForm<
     z.input<typeof terrainFieldsSchema>,
     unknown,

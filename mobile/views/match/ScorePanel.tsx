@@ -7,7 +7,7 @@ interface Props extends ComponentProps<typeof ScoreLines> {
   title: string;
 }
 
-export function ScoreCard({ title, names, score, style, children }: Props) {
+export function ScorePanel({ title, names, score, style, children }: Props) {
   return (
     <Group padded role="group" aria-label={title} style={style}>
       <Text variant="caption" bold quiet numberOfLines={1}>

@@ -51,6 +51,7 @@ const features = [
   "running",
   "printouts",
   "profile",
+  "door",
   "moderation",
   "consequences",
 ];

@@ -11,7 +11,7 @@ const holders = {
   /** With extra minutes and the announcement. */
   clock: allStaff,
   listReview: allStaff,
-  /** Read the roster; walk-ins, drops and their return. */
+  /** Read the roster; walk-ins, their passes, the door, check-in, drops and their return. */
   roster: allStaff,
   notes: allStaff,
   log: allStaff,

@@ -2,6 +2,9 @@
 export const screenPaths = {
   events: "/",
   lists: "/lists",
+  /** Both take a code after `#`. */
+  pass: "/pass",
+  door: "/door",
   match: (matchId: string) => `/matches/${matchId}`,
   event: (tournamentId: string) => `/events/${tournamentId}`,
   eventPage: (tournamentId: string, page: EventPage) => `/events/${tournamentId}/${page}`,
@@ -19,6 +22,7 @@ export type EventPage =
   | "requests"
   | "review"
   | "roster"
+  | "seat"
   | "staff"
   | "terrain"
   | "tickets";

@@ -67,7 +67,7 @@ test("after a first visit on plain http, every screen opens offline", async ({
       await jumpTo(page, path);
       const title = page.getByRole("main").getByRole("heading").first();
       await expect(title).not.toHaveText(/^(Loading|Something went wrong)$/);
-      await expect(page).toHaveURL(route === "/sign-in" ? "/" : path);
+      await expect(page).toHaveURL(route === "/sign-in" ? "/" : path.replace(/seat$/, "live"));
     });
   }
 });

@@ -1,9 +1,9 @@
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
-import { addSecurityHeaders } from "./http/securityHeaders";
 import Fastify, { type FastifyServerOptions } from "fastify";
 import { type Clock, systemClock } from "./context";
 import type { Store } from "./db/store";
+import { withGuestScope } from "./features/accounts/guestScope";
 import { withStorageLimit } from "./features/accounts/storage";
 import { drawConsequences } from "./features/consequences";
 import { type ListImportSource, createLocalListImport } from "./gateways/listImport";
@@ -14,6 +14,7 @@ import { serveApi } from "./http/api";
 import { answerWithRefusal } from "./http/errors";
 import { serveOpenApi } from "./http/openapi";
 import type { Route } from "./http/route";
+import { addSecurityHeaders } from "./http/securityHeaders";
 import { SharedReplies } from "./http/sharedReplies";
 import { takeTurns } from "./http/turns";
 import { serveWebApp } from "./http/webApp";
@@ -80,7 +81,11 @@ export async function buildApp(options: AppOptions) {
     globalDecompression: false,
   });
   await serveOpenApi(app);
-  await serveApi(app, context, [...routes, ...(demoRoutes ?? [])].map(withStorageLimit));
+  await serveApi(
+    app,
+    context,
+    [...routes, ...(demoRoutes ?? [])].map(withStorageLimit).map(withGuestScope),
+  );
   takeTurns(app);
   await serveLiveUpdates(app, context);
   await serveWebApp(app, options.webFolder);

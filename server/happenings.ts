@@ -25,6 +25,8 @@ type Deed =
       walkIn?: { before: Person; after: Person };
     }
   | { type: "holdEnded"; registration: Registration }
+  /** The door itself, the pass of a `registration`, or the marks of `playerIds` at once. */
+  | { type: "door"; registration?: Registration; playerIds?: string[] }
   | { type: "note"; registration: Registration }
   | {
       type: "round";

@@ -1,4 +1,5 @@
 import { accountRoutes } from "./features/accounts/routes";
+import { doorRoutes } from "./features/door/routes";
 import { importRoutes } from "./features/imports/routes";
 import { invitationRoutes } from "./features/invitations/routes";
 import { listRoutes } from "./features/lists/routes";
@@ -29,6 +30,7 @@ export const routes = [
   ...tournamentRoutes,
   ...staffRoutes,
   ...registrationRoutes,
+  ...doorRoutes,
   ...invitationRoutes,
   ...ticketRoutes,
   ...listRoutes,

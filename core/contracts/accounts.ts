@@ -15,7 +15,8 @@ export const profileSchema = z.object({ displayName, nationality });
 
 export const userSchema = z.object({
   id: z.string(),
-  email: z.string(),
+  email: z.string().describe("Empty for a guest"),
+  guestOf: z.string().nullish().describe("The one tournament of a walk-in who has used a pass"),
   displayName: z.string(),
   nationality: z.string().nullable(),
   theme: themeSchema,
@@ -45,13 +46,20 @@ export const accountEndpoints = defineEndpoints({
   signIn: {
     method: "POST",
     path: "/auth/sign-in",
-    summary: "Trade a sign-in code for a bearer token",
+    summary:
+      "Trade a sign-in code for a bearer token. A guest who sends theirs brings their seat along",
     auth: "none",
+    readsToken: true,
     body: z.object({
       email: emailAddress,
       code: line(32).overwrite((code) => code.replace(/[\s-]/g, "")),
     }),
-    reply: sessionSchema,
+    reply: sessionSchema.extend({
+      seatMoved: z
+        .boolean()
+        .optional()
+        .describe("For a guest. False if the account has a seat there"),
+    }),
   },
   signOut: { method: "POST", path: "/auth/sign-out", summary: "End this token", auth: "required" },
   getMe: {

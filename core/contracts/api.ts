@@ -1,5 +1,6 @@
 import { accountEndpoints } from "./accounts";
 import { deskEndpoints } from "./desk";
+import { doorEndpoints } from "./door";
 import { importEndpoints } from "./imports";
 import { invitationEndpoints } from "./invitations";
 import { listEndpoints } from "./lists";
@@ -40,6 +41,7 @@ export const api = {
   ...reviewEndpoints,
   ...importEndpoints,
   ...rosterEndpoints,
+  ...doorEndpoints,
   ...playerNoteEndpoints,
   ...roundEndpoints,
   ...repairEndpoints,

@@ -36,6 +36,7 @@ const basisSchema = z.object({
   ranking: formatFields.ranking,
   pairingOrder: formatFields.pairingOrder,
   rotateTables: z.boolean().default(false),
+  presentOnly: z.boolean().optional().describe("Whoever is not checked in is left out"),
   laterRounds: z.number().default(0),
 });
 export type Basis = z.output<typeof basisSchema>;

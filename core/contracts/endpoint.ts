@@ -10,6 +10,10 @@ export interface Endpoint {
   auth: "none" | "optional" | "required";
   /** For a call on a tournament or one of its parts, which the path begins with. Any one suffices. */
   allowed?: readonly Allowed[];
+  /** Of a call that needs no sign-in: a token is still sent, and one that has ended does no harm. */
+  readsToken?: boolean;
+  /** No copy of the reply may be stored, so the call itself makes a repeat harmless. */
+  secretReply?: boolean;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { deskMessages } from "./desk";
+import { doorMessages } from "./door";
 import { errorDetailSchema } from "./errors";
 import { id } from "./fields";
 import { listMessages } from "./lists";
@@ -37,6 +38,7 @@ const liveMessageSchema = z.discriminatedUnion("type", [
   ...matchMessages,
   ...scorecardMessages,
   ...deskMessages,
+  ...doorMessages,
   ...roundMessages,
   ...standingsMessages,
   ...tournamentMessages,

@@ -26,6 +26,8 @@ export const rosterPlayerSchema = playerSchema.extend({
   club: z.string().nullable().default(null),
   hasPlayed: z.boolean().describe("Seated in a published round"),
   owesTicket: z.boolean().default(false).describe("Admitted late, and yet to pay at the door"),
+  checkedIn: z.boolean().default(false),
+  leftOut: z.boolean().default(false).describe("Of the open round, until they are checked in"),
   noteCount: z.number().default(0),
 });
 export type RosterPlayer = z.output<typeof rosterPlayerSchema>;
@@ -122,7 +124,7 @@ export const rosterEndpoints = defineEndpoints({
     ...onRegistration,
     method: "DELETE",
     path: "/registrations/:id",
-    summary: "Remove a player who is in no published round, and refund their ticket",
+    summary: "Remove a player who is in no published round",
     allowed: ["requests"],
   },
 });

@@ -26,7 +26,14 @@ export type Round = z.output<typeof roundSchema>;
 
 const generationSchema = z.object({
   replaces: roundVersion.optional().describe("The version to throw away, swaps included"),
+  presentOnly: z
+    .boolean()
+    .optional()
+    .describe(
+      "Leave out whoever is not checked in. A draft keeps its choice; at first it is false",
+    ),
 });
+export type Generation = z.output<typeof generationSchema>;
 
 const organizerCall = { method: "POST", auth: "required", params: idParams } as const;
 

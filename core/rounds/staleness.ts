@@ -25,10 +25,12 @@ export function whyStale(then: Basis, now: Basis, nameOf: (id: string) => string
     now.rules.some(({ rule, enabled }) => enabled && rule === name);
 
   const left = then.players.filter(({ id }) => !current.has(id));
-  if (left.length > 0) return `The field has changed: ${named(left)} dropped or left.`;
+  const went = now.presentOnly ? "dropped, left or not checked in" : "dropped or left";
+  if (left.length > 0) return `The field has changed: ${named(left)} ${went}.`;
 
   const joined = now.players.filter(({ id }) => !earlier.has(id));
-  if (joined.length > 0) return `The field has changed: ${named(joined)} joined.`;
+  const came = now.presentOnly ? "checked in" : "joined";
+  if (joined.length > 0) return `The field has changed: ${named(joined)} ${came}.`;
 
   const formatOf = ({ ranking, pairingOrder }: Basis) => [ranking, pairingOrder];
   if (differ(formatOf(then), formatOf(now))) return "The format has changed.";

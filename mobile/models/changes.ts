@@ -22,6 +22,8 @@ export type Change =
   | "tickets"
   | "staff"
   | "notes"
+  /** The door and the passes. */
+  | "door"
   | "terrain"
   | "judgeCalls"
   | "announcement"
@@ -57,7 +59,10 @@ export const readDependsOn: Record<ReadName, Change[]> = {
   getRegistration: ["registration"],
   listJoinRequests: ["field", "registration"],
   listPlayers: ["settings", "field", "registration", "profile"],
-  getRoster: ["settings", "field", "registration", "seating", "notes", "profile"],
+  getRoster: ["settings", "field", "registration", "seating", "notes", "door", "profile"],
+  getDoor: ["door"],
+  getPass: ["door", "registration"],
+  printPasses: [],
   listInvitations: ["invitations", "registration"],
   getTicket: ["tickets", "settings", "registration"],
   listTickets: ["tickets", "settings", "field", "registration", "profile"],
@@ -67,7 +72,7 @@ export const readDependsOn: Record<ReadName, Change[]> = {
   listEventEntries: ["settings", "registration"],
   getSubmittedList: ["settings", "field", "registration"],
   downloadLists: [],
-  listReviewQueue: ["settings", "field", "registration", "profile"],
+  listReviewQueue: ["settings", "door", "field", "registration", "profile"],
   getListAccount: ["listAccount"],
   listSyncedResults: ["listAccount"],
   listRounds: ["settings"],
@@ -121,6 +126,16 @@ export const writeChanges: Record<WriteName, Change[]> = {
   addWalkIns: ofPlayers,
   editWalkIn: ofPlayers,
   removePlayer: ofPlayers,
+  issuePass: ["door"],
+  previewPass: [],
+  redeemPass: [...ofPlayers, "ranking", "lists"],
+  openDoor: ["door"],
+  closeDoor: ["door"],
+  previewDoor: [],
+  joinAsGuest: [],
+  arrive: ofPlayers,
+  setCheckIn: ["registration"],
+  clearCheckIns: ["registration"],
   addStaff: ["staff"],
   removeStaff: ["staff", "settings"],
   addPlayerNote: ["notes"],
@@ -206,6 +221,7 @@ export const messageChanges: Record<LiveMessage["type"], Change[]> = {
   notificationsRemoved: ["notifications"],
   accountChanged: ["account"],
   logChanged: ["history"],
+  doorChanged: ["door", "registration"],
   notesChanged: ["notes"],
   staffChanged: ["staff"],
   ticketsChanged: ["tickets"],

@@ -6,6 +6,7 @@ import { LONG_CODE_MINUTES } from "../../core/signInCode";
 import { call } from "../utils/api";
 import { session } from "../utils/session";
 import { createStoredState } from "../utils/storage";
+import { handOverUnsent } from "../utils/unsent";
 import { useAction } from "./action";
 import { useApi } from "./query";
 
@@ -32,8 +33,8 @@ async function requestCode(email: string) {
   await awaitCode(email, true);
 }
 
-export async function begin(opened: Session) {
-  await session.update(() => opened);
+export async function begin({ token, user }: Session) {
+  await session.update(() => ({ token, user }));
   await stopAwaitingCode();
 }
 
@@ -41,4 +42,14 @@ export async function begin(opened: Session) {
 export const useCodesArePrinted = () => useApi(api.getCodeDelivery).data?.mailed === false;
 
 export const useRequestCode = () => useMutation({ mutationFn: requestCode });
-export const useSignIn = () => useAction(api.signIn, { onSuccess: begin });
+
+/** `onGuestsSeat` hears whether the seat of a guest who signs in has moved to the account. */
+export const useSignIn = (onGuestsSeat: (moved: boolean) => void) =>
+  useAction(api.signIn, {
+    async onSuccess({ seatMoved, ...opened }) {
+      const guestId = session.get().user?.id;
+      if (seatMoved && guestId) await handOverUnsent(guestId, opened.user.id).catch(() => {});
+      await begin(opened);
+      if (seatMoved !== undefined) onGuestsSeat(seatMoved);
+    },
+  });

@@ -19,5 +19,6 @@ export function useThemePreference() {
 export async function chooseTheme(theme: User["theme"]) {
   await chosenHere.update(() => theme);
   // The account's copy only gives other devices their start, so it may fail unnoticed.
-  if (session.get().token) await call(api.updateMe, { body: { theme } }).catch(() => {});
+  const { token, user } = session.get();
+  if (token && !user?.guestOf) await call(api.updateMe, { body: { theme } }).catch(() => {});
 }

@@ -17,7 +17,7 @@ export async function call<E extends Endpoint>(
   { token: given = session.get().token, ...options }: CallOptions = {},
 ): Promise<ReplyOf<E>> {
   const address = serverAddress() ?? "";
-  const token = endpoint.auth === "none" ? null : given;
+  const token = endpoint.auth === "none" && !endpoint.readsToken ? null : given;
   if (token) await assertOurServer(address, token);
   try {
     return await send(endpoint, request, { ...options, address, token });

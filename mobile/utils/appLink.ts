@@ -12,10 +12,16 @@ export const APP_SCHEME = "tournaments";
 
 const ORIGIN = /^https?:\/\/([a-z\d._-]+|\[[a-f\d:]+\])(:\d{1,5})?$/;
 
+/** A pass or the door, whose code has to reach the app. Neither acts without a tap. */
+const CODE_PATH = /^\/(pass|door)#[a-f\d]+$/;
+
 export const appLink = (server: string, path: string) =>
   `${APP_SCHEME}://open?${new URLSearchParams({ server, path })}`;
 
-export const openInApp = (path: string) => void openURL(appLink(serverAddress() ?? "", path));
+export function openInApp(path: string) {
+  const withCode = path + (globalThis.location?.hash ?? "");
+  void openURL(appLink(serverAddress() ?? "", CODE_PATH.test(withCode) ? withCode : path));
+}
 
 export const appOfferDeclined = createStoredState({
   key: "device/appOfferDeclined",
@@ -26,7 +32,7 @@ export const appOfferDeclined = createStoredState({
 /** Anybody can write such a link. `server` is null unless it is a bare address, safe to show. */
 export const readAppLink = ({ server, path }: Record<string, unknown>) => ({
   server: typeof server === "string" && ORIGIN.test(server) ? server : null,
-  path: inAppPath(path),
+  path: typeof path === "string" && CODE_PATH.test(path) ? path : inAppPath(path),
 });
 
 /** An iPad calls itself a Mac. */

@@ -13,7 +13,9 @@ export const session = createStoredState({
 
 export function useSession() {
   const { token, user } = session.use();
-  return { user, signedIn: token !== null, expired: token === null && user !== null };
+  const signedIn = token !== null;
+  // A guest is signed in too, with a pass for one event.
+  return { user, signedIn, hasAccount: signedIn && !user?.guestOf, expired: !signedIn && !!user };
 }
 
 export const expireToken = (token: string) =>

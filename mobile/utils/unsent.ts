@@ -11,6 +11,7 @@ const kinds: {
   own(): unknown[];
   subscribe(listener: () => void): () => void;
   remove(picks: (item: Owned) => boolean): Promise<void>;
+  handOver(from: string, to: string): Promise<void>;
 }[] = [];
 
 /** Work that exists on this device alone. Several accounts' may wait here; each sees its own. */
@@ -41,6 +42,10 @@ export function createUnsent<Item extends Owned>(name: string, schema: z.ZodType
     },
     remove: (picks: (item: Item) => boolean) =>
       stored.update((all) => all.filter((item) => !picks(item))),
+    handOver: (from: string, to: string) =>
+      stored.update((all) =>
+        all.map((item) => (item.userId === from ? { ...item, userId: to } : item)),
+      ),
     removeOwn: (picks: (item: Item) => boolean): Promise<void> =>
       unsent.remove((item) => isOwn(item) && picks(item)),
   };
@@ -59,6 +64,10 @@ export const useUnsentCount = () => useSyncExternalStore(subscribeToAll, countUn
 
 export const forgetUnsent = (picks: (item: Owned) => boolean) =>
   Promise.all(kinds.map((kind) => kind.remove(picks)));
+
+/** For a guest whose seat has gone into an account. */
+export const handOverUnsent = (from: string, to: string) =>
+  Promise.all(kinds.map((kind) => kind.handOver(from, to)));
 
 /** Ends the sign-in with all that it kept. What another account left unsent stays, for its return. */
 export async function forgetAccount() {

@@ -5,7 +5,7 @@ import type { Endpoint } from "../../core/contracts/endpoint";
 import { errorReplySchema } from "../../core/contracts/errors";
 import type { Context } from "../context";
 import { acceptJsonBodies, checkBody } from "./bodies";
-import { guardRequests } from "./gate";
+import { bearerOf, guardRequests } from "./gate";
 import { runOnce } from "./repeats";
 import type { Route } from "./route";
 import { serializeReply } from "./sharedReplies";
@@ -45,9 +45,18 @@ export async function serveApi(app: FastifyInstance, context: Context, routes: R
       preValidation: checkBody,
       async handler({ caller, params, query, body, ip, headers }, reply) {
         const request = { params, query, body };
-        const runIn = (context: Context) => run({ ...request, context, user: caller, address: ip });
-        const key = headers["idempotency-key"];
-        const result = await (typeof key === "string" && caller && endpoint.method !== "GET"
+        const key = headers["idempotency-key"] as string | undefined;
+        const sender = {
+          user: caller,
+          address: ip,
+          bearer: bearerOf(headers),
+          repeatKey: key || undefined,
+        };
+        const runIn = (context: Context) => run({ ...request, ...sender, context });
+        const result = await (key !== undefined &&
+        caller &&
+        endpoint.method !== "GET" &&
+        !endpoint.secretReply
           ? runOnce(context, { endpoint, userId: caller.id, key, request }, runIn)
           : runIn(context));
         reply.header("cache-control", "no-store");

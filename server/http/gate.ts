@@ -15,9 +15,12 @@ declare module "fastify" {
   }
 }
 
+export const bearerOf = (headers: FastifyRequest["headers"]) =>
+  headers.authorization?.replace(/^Bearer\s+/i, "");
+
 async function identify(context: Context, { headers, routeOptions }: FastifyRequest) {
   const { auth = "none" } = routeOptions.config;
-  const token = auth !== "none" && headers.authorization?.replace(/^Bearer\s+/i, "");
+  const token = auth !== "none" && bearerOf(headers);
   if (token) return authenticate(context, token);
   if (auth === "required") throw signInRequired();
   return null;

@@ -13,6 +13,10 @@ export type Call<E extends Endpoint> = ParsedRequestOf<E> & {
   user: CallerOf<E>;
   /** The caller's network address. */
   address: string;
+  /** The token as it came, valid or not. */
+  bearer?: string;
+  /** The `Idempotency-Key`, for a call with a `secretReply`. */
+  repeatKey?: string;
 };
 
 export interface Route {

@@ -46,7 +46,7 @@ async function secretsOf(scene: Scene): Promise<Secret[]> {
           ? only(...self, ...organizers.open)
           : only(...self, ...(isStaff ? owner.open : [])),
       ],
-      [session.token, only()],
+      [session.token, only(...self)],
     ];
   });
   return [

@@ -3,6 +3,7 @@ import { appLink } from "./appLink";
 import { common } from "./common";
 import { connection } from "./connection";
 import { demo } from "./demo";
+import { door } from "./door";
 import { events } from "./events";
 import { formats } from "./formats";
 import { imports } from "./imports";
@@ -28,6 +29,7 @@ export const en = {
   common,
   connection,
   demo,
+  door,
   events,
   formats,
   imports,

@@ -33,7 +33,9 @@ export const roster = {
     remove: {
       title: "Remove from the event",
       question: "Remove %{name}?",
-      message: "They have not played. Their seat is freed, and any ticket is refunded.",
+      message: "They have not played. Their seat is freed.",
+      priced:
+        "They have not played. Their seat is freed, and they lose their ticket. What they paid to you is listed under Tickets, to pay back. A no-show can stay unticked instead.",
       done: "%{name} is removed.",
     },
   },
@@ -41,7 +43,7 @@ export const roster = {
     badge: "Walk-in",
     open: "Add a walk-in",
     title: "Add a walk-in",
-    hint: "No account needed. You enter their results.",
+    hint: "No account needed. With their pass they use their own phone.",
     name: "Name",
     faction: "Faction",
     nationality: "Nationality",

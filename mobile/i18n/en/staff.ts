@@ -7,7 +7,8 @@ export const staff = {
   roles: { owner: "Owner", organizer: "Organizer", judge: "Judge" },
   groups: { organizer: "Organizers", judge: "Judges" },
   rights: {
-    judge: "Results, the clock, list review, walk-ins, drops and notes on players.",
+    judge:
+      "Results, the clock, list review, check-in, walk-ins, passes, drops and notes on players.",
     organizer: "A judge's work, and pairing, settings, invitations, requests, tickets and terrain.",
   },
   become: { organizer: "Make an organizer", judge: "Make a judge" },

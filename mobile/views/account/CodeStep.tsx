@@ -11,9 +11,10 @@ import {
 } from "../../../core/signInCode";
 import { Button, Notice, Row, TextField, space, typeScale } from "../../components";
 import { t } from "../../i18n";
-import { useRequestCode, useSignIn } from "../../models/signIn";
+import { useRequestCode } from "../../models/signIn";
 import { ActionError } from "../shared/ActionError";
 import { StepIntro } from "./StepIntro";
+import { useSignInStep } from "./useSignInStep";
 
 const icons = { mailed: MailCheck, printed: SquareTerminal, atHand: KeyRound };
 
@@ -28,7 +29,7 @@ const isWhole = ({ length }: string) => length === SHORT_CODE_DIGITS || length =
 export function CodeStep({ email, origin, onChangeAddress }: Props) {
   const [code, setCode] = useState("");
   const [unreadable, setUnreadable] = useState(false);
-  const signIn = useSignIn();
+  const signIn = useSignInStep();
   const resend = useRequestCode();
 
   function submit(digits: string) {

@@ -7,11 +7,13 @@ import { Button, TextField } from "../../components";
 import { t } from "../../i18n";
 import { awaitCode, useRequestCode } from "../../models/signIn";
 import { useSession } from "../../utils/session";
+import { GuestPrompt } from "../door/GuestPrompt";
 import { ActionError } from "../shared/ActionError";
 import { StepIntro } from "./StepIntro";
 
 export function EmailStep({ suggested = "" }: { suggested?: string }) {
-  const { user: expiredUser } = useSession();
+  const { user, signedIn: isGuest } = useSession();
+  const expiredUser = !user?.guestOf && user;
   const request = useRequestCode();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(api.requestCode.body),
@@ -21,7 +23,9 @@ export function EmailStep({ suggested = "" }: { suggested?: string }) {
 
   return (
     <>
-      {expiredUser ? (
+      {isGuest ? (
+        <GuestPrompt />
+      ) : expiredUser ? (
         <StepIntro
           icon={KeyRound}
           tone="attention"

@@ -7,11 +7,15 @@ import { StrangerNotice } from "../shell/StrangerNotice";
 
 /** For screens that would otherwise treat their owner as a visitor without saying why. */
 export function ExpiredSignIn() {
-  const { expired } = useSession();
+  const { user, expired } = useSession();
   const { signIn } = useSignInGate();
   const stranger = useStranger();
   if (stranger) return <StrangerNotice stranger={stranger} />;
   if (!expired) return null;
+  if (user?.guestOf)
+    return (
+      <Notice tone="attention" title={t("door.guest.endedTitle")} message={t("door.guest.ended")} />
+    );
   return (
     <Notice
       tone="attention"

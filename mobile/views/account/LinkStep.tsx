@@ -2,10 +2,10 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import type { SignInLink } from "../../../core/signInCode";
 import { Button } from "../../components";
 import { t } from "../../i18n";
-import { useSignIn } from "../../models/signIn";
 import { useSession } from "../../utils/session";
 import { ActionError } from "../shared/ActionError";
 import { StepIntro } from "./StepIntro";
+import { useSignInStep } from "./useSignInStep";
 
 interface Props {
   link: SignInLink;
@@ -14,11 +14,11 @@ interface Props {
 
 /** Waits for a tap, since mail scanners open links, and so that nobody is signed in unawares. */
 export function LinkStep({ link, onDiscard }: Props) {
-  const { signedIn, user } = useSession();
-  const signIn = useSignIn();
+  const { hasAccount, user } = useSession();
+  const signIn = useSignInStep();
   const { email } = link;
 
-  if (signedIn && user) {
+  if (hasAccount && user) {
     return (
       <>
         <StepIntro

@@ -12,11 +12,11 @@ import { LinkStep } from "./LinkStep";
 import { WelcomeStep } from "./WelcomeStep";
 
 function CurrentStep({ suggested }: { suggested?: string }) {
-  const { signedIn, user } = useSession();
+  const { hasAccount, user } = useSession();
   const awaited = useAwaitedCode();
   const printed = useCodesArePrinted();
   const [lastTried, setLastTried] = useState(suggested);
-  if (signedIn) return user?.named ? null : <WelcomeStep />;
+  if (hasAccount) return user?.named ? null : <WelcomeStep />;
   if (!awaited) return <EmailStep suggested={lastTried ?? user?.email} />;
   const changeAddress = () => {
     setLastTried(awaited.email);
@@ -29,11 +29,12 @@ function CurrentStep({ suggested }: { suggested?: string }) {
 export function SignInScreen() {
   const { from, "#": fragment } = useLocalSearchParams();
   const origin = from === "/sign-in" ? "/" : inAppPath(from);
-  const { signedIn, user } = useSession();
+  const { hasAccount, user } = useSession();
   const [discarded, setDiscarded] = useState<string>();
   const link = readSignInLink(fragment);
-  const linkWaits = !!link && link.code !== discarded && !(signedIn && user?.email === link.email);
-  const done = signedIn && !!user?.named && !linkWaits;
+  const linkWaits =
+    !!link && link.code !== discarded && !(hasAccount && user?.email === link.email);
+  const done = hasAccount && !!user?.named && !linkWaits;
   useFocusEffect(useCallback(() => void (done && goBack(origin)), [done, origin]));
 
   return (

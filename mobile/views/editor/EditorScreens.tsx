@@ -6,7 +6,7 @@ import { SignInPrompt } from "../shared/SignInPrompt";
 import { Editor } from "./Editor";
 
 export function NewEventScreen() {
-  if (useSession().signedIn) return <Editor />;
+  if (useSession().hasAccount) return <Editor />;
   return (
     <Screen scroll title={t("events.editor.newTitle")}>
       <SignInPrompt />

@@ -25,7 +25,7 @@ interface Props {
 /** The next step to a seat, under the reason if it was refused. "Tournament full." leads on to the waitlist. */
 export function EntryButton({ tournament, step: first, beside }: Props) {
   const { id } = tournament;
-  const { gated } = useSignInGate();
+  const { gatedByAccount } = useSignInGate();
   const [wasFull, setWasFull] = useState(false);
   const ask = useAction(first === "lateEntry" ? api.requestLateEntry : api.join);
   const wait = useAction(api.joinWaitlist);
@@ -59,7 +59,7 @@ export function EntryButton({ tournament, step: first, beside }: Props) {
           title={t(`events.entry.${step}`)}
           variant={beside ? "tinted" : "filled"}
           loading={enter.isPending}
-          onPress={gated(
+          onPress={gatedByAccount(
             step === "pay" ? checkOut : () => enter.mutate({ params: { id } }, callbacks),
           )}
         />

@@ -70,7 +70,7 @@ function Importer() {
 }
 
 export function ImportScreen() {
-  if (useSession().signedIn) return <Importer />;
+  if (useSession().hasAccount) return <Importer />;
   return (
     <Screen scroll title={t("imports.title")} parent="/lists">
       <SignInPrompt message={t("imports.signInMessage")} />

@@ -2,6 +2,7 @@ import type { NotificationPref } from "../../../core/contracts/notifications";
 import { Group, Section, SwitchRow, useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useNotificationPrefs } from "../../models/notifications";
+import { useSession } from "../../utils/session";
 import { Loaded } from "../shared/Loaded";
 import { PermissionNotice } from "./PermissionNotice";
 
@@ -9,6 +10,7 @@ import { PermissionNotice } from "./PermissionNotice";
 const isByMail = ({ type }: NotificationPref) => type === "tableByMail";
 
 export function NotificationSwitches() {
+  const { hasAccount } = useSession();
   const announce = useAnnounce();
   const { prefs, setPref } = useNotificationPrefs(({ message }) =>
     announce({ tone: "bad", message: t("notifications.notSaved", { reason: message }) }),
@@ -18,7 +20,10 @@ export function NotificationSwitches() {
       <PermissionNotice />
       <Loaded query={prefs}>
         {({ items }) =>
-          [items.filter(isByMail), items.filter((pref) => !isByMail(pref))].map((group, index) => (
+          [
+            ...(hasAccount ? [items.filter(isByMail)] : []),
+            items.filter((pref) => !isByMail(pref)),
+          ].map((group, index) => (
             <Group key={index}>
               {group.map(({ type, enabled }) => (
                 <SwitchRow

@@ -8,14 +8,16 @@ import { Column, Emblem, IconButton, Row, Screen, Text } from "../../components"
 import { t } from "../../i18n";
 import { useCareer } from "../../models/stats";
 import { useSession } from "../../utils/session";
+import { GuestPrompt } from "../door/GuestPrompt";
 import { Loaded } from "../shared/Loaded";
 import { SignInPrompt } from "../shared/SignInPrompt";
 import { refreshOtherEvents, useRefreshWhileShown } from "../shared/useRefreshWhileShown";
+import { useSignInGate } from "../shared/useSignInGate";
 import { CareerSummary } from "./CareerSummary";
 
 export function ProfileScreen() {
-  const { user, signedIn } = useSession();
-  const career = useCareer();
+  const { user, signedIn, hasAccount } = useSession();
+  const { signIn } = useSignInGate();
   useRefreshWhileShown();
 
   return (
@@ -44,13 +46,21 @@ export function ProfileScreen() {
       {signedIn && user ? (
         <>
           <Identity user={user} />
-          <Loaded query={career}>{(data) => <CareerSummary career={data} />}</Loaded>
+          {hasAccount ? (
+            <Career />
+          ) : (
+            <GuestPrompt action={{ title: t("connection.signIn"), onPress: signIn }} />
+          )}
         </>
       ) : (
         <SignInPrompt message={t("stats.profile.signIn")} />
       )}
     </Screen>
   );
+}
+
+function Career() {
+  return <Loaded query={useCareer()}>{(career) => <CareerSummary career={career} />}</Loaded>;
 }
 
 function Identity({ user: { displayName, nationality } }: { user: User }) {

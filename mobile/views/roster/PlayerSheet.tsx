@@ -5,6 +5,7 @@ import type { RosterPlayer } from "../../../core/contracts/roster";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { isOver } from "../../../core/events/entry";
 import { may } from "../../../core/rights";
+import { ticketPrice } from "../../../core/tickets/price";
 import { Button, Notice, Sheet, describeEntrant, dotted } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
@@ -17,11 +18,12 @@ import { WalkInForm } from "./WalkInForm";
 
 interface Props {
   player: RosterPlayer;
+  hasNamesake: boolean;
   tournament: Tournament;
   onClose: () => void;
 }
 
-function PlayerTools({ player, tournament, onClose }: Props) {
+function PlayerTools({ player, hasNamesake, tournament, onClose }: Props) {
   const over = isOver(tournament);
   const isOwnSeat = player.registrationId === tournament.myRegistration?.id;
   const edit = useAction(api.editWalkIn, { replaces: player });
@@ -41,11 +43,14 @@ function PlayerTools({ player, tournament, onClose }: Props) {
   return (
     <>
       {over && <Notice message={t("roster.player.over")} />}
-      <PlayerNotes
-        player={player}
-
-        mayErase={!isOwnSeat || may(tournament, "ownCase")}
-      />
+      {hasNamesake && !over && (
+        <Notice
+          tone="attention"
+          title={t("door.namesakes.title")}
+          message={t("door.namesakes.join")}
+        />
+      )}
+      <PlayerNotes player={player} mayErase={!isOwnSeat || may(tournament, "ownCase")} />
       {!over && may(tournament, "pairing") && <FixedTableForm player={player} onDone={onClose} />}
       {tournament.state === "published" && !player.walkIn && (
         <ClubForm registrationId={player.registrationId} club={player.club} onDone={onClose} />
@@ -60,7 +65,7 @@ function PlayerTools({ player, tournament, onClose }: Props) {
       )}
       {!over && <DropButton player={player} onDone={onClose} />}
       {!over && !player.hasPlayed && may(tournament, "requests") && (
-        <RemoveButton player={player} onDone={onClose} />
+        <RemoveButton player={player} isPriced={!!ticketPrice(tournament)} onDone={onClose} />
       )}
     </>
   );

@@ -6,7 +6,13 @@ import { Button, ConfirmSheet, useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 
-export function RemoveButton({ player, onDone }: { player: RosterPlayer; onDone: () => void }) {
+interface Props {
+  player: RosterPlayer;
+  isPriced: boolean;
+  onDone: () => void;
+}
+
+export function RemoveButton({ player, isPriced, onDone }: Props) {
   const { displayName: name, registrationId: id } = player;
   const announce = useAnnounce();
   const [asking, setAsking] = useState(false);
@@ -32,7 +38,7 @@ export function RemoveButton({ player, onDone }: { player: RosterPlayer; onDone:
         onClose={() => setAsking(false)}
         icon={Trash}
         title={t("roster.player.remove.question", { name })}
-        message={t("roster.player.remove.message")}
+        message={t(isPriced ? "roster.player.remove.priced" : "roster.player.remove.message")}
         confirmTitle={t("common.remove")}
         loading={remove.isPending}
         error={remove.error?.message}

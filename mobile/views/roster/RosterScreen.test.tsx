@@ -21,6 +21,8 @@ const ann: RosterPlayer = {
   club: null,
   hasPlayed: true,
   owesTicket: false,
+  checkedIn: false,
+  leftOut: false,
   noteCount: 0,
 };
 

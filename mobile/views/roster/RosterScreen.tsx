@@ -1,9 +1,11 @@
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
+import DoorOpen from "lucide-react-native/icons/door-open";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { isOver } from "../../../core/events/entry";
+import { findNamesakes } from "../../../core/roster/namesakes";
 import { searchFor } from "../../../core/search";
 import {
   EmptyState,
@@ -15,25 +17,41 @@ import {
   SearchField,
 } from "../../components";
 import { t } from "../../i18n";
+import { useDoor } from "../../models/door";
 import { useRoster } from "../../models/tournaments";
 import { useSession } from "../../utils/session";
 import { EventFrame, pageHeader } from "../shared/EventFrame";
 import { Loaded } from "../shared/Loaded";
+import { HeldSeats } from "../tickets/HeldSeats";
 import { AddWalkInSheet } from "./AddWalkInSheet";
 import { Applicants } from "./Applicants";
+import { DoorSheet } from "./DoorSheet";
+import { PassSheet } from "./PassSheet";
 import { PasteSheet } from "./PasteSheet";
 import { PlayerSheet } from "./PlayerSheet";
+import { type RosterFilter, RosterFilters, sortIntoFilters } from "./RosterFilters";
 import { RosterRow } from "./RosterRow";
 
 function Roster({ tournament }: { tournament: Tournament }) {
   const { user } = useSession();
   const query = useRoster(tournament.id);
   const [search, setSearch] = useState("");
-  const [adding, setAdding] = useState<"one" | "many">();
+  const [adding, setAdding] = useState<"one" | "many" | "door">();
+  const [filter, setFilter] = useState<RosterFilter>();
+  const [passId, setPassId] = useState<string>();
+  const isDoorOpen = !!useDoor(tournament.id).data?.link;
   const [openId, setOpenId] = useState<string>();
   const players = query.data?.players ?? [];
+  const namesakes = useMemo(
+    () => findNamesakes(query.data ? [...query.data.players, ...query.data.applicants] : []),
+    [query.data],
+  );
+  const groups = sortIntoFilters(players, ({ registrationId }) => namesakes.has(registrationId));
+  const opened = players.find(({ playerId }) => playerId === openId);
   const matches = searchFor(search);
-  const found = players.filter(({ displayName, faction }) => matches(displayName, faction));
+  // A search looks through everybody, or a filter would hide the player at the desk.
+  const shown = filter && !search ? groups[filter] : players;
+  const found = shown.filter(({ displayName, faction }) => matches(displayName, faction));
   const active = players.filter(({ dropped }) => !dropped).length;
 
   const tools = (
@@ -47,6 +65,11 @@ function Roster({ tournament }: { tournament: Tournament }) {
         icon={ClipboardPaste}
         title={t("roster.paste.open")}
         onPress={() => setAdding("many")}
+      />
+      <PillButton
+        icon={DoorOpen}
+        title={t(isDoorOpen ? "door.staff.isOpen" : "door.title")}
+        onPress={() => setAdding("door")}
       />
     </PillBar>
   );
@@ -81,7 +104,18 @@ function Roster({ tournament }: { tournament: Tournament }) {
               !isOver(tournament) && (
                 <>
                   {tools}
+                  <HeldSeats tournament={tournament} />
                   <Applicants applicants={applicants} />
+                  {players.length > 0 && (
+                    <RosterFilters
+                      groups={groups}
+                      value={search ? undefined : filter}
+                      onChange={(chosen) => {
+                        setSearch("");
+                        setFilter(chosen);
+                      }}
+                    />
+                  )}
                 </>
               )
             }
@@ -91,7 +125,10 @@ function Roster({ tournament }: { tournament: Tournament }) {
                 {...position}
                 player={player}
                 mine={player.playerId === user?.id}
+                hasNamesake={namesakes.has(player.registrationId)}
+                takesCheckIn={!isOver(tournament)}
                 onPress={() => setOpenId(player.playerId)}
+                onShowPass={() => setPassId(player.playerId)}
               />
             )}
           />
@@ -108,8 +145,19 @@ function Roster({ tournament }: { tournament: Tournament }) {
         visible={adding === "many"}
         onClose={() => setAdding(undefined)}
       />
+      <DoorSheet
+        tournament={tournament}
+        players={players}
+        visible={adding === "door"}
+        onClose={() => setAdding(undefined)}
+      />
+      <PassSheet
+        player={players.find(({ playerId }) => playerId === passId)}
+        onClose={() => setPassId(undefined)}
+      />
       <PlayerSheet
-        player={players.find(({ playerId }) => playerId === openId)}
+        player={opened}
+        hasNamesake={!!opened && namesakes.has(opened.registrationId)}
         tournament={tournament}
         onClose={() => setOpenId(undefined)}
       />

@@ -1,12 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
-import { compareNames } from "../../../core/compareNames";
 import { type WalkIn, walkInSchema } from "../../../core/contracts/roster";
-import { DISPOSITIONS, FACTIONS } from "../../../core/lists";
-import { Button, CountryField, SearchSelectField, SelectField, TextField } from "../../components";
+import { DISPOSITIONS } from "../../../core/lists";
+import { Button, CountryField, SelectField, TextField } from "../../components";
 import { t } from "../../i18n";
 import { ActionError } from "../shared/ActionError";
 import { FormField } from "../shared/FormField";
+import { FactionField } from "./FactionField";
 
 interface Props {
   initial?: WalkIn;
@@ -14,12 +14,6 @@ interface Props {
   saving: { isPending: boolean; error: Error | null };
   onSubmit: (walkIn: WalkIn) => void;
 }
-
-const factions = FACTIONS.map(({ name, otherNames }) => ({
-  value: name,
-  label: name,
-  keywords: otherNames.join(" "),
-})).sort((a, b) => compareNames(a.label, b.label));
 
 const dispositions = DISPOSITIONS.map(({ name }) => ({ value: name, label: name }));
 
@@ -45,11 +39,8 @@ export function WalkInForm({ initial, submitTitle, saving, onSubmit }: Props) {
       </FormField>
       <FormField control={control} name="faction">
         {(field) => (
-          <SearchSelectField
-            allowTyped
-            label={t("roster.walkIn.faction")}
+          <FactionField
             placeholder={t("roster.walkIn.unknown")}
-            options={factions}
             {...field}
             value={field.value ?? null}
           />

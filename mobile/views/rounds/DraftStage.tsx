@@ -8,6 +8,7 @@ import { t } from "../../i18n";
 import { type DraftEditor, useDraft } from "../../models/drafts";
 import { useSession } from "../../utils/session";
 import { Pending, usableData } from "../shared/Loaded";
+import { AbsenteeNotice } from "./AbsenteeNotice";
 import { BetweenRounds, type BetweenRoundsProps } from "./BetweenRounds";
 import { ControlFrame } from "./ControlFrame";
 import { DraftFooter } from "./DraftFooter";
@@ -79,6 +80,7 @@ function DraftTables(props: Props & { editor: DraftEditor; preview: Preview }) {
             <>
               {header}
               <DraftSummary preview={preview} review={review} />
+              <AbsenteeNotice tournamentId={tournament.id} preview={preview} generate={generate} />
               <DraftTools
                 round={round}
                 preview={preview}

@@ -3,9 +3,11 @@ import Shuffle from "lucide-react-native/icons/shuffle";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { screenPaths } from "../../../core/screenPaths";
-import { Button, Column, FactRow, Group, Text } from "../../components";
+import { Button, Column, FactRow, Group, Notice, Text } from "../../components";
 import { t } from "../../i18n";
 import { ActionError } from "../shared/ActionError";
+import { HeldSeats } from "../tickets/HeldSeats";
+import { useAttendance } from "./useAttendance";
 import type { Generate } from "./useGenerate";
 import { describeRules } from "./wording";
 
@@ -18,7 +20,11 @@ interface Props {
 /** Generate stands here, and not in the footer, where a second tap would land on Publish. */
 export function NextRoundCard({ tournament, number, generate }: Props) {
   const { id, playerCount, roundCount, pairingRules } = tournament;
-  const tables = t("rounds.next.tableCount", { count: Math.floor(playerCount / 2) });
+  const { present, absent, absentNames, offersChoice, namesakeNames } = useAttendance(id);
+  const paired = offersChoice ? present : playerCount;
+  const tables = t("rounds.next.tableCount", { count: Math.floor(paired / 2) });
+  const toRoster = () => router.push(screenPaths.eventPage(id, "roster"));
+  const rosterAction = { title: t("door.checkIn.toRoster"), onPress: toRoster };
   return (
     <Group padded>
       <Column>
@@ -30,26 +36,62 @@ export function NextRoundCard({ tournament, number, generate }: Props) {
         </Text>
       </Column>
       <Column>
-        <FactRow label={t("rounds.next.players")} value={playerCount} />
+        <FactRow
+          label={t("rounds.next.players")}
+          value={
+            offersChoice
+              ? t("door.checkIn.presentOf", { present, count: playerCount })
+              : playerCount
+          }
+        />
         <FactRow
           label={t("rounds.next.seating")}
-          value={playerCount % 2 ? t("rounds.next.withBye", { tables }) : tables}
+          value={paired % 2 ? t("rounds.next.withBye", { tables }) : tables}
         />
         <FactRow label={t("rounds.next.avoids")} value={describeRules(pairingRules)} />
       </Column>
+      <HeldSeats tournament={tournament} />
+      {number === 1 && !!namesakeNames && (
+        <Notice
+          tone="attention"
+          title={t("door.namesakes.title")}
+          message={t("door.namesakes.found", { names: namesakeNames })}
+          actions={[rosterAction]}
+        />
+      )}
+      {offersChoice && (
+        <Notice
+          tone="neutral"
+          title={t("door.checkIn.missing", { count: absent })}
+          message={t("door.checkIn.leftOut", { names: absentNames })}
+        />
+      )}
       <ActionError error={generate.error} />
       <Button
         icon={Shuffle}
-        title={t("rounds.next.generate")}
-        loading={generate.isPending}
-        onPress={() => generate.run()}
+        title={
+          offersChoice
+            ? t("door.checkIn.pairPresent", { count: present })
+            : t("rounds.next.generate")
+        }
+        agreesTo={String(offersChoice)}
+        loading={generate.isPending && (!offersChoice || !!generate.presentOnly)}
+        onPress={() => generate.runFor(offersChoice)}
       />
+      {offersChoice && (
+        <Button
+          variant="tinted"
+          title={t("door.checkIn.pairAll", { count: playerCount })}
+          loading={generate.isPending && !generate.presentOnly}
+          onPress={() => generate.runFor(false)}
+        />
+      )}
       {playerCount < 2 && (
         <Button
           variant="tinted"
           icon={UserPlus}
           title={t("rounds.next.addPlayers")}
-          onPress={() => router.push(screenPaths.eventPage(id, "roster"))}
+          onPress={toRoster}
         />
       )}
       <Text variant="caption" quiet center>

@@ -28,7 +28,7 @@ export function useDisruptions(tournamentId: string, round: Round | undefined) {
       ),
       abandonedTables: abandoned.map(({ table }) => table),
       unseated: active
-        .filter(({ playerId }) => !seated.has(playerId))
+        .filter(({ playerId, leftOut }) => !seated.has(playerId) && !leftOut)
         .map((each) => each.displayName),
     };
   }, [round, roster]);

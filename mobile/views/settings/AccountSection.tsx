@@ -10,7 +10,7 @@ import { useSignInGate } from "../shared/useSignInGate";
 
 export function AccountSection() {
   const announce = useAnnounce();
-  const { user, signedIn } = useSession();
+  const { user, signedIn, hasAccount } = useSession();
   const { signIn } = useSignInGate();
   const [editing, setEditing] = useState(false);
 
@@ -22,7 +22,7 @@ export function AccountSection() {
   return (
     <Section title={t("account.settings.account")}>
       <Group>
-        {user && signedIn ? (
+        {user && hasAccount ? (
           <ListRow
             chevron
             leading={<Emblem icon={UserRound} size={40} />}
@@ -38,9 +38,11 @@ export function AccountSection() {
             leading={<Emblem icon={LogIn} size={40} />}
             title={t("connection.signIn")}
             subtitle={
-              user
-                ? t("account.signIn.expiredMessage", { email: user.email })
-                : t("connection.signInMessage")
+              user?.guestOf
+                ? t(signedIn ? "door.guest.row" : "door.guest.endedTitle")
+                : user
+                  ? t("account.signIn.expiredMessage", { email: user.email })
+                  : t("connection.signInMessage")
             }
             onPress={signIn}
           />

@@ -19,7 +19,7 @@ const themes = themeSchema.options.map((value) => ({
 }));
 
 export function SettingsScreen() {
-  const { user, signedIn } = useSession();
+  const { user, signedIn, hasAccount } = useSession();
   const write = useDeviceWriter();
   const theme = useThemePreference();
   return (
@@ -34,13 +34,13 @@ export function SettingsScreen() {
         />
       </Section>
       {signedIn && <NotificationSwitches />}
-      {signedIn && <ListAccountSection />}
+      {hasAccount && <ListAccountSection />}
       {canChooseServer && <ServerSection />}
       <AppOfferRow />
       {user && (
         <Column gap="tiny">
           <SignOutButton />
-          {signedIn && <DeleteAccountButton />}
+          {hasAccount && <DeleteAccountButton />}
         </Column>
       )}
     </Screen>

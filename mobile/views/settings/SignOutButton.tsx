@@ -3,12 +3,14 @@ import { useState } from "react";
 import { Button, ConfirmSheet } from "../../components";
 import { t } from "../../i18n";
 import { signOut } from "../../models/signOut";
+import { useSession } from "../../utils/session";
 import { useUnsentCount } from "../../utils/unsent";
 import { UnsentWarning } from "../shared/UnsentWarning";
 import { useLeaveAccount } from "./useLeaveAccount";
 
 export function SignOutButton() {
   const leave = useLeaveAccount();
+  const isGuest = !!useSession().user?.guestOf;
   const losesWork = useUnsentCount() > 0;
   const [asking, setAsking] = useState(false);
 
@@ -32,7 +34,7 @@ export function SignOutButton() {
         icon={LogOut}
         danger={losesWork}
         title={t("account.signOut.title")}
-        message={t("account.signOut.message")}
+        message={t(isGuest ? "door.guest.signOut" : "account.signOut.message")}
         confirmTitle={t(losesWork ? "account.signOut.confirmLoss" : "account.signOut.confirm")}
         onConfirm={confirm}
       >

@@ -58,18 +58,18 @@ export function EventFrame({ title, audience = "anyone", children }: Props) {
 }
 
 function Hidden() {
-  const { user } = useSession();
-  const { signedIn, signIn } = useSignInGate();
+  const { user, hasAccount } = useSession();
+  const { signIn } = useSignInGate();
   return (
     <EmptyState
       icon={Lock}
       title={t("events.detail.hiddenTitle")}
       message={
-        signedIn
+        hasAccount
           ? t("events.detail.hidden", { email: user?.email ?? "" })
           : t("events.detail.hiddenVisitor")
       }
-      action={signedIn ? undefined : { title: t("connection.signIn"), onPress: signIn }}
+      action={hasAccount ? undefined : { title: t("connection.signIn"), onPress: signIn }}
     />
   );
 }

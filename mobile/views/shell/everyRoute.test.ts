@@ -45,7 +45,7 @@ test.each(["organizer", "player", "visitor"] as const)(
       act(() => router.navigate(address));
       await until(route, isSettled);
       const leadsOn = route === "/sign-in" && who !== "visitor";
-      expect(app.getPathname()).toBe(leadsOn ? "/" : address);
+      expect(app.getPathname()).toBe(leadsOn ? "/" : address.replace(/seat$/, "live"));
       act(() => router.dismissTo("/"));
     }
   },

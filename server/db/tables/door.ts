@@ -7,7 +7,7 @@ export interface DoorTables {
     registrationId: string;
     salt: string;
     used: Flag;
-    /** The `Idempotency-Key` of the call that made it. */
+    /** The hash of the `Idempotency-Key` of the call that made it. */
     issuedWith: string | null;
   };
   /** Of the events that are over. One that ended under release 0.1.0 has none, and no passes. */

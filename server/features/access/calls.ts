@@ -25,7 +25,10 @@ export interface CallerChange extends EventChange, Access {
   params: { id: string };
 }
 
-export type Write<E extends Endpoint> = CallerChange & ParsedRequestOf<E>;
+export type Write<E extends Endpoint> = CallerChange &
+  ParsedRequestOf<E> &
+  Pick<Call<E>, "repeatKey"> &
+  Pick<Context, "publicUrl">;
 
 const subjectOf = ({ path }: EventEndpoint, call: unknown): Subject => ({
   kind: path.split("/")[1] as SubjectKind,
@@ -87,7 +90,7 @@ function writeRoute<E extends WritingEndpoint>(
           endpoint.allowed,
           { aside },
         );
-        const change = { ...call, ...access, work };
+        const change = { ...call, ...access, work, publicUrl: context.publicUrl };
         return { change, result: await job(change as Write<E>) };
       },
       async ({ change, result }) => (reply ? reply(change) : result),

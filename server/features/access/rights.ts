@@ -6,6 +6,7 @@ import type { Db } from "../../db/database";
 import { prepared } from "../../db/prepared";
 import type { TournamentRecord } from "../../db/tables/tournaments";
 import type { Work } from "../../work";
+import { needsAccount } from "../accounts/guestScope";
 import { lockAccount } from "../accounts/users";
 import { roleOf, validInvitationsOf } from "./people";
 import { lockTournament, noSuchTournament, toTournamentRecord } from "./records";
@@ -27,7 +28,7 @@ export async function assertVisible(db: Db, { tournament, role }: Access, user: 
     .select("tournamentId")
     .where("tournamentId", "=", tournament.id)
     .where("userId", "=", user.id)
-    .where("status", "=", "registered")
+    .where("status", "in", ["registered", "waitlisted"])
     .unionAll(validInvitationsOf(db, user).where("tournamentId", "=", tournament.id))
     .executeTakeFirstOrThrow(noSuchTournament);
 }
@@ -114,6 +115,7 @@ export async function lockAccess(
   const { db } = work;
   await lockAccount(work, user.id);
   const place = await findPlace(db, subject);
+  if (user.guestOf && user.guestOf !== place.tournamentId) throw needsAccount();
   const tournament = await lockTournament(work, place.tournamentId, lock);
   if (entersAsPlayer(place, user, allowed)) return { tournament, role: null };
 

@@ -2,7 +2,7 @@ import { api } from "../../../core/contracts/api";
 import { terminalMailer } from "../../gateways/mail";
 import { handle } from "../../http/route";
 import { closeSession } from "./sessions";
-import { sendSignInCode, signIn } from "./signIn";
+import { sendSignInCode } from "./signIn";
 
 export const accountRoutes = [
   handle(api.getCodeDelivery, async ({ context }) => ({
@@ -11,7 +11,6 @@ export const accountRoutes = [
   handle(api.requestCode, ({ context, body, address }) =>
     sendSignInCode(context, body.email, address),
   ),
-  handle(api.signIn, ({ context, body }) => signIn(context, body.email, body.code)),
   handle(api.signOut, ({ context, user }) => closeSession(context, user)),
   handle(api.getMe, async ({ user }) => user),
 ];

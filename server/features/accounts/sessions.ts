@@ -5,7 +5,8 @@ import { type Context, instantAfter } from "../../context";
 import { prepared } from "../../db/prepared";
 import { DAY_MS } from "../../time";
 import { type Work, transact } from "../../work";
-import { findOrCreateAccount, toUser } from "./users";
+import type { Moment } from "./allowances";
+import { findOrCreateAccount, signInEnded, toUser } from "./users";
 
 const SESSION_MS = 90 * DAY_MS;
 /** A token in use is extended, so that it never runs out in the middle of an event. */
@@ -43,14 +44,12 @@ const selectSession = prepared((db, tokenHash: string) =>
     .where("tokenHash", "=", tokenHash),
 );
 
-export async function authenticate({ db, clock }: Context, token: string): Promise<Caller> {
-  const now = clock.now().toISOString();
+export async function findCaller({ db, now }: Moment, token: string): Promise<Caller | undefined> {
   const tokenHash = sha256(token);
   const [found] = await selectSession(db, tokenHash);
-  if (!found || found.expiresAt <= now) {
-    throw new Refusal("unauthorized", "Your sign-in has ended. Sign in again.");
-  }
-  if (found.expiresAt < instantAfter(now, RENEW_BELOW_MS)) {
+  if (!found || found.expiresAt <= now) return undefined;
+  // A guest's sign-in ends with their event, however much it is used.
+  if (found.kind === "account" && found.expiresAt < instantAfter(now, RENEW_BELOW_MS)) {
     await db
       .updateTable("sessions")
       .set({ expiresAt: instantAfter(now, SESSION_MS) })
@@ -58,6 +57,12 @@ export async function authenticate({ db, clock }: Context, token: string): Promi
       .execute();
   }
   return { ...toUser(found), tokenHash };
+}
+
+export async function authenticate({ db, clock }: Context, token: string) {
+  const caller = await findCaller({ db, now: clock.now().toISOString() }, token);
+  if (!caller) throw signInEnded();
+  return caller;
 }
 
 export const closeSession = (context: Context, caller: Caller) =>

@@ -1,3 +1,4 @@
+import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Context } from "../../context";
 import { MailDeferred } from "../../gateways/mail";
@@ -10,6 +11,7 @@ import { type Quota, countUse } from "./allowances";
 import { openSession } from "./sessions";
 import { redeemCode } from "./signInCodes";
 import { codeMailJob, mailCode, paceOfCodes, resetPaceOfCodes } from "./signInMail";
+import { findUser } from "./users";
 
 const codesPerNetwork: Quota = { name: "codesByNetwork", limit: 6000, periodMs: HOUR_MS };
 
@@ -66,14 +68,21 @@ const wrongCodeMessages = {
   ended: "This code no longer works. Ask for a new one.",
 };
 
-export async function signIn(context: Context, email: string, code: string) {
+/** `moveSeat` runs in the same transaction, and may change the account. */
+export async function signIn(
+  context: Context,
+  { email, code }: { email: string; code: string },
+  moveSeat: (work: Work, account: User) => Promise<boolean | undefined>,
+) {
   // A wrong code returns and doesn't throw, since its try must be committed.
   const outcome = await transact(context, async (work) => {
     const verdict = await redeemCode(work, email, code);
     if (verdict !== "right") return verdict;
     await resetPaceOfCodes(work.db, email);
     await cancelJob(work.db, codeMailJob, email);
-    return openSession(work, email);
+    const { token, user } = await openSession(work, email);
+    const seatMoved = await moveSeat(work, user);
+    return { token, user: await findUser(work.db, user.id), seatMoved };
   });
   if (typeof outcome !== "string") return outcome;
   throw new Refusal("wrongCode", wrongCodeMessages[outcome], "code");

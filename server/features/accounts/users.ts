@@ -1,3 +1,4 @@
+import { type SqlBool, sql } from "kysely";
 import { randomInt, randomUUID } from "node:crypto";
 import type { User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
@@ -34,6 +35,9 @@ export async function findOrCreateAccount({ db, now }: Work, email: string) {
   );
 }
 
+export const signInEnded = () =>
+  new Refusal("unauthorized", "Your sign-in has ended. Sign in again.");
+
 const accountDeleted = () => new Refusal("unauthorized", "This account was deleted.");
 
 const touchAccount = prepared((db, userId: string) =>
@@ -45,12 +49,30 @@ const touchAccount = prepared((db, userId: string) =>
     .returning("id"),
 );
 
+/** Staff change a walk-in under their event's lock, so a second lock would cross it. */
+const touchEventOfGuest = prepared((db, userId: string) =>
+  db
+    .updateTable("tournaments")
+    .set((eb) => ({ version: eb.ref("version") }))
+    .where("id", "=", db.selectFrom("users").select("guestOf").where("id", "=", userId))
+    .returning("id"),
+);
+
+const selectAnySession = prepared((db, userId: string) =>
+  db.selectFrom("sessions").select("userId").where("userId", "=", userId).limit(1),
+);
+
+/** Of a row of `users`: an account, or a walk-in who is signed in with a pass. */
+export const usesTheApp = sql<SqlBool>`(users.kind = 'account' or exists (select 1 from sessions where sessions."userId" = users.id))`;
+
 /**
  * Makes every other writer of what this account owns wait for the transaction, its deletion
- * included. Take it before any tournament's lock.
+ * included. Take it before any tournament's lock. A guest's lock is that of their event.
  */
 export async function lockAccount({ db }: Work, userId: string) {
-  if ((await touchAccount(db, userId)).length === 0) throw accountDeleted();
+  if ((await touchAccount(db, userId)).length > 0) return;
+  if ((await touchEventOfGuest(db, userId)).length === 0) throw accountDeleted();
+  if ((await selectAnySession(db, userId)).length === 0) throw signInEnded();
 }
 
 export type ProfileChange = Partial<Pick<User, "displayName" | "nationality" | "theme">>;

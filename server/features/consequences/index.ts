@@ -1,6 +1,7 @@
 import type { EventHappening } from "../../happenings";
 import type { Work } from "../../work";
 import { followAccounts } from "./accounts";
+import { followDoor } from "./door";
 import { writeLog } from "./log";
 import { sendMessages } from "./messages";
 import { tellOfEvent } from "./notices/event";
@@ -24,6 +25,7 @@ import { Story } from "./story";
 const steps = [
   followWaitlist,
   followSeats,
+  followDoor,
   flagChangedLists,
   followListDeadline,
   carryFactionsToTables,

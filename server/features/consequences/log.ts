@@ -22,6 +22,11 @@ function addTo({ before, after }: Record<"before" | "after", Snapshot>, happenin
     case "note":
       before.registrations = after.registrations = [happening.registration];
       return;
+    case "door":
+      before.registrations = after.registrations = happening.registration && [
+        happening.registration,
+      ];
+      return;
     case "listReminder":
       after.registrations = happening.registrations;
       return;

@@ -148,7 +148,8 @@ function changedInField(story: Story) {
       return (
         hasSeat(after) &&
         (walkIn ||
-          differIn(before, after, ["dropped", "faction"]) ||
+          differIn(before, after, ["userId", "dropped", "faction"]) ||
+          !before?.submissionId !== !after.submissionId ||
           (!isSecret && differIn(before, after, ["detachments", "disposition"])))
       );
     })
@@ -213,6 +214,10 @@ async function ofDesk(story: Story) {
   if (has("tickets", "holdEnded")) {
     const payers = story.of("tickets").flatMap(({ payerId }) => payerId ?? []);
     await sendToStaff(story, "tickets", { type: "ticketsChanged" }, payers);
+  }
+  if (has("door")) {
+    const players = story.of("door").flatMap(({ playerIds }) => playerIds ?? []);
+    await sendToStaff(story, "roster", { type: "doorChanged" }, players);
   }
   if (has("note", "profile")) await sendToStaff(story, "notes", { type: "notesChanged" });
   if (has("profile")) await sendToStaff(story, "log", { type: "logChanged" });

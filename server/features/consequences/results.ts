@@ -11,7 +11,9 @@ export const confirmedMatches = (story: Story) =>
 
 /** Whether every result may now count differently. */
 export const movesAllResults = (story: Story) =>
-  story.roundsMoved || story.changed("state", "scoring", "ranking", "battleScale", "seasonId");
+  story.roundsMoved ||
+  story.seats.some(({ before, after }) => before && before.userId !== after.userId) ||
+  story.changed("state", "scoring", "ranking", "battleScale", "seasonId");
 
 /** Brings the season's tallies and the players' connected accounts up to date. */
 export async function countResults(story: Story) {

@@ -22,7 +22,7 @@ const insertMentions = prepared((db, rows: Row<"notificationMentions">[]) =>
   db.insertInto("notificationMentions").values(rows),
 );
 
-/** Logs and pushes each notice, unless its user has switched the type off or has no account. */
+/** Logs and pushes each notice, unless its user has switched the type off or doesn't use the app. */
 export async function notify(work: Work, type: NotificationType, notices: Notice[]) {
   const listeners = await loadListeners(
     work.db,

@@ -7,6 +7,7 @@ import type { Db } from "../../db/database";
 import { prepared } from "../../db/prepared";
 import { flag } from "../../db/tables/columns";
 import type { Work } from "../../work";
+import { usesTheApp } from "../accounts/users";
 
 /** Mailing a player their table is off until they ask for it. Everything else starts on. */
 const startsOn = (type: NotificationSwitch) => type !== "tableByMail";
@@ -42,16 +43,17 @@ const selectSwitches = prepared((db, type: NotificationSwitch, userIds: string[]
       join.onRef("pref.userId", "=", "users.id").on("pref.type", "=", type),
     )
     .select(["users.id", "email", "enabled"])
-    .where("users.id", "in", userIds),
+    .where("users.id", "in", userIds)
+    .where(usesTheApp),
 );
 
-/** The addresses, by user id, of those among these users who have an account and the switch on. */
+/** Those among these users who have the switch on, each with their address. A guest has none. */
 export async function loadListeners(db: Db, type: NotificationSwitch, userIds: string[]) {
-  if (userIds.length === 0) return new Map<string, string>();
+  if (userIds.length === 0) return new Map<string, string | null>();
   const rows = await selectSwitches(db, type, userIds);
   return new Map(
     rows.flatMap(({ id, email, enabled }) =>
-      email && (enabled ?? startsOn(type)) ? [[id, email] as const] : [],
+      (enabled ?? startsOn(type)) ? [[id, email] as const] : [],
     ),
   );
 }

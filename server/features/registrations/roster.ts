@@ -3,7 +3,7 @@ import type { api } from "../../../core/contracts/api";
 import { grants } from "../../../core/rights";
 import type { Read } from "../access/calls";
 import { loadGames } from "../matches/queries";
-import { loadField } from "./queries";
+import { type Entrant, loadField } from "./queries";
 import { loadJoinRequests } from "./requests";
 
 export const inOrderOfNames = <Named extends { displayName: string }>(people: Named[]) =>
@@ -24,12 +24,21 @@ export async function loadRoster({ db, tournament: { id }, role }: Read<typeof a
     ])
     .where("tournamentId", "=", id)
     .execute();
+  const open = await db
+    .selectFrom("rounds")
+    .select(["number", "presentOnly"])
+    .where("tournamentId", "=", id)
+    .where("state", "=", "published")
+    .executeTakeFirst();
+  const isLeftOut = ({ checkedIn, playerId }: Entrant) =>
+    open?.presentOnly === 1 && !checkedIn && games.get(playerId)?.at(-1)?.round !== open.number;
   const seatsById = new Map(seats.map((seat) => [seat.id, seat]));
   const players = (await loadField(db, id)).map((player) => {
     const seat = seatsById.get(player.registrationId);
     return {
       ...player,
       hasPlayed: games.has(player.playerId),
+      leftOut: isLeftOut(player),
       owesTicket: seat?.paymentStatus === "pending",
       noteCount: seat?.noteCount ?? 0,
     };

@@ -91,7 +91,7 @@ export async function moveEverySeat(change: EventChange, transition: Transition)
 export async function createRegistration(
   change: EventChange,
   player: Pick<Registration, "userId"> &
-    Partial<Pick<Registration, "faction" | "club" | "disposition">>,
+    Pick<Details, "faction" | "club" | "disposition" | "checkedIn">,
   seat: Seat,
   action?: LogAction,
 ) {

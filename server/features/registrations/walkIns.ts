@@ -10,8 +10,11 @@ import { assertInField, assertRoom, walkInSeat } from "../../../core/registratio
 import { factionName } from "../../../core/roster/guessFaction";
 import { personKey } from "../../../core/roster/names";
 import { countOf } from "../../db/countOf";
+import type { Db } from "../../db/database";
+import { flag } from "../../db/tables/columns";
 import { type EventChange, record } from "../../happenings";
 import { assertSeen } from "../../http/unseenChanges";
+import type { Work } from "../../work";
 import type { Write } from "../access/calls";
 import { findPerson, loadField, theRegistration } from "./queries";
 import { createRegistration, situationOf } from "./save";
@@ -23,28 +26,34 @@ const detailsOf = ({ faction, club, disposition }: WalkIn) => ({
   disposition: disposition ? (findDisposition(disposition)?.name ?? disposition) : null,
 });
 
-/** This also makes a second tap on Add harmless. */
-async function assertNewNames(
+/** The first of these names that somebody in the field has, or that comes twice. */
+export async function findTakenName(
   { work, tournament }: EventChange,
-  walkIns: WalkIn[],
+  walkIns: Pick<WalkIn, "displayName">[],
   exceptUserId?: string,
 ) {
   const field = await loadField(work.db, tournament.id);
   const others = field.filter(({ playerId }) => playerId !== exceptUserId);
   const taken = new Set(others.map(({ displayName }) => personKey(displayName)));
   for (const { displayName } of walkIns) {
-    if (taken.has(personKey(displayName))) {
-      const message = `${displayName} is already in this tournament. Add an initial for a namesake.`;
-      throw new Refusal("conflict", message, "displayName");
-    }
+    if (taken.has(personKey(displayName))) return displayName;
     taken.add(personKey(displayName));
   }
+  return undefined;
+}
+
+/** This also makes a second tap on Add harmless. */
+async function assertNewNames(...search: Parameters<typeof findTakenName>) {
+  const name = await findTakenName(...search);
+  if (name === undefined) return;
+  const message = `${name} is already in this tournament. Add an initial for a namesake.`;
+  throw new Refusal("conflict", message, "displayName");
 }
 
 /** Removed and dropped ones included, since their rows stay. */
 const MOST_WALK_INS = 1000;
 
-async function assertFewEnough({ work: { db }, tournament }: EventChange, wanted: number) {
+export async function assertFewEnough({ work: { db }, tournament }: EventChange, wanted: number) {
   const added = await countOf(
     db
       .selectFrom("registrations")
@@ -57,6 +66,32 @@ async function assertFewEnough({ work: { db }, tournament }: EventChange, wanted
   }
 }
 
+/** Makes the person, and gives what their registration is to hold. */
+export async function createWalkIn({ db, now }: Work, walkIn: WalkIn) {
+  const userId = randomUUID();
+  await db
+    .insertInto("users")
+    .values({
+      id: userId,
+      kind: "walkIn",
+      displayName: walkIn.displayName,
+      nationality: walkIn.nationality,
+      named: 1,
+      theme: "system",
+      createdAt: now,
+    })
+    .execute();
+  return { userId, ...detailsOf(walkIn) };
+}
+
+export const isCheckInUnderWay = async (db: Db, tournamentId: string) =>
+  (await countOf(
+    db
+      .selectFrom("registrations")
+      .where("tournamentId", "=", tournamentId)
+      .where("checkedIn", "=", 1),
+  )) > 0;
+
 export async function addWalkIns(change: Write<typeof api.addWalkIns>) {
   const {
     work,
@@ -68,22 +103,11 @@ export async function addWalkIns(change: Write<typeof api.addWalkIns>) {
   assertRoom(await situationOf(change), walkIns.length);
   await assertFewEnough(change, walkIns.length);
 
+  // One who is added alone during check-in is standing at the desk.
+  const checkedIn = flag(walkIns.length === 1 && (await isCheckInUnderWay(work.db, tournament.id)));
   const items: Registration[] = [];
   for (const walkIn of walkIns) {
-    const userId = randomUUID();
-    await work.db
-      .insertInto("users")
-      .values({
-        id: userId,
-        kind: "walkIn",
-        displayName: walkIn.displayName,
-        nationality: walkIn.nationality,
-        named: 1,
-        theme: "system",
-        createdAt: work.now,
-      })
-      .execute();
-    const player = { userId, ...detailsOf(walkIn) };
+    const player = { ...(await createWalkIn(work, walkIn)), checkedIn };
     items.push(await createRegistration(change, player, walkInSeat, "walkInsAdded"));
   }
   return { items };
@@ -103,9 +127,20 @@ export async function editWalkIn(change: Write<typeof api.editWalkIn>) {
   const after = { displayName: walkIn.displayName, nationality: walkIn.nationality };
   const { faction, club, disposition } = registration;
   const details = detailsOf({ club, disposition, ...walkIn });
+  // Left alone, a list's own spelling stays.
+  if (walkIn.faction === faction) details.faction = faction;
   const held = { ...before, faction, club, disposition };
   assertSeen(was, held, { ...after, ...details });
   if (isDeepStrictEqual(held, { ...after, ...details })) return;
+  if (
+    registration.submissionId &&
+    (details.faction !== faction || details.disposition !== disposition)
+  ) {
+    throw new Refusal(
+      "conflict",
+      "Faction and disposition come from the list that they submitted.",
+    );
+  }
   if (after.displayName !== before.displayName) {
     await assertNewNames(change, [walkIn], registration.userId);
   }

@@ -3,15 +3,29 @@ import type { Basis, Contender } from "../../../core/contracts/drafts";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import { SIDES, otherSide } from "../../../core/matches/sides";
 import { inPairingOrder } from "../../../core/rounds/order";
+import { playersAt } from "../../../core/rounds/seating";
 import { computeStandings, outcomeOf, playerOn } from "../../../core/standings";
 import type { Db } from "../../db/database";
 import type { TournamentRecord } from "../../db/tables/tournaments";
+import { loadRoundMatches } from "../matches/queries";
 import { loadField } from "../registrations/queries";
 import { selectResults } from "../standings/queries";
 
 /** A round's own lot. A player's lasting lot is secret, so nobody can work this one out ahead. */
 const lotIn = (roundId: string, lot: number) =>
   hash("sha256", `${roundId} ${lot}`, "buffer").readUIntBE(0, 6);
+
+/** Whoever has a table in a published round stays in it, also when the marks are cleared. */
+async function findAttendanceRule(db: Db, { id, state }: RoundSummary) {
+  const round = await db
+    .selectFrom("rounds")
+    .select("presentOnly")
+    .where("id", "=", id)
+    .executeTakeFirst();
+  const presentOnly = round?.presentOnly === 1;
+  const matches = presentOnly && state !== "draft" ? await loadRoundMatches(db, id) : [];
+  return { presentOnly, seated: new Set(matches.flatMap(playersAt)) };
+}
 
 /** What a round is paired on: the active players in pairing order, as they stood before it. */
 export async function loadBasis(
@@ -38,8 +52,10 @@ export async function loadBasis(
     }
   }
 
+  const { presentOnly, seated } = await findAttendanceRule(db, round);
   const players = computeStandings(field, results, tournament)
     .filter(({ dropped }) => !dropped)
+    .filter(({ checkedIn, playerId }) => !presentOnly || checkedIn || seated.has(playerId))
     .map((standing): Contender => {
       const [points = 0, ...tieBreaks] = ranking.map((measure) => standing[measure]);
       const own = games.get(standing.playerId) ?? [];
@@ -62,6 +78,7 @@ export async function loadBasis(
     ranking,
     pairingOrder,
     rotateTables,
+    presentOnly,
     laterRounds: Math.max(roundCount - round.number, 0),
   };
 }

@@ -1,10 +1,11 @@
 import { randomInt, randomUUID } from "node:crypto";
 import type { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
-import type { RoundSummary } from "../../../core/contracts/rounds";
+import type { Generation, RoundSummary } from "../../../core/contracts/rounds";
 import { assertNotOver } from "../../../core/events/entry";
 import { pairPlayers } from "../../../core/pairing/pair";
 import { toPairingInput } from "../../../core/rounds/pairingInput";
+import { flag } from "../../db/tables/columns";
 import { type EventChange, record } from "../../happenings";
 import { HOUR_MS } from "../../time";
 import type { CallerChange, Write } from "../access/calls";
@@ -55,9 +56,20 @@ function shuffled<Item>(items: readonly Item[]) {
 }
 
 /** A second tap finds an up-to-date draft that it does not name in `replaces`, and leaves it. */
-export async function pairRound(change: CallerChange, round: RoundSummary, replaces?: number) {
+export async function pairRound(
+  change: CallerChange,
+  round: RoundSummary,
+  { replaces, presentOnly }: Generation,
+) {
   const { work, tournament, user } = change;
   assertDraft(round);
+  if (presentOnly !== undefined) {
+    await work.db
+      .updateTable("rounds")
+      .set({ presentOnly: flag(presentOnly) })
+      .where("id", "=", round.id)
+      .execute();
+  }
   const earlier = replaces === round.version ? undefined : await findDraft(work.db, round.id);
   if (earlier && !(await checkDraft(work.db, tournament, round, earlier)).staleReason) {
     return withMatches(work.db, round);
@@ -69,7 +81,8 @@ export async function pairRound(change: CallerChange, round: RoundSummary, repla
   if (players.length < 2) {
     const wayOut = round.number === 1 ? "Add players first." : "Add one, or end the tournament.";
     const found = players.length === 1 ? "only one is" : "none are";
-    throw new Refusal("conflict", `A round needs two players, and ${found} active. ${wayOut}`);
+    const lack = current.presentOnly ? "checked in." : `active. ${wayOut}`;
+    throw new Refusal("conflict", `A round needs two players, and ${found} ${lack}`);
   }
   // The other orders have drawn a lot for this round, which holds unless a new draw is asked for.
   const isDrawn =
@@ -84,6 +97,6 @@ export async function pairRound(change: CallerChange, round: RoundSummary, repla
 /** Three steps in one call, because every round trip counts on a hall's Wi-Fi. */
 export async function pairNextRound(change: Write<typeof api.pairNextRound>) {
   const { work, tournament, body } = change;
-  const round = await pairRound(change, await openNextRound(change), body.replaces);
+  const round = await pairRound(change, await openNextRound(change), body);
   return { round, preview: await loadPreview(work.db, tournament, round) };
 }

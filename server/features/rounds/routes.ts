@@ -28,7 +28,7 @@ export const roundRoutes = [
     withMatches(change.work.db, await openNextRound(change)),
   ),
   write(api.generateRound, async (change) =>
-    pairRound(change, await findChangeableRound(change), change.body.replaces),
+    pairRound(change, await findChangeableRound(change), change.body),
   ),
   write(api.pairNextRound, pairNextRound),
   write(api.setSwaps, setSwaps),

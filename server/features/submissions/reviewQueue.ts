@@ -4,10 +4,11 @@ import { checkSummary, withEventLimit } from "../../../core/submissions/checks";
 import { inReviewOrder } from "../../../core/submissions/review";
 import type { Db } from "../../db/database";
 import type { TournamentRecord } from "../../db/tables/tournaments";
+import { usesTheApp } from "../accounts/users";
 import { isActive, toRegistration } from "../registrations/queries";
 import { inOrderOfNames } from "../registrations/roster";
 
-/** Walk-ins have no account to submit from, so they owe no list. */
+/** A walk-in owes no list until a pass has given them a way to submit one. */
 export async function loadReviewQueue(db: Db, tournament: TournamentRecord) {
   const rows = await db
     .selectFrom("registrations")
@@ -17,7 +18,7 @@ export async function loadReviewQueue(db: Db, tournament: TournamentRecord) {
     .select(["displayName", "submissions.name", "totalPoints", "pointsLimit", "textTotal"])
     .select(sql<number | null>`octet_length(submissions.units)`.as("unitBytes"))
     .where("tournamentId", "=", tournament.id)
-    .where("users.kind", "=", "account")
+    .where((eb) => eb.or([usesTheApp, eb("submissionId", "is not", null)]))
     .where(isActive)
     .orderBy("registrations.id")
     .execute();

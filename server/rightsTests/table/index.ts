@@ -3,6 +3,7 @@ import type { Endpoint } from "../../../core/contracts/endpoint";
 import type { Role } from "../roles";
 import type { Scene } from "../scene";
 import { accountRows } from "./accounts";
+import { doorRows } from "./door";
 import { eventRows } from "./events";
 import { identityRows } from "./identity";
 import { listRows } from "./lists";
@@ -10,7 +11,14 @@ import { playRows } from "./play";
 import type { Row, Rows } from "./row";
 
 /** A call without a row does not compile. */
-const table: Rows = { ...identityRows, ...accountRows, ...eventRows, ...listRows, ...playRows };
+const table: Rows = {
+  ...identityRows,
+  ...accountRows,
+  ...eventRows,
+  ...doorRows,
+  ...listRows,
+  ...playRows,
+};
 
 export type CallName = keyof typeof api;
 

@@ -2,6 +2,7 @@ import type { Match } from "../../../../core/contracts/matches";
 import { playersAt } from "../../../../core/rounds/seating";
 import { screenPaths } from "../../../../core/screenPaths";
 import { prepared } from "../../../db/prepared";
+import { usesTheApp } from "../../accounts/users";
 import { loadOpenRoundMatchesOf } from "../../matches/queries";
 import type { Story } from "../story";
 import { type HappeningOf, differIn } from "../story";
@@ -25,13 +26,17 @@ const tableAndStaff = async (story: Story, match: Match) => [
   ...(await story.staffWith("results")),
 ];
 
-const selectWithoutAccount = prepared((db, userIds: string[]) =>
-  db.selectFrom("users").select("id").where("id", "in", userIds).where("kind", "!=", "account"),
+const selectWithoutPhone = prepared((db, userIds: string[]) =>
+  db
+    .selectFrom("users")
+    .select("id")
+    .where("id", "in", userIds)
+    .where((eb) => eb.not(usesTheApp)),
 );
 
-/** A walk-in or a deleted player has no phone to confirm on, so staff do it for them. */
+/** A walk-in without a pass or a deleted player has no phone to confirm on, so staff do it for them. */
 async function confirmersOf(story: Story, match: Match) {
-  const [absent] = await selectWithoutAccount(story.work.db, playersAt(match));
+  const [absent] = await selectWithoutPhone(story.work.db, playersAt(match));
   return absent ? tableAndStaff(story, match) : playersAt(match);
 }
 

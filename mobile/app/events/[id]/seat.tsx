@@ -1,0 +1,1 @@
+export { SeatScreen as default } from "../../../views/door/SeatScreen";

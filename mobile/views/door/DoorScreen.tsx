@@ -1,0 +1,118 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import DoorOpen from "lucide-react-native/icons/door-open";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { api } from "../../../core/contracts/api";
+import type { ReplyOf } from "../../../core/contracts/endpoint";
+import { formatMoney } from "../../../core/tickets/money";
+import { hasSeat } from "../../../core/tickets/price";
+import { Button, Notice, TextField } from "../../components";
+import { t } from "../../i18n";
+import { useAction } from "../../models/action";
+import { useCodePreview, useEntry } from "../../models/door";
+import { useSession } from "../../utils/session";
+import { StepIntro } from "../account/StepIntro";
+import { FactionField } from "../roster/FactionField";
+import { ActionError } from "../shared/ActionError";
+import { FormField } from "../shared/FormField";
+import { Loaded } from "../shared/Loaded";
+import { useSignInGate } from "../shared/useSignInGate";
+import { AsGuest } from "./AsGuest";
+import { CodeScreen, goToSeat } from "./CodeScreen";
+import { ToSeat } from "./ToSeat";
+
+interface Props {
+  code: string;
+  door: ReplyOf<typeof api.previewDoor>;
+}
+
+const PriceNotice = ({ door: { price } }: Pick<Props, "door">) =>
+  price && <Notice message={t("door.arrival.price", { price: formatMoney(price) })} />;
+
+function NewPlayer({ code, door }: Props) {
+  const join = useEntry(api.joinAsGuest, () => goToSeat(door.tournamentId));
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(api.joinAsGuest.body),
+    defaultValues: { code, displayName: "", faction: null },
+  });
+  const submit = handleSubmit((body) => join.isPending || join.mutate({ body }));
+  return (
+    <>
+      <StepIntro icon={DoorOpen} title={door.eventName} message={t("door.arrival.newPlayer")} />
+      <FormField control={control} name="displayName">
+        {(field) => (
+          <TextField
+            {...field}
+            label={t("door.arrival.name")}
+            autoFocus
+            autoComplete="name"
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+        )}
+      </FormField>
+      <FormField control={control} name="faction">
+        {(field) => (
+          <FactionField
+            {...field}
+            value={field.value ?? null}
+            placeholder={t("door.arrival.noFaction")}
+          />
+        )}
+      </FormField>
+      <PriceNotice door={door} />
+      <AsGuest>
+        <ActionError error={join.error} />
+        <Button title={t("door.arrival.join")} loading={join.isPending} onPress={submit} />
+      </AsGuest>
+    </>
+  );
+}
+
+/** An account, or a guest of this event. */
+function KnownPlayer({ code, door, name }: Props & { name: string }) {
+  const { gated } = useSignInGate();
+  const arrive = useAction(api.arrive);
+  const [faction, setFaction] = useState<string | null>(null);
+  const isSeated = !!door.registration && hasSeat(door.registration);
+  const onSuccess = () => goToSeat(door.tournamentId);
+  return (
+    <>
+      <StepIntro icon={DoorOpen} title={door.eventName} message={t("door.arrival.as", { name })} />
+      {!door.registration?.faction && (
+        <FactionField
+          value={faction}
+          onChange={setFaction}
+          placeholder={t("door.arrival.noFaction")}
+        />
+      )}
+      {!isSeated && <PriceNotice door={door} />}
+      <ActionError error={arrive.error} />
+      <Button
+        title={t(isSeated ? "door.arrival.checkIn" : "door.arrival.join")}
+        loading={arrive.isPending}
+        onPress={gated(() => arrive.mutate({ body: { code, faction } }, { onSuccess }))}
+      />
+    </>
+  );
+}
+
+function Door({ code }: { code: string }) {
+  const { user, hasAccount } = useSession();
+  return (
+    <Loaded query={useCodePreview(api.previewDoor, code)}>
+      {(door) => {
+        const { registration } = door;
+        if (registration?.checkedIn && !registration.dropped) return <ToSeat {...door} />;
+        if (!user || !(hasAccount || registration)) return <NewPlayer code={code} door={door} />;
+        return <KnownPlayer code={code} door={door} name={user.displayName} />;
+      }}
+    </Loaded>
+  );
+}
+
+export function DoorScreen() {
+  return (
+    <CodeScreen title={t("door.title")}>{(code) => <Door key={code} code={code} />}</CodeScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import Ticket from "lucide-react-native/icons/ticket";
+import { api } from "../../../core/contracts/api";
+import type { ReplyOf } from "../../../core/contracts/endpoint";
+import { Button, goBack } from "../../components";
+import { t } from "../../i18n";
+import { useCodePreview, useEntry } from "../../models/door";
+import { useSession } from "../../utils/session";
+import { StepIntro } from "../account/StepIntro";
+import { ActionError } from "../shared/ActionError";
+import { Loaded } from "../shared/Loaded";
+import { AsGuest } from "./AsGuest";
+import { CodeScreen, goToSeat } from "./CodeScreen";
+import { ToSeat } from "./ToSeat";
+
+/** Waits for a tap, since some link previews run the page. */
+function Offer({ code, pass }: { code: string; pass: ReplyOf<typeof api.previewPass> }) {
+  const { user, hasAccount } = useSession();
+  const redeem = useEntry(api.redeemPass, () => goToSeat(pass.tournamentId));
+  const words = { name: pass.displayName, event: pass.eventName, email: user?.email ?? "" };
+  const action = (
+    <>
+      <ActionError error={redeem.error} />
+      <Button
+        title={t(hasAccount ? "door.pass.take" : "door.pass.use", words)}
+        loading={redeem.isPending}
+        onPress={() => redeem.mutate({ body: { code } })}
+      />
+    </>
+  );
+  return hasAccount ? (
+    <>
+      <StepIntro
+        icon={Ticket}
+        tone="attention"
+        title={t("door.pass.takeTitle", words)}
+        message={t("door.pass.takeMessage", words)}
+      />
+      {action}
+      <Button variant="plain" title={t("appLink.notNow")} onPress={() => goBack()} />
+    </>
+  ) : (
+    <>
+      <StepIntro
+        icon={Ticket}
+        title={t("door.pass.of", words)}
+        message={t("door.pass.welcome", words)}
+      />
+      <AsGuest>{action}</AsGuest>
+    </>
+  );
+}
+
+function Pass({ code }: { code: string }) {
+  return (
+    <Loaded query={useCodePreview(api.previewPass, code)}>
+      {(pass) => (pass.isOwn ? <ToSeat {...pass} /> : <Offer code={code} pass={pass} />)}
+    </Loaded>
+  );
+}
+
+export function PassScreen() {
+  return (
+    <CodeScreen title={t("door.pass.title")}>
+      {(code) => <Pass key={code} code={code} />}
+    </CodeScreen>
+  );
+}

@@ -1,5 +1,8 @@
 import "./quietConsole";
 
+// React records a stack for each element, and Jest's hundred frames make that slow.
+Error.stackTraceLimit = 12;
+
 // Stand-ins for the libraries that need a phone.
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("expo-crypto", () => require("./crypto"));

@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import { chromiumOptions, phone } from "./e2e/support/chromium";
+import { frugalChromiumOptions, phone } from "./e2e/support/chromium";
 
 export default defineConfig({
   testDir: "e2e",
@@ -13,7 +13,9 @@ export default defineConfig({
   reporter: "list",
   use: {
     ...phone,
-    launchOptions: chromiumOptions(),
+    launchOptions: frugalChromiumOptions(),
+    // Installing one compiles the whole app again. Tests of opening offline allow it.
+    serviceWorkers: "block",
     actionTimeout: 20_000,
     navigationTimeout: 30_000,
     screenshot: "only-on-failure",

@@ -99,6 +99,18 @@ const findTooWide = `(function search(parent) {
   });
 })(document.body)`;
 
+/** A theme changes nothing but colours, so the other rules need only one of them. */
+const COLOUR_RULES = ["color-contrast", "link-in-text-block"];
+
+async function findViolations(page: Page, onlyColours: boolean) {
+  // Axe is a megabyte, which a page needs only once.
+  const axeSource = (await page.evaluate("'axe' in window")) ? ";" : undefined;
+  const axe = new AxeBuilder({ page, axeSource })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"] });
+  return (await (onlyColours ? axe.withRules(COLOUR_RULES) : axe).analyze()).violations;
+}
+
 async function inspect(page: Page, place: string) {
   await expect(page.getByRole("heading").last()).toBeVisible();
   await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
@@ -106,7 +118,7 @@ async function inspect(page: Page, place: string) {
     await page.emulateMedia({ colorScheme: colorScheme as keyof typeof grounds });
     await expect(page.locator("[role=main]").last()).toHaveCSS("background-color", ground);
     await page.evaluate(finishAnimations);
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    const violations = await findViolations(page, colorScheme === "dark");
     const faults = violations
       .filter(({ impact }) => impact === "serious" || impact === "critical")
       .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));

@@ -2,6 +2,8 @@ import { screenPaths } from "../core/screenPaths";
 import { matchAtTableOne } from "../server/testing/matches";
 import { button, expect, test, text } from "./support";
 
+test.use({ serviceWorkers: "allow" });
+
 test("the app opens with the server down, and a score entered then arrives later", async ({
   server,
   device,

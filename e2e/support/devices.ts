@@ -38,6 +38,11 @@ export function clientOf(page: Page) {
   return user ?? new Client(site.url);
 }
 
+/** The whole browser reports going offline as a change of connection too. The headless shell doesn't. */
+const reportConnectionChanges = `for (const type of ["online", "offline"]) {
+  addEventListener(type, () => navigator.connection?.dispatchEvent(new Event("change")));
+}`;
+
 /** Browser contexts, each with storage and Wi-Fi of its own. */
 export class Devices {
   /** Uncaught errors in the app. */
@@ -65,6 +70,7 @@ export class Devices {
     known.set(context, { site, wifi, user: null });
     this.open.add(context);
     context.on("weberror", (error) => this.crashes.push(String(error.error().stack)));
+    await context.addInitScript(reportConnectionChanges);
     return context.newPage();
   }
 

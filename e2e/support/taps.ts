@@ -49,10 +49,11 @@ export async function pressBack(page: Page) {
 /** As Android's back button does. A question has no Close. */
 export async function closeSheets(page: Page) {
   const sheets = page.getByRole("dialog");
-  while ((await sheets.count()) > 0) {
-    const sheet = await sheets.last().elementHandle();
+  // Found in one step, since a sheet may be closing by itself.
+  const topSheet = async () => (await sheets.elementHandles()).at(-1);
+  for (let sheet = await topSheet(); sheet; sheet = await topSheet()) {
     await page.keyboard.press("Escape");
-    await sheet?.waitForElementState("hidden");
+    await sheet.waitForElementState("hidden");
   }
 }
 

@@ -22,6 +22,9 @@ export async function startTestServer({
   let clockOffsetMs = 0;
   let people = 0;
   let url = "";
+  let isClosing = false;
+  // Closing cuts off the calls that are under way, whose errors tell nothing.
+  const log = { write: (line: string) => void (isClosing || process.stdout.write(line)) };
 
   const listen = async (port: number) => {
     const built = await buildApp({
@@ -29,7 +32,7 @@ export async function startTestServer({
       clock: { now: () => new Date(Date.now() + clockOffsetMs) },
       mailer: { instant: true, send: async (mail) => void mailbox.push(mail) },
       publicUrl: () => url,
-      logger: { level: "error" },
+      logger: { level: "error", stream: log },
       ...overrides,
     });
     url = await built.app.listen({ host, port });
@@ -79,6 +82,7 @@ export async function startTestServer({
       running = await listen(Number(new URL(url).port));
     },
     async close() {
+      isClosing = true;
       await stop();
       await store.close();
     },

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { isCountryCode } from "../countries";
 import { defineEndpoints } from "./endpoint";
-import { emailAddress, line, personName } from "./fields";
+import { emailAddress, line, personName, was } from "./fields";
 
 export const displayName = personName;
 export const nationality = z
@@ -74,7 +74,7 @@ export const accountEndpoints = defineEndpoints({
     path: "/me",
     summary: "Change your name, nationality or theme",
     auth: "required",
-    body: profileSchema.extend({ theme: themeSchema }).partial(),
+    body: profileSchema.extend({ theme: themeSchema }).partial().extend({ was }),
     reply: userSchema,
   },
   deleteMe: {

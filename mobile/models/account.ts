@@ -7,9 +7,14 @@ import { useAction } from "./action";
 import { byId } from "./cache";
 import { useApi } from "./query";
 
-/** A reply that arrives after a sign-out must not bring the user back. */
+/**
+ * A reply that arrives after a sign-out must not bring the user back. A full disk is no failure,
+ * since the server has the user.
+ */
 const storeUser = (user: User) =>
-  session.update((current) => (current.user?.id === user.id ? { ...current, user } : current));
+  session
+    .update((current) => (current.user?.id === user.id ? { ...current, user } : current))
+    .catch(() => {});
 
 /** An ended sign-in keeps its data for the owner's return, unless there is no owner any more. */
 function useForgetDeletedAccount() {
@@ -24,7 +29,8 @@ export function useFreshUser() {
   useForgetDeletedAccount();
   const { data, isFetchedAfterMount, isSuccess } = useApi(api.getMe);
   const fresh = isSuccess && isFetchedAfterMount ? data : undefined;
-  useEffect(() => void (fresh && storeUser(fresh).catch(() => {})), [fresh]);
+  useEffect(() => void (fresh && storeUser(fresh)), [fresh]);
 }
 
-export const useUpdateProfile = () => useAction(api.updateMe, { onSuccess: storeUser });
+export const useUpdateProfile = () =>
+  useAction(api.updateMe, { replaces: useSession().user ?? undefined, onSuccess: storeUser });

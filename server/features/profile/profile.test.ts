@@ -31,3 +31,12 @@ test("a profile takes only a real country, and keeps what a change leaves out", 
   const changed = await ana.call(api.updateMe, { body: { theme: "dark" } });
   assert.deepEqual(changed, { ...ana.session.user, nationality: "ES", theme: "dark" });
 });
+
+test("an edit doesn't replace a name that it hadn't seen", async (t) => {
+  const ana = await (await useServer(t)).signUp("Ana");
+  const rename = (displayName: string) =>
+    ana.call(api.updateMe, { body: { displayName, was: { displayName: "Ana" } } });
+  await rename("Anna");
+  await assertRefused(rename("Annie"), "stale");
+  assert.equal((await rename("Anna")).displayName, "Anna");
+});

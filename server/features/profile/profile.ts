@@ -1,9 +1,11 @@
 import { sql } from "kysely";
 import { isDeepStrictEqual } from "node:util";
 import type { User } from "../../../core/contracts/accounts";
+import type { Was } from "../../../core/contracts/fields";
 import { afterAccountDeletion } from "../../../core/registrations/transitions";
 import type { Context } from "../../context";
 import { record } from "../../happenings";
+import { assertSeen } from "../../http/unseenChanges";
 import { transact } from "../../work";
 import { isRunBy } from "../access/people";
 import { defineSweep } from "../access/sweep";
@@ -37,10 +39,15 @@ export const changeEventsOf = defineSweep<{ userId: string; deleted: boolean }>(
   },
 });
 
-export const changeProfile = (context: Context, caller: User, wanted: ProfileChange) =>
+export const changeProfile = (
+  context: Context,
+  caller: User,
+  { was, ...wanted }: ProfileChange & { was?: Was },
+) =>
   transact(context, async (work) => {
     await lockAccount(work, caller.id);
     const before = await findUser(work.db, caller.id);
+    assertSeen(was, before, wanted);
     const after = await updateProfile(work.db, before, wanted);
     if (!isDeepStrictEqual(before, after))
       work.happenings.push({ type: "account", userId: after.id });

@@ -3,10 +3,15 @@ import { z } from "zod";
 import { createUnsent } from "../utils/unsent";
 
 /** What an account has typed and not sent, by the place that it is for. It outlives its screen. */
-function createTyped<Value>(name: string, schema: z.ZodType<Value>) {
+function createTyped<Value>(
+  name: string,
+  schema: z.ZodType<Value>,
+  options?: { isCounted: boolean },
+) {
   const stored = createUnsent(
     name,
     z.object({ userId: z.string(), place: z.string(), text: schema }),
+    options,
   );
   const isAt = (place: string) => (item: { place: string }) => item.place === place;
   const get = (place: string) => stored.own().find(isAt(place))?.text;
@@ -24,12 +29,15 @@ function createTyped<Value>(name: string, schema: z.ZodType<Value>) {
 /** By list. */
 export const pastedText = createTyped("pastedTexts", z.string());
 
+/** Words for a verdict or a request that may never be made. Signing out doesn't warn of them. */
+const createRemark = (name: string) => createTyped(name, z.string(), { isCounted: false });
+
 /** By the registration whose list is being rejected. */
-export const rejectionNotes = createTyped("rejectionNotes", z.string());
+export const rejectionNotes = createRemark("rejectionNotes");
 
 /** By the registration that asks to submit late: the player's reason, and the staff's answer. */
-export const lateReasons = createTyped("lateReasons", z.string());
-export const answerNotes = createTyped("answerNotes", z.string());
+export const lateReasons = createRemark("lateReasons");
+export const answerNotes = createRemark("answerNotes");
 
 /** By the registration that the note is on. */
 export const playerNotes = createTyped("playerNotes", z.string());

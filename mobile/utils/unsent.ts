@@ -8,6 +8,7 @@ interface Owned {
 }
 
 const kinds: {
+  isCounted: boolean;
   own(): unknown[];
   subscribe(listener: () => void): () => void;
   remove(picks: (item: Owned) => boolean): Promise<void>;
@@ -15,7 +16,11 @@ const kinds: {
 }[] = [];
 
 /** Work that exists on this device alone. Several accounts' may wait here; each sees its own. */
-export function createUnsent<Item extends Owned>(name: string, schema: z.ZodType<Item>) {
+export function createUnsent<Item extends Owned>(
+  name: string,
+  schema: z.ZodType<Item>,
+  { isCounted = true } = {},
+) {
   const stored = createStoredState({
     key: UNSENT_PREFIX + name,
     schema: z.array(schema),
@@ -25,6 +30,7 @@ export function createUnsent<Item extends Owned>(name: string, schema: z.ZodType
 
   const unsent = {
     ...stored,
+    isCounted,
     own: () => stored.get().filter(isOwn),
     useOwn() {
       const all = stored.use();
@@ -59,7 +65,8 @@ function subscribeToAll(listener: () => void) {
 }
 
 /** How many scores, list changes, unsaved lists and typed texts the current account has waiting. */
-export const countUnsent = () => kinds.flatMap((kind) => kind.own()).length;
+export const countUnsent = () =>
+  kinds.filter(({ isCounted }) => isCounted).flatMap((kind) => kind.own()).length;
 export const useUnsentCount = () => useSyncExternalStore(subscribeToAll, countUnsent);
 
 export const forgetUnsent = (picks: (item: Owned) => boolean) =>

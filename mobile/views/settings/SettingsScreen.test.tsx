@@ -6,7 +6,7 @@ import { api } from "../../../core/contracts/api";
 import { notificationSwitchSchema } from "../../../core/contracts/notifications";
 import { aMatch } from "../../../core/testing/aMatch";
 import { queueScore } from "../../models/scores";
-import { pastedText } from "../../models/typed";
+import { pastedText, rejectionNotes } from "../../models/typed";
 import { answer, goOffline, signInAs } from "../../testing/calls";
 import { fillDisk } from "../../testing/disk";
 import { renderScreen } from "../../testing/renderScreen";
@@ -64,11 +64,12 @@ test("with permission denied, a banner links to the system settings", async () =
 
 test("a new name is saved and shown", async () => {
   const user = await openSignedIn();
-  answer(api.updateMe, ({ body }) => ({ ...user, ...body }));
+  const saved = answer(api.updateMe, ({ body }) => ({ ...user, ...body }));
   await press(/^Ada/);
   fireEvent.changeText(await screen.findByLabelText("Display name"), "Ada L.");
   await press("Save");
   expect(await screen.findByText("Ada L.")).toBeOnTheScreen();
+  expect(saved.mock.calls[0]?.[0].body.was).toEqual({ displayName: "Ada", nationality: "GB" });
 });
 
 test("a visitor's theme is kept on the device, with no network", async () => {
@@ -91,12 +92,13 @@ test("signing out offline warns of unsent work, then leaves nothing of the accou
   expect(keys.filter((key) => !key.startsWith("device/"))).toEqual([]);
 });
 
-test("signing out counts pasted text, and keeps what an earlier account left unsent", async () => {
+test("signing out counts pasted text but no unused note, and keeps what an earlier account left unsent", async () => {
   await signInAs({ id: "bob" });
   await queueScore(aMatch(), { vpA: 72, vpB: 60 }, "report");
   await pastedText.keep("new", "Bob's army");
   await openSignedIn();
   await act(() => pastedText.keep("new", "Ada's army"));
+  await act(() => rejectionNotes.keep("seat", "No wagons"));
   await press("Sign out");
   await screen.findByText(/1 score, list or edit is only on this device/);
   await press("Sign out and lose unsent work");

@@ -53,7 +53,7 @@ export const defaultPairingRules: PairingRules = [
 
 export const listAudienceSchema = z.enum(["players", "everyone"]);
 
-export const paymentSchema = z
+export const paymentWaySchema = z
   .enum(["direct", "gateway"])
   .describe("Whether tickets are paid to the organizer, or by card or wallet");
 
@@ -86,7 +86,7 @@ const settings = {
     .toUpperCase()
     .refine(isCurrencyCode, "Choose a currency, such as EUR.")
     .nullable(),
-  payment: paymentSchema,
+  payment: paymentWaySchema,
   paymentInstructions: text(1000).describe("How to pay the organizer"),
   payBy: instant
     .nullable()
@@ -151,7 +151,7 @@ export const tournamentSchema = z.object({
     .describe("The organizer's choice. From round 1, the players read lists whatever it is"),
   priceMinor: z.number().nullable(),
   currency: z.string().nullable(),
-  payment: paymentSchema.default("direct"),
+  payment: paymentWaySchema.default("direct"),
   paymentInstructions: z
     .string()
     .default("")

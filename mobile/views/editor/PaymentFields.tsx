@@ -1,6 +1,6 @@
 import FlaskConical from "lucide-react-native/icons/flask-conical";
 import { useWatch } from "react-hook-form";
-import { paymentSchema } from "../../../core/contracts/tournaments";
+import { paymentWaySchema } from "../../../core/contracts/tournaments";
 import { Field, Notice, Segments, TextField } from "../../components";
 import { t } from "../../i18n";
 import { useServerInfo } from "../../models/server";
@@ -25,7 +25,7 @@ export function PaymentFields({ form: { control } }: { form: SettingsForm }) {
           >
             <Segments
               label={t("events.editor.payment")}
-              options={paymentSchema.options.map((way) => ({
+              options={paymentWaySchema.options.map((way) => ({
                 value: way,
                 label: t(`events.editor.paymentWay.${way}`),
               }))}

@@ -48,6 +48,8 @@ export function SalesList({ tournament }: { tournament: Tournament }) {
   }
 
   const matches = searchFor(search);
+  // Any few letters or digits are part of somebody's reference.
+  const mayBeReference = search.trim().length >= 4;
   const isOwed = ({ registration }: Ticket) => isOwedRefund(tournament, registration);
   return (
     <>
@@ -70,8 +72,9 @@ export function SalesList({ tournament }: { tournament: Tournament }) {
       <Loaded query={query}>
         {({ items }) => {
           const tickets = items.filter(({ payment }) => price ?? payment);
-          const found = tickets.filter(({ displayName, reference }) =>
-            matches(displayName, reference),
+          const found = tickets.filter(
+            ({ displayName, reference }) =>
+              matches(displayName) || (mayBeReference && matches(reference)),
           );
           const owed = found.filter(isOwed);
           return (

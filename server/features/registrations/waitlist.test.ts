@@ -217,6 +217,7 @@ test("a private event's line is for the invited, for as long as they are", async
 
   await assertRefused(cat.call(api.join, at), "invalidInvite");
   // He was in line before the event went private.
+  assert.equal((await dan.call(api.getTournament, at)).heldCount, 1);
   assert.equal((await dan.call(api.join, at)).status, "registered");
 });
 

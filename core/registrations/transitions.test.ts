@@ -32,12 +32,13 @@ import {
 } from "./transitions";
 import { afterEntryClosed, afterHoldEnd, afterOffer, afterWaitlisting } from "./waitlist";
 
-const guest = { email: "ada@example.com", decidesRequests: false };
+const applicant = { email: "ada@example.com", decidesRequests: false };
 
 const rules: Record<string, Transition> = {
-  join: (seat, situation) => afterJoin(seat, situation, guest),
-  joinInvited: (seat, situation) => afterJoin(seat, situation, { ...guest, invitation: "sent" }),
-  askLate: (seat, situation) => afterLateRequest(seat, situation, guest),
+  join: (seat, situation) => afterJoin(seat, situation, applicant),
+  joinInvited: (seat, situation) =>
+    afterJoin(seat, situation, { ...applicant, invitation: "sent" }),
+  askLate: (seat, situation) => afterLateRequest(seat, situation, applicant),
   admit: afterAdmission,
   reject: afterRejection,
   withdraw: afterWithdrawal,
@@ -48,7 +49,7 @@ const rules: Record<string, Transition> = {
   pay: (seat, situation) => afterPayment(seat, situation, { via: "gateway", priceStands: true }),
   markPaid: afterDirectPayment,
   comeIn: afterDoorEntry,
-  wait: (seat, situation) => afterWaitlisting(seat, situation, guest),
+  wait: (seat, situation) => afterWaitlisting(seat, situation, applicant),
   offer: afterOffer,
   endHold: afterHoldEnd,
   closeEntry: afterEntryClosed,

@@ -134,7 +134,7 @@ export const released = (seat: Seat, seatLoss: Seat["seatLoss"]): Seat => ({
   fixedTable: null,
 });
 
-export interface Guest {
+export interface Applicant {
   email: string;
   /** Unless it was revoked. */
   invitation?: Invitation["status"];
@@ -142,27 +142,31 @@ export interface Guest {
   decidesRequests: boolean;
 }
 
-const isWelcome = (seat: Seat, guest: Guest) =>
-  guest.invitation !== undefined || guest.decidesRequests || awaitsPayment(seat);
+const isWelcome = (seat: Seat, applicant: Applicant) =>
+  applicant.invitation !== undefined || applicant.decidesRequests || awaitsPayment(seat);
 
 /** Refuses those for whom the event has no place, however much room it has. */
-export function assertMayEnter(seat: Seat, { tournament }: Situation, guest: Guest) {
+export function assertMayEnter(seat: Seat, { tournament }: Situation, applicant: Applicant) {
   if (tournament.state === "draft") throw notPublished();
-  if (tournament.access === "invite" && !isWelcome(seat, guest) && seat.status !== "waitlisted") {
-    const message = `This tournament is invite-only, and ${guest.email} has no invitation.`;
+  if (
+    tournament.access === "invite" &&
+    !isWelcome(seat, applicant) &&
+    seat.status !== "waitlisted"
+  ) {
+    const message = `This tournament is invite-only, and ${applicant.email} has no invitation.`;
     throw new Refusal("invalidInvite", message);
   }
-  if (seat.status === "rejected" && guest.invitation !== "sent") throw declined();
+  if (seat.status === "rejected" && applicant.invitation !== "sent") throw declined();
 }
 
 /** Takes a seat, or asks for one where the organizer decides. An offered seat outlasts the deadline. */
-export function afterJoin(seat: Seat, situation: Situation, guest: Guest): Seat {
+export function afterJoin(seat: Seat, situation: Situation, applicant: Applicant): Seat {
   const { tournament, now } = situation;
   const isHeld = holdsSeat(seat, now);
   if (hasSeat(seat) || (isHeld && awaitsPayment(seat))) return seat;
-  assertMayEnter(seat, situation, guest);
+  assertMayEnter(seat, situation, applicant);
 
-  const mustAsk = tournament.access === "request" && !isWelcome(seat, guest);
+  const mustAsk = tournament.access === "request" && !isWelcome(seat, applicant);
   if (mustAsk && seat.status === "requested") return seat;
   const isOpen = isHeld ? tournament.state === "published" : isRegistrationOpen(tournament, now);
   if (!isOpen) throw registrationClosed(situation);
@@ -182,12 +186,16 @@ export const afterDoorEntry: Transition = (seat, situation) => {
 };
 
 /** The player asks and an organizer admits, so nobody is entered against their will. */
-export function afterLateRequest(seat: Seat, { tournament, now }: Situation, guest: Guest): Seat {
+export function afterLateRequest(
+  seat: Seat,
+  { tournament, now }: Situation,
+  applicant: Applicant,
+): Seat {
   if (tournament.state === "draft") throw notPublished();
   assertNotOver(tournament);
   if (hasSeat(seat) || seat.status === "requested") return seat;
   if (seat.status === "waitlisted" && isUnstarted(tournament)) return seat;
-  if (seat.status === "rejected" && guest.invitation !== "sent") throw declined();
+  if (seat.status === "rejected" && applicant.invitation !== "sent") throw declined();
   if (isRegistrationOpen(tournament, now)) throw conflict("Registration has not closed yet.");
   return requested(seat);
 }

@@ -2,7 +2,7 @@ import { isRegistrationOpen } from "../events/entry";
 import { awaitsPayment, hasSeat, holdsSeat } from "../tickets/price";
 import { offerEnd } from "./holds";
 import {
-  type Guest,
+  type Applicant,
   type Seat,
   type Situation,
   type Transition,
@@ -19,11 +19,11 @@ export const isWaiting = (seat: Pick<Seat, "status" | "holdExpiresAt">) =>
   seat.status === "waitlisted" && seat.holdExpiresAt === null;
 
 /** If a seat has come free since the player was told of none, this is Join. */
-export function afterWaitlisting(seat: Seat, situation: Situation, guest: Guest): Seat {
+export function afterWaitlisting(seat: Seat, situation: Situation, applicant: Applicant): Seat {
   const { tournament, now } = situation;
   if (hasSeat(seat) || holdsSeat(seat, now) || isWaiting(seat)) return seat;
-  if (hasRoomFor(seat, situation)) return afterJoin(seat, situation, guest);
-  assertMayEnter(seat, situation, guest);
+  if (hasRoomFor(seat, situation)) return afterJoin(seat, situation, applicant);
+  assertMayEnter(seat, situation, applicant);
   if (!isRegistrationOpen(tournament, now)) throw registrationClosed(situation);
   return { ...settled(seat), status: "waitlisted", seatLoss: null };
 }

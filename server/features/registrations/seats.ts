@@ -28,12 +28,12 @@ export const enter = (rule: typeof afterJoin) => async (change: CallerChange) =>
     .select("status")
     .where("tournamentId", "=", tournament.id)
     .executeTakeFirst();
-  const guest = {
+  const applicant = {
     email: user.email,
     invitation: invitation?.status,
     decidesRequests: grants(role, "requests"),
   };
-  const transition: Transition = (seat, situation) => rule(seat, situation, guest);
+  const transition: Transition = (seat, situation) => rule(seat, situation, applicant);
 
   const own = await findRegistrationOf(db, tournament.id, user.id);
   if (own) return moveSeat(change, own, transition);

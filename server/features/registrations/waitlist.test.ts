@@ -117,14 +117,16 @@ test("with a seat free, the waitlist gives it at once, and after the deadline no
 
 test("of all who reach for an offered seat at once, only the first in line gets it", async (t) => {
   const { server, organizer, at, cat, dan, freeSeat, player } = await fullEvent(t);
-  const [eve, guest] = [await server.signUp("Eve"), await server.signUp("Guest")];
-  await organizer.call(api.invite, { ...at, body: { addresses: guest.email } });
+  const [eve, invitee] = [await server.signUp("Eve"), await server.signUp("Ivy")];
+  await organizer.call(api.invite, { ...at, body: { addresses: invitee.email } });
   await freeSeat();
   const { heldCount, waitingCount } = await eve.call(api.getTournament, at);
   assert.deepEqual([heldCount, waitingCount], [1, 1]);
 
   const endings = await tally([
-    ...[eve, guest, dan, player("Ann"), organizer, cat, cat].map((each) => each.call(api.join, at)),
+    ...[eve, invitee, dan, player("Ann"), organizer, cat, cat].map((each) =>
+      each.call(api.join, at),
+    ),
     organizer.call(api.approveJoinRequest, byId(dan.registrationId)),
     organizer.call(api.addWalkIns, { ...at, body: { walkIns: [{ displayName: "Walk-in" }] } }),
   ]);

@@ -1,9 +1,10 @@
 // A browser gets the app in three parts, and works on each while the next one downloads: the
-// libraries and the data, the screens that links lead to, and all other views.
+// data layer, the screens that links lead to, and all other views.
 import { fetchChunk } from "./web/chunks";
 
+// Asked for before anything else runs, which is why the rest isn't imported above.
 const screens = fetchChunk("screens");
-const { prefetchFirstScreen }: typeof import("./web/groundwork") = require("./web/groundwork");
-const replies = prefetchFirstScreen(location.pathname);
+const { layGroundwork }: typeof import("./web/groundwork") = require("./web/groundwork");
+const replies = layGroundwork();
 
 void screens.then(() => import("./web/App")).then(({ showApp }) => showApp(replies));

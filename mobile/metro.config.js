@@ -30,4 +30,15 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return { ...found, filePath };
 };
 
+// A library's module runs when it is first used. The app's own run when they are imported, as on
+// a phone, since stores and outboxes register themselves then.
+const ownFiles = new Proxy({}, { has: (_, file) => !file.includes(`${sep}node_modules${sep}`) });
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (entries, options, ...rest) => {
+  const defaults = await getTransformOptions(entries, options, ...rest);
+  if (options.platform !== "web" || options.dev) return defaults;
+  const inlineRequires = { blockList: ownFiles };
+  return { ...defaults, transform: { ...defaults.transform, inlineRequires } };
+};
+
 module.exports = config;

@@ -13,9 +13,12 @@ export type TextKey = Paths<typeof en>;
 type Params = Record<string, string | number>;
 
 const i18n = new I18n(
-  { en },
+  {},
   { locale: getLocales()[0]?.languageTag ?? "en", defaultLocale: "en", enableFallback: true },
 );
+
+// Given to the constructor, the table would be copied phrase by phrase at each start.
+i18n.translations = { en };
 
 // The library's own rule for English comes with those of 200 other languages.
 i18n.pluralization.register("default", (_i18n, count) => [count === 1 ? "one" : "other"]);

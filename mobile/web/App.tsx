@@ -1,3 +1,4 @@
+import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import { ctx } from "expo-router/_ctx";
@@ -9,6 +10,9 @@ import { loadLaterViews } from "./Awaited";
 const HEAD_START_MS = 3000;
 /** Lets that screen be drawn, and make its other calls. */
 const SETTLING_MS = 300;
+
+/** A link to any other screen, such as the door's, needs the later views at once. */
+const FIRST_SCREENS = /^\/(pass|events\/[^/]+(\/live|\/seat)?)?$/;
 
 const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
@@ -22,6 +26,7 @@ async function fetchTheRest(firstReplies: Promise<void>) {
 }
 
 export function showApp(firstReplies: Promise<void>) {
+  if (!FIRST_SCREENS.test(location.pathname)) void loadLaterViews();
   registerRootComponent(function App() {
     useEffect(() => void fetchTheRest(firstReplies), []);
     return <ExpoRoot context={ctx} />;

@@ -1,7 +1,14 @@
-// What is run while the screens download. Importing a module here is what has it run early.
-import "@expo/metro-runtime";
-import "expo";
-import "react-native-web";
-import "../models/DataProvider";
+// What runs while the screens download.
+import { prefetchFirstScreen } from "../models/firstScreen";
 
-export { prefetchFirstScreen } from "../models/firstScreen";
+/** Resolves when the first screen's replies are there. */
+export function layGroundwork() {
+  const replies = prefetchFirstScreen(location.pathname);
+  // The first call leaves before this, and is answered meanwhile.
+  setTimeout(() => {
+    require("../models/DataProvider");
+    // Brings in the basic views, whose style rules are slow to set up.
+    require("react-native-web/dist/exports/Animated");
+  });
+  return replies;
+}

@@ -34,7 +34,6 @@ module.exports = {
     "build/layouts/stack-utils/StackSearchBar",
     "build/layouts/stack-utils/StackTitle",
     "build/link/Link.js",
-    "build/link/index",
     "build/react-navigation/bottom-tabs/views/BottomTabItem",
     "build/react-navigation/core/StaticNavigation",
     "build/react-navigation/elements/Badge",

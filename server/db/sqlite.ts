@@ -5,13 +5,12 @@ import {
   Kysely,
   type LimitNode,
   SqliteAdapter,
-  type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
   SqliteQueryCompiler,
   sql,
 } from "kysely";
-import { LRUCache } from "lru-cache";
+import { type Handle, keepingStatements } from "./statements";
 import { setTimeout as pause } from "node:timers/promises";
 import type { Db, Tables } from "./database";
 import { databaseFault, isBusy } from "./faults";
@@ -28,8 +27,6 @@ export interface Supervisor {
   beforeWrite(): void;
   onError(error: unknown): void;
 }
-
-type Handle = SqliteDatabase & { readonly inTransaction: boolean };
 
 /** SQLite's own wait for a lock would stop the event loop, so this driver waits in its place. */
 class PatientDriver extends SqliteDriver {
@@ -140,24 +137,8 @@ function connect(file: string) {
   }
 }
 
-export function openSqlite(file: string, supervisor?: Supervisor): Db {
-  const database = connect(file);
-
-  // Kysely prepares each query afresh, which costs more than running most of them.
-  const statements = new LRUCache<string, Database.Statement>({
-    maxSize: 500_000,
-    sizeCalculation: (_, text) => text.length,
-    memoMethod: (text) => database.prepare(text),
-  });
-  const cachingDatabase = {
-    prepare: (text: string) => statements.memo(text),
-    close: () => void database.close(),
-    get inTransaction() {
-      return database.inTransaction;
-    },
-  };
-  return new Kysely<Tables>({ dialect: new DurableDialect(cachingDatabase, supervisor) });
-}
+export const openSqlite = (file: string, supervisor?: Supervisor): Db =>
+  new Kysely<Tables>({ dialect: new DurableDialect(keepingStatements(connect(file)), supervisor) });
 
 export const isSqlite = (db: Db) => db.getExecutor().adapter instanceof SqliteAdapter;
 

@@ -1,0 +1,25 @@
+import { sql } from "kysely";
+import assert from "node:assert/strict";
+import { rmSync } from "node:fs";
+import { join } from "node:path";
+import { test } from "node:test";
+import { scratchFolder } from "../testing/serverProcess";
+import { openSqlite } from "./sqlite";
+
+test("a kept statement names its values rightly after its table has changed", async (t) => {
+  const folder = scratchFolder();
+  const [db, other] = [openSqlite(join(folder, "db")), openSqlite(join(folder, "db"))];
+  t.after(async () => {
+    await Promise.all([db.destroy(), other.destroy()]);
+    rmSync(folder, { recursive: true });
+  });
+  const rows = async () => (await sql`select * from things`.execute(db)).rows;
+  await sql`create table things as select 1 as a, 'two' as b`.execute(db);
+  assert.deepEqual(await rows(), [{ a: 1, b: "two" }]);
+
+  await sql`alter table things drop column a`.execute(db);
+  await sql`alter table things add column c`.execute(db);
+  assert.deepEqual(await rows(), [{ b: "two", c: null }]);
+  await sql`alter table things add column d default 4`.execute(other);
+  assert.deepEqual(await rows(), [{ b: "two", c: null, d: 4 }]);
+});

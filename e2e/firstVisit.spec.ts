@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { readdirSync } from "node:fs";
 import { screenPaths } from "../core/screenPaths";
 import { matchAtTableOne } from "../server/testing/matches";
-import { button, expect, field, signIn, tab, test, text } from "./support";
+import { button, expect, field, goTo, signIn, tab, test, text } from "./support";
 import { VENUE_HOST } from "./support/chromium";
 
 const LATER = /\/laterViews-\w+\.js/;
@@ -55,6 +55,8 @@ test("after a first visit on plain http, every screen opens offline", async ({
   await page.goto("/");
   await later;
   await signIn(page, organizer);
+  await goTo(page, screenPaths.eventPage(tournament.id, "live"));
+  await expect(text(page, /^Ana/).first()).toBeVisible();
   await page.context().setOffline(true);
 
   for (const route of routes) {

@@ -1,6 +1,6 @@
 import { api } from "../core/contracts/api";
 import { byId, eventWithPlayers, publishEvent } from "../server/testing/events";
-import { button, expect, goTo, test, text } from "./support";
+import { button, doubleTap, expect, goTo, test, text } from "./support";
 
 test("a double tap on Save neither makes two tournaments nor publishes one", async ({
   server,
@@ -9,7 +9,7 @@ test("a double tap on Save neither makes two tournaments nor publishes one", asy
   const olivia = await server.signUp("Olivia");
   const page = await device(olivia, "/events/new");
   await page.getByLabel("Name", { exact: true }).fill("Club Night");
-  await button(page, "Save").dblclick({ delay: 80 });
+  await doubleTap(button(page, "Save"));
   await expect(button(page, "Publish")).toBeEnabled();
   const { items } = await olivia.call(api.listTournaments, { query: { scope: "organizing" } });
   expect(items.map(({ state }) => state)).toEqual(["draft"]);
@@ -80,7 +80,7 @@ test("a double tap on Approve admits one player", async ({ server, device }) => 
   for (const name of ["Ann", "Bob"]) await (await server.signUp(name)).call(api.join, byId(id));
   const page = await device(olivia, `/events/${id}/requests`);
   const approve = button(page, /^Approve/);
-  await approve.first().dblclick({ delay: 80 });
+  await doubleTap(approve.first());
   await expect(text(page, "1 of 256 players")).toBeVisible();
   await expect(approve).toBeEnabled();
 });

@@ -4,7 +4,7 @@ import { screenPaths } from "../core/screenPaths";
 import { type TestEvent, byId, eventWithPlayers } from "../server/testing/events";
 import { submitNewList } from "../server/testing/lists";
 import { playHistory, playRound, publishSeating, tablesOf } from "../server/testing/rounds";
-import { button, expect, test, text } from "./support";
+import { button, expect, test, text, wifi } from "./support";
 
 const LAPTOP = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
 
@@ -137,7 +137,7 @@ test("offline, pairing says so and changes nothing", async ({ server, device }) 
   const event = await eventWithPlayers(server, 4);
   const page = await device(event.organizer, control(event));
   await expect(button(page, "Generate pairings")).toBeVisible();
-  await page.context().setOffline(true);
+  wifi(page).cut();
   await button(page, "Generate pairings").click();
   await expect(text(page, "You're offline.")).toBeVisible();
   expect((await event.organizer.call(api.listRounds, byId(event.tournament.id))).items).toEqual([]);

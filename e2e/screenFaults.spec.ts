@@ -5,7 +5,19 @@ import { snapshotOf } from "../server/testing/lists";
 import { matchAtTableOne } from "../server/testing/matches";
 import { publishSeating } from "../server/testing/rounds";
 import { builtCommand, startServerProcess } from "../server/testing/serverProcess";
-import { button, expect, field, goTo, signOut, tab, test, text, titled, wifi } from "./support";
+import {
+  button,
+  doubleTap,
+  expect,
+  field,
+  goTo,
+  signOut,
+  tab,
+  test,
+  text,
+  titled,
+  wifi,
+} from "./support";
 import { addUnitTo, eventWithSubmittedList } from "./support/lists";
 
 test("the demo's Events tab shows its rows after a sign-in and a sign-out", async ({ device }) => {
@@ -97,7 +109,7 @@ test("a double tap on Pause leaves the clock paused", async ({ server, device })
   const page = await device(organizer, screenPaths.eventPage(tournament.id, "control"));
   await button(page, "Start clock").click();
   await page.getByRole("dialog").getByRole("button", { name: "Start clock" }).click();
-  await button(page, "Pause clock").dblclick({ delay: 120 });
+  await doubleTap(button(page, "Pause clock"));
   // Resume is there to be tapped only if the second tap missed it.
   await button(page, "Resume clock").click();
   await expect(button(page, "Pause clock")).toBeVisible();
@@ -109,7 +121,7 @@ test("offline, a double tap on Resubmit leaves the list on its way", async ({ se
   await expect(text(page, "Winter Open · Awaiting review")).toBeVisible();
   wifi(page).cut();
   await addUnitTo(page, list.name);
-  await button(page, "Resubmit").dblclick({ delay: 120 });
+  await doubleTap(button(page, "Resubmit"));
   await expect(text(page, "Submission pending for Winter Open").last()).toBeVisible();
   wifi(page).heal();
   await expect.poll(async () => (await snapshotOf(ada)).submission?.units).toHaveLength(4);
@@ -130,7 +142,7 @@ test("a double tap on Send score opens nothing that lay under the sheet", async 
   await button(page, "Report score").click();
   await field(page, `VP for ${a}`).fill("72");
   await field(page, `VP for ${b}`).fill("60");
-  await button(page, "Send score").dblclick({ delay: 120 });
+  await doubleTap(button(page, "Send score"));
   await expect(button(page, "Change my report")).toBeVisible();
   await expect(page.getByRole("dialog")).toBeHidden();
 });

@@ -43,6 +43,7 @@ export const test = base.extend<Fixtures>({
 
 export { expect };
 export { wifi } from "./devices";
+export { doubleTap } from "./doubleTap";
 export { button, field, tab, text, titled } from "./locators";
 export { closeSheets, goTo, signIn, signOut } from "./taps";
 export { READS, SOCKET, WRITES } from "./wifi";

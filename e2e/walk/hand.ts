@@ -1,6 +1,6 @@
 import type { Locator } from "@playwright/test";
 import { setTimeout as sleep } from "node:timers/promises";
-import { SOCKET, WRITES, button, field, goTo } from "../support";
+import { SOCKET, WRITES, button, doubleTap, field, goTo } from "../support";
 import type { Wifi } from "../support/wifi";
 import { type Actor, FAILURES } from "./actor";
 import type { Claim, Intent } from "./claims";
@@ -88,13 +88,9 @@ export class Hand {
     const claim = { ...intent, actor, before, step: this.step, accepted: false };
     this.claims.push(claim);
     const inSheet = await this.sheet.isVisible();
-    const box = await target.boundingBox();
-    await target.click();
+    await (double ? doubleTap(target) : target.click());
+    if (double) this.notes.push("double tap");
     claim.accepted = intent.kept !== undefined;
-    if (double && box) {
-      this.notes.push("double tap");
-      await this.page.mouse.click(box.x + box.width / 2, box.y + box.height / 2);
-    }
     if (impatient && inSheet) {
       this.notes.push("closes the sheet early");
       return this.page.keyboard.press("Escape");

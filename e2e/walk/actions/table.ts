@@ -48,7 +48,7 @@ export const tableActions: Action[] = [
   {
     name: "calls a judge",
     by: ["player"],
-    weight: (now) => ownGame(now) && 2,
+    weight: (now) => ownGame(now) && 5,
     async run(turn) {
       const { match } = ownGame(turn)!;
       const { hand } = turn;

@@ -1,13 +1,14 @@
 export const door = {
   title: "Door",
   noCode: "This link is not whole",
+  ended: "This code doesn't work",
   noCodeHint: "Scan the QR code again.",
   staff: {
     closed: "The door is closed",
     closedHint:
       "Open it to get a QR code. New players scan it and type a name, and those who have a seat check themselves in.",
     open: "Open the door",
-    isOpen: "Door is open",
+    isOpen: "Door open",
     openHint: "Whoever scans this can take a free seat or check in.",
     qrLabel: "QR code of the door",
     close: "Close the door",
@@ -23,7 +24,6 @@ export const door = {
     tick: "%{name} is here",
     present: "Here",
     absent: "Not here",
-    failed: "Check-in of %{name} not saved. %{reason}",
     presentOf: "%{present} present of %{count}",
     pairPresent: "Pair the %{count} present",
     pairAll: "Pair all %{count}",

@@ -10,7 +10,7 @@ export const roster = {
   admittedToPay: "Their seat is held. They are in once they have paid.",
   owes: "Owes ticket",
   emptyTitle: "No players yet",
-  empty: "Share the event's link, or add walk-ins, who need no account.",
+  empty: "Share the event's link, open the door, or add walk-ins, who need no account.",
   player: {
     fixedTable: "Fixed table",
     anyTable: "Any table",

@@ -15,9 +15,9 @@ import { StepIntro } from "../account/StepIntro";
 import { FactionField } from "../roster/FactionField";
 import { ActionError } from "../shared/ActionError";
 import { FormField } from "../shared/FormField";
-import { Loaded } from "../shared/Loaded";
 import { useSignInGate } from "../shared/useSignInGate";
 import { AsGuest } from "./AsGuest";
+import { CodePreview } from "./CodePreview";
 import { CodeScreen, goToSeat } from "./CodeScreen";
 import { ToSeat } from "./ToSeat";
 
@@ -100,14 +100,14 @@ function KnownPlayer({ code, door, name }: Props & { name: string }) {
 function Door({ code }: { code: string }) {
   const { user, hasAccount } = useSession();
   return (
-    <Loaded query={useCodePreview(api.previewDoor, code)}>
+    <CodePreview query={useCodePreview(api.previewDoor, code)}>
       {(door) => {
         const { registration } = door;
         if (registration?.checkedIn && !registration.dropped) return <ToSeat {...door} />;
         if (!user || !(hasAccount || registration)) return <NewPlayer code={code} door={door} />;
         return <KnownPlayer code={code} door={door} name={user.displayName} />;
       }}
-    </Loaded>
+    </CodePreview>
   );
 }
 

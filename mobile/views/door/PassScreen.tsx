@@ -7,8 +7,8 @@ import { useCodePreview, useEntry } from "../../models/door";
 import { useSession } from "../../utils/session";
 import { StepIntro } from "../account/StepIntro";
 import { ActionError } from "../shared/ActionError";
-import { Loaded } from "../shared/Loaded";
 import { AsGuest } from "./AsGuest";
+import { CodePreview } from "./CodePreview";
 import { CodeScreen, goToSeat } from "./CodeScreen";
 import { ToSeat } from "./ToSeat";
 
@@ -52,9 +52,9 @@ function Offer({ code, pass }: { code: string; pass: ReplyOf<typeof api.previewP
 
 function Pass({ code }: { code: string }) {
   return (
-    <Loaded query={useCodePreview(api.previewPass, code)}>
+    <CodePreview query={useCodePreview(api.previewPass, code)}>
       {(pass) => (pass.isOwn ? <ToSeat {...pass} /> : <Offer code={code} pass={pass} />)}
-    </Loaded>
+    </CodePreview>
   );
 }
 

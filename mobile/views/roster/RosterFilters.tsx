@@ -30,7 +30,7 @@ interface Props {
 export function RosterFilters({ groups, value, onChange }: Props) {
   const shown = chips.filter(({ name }) => name !== "namesakes" || groups.namesakes.length > 0);
   return (
-    <ChipBar wrap>
+    <ChipBar>
       {shown.map(({ name, dot, title }) => (
         <Chip
           key={name}

@@ -1,10 +1,13 @@
 import Pin from "lucide-react-native/icons/pin";
 import QrCode from "lucide-react-native/icons/qr-code";
+import Square from "lucide-react-native/icons/square";
+import SquareCheck from "lucide-react-native/icons/square-check-big";
 import StickyNote from "lucide-react-native/icons/sticky-note";
 import type { RosterPlayer } from "../../../core/contracts/roster";
 import { Badge, IconButton, ListRow, type RowFrameProps, describeEntrant } from "../../components";
 import { t } from "../../i18n";
-import { CheckInTick } from "./CheckInTick";
+import { ActionError } from "../shared/ActionError";
+import { useCheckIn } from "./useCheckIn";
 
 interface Props extends RowFrameProps {
   player: RosterPlayer;
@@ -15,7 +18,16 @@ interface Props extends RowFrameProps {
 }
 
 export function RosterRow({ player, hasNamesake, takesCheckIn, onShowPass, ...row }: Props) {
-  const { displayName, dropped, walkIn, fixedTable: table, owesTicket, noteCount } = player;
+  const {
+    displayName,
+    dropped,
+    walkIn,
+    fixedTable: table,
+    owesTicket,
+    noteCount,
+    checkedIn,
+  } = player;
+  const checkIn = useCheckIn(player);
   return (
     <ListRow
       {...row}
@@ -29,7 +41,18 @@ export function RosterRow({ player, hasNamesake, takesCheckIn, onShowPass, ...ro
               onPress={onShowPass}
             />
           )}
-          {takesCheckIn && !dropped && <CheckInTick key={player.registrationId} player={player} />}
+          {takesCheckIn && !dropped && (
+            <IconButton
+              role="checkbox"
+              aria-checked={checkedIn}
+              label={t("door.checkIn.tick", { name: displayName })}
+              icon={checkedIn ? SquareCheck : Square}
+              tone={checkedIn ? "good" : "neutral"}
+              tinted={checkedIn}
+              loading={checkIn.isPending}
+              onPress={checkIn.toggle}
+            />
+          )}
         </>
       }
       title={displayName}
@@ -52,6 +75,8 @@ export function RosterRow({ player, hasNamesake, takesCheckIn, onShowPass, ...ro
           )}
         </>
       }
-    />
+    >
+      {checkIn.error && <ActionError error={checkIn.error} />}
+    </ListRow>
   );
 }

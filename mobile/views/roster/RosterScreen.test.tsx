@@ -1,10 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import type { RosterPlayer } from "../../../core/contracts/roster";
 import { asStaff, tournamentWith } from "../../../core/events/testing";
 import { answer, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
+import { Unreachable } from "../../utils/api";
 import { RosterScreen } from "./RosterScreen";
 
 const ann: RosterPlayer = {
@@ -32,6 +33,7 @@ async function open(players: RosterPlayer[]) {
   await signInAs({ id: "olivia" });
   answer(api.getTournament, () => tournamentWith({ state: "running", ...asStaff("owner") }));
   answer(api.getRoster, () => ({ players, applicants: [] }));
+  answer(api.getDoor, () => ({ link: null }));
   renderScreen(<RosterScreen />, { params: { id: "open" } });
   await screen.findByText("Paste a list");
 }
@@ -75,4 +77,21 @@ test("a player who has played can be dropped but not removed, and a table is che
   fireEvent.changeText(screen.getByLabelText("Fixed table"), "0");
   fireEvent.press(await screen.findByRole("button", { name: "Save table" }));
   expect(await screen.findByText("Enter a whole number from 1 to 999.")).toBeOnTheScreen();
+});
+
+test("a tick that fails says so on its row, unless only its reply was lost", async () => {
+  const players = [ann];
+  await open(players);
+  const tick = () => screen.getByRole("checkbox", { name: "Ann is here" });
+  answer(api.setCheckIn, () => {
+    throw new Unreachable(false);
+  });
+  fireEvent.press(tick());
+  await screen.findByText("You're offline.");
+  expect(tick()).not.toBeChecked();
+
+  players[0] = { ...ann, checkedIn: true };
+  fireEvent.press(tick());
+  await waitFor(() => expect(tick()).toBeChecked());
+  expect(screen.queryByText("You're offline.")).toBeNull();
 });

@@ -8,6 +8,7 @@ import { isOver } from "../../../core/events/entry";
 import { findNamesakes } from "../../../core/roster/namesakes";
 import { searchFor } from "../../../core/search";
 import {
+  Button,
   EmptyState,
   GroupedList,
   NoMatches,
@@ -66,11 +67,6 @@ function Roster({ tournament }: { tournament: Tournament }) {
         title={t("roster.paste.open")}
         onPress={() => setAdding("many")}
       />
-      <PillButton
-        icon={DoorOpen}
-        title={t(isDoorOpen ? "door.staff.isOpen" : "door.title")}
-        onPress={() => setAdding("door")}
-      />
     </PillBar>
   );
   const empty =
@@ -83,6 +79,18 @@ function Roster({ tournament }: { tournament: Tournament }) {
   return (
     <Screen
       {...pageHeader(tournament, t("roster.title"))}
+      actions={
+        !isOver(tournament) && (
+          <Button
+            compact
+            variant="tinted"
+            tone={isDoorOpen ? "good" : "accent"}
+            icon={DoorOpen}
+            title={t(isDoorOpen ? "door.staff.isOpen" : "door.title")}
+            onPress={() => setAdding("door")}
+          />
+        )
+      }
       pinned={
         players.length > 0 && (
           <SearchField label={t("roster.search")} value={search} onChange={setSearch} />
@@ -104,7 +112,6 @@ function Roster({ tournament }: { tournament: Tournament }) {
               !isOver(tournament) && (
                 <>
                   {tools}
-                  <HeldSeats tournament={tournament} />
                   <Applicants applicants={applicants} />
                   {players.length > 0 && (
                     <RosterFilters
@@ -120,6 +127,7 @@ function Roster({ tournament }: { tournament: Tournament }) {
               )
             }
             empty={empty}
+            footer={<HeldSeats tournament={tournament} />}
             renderItem={(player, position) => (
               <RosterRow
                 {...position}

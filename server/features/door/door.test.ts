@@ -95,6 +95,10 @@ test("a repeat gets the same seat, though the door has closed since", async (t) 
   assert.equal(twin.token, first.token);
   assert.notEqual((await join("1", "Bo")).token, (await join("1", "Cy")).token);
   await event.organizer.call(api.closeDoor, byId(event.tournament.id));
+  const preview = (key: string) =>
+    callWithKey(server.visitor, key, api.previewDoor, { body: { code } });
+  assert.equal((await preview(key)).error, undefined);
+  assert.equal((await preview("a key of another phone")).error?.code, "wrongCode");
   assert.equal((await join(key, "Ann")).token, first.token);
 });
 

@@ -73,8 +73,23 @@ async function lockBehindDoor(work: Work, code: string) {
   return tournament;
 }
 
-export async function previewDoor({ context: { db }, user, body }: Call<typeof api.previewDoor>) {
-  const tournament = await findTournament(db, await assertOpens(db, body.code));
+/** A whole hall has the door's code, so a key that two could share must not stand for a seat. */
+const SHORTEST_OWN_KEY = 16;
+
+const guestTokenFor = async (db: Db, code: string, repeatKey = "") =>
+  (await loadCodes(db)).tokenFor(code, repeatKey.length < SHORTEST_OWN_KEY ? undefined : repeatKey);
+
+export async function previewDoor({
+  context,
+  user,
+  body: { code },
+  repeatKey,
+}: Call<typeof api.previewDoor>) {
+  const { db, clock } = context;
+  // A device that was let in and never heard so gets to ask again, though the door has closed.
+  const token = await guestTokenFor(db, code, repeatKey);
+  const letIn = await findGuestSession({ db, now: clock.now().toISOString() }, token);
+  const tournament = await findTournament(db, letIn?.user.guestOf ?? (await assertOpens(db, code)));
   return {
     tournamentId: tournament.id,
     eventName: tournament.name,
@@ -83,16 +98,11 @@ export async function previewDoor({ context: { db }, user, body }: Call<typeof a
   };
 }
 
-/** A whole hall has the door's code, so a key that two could share must not stand for a seat. */
-const SHORTEST_OWN_KEY = 16;
-
 export const joinAsGuest = ({ context, body, repeatKey }: Call<typeof api.joinAsGuest>) =>
   transact(context, async (work) => {
     const { db } = work;
     const { code, ...walkIn } = body;
-    const isOwnKey = !!repeatKey && repeatKey.length >= SHORTEST_OWN_KEY;
-    const token = (await loadCodes(db)).tokenFor(code, isOwnKey ? repeatKey : undefined);
-    // A repeat gets its seat though the door has closed since.
+    const token = await guestTokenFor(db, code, repeatKey);
     const earlier = await findGuestSession(work, token);
     if (earlier) return earlier;
     const event = { work, tournament: await lockBehindDoor(work, code), user: null };

@@ -41,7 +41,7 @@ export async function printPasses(call: Read<typeof api.printPasses>): Promise<T
     const { url } = codes.linkTo(publicUrl, { kind: "pass", id, salt: salt ?? "" });
     const picture = await QrCode.toString(url, { type: "svg" });
     cards.push(
-      `<section><h2>${toText(displayName)}</h2>${picture}<small>Scan to find your table. It works once.</small><small>${toText(tournament.name)}</small></section>`,
+      `<section><h2>${toText(displayName)}</h2>${picture}<small>Scan once, on your phone</small><small>${toText(tournament.name)}</small></section>`,
     );
     // A full hall's codes take the best part of a second to draw.
     await yieldToCalls();

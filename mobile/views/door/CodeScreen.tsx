@@ -5,9 +5,10 @@ import { screenPaths } from "../../../core/screenPaths";
 import { EmptyState, Screen } from "../../components";
 import { t } from "../../i18n";
 
+export const seatPath = (tournamentId: string) => screenPaths.eventPage(tournamentId, "seat");
+
 /** In place of the scanned address, so that its code leaves the browser's history. */
-export const goToSeat = (tournamentId: string) =>
-  router.replace(screenPaths.eventPage(tournamentId, "seat"));
+export const goToSeat = (tournamentId: string) => router.replace(seatPath(tournamentId));
 
 /** Where a QR code arrives. Its code follows the `#`. */
 export function CodeScreen({

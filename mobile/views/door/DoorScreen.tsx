@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { Redirect } from "expo-router";
 import DoorOpen from "lucide-react-native/icons/door-open";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
@@ -18,8 +19,7 @@ import { FormField } from "../shared/FormField";
 import { useSignInGate } from "../shared/useSignInGate";
 import { AsGuest } from "./AsGuest";
 import { CodePreview } from "./CodePreview";
-import { CodeScreen, goToSeat } from "./CodeScreen";
-import { ToSeat } from "./ToSeat";
+import { CodeScreen, goToSeat, seatPath } from "./CodeScreen";
 
 interface Props {
   code: string;
@@ -103,7 +103,8 @@ function Door({ code }: { code: string }) {
     <CodePreview query={useCodePreview(api.previewDoor, code)}>
       {(door) => {
         const { registration } = door;
-        if (registration?.checkedIn && !registration.dropped) return <ToSeat {...door} />;
+        if (registration?.checkedIn && !registration.dropped)
+          return <Redirect href={seatPath(door.tournamentId)} />;
         if (!user || !(hasAccount || registration)) return <NewPlayer code={code} door={door} />;
         return <KnownPlayer code={code} door={door} name={user.displayName} />;
       }}

@@ -1,3 +1,4 @@
+import { Redirect } from "expo-router";
 import Ticket from "lucide-react-native/icons/ticket";
 import { api } from "../../../core/contracts/api";
 import type { ReplyOf } from "../../../core/contracts/endpoint";
@@ -9,8 +10,7 @@ import { StepIntro } from "../account/StepIntro";
 import { ActionError } from "../shared/ActionError";
 import { AsGuest } from "./AsGuest";
 import { CodePreview } from "./CodePreview";
-import { CodeScreen, goToSeat } from "./CodeScreen";
-import { ToSeat } from "./ToSeat";
+import { CodeScreen, goToSeat, seatPath } from "./CodeScreen";
 
 /** Waits for a tap, since some link previews run the page. */
 function Offer({ code, pass }: { code: string; pass: ReplyOf<typeof api.previewPass> }) {
@@ -53,7 +53,13 @@ function Offer({ code, pass }: { code: string; pass: ReplyOf<typeof api.previewP
 function Pass({ code }: { code: string }) {
   return (
     <CodePreview query={useCodePreview(api.previewPass, code)}>
-      {(pass) => (pass.isOwn ? <ToSeat {...pass} /> : <Offer code={code} pass={pass} />)}
+      {(pass) =>
+        pass.isOwn ? (
+          <Redirect href={seatPath(pass.tournamentId)} />
+        ) : (
+          <Offer code={code} pass={pass} />
+        )
+      }
     </CodePreview>
   );
 }

@@ -83,7 +83,7 @@ function Roster({ tournament }: { tournament: Tournament }) {
         !isOver(tournament) && (
           <Button
             compact
-            variant="tinted"
+            variant="plain"
             tone={isDoorOpen ? "good" : "accent"}
             icon={DoorOpen}
             title={t(isDoorOpen ? "door.staff.isOpen" : "door.title")}

@@ -93,6 +93,19 @@ test("one call shows a draft, whose matches are not cached to outlive a swap", a
   expect(getCached(api.getRound, { params: { id: draft.id } })).toBeUndefined();
 });
 
+test("held seats are still pointed out above the draft, whose publication ends them", async () => {
+  await signInAs({ id: "olivia" });
+  const price = { priceMinor: 2000, currency: "USD" };
+  answer(api.getTournament, () =>
+    tournamentWith({ id: "event-1", ...asStaff("owner"), ...price, heldCount: 2 }),
+  );
+  answer(api.listRounds, () => ({ items: [{ ...draft, number: 1 }] }));
+  answer(api.getPreview, () => ({ preview: aPreview() }));
+  renderScreen(<ControlScreen />, { params: { id: "event-1" } });
+  await screen.findByText("No rule broken");
+  expect(screen.getByText("2 seats held")).toBeOnTheScreen();
+});
+
 test("a swap that is refused leaves the screen, with the reason", async () => {
   answer(api.setSwaps, () => {
     throw new Refusal("stale", "Changed on another device.");

@@ -8,6 +8,7 @@ import { t } from "../../i18n";
 import { type DraftEditor, useDraft } from "../../models/drafts";
 import { useSession } from "../../utils/session";
 import { Pending, usableData } from "../shared/Loaded";
+import { HeldSeats } from "../tickets/HeldSeats";
 import { AbsenteeNotice } from "./AbsenteeNotice";
 import { BetweenRounds, type BetweenRoundsProps } from "./BetweenRounds";
 import { ControlFrame } from "./ControlFrame";
@@ -80,6 +81,7 @@ function DraftTables(props: Props & { editor: DraftEditor; preview: Preview }) {
             <>
               {header}
               <DraftSummary preview={preview} review={review} />
+              <HeldSeats tournament={tournament} />
               <AbsenteeNotice tournamentId={tournament.id} preview={preview} generate={generate} />
               <DraftTools
                 round={round}

@@ -9,16 +9,18 @@ import { ActionError } from "../shared/ActionError";
 
 interface Props {
   submitTitle: string;
+  /** For an account that has yet to choose one. */
+  suggestedName?: string;
   onSaved?: () => void;
 }
 
-export function ProfileForm({ submitTitle, onSaved }: Props) {
+export function ProfileForm({ submitTitle, suggestedName = "", onSaved }: Props) {
   const { user } = useSession();
   const update = useUpdateProfile();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: {
-      displayName: user?.named ? user.displayName : "",
+      displayName: user?.named ? user.displayName : suggestedName,
       nationality: user?.nationality ?? "",
     },
   });

@@ -58,6 +58,14 @@ test("a first sign-in takes a pasted code, a name and a country, then goes back"
   expect(session.get().user).toMatchObject({ displayName: "Zoë", nationality: "CI" });
 });
 
+test("a guest who signs in is not asked for their name again", async () => {
+  await signInAs({ id: "guest", email: "", displayName: "Zoë", guestOf: "event-1" });
+  answer(api.signIn, () => ({ token: "new", user }));
+  await reachCodeStep();
+  await type("Code", "012345");
+  expect(await screen.findByLabelText("Display name")).toHaveDisplayValue("Zoë");
+});
+
 test("after a wrong code, a new one can be sent or the address changed", async () => {
   answer(api.signIn, () => {
     throw new Refusal("wrongCode", "That code is not right.");

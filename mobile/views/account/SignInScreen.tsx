@@ -11,12 +11,12 @@ import { EmailStep } from "./EmailStep";
 import { LinkStep } from "./LinkStep";
 import { WelcomeStep } from "./WelcomeStep";
 
-function CurrentStep({ suggested }: { suggested?: string }) {
+function CurrentStep({ suggested, guestName }: { suggested?: string; guestName?: string }) {
   const { hasAccount, user } = useSession();
   const awaited = useAwaitedCode();
   const printed = useCodesArePrinted();
   const [lastTried, setLastTried] = useState(suggested);
-  if (hasAccount) return user?.named ? null : <WelcomeStep />;
+  if (hasAccount) return user?.named ? null : <WelcomeStep suggestedName={guestName} />;
   if (!awaited) return <EmailStep suggested={lastTried ?? user?.email} />;
   const changeAddress = () => {
     setLastTried(awaited.email);
@@ -30,6 +30,7 @@ export function SignInScreen() {
   const { from, "#": fragment } = useLocalSearchParams();
   const origin = from === "/sign-in" ? "/" : inAppPath(from);
   const { hasAccount, user } = useSession();
+  const [guestName] = useState(user?.guestOf ? user.displayName : undefined);
   const [discarded, setDiscarded] = useState<string>();
   const link = readSignInLink(fragment);
   const linkWaits =
@@ -42,7 +43,7 @@ export function SignInScreen() {
       {linkWaits ? (
         <LinkStep key={link.code} link={link} onDiscard={() => setDiscarded(link.code)} />
       ) : (
-        <CurrentStep suggested={link?.email} />
+        <CurrentStep suggested={link?.email} guestName={guestName} />
       )}
     </Screen>
   );

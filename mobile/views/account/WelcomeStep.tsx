@@ -3,7 +3,7 @@ import { t } from "../../i18n";
 import { ProfileForm } from "./ProfileForm";
 import { StepIntro } from "./StepIntro";
 
-export function WelcomeStep() {
+export function WelcomeStep({ suggestedName }: { suggestedName?: string }) {
   return (
     <>
       <StepIntro
@@ -11,7 +11,7 @@ export function WelcomeStep() {
         title={t("account.signIn.welcomeTitle")}
         message={t("account.signIn.welcomeMessage")}
       />
-      <ProfileForm submitTitle={t("account.signIn.continue")} />
+      <ProfileForm submitTitle={t("account.signIn.continue")} suggestedName={suggestedName} />
     </>
   );
 }

@@ -6,6 +6,8 @@ export const match = {
   table: "Table %{table}",
   round: "Round %{round}",
   place: "Round %{round}, table %{table}",
+  newerRound: "This game is from an earlier round. Round %{round} is out.",
+  toNewerRound: "Go to round %{round}",
   bye: "Bye",
   you: "You",
   dropped: "Dropped",

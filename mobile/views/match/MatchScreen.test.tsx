@@ -6,6 +6,7 @@ import { tournamentWith } from "../../../core/events/testing";
 import { afterReport, afterStart } from "../../../core/matches/transitions";
 import { aMatch } from "../../../core/testing/aMatch";
 import { applyMatch, applyRound } from "../../models/patches";
+import { aRound } from "../../testing/aRound";
 import { answer, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
 import { flushOutboxes } from "../../utils/outbox";
@@ -60,6 +61,15 @@ test("the second-listed player's 72 goes beside their own name", async () => {
   await press("Send score");
   await screen.findByText(/Waiting for Ana/);
   expect(server.mock.calls[0]?.[0].body).toMatchObject({ vpA: 60, vpB: 72 });
+});
+
+test("a phone that is left on its last game points to the next round", async () => {
+  const match = aMatch();
+  await openAs("ana", match);
+  const played = aRound([match], { state: "closed", version: 2 });
+  answer(api.listRounds, () => ({ items: [played, aRound([], { id: "round-2", number: 2 })] }));
+  await act(async () => applyRound(played));
+  expect(await screen.findByRole("button", { name: "Go to round 2" })).toBeOnTheScreen();
 });
 
 test("an empty or impossible number is refused beside its field", async () => {

@@ -21,6 +21,7 @@ import { GoneMatch } from "./GoneMatch";
 import { MatchHeading } from "./MatchHeading";
 import { MatchTools } from "./MatchTools";
 import { Missions } from "./Missions";
+import { NewerRound } from "./NewerRound";
 import { PendingScore } from "./PendingScore";
 import { PlayerActions } from "./PlayerActions";
 import { ReportCards } from "./ReportCards";
@@ -66,6 +67,7 @@ function LoadedMatch({
       {stranger && <StrangerNotice stranger={stranger} />}
       {closure && <Notice tone="attention" message={closure} />}
       {round.state === "published" && <PinnedAnnouncement tournamentId={tournamentId} />}
+      {side && round.state === "closed" && <NewerRound match={match} />}
       <MatchHeading match={match} round={round} event={tournament} />
       {side && !closure && <ScoreStatus match={match} side={side} />}
       {!side && pending && <PendingScore entry={pending} />}

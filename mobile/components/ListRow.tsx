@@ -7,6 +7,7 @@ import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { type Tone, size, space } from "./theme";
+import { useIsCramped } from "./useIsCramped";
 
 export interface ListRowProps extends RowFrameProps {
   /** A heading, or lines of the row's own making. */
@@ -17,8 +18,10 @@ export interface ListRowProps extends RowFrameProps {
   leading?: ReactNode;
   /** Figures and marks on the right. They are part of the row's button. */
   trailing?: ReactNode;
-  /** Buttons on the right. They stand beside the row's button. */
+  /** Icon buttons on the right. They stand beside the row's button. */
   actions?: ReactNode;
+  /** Buttons with words. They follow the actions, or go under the row where they would crush it. */
+  buttons?: ReactNode;
   /** Drawn on the surface, behind all else. */
   backdrop?: ReactNode;
   chevron?: boolean;
@@ -38,6 +41,7 @@ export function ListRow({
   leading,
   trailing,
   actions,
+  buttons,
   backdrop,
   chevron,
   label,
@@ -46,6 +50,9 @@ export function ListRow({
   children,
   ...frame
 }: ListRowProps) {
+  const isCramped = useIsCramped();
+  const beside = !isCramped && buttons;
+  const below = isCramped && buttons;
   const content = (
     <>
       {leading}
@@ -90,14 +97,16 @@ export function ListRow({
             {content}
           </View>
         )}
-        {!!actions && (
+        {!!(actions || beside) && (
           <Row gap="tiny" style={styles.actions}>
             {actions}
+            {beside}
           </Row>
         )}
       </Row>
-      {!!children && (
+      {!!(below || children) && (
         <Column gap="small" style={styles.below}>
+          {below}
           {children}
         </Column>
       )}

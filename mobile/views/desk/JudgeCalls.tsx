@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { api } from "../../../core/contracts/api";
 import type { JudgeCall } from "../../../core/contracts/desk";
 import { MINUTE_MS } from "../../../core/rounds/clock";
-import { Button, Group, ListRow, Section, Text, useAnnounce, useIsCramped } from "../../components";
+import { Button, Group, ListRow, Section, Text, useAnnounce } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { byId } from "../../models/cache";
@@ -49,7 +49,7 @@ function CallRow({ call }: { call: JudgeCall }) {
       }
       title={<Text bold>{useStanding(call)}</Text>}
       subtitle={t("live.desk.call.players", { nameA, nameB })}
-      {...(useIsCramped() ? { children: button } : { actions: button })}
+      buttons={button}
     />
   );
 }

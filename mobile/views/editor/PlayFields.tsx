@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { NumberField, Row, Section } from "../../components";
+import { NumberField, Row, Section, useIsCramped } from "../../components";
 import { t } from "../../i18n";
 import { RulePriorityField } from "../rounds/RulePriorityField";
 import { FormField } from "../shared/FormField";
@@ -8,6 +8,7 @@ import type { SettingsForm } from "./settingsForm";
 
 export function PlayFields({ form }: { form: SettingsForm }) {
   const { control } = form;
+  const scoreStyle = useIsCramped() ? styles.half : styles.share;
   return (
     <>
       <Section title={t("events.editor.play")}>
@@ -32,11 +33,11 @@ export function PlayFields({ form }: { form: SettingsForm }) {
       </Section>
       <FormatFields form={form} />
       <Section title={t("events.editor.scoring")}>
-        <Row gap="small" align="flex-start">
+        <Row wrap gap="small" align="flex-start">
           {(["win", "draw", "loss", "byeVp"] as const).map((name) => (
             <FormField key={name} control={control} name={`scoring.${name}`}>
               {(field) => (
-                <NumberField {...field} label={t(`events.editor.${name}`)} style={styles.share} />
+                <NumberField {...field} label={t(`events.editor.${name}`)} style={scoreStyle} />
               )}
             </FormField>
           ))}
@@ -51,4 +52,4 @@ export function PlayFields({ form }: { form: SettingsForm }) {
   );
 }
 
-const styles = StyleSheet.create({ share: { flex: 1 } });
+const styles = StyleSheet.create({ share: { flex: 1 }, half: { flexGrow: 1, flexBasis: "40%" } });

@@ -62,7 +62,7 @@ function Standing({ tournament, status, now, onLeave }: Props & { status: EntryS
         }
         subtitle={explainEntry(tournament, status, now)}
         leading={<Emblem icon={icons[status]} tone={entryTones[status]} size={40} />}
-        actions={
+        buttons={
           exit && (
             <Button
               compact

@@ -117,13 +117,11 @@ function Requests({ tournament }: { tournament: Tournament }) {
                 title={request.displayName}
                 subtitle={describe(request)}
                 actions={
-                  <>
-                    {request.waitlisted
-                      ? takeOff.button(request)
-                      : !request.rejected && renderButton(request, "reject")}
-                    {mayApprove(request) && renderButton(request, "approve")}
-                  </>
+                  request.waitlisted
+                    ? takeOff.button(request)
+                    : !request.rejected && renderButton(request, "reject")
                 }
+                buttons={mayApprove(request) && renderButton(request, "approve")}
               />
             )}
           />

@@ -19,7 +19,7 @@ export function Applicants({ applicants }: { applicants: Applicant[] }) {
             key={id}
             title={name}
             subtitle={nationality ? countryName(nationality) : ""}
-            actions={
+            buttons={
               <Button
                 compact
                 title={t("roster.admit")}

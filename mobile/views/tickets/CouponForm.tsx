@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { api } from "../../../core/contracts/api";
 import { couponInputSchema } from "../../../core/contracts/tickets";
-import { Button, NumberField, Row, TextField } from "../../components";
+import { Button, NumberField, Row, TextField, useIsCramped } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { ActionError } from "../shared/ActionError";
@@ -20,6 +20,7 @@ export function CouponForm({
     resolver: zodResolver(couponInputSchema),
     defaultValues: { code: "", percentOff: 10, maxUses: 10 },
   });
+  const share = useIsCramped() ? ({ width: "100%" } as const) : { flex: 1 };
   const save = handleSubmit((body) =>
     create.mutate({ params: { id: tournamentId }, body }, { onSuccess: onSaved }),
   );
@@ -35,11 +36,11 @@ export function CouponForm({
           />
         )}
       </FormField>
-      <Row gap="small" align="flex-start">
+      <Row gap="small" align="flex-start" wrap>
         {(["percentOff", "maxUses"] as const).map((name) => (
           <FormField key={name} control={control} name={name}>
             {(field) => (
-              <NumberField {...field} label={t(`tickets.coupon.${name}`)} style={{ flex: 1 }} />
+              <NumberField {...field} label={t(`tickets.coupon.${name}`)} style={share} />
             )}
           </FormField>
         ))}

@@ -12,6 +12,7 @@ import { useAction } from "../../models/action";
 import { ClubForm } from "./ClubForm";
 import { DropButton } from "./DropButton";
 import { FixedTableForm } from "./FixedTableForm";
+import { MarkPaidButton } from "./MarkPaidButton";
 import { PlayerNotes } from "./PlayerNotes";
 import { RemoveButton } from "./RemoveButton";
 import { WalkInForm } from "./WalkInForm";
@@ -48,6 +49,13 @@ function PlayerTools({ player, hasNamesake, tournament, onClose }: Props) {
           tone="attention"
           title={t("door.namesakes.title")}
           message={t("door.namesakes.join")}
+        />
+      )}
+      {player.owesTicket && tournament.state !== "cancelled" && may(tournament, "tickets") && (
+        <MarkPaidButton
+          tournament={tournament}
+          registrationId={player.registrationId}
+          onDone={onClose}
         />
       )}
       <PlayerNotes player={player} mayErase={!isOwnSeat || may(tournament, "ownCase")} />

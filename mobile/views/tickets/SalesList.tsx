@@ -1,72 +1,41 @@
 import TicketIcon from "lucide-react-native/icons/ticket";
 import { useState } from "react";
-import { api } from "../../../core/contracts/api";
 import type { Ticket } from "../../../core/contracts/tickets";
 import type { Tournament } from "../../../core/contracts/tournaments";
-import { isUnstarted } from "../../../core/events/entry";
 import { searchFor } from "../../../core/search";
-import { isOwedRefund, ticketPrice } from "../../../core/tickets/price";
-import { ConfirmSheet, EmptyState, GroupedList, NoMatches, SearchField } from "../../components";
+import { ticketPrice } from "../../../core/tickets/price";
+import { EmptyState, GroupedList, NoMatches, SearchField } from "../../components";
 import { t } from "../../i18n";
-import { useAction } from "../../models/action";
 import { useTickets } from "../../models/tickets";
 import { useTakeOff } from "../events/useTakeOff";
 import { Loaded } from "../shared/Loaded";
 import { useNow } from "../shared/useNow";
 import { Takings } from "./Takings";
-import { type TicketAction, TicketRow, amountOf } from "./TicketRow";
+import { type Question, TicketQuestion } from "./TicketQuestion";
+import { TicketRow, statusOf } from "./TicketRow";
 
-interface Question {
-  ticket: Ticket;
-  action: TicketAction;
-}
+const sections = ["owed", "held", "other"] as const;
 
-function explain(tournament: Tournament, { ticket, action }: Question) {
-  const amount = amountOf(ticket);
-  if (action === "markPaid") return t("tickets.markPaidMessage", { amount });
-  const money = t(`tickets.refundMessage.${ticket.registration.paidVia ?? "gateway"}`, { amount });
-  if (isOwedRefund(tournament, ticket.registration)) return money;
-  return `${money} ${t(isUnstarted(tournament) ? "tickets.refundFreesSeat" : "tickets.refundKeepsSeat")}`;
-}
-
-/** Who has paid and who hasn't, below those whom the organizer has to pay back. */
+/** Who has paid and who hasn't, below those to pay back and those whose seat is only held. */
 export function SalesList({ tournament }: { tournament: Tournament }) {
   const query = useTickets(tournament.id);
   const now = useNow();
-  const markPaid = useAction(api.markTicketPaid);
-  const refund = useAction(api.refundTicket);
   const takeOff = useTakeOff("heldSeat");
   const [asking, setAsking] = useState<Question>();
   const [search, setSearch] = useState("");
   const price = ticketPrice(tournament);
 
-  const question = asking?.action ?? "markPaid";
-  const answer = question === "markPaid" ? markPaid : refund;
-  function close() {
-    answer.reset();
-    setAsking(undefined);
-  }
-
   const matches = searchFor(search);
   // Any few letters or digits are part of somebody's reference.
   const mayBeReference = search.trim().length >= 4;
-  const isOwed = ({ registration }: Ticket) => isOwedRefund(tournament, registration);
+  const sectionOf = (ticket: Ticket) =>
+    sections.find((name) => name === statusOf(tournament, ticket, now)) ?? "other";
   return (
     <>
-      <ConfirmSheet
-        visible={!!asking}
-        danger={question !== "markPaid"}
-        icon={TicketIcon}
-        title={t(`tickets.${question}Title`, { name: asking?.ticket.displayName ?? "" })}
-        message={asking && explain(tournament, asking)}
-        confirmTitle={t(`tickets.${question}`)}
-        loading={answer.isPending}
-        error={answer.error?.message}
-        onConfirm={() =>
-          asking &&
-          answer.mutate({ params: { id: asking.ticket.registration.id } }, { onSuccess: close })
-        }
-        onClose={close}
+      <TicketQuestion
+        tournament={tournament}
+        asking={asking}
+        onClose={() => setAsking(undefined)}
       />
       {takeOff.sheet}
       <Loaded query={query}>
@@ -76,14 +45,15 @@ export function SalesList({ tournament }: { tournament: Tournament }) {
             ({ displayName, reference }) =>
               matches(displayName) || (mayBeReference && matches(reference)),
           );
-          const owed = found.filter(isOwed);
           return (
             <GroupedList
-              items={[...owed, ...found.filter((ticket) => !isOwed(ticket))]}
+              items={sections.flatMap((name) =>
+                found.filter((ticket) => sectionOf(ticket) === name),
+              )}
               keyOf={({ registration }) => registration.id}
               sectionOf={
-                owed.length > 0
-                  ? (ticket) => t(isOwed(ticket) ? "tickets.owedSection" : "tickets.otherSection")
+                found.some((ticket) => sectionOf(ticket) !== "other")
+                  ? (ticket) => t(`tickets.sections.${sectionOf(ticket)}`)
                   : undefined
               }
               header={

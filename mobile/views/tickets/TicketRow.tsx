@@ -11,6 +11,7 @@ export type TicketAction = "markPaid" | "refund" | "markRefunded";
 
 const statusTones = {
   none: "neutral",
+  held: "attention",
   pending: "attention",
   lapsed: "neutral",
   paid: "good",
@@ -19,10 +20,10 @@ const statusTones = {
   refunded: "neutral",
 } as const;
 
-function statusOf(tournament: Tournament, { registration, payment }: Ticket, now: string) {
+export function statusOf(tournament: Tournament, { registration, payment }: Ticket, now: string) {
   if (isOwedRefund(tournament, registration)) return "owed";
   if (owesTicket(registration) && tournament.state === "cancelled") return "none";
-  if (awaitsPayment(registration) && !holdsSeat(registration, now)) return "lapsed";
+  if (awaitsPayment(registration)) return holdsSeat(registration, now) ? "held" : "lapsed";
   const isRefunding =
     registration.paymentStatus === "refunded" && payment?.refundPending && !payment.test;
   return isRefunding ? "refunding" : registration.paymentStatus;
@@ -82,21 +83,19 @@ export function TicketRow({ tournament, ticket, now, removeButton, onAction, ...
         </>
       }
       subtitle={describe(ticket)}
-      actions={
+      actions={action && holdsSeat(ticket.registration, now) && removeButton}
+      buttons={
         action && (
-          <>
-            {holdsSeat(ticket.registration, now) && removeButton}
-            <Button
-              compact
-              variant={status === "paid" ? "plain" : "tinted"}
-              title={t(`tickets.${action}`)}
-              label={t("common.labelled", {
-                label: t(`tickets.${action}`),
-                value: ticket.displayName,
-              })}
-              onPress={() => onAction(action)}
-            />
-          </>
+          <Button
+            compact
+            variant={status === "paid" ? "plain" : "tinted"}
+            title={t(`tickets.${action}`)}
+            label={t("common.labelled", {
+              label: t(`tickets.${action}`),
+              value: ticket.displayName,
+            })}
+            onPress={() => onAction(action)}
+          />
         )
       }
     />

@@ -1,6 +1,6 @@
 import { setImmediate as yieldToCalls } from "node:timers/promises";
 import QrCode from "qrcode";
-import type { api } from "../../../core/contracts/api";
+import { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import type { TextFile } from "../../../core/contracts/standings";
 import { toFileName } from "../../fileName";
@@ -34,8 +34,20 @@ export async function printPasses(call: Read<typeof api.printPasses>): Promise<T
     .execute();
   if (waiting.length === 0) throw new Refusal("conflict", "No walk-in is waiting for a pass.");
 
-  const codes = await loadCodes(db);
+  // Many calls at once would each draw every code, and fill the memory.
   const publicUrl = context.publicUrl();
+  const version = JSON.stringify([tournament.version, publicUrl, waiting]);
+  return context.shared.get(api.printPasses, tournament.id, { version }, () =>
+    drawSheet(call, publicUrl, waiting),
+  );
+}
+
+async function drawSheet(
+  { db, tournament }: Read<typeof api.printPasses>,
+  publicUrl: string,
+  waiting: { id: string; displayName: string; salt: string | null }[],
+) {
+  const codes = await loadCodes(db);
   const cards = [];
   for (const { id, displayName, salt } of inOrderOfNames(waiting)) {
     const { url } = codes.linkTo(publicUrl, { kind: "pass", id, salt: salt ?? "" });

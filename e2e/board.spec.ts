@@ -40,7 +40,7 @@ test("the board needs no sign-in, and follows an event from pairings to final st
   await expect(text(page, "3 pts")).toHaveCount(2);
 });
 
-test("a large field finds its tables by name, with every player on some page", async ({
+test("a large event finds its tables by name, with every player on some page", async ({
   server,
   device,
 }) => {

@@ -48,7 +48,7 @@ test("standings move on a second device, and say why", async ({ server, device }
   await expect(button(page, /^Rank 1, A, 6 points/)).toBeVisible();
 });
 
-test("in a large field, your own row is at hand and others can be found", async ({
+test("in a large event, your own row is at hand and others can be found", async ({
   server,
   device,
 }) => {

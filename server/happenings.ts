@@ -17,7 +17,7 @@ type Person = Pick<User, "displayName" | "nationality">;
 type Deed =
   | { type: "tournament"; before: TournamentRecord; after: TournamentRecord }
   | { type: "draftCreated" }
-  | { type: "draftDeleted"; formerUserIds: string[] }
+  | { type: "eventErased"; formerUserIds: string[] }
   | {
       type: "registration";
       before?: Registration;

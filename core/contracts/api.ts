@@ -19,7 +19,7 @@ import { staffEndpoints } from "./staff";
 import { standingsEndpoints } from "./standings";
 import { statsEndpoints } from "./stats";
 import { submissionEndpoints } from "./submissions";
-import { identityEndpoints, systemEndpoints } from "./system";
+import { systemEndpoints } from "./system";
 import { terrainEndpoints } from "./terrain";
 import { ticketEndpoints } from "./tickets";
 import { tournamentEndpoints } from "./tournaments";
@@ -27,7 +27,6 @@ import { tournamentEndpoints } from "./tournaments";
 /** Every call of the server, by name. */
 export const api = {
   ...systemEndpoints,
-  ...identityEndpoints,
   ...accountEndpoints,
   ...profileEndpoints,
   ...notificationEndpoints,

@@ -154,7 +154,7 @@ export const registrationEndpoints = defineEndpoints({
   listPlayers: {
     method: "GET",
     path: "/tournaments/:id/players",
-    summary: "The field, dropped players included. Detachments and dispositions once published",
+    summary: "The roster, dropped players included. Detachments and dispositions once published",
     allowed: ["viewer"],
     auth: "optional",
     params: idParams,

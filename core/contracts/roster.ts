@@ -50,7 +50,7 @@ export const rosterEndpoints = defineEndpoints({
   getRoster: {
     method: "GET",
     path: "/tournaments/:id/roster",
-    summary: "The field, and for organizers those who have asked to enter it",
+    summary: "The roster, and for organizers those who have asked to enter it",
     allowed: ["roster"],
     auth: "required",
     params: idParams,

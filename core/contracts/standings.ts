@@ -54,7 +54,7 @@ const ledgerSchema = z.object({
     matchSchema
       .pick({ roundNumber: true, vpA: true, vpB: true, forfeit: true, version: true })
       .extend({
-        a: z.number().describe("An index into `players`, or -1 for one who has left the field"),
+        a: z.number().describe("An index into `players`, or -1 for one who has left the roster"),
         b: z.number().nullable().describe("Null for a bye"),
       }),
   ),

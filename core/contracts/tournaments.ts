@@ -158,7 +158,7 @@ export const tournamentSchema = z.object({
     .describe("Empty for all but organizers and players who owe for a ticket"),
   payBy: z.string().nullable().default(null),
   state: stateSchema,
-  playerCount: z.number().describe("Players in the field who have not dropped"),
+  playerCount: z.number().describe("Players on the roster who have not dropped"),
   heldCount: z.number().default(0).describe("Seats that are kept for somebody to pay for or take"),
   waitingCount: z.number().default(0).describe("On the waitlist, and still to be offered a seat"),
   myWaitlistPlace: waitlistPlace,

@@ -1,6 +1,6 @@
 import type { Tournament } from "../contracts/tournaments";
 
-// For how long a seat is kept for somebody who is not in the field yet. Round 1 ends every hold.
+// For how long a seat is kept for somebody who is not on the roster yet. Round 1 ends every hold.
 
 export const CHECKOUT_MINUTES = 15;
 

@@ -87,7 +87,7 @@ export function assertRoom(situation: Situation, wanted = 1) {
 export const assertRoomFor = (seat: Seat, situation: Situation) =>
   assertRoom(asSeenFrom(seat, situation));
 
-export function assertInField(seat: Seat) {
+export function assertOnRoster(seat: Seat) {
   if (!hasSeat(seat)) throw notEntered();
 }
 
@@ -238,14 +238,14 @@ export function afterRemoval(seat: Seat, { tournament }: Situation, wasPaired: b
 }
 
 export const afterDrop: Transition = (seat, { tournament }) => {
-  assertInField(seat);
+  assertOnRoster(seat);
   if (seat.dropped) return seat;
   assertNotOver(tournament);
   return { ...seat, dropped: true };
 };
 
 export function afterReinstatement(seat: Seat, situation: Situation, isDeleted: boolean): Seat {
-  assertInField(seat);
+  assertOnRoster(seat);
   if (!seat.dropped) return seat;
   assertNotOver(situation.tournament);
   if (isDeleted) throw conflict("This player has deleted their account.");

@@ -5,7 +5,7 @@ import { findCountry, spotCountry } from "./findCountry";
 import { factionName, guessFaction, isFactionGroup } from "./guessFaction";
 import { personKey } from "./names";
 
-/** Room for a full field with a spreadsheet's other columns beside it. */
+/** Room for a full roster with a spreadsheet's other columns beside it. */
 export const MAX_PASTE_CHARACTERS = 100_000;
 const LONGEST_CELL = 200;
 

@@ -3,13 +3,13 @@ import { test } from "node:test";
 import { battlePointsOf, computeStandings, movesUnder, standingsOf } from ".";
 import { defaultBattleScale, presets } from "../contracts/formats";
 import { bestInFaction } from "./bestInFaction";
-import { bye, fieldOf, game, historyH, ledgerOf, standardRules } from "./testing";
+import { bye, game, historyH, ledgerOf, rosterOf, standardRules } from "./testing";
 
 const under = (preset: keyof typeof presets) => ({ ...standardRules, ...presets[preset] });
 const afterTwo = { number: 2, open: false, matchCount: 3 };
 
 test("one history ranks differently by win path and by 20–0", () => {
-  const rows = computeStandings(fieldOf("ABCDEF"), historyH, under("winPath"));
+  const rows = computeStandings(rosterOf("ABCDEF"), historyH, under("winPath"));
   assert.deepEqual(
     rows.map((row) => [row.playerId, row.opponentWinRate, row.totalVp, row.battlePoints]),
     [
@@ -21,7 +21,7 @@ test("one history ranks differently by win path and by 20–0", () => {
       ["F", 0.75, 85, 13],
     ],
   );
-  const ranked = computeStandings(fieldOf("ABCDEF"), historyH, under("twentyNil"));
+  const ranked = computeStandings(rosterOf("ABCDEF"), historyH, under("twentyNil"));
   assert.equal(ranked.map(({ playerId }) => playerId).join(""), "ADECFB");
 });
 
@@ -32,7 +32,7 @@ test("battle points follow the gap, and a narrow win at 10–10 is still a win",
       .join("-"),
   );
   assert.deepEqual(shares, ["10-10", "10-10", "11-9", "11-9", "12-8", "19-1", "20-0", "20-0"]);
-  const [first, second] = computeStandings(fieldOf("AB"), [game("A", "B", 63, 60)], standardRules);
+  const [first, second] = computeStandings(rosterOf("AB"), [game("A", "B", 63, 60)], standardRules);
   assert.deepEqual([first?.wins, first?.battlePoints, second?.losses], [1, 10, 1]);
 });
 
@@ -46,7 +46,7 @@ test("a bye is no meeting of one's own, but counts in an opponent's win rate", (
   ];
   const rules = { ...under("twentyNil"), battleScale: { ...defaultBattleScale, bye: 15 } };
   assert.deepEqual(
-    computeStandings(fieldOf("ABC"), results, rules).map((row) => [
+    computeStandings(rosterOf("ABC"), results, rules).map((row) => [
       row.playerId,
       row.battlePoints,
       row.opponentWinRate,
@@ -61,7 +61,7 @@ test("a bye is no meeting of one's own, but counts in an opponent's win rate", (
 });
 
 test("a change of format names who would move", () => {
-  const moves = movesUnder(ledgerOf(fieldOf("ABCDEF"), historyH, afterTwo), under("twentyNil"));
+  const moves = movesUnder(ledgerOf(rosterOf("ABCDEF"), historyH, afterTwo), under("twentyNil"));
   assert.deepEqual(
     moves.map(({ playerId, from, to }) => `${playerId}${from}${to}`),
     ["D42", "E23", "C34", "F65", "B56"],
@@ -70,7 +70,10 @@ test("a change of format names who would move", () => {
 
 test("the best of a faction is found under any of its names", () => {
   const factions = ["Orks", "Necrons", "orks", "Space Marines (Astartes)", null, "Space Marines"];
-  const players = fieldOf("AECDBF").map((each, at) => ({ ...each, faction: factions[at] ?? null }));
+  const players = rosterOf("AECDBF").map((each, at) => ({
+    ...each,
+    faction: factions[at] ?? null,
+  }));
   const { items } = standingsOf(ledgerOf(players, historyH, afterTwo));
   assert.deepEqual(
     bestInFaction(items).map(({ names }) => names.join()),

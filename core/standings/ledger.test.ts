@@ -2,10 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import type { Ledger } from "../contracts/standings";
 import { gamesOf, standingsOf, withResult } from "./ledger";
-import { bye, fieldOf, game, historyH, ledgerOf } from "./testing";
+import { bye, game, historyH, ledgerOf, rosterOf } from "./testing";
 
 const inRound = (number: number) => ({ number, open: true, matchCount: 3 });
-const afterH = ledgerOf(fieldOf("ABCDEF"), historyH, inRound(2));
+const afterH = ledgerOf(rosterOf("ABCDEF"), historyH, inRound(2));
 
 const movements = (ledger: Ledger) =>
   Object.fromEntries(standingsOf(ledger).items.map((row) => [row.playerId, row.movement]));
@@ -16,16 +16,16 @@ test("movement is measured from the end of the round before", () => {
 });
 
 test("nobody moves in round 1, nor does a late entry in their first round", () => {
-  const first = ledgerOf(fieldOf("ABCDEF"), historyH.slice(0, 3), inRound(1));
+  const first = ledgerOf(rosterOf("ABCDEF"), historyH.slice(0, 3), inRound(1));
   assert.deepEqual(new Set(Object.values(movements(first))), new Set([0]));
-  const late = ledgerOf(fieldOf("ABCDEFG"), [...historyH, bye("G", 3)], inRound(3));
+  const late = ledgerOf(rosterOf("ABCDEFG"), [...historyH, bye("G", 3)], inRound(3));
   assert.equal(movements(late).G, 0);
   assert.equal(movements(late).B, -1);
   assert.equal(standingsOf(late).round?.confirmedCount, 0, "a bye is no result to wait for");
 });
 
 test("results entered one by one give the standings of a fresh ledger", () => {
-  const empty = ledgerOf(fieldOf("ABCDEF"), [], inRound(2));
+  const empty = ledgerOf(rosterOf("ABCDEF"), [], inRound(2));
   const entered = [...historyH, ...historyH].reverse().reduce(withResult, empty);
   assert.deepEqual(gamesOf(entered, "C"), gamesOf(afterH, "C"));
   assert.deepEqual(movements(entered), movements(afterH));
@@ -40,7 +40,7 @@ test("a correction replaces its result, and a late copy of the old one changes n
 });
 
 test("a game against someone who has left the event still counts for their opponent", () => {
-  const [winner] = standingsOf(ledgerOf(fieldOf("B"), [game("A", "B", 10, 70)], inRound(1))).items;
+  const [winner] = standingsOf(ledgerOf(rosterOf("B"), [game("A", "B", 10, 70)], inRound(1))).items;
   assert.deepEqual([winner?.points, winner?.vpDifference], [3, 60]);
 });
 

@@ -4,10 +4,10 @@ import { test } from "node:test";
 import { defaultScoring } from "../contracts/tournaments";
 import type { Result } from "./result";
 import { computeStandings } from "./table";
-import { bye, fieldOf, game, historyH, standardRules } from "./testing";
+import { bye, game, historyH, rosterOf, standardRules } from "./testing";
 
 const table = (names: string, results: Result[], scoring = defaultScoring) =>
-  computeStandings(fieldOf(names), results, { ...standardRules, scoring });
+  computeStandings(rosterOf(names), results, { ...standardRules, scoring });
 
 const ranks = (names: string, results: Result[]) =>
   table(names, results).map(({ rank, playerId }) => `${rank}${playerId}`);

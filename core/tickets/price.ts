@@ -24,14 +24,14 @@ export const owesTicket = (seat: Seat) =>
 /** Let in late or at the door. They play, and owe the organizer. */
 export const paysAtDoor = (seat: Seat) => owesTicket(seat) && seat.holdExpiresAt === null;
 
-/** Outside the field until the ticket is paid. */
+/** Off the roster until the ticket is paid. */
 export const awaitsPayment = (seat: Seat) => owesTicket(seat) && !paysAtDoor(seat);
 
 /** A seat is kept for them: to pay for, to take from the waitlist, or to be approved for. */
 export const holdsSeat = (seat: Seat, now: string) =>
   seat.holdExpiresAt !== null && seat.holdExpiresAt > now;
 
-/** In the field: admitted, and not waiting for a checkout. */
+/** On the roster: admitted, and not waiting for a checkout. */
 export const hasSeat = (seat: Seat) => seat.status === "registered" && !awaitsPayment(seat);
 
 /** The app can't return what was paid to the organizer, so that ticket stays paid until they do. */

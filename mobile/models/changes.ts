@@ -7,8 +7,8 @@ import type { LiveMessage } from "../../core/contracts/live";
 export type Change =
   /** A tournament's own fields and state. */
   | "settings"
-  /** Who is in the field, under which name and faction. */
-  | "field"
+  /** Who is on the roster, under which name and faction. */
+  | "roster"
   /** One registration, as its player and the staff see it. */
   | "registration"
   /** Who plays whom. */
@@ -55,38 +55,38 @@ export const readDependsOn: Record<ReadName, Change[]> = {
   listNotificationPrefs: ["account"],
   listTournaments: ["settings", "registration", "invitations", "otherEvents"],
   listRunningEvents: ["settings", "registration"],
-  getTournament: ["settings", "field", "registration", "invitations", "profile"],
+  getTournament: ["settings", "roster", "registration", "invitations", "profile"],
   getRegistration: ["registration"],
-  listJoinRequests: ["field", "registration"],
-  listPlayers: ["settings", "field", "registration", "profile"],
-  getRoster: ["settings", "field", "registration", "seating", "notes", "door", "profile"],
+  listJoinRequests: ["roster", "registration"],
+  listPlayers: ["settings", "roster", "registration", "profile"],
+  getRoster: ["settings", "roster", "registration", "seating", "notes", "door", "profile"],
   getDoor: ["door"],
   getPass: ["door", "registration"],
   printPasses: [],
   listInvitations: ["invitations", "registration"],
   getTicket: ["tickets", "settings", "registration"],
-  listTickets: ["tickets", "settings", "field", "registration", "profile"],
+  listTickets: ["tickets", "settings", "roster", "registration", "profile"],
   listCoupons: ["tickets", "registration"],
   listLists: ["lists"],
   getList: ["lists"],
   listEventEntries: ["settings", "registration"],
-  getSubmittedList: ["settings", "field", "registration"],
+  getSubmittedList: ["settings", "roster", "registration"],
   downloadLists: [],
-  listReviewQueue: ["settings", "door", "field", "registration", "profile"],
+  listReviewQueue: ["settings", "door", "roster", "registration", "profile"],
   getListAccount: ["listAccount"],
   listSyncedResults: ["listAccount"],
   listRounds: ["settings"],
-  getRound: ["settings", "seating", "field", "profile"],
+  getRound: ["settings", "seating", "roster", "profile"],
   getMatch: [],
   getScorecard: [],
   getRunningScores: [],
   listJudgeCalls: ["judgeCalls", "settings", "seating"],
   getAnnouncement: ["announcement"],
-  getPreview: ["settings", "field", "registration", "seating", "history", "profile"],
-  previewRepair: ["settings", "field", "registration", "seating", "history", "profile"],
-  listLog: ["settings", "field", "registration", "seating", "history", "profile"],
-  getStandings: ["field", "ranking", "history"],
-  getLedger: ["field", "ranking", "profile"],
+  getPreview: ["settings", "roster", "registration", "seating", "history", "profile"],
+  previewRepair: ["settings", "roster", "registration", "seating", "history", "profile"],
+  listLog: ["settings", "roster", "registration", "seating", "history", "profile"],
+  getStandings: ["roster", "ranking", "history"],
+  getLedger: ["roster", "ranking", "profile"],
   getPrintout: [],
   listTerrain: ["terrain"],
   getStats: ["otherEvents"],
@@ -94,7 +94,7 @@ export const readDependsOn: Record<ReadName, Change[]> = {
   getCareer: ["otherEvents"],
 };
 
-const ofPlayers: Change[] = ["field", "registration"];
+const ofPlayers: Change[] = ["roster", "registration"];
 const ofProgress: Change[] = ["settings", "seating", "ranking"];
 
 /** Beyond the match or round in the reply, which is patched in. */
@@ -211,7 +211,7 @@ export const messageChanges: Record<LiveMessage["type"], Change[]> = {
   roundTakenBack: ofProgress,
   standingsUpdated: ["ranking", "history"],
   tournamentChanged: ["settings"],
-  playersChanged: ["field"],
+  playersChanged: ["roster"],
   registrationChanged: ["registration"],
   invitationsChanged: ["invitations"],
   listSaved: ["lists"],

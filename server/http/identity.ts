@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 import os from "node:os";
-import { identityEndpoints } from "../../core/contracts/system";
+import { api } from "../../core/contracts/api";
 import { signClaim, signText } from "../../core/serverProof";
 import type { Db } from "../db/database";
 import { handle } from "./route";
@@ -35,7 +35,7 @@ async function tokenHashStarting(db: Db, hint: string) {
  * Each device has a key of its own, so none can pose as the server to another. The server stores
  * none of them: it derives each from its one secret, which every backup holds.
  */
-export const identityRoute = handle(identityEndpoints.proveIdentity, async ({ context, query }) => {
+export const identityRoute = handle(api.proveIdentity, async ({ context, query }) => {
   const { nonce, address, keyId, sessionHint } = query;
   const { secret, epoch } = await context.db
     .selectFrom("installation")

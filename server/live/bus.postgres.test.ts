@@ -44,11 +44,11 @@ test("a message too large for NOTIFY makes only its own audience fetch again", a
   assert.deepEqual(broadcast, [true, true, false]);
 });
 
-test("a message to a whole field arrives as itself", async (t) => {
+test("a message to a whole roster arrives as itself", async (t) => {
   const { userId, id, whoHears } = await threeFollowers(t);
-  const field = [...Array.from({ length: 256 }, () => randomUUID()), userId];
+  const roster = [...Array.from({ length: 256 }, () => randomUUID()), userId];
   const heard = await whoHears("terrainChanged", (work) =>
-    work.sendTo(field, { type: "terrainChanged" }, id),
+    work.sendTo(roster, { type: "terrainChanged" }, id),
   );
   assert.deepEqual(heard, [true, false, false]);
 });

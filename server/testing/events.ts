@@ -33,13 +33,15 @@ export type EventPlayer = Person & { registrationId: string };
 /** A published event that these players (names, or a count) have joined. */
 export async function eventWithPlayers(
   server: Pick<TestServer, "signUp">,
-  field: number | string[],
+  roster: number | string[],
   overrides?: Partial<TournamentBody>,
 ) {
   const organizer = await server.signUp("Olivia Organizer");
   const tournament = await publishEvent(organizer, overrides);
   const names =
-    typeof field === "number" ? Array.from({ length: field }, (_, i) => `Player ${i + 1}`) : field;
+    typeof roster === "number"
+      ? Array.from({ length: roster }, (_, i) => `Player ${i + 1}`)
+      : roster;
   const players: EventPlayer[] = [];
   for (const name of names) {
     const player = await server.signUp(name);

@@ -36,13 +36,13 @@ export const pay = (player: EventPlayer, body: RequestOf<typeof api.payTicket>["
 /** An event with a ticket of 20.00, in which these players hold unpaid seats. */
 export async function paidEvent(
   test: TestContext,
-  field: Parameters<typeof eventWithPlayers>[1],
+  roster: Parameters<typeof eventWithPlayers>[1],
   playerLimit = 32,
   settings: Parameters<typeof eventWithPlayers>[2] = {},
 ) {
   const { bank, payments } = watchedGateway();
   const server = await useServer(test, { payments });
-  const event = await eventWithPlayers(server, field, {
+  const event = await eventWithPlayers(server, roster, {
     priceMinor: 2000,
     currency: "EUR",
     payment: "gateway",

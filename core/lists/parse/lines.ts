@@ -48,7 +48,7 @@ function bareTotalOf(text: string): Line["field"] {
   return LABEL_BY_KEY.get(key) === "total" ? { label: "total", key, value } : null;
 }
 
-function fieldOf(text: string): Line["field"] {
+function rosterOf(text: string): Line["field"] {
   const colon = text.indexOf(":");
   if (colon < 0) return bareTotalOf(text);
   if (colon > LONGEST_HEADING) return null;
@@ -75,7 +75,7 @@ function readLine(raw: string): Line | null {
     bullet,
     framed: !bullet && text !== spaced,
     price,
-    field: fieldOf(text),
+    field: rosterOf(text),
     divider: !bullet && (isSectionName(price?.before ?? text) || FOOTER.test(text)),
   };
 }

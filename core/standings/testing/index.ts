@@ -5,7 +5,7 @@ import { toEntries } from "../ledger";
 import type { RankingRules } from "../table";
 
 /** Each name is its player's id too. */
-export const fieldOf = (names: Iterable<string>): Ledger["players"] =>
+export const rosterOf = (names: Iterable<string>): Ledger["players"] =>
   [...names].map((name) => ({ playerId: name, displayName: name, faction: null, dropped: false }));
 
 type RoundResult = Parameters<typeof toEntries>[1][number];

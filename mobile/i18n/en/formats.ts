@@ -7,7 +7,8 @@ export const formats = {
     standard: "Ranks by points, then strength of schedule, and pairs by the standings.",
     winPath:
       "Pairs those who won and lost in the same rounds, and breaks ties by opponents' win rate and total VP, as Games Workshop recommends.",
-    twentyNil: "Each game shares 20 battle points by the gap in VP, which rank and pair the field.",
+    twentyNil:
+      "Each game shares 20 battle points by the gap in VP, which rank and pair the players.",
     custom: "Choose the measures that rank players, and how a score group is paired.",
   },
   rankedBy: "Ranked by",

@@ -34,7 +34,7 @@ const addressesOf = (story: Story, kind: "sent" | "revoked") =>
 /** First of all, so that no message of this transaction reaches somebody who lost the right in it. */
 async function recheckFollowers(story: Story) {
   const { work, tournament } = story;
-  if (story.changed("access") || story.of("draftDeleted").length > 0) {
+  if (story.changed("access") || story.of("eventErased").length > 0) {
     return work.recheckFollowers({ tournamentId: tournament.id });
   }
   const unseated = story.seats.filter(
@@ -115,7 +115,7 @@ async function ofTournament(story: Story) {
   } else if (story.of("draftCreated").length > 0) {
     send(story, await loadAssociates(work.db, tournament), message);
   }
-  for (const { formerUserIds } of story.of("draftDeleted")) send(story, formerUserIds, message);
+  for (const { formerUserIds } of story.of("eventErased")) send(story, formerUserIds, message);
   if (story.of("terrain").length > 0) work.broadcast(tournament.id, { type: "terrainChanged" });
 }
 
@@ -138,8 +138,8 @@ async function ofSeats(story: Story) {
   }
 }
 
-/** The players whose entry in the public field is new, gone or different. */
-function changedInField(story: Story) {
+/** The players whose entry on the public roster is new, gone or different. */
+function changedOnRoster(story: Story) {
   // That somebody has switched detachment is part of their secret.
   const isSecret = isUnstarted(story.tournament) && !story.tournament.listsPublishedTo;
   return story.seats
@@ -170,7 +170,7 @@ const MOST_PLAYERS_NAMED = 50;
 function ofStandings(story: Story) {
   const { work, tournament } = story;
   const renamed = story.of("profile").filter(({ hasEntered }) => hasEntered);
-  const players = [...changedInField(story), ...renamed.map(({ userId }) => userId)];
+  const players = [...changedOnRoster(story), ...renamed.map(({ userId }) => userId)];
   if (players.length > 0 || changesHoldsOrLine(story))
     work.broadcast(tournament.id, { type: "playersChanged" });
 

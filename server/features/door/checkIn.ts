@@ -1,6 +1,6 @@
 import type { api } from "../../../core/contracts/api";
 import { assertNotOver } from "../../../core/events/entry";
-import { assertInField } from "../../../core/registrations/transitions";
+import { assertOnRoster } from "../../../core/registrations/transitions";
 import { flag } from "../../db/tables/columns";
 import { record } from "../../happenings";
 import type { CallerChange, Write } from "../access/calls";
@@ -10,7 +10,7 @@ import { saveDetails } from "../registrations/save";
 export async function setCheckIn(change: Write<typeof api.setCheckIn>) {
   const { checkedIn } = change.body;
   const registration = await theRegistration(change);
-  assertInField(registration);
+  assertOnRoster(registration);
   if (registration.checkedIn === checkedIn) return;
   assertNotOver(change.tournament);
   const action = checkedIn ? "checkedIn" : "checkInUndone";

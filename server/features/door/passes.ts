@@ -1,7 +1,7 @@
 import type { Session } from "../../../core/contracts/accounts";
 import type { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
-import { assertInField } from "../../../core/registrations/transitions";
+import { assertOnRoster } from "../../../core/registrations/transitions";
 import { hasSeat } from "../../../core/tickets/price";
 import type { Db, Row } from "../../db/database";
 import { record } from "../../happenings";
@@ -42,7 +42,7 @@ async function findWalkInsPass(db: Db, registrationId: string) {
   if (!pass?.isWalkIn) {
     throw new Refusal("conflict", "This player has an account of their own, and needs no pass.");
   }
-  assertInField(pass.seat);
+  assertOnRoster(pass.seat);
   return pass;
 }
 

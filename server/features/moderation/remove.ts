@@ -60,7 +60,7 @@ async function erase(change: EventChange) {
     record(change, { type: "announcement" });
     return saveTournament(change, { ...blank, access: "invite" });
   }
-  record(change, { type: "draftDeleted", formerUserIds: await loadAssociates(db, tournament) });
+  record(change, { type: "eventErased", formerUserIds: await loadAssociates(db, tournament) });
   const players = await seats.select("userId").execute();
   await db.deleteFrom("tournaments").where("id", "=", id).execute();
   for (const { userId } of players) {

@@ -12,8 +12,8 @@ function resultOf(match: Match, side: Side) {
 }
 
 /** Every game of the published rounds, as ranking sites take them. Only played games have VP. */
-export function gamesTable(matches: Match[], field: Player[], rules: RankingRules): Printout {
-  const players = new Map(field.map((player) => [player.playerId, player]));
+export function gamesTable(matches: Match[], roster: Player[], rules: RankingRules): Printout {
+  const players = new Map(roster.map((player) => [player.playerId, player]));
   const countsBattlePoints = rules.ranking.includes("battlePoints");
   const titles = [
     ...["Player", "Faction", "Detachments", "Disposition", "Result", "VP"],

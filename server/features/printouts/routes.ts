@@ -8,7 +8,7 @@ import { type Read, read } from "../access/calls";
 import { findAccess } from "../access/rights";
 import { noSuchPart } from "../access/subjects";
 import { loadRoundMatches } from "../matches/queries";
-import { loadField } from "../registrations/queries";
+import { loadEntrants } from "../registrations/queries";
 import { findRound, loadRounds, withMatches } from "../rounds/queries";
 import { findLatestRound, readStandings } from "../standings/queries";
 import { gamesTable } from "./games";
@@ -42,7 +42,7 @@ async function loadGames({ db, tournament }: PrintoutCall) {
   for (const { id, state } of await loadRounds(db, tournament.id)) {
     if (state !== "draft") matches.push(...(await loadRoundMatches(db, id)));
   }
-  return gamesTable(matches, await loadField(db, tournament.id), tournament);
+  return gamesTable(matches, await loadEntrants(db, tournament.id), tournament);
 }
 
 async function makePrintoutFile(call: PrintoutCall): Promise<TextFile> {

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import { MAX_NOTES_PER_PLAYER } from "../../../core/contracts/playerNotes";
-import { assertInField } from "../../../core/registrations/transitions";
+import { assertOnRoster } from "../../../core/registrations/transitions";
 import type { Db } from "../../db/database";
 import { record } from "../../happenings";
 import type { CallerChange, Write } from "../access/calls";
@@ -24,7 +24,7 @@ export const loadNotes = (db: Db, registrationId: string) =>
 export async function addNote(change: Write<typeof api.addPlayerNote>) {
   const { work, user, body } = change;
   const registration = await theRegistration(change);
-  assertInField(registration);
+  assertOnRoster(registration);
   if ((await loadNotes(work.db, registration.id)).length >= MAX_NOTES_PER_PLAYER) {
     throw new Refusal(
       "conflict",

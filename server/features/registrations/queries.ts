@@ -5,11 +5,11 @@ import type { Work } from "../../work";
 import type { CallerChange } from "../access/calls";
 import { noSuchPart } from "../access/subjects";
 
-/** In the field: admitted, and not waiting for a checkout. Dropped players stay in it. */
-export const isInField = sql<SqlBool>`(registrations.status = 'registered' and (registrations."paymentStatus" <> 'pending' or registrations."holdExpiresAt" is null))`;
+/** On the roster: admitted, and not waiting for a checkout. Dropped players stay on it. */
+export const isOnRoster = sql<SqlBool>`(registrations.status = 'registered' and (registrations."paymentStatus" <> 'pending' or registrations."holdExpiresAt" is null))`;
 
 /** To be paired in the next round. */
-export const isActive = sql<SqlBool>`(${isInField} and registrations.dropped = 0)`;
+export const isActive = sql<SqlBool>`(${isOnRoster} and registrations.dropped = 0)`;
 
 export const toRegistration = (row: Row<"registrations">): Registration => ({
   ...row,
@@ -52,7 +52,7 @@ export async function loadRegistrations(db: Db, tournamentId: string) {
   return rows.map(toRegistration);
 }
 
-/** Kept for somebody who is not in the field yet. */
+/** Kept for somebody who is not on the roster yet. */
 export const isHeldAt = (now: string) => sql<SqlBool>`registrations."holdExpiresAt" > ${now}`;
 
 /** On the waitlist, and not offered a seat yet. */
@@ -92,8 +92,8 @@ export interface Entrant extends Player {
   club: string | null;
 }
 
-/** The field, in the order of the lots. */
-export async function loadField(db: Db, tournamentId: string): Promise<Entrant[]> {
+/** The roster, in the order of the lots. */
+export async function loadEntrants(db: Db, tournamentId: string): Promise<Entrant[]> {
   const rows = await db
     .selectFrom("registrations")
     .innerJoin("users", "users.id", "registrations.userId")
@@ -114,7 +114,7 @@ export async function loadField(db: Db, tournamentId: string): Promise<Entrant[]
       "lot",
     ])
     .where("tournamentId", "=", tournamentId)
-    .where(isInField)
+    .where(isOnRoster)
     .orderBy("lot")
     .orderBy("registrations.id")
     .execute();

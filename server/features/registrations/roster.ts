@@ -3,7 +3,7 @@ import type { api } from "../../../core/contracts/api";
 import { grants } from "../../../core/rights";
 import type { Read } from "../access/calls";
 import { loadGames } from "../matches/queries";
-import { type Entrant, loadField } from "./queries";
+import { type Entrant, loadEntrants } from "./queries";
 import { loadJoinRequests } from "./requests";
 
 export const inOrderOfNames = <Named extends { displayName: string }>(people: Named[]) =>
@@ -33,7 +33,7 @@ export async function loadRoster({ db, tournament: { id }, role }: Read<typeof a
   const isLeftOut = ({ checkedIn, playerId }: Entrant) =>
     open?.presentOnly === 1 && !checkedIn && games.get(playerId)?.at(-1)?.round !== open.number;
   const seatsById = new Map(seats.map((seat) => [seat.id, seat]));
-  const players = (await loadField(db, id)).map((player) => {
+  const players = (await loadEntrants(db, id)).map((player) => {
     const seat = seatsById.get(player.registrationId);
     return {
       ...player,

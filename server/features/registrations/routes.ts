@@ -11,7 +11,7 @@ import { read, write } from "../access/calls";
 import { setClub } from "./club";
 import { findListRights } from "./listRights";
 import { addNote, loadNotes, removeNote } from "./notes";
-import { findRegistration, loadField, theRegistration } from "./queries";
+import { findRegistration, loadEntrants, theRegistration } from "./queries";
 import { loadJoinRequests } from "./requests";
 import { inOrderOfNames, loadRoster } from "./roster";
 import { applying, enter, ownRegistration, reinstatePlayer, removePlayer } from "./seats";
@@ -45,8 +45,8 @@ export const registrationRoutes = [
     const hidden = seesDetachments ? {} : { detachments: [], disposition: null };
     const key = `${tournament.id} ${seesDetachments}`;
     return context.shared.get(api.listPlayers, key, tournament, async () => {
-      const field = inOrderOfNames(await loadField(db, tournament.id));
-      return { items: field.map((player) => ({ ...player, ...hidden })) };
+      const roster = inOrderOfNames(await loadEntrants(db, tournament.id));
+      return { items: roster.map((player) => ({ ...player, ...hidden })) };
     });
   }),
   read(api.getRoster, loadRoster),

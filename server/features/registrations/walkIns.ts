@@ -6,7 +6,7 @@ import type { Registration } from "../../../core/contracts/registrations";
 import type { WalkIn } from "../../../core/contracts/roster";
 import { assertNotCancelled, assertNotOver } from "../../../core/events/entry";
 import { findDisposition } from "../../../core/lists/names";
-import { assertInField, assertRoom, walkInSeat } from "../../../core/registrations/transitions";
+import { assertOnRoster, assertRoom, walkInSeat } from "../../../core/registrations/transitions";
 import { factionName } from "../../../core/roster/guessFaction";
 import { personKey } from "../../../core/roster/names";
 import { countOf } from "../../db/countOf";
@@ -16,7 +16,7 @@ import { type EventChange, record } from "../../happenings";
 import { assertSeen } from "../../http/unseenChanges";
 import type { Work } from "../../work";
 import type { Write } from "../access/calls";
-import { findPerson, loadField, theRegistration } from "./queries";
+import { findPerson, loadEntrants, theRegistration } from "./queries";
 import { createRegistration, situationOf } from "./save";
 
 /** What a walk-in's registration holds. */
@@ -26,14 +26,14 @@ const detailsOf = ({ faction, club, disposition }: WalkIn) => ({
   disposition: disposition ? (findDisposition(disposition)?.name ?? disposition) : null,
 });
 
-/** The first of these names that somebody in the field has, or that comes twice. */
+/** The first of these names that somebody on the roster has, or that comes twice. */
 export async function findTakenName(
   { work, tournament }: EventChange,
   walkIns: Pick<WalkIn, "displayName">[],
   exceptUserId?: string,
 ) {
-  const field = await loadField(work.db, tournament.id);
-  const others = field.filter(({ playerId }) => playerId !== exceptUserId);
+  const roster = await loadEntrants(work.db, tournament.id);
+  const others = roster.filter(({ playerId }) => playerId !== exceptUserId);
   const taken = new Set(others.map(({ displayName }) => personKey(displayName)));
   for (const { displayName } of walkIns) {
     if (taken.has(personKey(displayName))) return displayName;
@@ -123,7 +123,7 @@ export async function editWalkIn(change: Write<typeof api.editWalkIn>) {
   const registration = await theRegistration(change);
   const { kind, ...before } = await findPerson(db, registration.userId);
   if (kind !== "walkIn") throw new Refusal("conflict", "This player has an account of their own.");
-  assertInField(registration);
+  assertOnRoster(registration);
   const after = { displayName: walkIn.displayName, nationality: walkIn.nationality };
   const { faction, club, disposition } = registration;
   const details = detailsOf({ club, disposition, ...walkIn });

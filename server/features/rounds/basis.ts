@@ -8,7 +8,7 @@ import { computeStandings, outcomeOf, playerOn } from "../../../core/standings";
 import type { Db } from "../../db/database";
 import type { TournamentRecord } from "../../db/tables/tournaments";
 import { loadRoundMatches } from "../matches/queries";
-import { loadField } from "../registrations/queries";
+import { loadEntrants } from "../registrations/queries";
 import { selectResults } from "../standings/queries";
 
 /** A round's own lot. A player's lasting lot is secret, so nobody can work this one out ahead. */
@@ -39,8 +39,8 @@ export async function loadBasis(
     .where("rounds.number", "<", round.number)
     .orderBy("rounds.number")
     .execute();
-  const field = await loadField(db, id);
-  const games = new Map(field.map(({ playerId }) => [playerId, [] as Contender["games"]]));
+  const roster = await loadEntrants(db, id);
+  const games = new Map(roster.map(({ playerId }) => [playerId, [] as Contender["games"]]));
   for (const result of results) {
     for (const side of SIDES) {
       games.get(playerOn(result, side) ?? "")?.push({
@@ -53,7 +53,7 @@ export async function loadBasis(
   }
 
   const { presentOnly, seated } = await findAttendanceRule(db, round);
-  const players = computeStandings(field, results, tournament)
+  const players = computeStandings(roster, results, tournament)
     .filter(({ dropped }) => !dropped)
     .filter(({ checkedIn, playerId }) => !presentOnly || checkedIn || seated.has(playerId))
     .map((standing): Contender => {
@@ -71,7 +71,7 @@ export async function loadBasis(
         games: own,
       };
     });
-  const lots = new Map(field.map(({ playerId, lot }) => [playerId, lot]));
+  const lots = new Map(roster.map(({ playerId, lot }) => [playerId, lot]));
   return {
     players: inPairingOrder(players, pairingOrder, (each) => lotIn(round.id, lots.get(each) ?? 0)),
     rules: tournament.pairingRules,

@@ -60,7 +60,7 @@ const spoilers: [what: string, change: Change, reason: RegExp][] = [
   [
     "a drop",
     ({ player }) => player("C").call(api.dropPlayer, byId(player("C").registrationId)),
-    /field has changed: C dropped/,
+    /roster has changed: C dropped/,
   ],
   [
     "a walk-in",
@@ -69,7 +69,7 @@ const spoilers: [what: string, change: Change, reason: RegExp][] = [
         ...byId(tournament.id),
         body: { walkIns: [{ displayName: "G" }] },
       }),
-    /field has changed: G joined/,
+    /roster has changed: G joined/,
   ],
   [
     "a correction by one VP",

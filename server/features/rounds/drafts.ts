@@ -4,7 +4,7 @@ import { Refusal } from "../../../core/contracts/errors";
 import type { LogAction } from "../../../core/contracts/log";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import { assertNotOver } from "../../../core/events/entry";
-import { assertInField } from "../../../core/registrations/transitions";
+import { assertOnRoster } from "../../../core/registrations/transitions";
 import { matchesNotIn, planMatches } from "../../../core/rounds/seating";
 import { whyStale } from "../../../core/rounds/staleness";
 import type { Db } from "../../db/database";
@@ -117,7 +117,7 @@ export async function fixTable(change: Write<typeof api.fixTable>) {
     body: { table, was },
   } = change;
   const registration = await theRegistration(change);
-  assertInField(registration);
+  assertOnRoster(registration);
   assertSeen(was, { table: registration.fixedTable }, { table });
   if (registration.fixedTable === table) return;
   assertNotOver(tournament);

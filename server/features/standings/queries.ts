@@ -4,7 +4,7 @@ import { computeStandings, standingsOf, toEntries } from "../../../core/standing
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
 import type { TournamentRecord } from "../../db/tables/tournaments";
-import { loadField } from "../registrations/queries";
+import { loadEntrants } from "../registrations/queries";
 
 /** The matches that count: confirmed, in a published or closed round. */
 export const selectResults = (db: Db, tournamentId: string) =>
@@ -19,10 +19,10 @@ export const selectResults = (db: Db, tournamentId: string) =>
 const loadResults = (db: Db, tournamentId: string) =>
   selectResults(db, tournamentId).select("matches.version").execute();
 
-/** The whole field best first, dropped players included. */
+/** The whole roster best first, dropped players included. */
 export const loadStandings = async (db: Db, tournament: TournamentRecord) =>
   computeStandings(
-    await loadField(db, tournament.id),
+    await loadEntrants(db, tournament.id),
     await loadResults(db, tournament.id),
     tournament,
   );
@@ -56,7 +56,7 @@ export async function loadLedger(db: Db, tournament: TournamentRecord): Promise<
     matchCount: latest.matchCount ?? 0,
   };
   const results = await loadResults(db, id);
-  const players = await loadField(db, id);
+  const players = await loadEntrants(db, id);
   return {
     scoring,
     ranking,

@@ -2,7 +2,7 @@ import type { Career, Placing } from "../../../core/contracts/stats";
 import { NO_FACTION, noCounts, sumBy, withRates } from "../../../core/stats/counts";
 import type { Db } from "../../db/database";
 import { toTournamentRecord } from "../access/records";
-import { isInField } from "../registrations/queries";
+import { isOnRoster } from "../registrations/queries";
 import { loadStandings } from "../standings/queries";
 import { oneReadAtATime } from "./oneReadAtATime";
 
@@ -14,7 +14,7 @@ async function loadPlacings(db: Db, userId: string) {
     .innerJoin("tournaments", "tournaments.id", "tournamentId")
     .selectAll("tournaments")
     .where("userId", "=", userId)
-    .where(isInField)
+    .where(isOnRoster)
     .where("state", "in", ["running", "completed"])
     .orderBy("startAt", "desc")
     .orderBy("tournaments.createdAt", "desc")

@@ -20,8 +20,8 @@ const STARTS = ["2031-02-01T09:00:00Z", "2031-07-01T09:00:00Z", "2032-02-01T09:0
 async function simulatedEvent(organizer: Person, people: Person[], seed: number) {
   const draw = seededDraw(seed);
   const pick = <Item>(items: readonly Item[]) => items[draw(items.length)]!;
-  const field = people.filter((_, index) => index < 3 || draw(3) > 0);
-  const event = await eventAmong(organizer, field, { startAt: pick(STARTS), roundCount: 10 });
+  const roster = people.filter((_, index) => index < 3 || draw(3) > 0);
+  const event = await eventAmong(organizer, roster, { startAt: pick(STARTS), roundCount: 10 });
   const request = byId(event.tournament.id);
   for (const player of event.players.slice(1)) {
     await submitNewList(player, { faction: pick(FACTIONS) });

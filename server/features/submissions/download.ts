@@ -8,7 +8,7 @@ import type { TournamentRecord } from "../../db/tables/tournaments";
 import { toFileName } from "../../fileName";
 import type { Read } from "../access/calls";
 import { storedBytes } from "../lists/sizes";
-import { isInField } from "../registrations/queries";
+import { isOnRoster } from "../registrations/queries";
 import { inOrderOfNames } from "../registrations/roster";
 import { assertMayReadLists } from "./queries";
 import { loadSnapshots } from "./snapshots";
@@ -41,7 +41,7 @@ async function writeAllLists(db: Db, tournament: TournamentRecord) {
     .select(["submissions.id", "displayName", "registrations.faction", "listLate", "dropped"])
     .select(storedBytes("submissions").as("bytes"))
     .where("tournamentId", "=", tournament.id)
-    .where(isInField)
+    .where(isOnRoster)
     .orderBy("bytes")
     .execute();
   let room = MOST_BYTES;

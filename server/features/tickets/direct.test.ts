@@ -15,11 +15,11 @@ const paymentInstructions = "Transfer to DE02 1203 0000 0000 2020 51";
 
 async function directEvent(
   t: TestContext,
-  field: number | string[],
+  roster: number | string[],
   limit?: number,
   settings = {},
 ) {
-  const event = await paidEvent(t, field, limit, {
+  const event = await paidEvent(t, roster, limit, {
     payment: undefined,
     paymentInstructions,
     ...settings,

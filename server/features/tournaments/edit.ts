@@ -46,7 +46,7 @@ const contradictions = {
   },
 } satisfies Partial<Record<keyof TournamentChange, Check>>;
 
-/** Each move is mailed to the whole field. */
+/** Each move is mailed to the whole roster. */
 const movesPerTournament: Allowance = {
   name: "moves",
   limit: 30,

@@ -101,6 +101,6 @@ export async function deleteDraft(change: EventChange) {
   if (tournament.state !== "draft") {
     throw new Refusal("conflict", "Only a draft can be deleted. Cancel the tournament instead.");
   }
-  record(change, { type: "draftDeleted", formerUserIds: await loadAssociates(db, tournament) });
+  record(change, { type: "eventErased", formerUserIds: await loadAssociates(db, tournament) });
   await db.deleteFrom("tournaments").where("id", "=", tournament.id).execute();
 }

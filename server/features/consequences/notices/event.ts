@@ -13,7 +13,7 @@ import { describeRefund } from "./seatNews";
 import { tell, tellAhead } from "./tell";
 
 /** Those who have a seat or wait for one, as far as they can see the event. */
-const loadEntrants = ({ work, tournament }: Story) =>
+const loadInterested = ({ work, tournament }: Story) =>
   work.db
     .selectFrom("registrations")
     .innerJoin("users", "users.id", "registrations.userId")
@@ -32,7 +32,7 @@ async function ofMoves(story: Story) {
   const { tournament, was } = story;
   const moves = was === tournament ? [] : describeMoves(was, tournament);
   if (moves.length === 0) return;
-  const entrants = (await loadEntrants(story)).map(({ userId }) => userId);
+  const entrants = (await loadInterested(story)).map(({ userId }) => userId);
   await tellAhead(story, "eventChanged", [...entrants, ...(await story.staffWith("roster"))], {
     title: `${tournament.name} has changed`,
     body: moves.join(" "),
@@ -59,7 +59,7 @@ async function ofCancellation(story: Story) {
     body: `The organizer has cancelled ${tournament.name}. ${refunds.get(userId) ?? ""}`.trim(),
     path: screenPaths.event(tournament.id),
   });
-  const entrants = await loadEntrants(story);
+  const entrants = await loadInterested(story);
   for (const { userId, email } of entrants) {
     if (email) await sendLetter(work, { ...noticeFor(userId), to: email });
   }

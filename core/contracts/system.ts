@@ -6,6 +6,9 @@ import { defineEndpoints } from "./endpoint";
 export const isLocalAddress = (url: string) =>
   /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\])(:|\/|$)/.test(url);
 
+const hex = (length: number) =>
+  z.string().regex(new RegExp(`^[0-9a-f]{${length}}$`), `Send ${length} hexadecimal digits.`);
+
 export const systemEndpoints = defineEndpoints({
   getHealth: {
     method: "GET",
@@ -22,12 +25,6 @@ export const systemEndpoints = defineEndpoints({
         .describe("Whether its payment gateway moves no money"),
     }),
   },
-});
-
-const hex = (length: number) =>
-  z.string().regex(new RegExp(`^[0-9a-f]{${length}}$`), `Send ${length} hexadecimal digits.`);
-
-export const identityEndpoints = defineEndpoints({
   proveIdentity: {
     method: "GET",
     path: "/identity",

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { api } from "../../../core/contracts/api";
 import type { Ledger } from "../../../core/contracts/standings";
-import { fieldOf, historyH, ledgerOf } from "../../../core/standings/testing";
+import { historyH, ledgerOf, rosterOf } from "../../../core/standings/testing";
 import { aMatch } from "../../../core/testing/aMatch";
 import { hear } from "../../models/live";
 import { answer, goOffline } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
 import { StandingsPane } from "./StandingsPane";
 
-const field = fieldOf("ABCDEF");
+const field = rosterOf("ABCDEF");
 const inRoundThree = ledgerOf(field, historyH, { number: 3, open: true, matchCount: 3 });
 const match = aMatch({
   ...{ roundNumber: 3, playerAId: "A", playerBId: "E" },

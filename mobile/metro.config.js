@@ -2,7 +2,7 @@
 // puts off what a first screen doesn't need.
 const { getDefaultConfig } = require("expo/metro-config");
 const { readFileSync } = require("node:fs");
-const { join, sep } = require("node:path");
+const { join, relative, sep } = require("node:path");
 const unusedModules = require("./web/unusedModules");
 
 const inWeb = (path) => join(__dirname, "web", path);
@@ -32,7 +32,8 @@ config.resolver.resolveRequest = (context, name, platform) => {
 
 // A library's module runs when it is first used. The app's own run when they are imported, as on
 // a phone, since stores and outboxes register themselves then.
-const ownFiles = new Proxy({}, { has: (_, file) => !file.includes(`${sep}node_modules${sep}`) });
+const isOwn = (file) => !relative(__dirname, file).split(sep).includes("node_modules");
+const ownFiles = new Proxy({}, { has: (_, file) => isOwn(file) });
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = async (entries, options, ...rest) => {
   const defaults = await getTransformOptions(entries, options, ...rest);

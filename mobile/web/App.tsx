@@ -1,4 +1,3 @@
-import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import { ctx } from "expo-router/_ctx";

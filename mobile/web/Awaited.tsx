@@ -1,3 +1,4 @@
+import { useSegments } from "expo-router";
 import { type ComponentType, useEffect } from "react";
 import { create } from "zustand";
 import { Loading, Notice, Screen, Sheet } from "../components";
@@ -19,8 +20,17 @@ function Waiting() {
   return isDelayed ? <Notice tone="attention" message={t("common.stillLoading")} /> : <Loading />;
 }
 
+function WaitingScreen() {
+  const [group] = useSegments();
+  return (
+    <Screen tab={group === "(tabs)"} title={t("common.loading")}>
+      <Waiting />
+    </Screen>
+  );
+}
+
 interface Props {
-  /** An export of a file in `laterViews.ts`. Its ending says whether it is a screen, a sheet or a part. */
+  /** Its ending says whether it is a screen, a sheet or a part of one. */
   name: string;
   props: { visible?: boolean; onClose?: () => void };
 }
@@ -32,13 +42,7 @@ export function Awaited({ name, props }: Props) {
     const View = findView(name) as ComponentType;
     return <View {...(props as object)} />;
   }
-  if (name.endsWith("Screen")) {
-    return (
-      <Screen title={t("common.loading")}>
-        <Waiting />
-      </Screen>
-    );
-  }
+  if (name.endsWith("Screen")) return <WaitingScreen />;
   if (name.endsWith("Sheet")) {
     return (
       <Sheet

@@ -22,6 +22,10 @@ export const filterQueue = <Item extends { registration: Seat }>(
   filter: ReviewFilter,
 ) => queue.filter(({ registration }) => belongsTo[filter](registration));
 
+/** Whether the next step is the staff's: a verdict, or the answer to a request. */
+export const awaitsStaff = (seat: Seat) =>
+  belongsTo.toReview(seat) || belongsTo.reopenRequested(seat);
+
 /** Whether the next step is the player's. */
 export const isListWanting = (seat: Seat) => belongsTo.missing(seat) || belongsTo.rejected(seat);
 

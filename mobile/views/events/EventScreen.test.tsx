@@ -24,6 +24,18 @@ test("a visitor who taps Join is led to sign in", async () => {
   expect(screen.queryByText("Invite")).toBeNull();
 });
 
+test("a request to submit late counts on List review", async () => {
+  await signInAs({ id: "olivia" });
+  const registration = registrationWith({ reopenRequested: true });
+  answer(api.listReviewQueue, () => ({
+    items: [{ displayName: "Ada", registration, list: null, problems: [] }],
+  }));
+  await show(asStaff("owner"));
+  await waitFor(() =>
+    expect(screen.getByRole("button", { name: /^List review/ })).toHaveTextContent("List review1"),
+  );
+});
+
 test("a refusal shows inline", async () => {
   await signInAs();
   answer(api.join, () => {

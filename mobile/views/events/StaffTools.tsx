@@ -16,7 +16,7 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import { isOver } from "../../../core/events/entry";
 import { type Capability, may } from "../../../core/rights";
 import { screenPaths } from "../../../core/screenPaths";
-import { filterQueue } from "../../../core/submissions/review";
+import { awaitsStaff } from "../../../core/submissions/review";
 import { type Glyph, PillBar, PillButton } from "../../components";
 import { t } from "../../i18n";
 import { byId } from "../../models/cache";
@@ -92,7 +92,7 @@ export function StaffTools({ tournament }: { tournament: Tournament }) {
   const lists = useReviewQueue(id).data ?? [];
   const waiting: Partial<Record<Tool, number>> = {
     requests: requests.filter(({ rejected, waitlisted }) => !rejected && !waitlisted).length,
-    review: filterQueue(lists, "toReview").length,
+    review: lists.filter(({ registration }) => awaitsStaff(registration)).length,
   };
   const hasWork: Partial<Record<Tool, boolean>> = {
     requests: access === "request" || requests.length > 0,

@@ -72,6 +72,7 @@ export const door = {
     welcome: "You're in, %{name}",
     checkedIn: "You're checked in, %{name}",
     waiting: "Your table shows here as soon as round 1 is published.",
+    toCheckIn: "You aren't checked in. At the venue, scan the door's code or tell the staff.",
     unpaid: "Your ticket is unpaid. Pay the organizer.",
     toEvent: "Open the event",
   },

@@ -31,6 +31,7 @@ function Seat({ tournament }: { tournament: Tournament }) {
           message={t("door.seat.waiting")}
         />
       )}
+      {waits && !own.checkedIn && <Notice message={t("door.seat.toCheckIn")} />}
       {waits && owesTicket(own) && <Notice tone="attention" message={t("door.seat.unpaid")} />}
       <ChangedListAlerts tournamentId={id} />
       <MyListCard tournament={tournament} />

@@ -99,11 +99,23 @@ test("held seats are still pointed out above the draft, whose publication ends t
   answer(api.getTournament, () =>
     tournamentWith({ id: "event-1", ...asStaff("owner"), ...price, heldCount: 2 }),
   );
+  const offered = {
+    registrationId: "hal",
+    displayName: "Hal",
+    nationality: null,
+    rejected: false,
+    waitlisted: true,
+    waitlistPlace: null,
+    holdExpiresAt: "2100-01-01T00:00:00.000Z",
+  };
+  answer(api.listJoinRequests, () => ({ items: [offered] }));
   answer(api.listRounds, () => ({ items: [{ ...draft, number: 1 }] }));
   answer(api.getPreview, () => ({ preview: aPreview() }));
   renderScreen(<ControlScreen />, { params: { id: "event-1" } });
   await screen.findByText("No rule broken");
   expect(screen.getByText("2 seats held")).toBeOnTheScreen();
+  expect(button("See who hasn't paid")).toBeOnTheScreen();
+  expect(await screen.findByText("See the waitlist")).toBeOnTheScreen();
 });
 
 test("a swap that is refused leaves the screen, with the reason", async () => {
@@ -145,6 +157,11 @@ const openRound = aRound([
     reportB: { vpA: 60, vpB: 70 },
   }),
 ]);
+
+test("a round that is published ahead shows its start", async () => {
+  await open([aRound([aMatch()], { startsAt: "2100-01-01T09:30:00.000Z" })]);
+  expect(await screen.findByText(/^Starts /)).toBeOnTheScreen();
+});
 
 test("mismatches come first, and the tables that block closing are named", async () => {
   await open([openRound]);

@@ -3,8 +3,18 @@ import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import type { Round } from "../../../core/contracts/rounds";
 import { countTables } from "../../../core/live/tables";
-import { Group, Notice, PillBar, PillButton, ProgressBar, Text, size } from "../../components";
+import {
+  Group,
+  Notice,
+  PillBar,
+  PillButton,
+  ProgressBar,
+  Text,
+  size,
+  useStartNote,
+} from "../../components";
 import { t } from "../../i18n";
+import { useTournament } from "../../models/tournaments";
 import { DeskTools } from "../desk/DeskTools";
 import { JudgeCalls } from "../desk/JudgeCalls";
 import { ClockControls } from "../live/ClockControls";
@@ -18,6 +28,7 @@ interface Props {
 export function ResultsStatus({ round, isOpen }: Props) {
   const onLaptop = useWindowDimensions().width > size.column;
   const [typing, setTyping] = useState(false);
+  const start = useStartNote(round, useTournament(round.tournamentId).data);
   const showsSlips = onLaptop || typing;
   if (round.state === "closed") return <Notice message={t("rounds.results.closedHint")} />;
   if (!isOpen) return <Notice tone="bad" message={t("rounds.cancelled")} />;
@@ -37,6 +48,11 @@ export function ResultsStatus({ round, isOpen }: Props) {
           total={total}
           segments={[{ value: confirmed, tone: "good" }]}
         />
+        {!!start && (
+          <Text bold tone="accent">
+            {start}
+          </Text>
+        )}
         <ClockControls round={round} />
       </Group>
       <PillBar>

@@ -78,7 +78,7 @@ const tours: Record<keyof Demo["people"], (demo: Demo) => Stop[]> = {
     [`${coming}/control`, "Rules", /^Why table 1\?/],
     [`${ticketed}/tickets`, "Coupons", "Add coupon"],
     [`${running}/control`, "More", "Repair", /^Table \d/],
-    [`${running}/roster`, "Add a walk-in", "Paste a list", /^Alex Marlowe/],
+    [`${running}/roster`, "Add a walk-in", "Paste names", /^Alex Marlowe/],
     [`${running}/terrain`, /10 from the left, 6 from the top/],
     [`${running}/log`, /^Round 3 published/],
   ],

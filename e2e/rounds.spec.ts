@@ -177,7 +177,7 @@ test("pasted walk-ins are paired, and a round taken back stays in the log", asyn
   const event = await eventWithPlayers(server, 0);
   const page = await device(event.organizer, control(event));
   await button(page, "Add players").click();
-  await button(page, "Paste a list").click();
+  await button(page, "Paste names").click();
   await page.getByLabel("Players, one a line").fill("Name\tArmy\nAnn Weber\torks\nBo Smith\tTau\n");
   await button(page, "Add 2 players").click();
   await expect(text(page, "Playing: 2 of 256")).toBeVisible();

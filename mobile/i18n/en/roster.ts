@@ -56,7 +56,7 @@ export const roster = {
     edit: "Edit details",
   },
   paste: {
-    open: "Paste a list",
+    open: "Paste names",
     title: "Paste walk-ins",
     label: "Players, one a line",
     hint: "A name, then a faction, a country and a club if you know them. Spreadsheet cells work too.",

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import type { RosterPlayer } from "../../../core/contracts/roster";
-import { asStaff, tournamentWith } from "../../../core/events/testing";
+import { asStaff, registrationWith, tournamentWith } from "../../../core/events/testing";
 import { answer, signInAs } from "../../testing/calls";
 import { renderScreen } from "../../testing/renderScreen";
 import { Unreachable } from "../../utils/api";
@@ -35,21 +35,21 @@ async function open(players: RosterPlayer[]) {
   answer(api.getRoster, () => ({ players, applicants: [] }));
   answer(api.getDoor, () => ({ link: null }));
   renderScreen(<RosterScreen />, { params: { id: "open" } });
-  await screen.findByText("Paste a list");
+  await screen.findByText("Paste names");
 }
 
 test("a pasted list is added only once every line is understood, and outlives the sheet", async () => {
   const add = answer(api.addWalkIns, () => ({ items: [] }));
   await open([ann]);
   const field = () => screen.getByLabelText("Players, one a line");
-  fireEvent.press(button("Paste a list"));
+  fireEvent.press(button("Paste names"));
   fireEvent.changeText(field(), "1. Bo Smith, tau, England\n2. ann");
   expect(await screen.findByText(/ann is there already/)).toBeOnTheScreen();
   expect(button("Add 1 player")).toBeDisabled();
 
   fireEvent.changeText(field(), "1. Bo Smith, tau, England");
   fireEvent.press(button("Close"));
-  fireEvent.press(button("Paste a list"));
+  fireEvent.press(button("Paste names"));
   fireEvent.press(button("Add 1 player"));
   await screen.findByText("1 player added.");
   expect(add.mock.calls[0]?.[0].body.walkIns).toEqual([
@@ -67,6 +67,32 @@ test("a walk-in who is refused stays in the form", async () => {
   fireEvent.press(button("Add player"));
   expect(await screen.findByText("Tournament full.")).toBeOnTheScreen();
   expect(screen.getByDisplayValue("Cy")).toBeOnTheScreen();
+});
+
+test("cash at the door is recorded from the player's row", async () => {
+  const ticket = {
+    registration: registrationWith({ id: ann.registrationId, paymentStatus: "pending" }),
+    displayName: "Ann",
+    payment: null,
+    reference: "",
+    due: {
+      priceMinor: 2000,
+      currency: "USD",
+      totalMinor: 1000,
+      couponCode: "HALF",
+      percentOff: 50,
+    },
+  };
+  answer(api.getTicket, () => ticket);
+  const markPaid = answer(api.markTicketPaid, () => ticket);
+  await open([{ ...ann, owesTicket: true }]);
+  fireEvent.press(screen.getByText("Owes ticket"));
+  await waitFor(() => expect(button("Mark paid")).toBeEnabled());
+  fireEvent.press(button("Mark paid"));
+  await screen.findByText("Records that you have received $10.00.");
+  fireEvent.press(screen.getAllByRole("button", { name: "Mark paid" }).at(-1)!);
+  await waitFor(() => expect(screen.queryByText("Mark paid")).toBeNull());
+  expect(markPaid.mock.calls).toMatchObject([[{ params: { id: ann.registrationId } }]]);
 });
 
 test("a player who has played can be dropped but not removed, and a table is checked", async () => {

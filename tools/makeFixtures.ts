@@ -1,5 +1,5 @@
 // Writes this version's database and a device's storage to e2e/fixtures, for later ones to open.
-// Build first. The people in them are the demo's made-up ones.
+// Build first. The people in them are made up.
 import { chromium, expect } from "@playwright/test";
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
@@ -15,7 +15,8 @@ import manifest from "../package.json" with { type: "json" };
 import { backUp } from "../server/db/backUp";
 import { demoRoutes, stageDemo } from "../server/demo";
 import { Person } from "../server/testing/client";
-import { byId } from "../server/testing/events";
+import { addGuest, openDoor } from "../server/testing/door";
+import { byId, eventWithPlayers } from "../server/testing/events";
 import { scratchFolder } from "../server/testing/serverProcess";
 import { startTestServer } from "../server/testing/testServer";
 
@@ -34,13 +35,31 @@ if (!ticketed || !match) throw new Error("The demo no longer stages what the fix
 const seat = await player.call(api.join, byId(ticketed.id));
 await player.call(api.payTicket, { ...byId(seat.id), body: { couponCode: "HALF" } });
 
+// A full event that is paid directly, with staff, an open door, a guest and a waitlist.
+const store = await eventWithPlayers(server, 0, {
+  playerLimit: 2,
+  priceMinor: 1500,
+  currency: "GBP",
+});
+const atStore = byId(store.tournament.id);
+await store.organizer.call(api.addStaff, {
+  ...atStore,
+  body: { email: organizer.email, role: "judge" },
+});
+await openDoor(store);
+await addGuest(store, "Sam Ward");
+await player.call(api.join, atStore);
+await organizer.call(api.joinWaitlist, atStore);
+
 const browser = await chromium.launch(chromiumOptions());
 const page = await (await openDevice(browser, server.url, player.session, phone)).newPage();
 await page.goto(screenPaths.match(match.id));
-await button(page, "Report score").click();
 await page.route("**/api/**", (route) =>
   route.request().method() === "GET" ? route.continue() : route.abort(),
 );
+await button(page, new RegExp(`^${match.nameA}: secondary, battle round 1:`)).click();
+await button(page, "7 VP").click();
+await button(page, "Report score").click();
 await field(page, `VP for ${match.nameA}`).fill("72");
 await field(page, `VP for ${match.nameB}`).fill("60");
 await button(page, "Send score").click();
@@ -62,6 +81,7 @@ for (const { id } of events) {
 const device = {
   madeAt: new Date().toISOString(),
   matchId: match.id,
+  card: { a: { secondary1: 7 } },
   replies,
   storage: await stored(),
 };

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { api } from "../../../core/contracts/api";
 import type { JudgeCall } from "../../../core/contracts/desk";
 import { MINUTE_MS } from "../../../core/rounds/clock";
-import { Button, Group, ListRow, Section, Text, useAnnounce } from "../../components";
+import { Button, Group, ListRow, Section, Text } from "../../components";
 import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { byId } from "../../models/cache";
@@ -10,6 +10,7 @@ import { useJudgeCalls } from "../../models/desk";
 import { formatDuration } from "../../utils/durations";
 import { useServerTime } from "../../utils/serverClock";
 import { useSession } from "../../utils/session";
+import { useAnnounceError } from "../shared/useAnnounceError";
 
 function useStanding({ calledAt, judgeId, judgeName }: JudgeCall) {
   const { user } = useSession();
@@ -24,11 +25,10 @@ function useStanding({ calledAt, judgeId, judgeName }: JudgeCall) {
 
 function CallRow({ call }: { call: JudgeCall }) {
   const { matchId, table, nameA, nameB, judgeId } = call;
-  const announce = useAnnounce();
   const take = useAction(api.takeJudgeCall);
   const end = useAction(api.endJudgeCall);
   const [action, word] = judgeId ? ([end, "done"] as const) : ([take, "take"] as const);
-  const onError = ({ message }: Error) => announce({ tone: "bad", message });
+  const onError = useAnnounceError();
   const button = (
     <Button
       compact

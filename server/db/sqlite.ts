@@ -10,10 +10,10 @@ import {
   SqliteQueryCompiler,
   sql,
 } from "kysely";
-import { type Handle, keepingStatements } from "./statements";
 import { setTimeout as pause } from "node:timers/promises";
 import type { Db, Tables } from "./database";
 import { databaseFault, isBusy } from "./faults";
+import { type Handle, keepingStatements } from "./statements";
 
 export const IN_MEMORY = ":memory:";
 

@@ -10,5 +10,7 @@ export function addSecurityHeaders(app: FastifyInstance) {
     originAgentCluster: false,
     strictTransportSecurity: false,
   });
-  app.addHook("onRequest", (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
+  app.addHook("onRequest", (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }

@@ -24,7 +24,12 @@ class Index {
 }
 
 /** Encodes the frame once, and gives a socket one copy however many of its topics it concerns. */
-function sendOnce(audience: Iterable<Subscription>, frame: unknown, served = new Set<Follower>(), delivery?: Delivery) {
+function sendOnce(
+  audience: Iterable<Subscription>,
+  frame: unknown,
+  served = new Set<Follower>(),
+  delivery?: Delivery,
+) {
   let encoded: Buffer | undefined;
   for (const subscription of audience) {
     if (served.has(subscription.follower)) continue;
@@ -40,7 +45,8 @@ function concerns({ roundId }: Topic, message: LiveMessage) {
 }
 
 /** Most of a hall's traffic. Rounds, clocks and announcements are rare, and everybody waits for them. */
-const isNewsOfTables = (message: LiveMessage) => "match" in message || message.type === "standingsUpdated";
+const isNewsOfTables = (message: LiveMessage) =>
+  "match" in message || message.type === "standingsUpdated";
 
 /** Knows who follows what in this process, and hands each envelope to its audience. */
 export class Hub {

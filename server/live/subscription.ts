@@ -1,6 +1,6 @@
 import type { Topic } from "../../core/contracts/live";
-import type { Delivery } from "./wire";
 import type { Admission } from "./admission";
+import type { Delivery } from "./wire";
 
 export interface Follower {
   send(frame: Buffer, delivery?: Delivery): void;

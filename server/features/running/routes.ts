@@ -34,7 +34,10 @@ const selectLatestRounds = prepared((db, user: User) => {
     .selectFrom("tournaments")
     .innerJoin("rounds", "rounds.tournamentId", "tournaments.id")
     .selectAll("rounds")
-    .select((eb) => ["tournaments.name", eb.fn.coalesce(matchAs("playerAId"), matchAs("playerBId")).as("matchId")])
+    .select((eb) => [
+      "tournaments.name",
+      eb.fn.coalesce(matchAs("playerAId"), matchAs("playerBId")).as("matchId"),
+    ])
     .where("tournaments.state", "=", "running")
     .where(isRunBy(db, user).or("tournaments.id", "in", playedIn))
     .where("rounds.number", "=", (eb) =>

@@ -144,6 +144,14 @@ test("the first release's payments stay, and what it left unfinished is taken up
   // Its event was published before there were list reminders, and gets them all the same.
   server.advanceClock(4 * DAY_MS);
   await server.settle();
-  const sent = await server.context.db.selectFrom("notifications").select("type").execute();
-  assert.equal(sent.filter(({ type }) => type === "listReminder").length, 1);
+  const reminded = await server.context.db
+    .selectFrom("notifications")
+    .select("userId")
+    .where("type", "=", "listReminder")
+    .orderBy("userId")
+    .execute();
+  assert.deepEqual(
+    reminded.map(({ userId }) => userId),
+    ["ann", "bob", "cat"],
+  );
 });

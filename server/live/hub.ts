@@ -1,9 +1,7 @@
 import { type LiveMessage, type Topic, parseServerFrame } from "../../core/contracts/live";
 import type { Envelope } from "./bus";
 import { gatherScores } from "./gathering";
-import { Pacing } from "./pacing";
 import type { Follower, Subscription } from "./subscription";
-import type { Delivery } from "./wire";
 
 export const encodeFrame = (frame: unknown) => Buffer.from(JSON.stringify(parseServerFrame(frame)));
 
@@ -24,17 +22,12 @@ class Index {
 }
 
 /** Encodes the frame once, and gives a socket one copy however many of its topics it concerns. */
-function sendOnce(
-  audience: Iterable<Subscription>,
-  frame: unknown,
-  served = new Set<Follower>(),
-  delivery?: Delivery,
-) {
+function sendOnce(audience: Iterable<Subscription>, frame: unknown, served = new Set<Follower>()) {
   let encoded: Buffer | undefined;
   for (const subscription of audience) {
     if (served.has(subscription.follower)) continue;
     served.add(subscription.follower);
-    subscription.send((encoded ??= encodeFrame(frame)), delivery);
+    subscription.send((encoded ??= encodeFrame(frame)));
   }
 }
 
@@ -44,10 +37,6 @@ function concerns({ roundId }: Topic, message: LiveMessage) {
   return !roundId || !("match" in message) || message.match.roundId === roundId;
 }
 
-/** Most of a hall's traffic. Rounds, clocks and announcements are rare, and everybody waits for them. */
-const isNewsOfTables = (message: LiveMessage) =>
-  "match" in message || message.type === "standingsUpdated";
-
 /** Knows who follows what in this process, and hands each envelope to its audience. */
 export class Hub {
   /** Grows whenever a right may have been taken away. */
@@ -55,7 +44,6 @@ export class Hub {
   private readonly all = new Set<Subscription>();
   private readonly byTournament = new Index();
   private readonly byUser = new Index();
-  private readonly pacing = new Pacing();
   private readonly gather = gatherScores((tournamentId, message) =>
     sendOnce(this.followersOf(tournamentId, message), { ...message, tournamentId }),
   );
@@ -85,10 +73,7 @@ export class Hub {
           );
           sendOnce(own, { ...insiders.message, tournamentId, sequence }, served);
         }
-        const delivery = isNewsOfTables(message)
-          ? this.pacing.deliveryFor(this.byTournament.get(tournamentId), audience.length)
-          : undefined;
-        return sendOnce(audience, { ...message, tournamentId, sequence }, served, delivery);
+        return sendOnce(audience, { ...message, tournamentId, sequence }, served);
       }
       case "direct": {
         const { tournamentId, userIds, message, wasBroadcast } = envelope;

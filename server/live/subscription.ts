@@ -1,9 +1,8 @@
 import type { Topic } from "../../core/contracts/live";
 import type { Admission } from "./admission";
-import type { Delivery } from "./wire";
 
 export interface Follower {
-  send(frame: Buffer, delivery?: Delivery): void;
+  send(frame: Buffer): void;
   /** Ends the subscription if its right is gone. */
   recheck(subscription: Subscription): Promise<void>;
 }
@@ -21,9 +20,9 @@ export class Subscription {
     readonly admitted: Admission,
   ) {}
 
-  send(frame: Buffer, delivery?: Delivery) {
+  send(frame: Buffer) {
     if (this.checksUnderWay > 0) this.held.push(frame);
-    else if (!this.ended) this.follower.send(frame, delivery);
+    else if (!this.ended) this.follower.send(frame);
   }
 
   /** Frames wait for the verdict, so that none reaches someone who has just lost the right. */

@@ -3,7 +3,7 @@ import { Sender, type WebSocket } from "ws";
 import { limits } from "../limits";
 
 // Writing is most of what a busy server does. So a message is framed once for its whole audience,
-// and all that a socket is owed leaves in one write.
+// and all that a socket is owed in one turn of the event loop leaves in one write.
 
 const TEXT_FRAME = { fin: true, opcode: 1, mask: false, readOnly: true, rsv1: false };
 
@@ -35,41 +35,27 @@ class Batch {
 }
 
 let emptyBatch = new Batch();
+let writes: (() => void)[] = [];
 
-/** The sockets that are written to at one moment. */
-export class Delivery {
-  isOpen = true;
-  readonly writes: (() => void)[] = [];
-
-  constructor(schedule: (leave: () => void) => void) {
-    schedule(() => {
-      this.isOpen = false;
-      emptyBatch = new Batch();
-      for (const write of this.writes.splice(0)) write();
-    });
-  }
+function flush() {
+  const due = writes;
+  writes = [];
+  emptyBatch = new Batch();
+  for (const write of due) write();
 }
 
-let thisTurn: Delivery | undefined;
-const atOnce = () => (thisTurn?.isOpen ? thisTurn : (thisTurn = new Delivery(setImmediate)));
-
-/**
- * Gives a function that sends to one socket, and drops the socket once too much lies unread.
- * A message takes along all earlier ones that still wait, so their order holds.
- */
+/** Gives a function that sends to one socket, and drops the socket once too much lies unread. */
 export function frameWriter(socket: WebSocket, stream: Writable) {
   let owed: Batch | undefined;
-  let joined: Delivery | undefined;
 
   function write() {
-    if (!owed) return;
     if (stream.writableLength > limits.socketBacklogBytes) socket.terminate();
-    else if (socket.readyState === socket.OPEN) stream.write(owed.bytes());
+    else if (owed && socket.readyState === socket.OPEN) stream.write(owed.bytes());
     owed = undefined;
   }
 
-  return (message: Buffer, delivery = atOnce()) => {
-    if (joined !== delivery) (joined = delivery).writes.push(write);
+  return (message: Buffer) => {
+    if (!owed && writes.push(write) === 1) setImmediate(flush);
     owed = (owed ?? emptyBatch).with(message);
   };
 }

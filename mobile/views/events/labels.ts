@@ -46,7 +46,7 @@ export function explainEntry(tournament: Tournament, status: EntryStatus, now: s
   return (payment === "paid" || payment === "refunded") && t(`events.entry.ticket.${payment}`);
 }
 
-/** Who has a claim on a seat without being in the field. */
+/** Who has a claim on a seat without being on the roster. */
 export const describeClaims = ({ state, heldCount, waitingCount }: Tournament) =>
   state === "published"
     ? dotted(

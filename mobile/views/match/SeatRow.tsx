@@ -6,7 +6,7 @@ import { t } from "../../i18n";
 interface Props {
   name: string;
   faction: string | null;
-  /** Adds detachments and disposition, once the field has loaded. */
+  /** Adds detachments and disposition, once the roster has loaded. */
   player?: Player;
   mine?: boolean;
   forfeited?: boolean;

@@ -4,7 +4,7 @@ import { isAbandoned } from "../../../core/rounds/repair";
 import { playersAt } from "../../../core/rounds/seating";
 import { useRoster } from "../../models/tournaments";
 
-/** What has happened to the field since an open round was published. */
+/** What has happened to the roster since an open round was published. */
 export function useDisruptions(tournamentId: string, round: Round | undefined) {
   const roster = useRoster(tournamentId).data?.players;
   return useMemo(() => {

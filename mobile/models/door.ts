@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { queryOptions, useMutation, useQuery } from "@tanstack/react-query";
 import { z } from "zod";
 import type { Session } from "../../core/contracts/accounts";
 import { api } from "../../core/contracts/api";
@@ -21,19 +21,24 @@ async function asThisDevice() {
   return { idempotencyKey: storedKey.get() };
 }
 
+export type CodePreviewCall = typeof api.previewPass | typeof api.previewDoor;
+
 /** What a scanned code leads to. Asking uses nothing up. */
-export function useCodePreview<E extends typeof api.previewPass | typeof api.previewDoor>(
+export function codePreviewQuery<E extends CodePreviewCall>(
   endpoint: E,
   code: string,
+  signedIn: boolean,
 ) {
-  const { signedIn } = useSession();
   const request = { body: { code } } as RequestOf<E>;
-  return useQuery({
+  return queryOptions({
     queryKey: [...keyOf(endpoint, request), signedIn],
     queryFn: async ({ signal }) => call(endpoint, request, { ...(await asThisDevice()), signal }),
     gcTime: 0,
   });
 }
+
+export const useCodePreview = <E extends CodePreviewCall>(endpoint: E, code: string) =>
+  useQuery(codePreviewQuery(endpoint, code, useSession().signedIn));
 
 /** Trades a code for a sign-in. */
 export function useEntry<E extends typeof api.redeemPass | typeof api.joinAsGuest>(

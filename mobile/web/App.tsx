@@ -10,8 +10,8 @@ const HEAD_START_MS = 3000;
 /** Lets that screen be drawn, and make its other calls. */
 const SETTLING_MS = 300;
 
-/** A link to any other screen, such as the door's, needs the later views at once. */
-const FIRST_SCREENS = /^\/(pass|events\/[^/]+(\/live|\/seat)?)?$/;
+/** A link to any other screen needs the later views at once. */
+const FIRST_SCREENS = /^\/(door|pass|events\/[^/]+(\/live|\/seat)?)?$/;
 
 const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 

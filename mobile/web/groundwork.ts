@@ -3,7 +3,7 @@ import { prefetchFirstScreen } from "../models/firstScreen";
 
 /** Resolves when the first screen's replies are there. */
 export function layGroundwork() {
-  const replies = prefetchFirstScreen(location.pathname);
+  const replies = prefetchFirstScreen(location);
   // The first call leaves before this, and is answered meanwhile.
   setTimeout(() => {
     require("../models/DataProvider");

@@ -8,7 +8,6 @@ export const laterViews: Record<string, () => Record<string, unknown>> = {
   SnapshotText: () => require("../views/armies/SnapshotText"),
   BoardScreen: () => require("../views/board/BoardScreen"),
   AnnouncementForm: () => require("../views/desk/AnnouncementForm"),
-  DoorScreen: () => require("../views/door/DoorScreen"),
   EditorScreens: () => require("../views/editor/EditorScreens"),
   DetailsSheet: () => require("../views/events/DetailsSheet"),
   InviteScreen: () => require("../views/events/InviteScreen"),

@@ -1,8 +1,6 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { Redirect } from "expo-router";
 import DoorOpen from "lucide-react-native/icons/door-open";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
 import { api } from "../../../core/contracts/api";
 import type { ReplyOf } from "../../../core/contracts/endpoint";
 import { formatMoney } from "../../../core/tickets/money";
@@ -15,7 +13,6 @@ import { useSession } from "../../utils/session";
 import { StepIntro } from "../account/StepIntro";
 import { FactionField } from "../roster/FactionField";
 import { ActionError } from "../shared/ActionError";
-import { FormField } from "../shared/FormField";
 import { useSignInGate } from "../shared/useSignInGate";
 import { AsGuest } from "./AsGuest";
 import { CodePreview } from "./CodePreview";
@@ -29,37 +26,38 @@ interface Props {
 const PriceNotice = ({ door: { price } }: Pick<Props, "door">) =>
   price && <Notice message={t("door.arrival.price", { price: formatMoney(price) })} />;
 
+/** Does without the form library, which a queue at the door would have to download first. */
 function NewPlayer({ code, door }: Props) {
   const join = useEntry(api.joinAsGuest, () => goToSeat(door.tournamentId));
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(api.joinAsGuest.body),
-    defaultValues: { code, displayName: "", faction: null },
-  });
-  const submit = handleSubmit((body) => join.isPending || join.mutate({ body }));
+  const [displayName, setDisplayName] = useState("");
+  const [faction, setFaction] = useState<string | null>(null);
+  const [wasTried, setTried] = useState(false);
+  const { data: body, error } = api.joinAsGuest.body.safeParse({ code, displayName, faction });
+  const errorOf = (name: keyof NonNullable<typeof body>) =>
+    wasTried ? error?.issues.find(({ path }) => path[0] === name)?.message : undefined;
+  function submit() {
+    setTried(true);
+    if (body && !join.isPending) join.mutate({ body });
+  }
   return (
     <>
       <StepIntro icon={DoorOpen} title={door.eventName} message={t("door.arrival.newPlayer")} />
-      <FormField control={control} name="displayName">
-        {(field) => (
-          <TextField
-            {...field}
-            label={t("door.arrival.name")}
-            autoFocus
-            autoComplete="name"
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-        )}
-      </FormField>
-      <FormField control={control} name="faction">
-        {(field) => (
-          <FactionField
-            {...field}
-            value={field.value ?? null}
-            placeholder={t("door.arrival.noFaction")}
-          />
-        )}
-      </FormField>
+      <TextField
+        label={t("door.arrival.name")}
+        value={displayName}
+        onChange={setDisplayName}
+        error={errorOf("displayName")}
+        autoFocus
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FactionField
+        value={faction}
+        onChange={setFaction}
+        error={errorOf("faction")}
+        placeholder={t("door.arrival.noFaction")}
+      />
       <PriceNotice door={door} />
       <AsGuest>
         <ActionError error={join.error} />

@@ -39,6 +39,7 @@ export const systemEndpoints = defineEndpoints({
     reply: z.object({
       epoch: z.string().describe("Changes when the data is restored"),
       ownAddress: z.boolean().describe("Whether the server knows `address` as its own"),
+      demo: z.boolean().default(false),
       keyProof: z.string().nullable(),
       sessionProof: z.string().nullable(),
       newKey: z.object({ id: z.string(), secret: z.string() }),

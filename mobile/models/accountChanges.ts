@@ -1,20 +1,17 @@
 import { create } from "zustand";
-import { api } from "../../core/contracts/api";
 import { flushOutboxes } from "../utils/outbox";
 import { SESSION_KEY, session } from "../utils/session";
 import { clearStoredState } from "../utils/storage";
 import { dismissSystemNotifications } from "../utils/systemNotifications";
-import { keyOf, pathOf, queryClient } from "./cache";
+import { queryClient } from "./cache";
 import { refresh } from "./refresh";
 
 /** Counts the accounts that have left this device. Screens are keyed by it, and so start afresh. */
 export const useDepartures = create(() => 0);
 
-/** What the server says of itself is nobody's, so it stays on screen until it is fetched again. */
 export function forgetReplies() {
   queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-  void queryClient.resetQueries({ predicate: (query) => pathOf(query) !== api.getHealth.path });
-  void queryClient.invalidateQueries({ queryKey: keyOf(api.getHealth) });
+  void queryClient.resetQueries();
 }
 
 /** What one account has seen or typed is never shown to the next, however it left. */

@@ -36,7 +36,7 @@ const proveIdentity: Responder<typeof api.proveIdentity> = ({ query: { nonce, ad
   const newKey = { id: "key", secret: `secret of ${address}` };
   const sessionProof =
     address === serverAddress() ? signClaim(hashOfToken(session.get().token ?? ""), claim) : null;
-  return { ...claim, keyProof: signClaim(newKey.secret, claim), sessionProof, newKey };
+  return { ...claim, demo: false, keyProof: signClaim(newKey.secret, claim), sessionProof, newKey };
 };
 
 axios.defaults.adapter = async (config) => {

@@ -21,10 +21,13 @@ const known = createStoredState({
       /** Behind NAT, a server doesn't know the address that reaches it, and can't be asked to. */
       ownAddress: z.boolean(),
       epoch: z.string(),
+      demo: z.boolean().default(false),
     })
     .nullable(),
   initial: null,
 });
+
+export const useIsDemo = () => known.use((server) => server?.demo === true);
 
 export type Finding = Awaited<ReturnType<typeof examineServer>>;
 
@@ -42,7 +45,7 @@ export async function examineServer(address: string, token = session.get().token
     throw isTemporary(error) ? error : new Error(t("connection.server.tooOld"));
   });
 
-  const { epoch, ownAddress } = reply;
+  const { epoch, ownAddress, demo } = reply;
   const isSigned = (secret: string | undefined, proof: string | null) =>
     secret !== undefined && proof === signClaim(secret, { nonce, address, ownAddress, epoch });
   const byKey = isSigned(before?.key.secret, reply.keyProof);
@@ -50,7 +53,7 @@ export async function examineServer(address: string, token = session.get().token
   const direct = ownAddress || !(isNewAddress || before?.ownAddress);
   return {
     verdict: !proved ? "other" : direct ? "ours" : "relayed",
-    server: { key: byKey && before ? before.key : reply.newKey, ownAddress, epoch },
+    server: { key: byKey && before ? before.key : reply.newKey, ownAddress, epoch, demo },
   } as const;
 }
 

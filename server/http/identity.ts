@@ -47,6 +47,7 @@ export const identityRoute = handle(api.proveIdentity, async ({ context, query }
   return {
     epoch,
     ownAddress: claim.ownAddress,
+    demo: context.demo,
     keyProof: keyId ? signClaim(keyOf(keyId).secret, claim) : null,
     sessionProof: tokenHash ? signClaim(tokenHash, claim) : null,
     newKey: keyOf(randomBytes(16).toString("hex")),

@@ -225,7 +225,12 @@ test("a result that the organizer entered offline shows on its row until it is d
 
 test("a player is told when another server answers at the address", async () => {
   await openAs("Di");
-  const server = { key: { id: "other", secret: "" }, ownAddress: true, epoch: "other" };
+  const server = {
+    key: { id: "other", secret: "" },
+    ownAddress: true,
+    epoch: "other",
+    demo: false,
+  };
   act(() => useStranger.setState({ verdict: "other", server }, true));
   expect(screen.getByText(t("connection.stranger.title"))).toBeTruthy();
   act(() => useStranger.setState(null, true));

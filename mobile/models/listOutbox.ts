@@ -2,6 +2,7 @@ import { z } from "zod";
 import { api } from "../../core/contracts/api";
 import { Refusal } from "../../core/contracts/errors";
 import { armyListSchema } from "../../core/contracts/lists";
+import type { LiveMessage } from "../../core/contracts/live";
 import type { CallOptions } from "../utils/api";
 import { type OutboxEntry, createOutbox } from "../utils/outbox";
 import { byId, queryClient } from "./cache";
@@ -35,12 +36,21 @@ export const ofKind = <Kind extends Change["kind"]>(entries: ListChange[], kind:
 
 export const listIdOf = (item: Change) => (item.kind === "delete" ? item.listId : item.list.id);
 
-/** A notification takes no longer than this to follow the save that caused it. */
+/** News takes no longer than this to follow the save that caused it. */
 const ECHO_MS = 10_000;
 let lastSaveAt = -Infinity;
+let unechoed: ListVersion | undefined;
 
 /** Whether news of an edited list is most likely of this device's own edit. */
 export const hasJustSentEdit = () => Date.now() - lastSaveAt < ECHO_MS;
+
+/** Whether this tells of the device's own save, whose reply has the lists fetched anyway. */
+export function isEchoOfOwnSave(message: LiveMessage) {
+  if (message.type !== "listSaved" || message.listId !== unechoed?.id) return false;
+  const isSame = message.contentHash === unechoed.contentHash;
+  unechoed = undefined;
+  return isSame && hasJustSentEdit();
+}
 
 async function deliver({ id, item }: ListChange, options: CallOptions) {
   const onList = byId(listIdOf(item));
@@ -51,6 +61,7 @@ async function deliver({ id, item }: ListChange, options: CallOptions) {
   if (item.kind === "save") {
     const { list, baseHash } = item;
     lastSaveAt = Date.now();
+    unechoed = list;
     return baseHash === null
       ? write(api.createList, { body: list }, options)
       : write(api.updateList, { ...onList, body: { ...list, baseHash } }, options);

@@ -9,6 +9,7 @@ import { queryClient } from "./cache";
 import { listOutbox } from "./listOutbox";
 import { listsQuery } from "./listQueries";
 import { saveList } from "./lists";
+import { hear } from "./live";
 import { findUnsaved, keepUnsaved } from "./unsavedLists";
 
 test("the hash made by expo-crypto is the one that the server makes of what was sent", async () => {
@@ -22,6 +23,18 @@ test("the hash made by expo-crypto is the one that the server makes of what was 
     }),
     { ...SEEDED, numRuns: 100 },
   );
+});
+
+test("a save's own echo outdates nothing, but the same news from another device does", async () => {
+  await signInAs();
+  serveLists([]);
+  const { contentHash } = await saveList("tin", listWith(), null);
+  await listOutbox.flush();
+  const isOutdatedByNews = () => {
+    hear({ type: "listSaved", listId: "tin", contentHash });
+    return queryClient.getQueryState(listsQuery.queryKey)?.isInvalidated;
+  };
+  expect([isOutdatedByNews(), isOutdatedByNews()]).toEqual([false, true]);
 });
 
 test("one account's lists, unsaved or unsent ones too, never reach another", async () => {

@@ -7,6 +7,7 @@ import { checkServer, doubtServer, onServerDataReplaced } from "../utils/serverT
 import { session } from "../utils/session";
 import { follow, openSocket } from "../utils/socket";
 import { forgetReplies } from "./accountChanges";
+import { isEchoOfOwnSave } from "./listOutbox";
 import { applyMessage } from "./patches";
 import { refresh, refreshSoon } from "./refresh";
 
@@ -18,7 +19,8 @@ const listeners = new Set<Listener>();
 
 /** Brings the cache up to a message, then hands it to the screens that listen. */
 export function hear(message: HeardMessage) {
-  refreshSoon({ changes: applyMessage(message), tournamentId: message.tournamentId });
+  const changes = isEchoOfOwnSave(message) ? [] : applyMessage(message);
+  refreshSoon({ changes, tournamentId: message.tournamentId });
   listeners.forEach((listener) => listener(message));
 }
 

@@ -31,7 +31,10 @@ function intentOf({ body = {} }: LooseRequest) {
   return JSON.stringify(asked);
 }
 
-/** Any other write sets a state, which does no harm twice. */
+/**
+ * Any other write sets a state, which does no harm twice. Some POSTs with a body do too, and are
+ * only treated with more care than they need, so no call has to be listed.
+ */
 const addsSomething = ({ endpoint, request }: Attempt) =>
   endpoint.method === "POST" && intentOf(request) !== "{}";
 

@@ -7,8 +7,8 @@ import { hasSeat, owesTicket } from "../../../core/tickets/price";
 import { Button, EmptyState, Notice, Screen } from "../../components";
 import { t } from "../../i18n";
 import { useSession } from "../../utils/session";
-import { ExpiredSignIn } from "../account/ExpiredSignIn";
 import { EventFrame, pageHeader } from "../shared/EventFrame";
+import { SignInTrouble } from "../shared/SignInTrouble";
 import { ChangedListAlerts } from "../submissions/ChangedListAlerts";
 import { MyListCard } from "../submissions/MyListCard";
 
@@ -20,7 +20,7 @@ function Seat({ tournament }: { tournament: Tournament }) {
   const waits = !!own && hasSeat(own);
   return (
     <Screen scroll {...pageHeader(tournament, t("door.seat.title"))}>
-      <ExpiredSignIn />
+      <SignInTrouble />
       {waits && user && (
         <EmptyState
           icon={CircleCheck}

@@ -7,9 +7,9 @@ import { hasSeat } from "../../../core/tickets/price";
 import { IconButton, Notice, Screen, Segments } from "../../components";
 import { t } from "../../i18n";
 import { useSession } from "../../utils/session";
-import { ExpiredSignIn } from "../account/ExpiredSignIn";
 import { RoundsPane } from "../live/RoundsPane";
 import { EventFrame } from "../shared/EventFrame";
+import { SignInTrouble } from "../shared/SignInTrouble";
 import { useNow } from "../shared/useNow";
 import { StandingsPane } from "../standings/StandingsPane";
 import { ChangedListAlerts } from "../submissions/ChangedListAlerts";
@@ -67,7 +67,7 @@ function Detail({ tournament }: { tournament: Tournament }) {
   const list = <MyListCard tournament={tournament} />;
   const header = (
     <>
-      <ExpiredSignIn />
+      <SignInTrouble />
       {state === "cancelled" && <Notice tone="bad" message={t("events.detail.cancelled")} />}
       {state === "draft" && !actions.main && !tournament.invited && (
         <Notice message={t("events.detail.unpublished")} />

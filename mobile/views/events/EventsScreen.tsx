@@ -7,11 +7,11 @@ import { CreateButton, EmptyState, GroupedList, Loading, Screen, Segments } from
 import { t } from "../../i18n";
 import { useListAlerts } from "../../models/submissions";
 import { useTournaments } from "../../models/tournaments";
-import { ExpiredSignIn } from "../account/ExpiredSignIn";
 import { WhatToTry } from "../demo/WhatToTry";
 import { RunningEvents } from "../live/RunningEvents";
 import { Pending, usableData } from "../shared/Loaded";
 import { SignInPrompt } from "../shared/SignInPrompt";
+import { SignInTrouble } from "../shared/SignInTrouble";
 import { useNow } from "../shared/useNow";
 import { useRefreshWhileShown } from "../shared/useRefreshWhileShown";
 import { useSignInGate } from "../shared/useSignInGate";
@@ -82,7 +82,7 @@ export function EventsScreen() {
         )}
         header={
           <>
-            <ExpiredSignIn />
+            <SignInTrouble />
             <WhatToTry />
             <RunningEvents />
             <ChangedListAlerts />

@@ -12,10 +12,10 @@ import { useListAlerts } from "../../models/submissions";
 import { pastedText } from "../../models/typed";
 import { useUnsavedLists } from "../../models/unsavedLists";
 import { useSession } from "../../utils/session";
-import { ExpiredSignIn } from "../account/ExpiredSignIn";
 import { WaysToCreate } from "../armies/WaysToCreate";
 import { Pending } from "../shared/Loaded";
 import { SignInPrompt } from "../shared/SignInPrompt";
+import { SignInTrouble } from "../shared/SignInTrouble";
 import { ChangedListAlerts } from "../submissions/ChangedListAlerts";
 import { type Army, ArmyRow } from "./ArmyRow";
 import { SyncNotices, originalOf } from "./SyncNotices";
@@ -67,7 +67,7 @@ function Armies() {
       onRefresh={() => listOutbox.flush().then(() => refresh())}
       header={
         <>
-          <ExpiredSignIn />
+          <SignInTrouble />
           {offline && <Notice tone="neutral" icon={WifiOff} message={t("lists.offline")} />}
           <ChangedListAlerts />
           <SyncNotices lists={lists} />

@@ -46,7 +46,7 @@ test("with matchStarted off, an opponent's Start sends no push", async ({ server
   await expect(anas.getByRole("switch", { checked: true })).toHaveCount(TYPES - 1);
 });
 
-test("a notification shows as a banner and in the log, and both open its subject", async ({
+test("a notification shows under the header and in the log, and both open its subject", async ({
   server,
   device,
 }) => {
@@ -56,7 +56,11 @@ test("a notification shows as a banner and in the log, and both open its subject
   await goTo(page, "/notifications");
   await bo.call(api.startMatch, byId(match.id));
 
-  await page.getByRole("alert").getByText("game started").click();
+  const banner = page.getByRole("alert").getByText("game started");
+  await banner.hover();
+  const back = (await button(page, "Back").boundingBox())!;
+  expect((await banner.boundingBox())!.y).toBeGreaterThan(back.y + back.height);
+  await banner.click();
   await expect(page).toHaveURL(screenPaths.match(match.id));
   await page.goBack();
   await expect(text(page, "Today")).toBeVisible();

@@ -155,6 +155,8 @@ test("paper slips are typed without a pause, and the last round ends on the podi
   ]);
   const page = await device(event.organizer, control(event), LAPTOP);
   await expect(text(page, "Tables 1, 2 and 3 have no confirmed result yet.")).toBeVisible();
+  for (const name of ["Start and layout", "Save slip", /^Table 3,/])
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
   await page.getByLabel("Table", { exact: true }).focus();
   await page.keyboard.type("3\n0\n100\n");
   for (const key of "1 Tab 7 2 Tab 6 0 Enter".split(" ")) await page.keyboard.press(key);

@@ -1,6 +1,7 @@
 import { type Locator, type Page, expect } from "@playwright/test";
 import { api } from "../../core/contracts/api";
 import { sideOf } from "../../core/matches/sides";
+import { latestPublished } from "../../core/rounds/published";
 import { screenPaths } from "../../core/screenPaths";
 import type { Person } from "../../server/testing/client";
 import { byId } from "../../server/testing/events";
@@ -33,17 +34,10 @@ const EVENT_BUTTONS: Record<string, RegExp> = {
 export const pathOf = (page: Page) => new URL(page.url()).pathname;
 
 /** Taps something that leads to another screen. */
-async function follow(page: Page, link: Locator | (() => Promise<void>)) {
+async function follow(page: Page, link: Locator) {
   const from = pathOf(page);
-  await (typeof link === "function" ? link() : link.click());
+  await link.click();
   await page.waitForURL(({ pathname }) => pathname !== from);
-}
-
-/** A banner lies over the header for seconds. The keyboard then stands in for a phone's gesture. */
-export async function pressBack(page: Page) {
-  const back = button(page, "Back");
-  const banners = await page.locator("[role=alert]:not([role=main] *)").count();
-  await (banners > 0 ? back.press("Enter") : back.click());
 }
 
 /** As Android's back button does. A question has no Close. */
@@ -60,7 +54,7 @@ export async function closeSheets(page: Page) {
 async function backTo(page: Page, isThere: (path: string) => boolean) {
   await closeSheets(page);
   while (!isThere(pathOf(page)) && !(pathOf(page) in TABS)) {
-    await follow(page, () => pressBack(page));
+    await follow(page, button(page, "Back"));
   }
 }
 
@@ -104,7 +98,7 @@ async function openMatch(page: Page, id: string) {
   const match = await clientOf(page).call(api.getMatch, byId(id));
   await goTo(page, screenPaths.eventPage(match.tournamentId, "live"));
   const { items } = await clientOf(page).call(api.listRounds, byId(match.tournamentId));
-  const isLatest = items.findLast(({ state }) => state !== "draft")?.id === match.roundId;
+  const isLatest = latestPublished(items)?.id === match.roundId;
   if (isLatest && sideOf(match, deviceOf(page).user?.id)) {
     return follow(page, button(page, /^Your table: /));
   }

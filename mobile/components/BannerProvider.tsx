@@ -7,7 +7,8 @@ import {
   useLayoutEffect,
   useRef,
 } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
   ToastBannerPresenter,
   ToastBannerProvider,
@@ -15,7 +16,7 @@ import {
   useToastBannerToggler,
 } from "react-native-toast-banner";
 import { type Announcement, Banner } from "./Banner";
-import { useTheme } from "./theme";
+import { size, useTheme } from "./theme";
 import { useIsAnySheetOpen } from "./useIsTopLayer";
 
 const Announce = createContext<(announcement: Announcement) => void>(() => {});
@@ -34,7 +35,6 @@ export function BannerProvider({ children }: { children: ReactNode }) {
 // The library's hook changes with every banner, which would redraw every screen that used it.
 function Announcer({ children }: { children: ReactNode }) {
   const current = { ...useToastBannerToggler(), tones: useTheme().tones };
-  const covered = useIsAnySheetOpen();
   const latest = useRef(current);
   useLayoutEffect(() => {
     latest.current = current;
@@ -66,10 +66,26 @@ function Announcer({ children }: { children: ReactNode }) {
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
+  return <Announce value={announce}>{children}</Announce>;
+}
+
+/** Shows banners over the screen inside it. They slide out below its header, which stays in reach. */
+export function BannerHost({ children }: { children: ReactNode }) {
+  const { top } = useSafeAreaInsets();
+  const covered = useIsAnySheetOpen();
   return (
-    <Announce value={announce}>
+    <View style={styles.host}>
       {children}
-      {!covered && <ToastBannerPresenter />}
-    </Announce>
+      <View style={[styles.layer, styles.clipped, { top: top + size.header }]}>
+        {/* The library leaves room for the status bar, which is cut off here. */}
+        <View style={[styles.layer, { top: -top }]}>{!covered && <ToastBannerPresenter />}</View>
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  host: { flex: 1 },
+  layer: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
+  clipped: { overflow: "hidden" },
+});

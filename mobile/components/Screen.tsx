@@ -21,8 +21,8 @@ export interface ScreenProps extends ScreenHeaderProps {
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
   onRefresh?: () => unknown;
-  /** Uses a laptop's whole width instead of a centred column. */
-  wide?: boolean;
+  /** Of the centred column on a laptop. */
+  maxWidth?: number;
   /** Stays under the header while the content scrolls. */
   pinned?: ReactNode;
   footer?: ReactNode;
@@ -35,7 +35,7 @@ export function Screen({
   scroll,
   scrollRef,
   onRefresh,
-  wide,
+  maxWidth = size.column,
   pinned,
   footer,
   floating,
@@ -49,10 +49,7 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   usePageTitle(header.title);
 
-  const side = Math.max(
-    space.large + Math.max(insets.left, insets.right),
-    wide ? 0 : (width - size.column) / 2,
-  );
+  const side = Math.max(space.large + Math.max(insets.left, insets.right), (width - maxWidth) / 2);
   const homeBar = header.tab ? 0 : insets.bottom;
   const floor = space.large + (footer ? 0 : homeBar);
   const bottom = floor + (floating ? size.floating + space.large : 0);

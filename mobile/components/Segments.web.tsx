@@ -30,7 +30,7 @@ export function Segments<Value>({ label, options, value, onChange, style }: Segm
               selected && { backgroundColor: colors.raised },
             ]}
           >
-            <Text center bold={selected} numberOfLines={2}>
+            <Text center bold={selected} numberOfLines={option.label.includes(" ") ? 2 : 1}>
               {option.label}
             </Text>
           </Touchable>

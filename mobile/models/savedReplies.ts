@@ -4,6 +4,7 @@ import { z } from "zod";
 import { api } from "../../core/contracts/api";
 import type { Endpoint } from "../../core/contracts/endpoint";
 import { capabilitiesOf } from "../../core/rights";
+import { latestPublished } from "../../core/rounds/published";
 import { isTemporary } from "../utils/api";
 import { session } from "../utils/session";
 import { SAVED_REPLIES_KEY } from "../utils/storage";
@@ -42,7 +43,7 @@ function priorityOf(query: Query) {
   if (isAnyOf(query, api.listTerrain)) return 1;
   if (!isAnyOf(query, api.getRound)) return isAnyOf(query, api.listLog) ? 3 : 2;
   const rounds = getCached(api.listRounds, byId(id))?.items ?? [];
-  const current = rounds.filter(({ state }) => state !== "draft").at(-1);
+  const current = latestPublished(rounds);
   return !current || query.queryHash.includes(current.id) ? 0 : 2;
 }
 

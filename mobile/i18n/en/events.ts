@@ -195,7 +195,7 @@ export const events = {
       request: "Anyone can find it. You approve each player.",
       invite: "Only the people you invite can see it and join.",
     },
-    format: "Format",
+    format: "Where",
     venue: "Venue",
     when: "When",
     timeZone: "Time zone",

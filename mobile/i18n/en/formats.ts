@@ -1,6 +1,6 @@
 export const formats = {
   title: "Pairing and ranking",
-  label: "Event format",
+  label: "Format",
   name: { standard: "Standard", winPath: "Win path", twentyNil: "20–0", custom: "Custom" },
   onEvent: "%{name} format",
   does: {

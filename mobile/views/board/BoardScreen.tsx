@@ -61,7 +61,7 @@ export function BoardScreen() {
   useScreenAwake();
   return (
     <Screen
-      wide
+      maxWidth={Infinity}
       title={t("live.links.board")}
       subtitle={age}
       parent={screenPaths.event(id)}

@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from "react";
 import { api } from "../../../core/contracts/api";
+import { isPublished } from "../../../core/rounds/published";
 import { byId } from "../../models/cache";
 import { useApi } from "../../models/query";
 import { refresh } from "../../models/refresh";
@@ -12,7 +13,7 @@ export type ShownRound = ReturnType<typeof useShownRound>;
 export function useShownRound(tournamentId: string) {
   const roundsQuery = useRounds(tournamentId);
   const listed = usableData(roundsQuery);
-  const rounds = useMemo(() => listed?.filter(({ state }) => state !== "draft"), [listed]);
+  const rounds = useMemo(() => listed?.filter(isPublished), [listed]);
   const latestId = rounds?.at(-1)?.id;
 
   // Loaded while there is a connection: the table may have none.

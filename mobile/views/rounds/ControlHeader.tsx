@@ -7,6 +7,7 @@ import Users from "lucide-react-native/icons/users";
 import Wrench from "lucide-react-native/icons/wrench";
 import { isOver } from "../../../core/events/entry";
 import { may } from "../../../core/rights";
+import { latestPublished } from "../../../core/rounds/published";
 import { type EventPage, screenPaths } from "../../../core/screenPaths";
 import { PillBar, PillButton } from "../../components";
 import { t } from "../../i18n";
@@ -30,7 +31,7 @@ export function ControlHeader({ onOpen, ...props }: Props) {
   const pairs = may(tournament, "pairing");
   const applicants = useRoster(id).data?.applicants.length;
   const waiting = may(tournament, "requests") ? applicants : undefined;
-  const latest = rounds.filter((round) => round.state !== "draft").at(-1);
+  const latest = latestPublished(rounds);
   const shown = rounds.find((round) => round.id === props.shownId);
   const go = (page: EventPage) => () => router.navigate(screenPaths.eventPage(id, page));
   return (

@@ -180,7 +180,7 @@ test("a slip typed offline waits, and one for an unknown table is set aside", as
     await act(async () => press("Save slip"));
   }
   await open([openRound]);
-  await screen.findByText("Paper slips");
+  fireEvent.press(await screen.findByRole("button", { name: "Type in paper slips" }));
   await typeSlip("9", "First player", "Second player");
   await typeSlip("2", "Cy", "Di");
   expect(await screen.findByText("Waiting to be sent: Cy 55, Di 0")).toBeOnTheScreen();

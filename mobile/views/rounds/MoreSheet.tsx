@@ -2,6 +2,7 @@ import Flag from "lucide-react-native/icons/flag";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { RoundSummary } from "../../../core/contracts/rounds";
 import type { Tournament } from "../../../core/contracts/tournaments";
+import { latestPublished } from "../../../core/rounds/published";
 import { Group, Icon, ListRow, Sheet } from "../../components";
 import { t } from "../../i18n";
 import type { ControlSheet } from "./ControlHeader";
@@ -16,7 +17,7 @@ interface Props {
 
 /** What is seldom needed and touches the whole hall, kept away from the tools of every round. */
 export function MoreSheet({ tournament, rounds, onOpen, ...sheet }: Props) {
-  const latest = rounds.findLast(({ state }) => state !== "draft");
+  const latest = latestPublished(rounds);
   return (
     <Sheet {...sheet} title={t("rounds.more")}>
       <Group>

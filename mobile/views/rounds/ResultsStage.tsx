@@ -5,7 +5,7 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import { searchFor } from "../../../core/live/tables";
 import { sideOf } from "../../../core/matches/sides";
 import { may } from "../../../core/rights";
-import { GroupedList, NoMatches } from "../../components";
+import { GroupedList, NoMatches, useFitsTwoColumns } from "../../components";
 import { t } from "../../i18n";
 import { useRound } from "../../models/rounds";
 import { useSession } from "../../utils/session";
@@ -18,6 +18,7 @@ import { RepairSheet } from "./RepairSheet";
 import { ResultRow } from "./ResultRow";
 import { ResultsStatus } from "./ResultsStatus";
 import { SetAsideSlips } from "./SetAsideSlips";
+import { SlipEntry } from "./SlipEntry";
 import { type Disruptions, useDisruptions } from "./useDisruptions";
 
 interface Props {
@@ -57,8 +58,17 @@ export function ResultsStage({ tournament, round, header, repairing, onRepairing
     found.filter((match) => sectionOf(match, disruptions) === name),
   );
 
+  const onLaptop = useFitsTwoColumns();
+  const tools = (
+    <>
+      {header}
+      {loaded && <ResultsStatus round={loaded} isOpen={isOpen} offersSlips={!onLaptop} />}
+    </>
+  );
+
   return (
     <ControlFrame
+      aside={onLaptop && tools}
       tournament={tournament}
       search={search}
       onSearch={setSearch}
@@ -79,8 +89,8 @@ export function ResultsStage({ tournament, round, header, repairing, onRepairing
               disruptions={disruptions}
               onRepair={pairs ? () => onRepairing(true) : undefined}
             />
-            {search === null && header}
-            {search === null && loaded && <ResultsStatus round={loaded} isOpen={isOpen} />}
+            {search === null && !onLaptop && tools}
+            {onLaptop && isOpen && loaded && <SlipEntry round={loaded} />}
             {loaded && <SetAsideSlips round={loaded} />}
           </>
         }

@@ -1,6 +1,5 @@
 import Keyboard from "lucide-react-native/icons/keyboard";
 import { useState } from "react";
-import { useWindowDimensions } from "react-native";
 import type { Round } from "../../../core/contracts/rounds";
 import { countTables } from "../../../core/live/tables";
 import {
@@ -10,7 +9,6 @@ import {
   PillButton,
   ProgressBar,
   Text,
-  size,
   useStartNote,
 } from "../../components";
 import { t } from "../../i18n";
@@ -23,13 +21,13 @@ import { SlipEntry } from "./SlipEntry";
 interface Props {
   round: Round;
   isOpen: boolean;
+  /** Off where the form for slips is on show already. */
+  offersSlips: boolean;
 }
 
-export function ResultsStatus({ round, isOpen }: Props) {
-  const onLaptop = useWindowDimensions().width > size.column;
+export function ResultsStatus({ round, isOpen, offersSlips }: Props) {
   const [typing, setTyping] = useState(false);
   const start = useStartNote(round, useTournament(round.tournamentId).data);
-  const showsSlips = onLaptop || typing;
   if (round.state === "closed") return <Notice message={t("rounds.results.closedHint")} />;
   if (!isOpen) return <Notice tone="bad" message={t("rounds.cancelled")} />;
 
@@ -57,7 +55,7 @@ export function ResultsStatus({ round, isOpen }: Props) {
       </Group>
       <PillBar>
         <DeskTools tournamentId={round.tournamentId} round={round} />
-        {!showsSlips && confirmed < total && (
+        {offersSlips && !typing && confirmed < total && (
           <PillButton
             icon={Keyboard}
             title={t("rounds.slip.open")}
@@ -65,7 +63,7 @@ export function ResultsStatus({ round, isOpen }: Props) {
           />
         )}
       </PillBar>
-      {showsSlips && <SlipEntry round={round} autoFocus={typing} />}
+      {typing && <SlipEntry round={round} autoFocus />}
     </>
   );
 }

@@ -29,7 +29,7 @@ function warningFor(table: string, match: Match | undefined) {
 }
 
 /** Table, Enter, VP, Enter, VP, Enter. Tab works as well. */
-export function SlipEntry({ round, autoFocus }: { round: Round; autoFocus: boolean }) {
+export function SlipEntry({ round, autoFocus }: { round: Round; autoFocus?: boolean }) {
   const { form, tableInput, table, setTable, match, save, lastSaved } = useSlipForm(round);
   // The form gets no refs. It would move the focus a moment after the next key has landed, and
   // after an error it would let the next slip's numbers overwrite this one's.

@@ -1,6 +1,6 @@
 import ErrorBoundary from "react-native-error-boundary";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { BannerProvider, RootView, ThemeProvider } from "../../components";
+import { BannerHost, BannerProvider, RootView, ThemeProvider } from "../../components";
 import { DataProvider } from "../../models/DataProvider";
 import { useFreshUser } from "../../models/account";
 import { useThemePreference } from "../../models/theme";
@@ -24,7 +24,9 @@ function Content() {
     <>
       <AppOffer />
       <DemoBar>
-        <Navigator />
+        <BannerHost>
+          <Navigator />
+        </BannerHost>
       </DemoBar>
       {hasServer && (
         <>

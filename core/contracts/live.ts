@@ -74,7 +74,5 @@ const frameBodySchema = z.discriminatedUnion("type", [liveMessageSchema, control
 export type ServerFrame = z.output<typeof frameBodySchema> & z.output<typeof stampSchema>;
 
 /** Checks a frame, and strips whatever its schema does not name. */
-export const parseServerFrame = (frame: unknown): ServerFrame => ({
-  ...frameBodySchema.parse(frame),
-  ...stampSchema.parse(frame),
-});
+export const parseServerFrame = (frame: unknown): ServerFrame =>
+  Object.assign(frameBodySchema.parse(frame), stampSchema.parse(frame));

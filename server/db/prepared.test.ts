@@ -37,6 +37,10 @@ test("a prepared query is built once for each shape, and takes each call's own v
   assert.equal(builds, 3);
   const everyKey = rowsNamed("a", 100).map(({ key }) => key);
   assert.deepEqual(await usedOf(everyKey, 98), [98, 99]);
+  assert.deepEqual(await usedOf(everyKey, 99), [99]);
+  assert.equal(builds, 4);
+  const tooManyToKeep = rowsNamed("a", 20_000).map(({ key }) => key);
+  assert.deepEqual(await usedOf(tooManyToKeep, 99), [99]);
 });
 
 test("a query that would bake a value into its text fails", async () => {

@@ -6,10 +6,11 @@ import {
   type PluginTransformQueryArgs,
   type PluginTransformResultArgs,
 } from "kysely";
+import { LRUCache } from "lru-cache";
 import type { Db } from "./database";
 
-/** Longer lists come in too many lengths to keep a query for each. */
-const MOST_VALUES = 64;
+/** Of one query's kept shapes together, since lists come in many lengths. */
+const KEPT_CHARACTERS = 100_000;
 
 /** Gathers the texts and numbers, and describes what lies around them. */
 function shapeOf(input: unknown, values: unknown[]): string {
@@ -41,12 +42,13 @@ export function prepared<Input extends unknown[], Row>(
   build: (db: Db, ...input: Input) => Compilable<Row>,
 ) {
   type Filler = (values: unknown[]) => CompiledQuery<Row>;
-  const fillersByEngine = new WeakMap<object, Map<string, Filler>>();
+  const fillersByEngine = new WeakMap<object, LRUCache<string, Filler>>();
 
   function compileWithBlanks(db: Db, input: Input): Filler {
     const blanks: symbol[] = [];
     const query = build(db.withoutPlugins(), ...(withBlanks(input, blanks) as Input)).compile();
-    const places = query.parameters.map((parameter) => blanks.indexOf(parameter as symbol));
+    const placeOf = new Map<unknown, number>(blanks.map((blank, place) => [blank, place]));
+    const places = query.parameters.map((parameter) => placeOf.get(parameter) ?? -1);
     return (values) => ({
       ...query,
       parameters: places.map((place, at) => (place < 0 ? query.parameters[at] : values[place])),
@@ -56,10 +58,12 @@ export function prepared<Input extends unknown[], Row>(
   function compile(db: Db, input: Input) {
     const values: unknown[] = [];
     const shape = shapeOf(input, values);
-    if (values.length > MOST_VALUES) return build(db.withoutPlugins(), ...input).compile();
     const { adapter } = db.getExecutor();
     let fillers = fillersByEngine.get(adapter);
-    if (!fillers) fillersByEngine.set(adapter, (fillers = new Map<string, Filler>()));
+    if (!fillers) {
+      fillers = new LRUCache({ maxSize: KEPT_CHARACTERS, sizeCalculation: (_, key) => key.length });
+      fillersByEngine.set(adapter, fillers);
+    }
     let fill = fillers.get(shape);
     if (!fill) fillers.set(shape, (fill = compileWithBlanks(db, input)));
     return fill(values);

@@ -4,7 +4,7 @@ import { rmSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 import { scratchFolder } from "../testing/serverProcess";
-import { openSqlite } from "./sqlite";
+import { IN_MEMORY, openSqlite } from "./sqlite";
 
 test("a kept statement names its values rightly after its table has changed", async (t) => {
   const folder = scratchFolder();
@@ -22,4 +22,12 @@ test("a kept statement names its values rightly after its table has changed", as
   assert.deepEqual(await rows(), [{ b: "two", c: null }]);
   await sql`alter table things add column d default 4`.execute(other);
   assert.deepEqual(await rows(), [{ b: "two", c: null, d: 4 }]);
+});
+
+test("a column's name stays a name, whatever it holds", async (t) => {
+  const db = openSqlite(IN_MEMORY);
+  t.after(() => db.destroy());
+  const name = '": 0, [x]: `\\';
+  const { rows } = await sql`select 1 as ${sql.id(name)}`.execute(db);
+  assert.deepEqual(rows, [{ [name]: 1 }]);
 });

@@ -1,25 +1,30 @@
 import type Database from "better-sqlite3";
 import type { SqliteDatabase, SqliteStatement } from "kysely";
 import { LRUCache } from "lru-cache";
+import { compileFunction } from "node:vm";
 
 export type Handle = SqliteDatabase & { readonly inTransaction: boolean };
 
 const CHANGES_TABLES = /^\s*(create|alter|drop)\b/i;
 
-/** The driver makes each row's object column by column, which takes longer than most queries. */
+type RowMaker = (values: unknown[]) => unknown;
+
+/** An object literal is built ten times as fast as an object that is filled column by column. */
+function rowMaker(columns: Database.ColumnDefinition[]) {
+  const fields = columns.map(({ name }, index) => `${JSON.stringify(name)}: values[${index}]`);
+  return compileFunction(`return { ${fields.join()} };`, ["values"]) as RowMaker;
+}
+
+/** The driver takes longer to make a row's object than to run most queries. */
 function reading(statement: Database.Statement<unknown[], unknown[]>): SqliteStatement {
-  let columns: string[] = [];
-  let blank = {};
+  let made: { width: number; make: RowMaker } | undefined;
 
   function toRow(values: unknown[]) {
     // Also after another process has added a column.
-    if (values.length !== columns.length) {
-      columns = statement.columns().map(({ name }) => name);
-      blank = Object.fromEntries(columns.map((name) => [name, null]));
+    if (values.length !== made?.width) {
+      made = { width: values.length, make: rowMaker(statement.columns()) };
     }
-    const row: Record<string, unknown> = { ...blank };
-    for (let index = 0; index < values.length; index++) row[columns[index]!] = values[index];
-    return row;
+    return made.make(values);
   }
 
   statement.raw();

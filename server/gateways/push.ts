@@ -13,7 +13,7 @@ export function createLocalPush({ db, bus }: Store): PushGateway {
     // A socket's sign-in already says whose device it is.
     async registerDevice() {},
     async send(userId, type, payload) {
-      const message = { type: "notification", notification: { ...payload, type } } as const;
+      const message = { type: "notification", notification: { type, ...payload } } as const;
       const release = await bus.stage(db, [{ kind: "direct", userIds: [userId], message }]);
       release();
     },

@@ -60,3 +60,12 @@ test("broken JSON and unknown calls get typed errors, and an empty body is no fa
   assert.equal((await post(`/tournaments/${tournament.id}/registrations`)).status, 200);
   assert.equal((await organizer.call(api.getTournament, byId(tournament.id))).playerCount, 1);
 });
+
+test("replies, refusals and pages carry the security headers", async (t) => {
+  const { url } = await useServer(t);
+  for (const path of ["/api/health", "/api/me", "/nothing"]) {
+    const { headers } = await fetch(url + path);
+    assert.equal(headers.get("x-content-type-options"), "nosniff", path);
+    assert.match(headers.get("content-security-policy") ?? "", /script-src 'self'/, path);
+  }
+});

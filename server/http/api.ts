@@ -46,13 +46,15 @@ export async function serveApi(app: FastifyInstance, context: Context, routes: R
       async handler({ caller, params, query, body, ip, headers }, reply) {
         const request = { params, query, body };
         const key = headers["idempotency-key"] as string | undefined;
-        const sender = {
-          user: caller,
-          address: ip,
-          bearer: bearerOf(headers),
-          repeatKey: key || undefined,
-        };
-        const runIn = (context: Context) => run({ ...request, ...sender, context });
+        const runIn = (context: Context) =>
+          run({
+            context,
+            user: caller,
+            address: ip,
+            bearer: bearerOf(headers),
+            repeatKey: key || undefined,
+            ...request,
+          });
         const result = await (key !== undefined &&
         caller &&
         endpoint.method !== "GET" &&

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { type Clock, instantAfter } from "../context";
 import type { Db, Row } from "../db/database";
+import { prepared } from "../db/prepared";
 
 export type JobRow = Row<"jobs">;
 
@@ -8,6 +9,15 @@ export type JobRow = Row<"jobs">;
 export const HOLD_MS = 20_000;
 
 const released = { heldBy: null, heldUntil: null };
+
+const selectDueKinds = prepared((db, kinds: string[], now: string) =>
+  db
+    .selectFrom("jobs")
+    .select("kind")
+    .distinct()
+    .where("kind", "in", kinds)
+    .where("runAt", "<=", now),
+);
 
 /** One process's claims on the table. Each statement changes one row, so none can deadlock. */
 export class Holds {
@@ -17,6 +27,12 @@ export class Holds {
     private readonly db: Db,
     private readonly clock: Clock,
   ) {}
+
+  /** Most looks find nothing, and this spares them a query for each kind. */
+  async dueKinds(kinds: string[]) {
+    const rows = await selectDueKinds(this.db, kinds, this.now());
+    return rows.map(({ kind }) => kind);
+  }
 
   /** Takes the oldest due job of a kind that no process is running. */
   async take(kind: string, except: string[]): Promise<JobRow | undefined> {

@@ -124,7 +124,9 @@ export class JobRunner implements Jobs {
   }
 
   private async fillLanes() {
-    for (const lane of new Set(definedJobs().map((job) => job.lane))) {
+    const due = await this.holds.dueKinds(definedJobs().map(({ name }) => name));
+    const waiting = definedJobs().filter(({ name }) => due.includes(name));
+    for (const lane of new Set(waiting.map((job) => job.lane))) {
       // SQLite answers without a turn of the event loop, so a long queue would shut calls out.
       do await yieldToCalls();
       while (await this.startNextIn(lane));

@@ -9,14 +9,20 @@ import { DAY_MS } from "../time";
 import { transact } from "../work";
 import { BEATS_BETWEEN_CHECKS } from "./connection";
 
-/** A server whose heart beats only when the test says so. */
+/** A server whose sockets' hearts beat when the test says so. */
 async function useBeatingServer(t: TestContext) {
   const timers = t.mock.method(globalThis, "setInterval");
   const server = await useServer(t);
-  const heart = timers.mock.calls.find((call) => call.arguments[1] === limits.socketHeartbeatMs);
-  assert.ok(heart);
-  clearInterval(heart.result);
-  return { server, beat: heart.arguments[0] as () => void };
+  function beat() {
+    const hearts = timers.mock.calls.filter(
+      (call) => call.arguments[1] === limits.socketHeartbeatMs,
+    );
+    for (const heart of hearts) {
+      clearInterval(heart.result);
+      (heart.arguments[0] as () => void)();
+    }
+  }
+  return { server, beat };
 }
 
 test("a bad frame is answered with its fault, and the socket goes on", async (t) => {

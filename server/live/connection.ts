@@ -117,7 +117,7 @@ export class Connection implements Follower {
     this.subscriptions.set(keyOf(topic), subscription);
     this.hub.add(subscription);
     const { sequence } = admitted;
-    this.reply({ ...topic, type: "subscribed", sequence, serverTime: this.serverTime() });
+    this.reply({ type: "subscribed", sequence, serverTime: this.serverTime(), ...topic });
     // The hub could not yet ask this subscription about a right lost while it was being admitted.
     if (this.hub.revocations !== revocations) void subscription.recheck();
   }

@@ -45,7 +45,7 @@ export class Hub {
   private readonly byTournament = new Index();
   private readonly byUser = new Index();
   private readonly gather = gatherScores((tournamentId, message) =>
-    sendOnce(this.followersOf(tournamentId, message), { ...message, tournamentId }),
+    sendOnce(this.followersOf(tournamentId, message), { tournamentId, ...message }),
   );
 
   add(subscription: Subscription) {
@@ -71,16 +71,16 @@ export class Hub {
           const own = audience.filter(({ admitted }) =>
             insiders.userIds.includes(admitted.userId ?? ""),
           );
-          sendOnce(own, { ...insiders.message, tournamentId, sequence }, served);
+          sendOnce(own, { tournamentId, sequence, ...insiders.message }, served);
         }
-        return sendOnce(audience, { ...message, tournamentId, sequence }, served);
+        return sendOnce(audience, { tournamentId, sequence, ...message }, served);
       }
       case "direct": {
         const { tournamentId, userIds, message, wasBroadcast } = envelope;
         const audience = this.audienceAmong(userIds, tournamentId);
         const following = wasBroadcast ? audience.filter(({ topic }) => !topic.account) : [];
         const served = new Set(following.map(({ follower }) => follower));
-        return sendOnce(audience, { ...message, tournamentId }, served);
+        return sendOnce(audience, { tournamentId, ...message }, served);
       }
       case "gather":
         return this.gather(envelope.tournamentId, envelope.message);

@@ -10,7 +10,6 @@ const TRY_AGAIN_LATER = 1013;
 
 export async function serveLiveUpdates(app: FastifyInstance, context: Context) {
   const hub = new Hub();
-  const connections = new Set<Connection>();
 
   context.bus.listen((envelopes) => {
     for (const envelope of envelopes) {
@@ -23,12 +22,6 @@ export async function serveLiveUpdates(app: FastifyInstance, context: Context) {
     }
   });
 
-  const heartbeat = setInterval(
-    () => connections.forEach((connection) => connection.heartbeat()),
-    limits.socketHeartbeatMs,
-  ).unref();
-  app.addHook("onClose", async () => clearInterval(heartbeat));
-
   await app.register(websocket, {
     options: { maxPayload: limits.socketFrameBytes },
     // A broken or oversized frame is the client's fault, and must not fill the operator's log.
@@ -38,11 +31,12 @@ export async function serveLiveUpdates(app: FastifyInstance, context: Context) {
     },
   });
   app.get("/api/live", { websocket: true, schema: { hide: true } }, (socket, request) => {
-    if (connections.size >= limits.sockets) {
+    if (app.websocketServer.clients.size > limits.sockets) {
       return socket.close(TRY_AGAIN_LATER, "The server has too many sockets.");
     }
     const connection = new Connection(socket, frameWriter(socket, request.socket), context, hub);
-    connections.add(connection);
-    socket.on("close", () => connections.delete(connection));
+    // Each has its own beat, since pinging thousands at once would hold up a hall's news.
+    const heart = setInterval(() => connection.heartbeat(), limits.socketHeartbeatMs).unref();
+    socket.on("close", () => clearInterval(heart));
   });
 }

@@ -43,7 +43,7 @@ export const read = <E extends EventEndpoint>(
   async run(call: Call<E>) {
     const { db } = call.context;
     const access = await findAccess(db, subjectOf(endpoint, call), call.user, endpoint.allowed);
-    return job({ ...call, ...access, db });
+    return job({ db, ...call, ...access });
   },
 });
 

@@ -68,7 +68,8 @@ const entersAsPlayer = (place: Place, user: User | null, allowed: readonly Allow
 async function assertAllowed(
   db: Db,
   access: Access,
-  { kind, roundState }: Subject & Place,
+  { kind }: Subject,
+  { roundState }: Place,
   user: User | null,
   allowed: readonly Allowed[],
 ) {
@@ -95,7 +96,7 @@ export async function findAccess(
   const { role, ...row } = found;
   const access = { tournament: toTournamentRecord(row), role };
   if (!entersAsPlayer(place, user, allowed)) {
-    await assertAllowed(db, access, { ...subject, ...place }, user, allowed);
+    await assertAllowed(db, access, subject, place, user, allowed);
   }
   return access;
 }
@@ -120,6 +121,6 @@ export async function lockAccess(
   if (entersAsPlayer(place, user, allowed)) return { tournament, role: null };
 
   const role = (await selectRole(db, tournament.id, user))[0]?.role ?? null;
-  await assertAllowed(db, { tournament, role }, { ...subject, ...place }, user, allowed);
+  await assertAllowed(db, { tournament, role }, subject, place, user, allowed);
   return { tournament, role };
 }

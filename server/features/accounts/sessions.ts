@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from "node:crypto";
+import { hash, randomBytes } from "node:crypto";
 import type { Session, User } from "../../../core/contracts/accounts";
 import { Refusal } from "../../../core/contracts/errors";
 import { type Context, instantAfter } from "../../context";
@@ -16,7 +16,7 @@ export interface Caller extends User {
   tokenHash: string;
 }
 
-export const sha256 = (text: string) => createHash("sha256").update(text).digest("hex");
+export const sha256 = (text: string) => hash("sha256", text);
 
 export const signInRequired = () => new Refusal("unauthorized", "Sign in to continue.");
 
@@ -49,14 +49,14 @@ export async function findCaller({ db, now }: Moment, token: string): Promise<Ca
   const [found] = await selectSession(db, tokenHash);
   if (!found || found.expiresAt <= now) return undefined;
   // A guest's sign-in ends with their event, however much it is used.
-  if (found.kind === "account" && found.expiresAt < instantAfter(now, RENEW_BELOW_MS)) {
+  if (found.kind === "account" && Date.parse(found.expiresAt) - Date.parse(now) < RENEW_BELOW_MS) {
     await db
       .updateTable("sessions")
       .set({ expiresAt: instantAfter(now, SESSION_MS) })
       .where("tokenHash", "=", tokenHash)
       .execute();
   }
-  return { ...toUser(found), tokenHash };
+  return { tokenHash, ...toUser(found) };
 }
 
 export async function authenticate({ db, clock }: Context, token: string) {

@@ -22,6 +22,9 @@ const insertMentions = prepared((db, rows: Row<"notificationMentions">[]) =>
   db.insertInto("notificationMentions").values(rows),
 );
 
+/** Ids that grow with time lie together in an index, so a hall's notices rewrite few of its pages. */
+const newId = ({ now }: Work) => `${Date.parse(now).toString(36)}-${randomUUID()}`;
+
 /** Logs and pushes each notice, unless its user has switched the type off or doesn't use the app. */
 export async function notify(work: Work, type: NotificationType, notices: Notice[]) {
   const listeners = await loadListeners(
@@ -31,13 +34,13 @@ export async function notify(work: Work, type: NotificationType, notices: Notice
   );
   const wanted = notices
     .filter(({ userId }) => listeners.has(userId))
-    .map((notice) => ({ ...notice, id: randomUUID() }));
+    .map((notice) => ({ id: newId(work), ...notice }));
   if (wanted.length === 0) return;
 
   const entries = wanted.map(({ mentions, ...notice }) => ({
-    ...notice,
     type,
     createdAt: work.now,
+    ...notice,
   }));
   const mentions = wanted.flatMap(({ id, mentions }) =>
     [...new Set(mentions)].flatMap((userId) => (userId ? { notificationId: id, userId } : [])),

@@ -119,11 +119,11 @@ export async function loadEntrants(db: Db, tournamentId: string): Promise<Entran
     .orderBy("registrations.id")
     .execute();
   return rows.map(({ kind, submissionId, ...row }) => ({
+    hasList: submissionId !== null,
+    walkIn: kind === "walkIn",
     ...row,
     detachments: JSON.parse(row.detachments) as string[],
     dropped: row.dropped === 1,
     checkedIn: row.checkedIn === 1,
-    hasList: submissionId !== null,
-    walkIn: kind === "walkIn",
   }));
 }

@@ -7,7 +7,6 @@ import { noSuchPart } from "../access/subjects";
 import { loadRoundMatches } from "../matches/queries";
 
 export const toRoundSummary = (row: Row<"rounds">): RoundSummary => ({
-  ...row,
   clock:
     row.clockRemainingMs === null
       ? null
@@ -16,6 +15,7 @@ export const toRoundSummary = (row: Row<"rounds">): RoundSummary => ({
           runningSince: row.clockRunningSince,
           lengthMs: row.clockLengthMs ?? undefined,
         },
+  ...row,
 });
 
 /** Checks no right. */

@@ -18,10 +18,10 @@ const toEachSeat = (
     playersAt(match).map((userId): Notice => {
       const opponent = userId === match.playerAId ? match.nameB : match.nameA;
       return {
-        ...write(match.playerBId && `table ${match.table} against ${opponent}`),
         userId,
         mentions: playersAt(match),
         path: screenPaths.match(match.id),
+        ...write(match.playerBId && `table ${match.table} against ${opponent}`),
       };
     }),
   );

@@ -1,6 +1,8 @@
-// Plays seeded events through the API, and checks each step against a record of its own.
+// For each seed, plays an event's rounds and a crowd's entry through the API, and checks each step.
 import { Command, InvalidArgumentError } from "commander";
-import { startTestServer } from "../server/testing/testServer";
+import { type TestServer, startTestServer } from "../server/testing/testServer";
+import { gatherCrowd } from "./simulation/entry/crowd";
+import { playEntry } from "./simulation/entry/play";
 import { SimulatedEvent } from "./simulation/event";
 import { playEvent } from "./simulation/play";
 
@@ -17,20 +19,34 @@ const { events, seed: firstSeed } = new Command("npm run simulate --")
 
 const totals: Record<string, number> = {};
 
-for (let seed = firstSeed; seed < firstSeed + events; seed++) {
-  const server = await startTestServer();
-  const event = await SimulatedEvent.create(server, seed);
+interface Run {
+  server: TestServer;
+  steps: string[];
+}
+
+async function watch<Played extends Run>(
+  seed: number,
+  run: Played,
+  play: (run: Played) => Promise<void>,
+  describe: (run: Played) => unknown,
+) {
   try {
-    await playEvent(event);
+    await play(run);
   } catch (error) {
     // The seed fixes every choice but the server's own draws, so print what actually happened.
-    console.error(`Seed ${seed} failed after: ${event.steps.join(", ")}`);
-    console.error(JSON.stringify(event.record));
+    console.error(`Seed ${seed} failed after: ${run.steps.join(", ")}`);
+    console.error(JSON.stringify(await describe(run)));
     throw error;
   } finally {
-    await server.close();
+    await run.server.close();
   }
-  for (const step of event.steps) totals[step] = (totals[step] ?? 0) + 1;
+  for (const step of run.steps) totals[step] = (totals[step] ?? 0) + 1;
+}
+
+for (let seed = firstSeed; seed < firstSeed + events; seed++) {
+  const event = await SimulatedEvent.create(await startTestServer(), seed);
+  await watch(seed, event, playEvent, ({ record }) => record);
+  await watch(seed, await gatherCrowd(seed), playEntry, (crowd) => crowd.loadSeats());
 }
 
 console.table(Object.fromEntries(Object.entries(totals).sort()));

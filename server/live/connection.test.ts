@@ -56,6 +56,15 @@ test("an oversized frame or a flood of them closes the socket", async (t) => {
   assert.equal(code, 1008);
 });
 
+test("a socket past the server's limit is turned away, and the others go on", async (t) => {
+  const { sockets } = limits;
+  t.after(() => (limits.sockets = sockets));
+  limits.sockets = 1;
+  const first = await (await useServer(t)).visitor.openSocket();
+  assert.equal((await once(new WebSocket(first.socket.url), "close"))[0], 1013);
+  assert.deepEqual(await first.drain(), []);
+});
+
 test("a socket follows a limited number of topics", async (t) => {
   const organizer = await (await useServer(t)).signUp();
   const socket = await organizer.openSocket();

@@ -3,7 +3,7 @@
 // Other arguments name the files to run. --name picks tests by title, and --verbose lists each.
 import { type Plugin, build } from "esbuild";
 import { spawnSync } from "node:child_process";
-import { mkdirSync, mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync } from "node:fs";
+import { mkdirSync, mkdtempSync, readFileSync, readdirSync, rmSync } from "node:fs";
 import { join, relative, sep } from "node:path";
 import { pathToFileURL } from "node:url";
 import { parseArgs } from "node:util";
@@ -41,13 +41,20 @@ const keepOwnAddress: Plugin = {
     })),
 };
 
-/** A bundle loads in a quarter of the time of tsx, and gives its file modules of its own. */
-const bundleInto = (outdir: string) =>
-  build({
-    entryPoints: files,
-    outdir,
-    outbase: ".",
-    outExtension: { ".js": ".mjs" },
+/** Loading and warming up the server costs more than most files' tests, so several share that. */
+const FILES_PER_PROCESS = 12;
+
+/** A bundle loads in a quarter of the time of tsx. */
+async function bundleBatch(batch: string[], outfile: string) {
+  const loaders = batch
+    .map((file) => relative(".", file).replaceAll(sep, "/"))
+    .map((file) => `"${file}": () => import("./${file}")`);
+  await build({
+    stdin: {
+      contents: `import { runBatch } from "./tools/testBatch.mjs"; await runBatch({ ${loaders} });`,
+      resolveDir: ".",
+    },
+    outfile,
     bundle: true,
     packages: "external",
     platform: "node",
@@ -56,21 +63,19 @@ const bundleInto = (outdir: string) =>
     sourcesContent: false,
     plugins: [keepOwnAddress],
   });
+  return outfile;
+}
 
-/** Loading and warming up the packages costs more than most files' tests, so several share that. */
-const FILES_PER_PROCESS = 8;
-
-function writeBatches(folder: string) {
+function bundleBatches(folder: string) {
   const count = Math.ceil(files.length / FILES_PER_PROCESS);
-  return Array.from({ length: count }, (_, batch) => {
-    const suites = files
-      .filter((_, index) => index % count === batch)
-      .map((file) => relative(".", file).replaceAll(sep, "/"))
-      .map((file) => `describe("${file}", () => import("./${file.replace(/ts$/, "mjs")}"));`);
-    const path = join(folder, `batch${batch}.mjs`);
-    writeFileSync(path, ['import { describe } from "node:test";', ...suites].join("\n"));
-    return path;
-  });
+  return Promise.all(
+    Array.from({ length: count }, (_, batch) =>
+      bundleBatch(
+        files.filter((_, index) => index % count === batch),
+        join(folder, `batch${batch}.mjs`),
+      ),
+    ),
+  );
 }
 
 // From here the bundles find their packages.
@@ -78,7 +83,7 @@ mkdirSync("node_modules/.cache", { recursive: true });
 const scratch = mkdtempSync("node_modules/.cache/tests-");
 const postgres = values.postgres ? await startPostgres({ durable: false }) : undefined;
 try {
-  await bundleInto(scratch);
+  const batches = await bundleBatches(scratch);
   const options = [
     "--enable-source-maps",
     "--min-semi-space-size=32",
@@ -88,7 +93,7 @@ try {
     ...(values.name ? [`--test-name-pattern=${values.name}`] : []),
     ...(values.workers ? [`--test-concurrency=${values.workers}`] : []),
   ];
-  const { status } = spawnSync(process.execPath, [...options, ...writeBatches(scratch)], {
+  const { status } = spawnSync(process.execPath, [...options, ...batches], {
     stdio: "inherit",
     env: { ...process.env, TEST_DATABASE_URL: postgres?.url },
   });

@@ -17,7 +17,7 @@ test("by default only this computer is served, and the start says how to change 
     (await server.visitor.call(api.getHealth)).publicUrl,
     `http://localhost:${server.port}`,
   );
-  await assert.rejects(fromElsewhere(server.port), TypeError);
+  await assert.rejects(fromElsewhere(server.port), { code: "ECONNREFUSED" });
   assert.match(server.output(), /Only this computer[^]*npm run venue/);
   assert.doesNotMatch(server.output(), /On phones/);
 });

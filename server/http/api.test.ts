@@ -4,9 +4,10 @@ import { api } from "../../core/contracts/api";
 import { errorReplySchema } from "../../core/contracts/errors";
 import { routes } from "../routes";
 import { byId, eventWithPlayers, tournamentBody } from "../testing/events";
+import type { Reply } from "../testing/exchange";
 import { useServer } from "../testing/useServer";
 
-const refusalOf = async (response: Response) => ({
+const refusalOf = async (response: Reply) => ({
   status: response.status,
   ...errorReplySchema.parse(await response.json()).error,
 });

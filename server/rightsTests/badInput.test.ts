@@ -3,6 +3,7 @@ import { test } from "node:test";
 import type { Endpoint } from "../../core/contracts/endpoint";
 import { errorReplySchema } from "../../core/contracts/errors";
 import { seededDraw, shuffled } from "../../core/pairing/testing/random";
+import type { Reply } from "../testing/exchange";
 import { type Path, odditiesOf, withField } from "./oddities";
 import { useScenes } from "./scene";
 import { calls, make } from "./table";
@@ -47,7 +48,7 @@ function odditiesFor(endpoint: Endpoint, valid: Partial<Record<Part, unknown>>) 
   return [...malformed.slice(0, MALFORMED_PER_CALL), ...all.filter((each) => !each.malformed)];
 }
 
-async function assertAnswered(response: Response, { part, path, value, malformed }: Oddity) {
+async function assertAnswered(response: Reply, { part, path, value, malformed }: Oddity) {
   const text = await response.text();
   const story = `${[part, ...path].join(".")} = ${JSON.stringify(value)?.slice(0, 60)}: ${text.slice(0, 200)}`;
   assert.ok(response.status < 500, story);

@@ -1,32 +1,14 @@
 import { randomBytes, randomUUID } from "node:crypto";
-import { untyped } from "../db/copy";
 import type { Db } from "../db/database";
 import { sha256 } from "../features/accounts/sessions";
+import { readRows } from "../testing/rows";
 import { tableNames } from "../testing/testStore";
-
-type Rows = [table: string, rows: Record<string, unknown>[]][];
-
-export async function readRows(db: Db, tables: string[]) {
-  const all: Rows = [];
-  for (const table of tables) {
-    all.push([table, await untyped(db).selectFrom(table).selectAll().execute()]);
-  }
-  return all;
-}
 
 /** On a new server, all but those which describe the installation. */
 export async function emptyTablesOf(db: Db) {
   const all = await readRows(db, await tableNames());
   return all.filter(([, rows]) => rows.length === 0).map(([table]) => table);
 }
-
-export const replaceRows = (db: Db, all: Rows) =>
-  db.transaction().execute(async (transaction) => {
-    for (const [table] of all.toReversed()) await untyped(transaction).deleteFrom(table).execute();
-    for (const [table, rows] of all) {
-      if (rows.length > 0) await untyped(transaction).insertInto(table).values(rows).execute();
-    }
-  });
 
 const UUID = "[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}";
 

@@ -3,18 +3,16 @@ import { api } from "../../core/contracts/api";
 import type { ArmyList } from "../../core/contracts/lists";
 import type { StaffRole } from "../../core/contracts/staff";
 import type { TournamentChange } from "../../core/contracts/tournaments";
-import { openSession } from "../features/accounts/sessions";
-import { updateProfile } from "../features/accounts/users";
 import type { Client } from "../testing/client";
 import { Person } from "../testing/client";
 import { byId, tournamentBody } from "../testing/events";
 import { listBody } from "../testing/lists";
 import { finishRound, generateNextRound, publishSeating } from "../testing/rounds";
+import { readRows, replaceRows } from "../testing/rows";
 import type { TestServer } from "../testing/testServer";
 import { useServer } from "../testing/useServer";
-import { transact } from "../work";
 import type { Access, Role } from "./roles";
-import { emptyTablesOf, readRows, replaceRows, withNewIds } from "./rows";
+import { emptyTablesOf, withNewIds } from "./rows";
 
 /** An event's life, in order. */
 export const stages = [
@@ -179,20 +177,14 @@ const steps: Record<Stage, (scene: Scene) => Promise<unknown>> = {
   },
 };
 
-/** Signs in without the mailed code, which would be most of a scene's cost. */
-const signUpCast = ({ context, url }: TestServer) =>
-  transact(context, async (work) => {
-    const cast: Partial<Cast> = {};
-    for (const displayName of names) {
-      const { token, user } = await openSession(
-        work,
-        `the.${displayName.toLowerCase()}@example.com`,
-      );
-      const named = await updateProfile(work.db, user, { displayName });
-      cast[displayName] = new Person(url, { token, user: named });
-    }
-    return cast as Cast;
-  });
+async function signUpCast(server: TestServer) {
+  const cast: Partial<Cast> = {};
+  for (const displayName of names) {
+    const email = `the.${displayName.toLowerCase()}@example.com`;
+    cast[displayName] = await server.openAccount(email, { displayName });
+  }
+  return cast as Cast;
+}
 
 /** The scene as it stands now, to be set again in place of whatever came after it. */
 async function keep({ server, access, cast, ...subjects }: Scene, tables: string[]) {

@@ -8,6 +8,7 @@ import {
   fillPath,
 } from "../../core/contracts/endpoint";
 import { type ErrorCode, Refusal, errorReplySchema } from "../../core/contracts/errors";
+import { exchange } from "./exchange";
 import { TestSocket } from "./socket";
 
 interface LooseRequest {
@@ -29,14 +30,11 @@ export class Client {
     for (const [name, value] of Object.entries(query ?? {})) {
       if (value !== undefined) url.searchParams.set(name, String(value));
     }
-    return fetch(url, {
-      method: endpoint.method,
-      headers: {
-        ...(this.token && { authorization: `Bearer ${this.token}` }),
-        ...(body !== undefined && { "content-type": "application/json" }),
-      },
-      body: JSON.stringify(body),
-    });
+    const headers = {
+      ...(this.token && { authorization: `Bearer ${this.token}` }),
+      ...(body !== undefined && { "content-type": "application/json" }),
+    };
+    return exchange(url, { method: endpoint.method, headers }, JSON.stringify(body));
   }
 
   /** Returns the reply, or throws the server's `Refusal`. */

@@ -9,7 +9,7 @@ import { Client, signUpThrough } from "./client";
 
 const inProject = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
-/** Bundled, the command starts several times faster than through tsx. Here it finds its packages. */
+/** Bundled with its packages, the command starts in half the time. Here it finds the rest. */
 const bundle = inProject(`node_modules/.cache/test-command-${crypto.randomUUID()}.mjs`);
 
 function bundleSource() {
@@ -18,7 +18,9 @@ function bundleSource() {
     entryPoints,
     outfile: bundle,
     bundle: true,
-    packages: "external",
+    // These two look for files beside their own.
+    external: ["better-sqlite3", "@fastify/swagger-ui"],
+    banner: { js: `const require = (await import("node:module")).createRequire(import.meta.url);` },
     platform: "node",
     format: "esm",
   });

@@ -1,8 +1,12 @@
+import { api } from "../../core/contracts/api";
 import { type AppOptions, buildApp } from "../app";
 import { type StoreLocation, openStore } from "../db/store";
+import { openSession } from "../features/accounts/sessions";
+import { type ProfileChange, updateProfile } from "../features/accounts/users";
 import type { Mail } from "../gateways/mail";
-import { Client, signUpThrough } from "./client";
-import { freshLocation } from "./testStore";
+import { transact } from "../work";
+import { Client, Person } from "./client";
+import { freshStore } from "./testStore";
 
 interface TestServerOptions extends Partial<Omit<AppOptions, "store">> {
   location?: StoreLocation;
@@ -17,7 +21,7 @@ export async function startTestServer({
   host = "127.0.0.1",
   ...overrides
 }: TestServerOptions = {}) {
-  const store = await openStore(location ?? (await freshLocation()));
+  const store = await (location ? openStore(location) : freshStore());
   const mailbox: Mail[] = [];
   let clockOffsetMs = 0;
   let people = 0;
@@ -53,6 +57,14 @@ export async function startTestServer({
       ?.summary.split(" ")
       .at(-1) ?? "";
 
+  const openAccount = (email: string, profile: ProfileChange) =>
+    transact(running.context, async (work) => {
+      const { token, user } = await openSession(work, email);
+      const change = api.updateMe.body.parse(profile);
+      const named = api.updateMe.reply.parse(await updateProfile(work.db, user, change));
+      return new Person(url, { token, user: named });
+    });
+
   return {
     url,
     visitor,
@@ -70,12 +82,10 @@ export async function startTestServer({
         await jobs.runDue();
       } while (followUps.size > 0);
     },
-    /** A new account, signed in through the mailed code. */
+    /** A new account, signed in. The way through the mailed code would be a third of a test. */
     signUp: (displayName = `Player ${people + 1}`, nationality = "GB") =>
-      signUpThrough(visitor, `person${++people}@example.com`, codeFor, {
-        displayName,
-        nationality,
-      }),
+      openAccount(`person${++people}@example.com`, { displayName, nationality }),
+    openAccount,
     /** Goes down and keeps the data, until `resume`. */
     stop,
     async resume() {

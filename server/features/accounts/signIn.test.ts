@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { api } from "../../../core/contracts/api";
 import { terminalMailer } from "../../gateways/mail";
-import { Client, assertRefused } from "../../testing/client";
+import { Client, assertRefused, signUpThrough } from "../../testing/client";
 import { dumpOf } from "../../testing/dump";
 import type { TestServer } from "../../testing/testServer";
 import { useServer } from "../../testing/useServer";
@@ -143,7 +143,12 @@ test("neither codes nor tokens are stored as they are sent", async (t) => {
 
 test("256 people behind one address all sign in", async (t) => {
   const server = await useServer(t);
-  const hall = await Promise.all(Array.from({ length: 256 }, () => server.signUp()));
+  const profile = { displayName: "Player", nationality: "GB" };
+  const hall = await Promise.all(
+    Array.from({ length: 256 }, (_, index) =>
+      signUpThrough(server.visitor, `player${index}@example.com`, server.codeFor, profile),
+    ),
+  );
   assert.equal(new Set(hall.map(({ id }) => id)).size, 256);
 });
 

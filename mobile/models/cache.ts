@@ -5,12 +5,21 @@ import { useConnection } from "../utils/socket";
 
 const RETRY_MS = 4000;
 
+/** Another reader, such as the screen underneath, already has the socket keep this reply fresh. */
+const isKeptFresh = (query: Query) =>
+  useConnection.getState() === "live" &&
+  scopeOfQuery(query) !== undefined &&
+  !query.state.isInvalidated &&
+  !query.state.error &&
+  query.observers.filter(({ options }) => options.enabled && !options.staleTime).length > 1;
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       // A call is always tried, so that it fails at once with "You're offline." and never hangs.
       networkMode: "always",
       refetchOnReconnect: true,
+      refetchOnMount: (query) => !isKeptFresh(query),
       retry: (failures, error) => failures < 1 && error instanceof Unreachable && !error.timedOut,
       // Without a socket there is no need: its return fetches everything.
       refetchInterval: ({ state: { error } }) =>

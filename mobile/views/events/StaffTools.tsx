@@ -90,6 +90,10 @@ export function StaffTools({ tournament }: { tournament: Tournament }) {
     useApi(api.listJoinRequests, byId(id), { enabled: may(tournament, "requests") }).data?.items ??
     [];
   const lists = useReviewQueue(id).data ?? [];
+  // Loaded ahead, so that Round control opens whole, and no notice moves its tools under a thumb.
+  const ahead = { enabled: !isOver({ state }), notifyOnChangeProps: [] };
+  useApi(api.getRoster, byId(id), ahead);
+  useApi(api.listJudgeCalls, byId(id), { ...ahead, enabled: state === "running" });
   const waiting: Partial<Record<Tool, number>> = {
     requests: requests.filter(({ rejected, waitlisted }) => !rejected && !waitlisted).length,
     review: lists.filter(({ registration }) => awaitsStaff(registration)).length,

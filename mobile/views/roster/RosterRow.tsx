@@ -3,6 +3,7 @@ import QrCode from "lucide-react-native/icons/qr-code";
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check-big";
 import StickyNote from "lucide-react-native/icons/sticky-note";
+import { memo } from "react";
 import type { RosterPlayer } from "../../../core/contracts/roster";
 import { Badge, IconButton, ListRow, type RowFrameProps, describeEntrant } from "../../components";
 import { t } from "../../i18n";
@@ -13,11 +14,18 @@ interface Props extends RowFrameProps {
   player: RosterPlayer;
   hasNamesake: boolean;
   takesCheckIn: boolean;
-  onPress: () => void;
-  onShowPass: () => void;
+  onOpen: (playerId: string) => void;
+  onShowPass: (playerId: string) => void;
 }
 
-export function RosterRow({ player, hasNamesake, takesCheckIn, onShowPass, ...row }: Props) {
+export const RosterRow = memo(function RosterRow({
+  player,
+  hasNamesake,
+  takesCheckIn,
+  onOpen,
+  onShowPass,
+  ...row
+}: Props) {
   const {
     displayName,
     dropped,
@@ -31,6 +39,7 @@ export function RosterRow({ player, hasNamesake, takesCheckIn, onShowPass, ...ro
   return (
     <ListRow
       {...row}
+      onPress={() => onOpen(player.playerId)}
       actions={
         <>
           {walkIn && (
@@ -38,7 +47,7 @@ export function RosterRow({ player, hasNamesake, takesCheckIn, onShowPass, ...ro
               icon={QrCode}
               tone="accent"
               label={t("door.pass.of", { name: displayName })}
-              onPress={onShowPass}
+              onPress={() => onShowPass(player.playerId)}
             />
           )}
           {takesCheckIn && !dropped && (
@@ -79,4 +88,4 @@ export function RosterRow({ player, hasNamesake, takesCheckIn, onShowPass, ...ro
       {checkIn.error && <ActionError error={checkIn.error} />}
     </ListRow>
   );
-}
+});

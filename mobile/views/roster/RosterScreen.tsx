@@ -135,8 +135,8 @@ function Roster({ tournament }: { tournament: Tournament }) {
                 mine={player.playerId === user?.id}
                 hasNamesake={namesakes.has(player.registrationId)}
                 takesCheckIn={!isOver(tournament)}
-                onPress={() => setOpenId(player.playerId)}
-                onShowPass={() => setPassId(player.playerId)}
+                onOpen={setOpenId}
+                onShowPass={setPassId}
               />
             )}
           />

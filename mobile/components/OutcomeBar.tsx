@@ -3,6 +3,8 @@ import { t } from "../i18n";
 import { ProgressBar } from "./ProgressBar";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
+import { styleWith } from "./styleWith";
+import { space } from "./theme";
 
 /** Wins, losses and draws as one bar, with the same in figures under it. */
 export function OutcomeBar({ performance }: { performance: Performance }) {
@@ -18,7 +20,7 @@ export function OutcomeBar({ performance }: { performance: Performance }) {
           { value: draws, tone: "neutral" },
         ]}
       />
-      <Row gap="small" justify="space-between">
+      <Row wrap justify="space-between" style={styleWith("columnGap", space.small)}>
         <Text variant="caption" quiet tabular>
           {t("stats.counts", { wins, losses, draws })}
         </Text>

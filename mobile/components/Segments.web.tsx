@@ -3,7 +3,7 @@ import { Row } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import type { SegmentsProps } from "./choice";
-import { radius, space, useTheme } from "./theme";
+import { radius, useTheme } from "./theme";
 
 /** The library's control doesn't tell a browser which segment is chosen. */
 export function Segments<Value>({ label, options, value, onChange, style }: SegmentsProps<Value>) {
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     flex: 1,
     // A word is never broken: its segment takes room from the others.
     minWidth: "auto",
-    paddingHorizontal: space.tiny,
+    paddingHorizontal: 1,
     borderWidth: 3,
     borderRadius: radius.medium + 1,
   },

@@ -10,6 +10,7 @@ import {
   RoundProgress,
   Row,
   space,
+  useIsCramped,
   useStartNote,
 } from "../../components";
 import { t } from "../../i18n";
@@ -40,6 +41,7 @@ export function BoardPanel({ tournament, round, beside }: Props) {
   const Frame = beside ? Column : Row;
   const start = useStartNote(round, tournament);
   const isLow = useWindowDimensions().height < LOW_SCREEN;
+  const clockScale = (useIsCramped() || isLow ? 1 : 1.45) * scale;
   // Beside the pages, the code fits into the height that the rest leaves.
   const [room, setRoom] = useState(0);
   const padding = (isLow ? space.small : space.medium) * scale;
@@ -61,7 +63,7 @@ export function BoardPanel({ tournament, round, beside }: Props) {
                 {start}
               </BoardText>
             )}
-            {round.clock && <ClockFace clock={round.clock} scale={(isLow ? 1 : 1.45) * scale} />}
+            {round.clock && <ClockFace clock={round.clock} scale={clockScale} />}
             <RoundProgress matches={round.matches} scale={scale} />
           </>
         )}

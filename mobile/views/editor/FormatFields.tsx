@@ -17,6 +17,7 @@ import {
   Segments,
   SwitchRow,
   Text,
+  useIsCramped,
 } from "../../components";
 import { t } from "../../i18n";
 import { FormField } from "../shared/FormField";
@@ -34,6 +35,7 @@ export function FormatFields({ form: { control, setValue } }: { form: SettingsFo
   // Custom stays open while its measures happen to equal a preset's.
   const [isCustom, setCustom] = useState(preset === "custom");
   const chosen = isCustom ? "custom" : preset;
+  const isCramped = useIsCramped();
   const isScaleValid = battleScaleSchema.safeParse(battleScale).success;
 
   function choose(choice: (typeof choices)[number]) {
@@ -72,14 +74,14 @@ export function FormatFields({ form: { control, setValue } }: { form: SettingsFo
         )}
         {(ranking.includes("battlePoints") || !isScaleValid) && (
           <Column gap="tiny">
-            <Row gap="small" align="flex-start">
+            <Row wrap gap="small" align="flex-start">
               {battleScaleSchema.keyof().options.map((name) => (
                 <FormField key={name} control={control} name={`battleScale.${name}`}>
                   {(field) => (
                     <NumberField
                       {...field}
                       label={t(`formats.scale.${name}`)}
-                      style={styles.share}
+                      style={isCramped ? styles.whole : styles.share}
                     />
                   )}
                 </FormField>
@@ -109,4 +111,4 @@ export function FormatFields({ form: { control, setValue } }: { form: SettingsFo
   );
 }
 
-const styles = StyleSheet.create({ share: { flex: 1 } });
+const styles = StyleSheet.create({ share: { flex: 1 }, whole: { width: "100%" } });

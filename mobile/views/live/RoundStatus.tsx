@@ -8,6 +8,7 @@ import {
   Row,
   Text,
   space,
+  useIsCramped,
   useStartNote,
 } from "../../components";
 import { ClockControls } from "./ClockControls";
@@ -21,15 +22,16 @@ interface Props {
 /** How the open round stands: its clock or its start time, and its progress. */
 export function RoundStatus({ round, event, isStaff }: Props) {
   const start = useStartNote(round, event);
+  const isCramped = useIsCramped();
   const standing = (
-    <Row gap="large" style={!isStaff && styles.bare}>
+    <Row wrap={isCramped} gap={isCramped ? "tiny" : "large"} style={!isStaff && styles.bare}>
       {!!start && (
         <Text variant="heading" tone="accent">
           {start}
         </Text>
       )}
       {!isStaff && round.clock && <ClockFace clock={round.clock} scale={0.8} />}
-      <RoundProgress matches={round.matches} style={styles.progress} />
+      <RoundProgress matches={round.matches} style={isCramped ? styles.below : styles.progress} />
     </Row>
   );
   if (!isStaff) return standing;
@@ -44,4 +46,5 @@ export function RoundStatus({ round, event, isStaff }: Props) {
 const styles = StyleSheet.create({
   bare: { paddingHorizontal: space.tiny },
   progress: { flex: 1 },
+  below: { width: "100%" },
 });

@@ -14,7 +14,15 @@ import Undo from "lucide-react-native/icons/undo-2";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { Notification, NotificationType } from "../../../core/contracts/notifications";
-import { Emblem, type Glyph, ListRow, type ListRowProps, Text, type Tone } from "../../components";
+import {
+  Emblem,
+  type Glyph,
+  ListRow,
+  type ListRowProps,
+  Text,
+  type Tone,
+  useIsCramped,
+} from "../../components";
 
 /** Attention marks the types that call for something to be done. */
 const marks: Record<NotificationType, { icon: Glyph; tone: Tone }> = {
@@ -41,12 +49,13 @@ interface Props extends Pick<ListRowProps, "first" | "last" | "style" | "onPress
 
 export function NotificationRow({ notification, ...row }: Props) {
   const { type, title, body, createdAt } = notification;
+  const isCramped = useIsCramped();
   return (
     <ListRow
       {...row}
       title={title}
       subtitle={body}
-      leading={<Emblem {...marks[type]} size={40} />}
+      leading={!isCramped && <Emblem {...marks[type]} size={40} />}
       trailing={
         <Text variant="caption" quiet tabular>
           {dayjs(createdAt).format("HH:mm")}

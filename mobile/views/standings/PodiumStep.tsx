@@ -3,7 +3,16 @@ import { StyleSheet } from "react-native";
 import type { Measure } from "../../../core/contracts/formats";
 import type { Standing } from "../../../core/contracts/standings";
 import { formatRecord, leadingFigure } from "../../../core/standings/figures";
-import { Column, Icon, Text, groupScore, radius, space, useTheme } from "../../components";
+import {
+  Column,
+  Icon,
+  Text,
+  groupScore,
+  radius,
+  space,
+  useIsCramped,
+  useTheme,
+} from "../../components";
 import { t } from "../../i18n";
 
 const TALLEST = 104;
@@ -12,6 +21,7 @@ const STEP = 18;
 /** Players who share a rank stand equally high. */
 export function PodiumStep({ standing, ranking }: { standing: Standing; ranking: Measure[] }) {
   const { colors, tones } = useTheme();
+  const isCramped = useIsCramped();
   const { rank, displayName: name, faction } = standing;
   const won = rank === 1;
   const figure = leadingFigure(standing, ranking);
@@ -44,7 +54,7 @@ export function PodiumStep({ standing, ranking }: { standing: Standing; ranking:
           {rank}
         </Text>
         <Text variant="caption" quiet center tabular>
-          {figure} {unit} · {formatRecord(standing)}
+          {[`${figure} ${unit}`, formatRecord(standing)].join(isCramped ? "\n" : " · ")}
         </Text>
       </Column>
     </Column>

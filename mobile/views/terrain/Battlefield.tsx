@@ -54,7 +54,7 @@ export function Battlefield({ tournamentId, table = null, onEdit }: Props) {
             </Text>
           )}
           <BattlefieldMap pieces={pieces} measured={chosen} onPress={choose} />
-          <Row gap="small" justify="space-between">
+          <Row wrap gap="small" justify="space-between">
             <Text variant="caption" quiet>
               {t(pieces.length > 0 ? "terrain.hint" : "terrain.empty")}
             </Text>

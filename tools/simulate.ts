@@ -2,7 +2,7 @@
 import { Command, InvalidArgumentError } from "commander";
 import { type TestServer, startTestServer } from "../server/testing/testServer";
 import { gatherCrowd } from "./simulation/entry/crowd";
-import { playEntry } from "./simulation/entry/play";
+import { checkCommonMovesWorked, playEntry } from "./simulation/entry/play";
 import { SimulatedEvent } from "./simulation/event";
 import { playEvent } from "./simulation/play";
 
@@ -50,4 +50,5 @@ for (let seed = firstSeed; seed < firstSeed + events; seed++) {
 }
 
 console.table(Object.fromEntries(Object.entries(totals).sort()));
+checkCommonMovesWorked(totals, events);
 console.log(`${events} events played, and every check held.`);

@@ -43,6 +43,7 @@ const keepOwnAddress: Plugin = {
 
 /** Loading and warming up the server costs more than most files' tests, so several share that. */
 const FILES_PER_PROCESS = 12;
+const BATCH_TIMEOUT_MS = 30 * 60_000;
 
 /** A bundle loads in a quarter of the time of tsx. */
 async function bundleBatch(batch: string[], outfile: string) {
@@ -89,6 +90,7 @@ try {
     "--min-semi-space-size=32",
     "--single-threaded-gc",
     "--test",
+    `--test-timeout=${BATCH_TIMEOUT_MS}`,
     `--test-reporter=${values.verbose ? "spec" : "./tools/testReporter.mjs"}`,
     ...(values.name ? [`--test-name-pattern=${values.name}`] : []),
     ...(values.workers ? [`--test-concurrency=${values.workers}`] : []),

@@ -1,6 +1,6 @@
 // Runs several test files in one process, each as a suite.
 import { createHook } from "node:async_hooks";
-import { describe, test } from "node:test";
+import { describe } from "node:test";
 
 /**
  * Node's runner follows every promise with a hook, which takes a quarter of a server test's time. It
@@ -18,6 +18,12 @@ function catchPromiseHook() {
   });
 }
 
+/** Without the hook, the runner would leave the test at fault waiting for ever. */
+function giveUp(error) {
+  console.error("An uncaught error ended this batch of tests:", error);
+  process.exit(1);
+}
+
 /** `loaders` has a function for each file's name, which imports it. */
 export async function runBatch(loaders) {
   const hook = catchPromiseHook();
@@ -26,7 +32,5 @@ export async function runBatch(loaders) {
   );
   await Promise.all(loading);
   (await hook).disable();
-  // The runner can no longer tell whose an error is, but its stack can.
-  const blame = (error) => void test("an uncaught error", () => Promise.reject(error));
-  process.on("uncaughtException", blame).on("unhandledRejection", blame);
+  process.on("uncaughtException", giveUp).on("unhandledRejection", giveUp);
 }

@@ -6,14 +6,7 @@ export type Space = keyof typeof space;
 
 export const radius = { small: 4, medium: 8, large: 16, pill: 999 } as const;
 
-export const size = {
-  touch: 44,
-  row: 64,
-  header: 64,
-  floating: 56,
-  column: 648,
-  aside: 440,
-} as const;
+export const size = { touch: 44, row: 64, floating: 56, column: 648 } as const;
 
 export const typeScale = {
   caption: { fontSize: 12, lineHeight: 16 },

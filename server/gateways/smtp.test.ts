@@ -42,7 +42,7 @@ test("STARTTLS needs a certificate that holds, and then carries the password", a
   assert.equal(smtp.received.length, 2);
 });
 
-test("a server that takes two connections gets all of a burst, over those two", async (t) => {
+test("a server that takes two connections gets all of a burst, and is asked for few more", async (t) => {
   const smtp = await useSmtpServer(t, { maxClients: 2 });
   const mailer = createSmtpMailer(smtp.url, from);
   await Promise.all(Array.from({ length: 40 }, () => mailer.send(mail)));

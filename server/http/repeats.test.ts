@@ -1,30 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { api } from "../../core/contracts/api";
-import { type Endpoint, type RequestOf, fillPath } from "../../core/contracts/endpoint";
-import { type Person, assertRefused } from "../testing/client";
+import { assertRefused } from "../testing/client";
 import { byId, eventWithPlayers } from "../testing/events";
 import { matchAtTableOne } from "../testing/matches";
 import { useServer } from "../testing/useServer";
-
-async function keyed<E extends Endpoint>(
-  person: Person,
-  key: string,
-  endpoint: E,
-  request: RequestOf<E>,
-) {
-  const { params, body = {} } = request as { params?: Record<string, string>; body?: object };
-  const response = await fetch(`${person.baseUrl}/api${fillPath(endpoint.path, params)}`, {
-    method: endpoint.method,
-    headers: {
-      authorization: `Bearer ${person.token}`,
-      "content-type": "application/json",
-      "idempotency-key": key,
-    },
-    body: JSON.stringify(body),
-  });
-  return { status: response.status, text: await response.text() };
-}
 
 const piece = { shape: "rect", x: 1, y: 1, width: 4, depth: 4 } as const;
 
@@ -33,7 +13,7 @@ test("a write with a key acts once, however often and however fast it is repeate
   const count = async () =>
     (await organizer.call(api.listTerrain, byId(tournament.id))).items.length;
   const add = (key: string) =>
-    keyed(organizer, key, api.addTerrainPiece, { ...byId(tournament.id), body: piece });
+    organizer.callWithKey(key, api.addTerrainPiece, { ...byId(tournament.id), body: piece });
   const before = await count();
 
   const [first, ...twins] = await Promise.all([add("one"), add("one"), add("one"), add("one")]);
@@ -47,25 +27,28 @@ test("a write with a key acts once, however often and however fast it is repeate
 test("a repeat is answered like its original, after several steps or with no reply", async (t) => {
   const { organizer, tournament } = await eventWithPlayers(await useServer(t), 4);
   const pair = () =>
-    keyed(organizer, "pair", api.pairNextRound, { ...byId(tournament.id), body: {} });
+    organizer.callWithKey("pair", api.pairNextRound, { ...byId(tournament.id), body: {} });
   const paired = await pair();
   assert.deepEqual(await pair(), paired);
 
   const params = { id: tournament.id, roundId: JSON.parse(paired.text).round.id as string };
-  const discard = () => keyed(organizer, "discard", api.takeBackRound, { params });
+  const discard = () => organizer.callWithKey("discard", api.takeBackRound, { params });
   assert.deepEqual([(await discard()).status, (await discard()).status], [204, 204]);
 });
 
 test("a key belongs to one account and one call, and a refusal doesn't use it up", async (t) => {
   const { organizer, ana, round, match } = await matchAtTableOne(await useServer(t));
   const extend = (minutes: number) =>
-    keyed(organizer, "key", api.extendClock, { ...byId(round.id), body: { minutes } });
+    organizer.callWithKey("key", api.extendClock, { ...byId(round.id), body: { minutes } });
   assert.equal((await extend(5)).status, 409);
   await organizer.call(api.startClock, { ...byId(round.id), body: {} });
   assert.equal((await extend(5)).status, 200);
   assert.match((await extend(10)).text, /used for a different call/);
-  assert.match((await keyed(ana, "key", api.startMatch, byId(match.id))).text, /inPlay/);
-  assert.equal((await keyed(ana, "k".repeat(256), api.startMatch, byId(match.id))).status, 400);
+  assert.match((await ana.callWithKey("key", api.startMatch, byId(match.id))).text, /inPlay/);
+  assert.equal(
+    (await ana.callWithKey("k".repeat(256), api.startMatch, byId(match.id))).status,
+    400,
+  );
 });
 
 test("an edit never replaces a value that its sender didn't see", async (t) => {

@@ -4,7 +4,7 @@ import { type TestContext, test } from "node:test";
 import WebSocket from "ws";
 import { limits } from "../limits";
 import { publishEvent } from "../testing/events";
-import { useServer } from "../testing/useServer";
+import { lower, useServer } from "../testing/useServer";
 import { DAY_MS } from "../time";
 import { transact } from "../work";
 import { BEATS_BETWEEN_CHECKS } from "./connection";
@@ -57,12 +57,25 @@ test("an oversized frame or a flood of them closes the socket", async (t) => {
 });
 
 test("a socket past the server's limit is turned away, and the others go on", async (t) => {
-  const { sockets } = limits;
-  t.after(() => (limits.sockets = sockets));
-  limits.sockets = 1;
+  lower(t, limits, { sockets: 1 });
   const first = await (await useServer(t)).visitor.openSocket();
   assert.equal((await once(new WebSocket(first.socket.url), "close"))[0], 1013);
   assert.deepEqual(await first.drain(), []);
+});
+
+test("a socket that was turned away and never answers takes no place", async (t) => {
+  lower(t, limits, { sockets: 1 });
+  const { visitor } = await useServer(t);
+  const { socket: first } = await visitor.openSocket();
+  const silent = new WebSocket(first.url).on("open", () => silent.pause());
+  await once(silent, "open");
+  first.close();
+  await once(first, "close");
+  try {
+    assert.deepEqual(await (await visitor.openSocket()).drain(), []);
+  } finally {
+    silent.terminate();
+  }
 });
 
 test("a socket follows a limited number of topics", async (t) => {

@@ -10,6 +10,7 @@ const TRY_AGAIN_LATER = 1013;
 
 export async function serveLiveUpdates(app: FastifyInstance, context: Context) {
   const hub = new Hub();
+  let sockets = 0;
 
   context.bus.listen((envelopes) => {
     for (const envelope of envelopes) {
@@ -31,12 +32,16 @@ export async function serveLiveUpdates(app: FastifyInstance, context: Context) {
     },
   });
   app.get("/api/live", { websocket: true, schema: { hide: true } }, (socket, request) => {
-    if (app.websocketServer.clients.size > limits.sockets) {
+    if (sockets >= limits.sockets) {
       return socket.close(TRY_AGAIN_LATER, "The server has too many sockets.");
     }
+    sockets += 1;
     const connection = new Connection(socket, frameWriter(socket, request.socket), context, hub);
     // Each has its own beat, since pinging thousands at once would hold up a hall's news.
     const heart = setInterval(() => connection.heartbeat(), limits.socketHeartbeatMs).unref();
-    socket.on("close", () => clearInterval(heart));
+    socket.on("close", () => {
+      sockets -= 1;
+      clearInterval(heart);
+    });
   });
 }

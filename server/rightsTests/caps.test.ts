@@ -1,7 +1,7 @@
-import type { Kysely } from "kysely";
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { api } from "../../core/contracts/api";
+import { untyped } from "../db/copy";
 import type { Db, Row, Tables } from "../db/database";
 import { assertRefused } from "../testing/client";
 import { byId, eventWithPlayers, tournamentBody } from "../testing/events";
@@ -15,7 +15,7 @@ async function multiply<Table extends keyof Tables>(
   count: number,
   vary: (index: number) => Partial<Row<Table>>,
 ) {
-  const any = db as unknown as Kysely<Record<string, object>>;
+  const any = untyped(db);
   const row = await any.selectFrom<string>(table).selectAll().executeTakeFirstOrThrow();
   const copies = Array.from({ length: count }, (_, index) => ({
     ...row,

@@ -2,23 +2,16 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { request } from "node:http";
 import { json } from "node:stream/consumers";
-import { type TestContext, test } from "node:test";
+import { test } from "node:test";
 import { api } from "../../core/contracts/api";
 import { errorReplySchema } from "../../core/contracts/errors";
 import { limits } from "../limits";
 import { Client } from "../testing/client";
 import type { Reply } from "../testing/exchange";
 import { listBody } from "../testing/lists";
-import { useServer } from "../testing/useServer";
+import { lower, useServer } from "../testing/useServer";
 import { useScenes } from "./scene";
 import { calls } from "./table";
-
-/** Call before the server starts. */
-function lower(t: TestContext, lowered: Partial<typeof limits>) {
-  const stated = { ...limits };
-  Object.assign(limits, lowered);
-  t.after(() => void Object.assign(limits, stated));
-}
 
 /** Calls until the first refusal for rate, checks it, and returns how many calls came before. */
 async function flood(send: () => Promise<Reply>) {
@@ -60,7 +53,7 @@ test("a huge array is refused by its length, without a look at its items", async
 });
 
 test("an account at its limit takes nothing from others at the same address", async (t) => {
-  lower(t, { requestsPerAccountPerMinute: 20, requestsPerAddressPerMinute: 30 });
+  lower(t, limits, { requestsPerAccountPerMinute: 20, requestsPerAddressPerMinute: 30 });
   const server = await useServer(t);
   const [greedy, neighbour] = [await server.signUp(), await server.signUp()];
   assert.equal(await flood(() => greedy.send(api.getMe)), 20);
@@ -70,7 +63,7 @@ test("an account at its limit takes nothing from others at the same address", as
 });
 
 test("visitors and wrong tokens count for their address, and shut no player out", async (t) => {
-  lower(t, { requestsPerAddressPerMinute: 30 });
+  lower(t, limits, { requestsPerAddressPerMinute: 30 });
   const server = await useServer(t);
   const player = await server.signUp();
   const guesser = new Client(server.url, "guessed");
@@ -91,7 +84,7 @@ test("an allowance that is used up says when it comes back", async (t) => {
 });
 
 test("a forwarded address counts only behind a trusted proxy", async (t) => {
-  lower(t, { requestsPerAddressPerMinute: 5 });
+  lower(t, limits, { requestsPerAddressPerMinute: 5 });
   for (const proxies of [0, 1]) {
     const { url } = await useServer(t, { trustProxy: (_address, hop) => hop < proxies });
     const from = (forwarded: string) =>

@@ -15,6 +15,7 @@ interface LooseRequest {
   params?: Record<string, unknown>;
   query?: Record<string, unknown>;
   body?: unknown;
+  idempotencyKey?: string;
 }
 
 /** Calls a server over HTTP, as a visitor or with a token. */
@@ -25,13 +26,15 @@ export class Client {
   ) {}
 
   /** Sends anything at all, and returns the bare response. */
-  send(endpoint: Pick<Endpoint, "method" | "path">, { params, query, body }: LooseRequest = {}) {
+  send(endpoint: Pick<Endpoint, "method" | "path">, request: LooseRequest = {}) {
+    const { params, query, body, idempotencyKey } = request;
     const url = new URL(`/api${fillPath(endpoint.path, params)}`, this.baseUrl);
     for (const [name, value] of Object.entries(query ?? {})) {
       if (value !== undefined) url.searchParams.set(name, String(value));
     }
     const headers = {
       ...(this.token && { authorization: `Bearer ${this.token}` }),
+      ...(idempotencyKey && { "idempotency-key": idempotencyKey }),
       ...(body !== undefined && { "content-type": "application/json" }),
     };
     return exchange(url, { method: endpoint.method, headers }, JSON.stringify(body));
@@ -43,6 +46,14 @@ export class Client {
     if (response.ok) return endpoint.reply?.parse(await response.json()) as ReplyOf<E>;
     const { error } = errorReplySchema.parse(await response.json());
     throw new Refusal(error.code, error.message, error.field);
+  }
+
+  /** Gives the reply, whatever its status. */
+  async callWithKey<E extends Endpoint>(key: string, endpoint: E, request: RequestOf<E>) {
+    const response = await this.send(endpoint, { ...(request as object), idempotencyKey: key });
+    const text = await response.text();
+    const body = JSON.parse(text || "{}") as Partial<ReplyOf<E> & { error: { code: ErrorCode } }>;
+    return { status: response.status, text, body };
   }
 
   openSocket() {

@@ -1,5 +1,4 @@
 import { api } from "../../core/contracts/api";
-import { type Endpoint, type RequestOf, fillPath } from "../../core/contracts/endpoint";
 import { Client, Person } from "./client";
 import { type EventPlayer, type TestEvent, byId } from "./events";
 
@@ -26,24 +25,4 @@ export async function addGuest(event: Event, displayName: string): Promise<Event
 
 export async function openDoor({ organizer, tournament }: Event) {
   return (await organizer.call(api.openDoor, byId(tournament.id))).link!;
-}
-
-/** Gives the reply's body, whatever its status. */
-export async function callWithKey<E extends Endpoint>(
-  { baseUrl, token }: Client,
-  key: string,
-  endpoint: E,
-  request: RequestOf<E>,
-) {
-  const { params, body = {} } = request as { params?: Record<string, unknown>; body?: unknown };
-  const response = await fetch(`${baseUrl}/api${fillPath(endpoint.path, params)}`, {
-    method: endpoint.method,
-    headers: {
-      "content-type": "application/json",
-      "idempotency-key": key,
-      ...(token && { authorization: `Bearer ${token}` }),
-    },
-    body: JSON.stringify(body),
-  });
-  return (await response.json()) as { token?: string; code?: string; error?: { code: string } };
 }

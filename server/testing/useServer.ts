@@ -10,3 +10,14 @@ export async function useServer(
   test.after(() => server.close());
   return server;
 }
+
+/** For as long as the test lives. Rate limits have to be lowered before the server starts. */
+export function lower<Limits extends object>(
+  test: TestContext,
+  limits: Limits,
+  lowered: Partial<Limits>,
+) {
+  const stated = { ...limits };
+  Object.assign(limits, lowered);
+  test.after(() => void Object.assign(limits, stated));
+}

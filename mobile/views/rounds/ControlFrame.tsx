@@ -2,14 +2,7 @@ import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import type { Tournament } from "../../../core/contracts/tournaments";
-import {
-  IconButton,
-  Screen,
-  SearchField,
-  TWO_COLUMNS_WIDTH,
-  TwoColumns,
-  space,
-} from "../../components";
+import { IconButton, Screen, SearchField, space } from "../../components";
 import { t } from "../../i18n";
 import { ConnectionBadge } from "../shared/ConnectionBadge";
 import { pageHeader } from "../shared/EventFrame";
@@ -20,26 +13,16 @@ interface Props {
   search?: string | null;
   onSearch?: (text: string | null) => void;
   scroll?: boolean;
-  /** Stands beside the list, where there is room for two columns. */
-  aside?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function ControlFrame({
-  tournament,
-  search = null,
-  onSearch,
-  aside,
-  children,
-  ...screen
-}: Props) {
+export function ControlFrame({ tournament, search = null, onSearch, ...screen }: Props) {
   const searching = search !== null;
   return (
     <Screen
       {...screen}
       {...pageHeader(tournament, t("rounds.title"))}
-      maxWidth={aside ? TWO_COLUMNS_WIDTH : undefined}
       actions={
         <>
           <ConnectionBadge
@@ -66,8 +49,6 @@ export function ControlFrame({
           />
         )
       }
-    >
-      <TwoColumns aside={aside}>{children}</TwoColumns>
-    </Screen>
+    />
   );
 }

@@ -4,13 +4,11 @@ import { api } from "../../../core/contracts/api";
 import { limits } from "../../limits";
 import { assertRefused } from "../../testing/client";
 import { byId, tournamentBody } from "../../testing/events";
-import { useServer } from "../../testing/useServer";
+import { lower, useServer } from "../../testing/useServer";
 import { DAY_MS } from "../../time";
 
 test("an account that has added its year's bytes can read and delete, and harms nobody", async (t) => {
-  const stated = limits.addedBytesPerAccountPerYear;
-  limits.addedBytesPerAccountPerYear = 100_000;
-  t.after(() => void (limits.addedBytesPerAccountPerYear = stated));
+  lower(t, limits, { addedBytesPerAccountPerYear: 100_000 });
   const server = await useServer(t);
   const [hoarder, other] = [await server.signUp(), await server.signUp()];
   const body = tournamentBody({ description: "龍".repeat(9000) });

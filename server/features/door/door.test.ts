@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { api } from "../../../core/contracts/api";
 import { Client, assertRefused } from "../../testing/client";
-import { addGuest, callWithKey, openDoor } from "../../testing/door";
+import { addGuest, openDoor } from "../../testing/door";
 import { byId, eventWithPlayers, publishEvent } from "../../testing/events";
 import { tally } from "../../testing/race";
 import { playRound } from "../../testing/rounds";
@@ -87,16 +87,17 @@ test("a repeat gets the same seat, though the door has closed since", async (t) 
   const server = await useServer(t);
   const event = await eventWithPlayers(server, 0);
   const { code } = await openDoor(event);
-  const join = (key: string, name: string) =>
-    callWithKey(server.visitor, key, api.joinAsGuest, joining(code, name));
+  const join = async (key: string, name: string) =>
+    (await server.visitor.callWithKey(key, api.joinAsGuest, joining(code, name))).body;
   const key = "a key of this phone's own";
   const [first, twin] = await Promise.all([join(key, "Ann"), join(key, "Ann")]);
   assert.ok(first.token);
   assert.equal(twin.token, first.token);
-  assert.notEqual((await join("1", "Bo")).token, (await join("1", "Cy")).token);
+  const [bo, cy] = [await join("1", "Bo"), await join("1", "Cy")];
+  assert.ok(bo.token && cy.token && bo.token !== cy.token, "a guessable key gives no other's seat");
   await event.organizer.call(api.closeDoor, byId(event.tournament.id));
-  const preview = (key: string) =>
-    callWithKey(server.visitor, key, api.previewDoor, { body: { code } });
+  const preview = async (key: string) =>
+    (await server.visitor.callWithKey(key, api.previewDoor, { body: { code } })).body;
   assert.equal((await preview(key)).error, undefined);
   assert.equal((await preview("a key of another phone")).error?.code, "wrongCode");
   assert.equal((await join(key, "Ann")).token, first.token);

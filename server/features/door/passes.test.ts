@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { api } from "../../../core/contracts/api";
 import { Client, assertRefused } from "../../testing/client";
-import { addGuest, addWalkIn, callWithKey, openDoor, passFor } from "../../testing/door";
+import { addGuest, addWalkIn, openDoor, passFor } from "../../testing/door";
 import { dumpOf } from "../../testing/dump";
 import { byId, eventWithPlayers } from "../../testing/events";
 import { editList, noticesOf, registrationOf, submitNewList } from "../../testing/lists";
@@ -120,9 +120,10 @@ test("a repeat gets the same pass and the same sign-in, and neither is stored", 
   const server = await useServer(t);
   const event = await eventWithPlayers(server, 0);
   const seat = byId((await addWalkIn(event, "Ann")).id);
-  const issue = () => callWithKey(event.organizer, "issue", api.issuePass, seat);
+  const issue = async () => (await event.organizer.callWithKey("issue", api.issuePass, seat)).body;
   const { code = "" } = await issue();
-  const use = (key: string) => callWithKey(server.visitor, key, api.redeemPass, { body: { code } });
+  const use = async (key: string) =>
+    (await server.visitor.callWithKey(key, api.redeemPass, { body: { code } })).body;
   const [{ token = "" }, twin] = await Promise.all([use("mine"), use("mine")]);
   assert.equal(twin.token, token);
   assert.equal((await use("another's")).error?.code, "wrongCode");

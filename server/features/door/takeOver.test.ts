@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { api } from "../../../core/contracts/api";
 import { Client, assertRefused } from "../../testing/client";
-import { addGuest, addWalkIn, callWithKey, passFor } from "../../testing/door";
+import { addGuest, addWalkIn, passFor } from "../../testing/door";
 import { dumpOf } from "../../testing/dump";
 import { byId, eventWithPlayers } from "../../testing/events";
 import { editList, submitNewList } from "../../testing/lists";
@@ -32,8 +32,8 @@ test("an account that opens a pass takes the seat, its results, its lists and it
 
   const ann = await server.signUp("Ann Weber");
   const pass = await passFor(event, guest.registrationId);
-  assert.equal((await callWithKey(ann, "first", api.redeemPass, pass)).token, ann.token);
-  assert.equal((await callWithKey(ann, "first", api.redeemPass, pass)).token, ann.token);
+  assert.equal((await ann.callWithKey("first", api.redeemPass, pass)).body.token, ann.token);
+  assert.equal((await ann.callWithKey("first", api.redeemPass, pass)).body.token, ann.token);
   await assertRefused(server.visitor.call(api.redeemPass, pass), "wrongCode");
   await assertRefused(organizer.call(api.issuePass, byId(guest.registrationId)), "conflict");
 

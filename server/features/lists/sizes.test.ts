@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { type TestContext, test } from "node:test";
+import { test } from "node:test";
 import { api } from "../../../core/contracts/api";
 import { listLimits } from "../../../core/contracts/lists";
 import { MAX_LIST_TEXT_BYTES } from "../../../core/lists/limits";
@@ -7,16 +7,10 @@ import { type Person, assertRefused } from "../../testing/client";
 import { dumpOf } from "../../testing/dump";
 import { byId, publishEvent } from "../../testing/events";
 import { editList, listBody } from "../../testing/lists";
-import { useServer } from "../../testing/useServer";
+import { lower, useServer } from "../../testing/useServer";
 import { EVENTS_AT_ONCE } from "../access/sweep";
 
 const largeList = listBody({ rawText: "x".repeat(MAX_LIST_TEXT_BYTES) });
-
-function lower(t: TestContext, lowered: Partial<typeof listLimits>) {
-  const stated = { ...listLimits };
-  Object.assign(listLimits, lowered);
-  t.after(() => void Object.assign(listLimits, stated));
-}
 
 async function allPages<Item>(
   read: (cursor?: string) => Promise<{ items: Item[]; nextCursor: string | null }>,
@@ -45,7 +39,7 @@ test("an account that is past the limit on lists reads them all, and may only sh
   for (let count = 0; count < 7; count++) {
     lists.push(await person.call(api.createList, { body: largeList }));
   }
-  lower(t, { bytesPerAccount: 1024 * 1024 });
+  lower(t, listLimits, { bytesPerAccount: 1024 * 1024 });
   const pages = await allPages((cursor) => person.call(api.listLists, { query: { cursor } }));
   assert.deepEqual(
     pages.map(({ length }) => length),
@@ -63,7 +57,7 @@ test("an account that is past the limit on lists reads them all, and may only sh
 });
 
 test("a large list goes to a limited number of events, which are read page by page", async (t) => {
-  lower(t, { submittedBytesPerAccount: 1024 * 1024 });
+  lower(t, listLimits, { submittedBytesPerAccount: 1024 * 1024 });
   const person = await (await useServer(t)).signUp();
   const { id } = await person.call(api.createList, { body: largeList });
   for (let count = 0; count < 5; count++) await submitToNewEvent(person, id);

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { api } from "../../../core/contracts/api";
-import { untyped } from "../../db/copy";
 import { Person, assertRefused } from "../../testing/client";
+import { dumpOf } from "../../testing/dump";
 import { byId, eventWithPlayers, publishEvent, tournamentBody } from "../../testing/events";
 import { submitNewList } from "../../testing/lists";
 import { causeEveryNotification, signUpThree } from "../../testing/notifications";
@@ -13,12 +13,9 @@ import { DAY_MS } from "../../time";
 
 /** Every stored row, of any table, that holds one of these texts. */
 async function rowsHolding({ context: { db } }: TestServer, texts: string[]) {
-  const found: string[] = [];
-  for (const { name } of await db.introspection.getTables()) {
-    const rows = await untyped(db).selectFrom(name).selectAll().execute();
-    found.push(...rows.map((row) => `${name}: ${JSON.stringify(row)}`));
-  }
-  return found.filter((row) => texts.some((text) => row.includes(text)));
+  return Object.entries(await dumpOf(db))
+    .flatMap(([table, rows]) => rows.map((row) => `${table}: ${row}`))
+    .filter((row) => texts.some((text) => row.includes(text)));
 }
 
 for (const who of ["ana", "bo", "organizer"] as const) {

@@ -147,7 +147,10 @@ test("notes on a player are counted in the roster, and go with the account", asy
 test("a deleted account leaves the staff, so its address brings no rights back", async (t) => {
   const server = await useServer(t);
   const event = await eventWithPlayers(server, 0);
-  await (await appoint(server, event, "judge")).call(api.deleteMe);
+  const judge = await appoint(server, event, "judge");
+  await judge.call(api.deleteMe);
+  const again = await server.openAccount(judge.email, { displayName: "Jude" });
+  await assertRefused(again.call(api.getRoster, byId(event.tournament.id)), "forbidden");
   assert.deepEqual(
     (await event.organizer.call(api.listStaff, byId(event.tournament.id))).items,
     [],

@@ -10,6 +10,13 @@ const urn = Object.entries(moves).flatMap(([name, [weight]]) =>
   Array<string>(weight * 10).fill(name),
 );
 
+/** Refusals are passed over, so a move that never works would otherwise go unnoticed. */
+export function checkCommonMovesWorked(totals: Record<string, number>, crowds: number) {
+  for (const [name, [weight]] of Object.entries(moves)) {
+    if (weight * crowds >= 60) assert.ok(totals[name], `"${name}" was refused every time`);
+  }
+}
+
 async function tryMove(crowd: Crowd, seats: Seat[]) {
   const name = crowd.pick(urn)!;
   try {

@@ -15,6 +15,7 @@ import {
   goTo,
   test,
   text,
+  typeScore,
   wifi,
 } from "./support";
 import { eventWithSubmittedList } from "./support/lists";
@@ -22,11 +23,6 @@ import { eventWithSubmittedList } from "./support/lists";
 /** The app itself tries once more while its socket is live. */
 const ONE_TAP = { only: WRITES, times: 2 };
 const NO_ANSWER = "No answer came from the server. Try again.";
-
-async function typeScore(page: Page, ana: number, bo: number) {
-  await field(page, "VP for Ana").fill(String(ana));
-  await field(page, "VP for Bo").fill(String(bo));
-}
 
 async function typeSlip(page: Page, table: number, vpA: number, vpB: number) {
   await field(page, "Table").focus();

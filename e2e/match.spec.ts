@@ -2,12 +2,7 @@ import type { Page } from "@playwright/test";
 import { screenPaths } from "../core/screenPaths";
 import { matchAtTableOne } from "../server/testing/matches";
 import { takeBack } from "../server/testing/rounds";
-import { button, expect, field, goTo, test, text, wifi } from "./support";
-
-async function typeScore(page: Page, ana: number, bo: number) {
-  await page.getByLabel("VP for Ana").fill(String(ana));
-  await page.getByLabel("VP for Bo").fill(String(bo));
-}
+import { button, expect, field, goTo, test, text, typeScore, wifi } from "./support";
 
 async function report(page: Page, ana: number, bo: number) {
   await button(page, "Report score").click();

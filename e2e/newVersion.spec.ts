@@ -7,6 +7,7 @@ import { registrationOf, snapshotOf, submitNewList } from "../server/testing/lis
 import type { TestServer } from "../server/testing/testServer";
 import { button, expect, field, goTo, test, text } from "./support";
 import { listRow, saveList } from "./support/lists";
+import { pressBack } from "./support/taps";
 
 const ORIGINAL = EXPORTS["official app"].text;
 const SWAPPED = ORIGINAL.replace("2x Wagon cannon", "2x Zzap lobba");
@@ -89,7 +90,7 @@ test("a correction keeps the wargear, and an edited text keeps the correction", 
   await listRow(phone, list.name).click();
   await button(phone, "Edit the text").click();
   await field(phone, "List text").fill(SWAPPED);
-  await button(phone, "Back").click();
+  await pressBack(phone);
   await expect(text(phone, /isn't saved yet/)).toBeVisible();
   await button(phone, "Go on with it").click();
   await button(phone, "Resubmit").click();

@@ -4,7 +4,7 @@ import { screenPaths } from "../core/screenPaths";
 import { type TestEvent, byId, eventWithPlayers } from "../server/testing/events";
 import { submitNewList } from "../server/testing/lists";
 import { playHistory, playRound, publishSeating, tablesOf } from "../server/testing/rounds";
-import { button, expect, test, text, wifi } from "./support";
+import { button, closeSheets, expect, field, test, text, wifi } from "./support";
 
 const LAPTOP = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
 
@@ -170,6 +170,36 @@ test("paper slips are typed without a pause, and the last round ends on the podi
   await expect(button(page, /^Rank 1, F, 3 points/)).toBeVisible();
   const { matches } = await latestRound(event);
   expect(matches.map(({ vpA, vpB }) => `${vpA}–${vpB}`)).toEqual(["72–60", "55–55", "0–100"]);
+});
+
+test("turning a tablet loses nothing that is typed in Round control", async ({
+  server,
+  device,
+}) => {
+  const event = await eventWithPlayers(server, [..."AB"]);
+  await publishSeating(event, [["A", "B"]]);
+  const page = await device(event.organizer, control(event), LAPTOP);
+  async function turn() {
+    const { width, height } = page.viewportSize()!;
+    await page.setViewportSize({ width: height, height: width });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+  await field(page, "Table").fill("7");
+  await button(page, "Announce").click();
+  const announcement = page.getByRole("dialog").getByRole("textbox");
+  await announcement.fill("Lunch");
+  await turn();
+  await expect(announcement).toHaveValue("Lunch");
+  await closeSheets(page);
+
+  await button(page, /^Table 1,/).click();
+  await field(page, "VP for A").fill("72");
+  await turn();
+  await expect(field(page, "VP for A")).toHaveValue("72");
+  await closeSheets(page);
+  await expect(field(page, "Table")).toHaveValue("7");
+  await button(page, "Announce").click();
+  await expect(announcement).toHaveValue("Lunch");
 });
 
 test("pasted walk-ins are paired, and a round taken back stays in the log", async ({

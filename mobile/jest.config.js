@@ -23,7 +23,11 @@ const project = (platform) => ({
   testMatch: ["<rootDir>/**/*.test.{ts,tsx}"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/testing/setup.ts"],
-  moduleNameMapper: { "^lucide-react-native/icons/(.*)$": `${lucide}/icons/$1.js` },
+  moduleNameMapper: {
+    "^lucide-react-native/icons/(.*)$": `${lucide}/icons/$1.js`,
+    // The source, which Metro takes. The router's test library loads it in any case.
+    "^react-native-reanimated$": require.resolve("react-native-reanimated/src/index.ts"),
+  },
   transform: { "\\.[jt]sx?$": ["<rootDir>/testing/transform.js", { platform }] },
   transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join("|")})`],
 });

@@ -45,5 +45,5 @@ export { expect };
 export { wifi } from "./devices";
 export { doubleTap } from "./doubleTap";
 export { button, field, tab, text, titled } from "./locators";
-export { closeSheets, goTo, signIn, signOut } from "./taps";
+export { closeSheets, goTo, signIn, signOut, typeScore } from "./taps";
 export { READS, SOCKET, WRITES } from "./wifi";

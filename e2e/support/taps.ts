@@ -34,10 +34,17 @@ const EVENT_BUTTONS: Record<string, RegExp> = {
 export const pathOf = (page: Page) => new URL(page.url()).pathname;
 
 /** Taps something that leads to another screen. */
-async function follow(page: Page, link: Locator) {
+async function follow(page: Page, link: Locator | (() => Promise<void>)) {
   const from = pathOf(page);
-  await link.click();
+  await (typeof link === "function" ? link() : link.click());
   await page.waitForURL(({ pathname }) => pathname !== from);
+}
+
+/** A banner lies over the header for seconds. The keyboard then stands in for a phone's gesture. */
+export async function pressBack(page: Page) {
+  const back = button(page, "Back");
+  const banners = await page.locator("[role=alert]:not([role=main] *)").count();
+  await (banners > 0 ? back.press("Enter") : back.click());
 }
 
 /** As Android's back button does. A question has no Close. */
@@ -54,7 +61,7 @@ export async function closeSheets(page: Page) {
 async function backTo(page: Page, isThere: (path: string) => boolean) {
   await closeSheets(page);
   while (!isThere(pathOf(page)) && !(pathOf(page) in TABS)) {
-    await follow(page, button(page, "Back"));
+    await follow(page, () => pressBack(page));
   }
 }
 
@@ -177,4 +184,10 @@ export async function signOut(page: Page) {
   await button(page, /^Sign out (of this device|and lose unsent work)$/).click();
   await expect(button(page, "Sign out")).toBeHidden();
   deviceOf(page).user = null;
+}
+
+/** Into the open form of Ana and Bo's table. */
+export async function typeScore(page: Page, ana: number, bo: number) {
+  await field(page, "VP for Ana").fill(String(ana));
+  await field(page, "VP for Bo").fill(String(bo));
 }

@@ -1,4 +1,6 @@
+import X from "lucide-react-native/icons/x";
 import { StyleSheet } from "react-native";
+import { t } from "../i18n";
 import { Icon } from "./Icon";
 import { Row } from "./Stack";
 import { Text } from "./Text";
@@ -13,11 +15,22 @@ export interface Announcement {
   onPress?: () => void;
 }
 
-export function Banner({ tone = "accent", message, action }: Announcement) {
+interface Props extends Omit<Announcement, "onPress"> {
+  /** Its button lies over Back, so a tap that is meant for Back opens nothing. */
+  onDismiss?: () => void;
+}
+
+export function Banner({ tone = "accent", message, action, onDismiss }: Props) {
   const { colors } = useTheme();
   return (
     <Row gap="medium" style={styles.banner}>
-      <Icon icon={toneIcons[tone]} color={colors.onFill} />
+      {onDismiss ? (
+        <Touchable label={t("common.hideBanner")} onPress={onDismiss} style={styles.dismiss}>
+          <Icon icon={X} color={colors.onFill} />
+        </Touchable>
+      ) : (
+        <Icon icon={toneIcons[tone]} color={colors.onFill} />
+      )}
       <Text role="alert" bold color={colors.onFill} style={styles.message}>
         {message}
       </Text>
@@ -44,6 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.large,
     paddingVertical: space.small,
   },
+  dismiss: { alignItems: "center", marginLeft: -space.large, marginRight: -space.small },
   message: { flex: 1 },
   action: { paddingHorizontal: space.medium, borderRadius: radius.medium },
 });

@@ -7,8 +7,7 @@ import {
   useLayoutEffect,
   useRef,
 } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AccessibilityInfo } from "react-native";
 import {
   ToastBannerPresenter,
   ToastBannerProvider,
@@ -16,7 +15,7 @@ import {
   useToastBannerToggler,
 } from "react-native-toast-banner";
 import { type Announcement, Banner } from "./Banner";
-import { size, useTheme } from "./theme";
+import { useTheme } from "./theme";
 import { useIsAnySheetOpen } from "./useIsTopLayer";
 
 const Announce = createContext<(announcement: Announcement) => void>(() => {});
@@ -35,6 +34,7 @@ export function BannerProvider({ children }: { children: ReactNode }) {
 // The library's hook changes with every banner, which would redraw every screen that used it.
 function Announcer({ children }: { children: ReactNode }) {
   const current = { ...useToastBannerToggler(), tones: useTheme().tones };
+  const covered = useIsAnySheetOpen();
   const latest = useRef(current);
   useLayoutEffect(() => {
     latest.current = current;
@@ -57,7 +57,14 @@ function Announcer({ children }: { children: ReactNode }) {
     clearTimeout(expiry.current);
     expiry.current = setTimeout(hideBanner, duration);
     showBanner({
-      contentView: <Banner tone={tone} message={message} action={actThenHide} />,
+      contentView: (
+        <Banner
+          tone={tone}
+          message={message}
+          action={actThenHide}
+          onDismiss={onPress && hideBanner}
+        />
+      ),
       backgroundColor: tones[tone].text,
       duration,
       transitions: [Transition.MoveLinear],
@@ -66,26 +73,10 @@ function Announcer({ children }: { children: ReactNode }) {
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
-  return <Announce value={announce}>{children}</Announce>;
-}
-
-/** Shows banners over the screen inside it. They slide out below its header, which stays in reach. */
-export function BannerHost({ children }: { children: ReactNode }) {
-  const { top } = useSafeAreaInsets();
-  const covered = useIsAnySheetOpen();
   return (
-    <View style={styles.host}>
+    <Announce value={announce}>
       {children}
-      <View style={[styles.layer, styles.clipped, { top: top + size.header }]}>
-        {/* The library leaves room for the status bar, which is cut off here. */}
-        <View style={[styles.layer, { top: -top }]}>{!covered && <ToastBannerPresenter />}</View>
-      </View>
-    </View>
+      {!covered && <ToastBannerPresenter />}
+    </Announce>
   );
 }
-
-const styles = StyleSheet.create({
-  host: { flex: 1 },
-  layer: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
-  clipped: { overflow: "hidden" },
-});

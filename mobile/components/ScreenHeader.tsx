@@ -7,7 +7,7 @@ import { IconButton } from "./IconButton";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 import { goBack } from "./goBack";
-import { size, space } from "./theme";
+import { space } from "./theme";
 
 export interface ScreenHeaderProps {
   title: string;
@@ -53,7 +53,7 @@ export function ScreenHeader({ title, subtitle, tab, parent, onBack, actions }: 
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingVertical: space.tiny },
-  tall: { minHeight: size.header, paddingTop: space.medium },
+  tall: { minHeight: 64, paddingTop: space.medium },
   // Icons line up with the content's edge; their touch areas reach into the margin.
   back: { marginLeft: -space.large },
   actions: { marginRight: -space.small },

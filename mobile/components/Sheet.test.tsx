@@ -2,9 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createContext, useContext, useState } from "react";
 import { TextInput } from "react-native";
 import { Button, Sheet, Text, TextField, useAnnounce } from ".";
+import { pressNow } from "../testing/press";
 import { renderScreen } from "../testing/renderScreen";
-
-const press = (name: string) => fireEvent.press(screen.getByRole("button", { name }));
 
 const Table = createContext(0);
 
@@ -38,23 +37,23 @@ beforeEach(() => jest.useFakeTimers());
 test("a sheet sees its owner's context, and starts afresh each time that it opens", () => {
   renderScreen(<Owner />);
   expect(screen.queryByText("Score")).toBeNull();
-  press("Open");
+  pressNow("Open");
   expect(screen.getByText("Table 12")).toBeOnTheScreen();
-  press("0 taps");
-  press("Close");
+  pressNow("0 taps");
+  pressNow("Close");
   expect(screen.queryByText("Score")).toBeNull();
-  press("Open");
+  pressNow("Open");
   expect(screen.getByText("0 taps")).toBeOnTheScreen();
 });
 
 test("a banner shows once over a sheet, and outlives it", () => {
   const onUndo = jest.fn();
   renderScreen(<Owner onUndo={onUndo} />);
-  press("Open");
-  press("Save");
+  pressNow("Open");
+  pressNow("Save");
   expect(screen.getAllByText("Saved")).toHaveLength(1);
-  press("Close");
-  press("Undo");
+  pressNow("Close");
+  pressNow("Undo");
   expect(onUndo).toHaveBeenCalledTimes(1);
 });
 

@@ -4,10 +4,9 @@ import { useState } from "react";
 import { Platform } from "react-native";
 import { NumberField, SearchSelectField, Segments, SelectField, SwitchRow } from ".";
 import { chooseOption } from "../testing/chooseOption";
+import { pressNow } from "../testing/press";
 import { renderScreen } from "../testing/renderScreen";
 import { DateTimeField } from "../views/editor/DateTimeField";
-
-const press = (name: string | RegExp) => fireEvent.press(screen.getByRole("button", { name }));
 
 const factions = [
   { value: "necrons", label: "Necrons" },
@@ -60,10 +59,10 @@ test.each([
       onChange={onChange}
     />,
   );
-  press("Faction, Choose");
+  pressNow("Faction, Choose");
   fireEvent.changeText(screen.getByLabelText("Search"), query);
   expect(screen.queryByText("Necrons")).toBeNull();
-  press(offer);
+  pressNow(offer);
   expect(onChange).toHaveBeenCalledWith(value);
   expect(screen.queryByLabelText("Search")).toBeNull();
 });
@@ -85,7 +84,7 @@ test("segments and switches are found by their names", () => {
     </>,
   );
   expect(screen.getByRole("button", { name: "Necrons" })).toBeSelected();
-  press("T’au Empire");
+  pressNow("T’au Empire");
   fireEvent(screen.getByRole("switch", { name: "Public" }), "valueChange", true);
   expect(onChange.mock.calls).toEqual([["tau"], [true]]);
 });
@@ -107,10 +106,10 @@ test("a date is shown and picked on the event's clock", () => {
     onValueChange?.({ nativeEvent: { timestamp: +picked, utcOffset: 0 } }, picked),
   );
 
-  press(/Starts, .*9:15/);
+  pressNow(/Starts, .*9:15/);
   if (Platform.OS === "ios") {
     fireEvent(screen.UNSAFE_getByProps(zone), "valueChange", {}, picked);
-    press("Done");
+    pressNow("Done");
   } else {
     expect(open.mock.calls).toMatchObject([
       [{ mode: "date", ...zone }],

@@ -56,7 +56,6 @@ export * from "./TextField";
 export * from "./ThemeProvider";
 export * from "./TimeInPlay";
 export * from "./Touchable";
-export * from "./TwoColumns";
 export * from "./VpField";
 export type { Action } from "./action";
 export type { Option } from "./choice";

@@ -80,7 +80,7 @@ export const readDependsOn: Record<ReadName, Change[]> = {
   getMatch: [],
   getScorecard: [],
   getRunningScores: [],
-  listJudgeCalls: ["judgeCalls", "settings", "seating"],
+  listJudgeCalls: ["judgeCalls", "settings", "seating", "roster", "profile"],
   getAnnouncement: ["announcement"],
   getPreview: ["settings", "roster", "registration", "seating", "history", "profile"],
   previewRepair: ["settings", "roster", "registration", "seating", "history", "profile"],

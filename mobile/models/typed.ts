@@ -29,7 +29,7 @@ function createTyped<Value>(
 /** By list. */
 export const pastedText = createTyped("pastedTexts", z.string());
 
-/** Words for a verdict or a request that may never be made. Signing out doesn't warn of them. */
+/** Words that may never be sent. Signing out doesn't warn of them. */
 const createRemark = (name: string) => createTyped(name, z.string(), { isCounted: false });
 
 /** By the registration whose list is being rejected. */
@@ -38,6 +38,9 @@ export const rejectionNotes = createRemark("rejectionNotes");
 /** By the registration that asks to submit late: the player's reason, and the staff's answer. */
 export const lateReasons = createRemark("lateReasons");
 export const answerNotes = createRemark("answerNotes");
+
+/** By tournament. */
+export const typedAnnouncements = createRemark("announcements");
 
 /** By the registration that the note is on. */
 export const playerNotes = createTyped("playerNotes", z.string());

@@ -1,4 +1,3 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
 import { api } from "../../core/contracts/api";
 import { type ArmyList, listInputSchema } from "../../core/contracts/lists";
 import type { Registration } from "../../core/contracts/registrations";
@@ -72,7 +71,3 @@ export function serveLists(lists: ArmyList[], entries: EventEntry[] = []) {
 }
 
 /** Presses a button, and lets the storage and the calls that follow from it settle. */
-export async function press(name: string) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { render } from "@testing-library/react-native";
 import type { ReactElement, ReactNode } from "react";
-import { BannerHost, BannerProvider, RootView, ThemeProvider } from "../components";
+import { BannerProvider, RootView, ThemeProvider } from "../components";
 import { queryClient } from "../models/cache";
 import "./calls";
 import { route } from "./router";
@@ -11,9 +11,7 @@ function Providers({ children }: { children: ReactNode }) {
     <ThemeProvider preference="light">
       <QueryClientProvider client={queryClient}>
         <RootView>
-          <BannerProvider>
-            <BannerHost>{children}</BannerHost>
-          </BannerProvider>
+          <BannerProvider>{children}</BannerProvider>
         </RootView>
       </QueryClientProvider>
     </ThemeProvider>

@@ -54,6 +54,8 @@ if ("backstage" in globalThis) {
   jest.spyOn(require("react-native"), "findNodeHandle", "get").mockReturnValue(() => 1);
 } else {
   jest.doMock("@gorhom/bottom-sheet", () => require("./bottomSheet"));
+  // Only a sheet's backdrop uses it, and it is hundreds of modules for each file to load.
+  jest.doMock("react-native-reanimated", () => ({}));
   jest.doMock("expo-router", () => require("./router").expoRouter);
 }
 

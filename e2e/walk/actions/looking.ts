@@ -1,6 +1,6 @@
 import { screenPaths } from "../../../core/screenPaths";
 import { tab } from "../../support";
-import { pathOf } from "../../support/taps";
+import { pathOf, pressBack } from "../../support/taps";
 import { type Action, type Situation, type Turn, isOn } from "./action";
 
 const everyone = ["organizer", "player", "visitor"] as const;
@@ -67,6 +67,6 @@ export const lookActions: Action[] = [
     name: "goes back",
     by: [...everyone],
     weight: (now) => isAtEvent(now) && 0.7,
-    run: ({ hand }) => hand.button("Back").click(),
+    run: ({ hand }) => pressBack(hand.page),
   },
 ];

@@ -4,6 +4,7 @@ export const common = {
   choose: "Choose",
   clear: "Clear",
   close: "Close",
+  hideBanner: "Hide this message",
   copied: "Copied",
   create: "Create",
   delete: "Delete",

@@ -4,6 +4,7 @@ import { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import { signInLink } from "../../../core/signInCode";
 import { answer, signInAs } from "../../testing/calls";
+import { press } from "../../testing/press";
 import { renderScreen } from "../../testing/renderScreen";
 import { session } from "../../utils/session";
 import { SignInScreen } from "./SignInScreen";
@@ -17,11 +18,6 @@ const user = {
   named: false,
   createdAt: "2027-01-01T00:00:00.000Z",
 } as const;
-
-async function press(name: string | RegExp) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function type(label: string, text: string) {
   const field = await screen.findByLabelText(label);

@@ -1,5 +1,5 @@
 import Megaphone from "lucide-react-native/icons/megaphone";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { Notice, PillButton, Sheet } from "../../components";
 import { t } from "../../i18n";
 import { useAnnouncement } from "../../models/desk";
@@ -16,7 +16,6 @@ export function PinnedAnnouncement({ tournamentId }: Props) {
 
 export function AnnounceButton({ tournamentId }: Props) {
   const [visible, setVisible] = useState(false);
-  const typed = useRef<string>(null);
   const close = () => setVisible(false);
   return (
     <>
@@ -26,7 +25,7 @@ export function AnnounceButton({ tournamentId }: Props) {
         onPress={() => setVisible(true)}
       />
       <Sheet visible={visible} onClose={close} title={t("live.desk.announcement.title")}>
-        <AnnouncementForm tournamentId={tournamentId} typed={typed} onDone={close} />
+        <AnnouncementForm tournamentId={tournamentId} onDone={close} />
       </Sheet>
     </>
   );

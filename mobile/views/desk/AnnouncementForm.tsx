@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { RefObject } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { api } from "../../../core/contracts/api";
 import { announcementSchema } from "../../../core/contracts/desk";
@@ -8,24 +7,26 @@ import { t } from "../../i18n";
 import { useAction } from "../../models/action";
 import { byId } from "../../models/cache";
 import { useAnnouncement } from "../../models/desk";
+import { typedAnnouncements } from "../../models/typed";
 import { ActionError } from "../shared/ActionError";
+import { useDeviceWriter } from "../shared/useDeviceWriter";
 
 interface Props {
   tournamentId: string;
-  /** What was typed before the sheet last closed. */
-  typed: RefObject<string | null>;
   onDone(): void;
 }
 
-export function AnnouncementForm({ tournamentId, typed, onDone }: Props) {
+export function AnnouncementForm({ tournamentId, onDone }: Props) {
+  const write = useDeviceWriter();
+  const keep = (typed: string) => write(() => typedAnnouncements.keep(tournamentId, typed));
   const text = useAnnouncement(tournamentId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(announcementSchema),
-    defaultValues: { text: typed.current ?? text },
+    defaultValues: { text: typedAnnouncements.get(tournamentId) ?? text },
   });
   const pin = useAction(api.setAnnouncement, {
     replaces: { text },
-    onSuccess: () => (typed.current = null),
+    onSuccess: () => void keep(""),
   });
   const save = (body: { text: string }) =>
     pin.mutate({ ...byId(tournamentId), body }, { onSuccess: onDone });
@@ -34,7 +35,7 @@ export function AnnouncementForm({ tournamentId, typed, onDone }: Props) {
       <Controller
         control={control}
         name="text"
-        rules={{ onChange: ({ target }) => (typed.current = target.value) }}
+        rules={{ onChange: ({ target }) => keep(target.value) }}
         render={({ field, fieldState }) => (
           <TextField
             {...field}

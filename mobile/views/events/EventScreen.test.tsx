@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import type { Tournament } from "../../../core/contracts/tournaments";
 import { asStaff, registrationWith, tournamentWith } from "../../../core/events/testing";
 import { answer, signInAs } from "../../testing/calls";
+import { press } from "../../testing/press";
 import { renderScreen } from "../../testing/renderScreen";
 import { EventScreen } from "./EventScreen";
 
@@ -14,8 +15,6 @@ async function show(overrides?: Partial<Tournament>) {
   renderScreen(<EventScreen />, { params: { id: "open" } });
   await screen.findByText("No players yet");
 }
-
-const press = async (name: string) => fireEvent.press(await screen.findByRole("button", { name }));
 
 test("a visitor who taps Join is led to sign in", async () => {
   await show();

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { api } from "../../../core/contracts/api";
 import type { ImportedList } from "../../../core/contracts/imports";
 import { saveList } from "../../models/lists";
 import { answer, signInAs } from "../../testing/calls";
+import { press } from "../../testing/press";
 import { renderScreen } from "../../testing/renderScreen";
 import { ImportScreen } from "./ImportScreen";
 
@@ -14,8 +15,6 @@ const report: ImportedList[] = [
   { externalId: "2", name: "Tuned", outcome: "edited", reason: null, list },
   { externalId: "3", name: "Broken", outcome: "refused", reason: "It can't be read.", list: null },
 ];
-
-const press = async (name: string) => fireEvent.press(await screen.findByRole("button", { name }));
 
 beforeEach(async () => {
   await signInAs();

@@ -5,7 +5,8 @@ import { UNITS } from "../../../core/lists/testing/exports";
 import { listOutbox } from "../../models/listOutbox";
 import { saveList } from "../../models/lists";
 import { answer, goOffline, signInAs } from "../../testing/calls";
-import { aList, anEntry, press, serveLists } from "../../testing/lists";
+import { aList, anEntry, serveLists } from "../../testing/lists";
+import { press } from "../../testing/press";
 import { renderScreen } from "../../testing/renderScreen";
 import { ListsScreen } from "./ListsScreen";
 

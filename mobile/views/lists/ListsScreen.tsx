@@ -68,8 +68,9 @@ function Armies() {
       header={
         <>
           <SignInTrouble />
-          {offline && <Notice tone="neutral" icon={WifiOff} message={t("lists.offline")} />}
           <ChangedListAlerts />
+          {/* It comes and goes with the Wi-Fi, and must not move Resubmit under a thumb. */}
+          {offline && <Notice tone="neutral" icon={WifiOff} message={t("lists.offline")} />}
           <SyncNotices lists={lists} />
         </>
       }

@@ -8,6 +8,7 @@ import { aMatch } from "../../../core/testing/aMatch";
 import { applyMatch, applyRound } from "../../models/patches";
 import { aRound } from "../../testing/aRound";
 import { answer, signInAs } from "../../testing/calls";
+import { press } from "../../testing/press";
 import { renderScreen } from "../../testing/renderScreen";
 import { flushOutboxes } from "../../utils/outbox";
 import { expireToken } from "../../utils/session";
@@ -20,7 +21,6 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 const button = (name: string) => screen.getByRole("button", { name });
-const press = (name: string) => act(async () => fireEvent.press(button(name)));
 
 /** Opens the match from the cached round, with no connection. */
 async function openAs(id: string, match: Match) {
@@ -131,7 +131,9 @@ test("a refused score is shown with its numbers until it is acknowledged", async
   await screen.findByText("This tournament was cancelled.");
   expect(screen.getByLabelText("Ana: 72 VP")).toBeOnTheScreen();
   await press("Got it");
-  await waitFor(() => expect(screen.queryByText("This tournament was cancelled.")).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText("This tournament was cancelled.")).not.toBeOnTheScreen(),
+  );
 });
 
 test("an onlooker sees both reports of a mismatch, and no action", async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { api } from "../../../core/contracts/api";
 import type { Match } from "../../../core/contracts/matches";
 import { defaultScoring } from "../../../core/contracts/tournaments";
@@ -6,14 +6,12 @@ import { capabilitiesOf } from "../../../core/rights";
 import { aMatch } from "../../../core/testing/aMatch";
 import { findPendingScore } from "../../models/scores";
 import { answer, signInAs } from "../../testing/calls";
+import { press } from "../../testing/press";
 import { renderScreen } from "../../testing/renderScreen";
 import { SettleSheet } from "./SettleSheet";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
-
-const press = (name: string | RegExp) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
 async function openAs(id: string, match: Match) {
   await signInAs({ id });

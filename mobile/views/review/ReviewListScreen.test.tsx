@@ -6,7 +6,8 @@ import { EXPORTS, UNITS } from "../../../core/lists/testing/exports";
 import { palettes } from "../../components";
 import { rejectionNotes } from "../../models/typed";
 import { answer, signInAs } from "../../testing/calls";
-import { aList, anEntry, press } from "../../testing/lists";
+import { aList, anEntry } from "../../testing/lists";
+import { press } from "../../testing/press";
 import { renderScreen } from "../../testing/renderScreen";
 import { ReviewListScreen } from "./ReviewListScreen";
 

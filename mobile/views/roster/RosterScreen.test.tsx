@@ -91,7 +91,7 @@ test("cash at the door is recorded from the player's row", async () => {
   fireEvent.press(button("Mark paid"));
   await screen.findByText("Records that you have received $10.00.");
   fireEvent.press(screen.getAllByRole("button", { name: "Mark paid" }).at(-1)!);
-  await waitFor(() => expect(screen.queryByText("Mark paid")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Mark paid")).not.toBeOnTheScreen());
   expect(markPaid.mock.calls).toMatchObject([[{ params: { id: ann.registrationId } }]]);
 });
 

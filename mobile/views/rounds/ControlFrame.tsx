@@ -13,6 +13,7 @@ interface Props {
   search?: string | null;
   onSearch?: (text: string | null) => void;
   scroll?: boolean;
+  maxWidth?: number;
   footer?: ReactNode;
   children: ReactNode;
 }

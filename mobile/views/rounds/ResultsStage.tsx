@@ -5,7 +5,7 @@ import type { Tournament } from "../../../core/contracts/tournaments";
 import { searchFor } from "../../../core/live/tables";
 import { sideOf } from "../../../core/matches/sides";
 import { may } from "../../../core/rights";
-import { GroupedList, NoMatches, useFitsTwoColumns } from "../../components";
+import { GroupedList, NoMatches } from "../../components";
 import { t } from "../../i18n";
 import { useRound } from "../../models/rounds";
 import { useSession } from "../../utils/session";
@@ -19,6 +19,7 @@ import { ResultRow } from "./ResultRow";
 import { ResultsStatus } from "./ResultsStatus";
 import { SetAsideSlips } from "./SetAsideSlips";
 import { SlipEntry } from "./SlipEntry";
+import { TWO_COLUMNS_WIDTH, TwoColumns, useFitsTwoColumns } from "./TwoColumns";
 import { type Disruptions, useDisruptions } from "./useDisruptions";
 
 interface Props {
@@ -59,16 +60,20 @@ export function ResultsStage({ tournament, round, header, repairing, onRepairing
   );
 
   const onLaptop = useFitsTwoColumns();
+  // Once shown, the form stays, so that turning a tablet loses no half-typed slip.
+  const [showsSlips, setShowsSlips] = useState(false);
+  if (onLaptop && !showsSlips) setShowsSlips(true);
+  const onTypeSlips = showsSlips ? undefined : () => setShowsSlips(true);
   const tools = (
     <>
       {header}
-      {loaded && <ResultsStatus round={loaded} isOpen={isOpen} offersSlips={!onLaptop} />}
+      {loaded && <ResultsStatus round={loaded} isOpen={isOpen} onTypeSlips={onTypeSlips} />}
     </>
   );
 
   return (
     <ControlFrame
-      aside={onLaptop && tools}
+      maxWidth={onLaptop ? TWO_COLUMNS_WIDTH : undefined}
       tournament={tournament}
       search={search}
       onSearch={setSearch}
@@ -78,33 +83,35 @@ export function ResultsStage({ tournament, round, header, repairing, onRepairing
         pairs && <CloseButton round={loaded} roundCount={tournament.roundCount} />
       }
     >
-      <GroupedList
-        items={items}
-        keyOf={({ id }) => id}
-        sectionOf={(match) => t(`rounds.results.${sectionOf(match, disruptions)}`)}
-        onRefresh={query.refetch}
-        header={
-          <>
-            <RepairNotice
-              disruptions={disruptions}
-              onRepair={pairs ? () => onRepairing(true) : undefined}
+      <TwoColumns aside={onLaptop && tools}>
+        <GroupedList
+          items={items}
+          keyOf={({ id }) => id}
+          sectionOf={(match) => t(`rounds.results.${sectionOf(match, disruptions)}`)}
+          onRefresh={query.refetch}
+          header={
+            <>
+              <RepairNotice
+                disruptions={disruptions}
+                onRepair={pairs ? () => onRepairing(true) : undefined}
+              />
+              {search === null && !onLaptop && tools}
+              {showsSlips && isOpen && loaded && <SlipEntry round={loaded} autoFocus={!onLaptop} />}
+              {loaded && <SetAsideSlips round={loaded} />}
+            </>
+          }
+          empty={loaded ? <NoMatches /> : <Pending query={query} />}
+          renderItem={(match, position) => (
+            <ResultRow
+              {...position}
+              match={match}
+              mine={sideOf(match, user?.id) !== null}
+              dropped={disruptions.droppedAt.get(match.id)}
+              onPress={settle}
             />
-            {search === null && !onLaptop && tools}
-            {onLaptop && isOpen && loaded && <SlipEntry round={loaded} />}
-            {loaded && <SetAsideSlips round={loaded} />}
-          </>
-        }
-        empty={loaded ? <NoMatches /> : <Pending query={query} />}
-        renderItem={(match, position) => (
-          <ResultRow
-            {...position}
-            match={match}
-            mine={sideOf(match, user?.id) !== null}
-            dropped={disruptions.droppedAt.get(match.id)}
-            onPress={settle}
-          />
-        )}
-      />
+          )}
+        />
+      </TwoColumns>
       {loaded && (
         <RepairSheet
           visible={repairing && isOpen && pairs}

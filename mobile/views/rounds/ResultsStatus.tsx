@@ -1,5 +1,4 @@
 import Keyboard from "lucide-react-native/icons/keyboard";
-import { useState } from "react";
 import type { Round } from "../../../core/contracts/rounds";
 import { countTables } from "../../../core/live/tables";
 import {
@@ -16,17 +15,15 @@ import { useTournament } from "../../models/tournaments";
 import { DeskTools } from "../desk/DeskTools";
 import { JudgeCalls } from "../desk/JudgeCalls";
 import { ClockControls } from "../live/ClockControls";
-import { SlipEntry } from "./SlipEntry";
 
 interface Props {
   round: Round;
   isOpen: boolean;
-  /** Off where the form for slips is on show already. */
-  offersSlips: boolean;
+  /** Left out once the form for slips is on show. */
+  onTypeSlips?: () => void;
 }
 
-export function ResultsStatus({ round, isOpen, offersSlips }: Props) {
-  const [typing, setTyping] = useState(false);
+export function ResultsStatus({ round, isOpen, onTypeSlips }: Props) {
   const start = useStartNote(round, useTournament(round.tournamentId).data);
   if (round.state === "closed") return <Notice message={t("rounds.results.closedHint")} />;
   if (!isOpen) return <Notice tone="bad" message={t("rounds.cancelled")} />;
@@ -55,15 +52,10 @@ export function ResultsStatus({ round, isOpen, offersSlips }: Props) {
       </Group>
       <PillBar>
         <DeskTools tournamentId={round.tournamentId} round={round} />
-        {offersSlips && !typing && confirmed < total && (
-          <PillButton
-            icon={Keyboard}
-            title={t("rounds.slip.open")}
-            onPress={() => setTyping(true)}
-          />
+        {onTypeSlips && confirmed < total && (
+          <PillButton icon={Keyboard} title={t("rounds.slip.open")} onPress={onTypeSlips} />
         )}
       </PillBar>
-      {typing && <SlipEntry round={round} autoFocus />}
     </>
   );
 }

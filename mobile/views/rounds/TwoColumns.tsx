@@ -1,29 +1,38 @@
-import { type ReactNode, useContext, useMemo } from "react";
+import { type ReactNode, useContext, useMemo, useState } from "react";
 import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
-import { Row } from "./Stack";
-import { ScreenMargins } from "./screenMargins";
-import { size, space } from "./theme";
+import { Row, ScreenMargins, size, space, useIsAnySheetOpen } from "../../components";
 
-export const TWO_COLUMNS_WIDTH = size.aside + space.huge + size.column;
+const ASIDE_WIDTH = 440;
+export const TWO_COLUMNS_WIDTH = ASIDE_WIDTH + space.huge + size.column;
 
-/** Whether the column beside the aside would be at least as wide as it. */
-export const useFitsTwoColumns = () =>
-  useWindowDimensions().width >= 2 * (size.aside + space.large) + space.huge;
+/**
+ * Whether the column beside the aside would be at least as wide as it. The answer stands while a
+ * sheet is open, since a tool that moved to the other column would lose what is typed in its sheet.
+ */
+export function useFitsTwoColumns() {
+  const fits = useWindowDimensions().width >= 2 * (ASIDE_WIDTH + space.large) + space.huge;
+  const [answer, setAnswer] = useState(fits);
+  if (!useIsAnySheetOpen() && answer !== fits) setAnswer(fits);
+  return answer;
+}
 
 /** Tools beside a `GroupedList`, each scrolling by itself. Without an `aside`, only the list. */
 export function TwoColumns({ aside, children }: { aside?: ReactNode; children: ReactNode }) {
-  const { bottom } = useContext(ScreenMargins);
-  const margins = useMemo(() => ({ side: 0, bottom }), [bottom]);
-  if (!aside) return children;
+  const { side: screenSide, bottom } = useContext(ScreenMargins);
+  const side = aside ? 0 : screenSide;
+  const margins = useMemo(() => ({ side, bottom }), [side, bottom]);
   return (
     <Row gap="huge" align="stretch" style={styles.fill}>
-      <ScrollView
-        tabIndex={0}
-        style={styles.aside}
-        contentContainerStyle={[styles.tools, { paddingBottom: bottom }]}
-      >
-        {aside}
-      </ScrollView>
+      {!!aside && (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.aside}
+          contentContainerStyle={[styles.tools, { paddingBottom: bottom }]}
+        >
+          {aside}
+        </ScrollView>
+      )}
       <View style={styles.fill}>
         <ScreenMargins value={margins}>{children}</ScreenMargins>
       </View>
@@ -33,6 +42,6 @@ export function TwoColumns({ aside, children }: { aside?: ReactNode; children: R
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  aside: { flexGrow: 0, flexShrink: 0, width: size.aside },
+  aside: { flexGrow: 0, flexShrink: 0, width: ASIDE_WIDTH },
   tools: { gap: space.medium },
 });

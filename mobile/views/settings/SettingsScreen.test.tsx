@@ -9,6 +9,7 @@ import { queueScore } from "../../models/scores";
 import { pastedText, rejectionNotes } from "../../models/typed";
 import { answer, goOffline, signInAs } from "../../testing/calls";
 import { fillDisk } from "../../testing/disk";
+import { press } from "../../testing/press";
 import { renderScreen } from "../../testing/renderScreen";
 import { serverAddress } from "../../utils/serverAddress";
 import { session } from "../../utils/session";
@@ -16,8 +17,6 @@ import { SettingsScreen } from "./SettingsScreen";
 
 jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
 
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
 const matchStarted = () => screen.getByRole("switch", { name: "Match started" });
 
 async function openSignedIn() {

@@ -1,6 +1,6 @@
 import ErrorBoundary from "react-native-error-boundary";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { BannerHost, BannerProvider, RootView, ThemeProvider } from "../../components";
+import { BannerProvider, RootView, ThemeProvider } from "../../components";
 import { DataProvider } from "../../models/DataProvider";
 import { useFreshUser } from "../../models/account";
 import { useThemePreference } from "../../models/theme";
@@ -24,9 +24,7 @@ function Content() {
     <>
       <AppOffer />
       <DemoBar>
-        <BannerHost>
-          <Navigator />
-        </BannerHost>
+        <Navigator />
       </DemoBar>
       {hasServer && (
         <>

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { api } from "../../../core/contracts/api";
 import { answer } from "../../testing/calls";
+import { press } from "../../testing/press";
 import { renderScreen } from "../../testing/renderScreen";
 import { ExportTools } from "./ExportTools";
 
@@ -15,9 +16,6 @@ jest.mock("expo-file-system", () => ({
     return { uri: `${folder}/${name}`, create() {}, write: mockWrite };
   },
 }));
-
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
 
 test("a round's pairings go to the printer", async () => {
   const asked = answer(api.getPrintout, () => ({ fileName: "a.html", content: "<table>" }));

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { api } from "../../../core/contracts/api";
 import { withRates } from "../../../core/stats/counts";
 import { calendarYear } from "../../../core/stats/seasons";
 import { answer, goOffline, signInAs } from "../../testing/calls";
 import { chooseOption } from "../../testing/chooseOption";
+import { press } from "../../testing/press";
 import { renderScreen } from "../../testing/renderScreen";
 import { ProfileScreen } from "../profile/ProfileScreen";
 import { StatsScreen } from "./StatsScreen";
@@ -24,8 +25,6 @@ function showStats() {
   }));
   renderScreen(<StatsScreen />);
 }
-
-const press = async (name: string) => fireEvent.press(await screen.findByRole("button", { name }));
 
 test("a visitor reads each season's leaderboard and factions, but has no figures", async () => {
   showStats();

@@ -3,6 +3,7 @@ import { api } from "../../../core/contracts/api";
 import { Refusal } from "../../../core/contracts/errors";
 import { registrationWith, tournamentWith } from "../../../core/events/testing";
 import { answer, signInAs } from "../../testing/calls";
+import { pressNow } from "../../testing/press";
 import { renderScreen } from "../../testing/renderScreen";
 import { CheckoutScreen } from "./CheckoutScreen";
 
@@ -34,8 +35,6 @@ async function checkOutWith(code: string) {
   return pay;
 }
 
-const press = (name: string) => fireEvent.press(screen.getByRole("button", { name }));
-
 test("a typed coupon is applied before anything is paid, and the total seen is the one sent", async () => {
   answer(api.quoteTicket, () => ({
     ...price,
@@ -44,11 +43,11 @@ test("a typed coupon is applied before anything is paid, and the total seen is t
     percentOff: 50,
   }));
   const pay = await checkOutWith("half");
-  press("Pay with wallet");
+  pressNow("Pay with wallet");
   await screen.findByText(/10\.00/);
   expect(pay).not.toHaveBeenCalled();
 
-  press("Pay with wallet");
+  pressNow("Pay with wallet");
   await screen.findByText("You're in");
   expect(pay.mock.calls[0]?.[0].body).toEqual({
     method: "wallet",
@@ -65,7 +64,7 @@ test("a total of 0 offers no way to pay", async () => {
     percentOff: 100,
   }));
   await checkOutWith("guest");
-  press("Apply");
+  pressNow("Apply");
   await screen.findByRole("button", { name: "Get my ticket" });
   expect(screen.queryByText("Pay by card")).toBeNull();
 });
@@ -82,15 +81,15 @@ test("a coupon that is used up between Apply and Pay says so once", async () => 
     percentOff: 50,
   }));
   await checkOutWith("half");
-  press("Apply");
+  pressNow("Apply");
   await screen.findByText(/10\.00/);
   answer(api.payTicket, refuse);
   const quote = answer(api.quoteTicket, refuse);
-  press("Pay by card");
+  pressNow("Pay by card");
   await screen.findByText(message);
   expect(screen.queryByText(/10\.00/)).toBeNull();
 
-  press("Apply");
+  pressNow("Apply");
   await waitFor(() => expect(quote).toHaveBeenCalled());
   expect(await screen.findAllByText(message)).toHaveLength(1);
 });

@@ -68,16 +68,10 @@ export function usePagedApi<E extends Endpoint>(
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
-  const {
-    data: pages,
-    error,
-    isFetching,
-    hasNextPage,
-    dataUpdatedAt,
-    refetch,
-    fetchNextPage,
-  } = result;
+  const { data: pages, error, hasNextPage, refetch, fetchNextPage } = result;
   const data = useMemo(() => pages?.pages.flatMap(({ items }) => items as ItemOf<E>[]), [pages]);
-  const loadMore = () => void (hasNextPage && !isFetching && fetchNextPage());
-  return { data, error, isFetching, hasNextPage, dataUpdatedAt, refetch, loadMore };
+  // Whoever reads `isFetching` is redrawn twice by each refresh, though it brings nothing new.
+  const isLoadingMore = hasNextPage && result.isFetching;
+  const loadMore = () => void (hasNextPage && !isLoadingMore && fetchNextPage());
+  return { data, error, hasNextPage, isLoadingMore, refetch, loadMore };
 }

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import Undo from "lucide-react-native/icons/undo-2";
-import { useRef, useState } from "react";
+import { memo, useRef, useState } from "react";
 import type { FieldErrors } from "react-hook-form";
 import type { ScrollView } from "react-native";
 import { api } from "../../../core/contracts/api";
@@ -18,10 +18,22 @@ import { FormatChangeSheet } from "./FormatChangeSheet";
 import { PlayFields } from "./PlayFields";
 import { PriceFields } from "./PriceFields";
 import { ScheduleFields } from "./ScheduleFields";
-import { type Setting, useSettingsForm } from "./settingsForm";
+import { type Setting, type SettingsForm, useSettingsForm } from "./settingsForm";
 import { useLeaveGuard } from "./useLeaveGuard";
 
 const labelOf = (name: Setting) => t(`events.editor.${name}`);
+
+/** Each field follows its own value, so that a keystroke doesn't redraw them all. */
+const Fields = memo(function Fields({ form }: { form: SettingsForm }) {
+  return (
+    <>
+      <BasicFields form={form} />
+      <ScheduleFields form={form} />
+      <PlayFields form={form} />
+      <PriceFields form={form} />
+    </>
+  );
+});
 
 interface Props {
   /** The one to edit. Without it, the form makes a new one. */
@@ -101,10 +113,7 @@ export function Editor({ tournament, original }: Props) {
     >
       {wasRestored && <Notice message={t("events.editor.restored")} />}
       {original && <Notice message={t("events.editor.duplicateHint")} />}
-      <BasicFields form={form} />
-      <ScheduleFields form={form} />
-      <PlayFields form={form} />
-      <PriceFields form={form} />
+      <Fields form={form} />
       {tournament && tournament.state !== "completed" && may(tournament, "cancel") && (
         <CallOff tournament={tournament} leave={guard.leave} />
       )}

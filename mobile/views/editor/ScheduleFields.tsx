@@ -1,6 +1,6 @@
 import zoneNames from "@vvo/tzdb/time-zones-names.json";
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { isTimeZone, keepClockTime } from "../../../core/events/timeZones";
 import { SearchSelectField, Section } from "../../components";
 import { t } from "../../i18n";
@@ -18,14 +18,14 @@ const deadlines = ["registrationDeadline", "listDeadline"] as const;
 const moments = ["startAt", ...deadlines] as const;
 
 export function ScheduleFields({ form }: { form: SettingsForm }) {
-  const { control, getValues, setValue, setError, formState } = form;
+  const { control, getValues, setValue, setError } = form;
   const [timeZone, startAt] = useWatch({ control, name: ["timeZone", "startAt"] });
   const standingAtStart = () =>
     deadlines.filter((name) => getValues(name) === getValues("startAt"));
   // These move with the start. One that the start only passes while it is typed doesn't join them.
   const [withStart, setWithStart] = useState(standingAtStart);
   const now = useNow();
-  const asEdit = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+  const asEdit = { shouldDirty: true, shouldValidate: useFormState({ control }).isSubmitted };
 
   /** The organizer means the times that they see, wherever the event turns out to be. */
   function changeZone(zone: string) {

@@ -95,7 +95,7 @@ export function EventsScreen() {
           </>
         }
         empty={renderEmpty()}
-        footer={allowed && listing.hasNextPage && listing.isFetching && <Loading />}
+        footer={allowed && listing.isLoadingMore && <Loading />}
         onRefresh={allowed ? listing.refetch : undefined}
         onEndReached={listing.loadMore}
       />

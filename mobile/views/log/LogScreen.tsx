@@ -63,7 +63,7 @@ function Log({ tournament }: { tournament: Tournament }) {
             sectionOf={({ createdAt }) => dayjs(createdAt).format("dddd D MMMM")}
             onRefresh={query.refetch}
             onEndReached={query.loadMore}
-            footer={query.hasNextPage && query.isFetching && <Loading />}
+            footer={query.isLoadingMore && <Loading />}
             empty={<EmptyState icon={Logs} title={t("log.emptyTitle")} message={t("log.empty")} />}
             renderItem={(entry, position) => (
               <ListRow

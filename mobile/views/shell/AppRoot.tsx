@@ -12,16 +12,24 @@ import { StuckScores } from "../match/StuckScores";
 import { NotificationDelivery } from "../notifications/NotificationDelivery";
 import { LostCells } from "../scorecard/LostCells";
 import { UnseenFailures } from "../shared/UnseenFailures";
+import { useRememberWayBack } from "../shared/useSignInGate";
 import { SubmissionDelivery } from "../submissions/SubmissionDelivery";
 import { AppOffer } from "./AppOffer";
 import { CrashScreen } from "./CrashScreen";
 import { Navigator } from "./Navigator";
 
-function Content() {
+/** These change often, so they stand beside the screens and not above them. */
+function Upkeep() {
   useFreshUser();
+  useRememberWayBack();
+  return null;
+}
+
+function Content() {
   const hasServer = useServerAddress() !== null;
   return (
     <>
+      <Upkeep />
       <AppOffer />
       <DemoBar>
         <Navigator />

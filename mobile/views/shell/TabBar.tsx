@@ -16,8 +16,21 @@ const tabs = [
   { route: "profile", name: "profile", icon: CircleUserRound },
 ] as const;
 
-export function TabBar() {
+function TabButtons({ shown, onShow }: { shown?: string; onShow(route: string): void }) {
   const changedLists = useListAlerts().length;
+  return tabs.map(({ route, name, icon }) => (
+    <TabButton
+      key={route}
+      title={t(`common.tabs.${name}`)}
+      icon={icon}
+      count={name === "lists" ? changedLists : undefined}
+      selected={shown === route}
+      onPress={() => onShow(route)}
+    />
+  ));
+}
+
+export function TabBar() {
   return (
     <Tabs
       detachInactiveScreens
@@ -25,16 +38,7 @@ export function TabBar() {
       screenLayout={({ children }) => <FreshForEachAccount>{children}</FreshForEachAccount>}
       tabBar={({ state, navigation }) => (
         <TabRail>
-          {tabs.map(({ route, name, icon }) => (
-            <TabButton
-              key={route}
-              title={t(`common.tabs.${name}`)}
-              icon={icon}
-              count={name === "lists" ? changedLists : undefined}
-              selected={state.routes[state.index]?.name === route}
-              onPress={() => navigation.navigate(route)}
-            />
-          ))}
+          <TabButtons shown={state.routes[state.index]?.name} onShow={navigation.navigate} />
         </TabRail>
       )}
     >

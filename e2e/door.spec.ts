@@ -4,7 +4,7 @@ import { screenPaths } from "../core/screenPaths";
 import { addWalkIn, openDoor, passFor } from "../server/testing/door";
 import { byId, eventWithPlayers } from "../server/testing/events";
 import { publishNextRound } from "../server/testing/rounds";
-import { button, closeSheets, expect, field, goTo, test, text, wifi } from "./support";
+import { WRITES, button, closeSheets, expect, field, goTo, test, text, wifi } from "./support";
 import { enterAddressAndCode } from "./support/taps";
 
 /** A camera opens the link. Each device reaches the server by an address of its own. */
@@ -26,7 +26,11 @@ test("a new player goes from the door's code to their table in three taps and a 
   const { organizer, tournament } = await eventWithPlayers(server, ["Bo", "Cy"]);
   const desk = await device(organizer, screenPaths.eventPage(tournament.id, "roster"));
   await button(desk, "Door").click();
+  wifi(desk).holdReplies({ only: WRITES });
   await button(desk, "Open the door").click();
+  await closeSheets(desk);
+  wifi(desk).heal();
+  await button(desk, "Door open").click();
   const link = await linkOn(desk);
   await closeSheets(desk);
 
@@ -75,6 +79,22 @@ test("a lost reply costs no seat and no pass, also after a reload", async ({ ser
   await other.reload();
   await button(other, "Continue as Bo").click();
   await expect(yourTable(other)).toContainText("Ann");
+});
+
+test("a registered player signs in at the door, comes back to it and checks in", async ({
+  server,
+  devices,
+}) => {
+  const event = await eventWithPlayers(server, ["Bo"]);
+  const phone = await scan(await devices.add(), (await openDoor(event)).url);
+  await button(phone, "I have an account").click();
+  await enterAddressAndCode(phone, event.player("Bo").email);
+  await button(phone, "Check in").waitFor();
+  wifi(phone).loseReplies({ only: /arriv/, times: 1 });
+  await button(phone, "Check in").dblclick();
+  await expect(text(phone, "You're checked in, Bo")).toBeVisible();
+  const { players } = await event.organizer.call(api.getRoster, byId(event.tournament.id));
+  expect(players).toMatchObject([{ displayName: "Bo", checkedIn: true }]);
 });
 
 test("a new pass signs the first phone out, and its guest takes the seat into an account", async ({

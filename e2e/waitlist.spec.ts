@@ -1,6 +1,6 @@
 import { api } from "../core/contracts/api";
 import { byId, eventWithPlayers } from "../server/testing/events";
-import { WRITES, button, expect, test, text, wifi } from "./support";
+import { WRITES, button, closeSheets, expect, test, text, wifi } from "./support";
 
 test("a player who finds an event full waits in line, moves up and takes a freed seat", async ({
   server,
@@ -23,7 +23,10 @@ test("a player who finds an event full waits in line, moves up and takes a freed
   await expect(text(dan, "You are number 1 in line.")).toBeVisible();
   await expect(text(dan, "1 seat held · 1 on the waitlist")).toBeVisible();
   await button(desk, "Remove, Cat").click();
+  wifi(desk).hang({ only: WRITES });
   await button(desk, "Remove").click();
+  await closeSheets(desk);
+  wifi(desk).heal();
   await button(dan, "Take the seat").click();
   await expect(text(dan, "You're registered")).toBeVisible();
   await expect(text(desk, "2 of 2 players")).toBeVisible();

@@ -27,7 +27,7 @@ test("a second server on a folder is refused and told of the first, until that i
 });
 
 const losses: Record<string, (folder: string, file: string, elsewhere: string) => void> = {
-  "its folder is deleted": (folder) => rmSync(folder, { recursive: true, maxRetries: 3 }),
+  "its folder is deleted": (folder) => rmSync(folder, { recursive: true }),
   "its folder is moved": (folder, _, elsewhere) => renameSync(folder, join(elsewhere, "trash")),
   "its -wal file is deleted": (_, file) => rmSync(`${file}-wal`),
 };
@@ -39,7 +39,13 @@ for (const [when, lose] of Object.entries(losses)) {
       player.call(api.scoreMatch, { ...byId(match.id), body: { vpA, vpB: 50 } });
     await report(70);
 
-    lose(storage.DATA_DIR, file, useFolder(t));
+    // A server that ran meanwhile could write its lock into the half-deleted folder.
+    server.child.kill("SIGSTOP");
+    try {
+      lose(storage.DATA_DIR, file, useFolder(t));
+    } finally {
+      server.child.kill("SIGCONT");
+    }
     await assert.rejects(report(80));
     assert.equal(await server.exited, 1);
     assert.match(server.output(), /deleted, moved or replaced.*start the server again/);

@@ -10,7 +10,7 @@ const SCREENS = /\/App-\w+\.js/;
 const STILL_LOADING = /has yet to download/;
 
 /** A first visit's 550 KB, less a 256-player round's replies. */
-const MAX_FILE_BYTES = 534_000;
+const MAX_FILE_BYTES = 527_000;
 
 test("the round shows within the first visit's bytes, with no other view", async ({
   server,

@@ -16,7 +16,7 @@ export interface Announcement {
 }
 
 interface Props extends Omit<Announcement, "onPress"> {
-  /** Its button lies over Back, so a tap that is meant for Back opens nothing. */
+  /** On a phone its button lies over Back, so a tap that is meant for Back opens nothing. */
   onDismiss?: () => void;
 }
 

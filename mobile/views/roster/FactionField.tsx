@@ -1,6 +1,6 @@
 import type { ComponentProps } from "react";
 import { compareNames } from "../../../core/compareNames";
-import { FACTIONS } from "../../../core/lists";
+import { FACTIONS } from "../../../core/lists/facts";
 import { SearchSelectField } from "../../components";
 import { t } from "../../i18n";
 

@@ -4,7 +4,7 @@
 import { type Plugin, build } from "esbuild";
 import { spawnSync } from "node:child_process";
 import { mkdirSync, mkdtempSync, readFileSync, readdirSync, rmSync } from "node:fs";
-import { join, relative, sep } from "node:path";
+import { join, relative, resolve, sep } from "node:path";
 import { pathToFileURL } from "node:url";
 import { parseArgs } from "node:util";
 import { startPostgres } from "../server/testing/postgresServer";
@@ -81,7 +81,8 @@ function bundleBatches(folder: string) {
 
 // From here the bundles find their packages.
 mkdirSync("node_modules/.cache", { recursive: true });
-const scratch = mkdtempSync("node_modules/.cache/tests-");
+// The runner of a newer Node passes over a relative path into node_modules.
+const scratch = resolve(mkdtempSync("node_modules/.cache/tests-"));
 const postgres = values.postgres ? await startPostgres({ durable: false }) : undefined;
 try {
   const batches = await bundleBatches(scratch);

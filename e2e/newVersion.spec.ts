@@ -28,6 +28,7 @@ test("a swapped weapon is resubmitted in three taps, and named to the organizer"
   const review = `${screenPaths.eventPage(tournament.id, "review")}/${ada.registrationId}`;
   const desk = await device(organizer, review);
   await button(desk, "Approve").click();
+  await expect(text(desk, "1 of 1 approved")).toBeVisible();
   const permissions = ["clipboard-read", "clipboard-write"];
   const phone = await device(ada, screenPaths.event(tournament.id), { permissions });
   await phone.evaluate((copied) => navigator.clipboard.writeText(copied), SWAPPED);
@@ -40,6 +41,8 @@ test("a swapped weapon is resubmitted in three taps, and named to the organizer"
   expect((await registrationOf(ada)).listChanged).toBe(false);
   expect((await ada.call(api.listLists, { query: {} })).items).toHaveLength(1);
 
+  // Opened before the queue has the news, a list rightly stays at the version that was known.
+  await expect(text(desk, "0 of 1 approved")).toBeVisible();
   await goTo(desk, review);
   await expect(text(desk, SWAP)).toBeVisible();
 });

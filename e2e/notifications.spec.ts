@@ -6,6 +6,7 @@ import type { Person } from "../server/testing/client";
 import { byId } from "../server/testing/events";
 import { matchAtTableOne } from "../server/testing/matches";
 import { logOf } from "../server/testing/notifications";
+import type { TestServer } from "../server/testing/testServer";
 import { button, expect, goTo, signIn, test, text } from "./support";
 
 /** Each has a switch that starts on. One more, for mail, starts off. */
@@ -46,14 +47,19 @@ test("with matchStarted off, an opponent's Start sends no push", async ({ server
   await expect(anas.getByRole("switch", { checked: true })).toHaveCount(TYPES - 1);
 });
 
+async function openAnasLog(server: TestServer, page: Page) {
+  const table = await matchAtTableOne(server);
+  await signInAndListen(page, table.ana);
+  await goTo(page, "/notifications");
+  return table;
+}
+
 test("a notification shows as a banner and in the log, and both open its subject", async ({
   server,
   device,
 }) => {
-  const { match, ana, bo } = await matchAtTableOne(server);
   const page = await device(null);
-  await signInAndListen(page, ana);
-  await goTo(page, "/notifications");
+  const { match, bo } = await openAnasLog(server, page);
   await bo.call(api.startMatch, byId(match.id));
 
   await page.getByRole("alert").getByText("game started").click();
@@ -68,10 +74,8 @@ test("a tap on Back while a banner covers it hides the banner, and opens nothing
   server,
   device,
 }) => {
-  const { match, ana, bo } = await matchAtTableOne(server);
   const page = await device(null);
-  await signInAndListen(page, ana);
-  await goTo(page, "/notifications");
+  const { match, bo } = await openAnasLog(server, page);
   const { x, y, width, height } = (await button(page, "Back").boundingBox())!;
   await bo.call(api.startMatch, byId(match.id));
 

@@ -7,6 +7,7 @@ import type { TestServer } from "./testServer";
 type TournamentBody = RequestOf<typeof api.createTournament>["body"];
 
 export const byId = (id: string) => ({ params: { id } });
+export const on = <const Body>({ id }: { id: string }, body: Body) => ({ ...byId(id), body });
 
 export const inDays = (days: number) => new Date(Date.now() + days * DAY_MS).toISOString();
 
